@@ -1,0 +1,14 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+// FlashList ships untranspiled, like the Expo packages that the preset already lets through.
+const [packagesToSkip, ...otherSkips] = transformIgnorePatterns;
+
+const projectFor = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/**/*.test.js'],
+  setupFiles: ['<rootDir>/test/setup.js'],
+  transformIgnorePatterns: [packagesToSkip.replace('(?!(', '(?!(@shopify|'), ...otherSkips],
+});
+
+module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 30_000 };
