@@ -1,4 +1,4 @@
-const { API_URL, ANDROID_MAPS_KEY, GOOGLE_SERVICES_FILE } = process.env;
+const mapsKey = process.env.ANDROID_MAPS_KEY;
 
 const APP_ID = 'app.driververification.ride';
 const INK = '#111111';
@@ -15,7 +15,7 @@ module.exports = {
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: INK },
-    googleServicesFile: GOOGLE_SERVICES_FILE,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // Cached records and drafts hold identity details, which must stay out of cloud backups.
     allowBackup: false,
     blockedPermissions: [
@@ -52,7 +52,7 @@ module.exports = {
         isAndroidForegroundServiceEnabled: true,
       },
     ],
-    ['react-native-maps', { androidGoogleMapsApiKey: ANDROID_MAPS_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
   ],
-  extra: { apiUrl: API_URL, hasMapsKey: Boolean(ANDROID_MAPS_KEY) },
+  extra: { apiUrl: process.env.API_URL, hasMapsKey: Boolean(mapsKey) },
 };

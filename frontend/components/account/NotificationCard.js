@@ -1,0 +1,36 @@
+import { space } from '../../theme';
+import { formatAge } from '../../utils/dates';
+import { Card, Chip, IconCircle, Inline, Stack, Text } from '../ui';
+
+const LOOKS = {
+  ride_request: { name: 'car-clock' },
+  ride_update: { name: 'car' },
+  ride_message: { name: 'message-text-outline' },
+  document_reminder: { name: 'calendar-clock', tone: 'warning' },
+  document_expired: { name: 'calendar-remove', tone: 'bad' },
+  document_decision: { name: 'file-document-outline' },
+  identity_decision: { name: 'card-account-details-outline' },
+  offer: { name: 'steering' },
+  fleet: { name: 'account-group-outline' },
+};
+
+export function NotificationCard({ notification, isNew, now, onPress }) {
+  const { kind, title, body, createdAt } = notification;
+  return (
+    <Card onPress={onPress}>
+      <Inline align="flex-start" gap={space.md}>
+        <IconCircle name="bell-outline" {...LOOKS[kind]} />
+        <Stack grow gap={space.xs}>
+          <Inline align="flex-start">
+            <Stack grow>
+              <Text variant="row">{title}</Text>
+            </Stack>
+            {isNew && <Chip tone="waiting" label="New" />}
+          </Inline>
+          <Text>{body}</Text>
+          <Text variant="meta">{formatAge(createdAt, now)}</Text>
+        </Stack>
+      </Inline>
+    </Card>
+  );
+}

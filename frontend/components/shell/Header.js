@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, column, shadows, space } from '../../theme';
+import { IconButton, Inline, Text } from '../ui';
+
+export function Header({ title, onBack, children }) {
+  return (
+    <View style={styles.bar}>
+      <Inline style={[styles.content, onBack && styles.withBack]}>
+        {onBack && <IconButton icon="arrow-left" variant="plain" label="Back" onPress={onBack} />}
+        <Text variant="header" heading numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
+          {title}
+        </Text>
+        {children}
+      </Inline>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { ...shadows.soft, zIndex: 1, backgroundColor: colors.card },
+  content: { ...column, minHeight: 60, paddingHorizontal: space.gutter },
+  withBack: { gap: space.xs, paddingLeft: space.xs },
+  title: { flex: 1 },
+});

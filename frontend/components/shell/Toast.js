@@ -1,0 +1,62 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, Animated, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, column, radius, shadows, space, tones } from '../../theme';
+import { IconButton, Text, Touchable } from '../ui';
+
+const SHOWN_MS = 5000;
+// Clear of the header, whose buttons must stay within reach.
+const TOP = 68;
+
+export function Toast({ title, body, tone = 'good', onPress, onClose }) {
+  const { top } = useSafeAreaInsets();
+  const [arrival] = useState(() => new Animated.Value(-12));
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility([title, body].filter(Boolean).join('. '));
+    Animated.spring(arrival, { toValue: 0, useNativeDriver: Platform.OS !== 'web' }).start();
+    const timer = setTimeout(onClose, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [title, body, arrival, onClose]);
+
+  function follow() {
+    onClose();
+    onPress?.();
+  }
+
+  return (
+    <View style={[styles.layer, { top: top + TOP }]}>
+      <Animated.View
+        role="status"
+        style={[
+          styles.toast,
+          { borderLeftColor: tones[tone].text, transform: [{ translateY: arrival }] },
+        ]}
+      >
+        <Touchable onPress={follow} style={styles.words}>
+          <Text variant="row">{title}</Text>
+          {body ? <Text numberOfLines={3}>{body}</Text> : null}
+        </Touchable>
+        <IconButton icon="close" variant="plain" color="muted" label="Hide" onPress={onClose} />
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    ...column,
+    position: 'absolute',
+    paddingHorizontal: space.md,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    ...shadows.floating,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.small,
+    borderLeftWidth: 5,
+    backgroundColor: colors.card,
+  },
+  words: { flex: 1, gap: 2, padding: space.card, paddingRight: 0 },
+});

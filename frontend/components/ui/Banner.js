@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, size, space, tones } from '../../theme';
+import { Icon } from './Icon';
+import { Stack } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const ICONS = {
+  done: 'check-circle',
+  good: 'check-circle',
+  warning: 'alert',
+  bad: 'alert-circle',
+};
+
+/** A tinted notice within a screen. With `onPress` it leads to the fix. */
+export function Banner({ tone = 'waiting', icon, title, message, onPress, style }) {
+  const { fill, text } = tones[tone];
+  const Frame = onPress ? Touchable : View;
+  return (
+    <Frame
+      {...(onPress ? { onPress } : tone === 'bad' && { role: 'alert' })}
+      style={[styles.banner, { backgroundColor: fill }, style]}
+    >
+      <Icon name={icon ?? ICONS[tone] ?? 'information'} color={text} style={styles.icon} />
+      <Stack grow gap={2}>
+        {title && (
+          <Text variant="row" color={text}>
+            {title}
+          </Text>
+        )}
+        {message && <Text color={text}>{message}</Text>}
+      </Stack>
+      {onPress && <Icon name="chevron-right" color={text} />}
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: space.card,
+    borderRadius: radius.card,
+  },
+  icon: { alignSelf: 'flex-start' },
+});

@@ -1,0 +1,69 @@
+import { Children, Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../../theme';
+import { Inline, Stack } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function Card({ onPress, selected, large, outlined, style, ...props }) {
+  const look = [
+    styles.card,
+    large && styles.large,
+    outlined && styles.outlined,
+    selected && styles.selected,
+    style,
+  ];
+  return onPress ? (
+    <Touchable onPress={onPress} style={look} {...props} />
+  ) : (
+    <View style={look} {...props} />
+  );
+}
+
+export const Divider = () => <View style={styles.divider} />;
+
+/** A card of rows with hairlines between them. */
+export function RowGroup({ outlined, children, style }) {
+  return (
+    <View style={[styles.card, styles.group, outlined && styles.outlined, style]}>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+/** Content under an eyebrow, with room for a small action on the right. */
+export function Section({ title, action, children, style }) {
+  return (
+    <Stack gap={space.sm} style={style}>
+      <Inline justify="space-between">
+        <Text variant="eyebrow" heading style={styles.eyebrow}>
+          {title}
+        </Text>
+        {action}
+      </Inline>
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: space.md,
+    padding: space.card,
+    borderRadius: radius.card,
+    borderWidth: 1.5,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+  },
+  large: { padding: space.sheet, borderRadius: radius.sheet },
+  outlined: { borderColor: colors.border },
+  selected: { borderColor: colors.ink },
+  group: { gap: 0, paddingVertical: 2 },
+  divider: { height: 1, backgroundColor: colors.hairline },
+  eyebrow: { flexShrink: 1, paddingHorizontal: space.xs },
+});

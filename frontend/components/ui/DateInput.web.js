@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { InputBox, Labelled, inputText } from './Input';
+
+// A browser reports an impossible or half-typed date as blank, which would read as "required".
+const IMPOSSIBLE = 'impossible';
+
+export function DateInput({ label, value, onChange, error, hint, style }) {
+  const [focused, setFocused] = useState(false);
+  const report = ({ target }) => onChange(target.validity.badInput ? IMPOSSIBLE : target.value);
+  const impossible = value === IMPOSSIBLE;
+  return (
+    <Labelled
+      label={label}
+      error={error && impossible ? `${label} must be a real date.` : error}
+      hint={hint}
+      style={style}
+    >
+      <InputBox focused={focused} invalid={Boolean(error)}>
+        <input
+          type="date"
+          max="2999-12-31"
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          value={impossible ? '' : (value ?? '')}
+          onChange={report}
+          onFocus={() => setFocused(true)}
+          onBlur={(event) => {
+            setFocused(false);
+            report(event);
+          }}
+          style={input}
+        />
+      </InputBox>
+    </Labelled>
+  );
+}
+
+const input = {
+  ...inputText,
+  flex: 1,
+  minWidth: 0,
+  alignSelf: 'stretch',
+  padding: 0,
+  border: 0,
+  outline: 0,
+  background: 'none',
+  fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+};

@@ -1,0 +1,88 @@
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { colors, size, space } from '../../theme';
+import { Icon, IconCircle } from './Icon';
+import { Inline, Stack } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A line in a list. `right` is part of the tap target; `action` is a control beside it. */
+export function Row({ icon, tone, left, title, subtitle, right, action, children, ...props }) {
+  const { onPress, style, ...touchable } = props;
+  const content = (
+    <>
+      {left ?? (icon && <IconCircle name={icon} tone={tone} />)}
+      <Stack grow gap={2}>
+        <Text variant="row" color={tone === 'bad' && !subtitle ? 'danger' : 'ink'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="meta" style={styles.subtitle}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </Stack>
+      {right}
+      {onPress && !action && right === undefined && <Icon name="chevron-right" color="muted" />}
+    </>
+  );
+  return (
+    <Inline gap={space.xs} style={style}>
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.row} {...touchable}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.row}>{content}</View>
+      )}
+      {action}
+    </Inline>
+  );
+}
+
+/** The whole row is the switch, which gives it a thumb-sized target and one label. */
+export function SwitchRow({ value, onChange, disabled, ...row }) {
+  return (
+    <Row
+      role="switch"
+      label={row.title}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      right={
+        <View aria-hidden inert style={styles.switch}>
+          <Switch value={value} disabled={disabled} color={colors.ink} />
+        </View>
+      }
+      {...row}
+    />
+  );
+}
+
+/** A label with its value on the right. */
+export function Fact({ label, value }) {
+  return (
+    <Inline align="flex-start" justify="space-between" gap={space.gutter} style={styles.fact}>
+      <Text color="muted">{label}</Text>
+      <Text variant="label" selectable style={styles.value}>
+        {value}
+      </Text>
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: 10,
+  },
+  subtitle: { fontSize: 13, lineHeight: 18 },
+  switch: { pointerEvents: 'none' },
+  fact: { paddingVertical: space.md },
+  value: { flex: 1, textAlign: 'right' },
+});

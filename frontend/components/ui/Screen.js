@@ -1,0 +1,67 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, useState } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, column, space } from '../../theme';
+import { Stack } from './layout';
+
+/** The room to leave for the home bar: none inside a tab, where the tab bar has left it. */
+export function useBottomInset() {
+  const { bottom } = useSafeAreaInsets();
+  return useContext(BottomTabBarHeightContext) === undefined ? bottom : 0;
+}
+
+/** Props for pull-to-refresh that spin only for a pull, not for every background refetch. */
+export function usePullToRefresh(refetch) {
+  const [refreshing, setRefreshing] = useState(false);
+  async function onRefresh() {
+    setRefreshing(true);
+    await refetch();
+    setRefreshing(false);
+  }
+  return { refreshing, onRefresh };
+}
+
+/** A scrolling, centred column over an optional pinned `footer`. */
+export function Screen({ footer, scroll = true, white, onRefresh, scrollRef, children, style }) {
+  const inset = useBottomInset();
+  const pull = usePullToRefresh(onRefresh);
+  const end = { paddingBottom: space.xl + (footer ? 0 : inset) };
+  return (
+    <View style={[styles.fill, { backgroundColor: white ? colors.card : colors.canvas }]}>
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          // Lets a keyboard scroll a page that holds no controls.
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={onRefresh && <RefreshControl {...pull} />}
+          contentContainerStyle={[styles.content, end, style]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fill, column, style]}>{children}</View>
+      )}
+      {footer && (
+        <View style={[styles.bar, { paddingBottom: Math.max(inset, space.md) }]}>
+          <Stack gap={space.sm} style={styles.actions}>
+            {footer}
+          </Stack>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { ...column, flexGrow: 1, gap: space.gutter, padding: space.gutter },
+  bar: {
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  actions: { ...column, paddingHorizontal: space.gutter },
+});

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space, tones } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A number over its label. Tiles in an `Inline` share the width equally. */
+export function StatTile({ value, label, icon, tone, onPress, style }) {
+  const Frame = onPress ? Touchable : View;
+  const { fill = colors.canvas, text } = tones[tone] ?? {};
+  return (
+    <Frame onPress={onPress} style={[styles.tile, { backgroundColor: fill }, style]}>
+      {icon && <Icon name={icon} size={18} color={text ?? 'muted'} />}
+      <Text variant="section" color={text} center numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </Text>
+      <Text variant="meta" color={text} center>
+        {label}
+      </Text>
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: space.md,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.card,
+  },
+});

@@ -1,0 +1,21 @@
+import { Text as NativeText } from 'react-native';
+import { colors, type } from '../../theme';
+
+const HEADINGS = ['display', 'hero', 'header', 'section', 'eyebrow'];
+
+/** `color` is a name from the theme's colours, or a tone's text colour. */
+export function Text({ variant = 'body', color, center, heading, style, ...props }) {
+  return (
+    <NativeText
+      role={heading ? 'heading' : undefined}
+      maxFontSizeMultiplier={HEADINGS.includes(variant) ? 1.4 : 2}
+      style={[
+        type[variant],
+        color && { color: colors[color] ?? color },
+        center && { textAlign: 'center' },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

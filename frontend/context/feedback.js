@@ -1,0 +1,9 @@
+import { createContext, useContext } from 'react';
+
+export const FeedbackContext = createContext(null);
+
+/** `show({title, body, tone, onPress})`, `error(error)` and `undo({message, onUndo})`. */
+export const useToast = () => useContext(FeedbackContext).toast;
+
+/** `await confirm({title, message, confirmLabel})` resolves to whether the person agreed. */
+export const useConfirm = () => useContext(FeedbackContext).confirm;

@@ -1,0 +1,83 @@
+import { useQuery } from '@tanstack/react-query';
+import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
+import { api, onSessionEnded } from '../services/api';
+import { deviceStore } from '../services/deviceStore';
+import { forgetLink } from '../services/links';
+import { discardEveryPhoto } from '../services/photoFiles';
+import { stopPush } from '../services/push';
+import { queryClient } from '../services/queryClient';
+import { forgetToken, readToken, saveToken } from '../services/token';
+
+const USER_KEY = ['me', 'profile'];
+const SIGN_OUT_TIMEOUT_MS = 4000;
+
+const SessionContext = createContext(null);
+const UserContext = createContext(null);
+
+/** Shows a user that the server has just returned, without waiting for a refetch. */
+export const setUser = (user) => queryClient.setQueryData(USER_KEY, user);
+
+async function clearRecords() {
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'config' });
+  await deviceStore.clear();
+  discardEveryPhoto();
+}
+
+export function SessionProvider({ children }) {
+  // starting, signed_in, leaving or signed_out
+  const [phase, setPhase] = useState('starting');
+  const [endedByServer, setEndedByServer] = useState(false);
+
+  useEffect(() => {
+    readToken().then((token) => setPhase(token ? 'signed_in' : 'signed_out'));
+    return onSessionEnded(() => {
+      setEndedByServer(true);
+      setPhase('leaving');
+    });
+  }, []);
+
+  // This runs once the screens have gone, so none of them can write a record back.
+  useEffect(() => {
+    if (phase !== 'leaving') return;
+    stopPush();
+    Promise.allSettled([forgetToken(), clearRecords()]).then(() => setPhase('signed_out'));
+  }, [phase]);
+
+  const signIn = useCallback(async ({ token, user }, mode) => {
+    await clearRecords();
+    if (mode) await deviceStore.write('mode', mode);
+    await saveToken(token);
+    setUser(user);
+    setEndedByServer(false);
+    setPhase('signed_in');
+  }, []);
+
+  const signOut = useCallback(async () => {
+    // With no signal the phone still signs out, and the session runs out by itself.
+    await api.post('/auth/sign-out', undefined, { timeout: SIGN_OUT_TIMEOUT_MS }).catch(() => {});
+    forgetLink();
+    setEndedByServer(false);
+    setPhase('leaving');
+  }, []);
+
+  const session = useMemo(
+    () => ({ phase, endedByServer, signIn, signOut }),
+    [phase, endedByServer, signIn, signOut],
+  );
+  return <SessionContext value={session}>{children}</SessionContext>;
+}
+
+export const useSession = () => useContext(SessionContext);
+
+export const useUserQuery = () =>
+  useQuery({
+    queryKey: USER_KEY,
+    queryFn: () => api.get('/me'),
+    meta: { keep: true },
+    gcTime: Infinity,
+  });
+
+export const UserProvider = UserContext.Provider;
+
+/** The signed-in user. Always there below the sign-in screens. */
+export const useUser = () => useContext(UserContext);

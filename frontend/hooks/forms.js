@@ -1,0 +1,40 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import { useConfirm } from '../context/feedback';
+
+/**
+ * A form checked by a schema from `common/` and sent by a `useWrite`. What the server refuses
+ * shows beside its field, or else in `<FormError>`; what was typed always stays.
+ */
+export function useApiForm({ schema, write, onDone, ...options }) {
+  const form = useForm({ resolver: yupResolver(schema), ...options });
+
+  function showRefusal({ fields = {}, message }) {
+    const shown = Object.keys(fields).filter((name) => name in form.getValues());
+    shown.forEach((name) => form.setError(name, { message: fields[name] }));
+    if (!shown.length) form.setError('root', { message });
+  }
+
+  const sendValid = form.handleSubmit((values) =>
+    write.attempt(values).then((result) => onDone?.(result, values), showRefusal),
+  );
+
+  return { ...form, write, submit: () => !write.disabled && sendValid() };
+}
+
+/** Asks before going back would throw away what was typed. */
+export function useLeaveGuard(hasUnsavedText) {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  usePreventRemove(hasUnsavedText, async ({ data }) => {
+    const leave = await confirm({
+      title: 'Leave without saving?',
+      message: 'What you typed here will be lost.',
+      confirmLabel: 'Leave',
+      cancelLabel: 'Stay',
+      destructive: true,
+    });
+    if (leave) navigation.dispatch(data.action);
+  });
+}

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useMode } from '../context/mode';
+
+/** `open(name, params)` shows any screen: as its tab if the mode has one, else on the stack. */
+export function useOpen() {
+  const navigation = useNavigation();
+  const { tabs } = useMode();
+  return useCallback(
+    (name, params) =>
+      tabs.includes(name)
+        ? navigation.navigate('Tabs', { screen: name, params }, { pop: true })
+        : navigation.navigate(name, params),
+    [navigation, tabs],
+  );
+}
+
+/** For a tab or a screen on the stack: `hasScreen(name)` tells whether one is registered. */
+export function useHasScreen() {
+  const navigation = useNavigation();
+  const { routeNames } = (navigation.getParent() ?? navigation).getState();
+  return (name) => routeNames.includes(name);
+}

@@ -1,0 +1,58 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import Constants from 'expo-constants';
+import { useMemo, useState } from 'react';
+import { Header } from '../components/shell/Header';
+import { AccountStrip } from '../components/shell/Strips';
+import { useMode } from '../context/mode';
+import { navigationTheme } from '../theme/libraries';
+import { linkingFor } from './linking';
+import { ModeTabs } from './ModeTabs';
+import { overlays, screens } from './screens';
+
+const Stack = createNativeStackNavigator();
+
+const documentTitle = {
+  formatter: (options) => [options?.title, Constants.expoConfig?.name].filter(Boolean).join(' · '),
+};
+
+const StackHeader = ({ navigation, options }) => (
+  <Header title={options.title} onBack={navigation.goBack}>
+    {options.headerRight?.()}
+  </Header>
+);
+
+// Another ride or document is another screen, rather than new params for the one that is open.
+const idFromPath = (path) => {
+  const param = path.match(/:(\w+)/)?.[1];
+  return param && (({ params }) => params?.[param]);
+};
+
+export function AppNavigator() {
+  const { tabs } = useMode();
+  const [ready, setReady] = useState(false);
+  const linking = useMemo(() => linkingFor(tabs), [tabs]);
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      linking={linking}
+      documentTitle={documentTitle}
+      onReady={() => setReady(true)}
+    >
+      <AccountStrip />
+      <Stack.Navigator screenOptions={{ header: StackHeader }}>
+        <Stack.Screen name="Tabs" component={ModeTabs} options={{ headerShown: false }} />
+        {screens.map(({ name, component, title, path, options }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            getId={idFromPath(path)}
+            options={{ title, ...options }}
+          />
+        ))}
+      </Stack.Navigator>
+      {ready && overlays.map((Overlay, index) => <Overlay key={index} />)}
+    </NavigationContainer>
+  );
+}

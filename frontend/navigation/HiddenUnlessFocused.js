@@ -1,0 +1,2 @@
+// A phone detaches inactive tabs by itself.
+export const HiddenUnlessFocused = ({ children }) => children;

@@ -1,0 +1,69 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Bell } from '../components/shell/Bell';
+import { Header } from '../components/shell/Header';
+import { ModeSwitcher } from '../components/shell/ModeSwitcher';
+import { Icon } from '../components/ui';
+import { useMode } from '../context/mode';
+import { colors, column, space } from '../theme';
+import { HiddenUnlessFocused } from './HiddenUnlessFocused';
+import { screensNamed } from './screens';
+
+const BAR_HEIGHT = 60;
+
+const Tabs = createBottomTabNavigator();
+
+const TabHeader = ({ options }) => (
+  <HiddenUnlessFocused>
+    <Header title={options.title}>
+      <ModeSwitcher />
+      <Bell />
+    </Header>
+  </HiddenUnlessFocused>
+);
+
+export function ModeTabs() {
+  const { tabs } = useMode();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenLayout={({ children }) => <HiddenUnlessFocused fill>{children}</HiddenUnlessFocused>}
+      screenOptions={{
+        header: TabHeader,
+        tabBarActiveTintColor: colors.ink,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarHideOnKeyboard: true,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
+      }}
+    >
+      {screensNamed(tabs).map(({ name, component, title, icon, tabLabel = title, options }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title,
+            tabBarLabel: tabLabel,
+            tabBarAccessibilityLabel: tabLabel,
+            tabBarIcon: ({ color }) => <Icon name={icon} size={24} color={color} />,
+            ...options,
+          }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    ...column,
+    paddingTop: space.xs,
+    borderTopWidth: 0,
+    elevation: 0,
+    backgroundColor: colors.canvas,
+  },
+  label: { fontFamily: 'System', fontSize: 11, lineHeight: 14, fontWeight: '700' },
+});

@@ -1,0 +1,17 @@
+import { linkPrefixes, waitingLink } from '../services/links';
+import { screens } from './screens';
+
+const pathsOf = (list) => Object.fromEntries(list.map(({ name, path }) => [name, path]));
+
+/** A screen's link opens its tab if the mode has one. Otherwise it opens above the tabs. */
+export const linkingFor = (tabs) => ({
+  prefixes: linkPrefixes(),
+  getInitialURL: waitingLink,
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { path: '', screens: pathsOf(screens.filter(({ name }) => tabs.includes(name))) },
+      ...pathsOf(screens.filter(({ name }) => !tabs.includes(name))),
+    },
+  },
+});

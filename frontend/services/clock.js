@@ -1,0 +1,14 @@
+// A Date header counts whole seconds and ages in transit, so a small difference means nothing.
+const TOLERANCE_MS = 2500;
+
+let offset = 0;
+
+/** The server's time in milliseconds, so that a wrong phone clock cannot bend a countdown. */
+export const serverNow = () => Date.now() + offset;
+
+export function noteServerTime(dateHeader) {
+  const measured = Date.parse(dateHeader) + 500 - Date.now();
+  if (Math.abs(measured - offset) > TOLERANCE_MS) offset = measured;
+}
+
+export const deviceTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;

@@ -1,0 +1,4 @@
+// A browser gets its notifications over the socket while the page is open.
+export const registerForPush = async () => false;
+export const stopPush = async () => {};
+export const onPushTapped = () => () => {};

@@ -1,0 +1,9 @@
+const SCREENS_BY_KIND = { identity_decision: 'Identity', fleet: 'MyFleets' };
+
+/** The `[screen, params]` that a notification is about, or null if it is only news. */
+export function destinationOf({ kind, data }) {
+  if (data?.rideId) return ['Ride', { rideId: data.rideId }];
+  if (data?.documentId) return ['Document', { documentId: data.documentId }];
+  if (data?.fleetId) return ['MyFleets'];
+  return SCREENS_BY_KIND[kind] ? [SCREENS_BY_KIND[kind]] : null;
+}
