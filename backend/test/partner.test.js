@@ -235,14 +235,14 @@ describe('passport zones', () => {
 
   test('a passport is in date until the end of its last day', () => {
     const lastDay = { digits: 'matches', expiry: 'matches', birthDate: '1974-08-12' };
-    assert.deepEqual(judgeZone([sound], '2012-04-15'), lastDay);
-    assert.equal(judgeZone([sound], '2012-04-16').expiry, 'differs');
+    assert.deepEqual(judgeZone({ zone: [sound], print: [] }, '2012-04-15'), lastDay);
+    assert.equal(judgeZone({ zone: [sound], print: [] }, '2012-04-16').expiry, 'differs');
   });
 
-  test('failed check digits differ only when two readings agree', () => {
-    const { digits, expiry } = judgeZone([altered, altered], today);
+  test('failed check digits differ only when both engines agree', () => {
+    const { digits, expiry } = judgeZone({ zone: [altered], print: [altered] }, today);
     assert.deepEqual([digits, expiry], ['differs', 'unreadable']);
-    assert.equal(judgeZone([altered, []], today).digits, 'unreadable');
-    assert.equal(judgeZone([altered, sound], today).digits, 'matches');
+    assert.equal(judgeZone({ zone: [altered, altered], print: [] }, today).digits, 'unreadable');
+    assert.equal(judgeZone({ zone: [altered], print: [sound] }, today).digits, 'matches');
   });
 });

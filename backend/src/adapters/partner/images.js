@@ -32,7 +32,7 @@ export function turn({ data, width, height }, degrees) {
 }
 
 /** The band of the page that holds these boxes, with room for a line that was missed. */
-export async function cropAround(page, boxes) {
+export async function cropAround(page, boxes, outputWidth) {
   const { width, height } = await sharp(page).metadata();
   const lineHeight = Math.min(...boxes.map((box) => box.y1 - box.y0));
   const edges = (name) => boxes.map((box) => box[name]);
@@ -41,5 +41,5 @@ export async function cropAround(page, boxes) {
   const right = Math.min(width, Math.max(...edges('x1')) + 2 * lineHeight);
   const bottom = Math.min(height, Math.max(...edges('y1')) + 3 * lineHeight);
   const band = { left, top, width: right - left, height: bottom - top };
-  return encode(sharp(page).extract(band)).toBuffer();
+  return encode(sharp(page).extract(band).resize(outputWidth)).toBuffer();
 }

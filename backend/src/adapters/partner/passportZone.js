@@ -37,6 +37,11 @@ function parseDataLine(text) {
   };
 }
 
+export function addsUp(lines) {
+  const text = dataLineIn(lines);
+  return text !== null && parseDataLine(text).addsUp;
+}
+
 function zoneDate(digits, latestYear) {
   if (!/^\d{6}$/.test(digits)) return null;
   const [year, month, day] = digits.match(/../g);
@@ -44,17 +49,18 @@ function zoneDate(digits, latestYear) {
 }
 
 /**
- * Judges the zone from several readings of it. Check digits that fail count against the passport
- * only when two readings agree, since one misread character fails them too.
+ * Judges the zone from each engine's readings of it. Check digits that fail count against the
+ * passport only when both engines agree, since one misread character fails them too.
  */
 export function judgeZone(readings, today) {
   const thisYear = Number(today.slice(0, 4));
-  const texts = readings.map(dataLineIn).filter(Boolean);
-  const shapes = texts.map((text) => text.replaceAll('O', '0'));
-  const parsed = texts.map(parseDataLine);
-  const sound = parsed.find((zone) => zone.addsUp);
-  const agreed = parsed.find((zone, index) => shapes.lastIndexOf(shapes[index]) !== index);
-  const zone = sound ?? agreed;
+  const [first, second] = [readings.zone, readings.print].map((each) =>
+    each.map(dataLineIn).filter(Boolean),
+  );
+  const shapeOf = (text) => text.replaceAll('O', '0');
+  const agreed = first.find((text) => second.map(shapeOf).includes(shapeOf(text)));
+  const sound = [...first, ...second].map(parseDataLine).find((zone) => zone.addsUp);
+  const zone = sound ?? (agreed && parseDataLine(agreed));
   if (!zone) return { digits: 'unreadable', expiry: 'unreadable', birthDate: null };
 
   const expiryDate = zoneDate(zone.expiryDate, thisYear + MAX_YEARS_VALID);
