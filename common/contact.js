@@ -1,0 +1,20 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { cleanLine } from './text.js';
+
+// No quotes, commas or brackets: a mail library would read those as a list of recipients.
+const EMAIL = /^[\p{L}\p{N}.!#$%&'*+/=?^_`{|}~-]+@(?:[\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u;
+const MAX_CONTACT_LENGTH = 254;
+
+export const isEmail = (contact) => contact.includes('@');
+
+/** The one stored form of an e-mail address or phone number, or null if it is neither. */
+export function normaliseContact(typed, countryCode) {
+  const text = cleanLine(typed.normalize('NFKC')).replace(/’/g, "'").toLowerCase();
+  if (text.length > MAX_CONTACT_LENGTH) return null;
+  if (isEmail(text)) return EMAIL.test(text) ? text : null;
+
+  const digits = text.replace(/[\s().\p{Pd}/]/gu, '').replace(/^00/, '+');
+  const phone = parsePhoneNumberFromString(digits, { defaultCountry: countryCode, extract: false });
+  // Possible rather than valid: number ranges open faster than the library's tables are updated.
+  return phone?.isPossible() ? phone.number : null;
+}

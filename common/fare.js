@@ -1,0 +1,27 @@
+import Big from 'big.js';
+import { KM_PER_MILE, ROAD_FACTOR } from './geo.js';
+
+const KM_PER_UNIT = { km: 1, mi: KM_PER_MILE };
+
+/** Prices one trip at any driver's rates. Decimal throughout, rounded half up once. */
+export function farePricer(straightKm) {
+  const roadKm = Big(straightKm).times(ROAD_FACTOR);
+  return ({ baseFare, farePerKm }) =>
+    roadKm.times(farePerKm).plus(baseFare).toFixed(2, Big.roundHalfUp);
+}
+
+export const estimateFare = (rates, straightKm) => farePricer(straightKm)(rates);
+
+export const sameAmount = (one, other) => Big(one).eq(other);
+
+export const ratePerKm = (ratePerUnit, units) =>
+  Big(ratePerUnit).div(KM_PER_UNIT[units]).toFixed(4);
+
+export const ratePerUnit = (farePerKm, units) =>
+  Big(farePerKm).times(KM_PER_UNIT[units]).toFixed(2);
+
+const SYMBOLS = { GBP: '£', USD: '$', EUR: '€' };
+
+export const currencySymbol = (currency) => SYMBOLS[currency];
+
+export const formatMoney = (amount, currency) => `${SYMBOLS[currency]}${Big(amount).toFixed(2)}`;

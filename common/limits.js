@@ -1,0 +1,55 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+// Input
+export const MAX_JSON_KB = 100;
+export const MAX_IMAGE_MB = 10;
+export const MAX_IMAGE_BYTES = MAX_IMAGE_MB * 1024 * 1024;
+export const MAX_IMAGE_MEGAPIXELS = 60;
+export const MAX_DOCUMENT_IMAGES = 4;
+export const MAX_TEXT_LENGTH = 500;
+export const MIN_REASON_LENGTH = 10;
+export const MAX_SAVED_PLACES = 100;
+export const MAX_PAGE_SIZE = 100;
+export const DEFAULT_PAGE_SIZE = 50;
+
+// Accounts
+export const CODE_DIGITS = 6;
+export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
+export const CODE_TRIES = 5;
+export const CODES_PER_CONTACT_AND_ADDRESS = { count: 5, windowMs: 15 * MINUTE_MS };
+export const CODES_PER_CONTACT = { count: 20, windowMs: HOUR_MS };
+export const CODES_PER_ADDRESS_WINDOW_MS = 15 * MINUTE_MS;
+export const SESSION_LIFETIME_MS = 90 * DAY_MS;
+export const MIN_AGE = 18;
+export const DELETION_DUE_MONTHS = 1;
+
+// Documents
+export const REMINDER_THRESHOLDS = [30, 14, 7, 1];
+export const REMINDER_HOUR = 8;
+export const EXPIRING_DAYS = 30;
+
+// Offers
+export const OFFER_RADIUS_KM = 10;
+export const MAX_OFFERS = 20;
+export const MAX_SEATS = 16;
+export const OFFER_SILENCE_MS = 120 * SECOND_MS;
+export const OFFLINE_SILENCE_MS = 30 * MINUTE_MS;
+export const LOCATION_TIMEOUT_MS = 8 * SECOND_MS;
+
+// Rides
+export const MIN_TRIP_KM = 0.02;
+export const ANSWER_WINDOW_MS = 60 * SECOND_MS;
+export const STALLED_RIDE_MS = 2 * HOUR_MS;
+export const LONGEST_RIDE_MS = 12 * HOUR_MS;
+export const PIN_DIGITS = 4;
+export const PIN_TRIES = 5;
+export const NO_SHOW_WAIT_MS = 5 * MINUTE_MS;
+export const NO_SHOW_RADIUS_KM = 0.3;
+
+// Fleets
+export const INVITE_LIFETIME_MS = 7 * DAY_MS;
+export const INVITE_GUESSES = { count: 10, windowMs: 15 * MINUTE_MS };
+export const INVITES_PER_OPERATOR = { count: 200, windowMs: HOUR_MS };

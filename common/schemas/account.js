@@ -1,0 +1,36 @@
+import { MODES } from '../accounts.js';
+import { PUSH_TOPICS } from '../notifications.js';
+import { choice, code, contact, countryCode, form, line, listOf, timeZone } from './fields.js';
+
+export const contactSchema = form({ contact: contact(), countryCode: countryCode() });
+
+export const signInSchema = contactSchema.shape({
+  code: code('Code').required(),
+  timeZone: timeZone(),
+});
+
+const displayName = () => line('Name', 80);
+
+/** The profile form, which needs both fields. */
+export const profileSchema = form({
+  displayName: displayName().required(),
+  countryCode: countryCode().required(),
+});
+
+export const profileChangeSchema = form({
+  displayName: displayName().test(
+    'not blank',
+    'Name is required.',
+    (value, { originalValue }) => value !== undefined || originalValue === undefined,
+  ),
+  countryCode: countryCode(),
+  timeZone: timeZone(),
+  mutedTopics: listOf('Muted topics', choice('Topic', Object.keys(PUSH_TOPICS))),
+});
+
+export const modeSchema = form({ mode: choice('Mode', MODES).required() });
+
+export const deviceSchema = form({
+  token: line('Device token', 512).required(),
+  platform: choice('Platform', ['ios', 'android', 'web']).required(),
+});

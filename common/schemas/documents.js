@@ -1,0 +1,30 @@
+import { isCalendarDate } from '../calendar.js';
+import { DOCUMENT_TYPES } from '../documents.js';
+import { calendarDate, choice, flag, form, id, line, rule } from './fields.js';
+
+function expiryProblem(expiryDate, issueDate, today) {
+  if (!isCalendarDate(expiryDate)) return null;
+  if (isCalendarDate(issueDate) && expiryDate < issueDate) {
+    return 'The expiry date cannot be before the issue date.';
+  }
+  return expiryDate < today ? 'This document has already expired. Add a current one.' : null;
+}
+
+/** Validate with `context: {today}`, the date in the owner's zone. */
+export const documentSchema = form({
+  type: choice('Type', DOCUMENT_TYPES).required(),
+  issuer: line('Issuer', 120).required(),
+  number: rule(line('Number', 60), 'Number must contain letters or digits.', (number) =>
+    /[\p{L}\p{N}]/u.test(number),
+  ).required(),
+  issueDate: calendarDate('Issue date').required(),
+  expiryDate: calendarDate('Expiry date')
+    .required()
+    .test('in date', (expiryDate, { parent, options, createError }) => {
+      const message = expiryProblem(expiryDate, parent.issueDate, options.context.today);
+      return !message || createError({ message });
+    }),
+  vehicleId: id('Vehicle'),
+});
+
+export const archiveSchema = form({ replacedById: id('Replacement'), confirm: flag('Confirm') });

@@ -1,0 +1,32 @@
+import { MAX_SEATS } from '../limits.js';
+import { amount, flag, form, id, line, point, pointFields, wholeNumber } from './fields.js';
+
+export const vehicleSchema = form({
+  make: line('Make', 40).required(),
+  model: line('Model', 40).required(),
+  colour: line('Colour', 30).required(),
+  plate: line('Plate', 16)
+    .transform((plate) => plate?.toUpperCase?.() ?? plate)
+    .required(),
+  seats: wholeNumber('Passenger seats', 1, MAX_SEATS).required(),
+  fleetId: id('Fleet'),
+});
+
+const baseFare = () => amount('Base fare', { max: 1000 });
+const MAX_RATE = 100;
+
+/** The fares form, where the rate is per mile or per km as the driver's country has it. */
+export const faresSchema = form({
+  baseFare: baseFare().required(),
+  rate: amount('Rate', { max: MAX_RATE }).required(),
+});
+
+export const offerSchema = form({
+  online: flag('Online').required(),
+  vehicleId: id('Vehicle'),
+  baseFare: baseFare(),
+  farePerKm: amount('Fare per km', { decimals: 4, max: MAX_RATE }),
+  location: point('Location'),
+});
+
+export const positionSchema = form(pointFields);

@@ -1,0 +1,17 @@
+import { AUDIT_ACTIONS, OUTCOMES, STAFF_ROLES } from '../accounts.js';
+import { choice, form, id, line, pageFields, reasonSchema } from './fields.js';
+
+export const decisionSchema = reasonSchema.shape({
+  outcome: choice('Outcome', OUTCOMES).required(),
+});
+
+export const roleSchema = reasonSchema.shape({ staffRole: choice('Role', STAFF_ROLES).required() });
+
+export const usersQuery = form({ ...pageFields, q: line('Search', 254) });
+
+export const auditQuery = form({
+  ...pageFields,
+  actorId: id('Actor'),
+  targetId: id('Target'),
+  action: choice('Action', AUDIT_ACTIONS),
+});

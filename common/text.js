@@ -1,0 +1,32 @@
+// Control characters, half surrogates and direction overrides: never meant, and they can disguise text.
+const UNPRINTABLE = /[\p{Cc}\p{Cs}\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/gu;
+
+// Letters that Unicode does not split into a base letter and an accent.
+const PLAIN_LETTERS = { ł: 'l', ø: 'o', đ: 'd', ð: 'd', ħ: 'h', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };
+
+export const cleanParagraphs = (text) =>
+  text
+    .normalize('NFC')
+    .replace(UNPRINTABLE, (character) => ({ '\n': '\n', '\t': ' ' })[character] ?? '')
+    .trim();
+
+export const cleanLine = (text) => cleanParagraphs(text).replace(/\s+/g, ' ');
+
+/** Text as it is compared in searches: lower case, with no accents or punctuation. */
+export const foldText = (text) =>
+  text
+    .replace(/['’‘ʼ`´]/g, '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/\p{M}/gu, '')
+    .replace(/[łøđðħıßæœ]/g, (letter) => PLAIN_LETTERS[letter])
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim();
+
+/** A code however it was typed or pasted: any case, with spaces or dashes. */
+export const compactCode = (text) =>
+  cleanLine(text.normalize('NFKC'))
+    .replace(/[\s\p{Pd}]/gu, '')
+    .toUpperCase();
+
+export const countOf = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
