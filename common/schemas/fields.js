@@ -2,6 +2,7 @@ import * as yup from 'yup';
 import { isCalendarDate, isTimeZone } from '../calendar.js';
 import { normaliseContact } from '../contact.js';
 import { COUNTRY_CODES } from '../countries.js';
+import { parsePoint } from '../geo.js';
 import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, MAX_TEXT_LENGTH, MIN_REASON_LENGTH } from '../limits.js';
 import { cleanLine, cleanParagraphs, compactCode } from '../text.js';
 
@@ -163,6 +164,16 @@ export const point = (label, moreFields) =>
   form({ ...pointFields, ...moreFields })
     .label(label)
     .default(undefined);
+
+export const pointTextMessage = (name) =>
+  `${name} must be LAT,LNG, with a latitude from -90 to 90 and a longitude from -180 to 180.`;
+
+/** A point written "LAT,LNG" in a query string. */
+export const pointText = (name) =>
+  yup
+    .mixed((value) => typeof value === 'object' && 'lat' in value)
+    .typeError(pointTextMessage(name))
+    .transform((text) => (text ? (parsePoint(text) ?? text) : undefined));
 
 export const addressText = () => line('Address', 200);
 

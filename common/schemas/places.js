@@ -1,4 +1,4 @@
-import { addressText, form, line, point } from './fields.js';
+import { addressText, form, line, point, pointText } from './fields.js';
 
 const label = () => line('Label', 40);
 
@@ -16,3 +16,5 @@ export const savedPlaceChangeSchema = form({
 }).test('not empty', 'Give a label, a location or an address to change.', (change) =>
   Object.values(change).some((value) => value !== undefined),
 );
+
+export const placesQuery = form({ q: line('Search', 200), near: pointText('near') });

@@ -13,6 +13,7 @@ import {
   pageFields,
   paragraph,
   point,
+  pointText,
   rule,
   wholeNumber,
 } from './fields.js';
@@ -55,3 +56,5 @@ export const ridesQuery = form({
   live: flag('Live'),
   status: choice('Status', ['completed', 'not_completed']),
 });
+
+export const trustedDriversQuery = form({ ...pageFields, pickup: pointText('pickup') });

@@ -1,0 +1,43 @@
+import { systemClock } from './src/adapters/clock.js';
+import { createCodeSender } from './src/adapters/codeSender.js';
+import { createDiskFileStore, createMemoryFileStore } from './src/adapters/fileStore.js';
+import { createImagePartner } from './src/adapters/partner/index.js';
+import { createPushGateway } from './src/adapters/pushGateway.js';
+import { createQueuedPushSender } from './src/adapters/pushSender.js';
+import { createRateLimits } from './src/adapters/rateLimits.js';
+import { createVault, loadMasterKey } from './src/adapters/vault.js';
+import { isInMemory, openDatabase } from './src/config/database.js';
+import { createLogger } from './src/config/logger.js';
+
+/** Everything that services need from outside. `overrides` swaps any adapter. */
+export async function openParts(settings, overrides = {}) {
+  const logger = overrides.logger ?? createLogger(settings);
+  const clock = overrides.clock ?? systemClock;
+  const database = await openDatabase(settings, logger);
+  const { db, pool } = database;
+  const hasData = await db.selectFrom('users').select('id').limit(1).executeTakeFirst();
+  const masterKey = await loadMasterKey(settings, hasData).catch(async (error) => {
+    await database.close();
+    throw error;
+  });
+  const vault = createVault(masterKey);
+
+  return {
+    settings,
+    logger,
+    clock,
+    database,
+    db,
+    pool,
+    vault,
+    rateLimits: createRateLimits(pool, vault, settings),
+    fileStore: isInMemory(settings)
+      ? createMemoryFileStore()
+      : createDiskFileStore(settings.dataDir, vault),
+    codeSender: createCodeSender(settings),
+    pushSender: createQueuedPushSender(db, clock),
+    pushGateway: createPushGateway(settings),
+    partner: createImagePartner(),
+    ...overrides,
+  };
+}

@@ -1,0 +1,52 @@
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { createServer } from 'node:http';
+import path from 'node:path';
+import { buildApp } from './app.js';
+import { openParts } from './parts.js';
+import { createJobs } from './src/jobs/index.js';
+import { createLiveChannel } from './src/socket/index.js';
+import { StartupError } from './src/utils/errors.js';
+
+async function listen(httpServer, { host, port }) {
+  httpServer.listen(port, host);
+  await once(httpServer, 'listening').catch((error) => {
+    throw new StartupError(`Cannot listen on ${host}:${port} (${error.code}). Set PORT or HOST.`);
+  });
+  const shownHost = { '0.0.0.0': '127.0.0.1', '::': '127.0.0.1' }[host] ?? host;
+  return `http://${shownHost.includes(':') ? `[${shownHost}]` : shownHost}:${httpServer.address().port}`;
+}
+
+/**
+ * Migrates, catches up on due work, then listens.
+ * With `scheduled: false` nothing runs on a timer, and the caller runs `jobs` by name.
+ */
+export async function startServer(
+  settings,
+  { overrides, extraRoutes = [], scheduled = true } = {},
+) {
+  const parts = await openParts(settings, overrides);
+  parts.live = createLiveChannel(parts);
+  parts.jobs = createJobs(parts);
+
+  const servesWeb = existsSync(path.join(settings.webDir, 'index.html'));
+  const httpServer = createServer(buildApp(parts, { extraRoutes, servesWeb }));
+  parts.live.attach(httpServer);
+
+  async function close() {
+    const socketsClosed = parts.live.close();
+    httpServer.closeAllConnections();
+    await Promise.all([socketsClosed, parts.jobs.stop(), parts.partner.close()]);
+    await parts.database.close();
+  }
+
+  try {
+    await parts.jobs.catchUp();
+    const url = await listen(httpServer, settings);
+    if (scheduled) parts.jobs.start();
+    return { url, servesWeb, parts, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

@@ -1,0 +1,47 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import { StartupError } from '../utils/errors.js';
+import { migrate } from './migrate.js';
+
+// Counts fit a number, and a calendar date must never become an instant.
+const PARSERS = { [pg.types.builtins.INT8]: Number, [pg.types.builtins.DATE]: String };
+
+export const isInMemory = ({ databaseUrl }) => Boolean(databaseUrl?.startsWith('memory:'));
+
+async function openServerPool(connectionString, logger) {
+  const getTypeParser = (oid, format) => PARSERS[oid] ?? pg.types.getTypeParser(oid, format);
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: 15_000,
+    types: { getTypeParser },
+  });
+  // Without listeners, a database restart would take this process down with it.
+  const report = (err) => logger.error({ err }, 'A database connection was lost');
+  pool.on('error', () => {}).on('connect', (client) => client.on('error', report));
+  await pool.query('select 1').catch((error) => {
+    throw new StartupError(`Cannot open DATABASE_URL: ${error.message || error.code}`);
+  });
+  return pool;
+}
+
+async function openEmbedded(settings) {
+  const { openEmbeddedPool } = await import('./embeddedPool.js');
+  return openEmbeddedPool(isInMemory(settings) ? undefined : settings.dataDir, PARSERS);
+}
+
+/** A migrated database: `db` builds queries, and `pool` runs the hot prepared statements. */
+export async function openDatabase(settings, logger) {
+  const embedded = !settings.databaseUrl || isInMemory(settings);
+  const pool = await (embedded
+    ? openEmbedded(settings)
+    : openServerPool(settings.databaseUrl, logger));
+  await migrate(pool).catch(async (error) => {
+    await pool.end();
+    throw error;
+  });
+  const db = new Kysely({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  return { db, pool, embedded, close: () => pool.end() };
+}

@@ -1,0 +1,27 @@
+import { ApiError, notFound, problem } from '../utils/errors.js';
+
+const BODY_PARSER_CODES = {
+  'entity.too.large': 'body_too_large',
+  'entity.parse.failed': 'malformed_json',
+  'charset.unsupported': 'unsupported_body',
+  'encoding.unsupported': 'unsupported_body',
+};
+
+function asApiError(error) {
+  if (error instanceof ApiError) return error;
+  const isClientFault = error.status >= 400 && error.status < 500;
+  return problem(
+    isClientFault ? (BODY_PARSER_CODES[error.type] ?? 'malformed_request') : 'internal',
+  );
+}
+
+export const answerUnknownRoute = (req, res, next) => next(notFound('route'));
+
+export const answerError = (logger) => (error, req, res, next) => {
+  if (res.headersSent) return next(error);
+  const { status, code, message, details } = asApiError(error);
+  // The route's pattern, not its address, which can hold what someone searched for.
+  if (code === 'internal') logger.error({ err: error, route: req.route?.path }, 'A request failed');
+  if (details.retryAfterSeconds) res.set('Retry-After', details.retryAfterSeconds);
+  res.status(status).json({ error: { code, message, ...details } });
+};

@@ -1,0 +1,49 @@
+import { promisify } from 'node:util';
+import express from 'express';
+import { ValidationError } from 'yup';
+import { dateIn } from '#common/calendar.js';
+import { MAX_JSON_KB } from '#common/limits.js';
+import { UUID } from '#common/schemas/fields.js';
+import { problem } from '../utils/errors.js';
+
+const parseJson = promisify(
+  express.json({
+    limit: `${MAX_JSON_KB}kb`,
+    // Null means "not given", and a key such as "toString" would break the validators.
+    reviver: (key, value) => (value === null || key in Object.prototype ? undefined : value),
+  }),
+);
+
+export async function readJson(req, res) {
+  await parseJson(req, res);
+  const sentSomethingElse = req.body === undefined && Number(req.headers['content-length']) > 0;
+  if (sentSomethingElse) throw problem('unsupported_body');
+}
+
+/** Every parameter in a path is an id. */
+export function readIds(params) {
+  const ids = {};
+  for (const [name, value] of Object.entries(params)) {
+    if (!UUID.test(value)) throw problem('malformed_id');
+    ids[name] = value.toLowerCase();
+  }
+  return ids;
+}
+
+/** `schema` is a yup schema, or a plain function where yup is too slow. */
+export function validate(schema, values, { clock }, user) {
+  if (typeof schema === 'function') return schema(values);
+  const context = {
+    get today() {
+      return dateIn(clock.now(), user.timeZone);
+    },
+  };
+  try {
+    return schema.validateSync(values, { abortEarly: false, context });
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    const fields = {};
+    for (const { path, message } of error.inner) fields[path || 'body'] ??= message;
+    throw problem('invalid_input', { message: Object.values(fields).join(' '), fields });
+  }
+}

@@ -1,0 +1,35 @@
+import { later } from '#common/calendar.js';
+import { INVITE_LIFETIME_MS } from '#common/limits.js';
+import { pick } from '../utils/rows.js';
+
+export const inviteExpiry = (member) => later(member.invitedAt, INVITE_LIFETIME_MS);
+
+export const presentFleet = (fleet) => pick(fleet, ['id', 'operatorId', 'name', 'createdAt']);
+
+const membershipFields = (member) =>
+  pick(member, [
+    'id',
+    'fleetId',
+    'driverId',
+    'status',
+    'compliance',
+    'complianceCause',
+    'suspensionReason',
+    'invitedAt',
+    'joinedAt',
+  ]);
+
+/** A roster row as its operator sees it: a member, or an invite that is still open. */
+export const presentMember = (member) => ({
+  ...membershipFields(member),
+  contact: member.contact,
+  displayName: member.displayName ?? null,
+  inviteCode: member.status === 'invited' ? member.inviteCode : null,
+  expiresAt: member.status === 'invited' ? inviteExpiry(member) : null,
+});
+
+/** The same row as its driver sees it. */
+export const presentMembership = (member) => ({
+  ...membershipFields(member),
+  fleetName: member.fleetName,
+});

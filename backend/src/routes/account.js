@@ -1,0 +1,38 @@
+import {
+  contactSchema,
+  deviceSchema,
+  modeSchema,
+  profileChangeSchema,
+  signInSchema,
+} from '#common/schemas/account.js';
+import { pageQuery } from '#common/schemas/fields.js';
+import { requestDeletion } from '../services/accounts/deletion.js';
+import { exportMyData } from '../services/accounts/export.js';
+import { addMode, changeProfile, showMe } from '../services/accounts/profile.js';
+import { signOut } from '../services/accounts/sessions.js';
+import { limitCodes, sendCode, signIn } from '../services/accounts/signIn.js';
+import { countUnread, listNotifications, markInboxRead } from '../services/notifications.js';
+import { registerDevice } from '../services/pushes.js';
+import { checkHealth, showConfig } from '../services/status.js';
+import { get, patch, post, put } from './route.js';
+
+export const accountRoutes = [
+  get('/health', { access: 'public' }, checkHealth),
+  get('/config', { access: 'public' }, showConfig),
+  post(
+    '/auth/code',
+    { access: 'public', body: contactSchema, limit: limitCodes, transaction: false },
+    sendCode,
+  ),
+  post('/auth/verify', { access: 'public', body: signInSchema }, signIn),
+  post('/auth/sign-out', { access: 'signedIn' }, signOut),
+  get('/me', {}, showMe),
+  patch('/me', { body: profileChangeSchema }, changeProfile),
+  post('/me/modes', { body: modeSchema }, addMode),
+  post('/me/deletion-request', { access: 'signedIn' }, requestDeletion),
+  get('/me/export', {}, exportMyData),
+  post('/devices', { body: deviceSchema }, registerDevice),
+  get('/notifications', { query: pageQuery }, listNotifications),
+  get('/notifications/unread', {}, countUnread),
+  put('/notifications/read', {}, markInboxRead),
+];

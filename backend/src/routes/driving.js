@@ -1,0 +1,28 @@
+import { offerSchema, positionSchema, vehicleSchema } from '#common/schemas/driving.js';
+import { pageQuery } from '#common/schemas/fields.js';
+import { saveOffer, showMyOffer } from '../services/drivers/offer.js';
+import { searchOffers } from '../services/drivers/offerSearch.js';
+import { reportPosition } from '../services/drivers/position.js';
+import { showDriver } from '../services/drivers/profile.js';
+import { showDriverSummary } from '../services/drivers/summary.js';
+import { showMyTrustScore } from '../services/drivers/trust.js';
+import { addVehicle, listVehicles, retireVehicle } from '../services/drivers/vehicles.js';
+import { offersQuery } from './offersQuery.js';
+import { get, post, put, remove } from './route.js';
+
+export const drivingRoutes = [
+  get('/offers', { query: offersQuery }, searchOffers),
+  put(
+    '/me/position',
+    { access: 'activeOrOnRide', body: positionSchema, transaction: false },
+    reportPosition,
+  ),
+  get('/me/offer', {}, showMyOffer),
+  put('/me/offer', { body: offerSchema }, saveOffer),
+  get('/me/driver-summary', {}, showDriverSummary),
+  get('/me/trust-score', {}, showMyTrustScore),
+  get('/drivers/:id', {}, showDriver),
+  get('/vehicles', { query: pageQuery }, listVehicles),
+  post('/vehicles', { body: vehicleSchema, creates: true }, addVehicle),
+  remove('/vehicles/:id', {}, retireVehicle),
+];

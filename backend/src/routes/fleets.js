@@ -1,0 +1,41 @@
+import { contactSchema } from '#common/schemas/account.js';
+import { pageQuery, reasonSchema } from '#common/schemas/fields.js';
+import { fleetSchema, inviteCodeSchema, rosterQuery } from '#common/schemas/fleets.js';
+import { createFleet, listFleets } from '../services/fleets/fleets.js';
+import {
+  acceptInvite,
+  inviteDriver,
+  limitGuesses,
+  limitInvites,
+  revokeInvite,
+} from '../services/fleets/invites.js';
+import {
+  leaveFleet,
+  listMyMemberships,
+  reinstateMember,
+  suspendMember,
+} from '../services/fleets/members.js';
+import { listRoster, showCompliance } from '../services/fleets/roster.js';
+import { get, post, put, remove } from './route.js';
+
+export const fleetRoutes = [
+  get('/fleets', { query: pageQuery }, listFleets),
+  post('/fleets', { body: fleetSchema, creates: true }, createFleet),
+  post(
+    '/fleets/:id/invites',
+    { body: contactSchema, limit: limitInvites, creates: true },
+    inviteDriver,
+  ),
+  remove('/fleets/:id/invites/:inviteId', {}, revokeInvite),
+  post(
+    '/fleet-invites/accept',
+    { body: inviteCodeSchema, limit: limitGuesses, creates: true },
+    acceptInvite,
+  ),
+  get('/fleets/:id/roster', { query: rosterQuery }, listRoster),
+  get('/fleets/:id/compliance', {}, showCompliance),
+  put('/fleets/:id/members/:driverId/suspend', { body: reasonSchema }, suspendMember),
+  put('/fleets/:id/members/:driverId/reinstate', { body: reasonSchema }, reinstateMember),
+  get('/me/fleets', { query: pageQuery }, listMyMemberships),
+  remove('/me/fleets/:id', {}, leaveFleet),
+];

@@ -1,0 +1,25 @@
+import { pageQuery, reasonSchema } from '#common/schemas/fields.js';
+import { auditQuery, decisionSchema, roleSchema, usersQuery } from '#common/schemas/staff.js';
+import { changeRole, reinstateUser, suspendUser } from '../services/accounts/administration.js';
+import { listDeletionRequests } from '../services/accounts/deletion.js';
+import { findUsers, listComments, showUser } from '../services/accounts/directory.js';
+import { eraseUser } from '../services/accounts/erasure.js';
+import { listAuditEntries } from '../services/audit.js';
+import { decide } from '../services/reviews/decisions.js';
+import { listReviews, showReview } from '../services/reviews/queue.js';
+import { get, put } from './route.js';
+
+export const staffRoutes = [
+  get('/reviews', { access: 'staff', query: pageQuery }, listReviews),
+  get('/reviews/:id', { access: 'staff' }, showReview),
+  put('/reviews/:id/decide', { access: 'staff', body: decisionSchema }, decide),
+  get('/deletion-requests', { access: 'staff', query: pageQuery }, listDeletionRequests),
+  get('/users', { access: 'admin', query: usersQuery }, findUsers),
+  get('/users/:id', { access: 'staff' }, showUser),
+  get('/users/:id/comments', { access: 'staff', query: pageQuery }, listComments),
+  put('/users/:id/role', { access: 'admin', body: roleSchema }, changeRole),
+  put('/users/:id/suspend', { access: 'admin', body: reasonSchema }, suspendUser),
+  put('/users/:id/reinstate', { access: 'admin', body: reasonSchema }, reinstateUser),
+  put('/users/:id/erase', { access: 'admin', body: reasonSchema }, eraseUser),
+  get('/audit-entries', { access: 'admin', query: auditQuery }, listAuditEntries),
+];

@@ -1,0 +1,21 @@
+import { presentFleet } from '../../presenters/fleets.js';
+import { readPage } from '../../utils/paging.js';
+import { insertRow } from '../../utils/rows.js';
+import { enableMode } from '../accounts/profile.js';
+import { lockActiveCaller, requireVerified } from '../accounts/users.js';
+
+export const listFleets = async ({ db, user }, page) =>
+  (
+    await readPage(db.selectFrom('fleets').selectAll().where('operatorId', '=', user.id), page, {
+      order: 'asc',
+    })
+  ).map(presentFleet);
+
+export async function createFleet(unit, { name }) {
+  const operator = await lockActiveCaller(unit);
+  requireVerified(operator);
+  await enableMode(unit, operator, 'fleet_operator');
+  return presentFleet(
+    await insertRow(unit.db, 'fleets', { operatorId: operator.id, name, createdAt: unit.now }),
+  );
+}

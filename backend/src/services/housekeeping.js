@@ -1,0 +1,26 @@
+import { later } from '#common/calendar.js';
+import { DAY_MS } from '#common/limits.js';
+
+export async function clearExpiredRows({ db, clock, live }) {
+  const now = clock.now();
+  const dayAgo = later(now, -DAY_MS);
+  await db.deleteFrom('signInCodes').where('expiresAt', '<', now).execute();
+  await db.deleteFrom('rateLimits').where('expire', '<', dayAgo.getTime()).execute();
+  await db.deleteFrom('storedReplies').where('createdAt', '<', dayAgo).execute();
+  await db.deleteFrom('pushQueue').where('createdAt', '<', dayAgo).execute();
+  const ended = await db
+    .deleteFrom('sessions')
+    .where('expiresAt', '<', now)
+    .returning('id')
+    .execute();
+  for (const { id } of ended) live.endSession(id);
+}
+
+/** The embedded database has no autovacuum. It blocks while it works, so only stale tables get one. */
+export async function vacuumEmbedded({ database, pool }) {
+  if (!database.embedded) return;
+  const { rows } = await pool.query(`
+    select relid::regclass::text as name from pg_stat_user_tables
+    where n_dead_tup + n_mod_since_analyze > 50 + n_live_tup / 10`);
+  for (const { name } of rows) await pool.query(`vacuum analyze ${name}`);
+}

@@ -1,0 +1,44 @@
+import { MAX_SAVED_PLACES } from '#common/limits.js';
+import { notYours, problem } from '../../utils/errors.js';
+import { readPage } from '../../utils/paging.js';
+import { countRows, getRow, insertRow, pick, updateRow } from '../../utils/rows.js';
+import { lockActiveCaller } from '../accounts/users.js';
+
+export const presentSavedPlace = (place) => ({
+  ...pick(place, ['id', 'userId', 'label', 'addressText']),
+  location: pick(place, ['lat', 'lng']),
+});
+
+export const savedPlacesOf = ({ db, user }) =>
+  db.selectFrom('savedPlaces').where('userId', '=', user.id);
+
+async function requireOwnPlace({ db, user }, id) {
+  const place = await getRow(db, 'savedPlaces', id, 'saved place');
+  if (place.userId !== user.id) throw notYours('saved place');
+}
+
+export const listSavedPlaces = async (unit, page) =>
+  (await readPage(savedPlacesOf(unit).selectAll(), page, { order: 'asc' })).map(presentSavedPlace);
+
+export async function addSavedPlace(unit, { label, location, addressText = label }) {
+  const user = await lockActiveCaller(unit);
+  if ((await countRows(savedPlacesOf(unit))) >= MAX_SAVED_PLACES)
+    throw problem('saved_places_full');
+  return presentSavedPlace(
+    await insertRow(unit.db, 'savedPlaces', { userId: user.id, label, addressText, ...location }),
+  );
+}
+
+export async function changeSavedPlace(unit, { id, location, ...changes }) {
+  await lockActiveCaller(unit);
+  await requireOwnPlace(unit, id);
+  return presentSavedPlace(
+    await updateRow(unit.db, 'savedPlaces', id, { ...changes, ...location }),
+  );
+}
+
+export async function deleteSavedPlace(unit, { id }) {
+  await lockActiveCaller(unit);
+  await requireOwnPlace(unit, id);
+  await unit.db.deleteFrom('savedPlaces').where('id', '=', id).execute();
+}

@@ -1,0 +1,21 @@
+import { DEADLINES } from '#common/rideSteps.js';
+import { transactEach } from '../unit.js';
+import { liveRides, lockRide } from './records.js';
+import { applyStep } from './transitions.js';
+
+/** Applies a locked ride's deadline if it has passed, and returns the ride as it then is. */
+export async function enforceDeadline(unit, ride) {
+  if (!ride.deadlineAt || ride.deadlineAt > unit.now) return ride;
+  const { step, reason } = DEADLINES[ride.status];
+  return (await applyStep(unit, ride.id, { step, actor: 'server', reason })) ?? ride;
+}
+
+export async function enforceDeadlines(parts) {
+  const overdue = await liveRides(parts)
+    .select(['id', 'passengerId', 'driverId'])
+    .where('deadlineAt', '<=', parts.clock.now())
+    .execute();
+  await transactEach(parts, overdue, async (unit, row) =>
+    enforceDeadline(unit, (await lockRide(unit, row)).ride),
+  );
+}

@@ -1,0 +1,24 @@
+import { problem } from '../../utils/errors.js';
+import { updateRow } from '../../utils/rows.js';
+import { updateTrustRecord } from '../drivers/trust.js';
+import { showRide } from './history.js';
+import { getOwnRide, lockRide } from './records.js';
+
+export async function rateRide(unit, { id, rating, tags = [], comment }) {
+  const { ride } = await lockRide(unit, await getOwnRide(unit, id));
+  if (ride.passengerId !== unit.user.id) throw problem('passenger_only');
+  if (ride.status !== 'completed') throw problem('ride_not_completed');
+  if (ride.rating !== null) throw problem('already_rated');
+
+  // updatedAt stays, and nothing is announced: the driver is not told which ride was rated.
+  await updateRow(unit.db, 'rides', id, { rating, ratingTags: tags, ratingComment: comment });
+  await updateTrustRecord(unit, ride.driverId, ({ ratingCount, ratingSum, tagTotals }) => ({
+    ratingCount: ratingCount + 1,
+    ratingSum: ratingSum + rating,
+    tagTotals: {
+      ...tagTotals,
+      ...Object.fromEntries(tags.map((tag) => [tag, (tagTotals[tag] ?? 0) + 1])),
+    },
+  }));
+  return showRide(unit, { id });
+}

@@ -1,0 +1,77 @@
+import { PIN_TRIES } from '#common/limits.js';
+import { CANCEL_REASONS, canTakeStep, isLive, noShowObstacle } from '#common/rideSteps.js';
+import { countOf, foldText } from '#common/text.js';
+import { presentRide } from '../../presenters/rides.js';
+import { invalidField, problem } from '../../utils/errors.js';
+import { updateRow } from '../../utils/rows.js';
+import { refreshStanding } from '../drivers/standing.js';
+import { enforceDeadline } from './deadlines.js';
+import { getOwnRide, lockRide, readRide } from './records.js';
+import { applyStep, declineWaiting } from './transitions.js';
+
+const STATUS_PHRASES = {
+  requested: 'is waiting for an answer',
+  accepted: 'has been accepted',
+  arrived: 'is waiting to start',
+  in_progress: 'is in progress',
+  completed: 'is already completed',
+  cancelled: 'has been cancelled',
+  declined: 'was declined or ran out of time',
+};
+
+const illegalStep = (step, actor, ride) =>
+  problem('illegal_step', {
+    message: `This ride ${STATUS_PHRASES[ride.status]}, so the ${actor} cannot ${step} now.`,
+    status: ride.status,
+  });
+
+/** Applies what time has already decided, so that no step ever waits for a job. */
+async function catchUp(unit, { ride, driver }) {
+  const current = await enforceDeadline(unit, ride);
+  if (current.covered || !isLive(current)) return current;
+  await refreshStanding(unit, driver);
+  return readRide(unit, ride.id);
+}
+
+/** A reason is one of the actor's codes, or their own words, which stay off the permanent event. */
+function readCancellation(unit, ride, actor, { reason, note }) {
+  if (!reason && actor === 'driver') throw invalidField('reason', 'Give a reason for cancelling.');
+  if (!reason) return { note };
+  const code = foldText(reason).replaceAll(' ', '_');
+  if (!Object.hasOwn(CANCEL_REASONS[actor], code)) {
+    return { reason: 'other', note: [reason, note].filter(Boolean).join('\n') };
+  }
+  const obstacle = code === 'no_show' && noShowObstacle(presentRide(ride, unit.user.id), unit.now);
+  if (obstacle) throw problem('no_show_too_soon', { message: obstacle });
+  return { reason: code, note };
+}
+
+async function countWrongPin(unit, ride) {
+  const wrongPins = ride.wrongPins + 1;
+  await updateRow(unit.db, 'rides', ride.id, { wrongPins });
+  if (wrongPins < PIN_TRIES) {
+    const message = `That PIN is wrong. ${countOf(PIN_TRIES - wrongPins, 'attempt')} left.`;
+    return problem('wrong_pin', { message, fields: { pin: message } });
+  }
+  await applyStep(unit, ride.id, { step: 'cancel', actor: 'server', reason: 'wrong_pins' });
+  return problem('too_many_pins');
+}
+
+// Refusals are returned rather than thrown where a deadline or a wrong PIN has to be kept.
+export const takeStep = (step) => async (unit, input) => {
+  const ride = await catchUp(unit, await lockRide(unit, await getOwnRide(unit, input.id)));
+  const actor = unit.user.id === ride.passengerId ? 'passenger' : 'driver';
+
+  const latest = ride.events.at(-1);
+  if (latest.step === step && latest.actor === actor) return presentRide(ride, unit.user.id);
+  if (!canTakeStep(step, actor, ride.status)) return illegalStep(step, actor, ride);
+
+  if (step === 'start' && ride.pin) {
+    if (!input.pin) throw invalidField('pin', 'Ask the passenger for their PIN.');
+    if (input.pin !== ride.pin) return countWrongPin(unit, ride);
+  }
+  const cancellation = step === 'cancel' && readCancellation(unit, ride, actor, input);
+  const moved = await applyStep(unit, ride.id, { step, actor, ...cancellation });
+  if (step === 'accept') await declineWaiting(unit, ride.driverId, 'driver_busy');
+  return presentRide(moved, unit.user.id);
+};

@@ -1,0 +1,9 @@
+export async function checkHealth({ pool }) {
+  await pool.query('select 1');
+  return { status: 'ok' };
+}
+
+export const showConfig = ({ settings }) => ({
+  mapTilesUrl: settings.mapTilesUrl ?? null,
+  demo: settings.demo ?? null,
+});

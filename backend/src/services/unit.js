@@ -1,0 +1,51 @@
+import { ApiError } from '../utils/errors.js';
+
+/*
+ * A service takes a unit of work: the server's parts, plus `user` (null for the server itself)
+ * and `now`. In a transaction, `db` is that transaction and the unit has two hooks.
+ */
+
+export const withoutTransaction = (parts, user, work) =>
+  work({ ...parts, user, now: parts.clock.now() });
+
+async function runEach(effects, logger) {
+  for (const effect of effects) {
+    try {
+      await effect();
+    } catch (err) {
+      logger.error({ err }, 'A follow-up to a transaction failed');
+    }
+  }
+}
+
+/** Work that throws is undone. Work that returns an ApiError is kept, and then that is thrown. */
+export async function transact(parts, user, work) {
+  const afterCommit = [];
+  const onRollback = [];
+  const result = await parts.db
+    .transaction()
+    .execute((db) =>
+      work({
+        ...parts,
+        db,
+        user,
+        now: parts.clock.now(),
+        afterCommit: (effect) => afterCommit.push(effect),
+        onRollback: (effect) => onRollback.push(effect),
+      }),
+    )
+    .catch(async (error) => {
+      await runEach(onRollback, parts.logger);
+      throw error;
+    });
+  await runEach(afterCommit, parts.logger);
+  if (result instanceof ApiError) throw result;
+  return result;
+}
+
+/** One transaction of the server's own per item, so that one failure holds up no others. */
+export const transactEach = (parts, items, work) =>
+  runEach(
+    items.map((item) => () => transact(parts, null, (unit) => work(unit, item))),
+    parts.logger,
+  );
