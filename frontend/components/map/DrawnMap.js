@@ -1,0 +1,140 @@
+import { createContext, use, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, shadows, size, space } from '../../theme';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+import { Bearings, MapFoot } from './Bearings';
+import { clampZoom, middleOf, project, shift, toScreen } from './camera';
+import { centredOn, mapColors, ROUTE_WIDTH } from './mapStyle';
+import { Marks } from './Marks';
+
+const GRID_STEP = 64;
+const ZOOM_BUTTONS = [
+  { label: 'Zoom in', icon: 'plus', by: 1 },
+  { label: 'Zoom out', icon: 'minus', by: -1 },
+];
+
+const Placement = createContext(null);
+
+function Anchor({ point, box, layer, onPress, children }) {
+  const place = use(Placement);
+  const touches = onPress ? styles.childTouches : styles.noTouches;
+  return (
+    <View style={[styles.anchor, touches, centredOn(place(point), box), { zIndex: layer }]}>
+      {children}
+    </View>
+  );
+}
+
+function Grid({ view, area }) {
+  const centre = project(view, view.zoom);
+  const offsets = (length, world) =>
+    Array.from(
+      { length: Math.ceil(length / GRID_STEP) + 1 },
+      (_, index) => index * GRID_STEP - (world % GRID_STEP),
+    );
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.noTouches]}>
+      {offsets(area.width, centre.x).map((left, index) => (
+        <View
+          key={`across ${index}`}
+          style={[styles.gridLine, { left, width: 2, height: '100%' }]}
+        />
+      ))}
+      {offsets(area.height, centre.y).map((top, index) => (
+        <View key={`down ${index}`} style={[styles.gridLine, { top, height: 2, width: '100%' }]} />
+      ))}
+    </View>
+  );
+}
+
+function Route({ from, to }) {
+  const [across, down] = [to.x - from.x, to.y - from.y];
+  const middle = { x: from.x + across / 2, y: from.y + down / 2 };
+  const line = centredOn(middle, { width: Math.hypot(across, down), height: ROUTE_WIDTH });
+  const transform = [{ rotate: `${Math.atan2(down, across)}rad` }];
+  return <View style={[styles.route, styles.noTouches, line, { transform }]} />;
+}
+
+/** A map made of plain views, for an Android build with no maps key. */
+export function DrawnMap({ area, target, onSettle, scene }) {
+  const [moved, setMoved] = useState(null);
+  const view = moved?.from === target ? moved.view : target;
+  const show = (next) => setMoved({ from: target, view: next });
+  const place = (point) => toScreen(point, view, area);
+
+  const arrive = useEffectEvent((next) => onSettle(next, false));
+  useEffect(() => {
+    arrive(target);
+  }, [target]);
+
+  function moveTo(next) {
+    show(next);
+    onSettle(next, true);
+  }
+
+  const grip = useRef(null);
+  const takeGrip = ({ nativeEvent: { pageX, pageY } }) => {
+    grip.current = { pageX, pageY, view };
+  };
+  const draggedTo = ({ nativeEvent: { pageX, pageY } }) =>
+    shift(grip.current.view, grip.current.pageX - pageX, grip.current.pageY - pageY);
+  const release = () => {
+    if (view !== grip.current.view) moveTo(view);
+  };
+
+  return (
+    <>
+      <View
+        testID="drawn-map"
+        style={StyleSheet.absoluteFill}
+        onStartShouldSetResponder={() => true}
+        onResponderTerminationRequest={() => false}
+        onResponderGrant={takeGrip}
+        onResponderMove={(event) => show(draggedTo(event))}
+        onResponderRelease={release}
+        onResponderTerminate={release}
+      >
+        <Grid view={view} area={area} />
+        {scene.pickup && scene.dropoff && (
+          <Route from={place(scene.pickup)} to={place(scene.dropoff)} />
+        )}
+        <Placement value={place}>
+          <Bearings Anchor={Anchor} scene={scene} view={view} area={area} />
+          <Marks Anchor={Anchor} scene={scene} />
+        </Placement>
+      </View>
+      <View style={[styles.zoom, { top: middleOf(area).y - size.touch }]}>
+        {ZOOM_BUTTONS.map(({ label, icon, by }) => (
+          <Touchable
+            key={label}
+            label={label}
+            style={styles.zoomButton}
+            onPress={() => moveTo({ ...view, zoom: clampZoom(view.zoom + by) })}
+          >
+            <Icon name={icon} />
+          </Touchable>
+        ))}
+      </View>
+      <MapFoot view={view} area={area} units={scene.units} credit="© OpenStreetMap, GeoNames" />
+    </>
+  );
+}
+
+const centred = { alignItems: 'center', justifyContent: 'center' };
+
+const styles = StyleSheet.create({
+  anchor: centred,
+  childTouches: { pointerEvents: 'box-none' },
+  noTouches: { pointerEvents: 'none' },
+  gridLine: { position: 'absolute', backgroundColor: mapColors.grid },
+  route: { borderRadius: ROUTE_WIDTH, backgroundColor: colors.route },
+  zoom: {
+    position: 'absolute',
+    right: space.gutter,
+    borderRadius: radius.small,
+    backgroundColor: colors.card,
+    ...shadows.soft,
+  },
+  zoomButton: { width: size.touch, height: size.touch, ...centred },
+});

@@ -1,0 +1,123 @@
+import { bounds, GridLayer, point, PolyUtil } from 'leaflet';
+import { kmPerPoint, project, WORLD_AT_ZOOM_0 as TILE } from './camera';
+import { mapColors } from './mapStyle';
+
+// The coastline can be a kilometre or two out. So land is widened by that much, and the sea fades
+// away as the map closes in: a seafront street must never appear to be under water.
+const COAST_ERROR_KM = 1.5;
+const SEA_FADES = { from: 11, to: 13 };
+const ANTARCTIC_LATITUDE = -60;
+
+// Fetched only when a tile needs them: the fine one is 3 MB.
+const ATLASES = {
+  rough: () => import('world-atlas/land-50m.json'),
+  fine: () => import('world-atlas/land-10m.json'),
+};
+const FINE_FROM_ZOOM = 7;
+
+const GRID = [
+  { step: 32, width: 1, opacity: 0.75 },
+  { step: 128, width: 2, opacity: 1 },
+];
+
+/** The atlas lets a ring jump across the date line, which would draw a stripe round the world. */
+function unwrap(ring) {
+  let last = ring[0][0];
+  const joined = ring.map(([lng, lat]) => {
+    last = lng + 360 * Math.round((last - lng) / 360);
+    return { lat, lng: last };
+  });
+  const mean = joined.reduce((sum, { lng }) => sum + lng, 0) / joined.length;
+  return joined.map(({ lat, lng }) => ({ lat, lng: lng - 360 * Math.round(mean / 360) }));
+}
+
+async function fetchCoasts(detail) {
+  const [{ feature }, { default: atlas }] = await Promise.all([
+    import('topojson-client'),
+    ATLASES[detail](),
+  ]);
+  return feature(atlas, atlas.objects.land)
+    .features.flatMap(({ geometry }) => geometry.coordinates.flat())
+    .filter((ring) => ring[0][1] > ANTARCTIC_LATITUDE)
+    .map((ring) => unwrap(ring).map((place) => point(project(place, 0))))
+    .map((points) => ({ points, extent: bounds(points) }));
+}
+
+const coasts = {};
+
+function loadCoasts(zoom) {
+  const detail = zoom >= FINE_FROM_ZOOM ? 'fine' : 'rough';
+  // Without them the map is all land, and the next tile tries again.
+  coasts[detail] ??= fetchCoasts(detail).catch(() => {
+    delete coasts[detail];
+  });
+  return coasts[detail];
+}
+
+function drawSea(context, rings, { x, y, z }, lat) {
+  const scale = 2 ** z;
+  const widening = COAST_ERROR_KM / kmPerPoint({ lat, zoom: z });
+  const corner = point(x * TILE, y * TILE);
+  const reach = widening + 2;
+  const crop = bounds(
+    corner.subtract([reach, reach]).divideBy(scale),
+    corner.add([TILE + reach, TILE + reach]).divideBy(scale),
+  );
+
+  const land = new Path2D();
+  for (const { points, extent } of rings) {
+    if (!extent.intersects(crop)) continue;
+    PolyUtil.clipPolygon(points, crop).forEach((at, index) =>
+      land[index ? 'lineTo' : 'moveTo'](at.x * scale - corner.x, at.y * scale - corner.y),
+    );
+    land.closePath();
+  }
+
+  context.globalAlpha = Math.min(1, (SEA_FADES.to - z) / (SEA_FADES.to - SEA_FADES.from));
+  context.fillStyle = mapColors.water;
+  context.fillRect(0, 0, TILE, TILE);
+  Object.assign(context, {
+    globalAlpha: 1,
+    fillStyle: mapColors.land,
+    strokeStyle: mapColors.land,
+    lineWidth: 2 * widening,
+    lineJoin: 'round',
+  });
+  context.fill(land, 'evenodd');
+  context.stroke(land);
+}
+
+function drawGrid(context) {
+  context.fillStyle = mapColors.grid;
+  for (const { step, width, opacity } of GRID) {
+    context.globalAlpha = opacity;
+    for (let at = 0; at < TILE; at += step) {
+      context.fillRect(at, 0, width, TILE);
+      context.fillRect(0, at, TILE, width);
+    }
+  }
+}
+
+/** Land, sea and a grid, for a web map that has no tile server. */
+export function createLandLayer(map) {
+  const Layer = GridLayer.extend({
+    createTile(coords) {
+      const canvas = document.createElement('canvas');
+      canvas.width = canvas.height = Math.round(TILE * devicePixelRatio);
+      const context = canvas.getContext('2d');
+      context.scale(canvas.width / TILE, canvas.width / TILE);
+      drawGrid(context);
+      if (coords.z >= SEA_FADES.to) return canvas;
+
+      const { lat } = map.unproject(coords.multiplyBy(TILE), coords.z);
+      loadCoasts(coords.z).then((rings) => {
+        if (!rings || !canvas.isConnected) return;
+        context.clearRect(0, 0, TILE, TILE);
+        drawSea(context, rings, coords, lat);
+        drawGrid(context);
+      });
+      return canvas;
+    },
+  });
+  return new Layer({ updateWhenIdle: false });
+}

@@ -1,0 +1,10 @@
+import { createReporter } from './trackingReports';
+
+// A browser gives positions only to a page that is in view.
+const reporter = createReporter();
+
+export async function startTracking() {
+  reporter.start();
+}
+
+export const stopTracking = reporter.stop;
