@@ -33,6 +33,14 @@ export const useApiQuery = (path, { params, keep, ...options } = {}) =>
     ...options,
   });
 
+/** The whole of a list that stays short, such as one person's documents. */
+export const useWholeList = (path, options) =>
+  useApiQuery(path, {
+    queryKey: [...keyOf(path), 'all'],
+    queryFn: () => api.all(path),
+    ...options,
+  });
+
 /** A paged list, with the rows of every page so far in `items`. */
 export function usePagedQuery(path, { params, keep, ...options } = {}) {
   const query = useInfiniteQuery({

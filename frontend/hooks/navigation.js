@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useMode } from '../context/mode';
+import { refresh } from './api';
 
 /** `open(name, params)` shows any screen: as its tab if the mode has one, else on the stack. */
 export function useOpen() {
@@ -20,4 +21,10 @@ export function useHasScreen() {
   const navigation = useNavigation();
   const { routeNames } = (navigation.getParent() ?? navigation).getState();
   return (name) => routeNames.includes(name);
+}
+
+/** A screen stays mounted behind others, so coming back to it would not otherwise refetch. */
+export function useRefreshOnFocus(path) {
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('focus', () => refresh(path)), [navigation, path]);
 }

@@ -1,14 +1,15 @@
 import { api } from '../services/api';
 import { destinationOf } from '../utils/notifications';
-import { usePagedQuery, useWrite } from './api';
+import { useApiQuery, usePagedQuery, useWrite } from './api';
 import { useOpen } from './navigation';
 
 export const useInbox = () => usePagedQuery('/notifications', { keep: true });
 
-export const useUnreadCount = () => useInbox().items.filter(({ readAt }) => !readAt).length;
+export const useUnreadCount = () =>
+  useApiQuery('/notifications/unread', { keep: true }).data?.count ?? 0;
 
 export const useMarkRead = () =>
-  useWrite(() => api.post('/notifications/read'), { refreshes: ['/notifications'] });
+  useWrite(() => api.put('/notifications/read'), { refreshes: ['/notifications'] });
 
 export function useOpenNotification() {
   const open = useOpen();

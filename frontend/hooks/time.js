@@ -1,12 +1,20 @@
+import { dateIn } from '@ride/common/calendar.js';
+import { MINUTE_MS } from '@ride/common/limits.js';
 import { useEffect, useState } from 'react';
-import { serverNow } from '../services/clock';
+import { useUser } from '../context/session';
+import { onClockCorrected, serverNow } from '../services/clock';
 
 /** The server's time in milliseconds, ticking. */
 export function useNow(everyMs = 1000) {
   const [now, setNow] = useState(serverNow);
   useEffect(() => {
-    const timer = setInterval(() => setNow(serverNow()), everyMs);
-    return () => clearInterval(timer);
+    const tick = () => setNow(serverNow());
+    const timer = setInterval(tick, everyMs);
+    const stopListening = onClockCorrected(tick);
+    return () => {
+      clearInterval(timer);
+      stopListening();
+    };
   }, [everyMs]);
   return now;
 }
@@ -19,4 +27,10 @@ export function useSettled(value, delayMs = 250) {
     return () => clearTimeout(timer);
   }, [value, delayMs]);
   return settled;
+}
+
+/** Today's date in the user's zone, which is the one that the server judges dates by. */
+export function useToday() {
+  const { timeZone } = useUser();
+  return dateIn(new Date(useNow(MINUTE_MS)), timeZone);
 }

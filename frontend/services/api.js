@@ -1,3 +1,4 @@
+import { MAX_PAGE_SIZE } from '@ride/common/limits.js';
 import { create as createClient } from 'axios';
 import { apiAddress } from './address';
 import { noteServerTime } from './clock';
@@ -72,10 +73,17 @@ async function send(method, url, { idempotencyKey, onProgress, ...request } = {}
 const writer = (method) => async (path, data, options) =>
   (await send(method, path, { data, ...options })).data ?? null;
 
+async function all(path, cursor) {
+  const { data, next } = await send('get', path, { params: { limit: MAX_PAGE_SIZE, cursor } });
+  return next ? [...data, ...(await all(path, next))] : data;
+}
+
 export const api = {
   get: async (path, params) => (await send('get', path, { params })).data ?? null,
   /** The whole envelope of a list: `{data, next}`. */
   page: (path, params) => send('get', path, { params }),
+  /** Every page of a short list, as one array. */
+  all,
   blob: (path) => send('get', path, { responseType: 'blob', timeout: TRANSFER_TIMEOUT_MS }),
   post: writer('post'),
   put: writer('put'),

@@ -2,13 +2,23 @@
 const TOLERANCE_MS = 2500;
 
 let offset = 0;
+const listeners = new Set();
 
 /** The server's time in milliseconds, so that a wrong phone clock cannot bend a countdown. */
 export const serverNow = () => Date.now() + offset;
 
 export function noteServerTime(dateHeader) {
   const measured = Date.parse(dateHeader) + 500 - Date.now();
-  if (Math.abs(measured - offset) > TOLERANCE_MS) offset = measured;
+  if (Math.abs(measured - offset) > TOLERANCE_MS) {
+    offset = measured;
+    listeners.forEach((listener) => listener());
+  }
+}
+
+/** Calls back when `serverNow` jumps. Returns a way to stop. */
+export function onClockCorrected(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
 }
 
 export const deviceTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;

@@ -11,7 +11,7 @@ export async function attachPhoto(body, field, { uri, type }) {
 }
 
 /** The system may empty the cache folder while a draft waits. */
-export const photoExists = ({ uri }) => new File(uri).exists;
+export const photoExists = async ({ uri }) => new File(uri).exists;
 
 /** Removes the app's own copies, and never a file in the person's library. */
 export const discardPhotos = (photos) =>

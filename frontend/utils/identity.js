@@ -1,3 +1,5 @@
+import { formatMoment } from './dates';
+
 export const IDENTITY_STATES = {
   none: { label: 'Not verified', icon: 'shield-outline', tone: 'neutral' },
   pending: { label: 'Pending', icon: 'timer-sand', tone: 'waiting' },
@@ -5,3 +7,12 @@ export const IDENTITY_STATES = {
   approved: { label: 'Approved', icon: 'check-decagram', tone: 'good' },
   rejected: { label: 'Rejected', icon: 'close-circle', tone: 'bad' },
 };
+
+export function describeIdentityEvent({ kind, status, reason, createdAt }) {
+  const time = formatMoment(createdAt);
+  if (kind === 'submitted') return { title: 'Submitted', icon: 'tray-arrow-up', time };
+  if (kind === 'partner_result')
+    return { title: 'Passed to a reviewer', icon: 'account-search', time };
+  const { label, icon, tone } = IDENTITY_STATES[status];
+  return { title: label, detail: reason, icon, tone, time };
+}

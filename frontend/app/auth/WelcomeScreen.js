@@ -18,7 +18,7 @@ export function WelcomeScreen() {
   const { signOut } = useSession();
   const form = useApiForm({
     schema: profileSchema,
-    defaultValues: { displayName: user.displayName ?? '', countryCode: guessCountry(user.contact) },
+    defaultValues: { displayName: user.displayName ?? '', countryCode: guessCountry(user.authId) },
     write: useSaveProfile(),
   });
 

@@ -5,7 +5,7 @@ import { useConfirm } from '../../context/feedback';
 import { useMode } from '../../context/mode';
 import { useSession, useUser } from '../../context/session';
 import { refresh } from '../../hooks/api';
-import { useHasScreen, useOpen } from '../../hooks/navigation';
+import { useHasScreen, useOpen, useRefreshOnFocus } from '../../hooks/navigation';
 import { IDENTITY_STATES } from '../../utils/identity';
 
 const GROUPS = [
@@ -53,6 +53,7 @@ export function AccountScreen() {
   const open = useOpen();
   const hasScreen = useHasScreen();
   const confirm = useConfirm();
+  useRefreshOnFocus('/me/profile');
 
   const groups = GROUPS.filter(({ modes }) => !modes || modes.includes(mode))
     .map((group) => ({ ...group, rows: group.rows.filter(({ screen }) => hasScreen(screen)) }))

@@ -16,7 +16,7 @@ export function ProfileHero({ user, mode }) {
           {user.displayName}
         </Text>
         <Text color="muted" center>
-          {formatContact(user.contact)}
+          {formatContact(user.authId)}
         </Text>
       </Stack>
       <Inline wrap justify="center">

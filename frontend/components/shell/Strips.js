@@ -52,9 +52,9 @@ export function ServiceStrips() {
 }
 
 export function AccountStrip() {
-  const { status, statusReason } = useUser();
+  const { status, suspensionReason } = useUser();
   if (status === 'suspended') {
-    const message = statusReason ?? 'you can read your records but not change them';
+    const message = suspensionReason ?? 'you can read your records but not change them';
     return <Strip tone="bad" icon="account-lock" title="Account suspended" message={message} />;
   }
   if (status === 'deletion_requested') {

@@ -28,7 +28,8 @@ const COUNTRIES = COUNTRY_CODES.map((code) => ({
 
 const dialCodeOf = (country) => `+${getCountryCallingCode(country)}`;
 
-function Bound({ form, name, children }) {
+/** Connects any control to a form: `children(field, errorMessage)`. */
+export function Bound({ form, name, children }) {
   return (
     <Controller
       control={form.control}

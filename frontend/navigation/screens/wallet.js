@@ -1,1 +1,22 @@
-export const screens = [];
+import { AddDocumentScreen } from '../../app/driver/AddDocumentScreen';
+import { DocumentScreen } from '../../app/driver/DocumentScreen';
+import { WalletScreen } from '../../app/driver/WalletScreen';
+import { IdentityScreen } from '../../app/shared/IdentityScreen';
+import { VerifyIdentityScreen } from '../../app/shared/VerifyIdentityScreen';
+import { ReturnToCapture } from '../../components/photos/ReturnToCapture';
+import { KeepForOffline } from '../../components/wallet/KeepForOffline';
+
+export const screens = [
+  { name: 'Identity', component: IdentityScreen, title: 'Identity', path: 'identity' },
+  {
+    name: 'VerifyIdentity',
+    component: VerifyIdentityScreen,
+    title: 'Verify identity',
+    path: 'identity/submit',
+  },
+  { name: 'Wallet', component: WalletScreen, title: 'Wallet', path: 'wallet', icon: 'wallet' },
+  { name: 'AddDocument', component: AddDocumentScreen, title: 'Add document', path: 'wallet/add' },
+  { name: 'Document', component: DocumentScreen, title: 'Document', path: 'documents/:documentId' },
+];
+
+export const overlays = [KeepForOffline, ReturnToCapture];

@@ -1,0 +1,141 @@
+import sharp from 'sharp';
+import { PHOTO } from '../backend/test/support/people.js';
+import { expect, test } from './support/fixtures.js';
+import { fillInDocument } from './support/journeys.js';
+
+const ADD_LICENCE = { path: '/wallet/add?type=licence' };
+const UPLOADS = '**/api/documents/*/files';
+
+/** The request reaches the server, but its reply never comes back. */
+async function loseReply(route) {
+  await route.fetch();
+  await route.abort();
+}
+
+test('bad input is named beside its field, and the form keeps what was typed', async ({
+  openPhone,
+  people,
+  service,
+}) => {
+  const owner = await people.passenger();
+  const phone = await openPhone(owner, ADD_LICENCE);
+  await phone.fillIn({
+    Issuer: 'Sample Authority',
+    'Issue date': service.dateIn(20),
+    'Expiry date': service.dateIn(10),
+  });
+  await phone.press('Send for review');
+  await phone.sees('Number is required.');
+  await phone.sees('The expiry date cannot be before the issue date.');
+  await phone.sees('Add at least one photo.');
+  await phone.expectAccessible();
+
+  // The browser's own language decides whether the day or the month comes first.
+  await phone.field('Issue date').clear();
+  await phone.field('Issue date').pressSequentially('02302024');
+  await phone.field('Issuer').focus();
+  await phone.sees('Issue date must be a real date.');
+
+  await phone.givePhotos('Gallery', Buffer.from('%PDF-1.7 not a photo'));
+  await phone.sees('That file could not be read as a photo.');
+  await phone.givePhotos('Gallery', PHOTO, PHOTO, PHOTO, PHOTO, PHOTO);
+  await phone.sees('A document takes up to 4 photos');
+  await phone.sees('Photos (4 of 4)');
+
+  await expect(phone.field('Issuer')).toHaveValue('Sample Authority');
+  expect(await owner.get('/documents')).toEqual([]);
+});
+
+test('Wallet: a sideways IMG_1.JPG leaves the phone upright and without its metadata', async ({
+  openPhone,
+  people,
+  service,
+}) => {
+  const sideways = await sharp({
+    create: { width: 3000, height: 1500, channels: 3, background: 'teal' },
+  })
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD0: { Copyright: 'Private camera note' } })
+    .jpeg()
+    .toBuffer();
+  const owner = await people.passenger();
+  const phone = await openPhone(owner, ADD_LICENCE);
+  await fillInDocument(phone, service, { photos: [sideways] });
+
+  const prepared = await phone
+    .getByAltText('Photo 1')
+    .evaluate(async ({ src }) => (await fetch(src)).text());
+  expect(sideways.includes('Private camera note')).toBe(true);
+  expect(prepared).not.toContain('Private camera note');
+
+  await phone.press('Send for review');
+  await phone.sees('Pending review');
+  const [{ fileKeys }] = await owner.get('/documents');
+  const { body } = await owner.call('GET', `/files/${fileKeys[0]}`);
+  const { width, height, exif } = await sharp(body).metadata();
+  expect({ width, height, exif }).toEqual({ width: 1000, height: 2000, exif: undefined });
+});
+
+test('Wallet: the app is killed while the camera is open, and the form comes back filled in', async ({
+  openPhone,
+  people,
+}) => {
+  const phone = await openPhone(await people.passenger(), ADD_LICENCE);
+  await phone.fillIn({
+    Issuer: 'Sample Authority',
+    Number: 'AB 123456',
+    'Issue date': '2024-02-29',
+  });
+  await Promise.all([phone.waitForEvent('filechooser'), phone.press('Camera')]);
+
+  await phone.goto('/');
+  await phone.sees('We kept your draft.');
+  await expect(phone.field('Number')).toHaveValue('AB 123456');
+  await expect(phone.field('Issue date')).toHaveValue('2024-02-29');
+
+  await phone.press('Start again');
+  await expect(phone.field('Number')).toHaveValue('');
+});
+
+test('Wallet: an upload that fails and is retried makes one document', async ({
+  openPhone,
+  people,
+  service,
+}) => {
+  const owner = await people.passenger();
+  const phone = await openPhone(owner, ADD_LICENCE);
+  await fillInDocument(phone, service);
+
+  await phone.route('**/api/documents', loseReply, { times: 1 });
+  await phone.press('Send for review');
+  await phone.sees('The server could not be reached.');
+
+  await phone.route(UPLOADS, (route) => route.abort(), { times: 1 });
+  await Promise.all([phone.waitForEvent('requestfailed'), phone.press('Try again')]);
+  await expect(phone.field('Number')).toHaveValue('AB 123456');
+
+  await phone.press('Try again');
+  await phone.sees('Pending review');
+  expect((await owner.get('/documents')).map(({ fileKeys }) => fileKeys.length)).toEqual([1]);
+});
+
+test('a document left without photos is finished from the wallet', async ({
+  openPhone,
+  people,
+  service,
+}) => {
+  const owner = await people.passenger();
+  const phone = await openPhone(owner, ADD_LICENCE);
+  await fillInDocument(phone, service);
+  await phone.route(UPLOADS, (route) => route.abort(), { times: 1 });
+  await phone.press('Send for review');
+  await expect(phone.button('Try again')).toBeEnabled();
+
+  await phone.goto('/wallet');
+  await phone.press(/Needs photos/);
+  await phone.givePhotos('Gallery', PHOTO, PHOTO);
+  await phone.sees('Photos (2 of 4)');
+  await phone.press('Send for review');
+  await expect(phone.button('Zoom in on Photo 2')).toBeVisible();
+  expect(await owner.get('/documents')).toHaveLength(1);
+});

@@ -1,0 +1,48 @@
+import { expect } from '@playwright/test';
+import { PHOTO } from '../../backend/test/support/people.js';
+
+export async function signIn(phone, service, email) {
+  await phone.fillIn({ 'E-mail address': email });
+  await phone.press('Send code');
+  await expect(phone.field('Code')).toBeVisible();
+  await phone.fillIn({ Code: service.lastCodeFor(email) });
+}
+
+export async function signOut(phone) {
+  await phone.openTab('Account');
+  await phone.press('Sign out');
+  await phone.answer('Sign out');
+  await expect(phone.field('E-mail address')).toBeVisible();
+}
+
+/** From the details step, once it is filled in, to the submission. */
+export async function sendIdentityPhotos(phone, idImage = PHOTO, selfie = PHOTO) {
+  await phone.press('Continue');
+  await phone.givePhotos('Gallery', idImage);
+  await phone.press('Use photo');
+  await phone.sees('Take a selfie');
+  await phone.givePhotos('Camera', selfie);
+  await phone.press('Submit');
+}
+
+export async function fillInDocument(phone, service, { type, photos = [PHOTO], ...fields } = {}) {
+  if (type) {
+    await phone.press(/^Type:/);
+    await phone.choose(type);
+  }
+  await phone.fillIn({
+    Issuer: 'Sample Authority',
+    Number: 'AB 123456',
+    'Issue date': service.dateIn(-100),
+    'Expiry date': service.dateIn(365),
+    ...fields,
+  });
+  await phone.givePhotos('Gallery', ...photos);
+  await expect(phone.button('Remove photo 1')).toBeVisible();
+}
+
+export async function decide(phone, verb, reason) {
+  await phone.press(verb);
+  await phone.fillIn({ Reason: reason });
+  await phone.answer(/^Submit/);
+}

@@ -1,0 +1,52 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
+
+/** Adds short ways to use a page as a person would. Only what is on show is ever found. */
+export function asPhone(page) {
+  const shown = (locator) => locator.filter({ visible: true });
+  const named = (role, name, within = page) => within.getByRole(role, { name, exact: true });
+
+  const phone = {
+    button: (name) => named('button', name),
+    field: (label) => shown(page.getByLabel(label, { exact: true })),
+    text: (words) => shown(page.getByText(words)),
+    press: (name) => named('button', name).click(),
+    /** Presses a button in the sheet or dialog that is on top. */
+    answer: (name) =>
+      named(
+        'button',
+        name,
+        page.getByRole('dialog').or(page.getByRole('alertdialog')).last(),
+      ).click(),
+    choose: (name) => named('radio', name).click(),
+    openTab: (name) => named('tab', name).click(),
+    sees: (words) => expect(phone.text(words).first()).toBeVisible(),
+    seesNo: (words) => expect(phone.text(words)).toHaveCount(0),
+
+    async fillIn(values) {
+      for (const [label, value] of Object.entries(values)) await phone.field(label).fill(value);
+    },
+
+    /** Presses a button that opens the camera or gallery, and hands it Buffers or file payloads. */
+    async givePhotos(buttonName, ...photos) {
+      const chooser = page.waitForEvent('filechooser');
+      await phone.press(buttonName);
+      const asFile = (photo) =>
+        Buffer.isBuffer(photo)
+          ? { name: 'IMG_1.JPG', mimeType: 'image/jpeg', buffer: photo }
+          : photo;
+      await (await chooser).setFiles(photos.map(asFile));
+    },
+
+    async expectAccessible() {
+      const { violations } = await new AxeBuilder({ page }).withTags(WCAG_AA).analyze();
+      const faults = violations.flatMap(({ id, nodes }) =>
+        nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+      );
+      expect(faults).toEqual([]);
+    },
+  };
+  return Object.assign(page, phone);
+}

@@ -1,0 +1,99 @@
+import { isActive } from '@ride/common/accounts.js';
+import { StoredImages } from '../../components/photos/StoredImages';
+import {
+  Button,
+  Card,
+  Inline,
+  QueryState,
+  RowGroup,
+  Screen,
+  Section,
+  Timeline,
+} from '../../components/ui';
+import { ArchiveButton } from '../../components/wallet/ArchiveButton';
+import { DocumentFacts } from '../../components/wallet/DocumentFacts';
+import { DocumentHeading } from '../../components/wallet/DocumentHeading';
+import { DocumentRow } from '../../components/wallet/DocumentRow';
+import { MissingPhotos } from '../../components/wallet/MissingPhotos';
+import { useOnline } from '../../context/connectivity';
+import { useUser } from '../../context/session';
+import { refresh } from '../../hooks/api';
+import { useDocument, useOwnVehicles, useWallet } from '../../hooks/documents';
+import { useOpen } from '../../hooks/navigation';
+import { describeDocumentEvent } from '../../utils/documents';
+
+const FOLLOW_UPS = { valid: 'Renew', expired: 'Renew', rejected: 'Add again' };
+
+export function DocumentScreen({ route }) {
+  const { documentId } = route.params;
+  const user = useUser();
+  const online = useOnline();
+  const open = useOpen();
+  const vehicles = useOwnVehicles();
+  const detail = useDocument(documentId);
+  // The wallet has all but the history, so a document never opened before still shows offline.
+  const { query, wallet, now } = useWallet();
+  const find = (wanted) => wallet.find(({ id }) => id === wanted);
+  const document = find(documentId);
+
+  if (!document) {
+    return (
+      <Screen>
+        <QueryState query={detail}>
+          {() => <QueryState query={query}>{() => null}</QueryState>}
+        </QueryState>
+      </Screen>
+    );
+  }
+
+  const replacement = find(document.replacedById);
+  const followUp = FOLLOW_UPS[document.status];
+  const actions = isActive(user) && document.status !== 'archived' && (
+    <Inline align="stretch">
+      <ArchiveButton
+        document={document}
+        wallet={wallet}
+        now={now}
+        onArchived={() => open('Wallet')}
+      />
+      {followUp && (
+        <Button
+          grow
+          icon="autorenew"
+          label={followUp}
+          disabled={!online}
+          onPress={() => open('AddDocument', { renews: documentId })}
+        />
+      )}
+    </Inline>
+  );
+
+  return (
+    <Screen onRefresh={() => refresh('/documents')} footer={actions}>
+      <DocumentHeading document={document} events={detail.data?.events} />
+      {document.state === 'needs_photos' && isActive(user) && <MissingPhotos document={document} />}
+      {document.fileKeys.length > 0 && <StoredImages fileKeys={document.fileKeys} />}
+      <DocumentFacts
+        document={document}
+        vehicle={vehicles.find(({ id }) => id === document.vehicleId)}
+      />
+      {replacement && (
+        <Section title="Replaced by">
+          <RowGroup>
+            <DocumentRow
+              document={replacement}
+              onPress={() => open('Document', { documentId: replacement.id })}
+            />
+          </RowGroup>
+        </Section>
+      )}
+      <Section title="History">
+        <Card>
+          <QueryState query={detail}>
+            {({ events }) => <Timeline items={events.map(describeDocumentEvent).reverse()} />}
+          </QueryState>
+        </Card>
+      </Section>
+    </Screen>
+  );
+}

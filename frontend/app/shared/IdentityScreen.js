@@ -1,0 +1,93 @@
+import { DRIVER_MODES, canSubmitIdentity, isActive } from '@ride/common/accounts.js';
+import { IdentityFacts } from '../../components/identity/IdentityFacts';
+import { IdentityStatus } from '../../components/identity/IdentityStatus';
+import {
+  Button,
+  Card,
+  QueryState,
+  Row,
+  RowGroup,
+  Screen,
+  Section,
+  Timeline,
+} from '../../components/ui';
+import { useMode } from '../../context/mode';
+import { useUser } from '../../context/session';
+import { refresh } from '../../hooks/api';
+import { useVerification } from '../../hooks/identity';
+import { useOpen } from '../../hooks/navigation';
+import { describeIdentityEvent } from '../../utils/identity';
+
+const NEEDS = [
+  {
+    icon: 'form-textbox',
+    title: 'Your details',
+    subtitle: 'Legal name, date of birth and country',
+  },
+  {
+    icon: 'card-account-details-outline',
+    title: 'A photo ID',
+    subtitle: 'Passport, driving licence or national ID card',
+  },
+  {
+    icon: 'face-recognition',
+    title: 'A selfie',
+    subtitle: 'Only you and our reviewers can see your photos',
+  },
+];
+
+function NextStep({ status }) {
+  const open = useOpen();
+  return canSubmitIdentity({ verificationStatus: status }) ? (
+    <Button
+      label={status === 'none' ? 'Start' : 'Submit again'}
+      onPress={() => open('VerifyIdentity')}
+    />
+  ) : (
+    <Button label="Go to your wallet" onPress={() => open('Wallet')} />
+  );
+}
+
+export function IdentityScreen() {
+  const user = useUser();
+  const { mode } = useMode();
+  const query = useVerification();
+  const status = query.data?.status;
+  const hasNextStep =
+    status &&
+    isActive(user) &&
+    (canSubmitIdentity({ verificationStatus: status }) || DRIVER_MODES.includes(mode));
+
+  return (
+    <Screen onRefresh={() => refresh('/me')} footer={hasNextStep && <NextStep status={status} />}>
+      <QueryState query={query}>
+        {({ reason, submission, events }) => (
+          <>
+            <IdentityStatus status={status} reason={reason} />
+            {status === 'none' && (
+              <Section title="What you need">
+                <RowGroup>
+                  {NEEDS.map((need) => (
+                    <Row key={need.title} {...need} />
+                  ))}
+                </RowGroup>
+              </Section>
+            )}
+            {submission && (
+              <Section title="What you sent">
+                <IdentityFacts {...submission} />
+              </Section>
+            )}
+            {events.length > 0 && (
+              <Section title="History">
+                <Card>
+                  <Timeline items={events.map(describeIdentityEvent).reverse()} />
+                </Card>
+              </Section>
+            )}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { MINUTE_MS } from '@ride/common/limits.js';
+import { QueueCard } from '../../components/review/QueueCard';
+import { PagedList, Screen, Text } from '../../components/ui';
+import { useOpen, useRefreshOnFocus } from '../../hooks/navigation';
+import { useReviewQueue } from '../../hooks/reviews';
+import { useNow } from '../../hooks/time';
+
+const EMPTY = {
+  icon: 'check-all',
+  title: 'Nothing to review',
+  hint: 'New identities and documents appear here by themselves.',
+};
+
+export function QueueScreen() {
+  const queue = useReviewQueue();
+  const open = useOpen();
+  const now = useNow(MINUTE_MS);
+  useRefreshOnFocus('/reviews');
+  const waiting = `${queue.items.length}${queue.hasNextPage ? '+' : ''} waiting, oldest first`;
+
+  return (
+    <Screen scroll={false}>
+      <PagedList
+        query={queue}
+        empty={EMPTY}
+        header={queue.items.length ? <Text variant="eyebrow">{waiting}</Text> : null}
+        renderItem={(item) => (
+          <QueueCard item={item} now={now} onPress={() => open('Review', { reviewId: item.id })} />
+        )}
+      />
+    </Screen>
+  );
+}

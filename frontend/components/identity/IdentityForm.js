@@ -1,0 +1,134 @@
+import { shiftDate } from '@ride/common/calendar.js';
+import { identitySchema } from '@ride/common/schemas/identity.js';
+import { useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { array } from 'yup';
+import { useDraftForm } from '../../hooks/drafts';
+import { useSubmitIdentity } from '../../hooks/identity';
+import { usePhotoPicker } from '../../hooks/photos';
+import { useToday } from '../../hooks/time';
+import { discardPhotos } from '../../services/photoFiles';
+import { UploadBar } from '../photos/UploadBar';
+import { Banner, Button, CountryField, DateField, Inline, Screen, TextField } from '../ui';
+import { CaptureGuide, StepTitle } from './CaptureGuide';
+import { StepBars } from './StepBars';
+import { IDENTITY_STEPS } from './steps';
+
+const schema = identitySchema.shape({ idImage: array().length(1), selfie: array().length(1) });
+
+const stepWithField = (problems = {}) =>
+  IDENTITY_STEPS.findIndex(({ fields }) => fields.some((name) => name in problems));
+
+/** A draft resumes where it stopped, unless the ID photo it had has since been lost. */
+function stepToResume({ step = 0, values }) {
+  return values?.idImage.length ? step : Math.min(step, 1);
+}
+
+export function IdentityForm({ draft, details, onDone }) {
+  const today = useToday();
+  const [step, setStep] = useState(() => stepToResume(draft.read()));
+  const { fields, guide, ...heading } = IDENTITY_STEPS[step];
+  const [photoField] = fields;
+
+  const form = useDraftForm(draft, {
+    schema,
+    context: { today },
+    // Steps are checked without a submit, after which errors would otherwise never clear.
+    mode: 'onChange',
+    defaultValues: { ...details, idImage: [], selfie: [] },
+    write: useSubmitIdentity({
+      onError: (error) => stepWithField(error.fields) >= 0 && goTo(stepWithField(error.fields)),
+    }),
+    onDone,
+  });
+  const { errors } = useFormState({ control: form.control });
+  const values = useWatch({ control: form.control });
+  const photo = guide && values[photoField][0];
+
+  function goTo(next) {
+    setStep(next);
+    draft.update({ step: next, values: form.getValues() });
+  }
+
+  function setPhotos(photos) {
+    discardPhotos(form.getValues(photoField));
+    form.setValue(photoField, photos);
+    form.clearErrors();
+  }
+
+  const picker = usePhotoPicker((photos) => guide && setPhotos(photos.slice(0, 1)));
+  const advance = async () => (await form.trigger(fields)) && goTo(step + 1);
+
+  function actions() {
+    if (!guide) return <Button label="Continue" onPress={advance} />;
+    if (!photo) {
+      return (
+        <Inline>
+          <Button
+            grow
+            variant="secondary"
+            icon="image-outline"
+            label="Gallery"
+            disabled={picker.busy}
+            onPress={picker.choose}
+          />
+          <Button
+            grow
+            icon="camera-outline"
+            label="Camera"
+            disabled={picker.busy}
+            onPress={() => picker.take({ facing: guide.facing })}
+          />
+        </Inline>
+      );
+    }
+    const retake = (
+      <Button
+        grow
+        variant="secondary"
+        label="Retake"
+        disabled={form.write.pending}
+        onPress={() => setPhotos([])}
+      />
+    );
+    return step === IDENTITY_STEPS.length - 1 ? (
+      <UploadBar form={form} label="Submit" beside={retake} />
+    ) : (
+      <Inline>
+        {retake}
+        <Button grow label="Use photo" onPress={advance} />
+      </Inline>
+    );
+  }
+
+  return (
+    <Screen key={step} white footer={actions()}>
+      <StepBars step={step} count={IDENTITY_STEPS.length} onPrevious={() => goTo(step - 1)} />
+      <StepTitle {...heading} />
+      {guide ? (
+        <>
+          {errors[photoField] && <Banner tone="bad" message={errors[photoField].message} />}
+          <CaptureGuide guide={guide} photo={photo} busy={picker.busy} />
+        </>
+      ) : (
+        <>
+          <TextField
+            form={form}
+            name="legalName"
+            label="Legal name"
+            autoComplete="name"
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+          <DateField
+            form={form}
+            name="dateOfBirth"
+            label="Date of birth"
+            startAt={shiftDate(today, { years: -30 })}
+          />
+          <CountryField form={form} />
+        </>
+      )}
+    </Screen>
+  );
+}

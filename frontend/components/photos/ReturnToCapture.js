@@ -1,0 +1,6 @@
+import { useReturnToCapture } from '../../hooks/photos';
+
+export function ReturnToCapture() {
+  useReturnToCapture();
+  return null;
+}

@@ -1,0 +1,86 @@
+import { reasonSchema } from '@ride/common/schemas/fields.js';
+import { useState } from 'react';
+import { useApiForm } from '../../hooks/forms';
+import { useDecide } from '../../hooks/reviews';
+import {
+  Button,
+  FormError,
+  Inline,
+  Pill,
+  ReasonField,
+  Sheet,
+  SubmitButton,
+  useHasReason,
+} from '../ui';
+
+const LOOKS = {
+  approved: { verb: 'Approve', icon: 'check', variant: 'primary', submit: 'Submit approval' },
+  rejected: { verb: 'Reject', icon: 'close', variant: 'destructive', submit: 'Submit rejection' },
+};
+
+const UNREADABLE = 'The photo is too blurred or dark to read. Please take it again in good light.';
+
+// A reviewer starts from one of these and edits it.
+const USUAL_REASONS = {
+  identity: {
+    approved: { 'All matches': 'Your details and selfie match your ID.' },
+    rejected: {
+      Unreadable: UNREADABLE,
+      'Details differ': 'The name or date of birth that you typed differs from your ID.',
+      'Face differs': 'We could not match your selfie to the photo on your ID.',
+      'ID expired': 'Your ID has expired. Please use a current one.',
+    },
+  },
+  document: {
+    approved: { 'All matches': 'The document is current and matches your details.' },
+    rejected: {
+      Unreadable: UNREADABLE,
+      'Details differ': 'The number or dates that you typed differ from the document.',
+      'Page missing': 'A side or page is missing. Please photograph all of it.',
+      'Other name': 'The document is not in your name.',
+    },
+  },
+};
+
+/** The button for one outcome, and the sheet that asks for its reason. */
+export function Decision({ review, outcome, subject, onDecided }) {
+  const [asking, setAsking] = useState(false);
+  const { verb, icon, variant, submit } = LOOKS[outcome];
+  const form = useApiForm({
+    schema: reasonSchema,
+    defaultValues: { reason: '' },
+    write: useDecide(review.id, outcome),
+    onDone(result) {
+      setAsking(false);
+      onDecided(outcome, result);
+    },
+  });
+  const hasReason = useHasReason(form);
+
+  return (
+    <>
+      <Button
+        grow
+        variant={variant}
+        icon={icon}
+        label={verb}
+        disabled={form.write.disabled}
+        onPress={() => setAsking(true)}
+      />
+      <Sheet
+        title={`${verb} ${subject.toLowerCase()}`}
+        visible={asking}
+        onClose={() => setAsking(false)}
+        footer={<SubmitButton form={form} variant={variant} label={submit} disabled={!hasReason} />}
+      >
+        <Inline wrap>
+          {Object.entries(USUAL_REASONS[review.kind][outcome]).map(([label, reason]) => (
+            <Pill key={label} label={label} onPress={() => form.setValue('reason', reason)} />
+          ))}
+        </Inline>
+        <ReasonField form={form} />
+        <FormError form={form} />
+      </Sheet>
+    </>
+  );
+}
