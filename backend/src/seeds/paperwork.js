@@ -1,0 +1,84 @@
+import sharp from 'sharp';
+import { DOCUMENT_LABELS } from '#common/documents.js';
+import { legalNameOf } from './cast.js';
+import { formOf } from './phone.js';
+import { drawDocument, drawPassport, drawSelfie } from './specimens.js';
+
+const ISSUERS = {
+  licence: 'Sample Licensing Agency',
+  insurance: 'Sample Mutual Insurance',
+  vehicle_registration: 'Sample Vehicle Registry',
+  background_check: 'Sample Disclosure Service',
+};
+
+const APPROVALS = {
+  identity: 'The name, date of birth and selfie all match the passport.',
+  licence: 'The licence is legible, in date and in your name.',
+  insurance: 'The policy is in date and covers carrying passengers for hire.',
+  vehicle_registration: 'The registration matches the vehicle and its keeper.',
+  background_check: 'The certificate is clear, recent and in your name.',
+};
+
+export const BIRTH_DATE = '1988-04-17';
+
+/**
+ * Submits and approves the sample people's papers. Drawing is slow, so people in the background
+ * (`extra`) share one small specimen.
+ */
+export function createPaperwork({ dateIn, jobs, reviewer }) {
+  let serial = 482_113;
+  const sharedSpecimen = drawDocument({
+    title: 'Sample document',
+    holder: 'A sample driver',
+    issuer: 'Sample Authority',
+    number: 'SAMPLE',
+    issueDate: dateIn(-400),
+    expiryDate: dateIn(400),
+  }).then((image) => sharp(image).resize(560).toBuffer());
+  const imageFor = (person, draw, fields) => (person.extra ? sharedSpecimen : draw(fields));
+
+  const approve = (id, subject) =>
+    reviewer.put(`/reviews/${id}/decide`, { outcome: 'approved', reason: APPROVALS[subject] });
+
+  /** `printed` is whatever the ID says that differs from what the person types. */
+  async function submitIdentity(person, { drawId = drawPassport, printed } = {}) {
+    const legalName = legalNameOf(person.name);
+    const typed = { legalName, dateOfBirth: BIRTH_DATE, countryCode: 'GB' };
+    const [idImage, selfie] = await Promise.all([
+      imageFor(person, drawId, { ...typed, expiryDate: dateIn(2000), ...printed }),
+      imageFor(person, drawSelfie, typed),
+    ]);
+    return person.post('/verifications', formOf({ ...typed, idImage, selfie }));
+  }
+
+  /** `days` counts from the real today to the document's last day. */
+  async function submitDocument(person, type, days, fields) {
+    const document = {
+      type,
+      issuer: ISSUERS[type],
+      number: `SAMPLE ${(serial += 7919)}`,
+      issueDate: dateIn(Math.min(days - 364, -60)),
+      expiryDate: dateIn(days),
+      ...fields,
+    };
+    const printed = { ...document, title: DOCUMENT_LABELS[type], holder: legalNameOf(person.name) };
+    const [{ id }, files] = await Promise.all([
+      person.post('/documents', document),
+      imageFor(person, drawDocument, printed),
+    ]);
+    return person.post(`/documents/${id}/files`, formOf({ files }));
+  }
+
+  return {
+    submitIdentity,
+    submitDocument,
+    async verify(person) {
+      const { id } = await submitIdentity(person);
+      await jobs.run('partner');
+      await approve(id, 'identity');
+    },
+    async addApproved(person, type, days, fields) {
+      await approve((await submitDocument(person, type, days, fields)).id, type);
+    },
+  };
+}
