@@ -1,4 +1,5 @@
 export const EARTH_RADIUS_KM = 6371.0088;
+export const KM_PER_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
 export const KM_PER_MILE = 1.609344;
 
 /** Roads are taken to be this much longer than the straight line. */

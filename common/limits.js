@@ -11,6 +11,7 @@ export const MAX_IMAGE_MEGAPIXELS = 60;
 export const MAX_DOCUMENT_IMAGES = 4;
 export const MAX_TEXT_LENGTH = 500;
 export const MIN_REASON_LENGTH = 10;
+export const MAX_ADDRESS_LENGTH = 200;
 export const MAX_SAVED_PLACES = 100;
 export const MAX_PAGE_SIZE = 100;
 export const DEFAULT_PAGE_SIZE = 50;

@@ -3,7 +3,13 @@ import { isCalendarDate, isTimeZone } from '../calendar.js';
 import { normaliseContact } from '../contact.js';
 import { COUNTRY_CODES } from '../countries.js';
 import { parsePoint } from '../geo.js';
-import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, MAX_TEXT_LENGTH, MIN_REASON_LENGTH } from '../limits.js';
+import {
+  DEFAULT_PAGE_SIZE,
+  MAX_ADDRESS_LENGTH,
+  MAX_PAGE_SIZE,
+  MAX_TEXT_LENGTH,
+  MIN_REASON_LENGTH,
+} from '../limits.js';
 import { cleanLine, cleanParagraphs, compactCode } from '../text.js';
 
 export const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
@@ -175,7 +181,7 @@ export const pointText = (name) =>
     .typeError(pointTextMessage(name))
     .transform((text) => (text ? (parsePoint(text) ?? text) : undefined));
 
-export const addressText = () => line('Address', 200);
+export const addressText = () => line('Address', MAX_ADDRESS_LENGTH);
 
 export const reason = () =>
   rule(

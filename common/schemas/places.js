@@ -1,4 +1,6 @@
-import { addressText, form, line, point, pointText } from './fields.js';
+import * as yup from 'yup';
+import { MAX_ADDRESS_LENGTH } from '../limits.js';
+import { addressText, form, line, point, pointText, rule } from './fields.js';
 
 const label = () => line('Label', 40);
 
@@ -17,4 +19,20 @@ export const savedPlaceChangeSchema = form({
   Object.values(change).some((value) => value !== undefined),
 );
 
-export const placesQuery = form({ q: line('Search', 200), near: pointText('near') });
+const RADIUS_MESSAGE = 'radiusKm must be a number above 0.';
+
+const radiusKm = () =>
+  rule(
+    yup
+      .number()
+      .typeError(RADIUS_MESSAGE)
+      .transform((value, typed) => (typed === '' ? undefined : value)),
+    RADIUS_MESSAGE,
+    (value) => value > 0 && Number.isFinite(value),
+  );
+
+export const placesQuery = form({
+  q: line('Search', MAX_ADDRESS_LENGTH),
+  near: pointText('near'),
+  radiusKm: radiusKm(),
+});

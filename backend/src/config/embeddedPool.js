@@ -13,7 +13,10 @@ async function lockFolder(folder) {
   await mkdir(folder, { recursive: true, mode: 0o700 });
   return lockfile.lock(folder, LOCKING).catch((error) => {
     if (error.code !== 'ELOCKED') throw error;
-    throw new StartupError(`Another process is using ${folder}. Stop it, or set another DATA_DIR.`);
+    throw new StartupError(
+      `Another process is using ${folder}. Stop it, or set another DATA_DIR.`,
+      { cause: error },
+    );
   });
 }
 

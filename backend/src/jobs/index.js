@@ -5,6 +5,7 @@ import { dropSilentDrivers } from '../services/drivers/availability.js';
 import { refreshDueStandings } from '../services/drivers/standing.js';
 import { clearExpiredRows, vacuumEmbedded } from '../services/housekeeping.js';
 import { runPartnerChecks } from '../services/identity/partnerChecks.js';
+import { prepareBundledPlaces } from '../services/places/bundled.js';
 import { deliverPushes } from '../services/pushes.js';
 import { enforceDeadlines } from '../services/rides/deadlines.js';
 
@@ -19,6 +20,7 @@ const JOBS = {
   standings: { schedule: EVERY_SECOND, catchUp: true, work: refreshDueStandings },
   deadlines: { schedule: EVERY_SECOND, catchUp: true, work: enforceDeadlines },
   silence: { schedule: EVERY_MINUTE, catchUp: true, work: dropSilentDrivers },
+  places: { work: prepareBundledPlaces },
   partner: { schedule: EVERY_MINUTE, work: runPartnerChecks },
   pushes: { schedule: EVERY_SECOND, work: deliverPushes },
   housekeeping: { schedule: EVERY_QUARTER_HOUR, work: clearExpiredRows },

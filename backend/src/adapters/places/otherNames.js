@@ -1,0 +1,53 @@
+/** GeoNames gives a town one name, often the English one. People type these as well. */
+export const OTHER_TOWN_NAMES = {
+  AT: { Vienna: ['Wien'] },
+  BE: {
+    Antwerp: ['Antwerpen', 'Anvers'],
+    Brugge: ['Bruges'],
+    Brussels: ['Bruxelles', 'Brussel'],
+    Gent: ['Ghent', 'Gand'],
+    Ostend: ['Oostende'],
+  },
+  BG: { Sofia: ['София'], Plovdiv: ['Пловдив'], Varna: ['Варна'] },
+  CY: { Nicosia: ['Lefkosia', 'Λευκωσία'], Limassol: ['Lemesos', 'Λεμεσός'] },
+  CZ: { Prague: ['Praha'], Pilsen: ['Plzeň'] },
+  DE: {
+    Braunschweig: ['Brunswick'],
+    'Frankfurt am Main': ['Frankfurt'],
+    Hannover: ['Hanover'],
+    Köln: ['Cologne'],
+    Munich: ['München'],
+    Nuremberg: ['Nürnberg'],
+  },
+  DK: { Copenhagen: ['København'], Århus: ['Aarhus'] },
+  ES: { Sevilla: ['Seville'], Zaragoza: ['Saragossa'], Palma: ['Palma de Mallorca'] },
+  FI: { Helsinki: ['Helsingfors'] },
+  FR: { Dunkirk: ['Dunkerque'], Marseille: ['Marseilles'] },
+  GB: {
+    Cardiff: ['Caerdydd'],
+    Derry: ['Londonderry'],
+    'Kingston upon Hull': ['Hull'],
+    'Newcastle upon Tyne': ['Newcastle'],
+    Swansea: ['Abertawe'],
+  },
+  GR: { Athens: ['Athina', 'Αθήνα'], Thessaloníki: ['Θεσσαλονίκη'], Piraeus: ['Πειραιάς'] },
+  IE: { Dublin: ['Baile Átha Cliath'], Galway: ['Gaillimh'] },
+  IT: {
+    Florence: ['Firenze'],
+    Genoa: ['Genova'],
+    Milan: ['Milano'],
+    Naples: ['Napoli'],
+    Padua: ['Padova'],
+    Rome: ['Roma'],
+    Turin: ['Torino'],
+    Venice: ['Venezia'],
+  },
+  NL: { 'The Hague': ['Den Haag', "'s-Gravenhage"] },
+  PL: { Warsaw: ['Warszawa'], Kraków: ['Cracow'] },
+  PT: { Lisbon: ['Lisboa'], Porto: ['Oporto'] },
+  RO: { Bucharest: ['București'] },
+  SE: { Gothenburg: ['Göteborg'] },
+  US: { 'New York City': ['New York', 'NYC'], 'Los Angeles': ['LA'], 'San Francisco': ['SF'] },
+};
+
+export const OTHER_COUNTRY_NAMES = { GB: 'UK Great Britain', US: 'USA America', NL: 'Holland' };

@@ -1,0 +1,29 @@
+import { around } from 'geokdbush';
+import { greatCircleKm } from '#common/geo.js';
+import { spellingsIn } from '../../utils/placeWords.js';
+
+const TOWNS_CONSIDERED = 150;
+const CONSIDERED_KM = 30;
+
+/** Roughly how far a town spreads: 21 km for London, 1 km for 17,000 people. */
+const spreadKm = ({ weight }) => 10 ** (weight / 2) / 130;
+
+/**
+ * Says which town a point is in, from town centres and sizes alone. `townAt` reads an id of the
+ * spatial `tree`. The context also names the nearest centre, which may be a district.
+ */
+export const surroundingsFinder = (tree, townAt, isTown) => (point) => {
+  const towns = around(tree, point.lng, point.lat, TOWNS_CONSIDERED, CONSIDERED_KM, isTown).map(
+    townAt,
+  );
+  if (!towns.length) return { context: '' };
+  const remoteness = (town) => greatCircleKm(point, town) / spreadKm(town);
+  const main = towns.reduce((best, town) => (remoteness(town) < remoteness(best) ? town : best));
+  const enclosing = towns.filter((town) => remoteness(town) < 1);
+  const words = [main, towns[0], ...enclosing].flatMap(({ names }) => names).join();
+  return {
+    town: main.name,
+    country: main.country,
+    context: ` ${spellingsIn(words + main.context).join(' ')} `,
+  };
+};

@@ -1,0 +1,87 @@
+import { once } from 'node:events';
+import { around } from 'geokdbush';
+import { KM_PER_DEGREE } from '#common/geo.js';
+import { bundledIndex } from '../../adapters/places/bundled.js';
+import { firstNotBelow } from '../../utils/sorted.js';
+import { standingPoints, WORD_POINTS } from './ranking.js';
+
+const SHORTLIST = 24;
+
+/** Builds the index ahead of the first search, without making a shutdown wait for it. */
+export const prepareBundledPlaces = (parts, stopping) =>
+  Promise.race([bundledIndex(), once(stopping, 'abort')]);
+
+/** The ids under a word itself, and those under longer words that start with it. */
+function idsUnder({ words, starts, ids }, word) {
+  const [from, longer, to] = [word, `${word} `, `${word}\uffff`].map(
+    (bound) => starts[firstNotBelow(words, bound)],
+  );
+  return [ids.subarray(from, longer), ids.subarray(longer, to)];
+}
+
+/** Flat-earth distance to an id: close enough to shortlist by, and far cheaper. */
+function roughKmFrom({ lats, lngs }, { lat, lng }) {
+  const narrowing = Math.cos((lat * Math.PI) / 180);
+  return (id) =>
+    KM_PER_DEGREE * Math.sqrt((lats[id] - lat) ** 2 + ((lngs[id] - lng) * narrowing) ** 2);
+}
+
+/** For each id, how many of the words it holds in a row, and their points. */
+function tally({ byName, byContext, weights }, words) {
+  const held = new Uint8Array(weights.length);
+  const points = new Uint8Array(weights.length);
+  const named = [];
+  words.forEach((word, position) => {
+    const credit = (ids, amount) => {
+      for (let at = 0; at < ids.length; at++) {
+        if (held[ids[at]] !== position) continue;
+        held[ids[at]]++;
+        points[ids[at]] += amount;
+      }
+    };
+    const inName = idsUnder(byName, word);
+    named.push(...inName);
+    credit(inName[0], WORD_POINTS.name);
+    credit(inName[1], WORD_POINTS.nameStart);
+    if (words.length === 1) return;
+    const inContext = idsUnder(byContext, word);
+    credit(inContext[0], WORD_POINTS.context);
+    credit(inContext[1], WORD_POINTS.contextStart);
+  });
+  return { held, points, named };
+}
+
+/** The likeliest places that hold every word, at least one of them in the name. */
+export async function matchBundled({ words, near }) {
+  const index = await bundledIndex();
+  const { held, points, named } = tally(index, words);
+  const kmTo = near && roughKmFrom(index, near);
+  const best = [];
+  for (const ids of named) {
+    for (let at = 0; at < ids.length; at++) {
+      const id = ids[at];
+      if (held[id] !== words.length) continue;
+      held[id] = 0;
+      const score = points[id] / words.length + standingPoints(index.weights[id], kmTo?.(id));
+      if (best.length === SHORTLIST && score <= best[SHORTLIST - 1].score) continue;
+      best.splice(best.findLastIndex((other) => other.score >= score) + 1, 0, { id, score });
+      if (best.length > SHORTLIST) best.pop();
+    }
+  }
+  return best.map(({ id }) => index.placeAt(id));
+}
+
+export async function nearestBundled({ lat, lng }, count) {
+  const { tree, placeAt } = await bundledIndex();
+  return around(tree, lng, lat, count).map(placeAt);
+}
+
+export async function notableBundled(near, radiusKm, count) {
+  const index = await bundledIndex();
+  const kmTo = roughKmFrom(index, near);
+  const places = [];
+  for (let id = 0; id < index.tree.numItems && places.length < count; id++) {
+    if (kmTo(id) <= radiusKm) places.push(index.placeAt(id));
+  }
+  return places;
+}

@@ -1,0 +1,72 @@
+import { bundledIndex } from '../../adapters/places/bundled.js';
+import { readFeatures } from '../../adapters/places/osmFeatures.js';
+import { checkExtract } from '../../adapters/places/osmFile.js';
+import { isSearchable, rowsOf } from '../../adapters/places/osmPlaces.js';
+import { surroundingsFinder } from '../../adapters/places/surroundings.js';
+import { termsOf } from './terms.js';
+
+const BATCH_ROWS = 1000;
+const SQUARES_PER_DEGREE = 100;
+
+// Rows go in key order, so that two imports at once cannot deadlock.
+const SAVE = `
+  insert into imported_places as stored (key, kind, weight, lat, lng, entry, terms)
+  select key, entry->>'kind', (entry->>'weight')::real, (entry->>'lat')::float8,
+    (entry->>'lng')::float8, entry, array_to_tsvector(string_to_array(terms, ' '))
+  from json_to_recordset($1::text::json) as given (key text, entry json, terms text)
+  order by key
+  on conflict (key) do update
+  set (kind, weight, lat, lng, entry, terms) =
+    (excluded.kind, excluded.weight, excluded.lat, excluded.lng, excluded.entry, excluded.terms)
+  where stored.entry::text <> excluded.entry::text`;
+
+/** Finds the town around a point, once for each square of about a kilometre. */
+async function createTownFinder() {
+  const { tree, placeAt, townFlags } = await bundledIndex();
+  const surroundingsOf = surroundingsFinder(tree, placeAt, (id) => townFlags[id]);
+  const snap = (degrees) => Math.round(degrees * SQUARES_PER_DEGREE) / SQUARES_PER_DEGREE;
+  const known = new Map();
+  return (point) => {
+    const centre = { lat: snap(point.lat), lng: snap(point.lng) };
+    const key = `${centre.lat},${centre.lng}`;
+    if (!known.has(key)) known.set(key, surroundingsOf(centre));
+    return known.get(key);
+  };
+}
+
+async function countByKind(pool) {
+  const { rows } = await pool.query('select kind, count(*) from imported_places group by kind');
+  return Object.fromEntries(rows.map(({ kind, count }) => [kind, count]));
+}
+
+/**
+ * Adds or updates the extract's places, a batch at a time, so it can be stopped and run again.
+ * Gives the rows now stored by kind, and how many features had no position in the file.
+ */
+export async function importExtract({ pool }, file, onProgress = () => {}) {
+  await checkExtract(file);
+  const surroundingsOf = await createTownFinder();
+  const batch = new Map();
+  let unplaced = 0;
+
+  async function save() {
+    await pool.query(SAVE, [JSON.stringify([...batch.values()])]);
+    batch.clear();
+  }
+
+  for await (const features of readFeatures(file, isSearchable, onProgress)) {
+    for (const feature of features) {
+      if (!feature.point) {
+        unplaced++;
+        continue;
+      }
+      for (const { key, entry, foundBy } of rowsOf(feature, surroundingsOf(feature.point))) {
+        batch.set(key, { key, entry, terms: termsOf(entry, foundBy) });
+      }
+      if (batch.size >= BATCH_ROWS) await save();
+    }
+  }
+  await save();
+  await pool.query('vacuum analyze imported_places');
+  return { stored: await countByKind(pool), unplaced };
+}

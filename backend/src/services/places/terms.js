@@ -1,0 +1,66 @@
+import { isTelling, spellingsIn } from '../../utils/placeWords.js';
+
+/*
+ * What the index of imported places holds. A term is a letter and a text: `n` and the start of a
+ * word of the name, `c` and the start of a word of the context, or `m` and a map square. Since
+ * starts and squares are plain terms, no search has to walk the vocabulary or the whole map.
+ */
+
+/** The same figure bounds a partial index. */
+export const NOTABLE_WEIGHT = 3;
+const NOTABLE = 'top';
+const SQUARE_DEGREES = [0.02, 0.16, 1.28];
+const LONGEST_START = 10;
+
+function startsOf(word) {
+  const starts = [];
+  // A number is matched whole: 2 finds 2 and 2a, but not 27.
+  const shortest = Math.min(/^\d*/.exec(word)[0].length || 1, LONGEST_START);
+  const letters = [...word].slice(0, LONGEST_START);
+  for (let end = shortest; end <= letters.length; end++)
+    starts.push(letters.slice(0, end).join(''));
+  return starts;
+}
+
+const square = (level, row, column) => `m${level}_${Math.floor(row)}_${Math.floor(column)}`;
+
+/** `foundBy` is the part of the name that a query must touch: for an address, its number. */
+export function termsOf({ names, context, lat, lng, weight }, foundBy = names.join()) {
+  const termsFor = (letter, spelt) =>
+    spellingsIn(spelt).flatMap((word) => startsOf(word).map((start) => letter + start));
+  const terms = new Set([
+    ...termsFor('n', foundBy),
+    ...termsFor('c', foundBy === names.join() ? context : names.join() + context),
+    ...SQUARE_DEGREES.map((size, level) => square(level, lat / size, lng / size)),
+  ]);
+  if (weight >= NOTABLE_WEIGHT) terms.add(NOTABLE);
+  return [...terms].join(' ');
+}
+
+const anyOf = (terms) => `(${terms.join('|')})`;
+
+/** The four squares that meet nearest to the point, at each size. */
+const areasAround = ({ lat, lng }) =>
+  SQUARE_DEGREES.map((size, level) =>
+    anyOf(
+      [-0.5, 0.5].flatMap((up) =>
+        [-0.5, 0.5].map((across) => square(level, lat / size + up, lng / size + across)),
+      ),
+    ),
+  );
+
+/** Two lists of tsqueries that each widen outwards: one for notable places, one for all. */
+export function queriesFor({ words, near }) {
+  // Folded words hold only letters and digits, so they cannot be read as operators.
+  const starts = words.map((word) => startsOf(word).at(-1));
+  const inName = anyOf(starts.map((start) => `n${start}`));
+  const held = starts.length > 1 ? starts.map((start) => `(n${start}|c${start})`) : [];
+  const text = [inName, ...held].join('&');
+  const farReaching = words.some(isTelling);
+
+  const areas = near ? areasAround(near).slice(0, farReaching ? 3 : 2) : [];
+  const rings = areas.map((area, level) => (level ? `${area}&!${areas[level - 1]}` : area));
+  const queries = rings.map((ring) => `${text}&${ring}`);
+  if (farReaching) queries.push(near ? `${text}&!${areas.at(-1)}` : text);
+  return { notable: queries.map((query) => `${query}&${NOTABLE}`), all: queries };
+}

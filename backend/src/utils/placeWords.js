@@ -1,0 +1,89 @@
+import { foldText } from '#common/text.js';
+
+/*
+ * Typed words are only folded. All the tolerance sits on the side of the place, where each word
+ * is kept with its other spellings: "St Pancras" becomes " st saint street , pancras ".
+ */
+
+const SAME_WORDS = `street st, saint st, sainte ste, sankt st, road rd, avenue ave av, lane ln,
+  drive dr, close cl, court ct, crescent cres, gardens gdns, grove gr, place pl, square sq,
+  terrace ter terr, boulevard blvd bd, highway hwy, parkway pkwy, park pk, mount mt, fort ft,
+  north n, south s, east e, west w, great gt, station stn, international intl, cross x,
+  centre center ctr, university uni, strasse str, straat str, platz pl, hauptbahnhof hbf,
+  bahnhof bf bhf, rue r, calle c, avenida avda av, via v, piazza pza, ulica ul, aleja al,
+  first 1st, second 2nd, third 3rd, fourth 4th, fifth 5th, sixth 6th, seventh 7th, eighth 8th,
+  ninth 9th, tenth 10th`
+  .split(',')
+  .map((group) => group.trim().split(' '));
+
+const COMMON_WORDS = SAME_WORDS.flat();
+const FILLERS = new Set(['the', 'and', 'of']);
+const COMPOUND_STREET = /^(.{2,})(strasse|straat|platz|allee|weg|damm|gasse|laan|plein)$/;
+const STREET_ENDING = /^(strasse|straat|platz|allee|weg|damm|gasse|laan|plein)$/;
+const UMLAUTS = { ä: 'ae', ö: 'oe', ü: 'ue', å: 'aa', ø: 'oe' };
+
+const OTHER_SPELLINGS = new Map();
+for (const group of SAME_WORDS) {
+  for (const word of group) {
+    // A lone letter is more often an initial than "Rue" or "West".
+    if (word.length > 1)
+      OTHER_SPELLINGS.set(word, [...(OTHER_SPELLINGS.get(word) ?? []), ...group]);
+  }
+}
+
+const spellingsOf = (word) => OTHER_SPELLINGS.get(word) ?? [word];
+
+/** Folded words. "D.C." is one word; "NP201LP" and "Wittestr16" are two. */
+function wordsOf(text) {
+  const words = foldText(text.replace(/(?<=(?<![\p{L}\d])\p{L})\.(?=\p{L}(?![\p{L}\d]))/gu, ''))
+    .replace(/\b([a-z]{1,2}\d[a-z\d]?)(\d[a-z]{2})\b/g, '$1 $2')
+    .replace(/([a-z]{4})(\d)/g, '$1 $2')
+    .split(' ')
+    .filter(Boolean);
+  const telling = words.filter((word) => !FILLERS.has(word));
+  return telling.length ? telling : words;
+}
+
+export const typedWords = (text) => [...new Set(wordsOf(text))];
+
+/** Whether a typed word narrows a search of a whole country, as "street" and "s" do not. */
+export const isTelling = (word) =>
+  word.length >= 3 && !COMMON_WORDS.some((common) => common.startsWith(word));
+
+/** "Wittestraße" is also typed "Witte Str", and "Berliner Straße" is also typed "Berlinerstr". */
+function compoundSpellings(word, previous, next) {
+  const joined = (stem, ending) => spellingsOf(ending).map((spelling) => stem + spelling);
+  const [, stem, ending] = COMPOUND_STREET.exec(word) ?? [];
+  if (stem) return [...joined(stem, ending), stem, ...spellingsOf(ending)];
+  if (previous && STREET_ENDING.test(word)) return joined(previous, word);
+  return next && STREET_ENDING.test(next) ? joined(word, next) : [];
+}
+
+/** The words of a name, comma-separated, each a space-bounded list of its spellings. */
+export function spellOut(name) {
+  const words = wordsOf(name);
+  const plain = name.toLowerCase().replace(/[äöüåø]/g, (letter) => UMLAUTS[letter]);
+  const withoutUmlauts = plain === name.toLowerCase() ? words : wordsOf(plain);
+  const elisions = [...name.matchAll(/(\p{L}+)['’](\p{L}{3,})/gu)].map((parts) =>
+    [...parts].map(foldText),
+  );
+  return words
+    .map((word, index) => {
+      const spellings = new Set([
+        ...spellingsOf(word),
+        ...compoundSpellings(word, words[index - 1], words[index + 1]),
+        ...(elisions.find(([whole]) => whole === word) ?? []),
+        withoutUmlauts[index] ?? word,
+        ...compoundSpellings(withoutUmlauts[index] ?? word),
+      ]);
+      return ` ${[...spellings].join(' ')} `;
+    })
+    .join(',');
+}
+
+/** Every distinct spelling in what `spellOut` gave. */
+export const spellingsIn = (spelt) => [...new Set(spelt.match(/[^ ,]+/g))];
+
+/** Words that may be typed beside a name, such as its town, as one space-bounded list. */
+export const spellContext = (texts) =>
+  ` ${spellingsIn(texts.filter(Boolean).map(spellOut).join()).join(' ')} `;
