@@ -1,1 +1,32 @@
-export const screens = [];
+import { ComplianceScreen } from '../../app/fleet/ComplianceScreen';
+import { CreateFleetScreen } from '../../app/fleet/CreateFleetScreen';
+import { InviteDriverScreen } from '../../app/fleet/InviteDriverScreen';
+import { JoinFleetScreen } from '../../app/fleet/JoinFleetScreen';
+import { MyFleetsScreen } from '../../app/fleet/MyFleetsScreen';
+import { RosterScreen } from '../../app/fleet/RosterScreen';
+
+export const screens = [
+  {
+    name: 'Roster',
+    component: RosterScreen,
+    title: 'Roster',
+    path: 'fleet/roster',
+    icon: 'account-group',
+  },
+  {
+    name: 'Compliance',
+    component: ComplianceScreen,
+    title: 'Compliance',
+    path: 'fleet/compliance',
+    icon: 'clipboard-check',
+  },
+  { name: 'CreateFleet', component: CreateFleetScreen, title: 'Create a fleet', path: 'fleet/new' },
+  {
+    name: 'InviteDriver',
+    component: InviteDriverScreen,
+    title: 'Invite a driver',
+    path: 'fleet/invite',
+  },
+  { name: 'MyFleets', component: MyFleetsScreen, title: 'Fleets', path: 'my-fleets' },
+  { name: 'JoinFleet', component: JoinFleetScreen, title: 'Join a fleet', path: 'join/:code?' },
+];

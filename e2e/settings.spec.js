@@ -1,0 +1,103 @@
+import { json } from 'node:stream/consumers';
+import { spellDate } from '#common/calendar.js';
+import { expect, test } from './support/fixtures.js';
+
+const ACCOUNT = { path: '/account' };
+
+test('the profile is checked, saved, and not left unsaved without a question', async ({
+  openPhone,
+  people,
+}) => {
+  const person = await people.passenger();
+  const phone = await openPhone(person, ACCOUNT);
+  await phone.press('Profile');
+  await phone.fillIn({ 'Your name': '   ' });
+  await phone.press('Save');
+  await phone.sees('Name is required.');
+  await phone.expectAccessible();
+
+  await phone.fillIn({ 'Your name': ' Jo  Müller-Lüdenscheidt' });
+  await phone.press('Back');
+  await phone.answer('Stay');
+  await phone.press(/^Country:/);
+  await phone.choose('Germany');
+  await phone.press('Save');
+  await phone.sees('Profile saved');
+  await phone.press('Back');
+  await phone.sees('Jo Müller-Lüdenscheidt');
+  expect(await person.get('/me')).toMatchObject({ countryCode: 'DE', country: 'EU' });
+});
+
+test('a silenced topic sends no push but still reaches the inbox', async ({
+  openPhone,
+  people,
+  service,
+}) => {
+  const person = await people.passenger();
+  const phone = await openPhone(person, ACCOUNT);
+  await phone.press('Notifications');
+  const decisions = phone.getByRole('switch', { name: 'Review decisions' });
+  await decisions.click();
+  await expect.poll(async () => (await person.get('/me')).mutedTopics).toEqual(['reviews']);
+  await expect(decisions).not.toBeChecked();
+  await phone.expectAccessible();
+
+  await people.verify(person);
+  await phone.goto('/inbox');
+  await phone.sees('Checked against the photos.');
+  expect(service.pushes.filter(({ userId }) => userId === person.id)).toEqual([]);
+});
+
+test('a switch goes back when its save fails', async ({ openPhone, people }) => {
+  const phone = await openPhone(await people.passenger(), { path: '/settings/notifications' });
+  const messages = phone.getByRole('switch', { name: 'Ride messages' });
+  await expect(messages).toBeChecked();
+  await phone.route('**/api/me', (route) =>
+    route.request().method() === 'PATCH' ? route.fulfill({ status: 500 }) : route.continue(),
+  );
+  await messages.click();
+  await phone.sees('Something went wrong on our side.');
+  await expect(messages).toBeChecked();
+});
+
+test('the privacy page makes its promises and credits the data', async ({ openPhone, people }) => {
+  const phone = await openPhone(await people.passenger(), ACCOUNT);
+  await phone.press('Privacy');
+  for (const words of [
+    'Encrypted in transit',
+    'Never sold',
+    'GeoNames',
+    'OpenStreetMap contributors',
+  ]) {
+    await phone.sees(words);
+  }
+  await phone.expectAccessible();
+});
+
+test('a deletion request is confirmed first, and the data can still be downloaded', async ({
+  openPhone,
+  people,
+}) => {
+  const person = await people.passenger({ displayName: 'Łukasz Żółć' });
+  await people.addDocument(person);
+  const phone = await openPhone(person, ACCOUNT);
+  await phone.press('Your data');
+  await phone.press('Request deletion');
+  await phone.expectAccessible();
+  await phone.answer('Keep account');
+  expect((await person.get('/me')).status).toBe('active');
+
+  await phone.press('Request deletion');
+  await phone.answer('Delete');
+  await phone.sees('Deletion requested');
+  await phone.sees(`erased by ${spellDate((await person.get('/me')).deletionDueDate)}`);
+
+  const downloading = phone.waitForEvent('download');
+  await phone.press('Download my data');
+  const download = await downloading;
+  expect(download.suggestedFilename()).toMatch(/^my-data-[\d-]{10}\.json$/);
+  expect(await json(await download.createReadStream())).toMatchObject({
+    user: { displayName: 'Łukasz Żółć', status: 'deletion_requested' },
+    documents: [{ issuer: 'Sample Authority' }],
+  });
+});

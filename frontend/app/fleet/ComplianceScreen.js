@@ -1,0 +1,98 @@
+import { spellDate } from '@ride/common/calendar.js';
+import { COMPLIANCE_STATES } from '@ride/common/compliance.js';
+import { DOCUMENT_LABELS } from '@ride/common/documents.js';
+import { EXPIRING_DAYS } from '@ride/common/limits.js';
+import { PersonCard } from '../../components/account/PersonCard';
+import { WithFleet } from '../../components/fleet/WithFleet';
+import {
+  Card,
+  EmptyState,
+  Inline,
+  PagedList,
+  QueryState,
+  Screen,
+  Section,
+  Stack,
+  StatTile,
+  Text,
+} from '../../components/ui';
+import { useCompliance } from '../../hooks/fleets';
+import { useOpen } from '../../hooks/navigation';
+import { space } from '../../theme';
+import { DOCUMENT_ICONS, DOCUMENT_STATES, spellDaysLeft } from '../../utils/documents';
+import { COMPLIANCE_LOOKS } from '../../utils/fleets';
+
+const TILE_ROWS = [COMPLIANCE_STATES.slice(0, 2), COMPLIANCE_STATES.slice(2)];
+
+const NOTHING_EXPIRING = {
+  icon: 'calendar-check-outline',
+  title: 'Nothing is about to expire',
+  hint: `A document shows here for its last ${EXPIRING_DAYS} days, until it is renewed.`,
+};
+
+function Counts({ fleet, counts }) {
+  const open = useOpen();
+  return (
+    <Card>
+      <Text variant="section" heading>
+        {fleet.name}
+      </Text>
+      <Stack gap={space.sm}>
+        {TILE_ROWS.map((states) => (
+          <Inline key={states[0]}>
+            {states.map((compliance) => (
+              <StatTile
+                key={compliance}
+                {...COMPLIANCE_LOOKS[compliance]}
+                value={counts[compliance]}
+                onPress={() => open('Roster', { compliance })}
+              />
+            ))}
+          </Inline>
+        ))}
+      </Stack>
+    </Card>
+  );
+}
+
+function Compliance({ fleet }) {
+  const query = useCompliance(fleet.id);
+  const { counts, expiring } = query.data ?? {};
+  if (!expiring?.length) {
+    return (
+      <Screen onRefresh={query.refetch}>
+        <QueryState query={query}>
+          {() => (
+            <>
+              <Counts fleet={fleet} counts={counts} />
+              <EmptyState {...NOTHING_EXPIRING} />
+            </>
+          )}
+        </QueryState>
+      </Screen>
+    );
+  }
+  return (
+    <Screen scroll={false}>
+      <PagedList
+        query={{ ...query, items: expiring }}
+        header={
+          <Stack gap={space.gutter}>
+            <Counts fleet={fleet} counts={counts} />
+            <Section title={`Expiring within ${EXPIRING_DAYS} days`} />
+          </Stack>
+        }
+        renderItem={({ displayName, type, expiryDate, daysLeft }) => (
+          <PersonCard
+            icon={DOCUMENT_ICONS[type]}
+            name={displayName ?? 'Unnamed driver'}
+            detail={`${DOCUMENT_LABELS[type]} expires ${spellDate(expiryDate)}`}
+            chips={[{ ...DOCUMENT_STATES.expiring, label: spellDaysLeft(daysLeft) }]}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+export const ComplianceScreen = (props) => <WithFleet screen={Compliance} {...props} />;

@@ -1,0 +1,28 @@
+import { fleetSchema } from '@ride/common/schemas/fleets.js';
+import { FormError, Screen, SubmitButton, TextField } from '../../components/ui';
+import { useCreateFleet } from '../../hooks/fleets';
+import { useApiForm } from '../../hooks/forms';
+
+export function CreateFleetScreen({ navigation }) {
+  const form = useApiForm({
+    schema: fleetSchema,
+    defaultValues: { name: '' },
+    write: useCreateFleet(),
+    onDone: () => navigation.goBack(),
+  });
+  return (
+    <Screen white footer={<SubmitButton form={form} label="Create fleet" />}>
+      <TextField
+        form={form}
+        name="name"
+        label="Fleet name"
+        hint="Drivers see this in their invite."
+        autoFocus
+        autoCapitalize="words"
+        autoComplete="organization"
+        onSubmitEditing={form.submit}
+      />
+      <FormError form={form} />
+    </Screen>
+  );
+}

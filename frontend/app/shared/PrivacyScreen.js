@@ -1,0 +1,88 @@
+import { Row, RowGroup, Screen, Section } from '../../components/ui';
+
+const SECTIONS = {
+  'Our promises': [
+    {
+      icon: 'lock-outline',
+      title: 'Encrypted in transit',
+      subtitle: 'Identity details and photos are also encrypted where they are stored.',
+    },
+    {
+      icon: 'hand-back-left-outline',
+      title: 'Never sold',
+      subtitle: 'Your data is used only to run this service.',
+    },
+    {
+      icon: 'database-outline',
+      title: 'Yours to take or delete',
+      subtitle: 'Download it, or ask for deletion, under Your data in your account.',
+    },
+  ],
+  'What is kept, and why': [
+    {
+      icon: 'account-outline',
+      title: 'Account',
+      subtitle:
+        'Your name, contact, country, time zone and push address, to sign you in and reach you. Drivers and passengers never see your contact.',
+    },
+    {
+      icon: 'card-account-details-outline',
+      title: 'Identity and documents',
+      subtitle:
+        'Your legal name, date of birth, photos and document dates, to check who drives. Only you and staff see the photos, which lose their location data. Of a document’s number we keep the last four characters.',
+    },
+    {
+      icon: 'map-marker-outline',
+      title: 'Location',
+      subtitle:
+        'Your saved places, pickups and drop-offs, to arrange rides. Of a driver’s positions we keep only the latest.',
+    },
+    {
+      icon: 'car-outline',
+      title: 'Rides',
+      subtitle:
+        'Vehicles, fares, messages and ratings, for your history and a driver’s trust score. Staff can read rating comments.',
+    },
+    {
+      icon: 'account-group-outline',
+      title: 'Fleets',
+      subtitle:
+        'A fleet that you join sees your name and contact, and the type, status and dates of your documents.',
+    },
+    {
+      icon: 'history',
+      title: 'Audit trail',
+      subtitle:
+        'Decisions, suspensions and each time staff open your photos, to hold staff to account. After a deletion these stay under a bare id, with their reasons.',
+    },
+  ],
+  'Data credits': [
+    { title: 'GeoNames', subtitle: 'Towns and postcodes. CC BY 4.0, geonames.org' },
+    { title: 'OurAirports', subtitle: 'Airports. Public domain, ourairports.com' },
+    { title: 'UK railway stations', subtitle: 'Stations. Open Database Licence (ODbL)' },
+    {
+      title: '© OpenStreetMap contributors',
+      subtitle: 'Streets and addresses. ODbL, openstreetmap.org/copyright',
+    },
+    {
+      title: 'Natural Earth',
+      subtitle: 'Coastlines and borders. Public domain, naturalearthdata.com',
+    },
+  ],
+};
+
+export function PrivacyScreen() {
+  return (
+    <Screen>
+      {Object.entries(SECTIONS).map(([title, rows]) => (
+        <Section key={title} title={title}>
+          <RowGroup>
+            {rows.map((row) => (
+              <Row key={row.title} {...row} />
+            ))}
+          </RowGroup>
+        </Section>
+      ))}
+    </Screen>
+  );
+}

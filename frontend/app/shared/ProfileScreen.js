@@ -1,0 +1,58 @@
+import { isActive } from '@ride/common/accounts.js';
+import { profileSchema } from '@ride/common/schemas/account.js';
+import { useFormState } from 'react-hook-form';
+import {
+  CountryField,
+  Fact,
+  FormError,
+  RowGroup,
+  Screen,
+  SubmitButton,
+  TextField,
+} from '../../components/ui';
+import { useToast } from '../../context/feedback';
+import { useUser } from '../../context/session';
+import { useSaveProfile } from '../../hooks/account';
+import { useApiForm, useLeaveGuard } from '../../hooks/forms';
+import { formatContact } from '../../utils/contact';
+
+export function ProfileScreen() {
+  const user = useUser();
+  const toast = useToast();
+  const form = useApiForm({
+    schema: profileSchema,
+    defaultValues: { displayName: user.displayName, countryCode: user.countryCode },
+    write: useSaveProfile(),
+    onDone(_user, saved) {
+      form.reset(saved);
+      toast.show({ title: 'Profile saved' });
+    },
+  });
+  const { isDirty } = useFormState({ control: form.control });
+  useLeaveGuard(isDirty);
+
+  return (
+    <Screen
+      white
+      footer={<SubmitButton form={form} label="Save" disabled={!isDirty || !isActive(user)} />}
+    >
+      <TextField
+        form={form}
+        name="displayName"
+        label="Your name"
+        hint="Drivers see this when you book."
+        autoComplete="name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        onSubmitEditing={form.submit}
+      />
+      <CountryField form={form} hint="Sets your currency and units of distance." />
+      <FormError form={form} />
+      <RowGroup outlined>
+        <Fact label="Signed in as" value={formatContact(user.authId)} />
+        {user.publicName && <Fact label="Passengers see" value={user.publicName} />}
+        <Fact label="Time zone" value={user.timeZone.replaceAll('_', ' ')} />
+      </RowGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { AUDIT_ACTIONS } from '@ride/common/accounts.js';
+import { useState } from 'react';
+import { ListControls } from '../../components/account/ListControls';
+import { AuditCard } from '../../components/admin/AuditCard';
+import { PersonPicker } from '../../components/admin/PersonPicker';
+import { OptionSheet, PagedList, Pill, Screen } from '../../components/ui';
+import { useAuditEntries } from '../../hooks/admin';
+import { useRefreshOnFocus } from '../../hooks/navigation';
+import { accountName } from '../../utils/accounts';
+import { ACTION_LOOKS } from '../../utils/audit';
+
+const FILTERS = {
+  actor: { title: 'Actor', describe: accountName },
+  target: { title: 'Target', describe: accountName },
+  action: { title: 'Action', describe: (action) => ACTION_LOOKS[action].label },
+};
+
+const ACTIONS = [
+  { value: undefined, label: 'Any action', icon: 'asterisk' },
+  ...AUDIT_ACTIONS.map((value) => ({ value, ...ACTION_LOOKS[value] })),
+];
+
+export function AuditScreen() {
+  const [chosen, setChosen] = useState({});
+  const [choosing, setChoosing] = useState();
+  const entries = useAuditEntries({
+    actorId: chosen.actor?.id,
+    targetId: chosen.target?.id,
+    action: chosen.action,
+  });
+  useRefreshOnFocus('/audit-entries');
+
+  const picker = choosing && {
+    title: FILTERS[choosing].title,
+    value: chosen[choosing],
+    onChange: (value) => setChosen({ ...chosen, [choosing]: value }),
+    onClose: () => setChoosing(undefined),
+  };
+
+  return (
+    <Screen scroll={false}>
+      <ListControls>
+        {Object.entries(FILTERS).map(([name, { title, describe }]) => (
+          <Pill
+            key={name}
+            icon="chevron-down"
+            label={chosen[name] ? `${title}: ${describe(chosen[name])}` : title}
+            selected={Boolean(chosen[name])}
+            role="button"
+            aria-checked={undefined}
+            onPress={() => setChoosing(name)}
+          />
+        ))}
+      </ListControls>
+      <PagedList
+        query={entries}
+        empty={{
+          icon: 'text-box-search-outline',
+          title: 'No entries match',
+          hint: 'Try another actor, target or action.',
+          action: { label: 'Clear filters', onPress: () => setChosen({}) },
+        }}
+        renderItem={(entry) => <AuditCard entry={entry} />}
+        // Its rows hold no controls, so a keyboard needs the list itself to scroll it.
+        tabIndex={0}
+      />
+      {choosing === 'action' ? (
+        <OptionSheet visible options={ACTIONS} {...picker} />
+      ) : (
+        picker && <PersonPicker {...picker} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { DRIVER_MODES, isAdmin } from '@ride/common/accounts.js';
+import { StyleSheet } from 'react-native';
+import { AccountActions } from '../../components/admin/AccountActions';
+import { AccountFacts, AccountNotices } from '../../components/admin/AccountFacts';
+import { DrivingRecord } from '../../components/admin/DrivingRecord';
+import { roleChipOf } from '../../components/admin/UserCard';
+import {
+  Avatar,
+  Card,
+  Chip,
+  IconCircle,
+  Inline,
+  QueryState,
+  Screen,
+  Stack,
+  Text,
+} from '../../components/ui';
+import { useUser } from '../../context/session';
+import { useAccount } from '../../hooks/admin';
+import { refresh } from '../../hooks/api';
+import { space } from '../../theme';
+import { accountName, accountStateOf } from '../../utils/accounts';
+
+const AVATAR_SIZE = 56;
+
+const drives = ({ modes, ridesCompleted }) =>
+  ridesCompleted > 0 || modes.some((mode) => DRIVER_MODES.includes(mode));
+
+function Heading({ account }) {
+  const role = roleChipOf(account);
+  return (
+    <Card style={styles.heading}>
+      {account.displayName ? (
+        <Avatar name={account.displayName} size={AVATAR_SIZE} />
+      ) : (
+        <IconCircle name="account-outline" size={AVATAR_SIZE} />
+      )}
+      <Stack grow gap={6}>
+        <Text variant="section" heading>
+          {accountName(account)}
+        </Text>
+        <Inline wrap gap={space.xs}>
+          <Chip {...accountStateOf(account)} />
+          {role && <Chip {...role} />}
+        </Inline>
+      </Stack>
+    </Card>
+  );
+}
+
+export function UserScreen({ route }) {
+  const { userId } = route.params;
+  const viewer = useUser();
+  const query = useAccount(userId);
+  const canAct = isAdmin(viewer) && query.data && !query.data.erasedAt;
+  return (
+    <Screen
+      onRefresh={() => refresh(`/users/${userId}`)}
+      footer={canAct && <AccountActions account={query.data} />}
+    >
+      <QueryState query={query}>
+        {(account) => (
+          <>
+            <Heading account={account} />
+            <AccountNotices account={account} />
+            <AccountFacts account={account} />
+            {drives(account) && <DrivingRecord account={account} own={account.id === viewer.id} />}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { flexDirection: 'row', alignItems: 'center' } });

@@ -1,0 +1,45 @@
+import { reasonSchema } from '@ride/common/schemas/fields.js';
+import { useState } from 'react';
+import { useApiForm } from '../../hooks/forms';
+import { Button, Dialog, FormError, ReasonField } from '../ui';
+
+/**
+ * A button for a step that needs a reason and a confirmation. `question` holds a Dialog's props,
+ * and `children(form)` any more fields. A reason is kept if the dialog is closed unanswered.
+ */
+export function ReasonButton({ label, question, write, onDone, children, ...options }) {
+  const { schema = reasonSchema, defaultValues, reasonField } = options;
+  const [asking, setAsking] = useState(false);
+  const form = useApiForm({
+    schema,
+    defaultValues: { reason: '', ...defaultValues },
+    write,
+    onDone(result) {
+      setAsking(false);
+      onDone(result);
+    },
+  });
+
+  return (
+    <>
+      <Button
+        variant={question.destructive ? 'destructive' : 'secondary'}
+        icon={question.icon}
+        label={label}
+        disabled={write.disabled}
+        onPress={() => setAsking(true)}
+      />
+      <Dialog
+        visible={asking}
+        {...question}
+        write={write}
+        onConfirm={form.submit}
+        onCancel={() => setAsking(false)}
+      >
+        <FormError form={form} />
+        {children?.(form)}
+        <ReasonField form={form} {...reasonField} />
+      </Dialog>
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useUserSearch } from '../../hooks/admin';
+import { accountName } from '../../utils/accounts';
+import { formatContact } from '../../utils/contact';
+import { ChoiceRow, QueryState, SearchInput, Sheet, Text } from '../ui';
+
+/** Picks an account, or `undefined` for anyone. */
+export function PersonPicker({ title, value, onChange, onClose }) {
+  const [typed, setTyped] = useState('');
+  const found = useUserSearch(typed);
+  const choice = (account) => ({
+    selected: account?.id === value?.id,
+    onPress() {
+      onChange(account);
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      visible
+      tall
+      title={title}
+      onClose={onClose}
+      header={<SearchInput label="Name, contact or id" value={typed} onChange={setTyped} />}
+    >
+      <QueryState query={found}>
+        {() => (
+          <>
+            <View role="radiogroup" aria-label={title}>
+              <ChoiceRow title="Anyone" {...choice(undefined)} />
+              {found.items.map((account) => (
+                <ChoiceRow
+                  key={account.id}
+                  title={accountName(account)}
+                  subtitle={account.authId ? formatContact(account.authId) : account.id}
+                  {...choice(account)}
+                />
+              ))}
+            </View>
+            {!found.items.length && <Text color="muted">Nobody matches. Try fewer letters.</Text>}
+            {found.hasNextPage && <Text color="muted">Search to find anyone else.</Text>}
+          </>
+        )}
+      </QueryState>
+    </Sheet>
+  );
+}

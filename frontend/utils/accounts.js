@@ -1,0 +1,19 @@
+import { formatContact } from './contact';
+
+export const ROLE_LABELS = { none: 'Not staff', reviewer: 'Reviewer', admin: 'Admin' };
+
+const ACCOUNT_STATES = {
+  active: { label: 'Active', icon: 'account-check', tone: 'good' },
+  suspended: { label: 'Suspended', icon: 'account-lock', tone: 'bad' },
+  deletion_requested: { label: 'Deletion requested', icon: 'delete-clock', tone: 'ended' },
+  erased: { label: 'Erased', icon: 'account-off' },
+};
+
+export const accountStateOf = ({ status, erasedAt }) =>
+  ACCOUNT_STATES[erasedAt ? 'erased' : status];
+
+/** Only admins are given the contact, and a new account has no name yet. */
+export function accountName({ displayName, authId, erasedAt }) {
+  if (erasedAt) return 'Erased account';
+  return displayName ?? (authId ? formatContact(authId) : 'Unnamed account');
+}

@@ -1,0 +1,58 @@
+import { UUID } from '@ride/common/schemas/fields.js';
+
+export const ACTION_LOOKS = {
+  role_change: { label: 'Role change', icon: 'shield-account-outline' },
+  suspend: { label: 'Suspension', icon: 'account-lock-outline', tone: 'bad' },
+  reinstate: { label: 'Reinstatement', icon: 'account-check-outline', tone: 'good' },
+  decision: { label: 'Review decision', icon: 'gavel' },
+  archive: { label: 'Document archived', icon: 'archive-outline' },
+  fleet_invite: { label: 'Fleet invite', icon: 'email-outline' },
+  fleet_invite_revoke: { label: 'Invite revoked', icon: 'email-remove-outline' },
+  fleet_join: { label: 'Joined a fleet', icon: 'account-plus-outline' },
+  fleet_leave: { label: 'Left a fleet', icon: 'account-minus-outline' },
+  deletion_request: { label: 'Deletion request', icon: 'delete-clock-outline', tone: 'ended' },
+  erasure: { label: 'Erasure', icon: 'account-off-outline', tone: 'ended' },
+  sign_up: { label: 'Sign-up', icon: 'account-outline' },
+  profile_change: { label: 'Profile change', icon: 'account-edit-outline' },
+  file_view: { label: 'File opened', icon: 'eye-outline' },
+};
+
+const TARGET_KINDS = {
+  user: 'Account',
+  verification: 'Identity',
+  document: 'Document',
+  file: 'File',
+  fleet_member: 'Fleet member',
+  fleet_invite: 'Invite',
+};
+
+const shortId = (id) => id.slice(0, 8);
+
+// An erased person leaves only an id.
+const nameOrId = (name, id) => name ?? `Erased ${shortId(id)}`;
+
+export const actorOf = ({ actorId, actorName }) =>
+  actorId ? nameOrId(actorName, actorId) : 'The server';
+
+export function targetOf({ targetType, targetId, subjectId, subjectName }) {
+  const kind = TARGET_KINDS[targetType];
+  return subjectId
+    ? `${nameOrId(subjectName, subjectId)} (${kind.toLowerCase()})`
+    : `${kind} ${shortId(targetId)}`;
+}
+
+function spell(value) {
+  if (typeof value === 'boolean') return value ? 'yes' : 'no';
+  if (Array.isArray(value)) return value.map(spell).join(', ');
+  if (UUID.test(value)) return shortId(value);
+  return String(value)
+    .replace(/_|(?=[A-Z])/g, ' ')
+    .toLowerCase();
+}
+
+/** An entry's `before` or `after` as lines such as "staff role: admin". */
+export const describeState = (state) =>
+  Object.entries(state ?? {})
+    .filter(([, value]) => value !== null)
+    .map(([field, value]) => `${spell(field)}: ${spell(value)}`)
+    .join('\n') || 'nothing';
