@@ -1,0 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useApiForm, useLeaveGuard } from './forms';
+
+/** A form that is a screen of its own: it goes back once saved, and asks before losing edits. */
+export function useScreenForm(options) {
+  const navigation = useNavigation();
+  const [saved, setSaved] = useState(false);
+  const form = useApiForm({ ...options, onDone: () => setSaved(true) });
+  useLeaveGuard(form.formState.isDirty && !saved);
+  useEffect(() => {
+    if (saved) navigation.goBack();
+  }, [saved, navigation]);
+  return form;
+}

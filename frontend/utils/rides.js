@@ -1,0 +1,90 @@
+import { formatMoney } from '@ride/common/fare.js';
+import { KM_PER_MILE } from '@ride/common/geo.js';
+import { MINUTE_MS } from '@ride/common/limits.js';
+import { REASON_LABELS } from '@ride/common/rideSteps.js';
+import { formatClock } from './dates';
+
+const STATUS_CHIPS = {
+  requested: { label: 'Requested', icon: 'timer-sand', tone: 'waiting' },
+  accepted: { label: 'Accepted', icon: 'car-arrow-right', tone: 'good' },
+  arrived: { label: 'At the pickup', icon: 'map-marker-check', tone: 'good' },
+  in_progress: { label: 'Under way', icon: 'car', tone: 'warning' },
+  completed: { label: 'Completed', icon: 'flag-checkered', tone: 'done' },
+  cancelled: { label: 'Cancelled', icon: 'close-circle', tone: 'bad' },
+  declined: { label: 'Declined', icon: 'account-cancel', tone: 'ended' },
+};
+
+// After this, a ride that ended is history rather than something to act on.
+const JUST_ENDED_MS = 30 * MINUTE_MS;
+
+export const lastEventOf = (ride) => ride.events.at(-1);
+
+export const otherPartyOf = (ride) => (ride.role === 'passenger' ? ride.driver : ride.passenger);
+
+export const endedJustNow = (ride, now) => now - new Date(ride.updatedAt) < JUST_ENDED_MS;
+
+/** The passenger still wants to travel: someone else stopped the ride before it started. */
+export const wasLetDown = (ride) =>
+  ride.role === 'passenger' &&
+  ['declined', 'cancelled'].includes(ride.status) &&
+  lastEventOf(ride).actor !== 'passenger';
+
+export function statusChipOf(ride) {
+  const chip = STATUS_CHIPS[ride.status];
+  const byOther = ride.status === 'cancelled' && lastEventOf(ride).actor !== ride.role;
+  return byOther ? { ...chip, tone: 'ended' } : chip;
+}
+
+export function describeRideEvent(ride, { step, status, actor, reason, createdAt }) {
+  const who = actor === ride.role ? 'You' : otherPartyOf(ride).displayName;
+  const byServer = {
+    decline: 'Request closed',
+    cancel: 'Cancelled automatically',
+    complete: 'Ride closed',
+  };
+  const byPerson = {
+    request: `${who} requested the ride`,
+    accept: `${who} accepted`,
+    decline: `${who} declined`,
+    arrive: `${who} arrived at the pickup`,
+    start: 'The ride started',
+    complete: `${who} ended the ride`,
+    cancel: `${who} cancelled`,
+  };
+  const ownWords = step === 'cancel' && ride.endNote;
+  const detail = [reason !== 'other' && REASON_LABELS[reason], ownWords].filter(Boolean).join(': ');
+  const { icon, tone } = STATUS_CHIPS[status];
+  return {
+    title: (actor === 'server' ? byServer : byPerson)[step],
+    detail,
+    time: formatClock(createdAt),
+    icon,
+    tone,
+  };
+}
+
+export const fareOf = ({ fareEstimate, currency }) => formatMoney(fareEstimate, currency);
+
+/** A driver who has changed country can have earned in two currencies. */
+export const spellEarnings = ({ earnings }, currency) =>
+  earnings.map((total) => formatMoney(total.amount, total.currency)).join(' + ') ||
+  formatMoney(0, currency);
+
+export const describeCar = ({ colour, make, model }) => `${colour} ${make} ${model}`;
+
+export function spellDistance(km, units) {
+  const distance = units === 'mi' ? km / KM_PER_MILE : km;
+  return `${Math.max(0.1, distance).toFixed(distance < 100 ? 1 : 0)} ${units}`;
+}
+
+export const spellMinutes = (minutes) =>
+  minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+
+/** "4:05" */
+export function spellTimer(ms) {
+  const seconds = Math.max(0, Math.floor(ms / 1000));
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+export const spellRating = ({ ratingAverage, ratingCount }) =>
+  ratingCount ? `${ratingAverage.toFixed(1)} (${ratingCount})` : 'New driver';
