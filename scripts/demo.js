@@ -1,0 +1,5 @@
+import { become } from './lib/processes.js';
+import { prepareToServe } from './lib/setUp.js';
+
+await prepareToServe();
+await become('backend/demo.js');

@@ -1,0 +1,3 @@
+import { buildWebApp } from './lib/setUp.js';
+
+await buildWebApp();
