@@ -1,0 +1,114 @@
+import { DOCUMENT_LABELS } from '@ride/common/documents.js';
+import { formatMoney, ratePerUnit } from '@ride/common/fare.js';
+import { EXPIRING_DAYS } from '@ride/common/limits.js';
+import { expiryPhrase } from '@ride/common/reminders.js';
+import { countOf } from '@ride/common/text.js';
+import { OnlineCard } from '../../components/driving/OnlineCard';
+import { RequestCard } from '../../components/driving/RequestCard';
+import { RideCard } from '../../components/ride/RideCard';
+import { Banner, Card, QueryState, Row, RowGroup, Screen, Section } from '../../components/ui';
+import { refresh } from '../../hooks/api';
+import { useDrivenVehicle, useDriverSummary, useMyOffer } from '../../hooks/driving';
+import { useOpen } from '../../hooks/navigation';
+import { useRegion } from '../../hooks/region';
+import { isWaitingRequest, useCurrentRide, useLiveRides } from '../../hooks/rides';
+import { describeCar } from '../../utils/rides';
+
+function LapseWarning({ cover: { covered, daysLeft, limitedBy } }) {
+  const open = useOpen();
+  if (!covered || daysLeft > EXPIRING_DAYS) return null;
+  return (
+    <Banner
+      tone="warning"
+      title={`${DOCUMENT_LABELS[limitedBy.type]} ${expiryPhrase(daysLeft)}`}
+      message="Add the renewal now, and you will stay online."
+      onPress={() => open('Document', { documentId: limitedBy.id })}
+    />
+  );
+}
+
+function Requests() {
+  const query = useLiveRides();
+  return (
+    <Section title="Requests">
+      <QueryState query={query}>
+        {(rides) => {
+          // Oldest first: it runs out soonest, and a new one never moves a button under a thumb.
+          const requests = rides.filter(isWaitingRequest).reverse();
+          if (requests.length)
+            return requests.map((ride) => <RequestCard key={ride.id} ride={ride} />);
+          return (
+            <Card large>
+              <Row
+                icon="radar"
+                title="Waiting for requests"
+                subtitle="A new one shows here, and you have a minute to answer."
+              />
+            </Card>
+          );
+        }}
+      </QueryState>
+    </Section>
+  );
+}
+
+function OfferRows({ offer: { baseFare, farePerKm, currency } }) {
+  const open = useOpen();
+  const { units } = useRegion();
+  const vehicle = useDrivenVehicle();
+  const summary = useDriverSummary().data;
+  const fares =
+    baseFare &&
+    farePerKm &&
+    `${formatMoney(baseFare, currency)} + ${formatMoney(ratePerUnit(farePerKm, units), currency)} per ${units}`;
+  return (
+    <Section title="Your offer">
+      <RowGroup>
+        <Row
+          icon="car-side"
+          title="Vehicles"
+          subtitle={vehicle ? `${describeCar(vehicle)}, ${vehicle.plate}` : 'None yet'}
+          onPress={() => open('Vehicles')}
+        />
+        <Row
+          icon="cash"
+          title="Fares"
+          subtitle={fares ?? 'Not set yet'}
+          onPress={() => open('Fares')}
+        />
+        <Row
+          icon="shield-check-outline"
+          title="Trust score"
+          subtitle={
+            summary &&
+            `${summary.trustScore} of 100, trusted by ${countOf(summary.trustedByCount, 'passenger')}`
+          }
+          onPress={() => open('TrustScore')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function DriveScreen() {
+  const ride = useCurrentRide();
+  return (
+    <Screen onRefresh={refresh}>
+      <QueryState query={useMyOffer()}>
+        {(offer) => (
+          <>
+            <OnlineCard offer={offer} />
+            {ride && (
+              <Section title="Current ride">
+                <RideCard large selected ride={ride} />
+              </Section>
+            )}
+            {offer.online && !ride && <Requests />}
+            <LapseWarning cover={offer.cover} />
+            <OfferRows offer={offer} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,108 @@
+import { countOf } from '@ride/common/text.js';
+import { MarkActions } from '../../components/trusted/MarkActions';
+import {
+  Avatar,
+  Card,
+  Chip,
+  Inline,
+  QueryState,
+  Row,
+  RowGroup,
+  Screen,
+  Section,
+  Stack,
+  StatTile,
+  Text,
+} from '../../components/ui';
+import { useDriver } from '../../hooks/offers';
+import { space } from '../../theme';
+import { formatDay } from '../../utils/dates';
+import { describeCar } from '../../utils/rides';
+
+const CHECKS = {
+  identity: [
+    'Identity approved',
+    'Identity not verified',
+    'A reviewer compared their ID and selfie.',
+  ],
+  licence: ['Licence current', 'Licence not current', 'Reviewed, and in date today.'],
+  insurance: ['Insurance current', 'Insurance not current', 'Reviewed, and in date today.'],
+};
+
+function Hero({ driver }) {
+  const cleared = driver.verified && driver.covered;
+  return (
+    <Card large>
+      <Stack align="center" gap={space.sm}>
+        <Avatar name={driver.displayName} size={84} ringed />
+        <Text variant="hero" heading center>
+          {driver.displayName}
+        </Text>
+        <Chip
+          icon={cleared ? 'check-decagram' : 'alert-circle'}
+          tone={cleared ? 'good' : 'bad'}
+          label={cleared ? 'Verified and covered today' : 'Cannot take rides at the moment'}
+        />
+        <Text variant="meta" center>
+          {[
+            `Joined ${formatDay(driver.memberSince)}`,
+            driver.ridesTogether > 0 && `${countOf(driver.ridesTogether, 'ride')} with you`,
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+        </Text>
+      </Stack>
+      <Inline>
+        <StatTile value={driver.trustScore} label="Trust score" icon="shield-check" />
+        <StatTile
+          value={driver.ratingCount ? driver.ratingAverage.toFixed(1) : 'New'}
+          label={driver.ratingCount ? countOf(driver.ratingCount, 'rating') : 'New driver'}
+          icon="star"
+        />
+        <StatTile
+          value={driver.ridesCompleted}
+          label={driver.ridesCompleted === 1 ? 'Ride' : 'Rides'}
+          icon="car"
+        />
+      </Inline>
+    </Card>
+  );
+}
+
+export function DriverScreen({ route }) {
+  const query = useDriver(route.params.driverId);
+  return (
+    <Screen onRefresh={query.refetch}>
+      <QueryState query={query}>
+        {(driver) => (
+          <>
+            <Hero driver={driver} />
+            <Section title="What was checked">
+              <RowGroup>
+                {Object.entries(CHECKS).map(([name, [passed, failed, how]]) =>
+                  driver.checks[name] ? (
+                    <Row key={name} icon="check" tone="good" title={passed} subtitle={how} />
+                  ) : (
+                    <Row key={name} icon="close" tone="bad" title={failed} />
+                  ),
+                )}
+              </RowGroup>
+            </Section>
+            {driver.vehicle && (
+              <Section title="Vehicle">
+                <RowGroup>
+                  <Row
+                    icon="car-side"
+                    title={describeCar(driver.vehicle)}
+                    subtitle={countOf(driver.vehicle.seats, 'passenger seat')}
+                  />
+                </RowGroup>
+              </Section>
+            )}
+            <MarkActions driver={driver} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

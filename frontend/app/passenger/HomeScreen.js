@@ -1,0 +1,133 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MapStage } from '../../components/places/MapStage';
+import { PickupLine } from '../../components/places/PickupLine';
+import { PlaceRow } from '../../components/places/PlaceResults';
+import { SavedPills } from '../../components/places/SavedPills';
+import { END_PROMPTS } from '../../components/places/TripFields';
+import { RideCard } from '../../components/ride/RideCard';
+import { TrustedRow } from '../../components/trusted/TrustedRow';
+import { Icon, IconButton, Section, Stack, Text, Touchable } from '../../components/ui';
+import { useToast } from '../../context/feedback';
+import { useUser } from '../../context/session';
+import { useTrustedDrivers } from '../../hooks/marks';
+import { useRecentDestinations } from '../../hooks/places';
+import { useCurrentRide } from '../../hooks/rides';
+import { useTripPlanner } from '../../hooks/trip';
+import { canOpenLocationSettings, openLocationSettings } from '../../services/location';
+import { colors, radius, shadows, space } from '../../theme';
+import { overviewOf } from '../../utils/overviews';
+
+const SHORTCUTS_SHOWN = 2;
+
+const DestinationCard = ({ onPress }) => (
+  <Touchable label={END_PROMPTS.dropoff} onPress={onPress} style={styles.destination}>
+    <Stack grow gap={2}>
+      <Text variant="section" color="onInk">
+        {END_PROMPTS.dropoff}
+      </Text>
+      <Text variant="meta" color="onInkMuted">
+        Only verified, insured drivers
+      </Text>
+    </Stack>
+    <Icon name="magnify" size={26} color="onInk" />
+  </Touchable>
+);
+
+function Shortcuts({ title, children }) {
+  if (!children.length) return null;
+  return (
+    <Section title={title} style={styles.shortcuts}>
+      <View>{children.slice(0, SHORTCUTS_SHOWN)}</View>
+    </Section>
+  );
+}
+
+export function HomeScreen() {
+  const toast = useToast();
+  const { countryCode } = useUser();
+  const planner = useTripPlanner();
+  const { here, pickup, chosenPickup, begin } = planner;
+  const ride = useCurrentRide();
+  const recent = useRecentDestinations().data ?? [];
+  const available = useTrustedDrivers(pickup, useIsFocused()).items.filter(({ offer }) => offer);
+  const [recentred, setRecentred] = useState(0);
+  const goTo = (dropoff) => begin({ dropoff });
+
+  async function recentre() {
+    const { point } = await here.relocate();
+    setRecentred((count) => count + 1);
+    if (point) return planner.followPhone();
+    toast.show({
+      title: 'Your location is not available',
+      body: canOpenLocationSettings
+        ? 'Tap to open your settings.'
+        : "Allow it in your browser's site settings.",
+      tone: 'warning',
+      onPress: openLocationSettings,
+    });
+  }
+
+  return (
+    <MapStage
+      map={{
+        me: here.point,
+        pickup: chosenPickup,
+        cars: available.map(({ offer }) => ({ id: offer.id, ...offer.location })),
+        frame: pickup ? [pickup] : overviewOf(countryCode),
+        frameKey: `${recentred} ${Boolean(pickup)} ${chosenPickup?.lat}`,
+      }}
+      top={ride && <RideCard ride={ride} style={shadows.floating} />}
+      corner={
+        <IconButton
+          icon="crosshairs-gps"
+          variant="floating"
+          label="Use my location"
+          onPress={recentre}
+        />
+      }
+      share={ride ? 0.48 : 0.62}
+    >
+      <Text variant="hero" heading>
+        Where to?
+      </Text>
+      <PickupLine planner={planner} />
+      <DestinationCard onPress={() => begin({ end: 'dropoff' })} />
+      <SavedPills onChoose={goTo} />
+      <Shortcuts title="Trusted drivers nearby">
+        {available.map((row) => (
+          <TrustedRow
+            key={row.driverId}
+            row={row}
+            pickup={pickup}
+            onBook={() => begin({ driver: row.driver, end: 'dropoff' })}
+          />
+        ))}
+      </Shortcuts>
+      <Shortcuts title="Recent">
+        {recent.map((place) => (
+          <PlaceRow
+            key={place.addressText}
+            place={place}
+            kind="recent"
+            near={pickup}
+            onChoose={goTo}
+          />
+        ))}
+      </Shortcuts>
+    </MapStage>
+  );
+}
+
+const styles = StyleSheet.create({
+  destination: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.gutter,
+    borderRadius: radius.card,
+    backgroundColor: colors.ink,
+  },
+  shortcuts: { gap: 0, paddingTop: space.xs },
+});

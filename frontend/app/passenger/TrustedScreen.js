@@ -1,0 +1,53 @@
+import { useIsFocused } from '@react-navigation/native';
+import { TrustedRow } from '../../components/trusted/TrustedRow';
+import { IconButton, PagedList, RowGroup, Screen } from '../../components/ui';
+import { useToast } from '../../context/feedback';
+import { useSetMark, useTrustedDrivers } from '../../hooks/marks';
+import { useTripPlanner } from '../../hooks/trip';
+
+export function TrustedScreen() {
+  const toast = useToast();
+  const { pickup, begin } = useTripPlanner();
+  const query = useTrustedDrivers(pickup, useIsFocused());
+  const setMark = useSetMark();
+
+  function removeWithUndo({ id: driverId, displayName }) {
+    const trust = (on, onDone) => setMark.run({ driverId, mark: 'trusted', on }, onDone);
+    trust(false, () =>
+      toast.undo({ message: `${displayName} removed`, onUndo: () => trust(true) }),
+    );
+  }
+
+  return (
+    <Screen scroll={false}>
+      <PagedList
+        query={query}
+        keyExtractor={({ driverId }) => driverId}
+        renderItem={(row) => (
+          <RowGroup>
+            <TrustedRow
+              row={row}
+              pickup={pickup}
+              onBook={() => begin({ driver: row.driver, end: 'dropoff' })}
+            >
+              <IconButton
+                icon="heart-remove-outline"
+                variant="plain"
+                color="muted"
+                label={`Remove ${row.driver.displayName}`}
+                disabled={setMark.disabled}
+                onPress={() => removeWithUndo(row.driver)}
+              />
+            </TrustedRow>
+          </RowGroup>
+        )}
+        empty={{
+          icon: 'heart-outline',
+          title: 'No trusted drivers yet',
+          hint: 'After a good ride, choose "Trust this driver". They will lead your offers from then on.',
+          action: { label: 'Book a ride', onPress: () => begin({ end: 'dropoff' }) },
+        }}
+      />
+    </Screen>
+  );
+}

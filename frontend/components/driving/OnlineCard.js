@@ -1,0 +1,106 @@
+import { isActive } from '@ride/common/accounts.js';
+import { useState } from 'react';
+import { useUser } from '../../context/session';
+import { useDrivenVehicle, useDriverSummary, useSetOnline } from '../../hooks/driving';
+import { useOpen } from '../../hooks/navigation';
+import { canOpenLocationSettings, openLocationSettings } from '../../services/location';
+import { space } from '../../theme';
+import { spellEarnings } from '../../utils/rides';
+import { Banner, Button, Card, Inline, Stack, StatTile, SwitchRow, Text } from '../ui';
+import { Checklist } from './Checklist';
+
+function Today({ currency }) {
+  const open = useOpen();
+  const summary = useDriverSummary().data;
+  return (
+    <Inline>
+      <StatTile
+        value={summary?.today.rides ?? '–'}
+        label="Rides today"
+        onPress={() => open('Rides')}
+      />
+      <StatTile
+        value={summary ? spellEarnings(summary.today, currency) : '–'}
+        label="Earned today"
+        onPress={() => open('Rides')}
+      />
+      <StatTile
+        value={summary?.trustScore ?? '–'}
+        label="Trust score"
+        onPress={() => open('TrustScore')}
+      />
+    </Inline>
+  );
+}
+
+/** The switch for a driver who may go online, and the checklist for one who may not yet. */
+export function OnlineCard({ offer }) {
+  const open = useOpen();
+  const user = useUser();
+  const vehicle = useDrivenVehicle();
+  const setOnline = useSetOnline();
+  const [refusal, setRefusal] = useState(null);
+  const eligible = offer.eligible && isActive(user);
+  const isStillTrue = !offer.checklist.some(({ item, met }) => met && item === refusal?.item);
+
+  function switchTo(online) {
+    setRefusal(null);
+    if (online && eligible && !offer.farePerKm) return open('Fares');
+    setOnline.attempt({ online, eligible, vehicleId: vehicle?.id }).catch(setRefusal);
+  }
+
+  const refusalBanner = refusal && isStillTrue && (
+    <Banner
+      tone="bad"
+      message={refusal.message}
+      onPress={
+        refusal.code === 'no_location' && canOpenLocationSettings ? openLocationSettings : undefined
+      }
+    />
+  );
+  const resting = offer.farePerKm
+    ? 'Go online to receive requests.'
+    : 'Set your fares, then go online.';
+
+  return (
+    <Card large>
+      <Stack gap={space.xs}>
+        <Text
+          variant="hero"
+          heading
+        >{`Hello, ${user.displayName?.split(' ')[0] ?? 'driver'}`}</Text>
+        {!offer.eligible && (
+          <Text color="muted">Passengers ride only with drivers who have all four of these.</Text>
+        )}
+      </Stack>
+      {eligible ? (
+        <>
+          <SwitchRow
+            label="Online"
+            icon={offer.online ? 'access-point' : 'power'}
+            tone={offer.online ? 'good' : 'neutral'}
+            title={offer.online ? 'You are online' : 'You are offline'}
+            subtitle={
+              setOnline.pending
+                ? 'One moment…'
+                : offer.online
+                  ? 'Passengers nearby can book you.'
+                  : resting
+            }
+            value={offer.online}
+            disabled={setOnline.disabled}
+            onChange={switchTo}
+          />
+          {refusalBanner}
+          <Today currency={offer.currency} />
+        </>
+      ) : (
+        <>
+          <Checklist checklist={offer.checklist} />
+          {refusalBanner}
+          <Button label="Go online" write={setOnline} onPress={() => switchTo(true)} />
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, column, radius, shadows, space } from '../../theme';
+import { Stack, useBottomInset } from '../ui';
+import { LabelledMap } from './LabelledMap';
+
+/**
+ * A full map under a fixed sheet, which scrolls beyond `share` of the height.
+ * `top` floats over the map, and `corner` just above the sheet.
+ */
+export function MapStage({ map, top, corner, header, footer, share = 0.62, fixed, children }) {
+  const inset = useBottomInset();
+  const [covered, setCovered] = useState({ top: 0, bottom: 0 });
+  // A screen that is hidden behind another measures nothing, and should keep its framing.
+  const measure =
+    (edge) =>
+    ({ nativeEvent: { layout } }) =>
+      layout.width > 0 && setCovered((edges) => ({ ...edges, [edge]: layout.height }));
+
+  return (
+    <View style={styles.stage}>
+      <LabelledMap {...map} inset={covered} />
+      <View style={styles.top} onLayout={measure('top')}>
+        {top && <View style={styles.floating}>{top}</View>}
+      </View>
+      <Stack gap={space.sm} align="flex-end" style={styles.corner}>
+        {corner}
+      </Stack>
+      <View
+        style={[
+          styles.sheet,
+          { [fixed ? 'height' : 'maxHeight']: `${share * 100}%`, paddingBottom: inset + space.md },
+        ]}
+        onLayout={measure('bottom')}
+      >
+        {header && <View style={styles.padded}>{header}</View>}
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer && (
+          <Stack gap={space.sm} style={styles.padded}>
+            {footer}
+          </Stack>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1 },
+  top: { ...column, pointerEvents: 'box-none' },
+  floating: { padding: space.gutter, paddingBottom: 0, pointerEvents: 'box-none' },
+  corner: {
+    ...column,
+    flex: 1,
+    justifyContent: 'flex-end',
+    padding: space.gutter,
+    pointerEvents: 'box-none',
+  },
+  sheet: {
+    ...column,
+    ...shadows.floating,
+    gap: space.md,
+    paddingTop: space.sheet,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  padded: { paddingHorizontal: space.sheet },
+  content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.sheet },
+});

@@ -1,0 +1,35 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { useOpen } from '../../hooks/navigation';
+import { useSavedPlaces } from '../../hooks/places';
+import { space } from '../../theme';
+import { iconOfLabel, toPlace } from '../../utils/places';
+import { Pill } from '../ui';
+
+export function SavedPills({ onChoose }) {
+  const open = useOpen();
+  const places = useSavedPlaces().data ?? [];
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.pills}
+    >
+      {places.map((place) => (
+        <Pill
+          key={place.id}
+          label={place.label}
+          icon={iconOfLabel(place.label)}
+          onPress={() => onChoose(toPlace(place))}
+        />
+      ))}
+      <Pill label="Save a place" icon="plus" onPress={() => open('AddPlace')} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  pills: { gap: space.sm },
+});

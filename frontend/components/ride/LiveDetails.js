@@ -1,0 +1,129 @@
+import { canTakeStep, isMatched } from '@ride/common/rideSteps.js';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useConfirm } from '../../context/feedback';
+import { useOpen } from '../../hooks/navigation';
+import { useRegion } from '../../hooks/region';
+import { useMessages, useRideStep } from '../../hooks/rides';
+import { colors, radius, space, tones } from '../../theme';
+import { fareOf, otherPartyOf } from '../../utils/rides';
+import { RouteDots } from '../places/RouteDots';
+import { Banner, Button, Divider, Icon, IconButton, Inline, Section, Stack, Text } from '../ui';
+import { CancelSheet } from './CancelSheet';
+import { CarLine, OtherParty } from './OtherParty';
+import { RideTimeline } from './RideTimeline';
+
+const StartPin = ({ pin }) => (
+  <Inline style={styles.pin}>
+    <Stack grow gap={0}>
+      <Text variant="row" color="onInk">
+        Start PIN
+      </Text>
+      <Text variant="meta" color="onInkMuted">
+        Tell the driver when you get in
+      </Text>
+    </Stack>
+    <Text variant="hero" color="onInk" testID="start-pin" style={styles.digits}>
+      {pin}
+    </Text>
+  </Inline>
+);
+
+const CoveredLine = () => (
+  <Inline gap={6}>
+    <Icon name="shield-check" size={16} color={tones.good.text} />
+    <Text variant="meta" color={tones.good.text} style={styles.covered}>
+      Verified, licensed and insured today
+    </Text>
+  </Inline>
+);
+
+function WayOut({ ride }) {
+  const confirm = useConfirm();
+  const write = useRideStep(ride.id);
+  const [cancelling, setCancelling] = useState(false);
+
+  async function endEarly() {
+    const agreed = await confirm({
+      title: 'End the ride here?',
+      message: `It counts as completed, and the fare stays ${fareOf(ride)}.`,
+      icon: 'flag-checkered',
+      confirmLabel: 'End ride',
+      cancelLabel: 'Keep going',
+    });
+    if (agreed) write.run({ step: 'complete' });
+  }
+
+  if (ride.role === 'passenger' && ride.status === 'in_progress') {
+    return <Button small variant="grey" label="End ride" write={write} onPress={endEarly} />;
+  }
+  if (!isMatched(ride) || !canTakeStep('cancel', ride.role, ride.status)) return null;
+  return (
+    <>
+      <Button
+        small
+        variant="grey"
+        label="Cancel ride"
+        disabled={write.disabled}
+        onPress={() => setCancelling(true)}
+      />
+      {cancelling && <CancelSheet ride={ride} onClose={() => setCancelling(false)} />}
+    </>
+  );
+}
+
+/** Everything under a live ride's headline. */
+export function LiveDetails({ ride }) {
+  const open = useOpen();
+  const { distance } = useRegion();
+  const other = otherPartyOf(ride);
+  const latest = useMessages(ride.id).data?.at(-1);
+  const isPassenger = ride.role === 'passenger';
+  const openMessages = () => open('Messages', { rideId: ride.id });
+
+  return (
+    <>
+      <OtherParty
+        ride={ride}
+        action={
+          isMatched(ride) && (
+            <IconButton icon="message-outline" label="Messages" onPress={openMessages} />
+          )
+        }
+      />
+      {isPassenger && ride.driver.verified && ride.driver.covered && <CoveredLine />}
+      {isPassenger && <CarLine vehicle={ride.vehicle} />}
+      {ride.pin && ['accepted', 'arrived'].includes(ride.status) && <StartPin pin={ride.pin} />}
+      {latest?.senderId === other.id && (
+        <Banner icon="message-text" message={latest.text} onPress={openMessages} />
+      )}
+      {ride.note && !isPassenger && (
+        <Banner tone="neutral" icon="note-text-outline" message={ride.note} />
+      )}
+      <RouteDots trip={ride} lines={0} />
+      <Inline justify="space-between">
+        <Stack grow gap={0}>
+          <Text variant="section">{fareOf(ride)}</Text>
+          <Text variant="meta">{`${distance(ride.distanceKm)} · ${isPassenger ? 'pay the driver' : 'paid to you'} directly`}</Text>
+        </Stack>
+        <WayOut ride={ride} />
+      </Inline>
+      {ride.note && isPassenger && <Text color="muted">{`Your note: ${ride.note}`}</Text>}
+      <Divider />
+      <Section title="Timeline">
+        <RideTimeline ride={ride} />
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pin: {
+    paddingHorizontal: space.card,
+    paddingVertical: space.sm,
+    borderRadius: radius.small,
+    backgroundColor: colors.ink,
+  },
+  digits: { letterSpacing: 4 },
+  covered: { flex: 1, fontWeight: '700' },
+});

@@ -1,0 +1,80 @@
+import { greatCircleKm } from '@ride/common/geo.js';
+import { useState } from 'react';
+import { useConfirm } from '../../context/feedback';
+import { useOpen } from '../../hooks/navigation';
+import { useRegion } from '../../hooks/region';
+import { useRideStep } from '../../hooks/rides';
+import { nextStopOf } from '../../utils/progress';
+import { Button } from '../ui';
+import { AnswerButtons } from './AnswerButtons';
+import { PinDialog } from './PinDialog';
+
+// Further than this from the stop, a tap is more likely a slip than an arrival.
+const AT_THE_STOP_KM = 0.5;
+
+const DRIVER_STEPS = {
+  accepted: { step: 'arrive', label: 'I have arrived', stop: 'pickup' },
+  arrived: { step: 'start', label: 'Start ride' },
+  in_progress: { step: 'complete', label: 'Complete ride', stop: 'drop-off' },
+};
+
+function DriverStep({ ride }) {
+  const confirm = useConfirm();
+  const { distance } = useRegion();
+  const write = useRideStep(ride.id);
+  const [askingPin, setAskingPin] = useState(false);
+  const { step, label, stop } = DRIVER_STEPS[ride.status];
+
+  async function proceed() {
+    if (step === 'start' && ride.pinRequired) return setAskingPin(true);
+    const kmAway =
+      stop && ride.driverPosition ? greatCircleKm(ride.driverPosition, nextStopOf(ride)) : 0;
+    const question = {
+      title: `Not at the ${stop} yet?`,
+      message: `You seem to be ${distance(kmAway)} from it. This step cannot be undone.`,
+      icon: 'map-marker-question-outline',
+      confirmLabel: label,
+      cancelLabel: 'Not yet',
+    };
+    if (kmAway <= AT_THE_STOP_KM || (await confirm(question))) write.run({ step });
+  }
+
+  return (
+    <>
+      <Button label={label} write={write} onPress={proceed} />
+      {askingPin && step === 'start' && (
+        <PinDialog ride={ride} onClose={() => setAskingPin(false)} />
+      )}
+    </>
+  );
+}
+
+function PassengerStep({ ride, onSafety }) {
+  const open = useOpen();
+  const write = useRideStep(ride.id);
+  if (ride.status === 'requested') {
+    return (
+      <Button
+        variant="secondary"
+        label="Cancel request"
+        write={write}
+        onPress={() => write.run({ step: 'cancel' })}
+      />
+    );
+  }
+  if (ride.status === 'in_progress')
+    return <Button icon="shield-outline" label="Share trip or get help" onPress={onSafety} />;
+  return (
+    <Button
+      icon="message-outline"
+      label="Message your driver"
+      onPress={() => open('Messages', { rideId: ride.id })}
+    />
+  );
+}
+
+/** The one obvious thing to do now. */
+export function NextStep({ ride, onSafety }) {
+  if (ride.role === 'passenger') return <PassengerStep ride={ride} onSafety={onSafety} />;
+  return ride.status === 'requested' ? <AnswerButtons ride={ride} /> : <DriverStep ride={ride} />;
+}

@@ -1,0 +1,80 @@
+import { StyleSheet, View } from 'react-native';
+import { useOpen } from '../../hooks/navigation';
+import { colors, radius, space } from '../../theme';
+import { describeCar } from '../../utils/rides';
+import { DriverFigures, DriverName } from '../offers/DriverBadges';
+import { Avatar, Inline, Stack, Tag, Text, Touchable } from '../ui';
+
+const TrustsYouTag = () => <Tag icon="heart" tone="done" label="Trusts you" />;
+
+/** The other person on a ride. A driver's row opens their profile. `action` sits beside it. */
+export function OtherParty({ ride, action }) {
+  const open = useOpen();
+  const { driver, passenger } = ride;
+
+  if (ride.role === 'driver') {
+    return (
+      <Inline gap={space.md}>
+        <Avatar name={passenger.displayName} />
+        <Stack grow gap={3} align="flex-start">
+          <Text variant="row">{passenger.displayName}</Text>
+          {ride.trusted ? <TrustsYouTag /> : <Text variant="meta">Passenger</Text>}
+        </Stack>
+        {action}
+      </Inline>
+    );
+  }
+  return (
+    <Inline>
+      <Touchable
+        label={`Profile of ${driver.displayName}`}
+        onPress={() => open('Driver', { driverId: driver.id })}
+        style={styles.driver}
+      >
+        <Avatar name={driver.displayName} />
+        <Stack grow gap={3}>
+          <DriverName driver={driver} />
+          <DriverFigures driver={driver} />
+        </Stack>
+      </Touchable>
+      {action}
+    </Inline>
+  );
+}
+
+/** What to look for at the kerb. */
+export const CarLine = ({ vehicle }) => (
+  <Inline style={styles.car}>
+    <Text variant="label" style={styles.grow}>
+      {describeCar(vehicle)}
+    </Text>
+    {vehicle.plate && (
+      <View style={styles.plate}>
+        <Text variant="row" style={styles.letters}>
+          {vehicle.plate}
+        </Text>
+      </View>
+    )}
+  </Inline>
+);
+
+const styles = StyleSheet.create({
+  driver: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  grow: { flex: 1 },
+  car: {
+    minHeight: 48,
+    paddingLeft: space.card,
+    paddingRight: space.sm,
+    borderRadius: radius.small,
+    backgroundColor: colors.canvas,
+  },
+  plate: {
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+    borderRadius: radius.tag,
+    borderWidth: 1.5,
+    borderColor: colors.ink,
+    backgroundColor: colors.card,
+  },
+  letters: { letterSpacing: 1 },
+});

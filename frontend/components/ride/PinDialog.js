@@ -1,0 +1,43 @@
+import { PIN_DIGITS } from '@ride/common/limits.js';
+import { stepSchema } from '@ride/common/schemas/rides.js';
+import { StyleSheet } from 'react-native';
+import { useApiForm } from '../../hooks/forms';
+import { useRideStep } from '../../hooks/rides';
+import { Dialog, FormError, TextField } from '../ui';
+
+export function PinDialog({ ride, onClose }) {
+  const write = useRideStep(ride.id);
+  const form = useApiForm({
+    schema: stepSchema,
+    write,
+    defaultValues: { step: 'start', pin: '' },
+    onDone: onClose,
+  });
+  return (
+    <Dialog
+      visible
+      icon="lock-outline"
+      title="Enter the start PIN"
+      message={`Ask ${ride.passenger.displayName} for the ${PIN_DIGITS} digits on their screen.`}
+      confirmLabel="Start ride"
+      write={write}
+      onConfirm={form.submit}
+      onCancel={onClose}
+    >
+      <TextField
+        form={form}
+        name="pin"
+        label="PIN"
+        autoFocus
+        inputMode="numeric"
+        inputStyle={styles.digits}
+        onSubmitEditing={form.submit}
+      />
+      <FormError form={form} />
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  digits: { fontSize: 24, fontWeight: '800', letterSpacing: 8, textAlign: 'center' },
+});

@@ -1,0 +1,51 @@
+import { RATING_TAGS } from '@ride/common/rating.js';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useStored } from '../../hooks/stored';
+import { serverNow } from '../../services/clock';
+import { endedJustNow } from '../../utils/rides';
+import { Button, Card, Inline, Tag, Text } from '../ui';
+import { RatingSheet } from './RatingSheet';
+import { Stars } from './Stars';
+
+/** The passenger's rating of a completed ride. The sheet opens by itself once, and then on request. */
+export function RatingCard({ ride }) {
+  const focused = useIsFocused();
+  const [askedAbout, setAskedAbout, loaded] = useStored('askedToRate', null);
+  const [requested, setRequested] = useState(false);
+  const due = loaded && askedAbout !== ride.id && endedJustNow(ride, serverNow());
+
+  function close() {
+    setRequested(false);
+    if (due) setAskedAbout(ride.id);
+  }
+
+  if (ride.rating) {
+    return (
+      <Card>
+        <Inline justify="space-between">
+          <Text variant="row">Your rating</Text>
+          <Stars value={ride.rating} />
+        </Inline>
+        {ride.ratingTags.length > 0 && (
+          <Inline wrap gap={6}>
+            {ride.ratingTags.map((tag) => (
+              <Tag key={tag} label={RATING_TAGS[tag]} />
+            ))}
+          </Inline>
+        )}
+      </Card>
+    );
+  }
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon="star-outline"
+        label="Rate this ride"
+        onPress={() => setRequested(true)}
+      />
+      {focused && (requested || due) && <RatingSheet ride={ride} onClose={close} />}
+    </>
+  );
+}

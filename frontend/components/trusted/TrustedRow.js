@@ -1,0 +1,52 @@
+import { countOf } from '@ride/common/text.js';
+import { useOpen } from '../../hooks/navigation';
+import { useRegion } from '../../hooks/region';
+import { tones } from '../../theme';
+import { Avatar, Button, Icon, Inline, Row, Text } from '../ui';
+
+function availabilityOf({ driver, offer }, pickup, distance) {
+  if (!driver.verified) return { tone: 'bad', icon: 'alert-circle', words: 'No longer verified' };
+  if (!driver.covered)
+    return { tone: 'bad', icon: 'alert-circle', words: 'Licence or insurance not current' };
+  if (!offer) {
+    const words = pickup ? 'Not available near you now' : 'Set a pickup to see if they are near';
+    return { tone: 'neutral', icon: 'clock-outline', words };
+  }
+  const words = `Available, ${distance(offer.pickupKm)} away`;
+  return { tone: 'good', icon: 'check-circle', words };
+}
+
+/** A trusted driver, with Book when they can come now. `children` are further controls. */
+export function TrustedRow({ row, pickup, onBook, children }) {
+  const open = useOpen();
+  const { driver, ridesTogether, offer } = row;
+  const { tone, icon, words } = availabilityOf(row, pickup, useRegion().distance);
+  return (
+    <Row
+      left={<Avatar name={driver.displayName} />}
+      title={driver.displayName}
+      subtitle={`${countOf(ridesTogether, 'ride')} together`}
+      onPress={() => open('Driver', { driverId: driver.id })}
+      action={
+        <Inline gap={0}>
+          {offer && (
+            <Button
+              small
+              label="Book"
+              accessibilityLabel={`Book ${driver.displayName}`}
+              onPress={onBook}
+            />
+          )}
+          {children}
+        </Inline>
+      }
+    >
+      <Inline gap={4}>
+        <Icon name={icon} size={14} color={tones[tone].text} />
+        <Text variant="meta" color={tones[tone].text} style={{ flex: 1 }}>
+          {words}
+        </Text>
+      </Inline>
+    </Row>
+  );
+}

@@ -1,0 +1,52 @@
+import { blurPoint, pointParam } from '@ride/common/geo.js';
+import { keepPreviousData } from '@tanstack/react-query';
+import { api } from '../services/api';
+import { placeAt } from '../utils/places';
+import { useApiQuery, useWholeList, useWrite } from './api';
+import { useSettled } from './time';
+
+const refreshes = ['/saved-places', '/places'];
+
+export function usePlaceSearch(typed, near) {
+  const q = useSettled(typed.trim(), 150);
+  return useApiQuery('/places', {
+    params: { q, near: near ? pointParam(blurPoint(near)) : undefined },
+    enabled: Boolean(q),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** A point as a place, named after what is nearest. `ready` once that has been looked up. */
+export function usePlaceAt(point) {
+  const query = useApiQuery('/places', {
+    params: { near: point && pointParam(point) },
+    enabled: Boolean(point),
+    staleTime: 'static',
+  });
+  return { place: point && placeAt(point, query.data), ready: !query.isLoading };
+}
+
+/** Names for a map that has no streets. The view is rounded, so that small moves share a reply. */
+export function useMapLabels(view) {
+  const radiusKm = view && 2 ** Math.ceil(Math.log2(view.radiusKm));
+  const query = useApiQuery('/places', {
+    params: view && { near: pointParam(blurPoint(view)), radiusKm },
+    enabled: Boolean(view),
+    placeholderData: keepPreviousData,
+    staleTime: 'static',
+  });
+  return query.data;
+}
+
+export const useRecentDestinations = () => useApiQuery('/places/recent', { keep: true });
+
+export const useSavedPlaces = () => useWholeList('/saved-places', { keep: true });
+
+export const useSavePlace = () =>
+  useWrite((place, options) => api.post('/saved-places', place, options), { refreshes });
+
+export const useRenamePlace = (id) =>
+  useWrite(({ label }) => api.patch(`/saved-places/${id}`, { label }), { refreshes });
+
+export const useDeletePlace = () =>
+  useWrite((id) => api.delete(`/saved-places/${id}`), { refreshes });

@@ -1,0 +1,37 @@
+import { api } from '../services/api';
+import { buzzForStep } from '../services/haptics';
+import { setCached, useApiQuery, usePagedQuery, useWholeList, useWrite } from './api';
+
+export const useRide = (id) => useApiQuery(`/rides/${id}`, { keep: true });
+
+export const useLiveRides = () => useApiQuery('/rides', { params: { live: true }, keep: true });
+
+export const isWaitingRequest = ({ role, status }) => role === 'driver' && status === 'requested';
+
+/** The one ride that the user is on, in either role. A request that awaits their answer is not one. */
+export const useCurrentRide = () => useLiveRides().data?.find((ride) => !isWaitingRequest(ride));
+
+export const useRideHistory = (params) => usePagedQuery('/rides', { params, keep: true });
+
+/** Shows a ride at once, unless a later step of it has already arrived. */
+export const showRide = (ride) =>
+  setCached(`/rides/${ride.id}`, (known) =>
+    known?.events.length > ride.events.length ? known : ride,
+  );
+
+/** Takes `{step}` with any of `pin`, `reason` and `note`. */
+export const useRideStep = (rideId) =>
+  useWrite(({ step, ...details }) => api.put(`/rides/${rideId}/${step}`, details), {
+    refreshes: ['/rides', '/me'],
+    onSuccess(ride) {
+      showRide(ride);
+      buzzForStep();
+    },
+  });
+
+export const useMessages = (rideId) => useWholeList(`/rides/${rideId}/messages`);
+
+export const useSendMessage = (rideId) =>
+  useWrite((message, options) => api.post(`/rides/${rideId}/messages`, message, options), {
+    refreshes: [`/rides/${rideId}/messages`],
+  });
