@@ -11,8 +11,7 @@ create table imported_places (
   terms tsvector not null,
   spot cube generated always as (globe_point(lat, lng)) stored
 );
--- With fastupdate, every search would read through the rows not yet merged into the index.
-create index on imported_places using gin (terms) with (fastupdate = off);
+create index imported_place_terms on imported_places using gin (terms);
 create index on imported_places using gist (spot);
 create index on imported_places using gist (spot) where weight >= 3;
 

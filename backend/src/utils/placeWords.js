@@ -33,11 +33,12 @@ for (const group of SAME_WORDS) {
 
 const spellingsOf = (word) => OTHER_SPELLINGS.get(word) ?? [word];
 
-/** Folded words. "D.C." is one word; "NP201LP" and "Wittestr16" are two. */
+/** Folded words. "D.C." is one word; "NP201LP", "Wittestr16" and "T5" are two. */
 function wordsOf(text) {
   const words = foldText(text.replace(/(?<=(?<![\p{L}\d])\p{L})\.(?=\p{L}(?![\p{L}\d]))/gu, ''))
     .replace(/\b([a-z]{1,2}\d[a-z\d]?)(\d[a-z]{2})\b/g, '$1 $2')
     .replace(/([a-z]{4})(\d)/g, '$1 $2')
+    .replace(/\bt(\d)\b/, 'terminal $1')
     .split(' ')
     .filter(Boolean);
   const telling = words.filter((word) => !FILLERS.has(word));
@@ -45,6 +46,10 @@ function wordsOf(text) {
 }
 
 export const typedWords = (text) => [...new Set(wordsOf(text))];
+
+/** Alone, "s" and "st" are the start of a name, and not short for "South" and "Street". */
+export const isJustAStart = (words) =>
+  words.length === 1 && words[0].length <= 2 && COMMON_WORDS.includes(words[0]);
 
 /** Whether a typed word narrows a search of a whole country, as "street" and "s" do not. */
 export const isTelling = (word) =>
@@ -61,9 +66,14 @@ function compoundSpellings(word, previous, next) {
 
 /** The words of a name, comma-separated, each a space-bounded list of its spellings. */
 export function spellOut(name) {
+  const lowerCase = name.toLowerCase();
+  // Most names are one plain word, and need none of the work below.
+  if (/^([a-z]+|\d+)$/.test(lowerCase) && !COMPOUND_STREET.test(lowerCase)) {
+    return ` ${spellingsOf(lowerCase).join(' ')} `;
+  }
   const words = wordsOf(name);
-  const plain = name.toLowerCase().replace(/[äöüåø]/g, (letter) => UMLAUTS[letter]);
-  const withoutUmlauts = plain === name.toLowerCase() ? words : wordsOf(plain);
+  const plain = lowerCase.replace(/[äöüåø]/g, (letter) => UMLAUTS[letter]);
+  const withoutUmlauts = plain === lowerCase ? words : wordsOf(plain);
   const elisions = [...name.matchAll(/(\p{L}+)['’](\p{L}{3,})/gu)].map((parts) =>
     [...parts].map(foldText),
   );

@@ -36,6 +36,10 @@ const regionContext = remembered(
   (country, ...regions) => spellContext(regions) + countryContext(country),
 );
 
+const zipContext = remembered(
+  (town, ...state) => spellContext([town]) + regionContext('US', ...state),
+);
+
 /** Populations come from an older GeoNames list, matched by name, or by position if renamed. */
 function populationFinder() {
   const spotOf = ({ lat, lng }) => `${Math.round(lat * 1000)},${Math.round(lng * 1000)}`;
@@ -92,7 +96,11 @@ export const readAirports = (surroundingsOf) =>
       return placeEntry({
         kind: 'airport',
         name,
-        names: [name, airport.iata_code, ...otherNames.map((town) => `${town} Airport`)],
+        names: [
+          name,
+          airport.iata_code,
+          ...[municipality, ...otherNames].map((town) => town && `${town} Airport`),
+        ],
         within: [shortName === municipality ? null : municipality, COUNTRY_NAMES[country]],
         context:
           spellContext([
@@ -135,7 +143,7 @@ export function readZipCodes() {
         kind: 'postcode',
         name: zip,
         within: [town, state, COUNTRY_NAMES.US],
-        context: spellContext([town]) + regionContext('US', state, stateCode),
+        context: zipContext(town, state, stateCode),
         weight: ZIP_WEIGHT,
         country: 'US',
         lat: Number(lat),

@@ -40,13 +40,17 @@ const landmarks = [...towns, ...readAirports(surroundingsOf), ...readStations(su
 landmarks.sort((one, other) => other.weight - one.weight);
 // ZIP codes come last and stay out of the tree: they name neither a pin nor a map.
 const places = [...landmarks, ...readZipCodes()];
-const records = places.map((place) => JSON.stringify(place));
+const contextIds = new Map();
+const idOf = (context) =>
+  contextIds.get(context) ?? contextIds.set(context, contextIds.size).get(context);
+const records = places.map((place) => JSON.stringify({ ...place, context: idOf(place.context) }));
 const column = (name) => Float32Array.from(places.map((place) => place[name]));
 const bytes = new TextEncoder().encode(records.join(''));
 
 parentPort.postMessage(
   {
     bytes,
+    contexts: [...contextIds.keys()],
     recordStarts: startsOf(records.map((record) => Buffer.byteLength(record))),
     lats: column('lat'),
     lngs: column('lng'),

@@ -18,8 +18,9 @@ export const surroundingsFinder = (tree, townAt, isTown) => (point) => {
   );
   if (!towns.length) return { context: '' };
   const remoteness = (town) => greatCircleKm(point, town) / spreadKm(town);
-  const main = towns.reduce((best, town) => (remoteness(town) < remoteness(best) ? town : best));
-  const enclosing = towns.filter((town) => remoteness(town) < 1);
+  const scores = towns.map(remoteness);
+  const main = towns[scores.indexOf(Math.min(...scores))];
+  const enclosing = towns.filter((town, index) => scores[index] < 1);
   const words = [main, towns[0], ...enclosing].flatMap(({ names }) => names).join();
   return {
     town: main.name,

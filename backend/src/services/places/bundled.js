@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { around } from 'geokdbush';
 import { KM_PER_DEGREE } from '#common/geo.js';
 import { bundledIndex } from '../../adapters/places/bundled.js';
+import { isJustAStart } from '../../utils/placeWords.js';
 import { firstNotBelow } from '../../utils/sorted.js';
 import { standingPoints, WORD_POINTS } from './ranking.js';
 
@@ -41,7 +42,7 @@ function tally({ byName, byContext, weights }, words) {
     };
     const inName = idsUnder(byName, word);
     named.push(...inName);
-    credit(inName[0], WORD_POINTS.name);
+    credit(inName[0], isJustAStart(words) ? WORD_POINTS.nameStart : WORD_POINTS.name);
     credit(inName[1], WORD_POINTS.nameStart);
     if (words.length === 1) return;
     const inContext = idsUnder(byContext, word);

@@ -51,6 +51,8 @@ export async function importExtract({ pool }, file, onProgress = () => {}) {
 
   async function save() {
     await pool.query(SAVE, [JSON.stringify([...batch.values()])]);
+    // Until they are merged into the index, every search has to read through the new rows.
+    await pool.query(`select gin_clean_pending_list('imported_place_terms')`);
     batch.clear();
   }
 

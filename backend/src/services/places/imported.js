@@ -7,7 +7,7 @@ const ALL_LABELS_KM = 1;
 const NOTABLE_LABELS_KM = 15;
 
 const MATCH = {
-  name: 'match imported places',
+  name: 'match-imported-places',
   text: `
     select entry from match_imported_places($1::text[]::tsquery[], globe_point($3, $4), 8) entry
     union all

@@ -1,4 +1,5 @@
 import { greatCircleKm } from '#common/geo.js';
+import { isJustAStart } from '../../utils/placeWords.js';
 
 /** Points for a typed word, by where it is found. A query scores the mean over its words. */
 export const WORD_POINTS = { name: 12, nameStart: 7, context: 10, contextStart: 6 };
@@ -6,8 +7,9 @@ export const WORD_POINTS = { name: 12, nameStart: 7, context: 10, contextStart: 
 const WHOLE_NAME_POINTS = 2;
 const POINTS_PER_WEIGHT = 0.8;
 const NEARBY_POINTS = 6;
-const NEARBY_KM = 20;
+const NEARBY_KM = 25;
 const HOME_COUNTRY_POINTS = 2;
+const CITY_WEIGHT = 5;
 
 /** Results of one kind and name are one place within this distance. */
 const SAME_PLACE_KM = {
@@ -24,7 +26,7 @@ const SAME_STATION_KM = 0.1;
 export function standingPoints(weight, km) {
   const fame = weight * POINTS_PER_WEIGHT;
   if (km === undefined) return fame;
-  return fame + NEARBY_POINTS / (1 + (km / NEARBY_KM) ** 2) - Math.log10(1 + km);
+  return fame + NEARBY_POINTS / (1 + (km / NEARBY_KM) ** 4) - Math.log10(1 + km);
 }
 
 function matchName(name, context, words) {
@@ -46,7 +48,8 @@ function matchName(name, context, words) {
 
 /** The places that hold every typed word, best first, as `{place, points, exact}`. */
 export function rank(places, { words, near, country }) {
-  const patterns = words.map((word) => ({ whole: ` ${word} `, start: ` ${word}` }));
+  const ending = isJustAStart(words) ? '' : ' ';
+  const patterns = words.map((word) => ({ whole: ` ${word}${ending}`, start: ` ${word}` }));
   const byPoints = (one, other) => other.points - one.points;
   const ranked = [];
   for (const place of places) {
@@ -64,7 +67,7 @@ export function rank(places, { words, near, country }) {
 
 /** "Manchester" typed in London may mean Manchester Street, but the city stays in second place. */
 export function keepNamesakeInView(ranked) {
-  const isNamesake = ({ exact, place }) => exact && place.kind === 'town';
+  const isNamesake = ({ exact, place }) => exact && place.weight >= CITY_WEIGHT;
   const index = ranked.findIndex(isNamesake);
   return index > 1 ? ranked.toSpliced(index, 1).toSpliced(1, 0, ranked[index]) : ranked;
 }

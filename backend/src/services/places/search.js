@@ -12,32 +12,32 @@ const MAX_LABELS = 30;
 const LABEL_CANDIDATES = 200;
 const LABEL_GAPS_PER_RADIUS = 8;
 
-const SAVED = {
-  name: 'saved places to search',
-  text: 'select label, address_text, lat, lng from saved_places where user_id = $1 order by seq',
+const SEARCHER = {
+  name: 'place-searcher',
+  text: `
+    select country_code as country, (
+      select coalesce(json_agg(json_build_object(
+        'name', label, 'addressText', address_text, 'lat', lat, 'lng', lng) order by seq), '[]')
+      from saved_places where user_id = $1) as saved
+    from users where id = $1`,
 };
 
 const present = ({ name, addressText, lat, lng, kind }) => ({ name, addressText, lat, lng, kind });
 const placesOf = (ranked) => ranked.map(({ place }) => place);
 
-async function savedEntries({ pool, user }) {
-  const { rows } = await pool.query({ ...SAVED, values: [user.id] });
-  return rows.map(({ label, address_text: addressText, lat, lng }) => ({
-    kind: 'saved',
-    name: label,
-    addressText,
-    lat,
-    lng,
-    names: [spellOut(label)],
-    context: spellContext([addressText]),
-    weight: 0,
-  }));
-}
+const savedEntry = (place) => ({
+  ...place,
+  kind: 'saved',
+  names: [spellOut(place.name)],
+  context: spellContext([place.addressText]),
+  weight: 0,
+});
 
 async function matching(unit, typed, near) {
-  const saved = await savedEntries(unit);
+  const [searcher] = (await unit.pool.query({ ...SEARCHER, values: [unit.user.id] })).rows;
+  const saved = searcher.saved.map(savedEntry);
   for (const words of readingsOf(typed)) {
-    const query = { words, near, country: unit.user.countryCode };
+    const query = { words, near, country: searcher.country };
     const found = await Promise.all([matchImported(unit, query), matchBundled(query)]);
     const places = [
       ...placesOf(rank(saved, query)).slice(0, MAX_SAVED_RESULTS),

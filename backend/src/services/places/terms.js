@@ -12,27 +12,31 @@ const NOTABLE = 'top';
 const SQUARE_DEGREES = [0.02, 0.16, 1.28];
 const LONGEST_START = 10;
 
+/** A number counts only whole: 2 finds 2 and 2a, but not 27. */
 function startsOf(word) {
+  const shortest = Math.min(/^\d*/.exec(word)[0].length, LONGEST_START);
   const starts = [];
-  // A number is matched whole: 2 finds 2 and 2a, but not 27.
-  const shortest = Math.min(/^\d*/.exec(word)[0].length || 1, LONGEST_START);
-  const letters = [...word].slice(0, LONGEST_START);
-  for (let end = shortest; end <= letters.length; end++)
-    starts.push(letters.slice(0, end).join(''));
+  let start = '';
+  for (const letter of word) {
+    start += letter;
+    if (start.length >= shortest) starts.push(start);
+    if (start.length >= LONGEST_START) break;
+  }
   return starts;
 }
 
 const square = (level, row, column) => `m${level}_${Math.floor(row)}_${Math.floor(column)}`;
 
 /** `foundBy` is the part of the name that a query must touch: for an address, its number. */
-export function termsOf({ names, context, lat, lng, weight }, foundBy = names.join()) {
-  const termsFor = (letter, spelt) =>
-    spellingsIn(spelt).flatMap((word) => startsOf(word).map((start) => letter + start));
-  const terms = new Set([
-    ...termsFor('n', foundBy),
-    ...termsFor('c', foundBy === names.join() ? context : names.join() + context),
-    ...SQUARE_DEGREES.map((size, level) => square(level, lat / size, lng / size)),
-  ]);
+export function termsOf({ names, context, lat, lng, weight }, foundBy) {
+  const terms = new Set(SQUARE_DEGREES.map((size, level) => square(level, lat / size, lng / size)));
+  function addStarts(letter, spelt) {
+    for (const word of spellingsIn(spelt)) {
+      for (const start of startsOf(word)) terms.add(letter + start);
+    }
+  }
+  addStarts('n', foundBy ?? names.join());
+  addStarts('c', foundBy ? names.join() + context : context);
   if (weight >= NOTABLE_WEIGHT) terms.add(NOTABLE);
   return [...terms].join(' ');
 }

@@ -1,0 +1,138 @@
+import assert from 'node:assert/strict';
+import { after, before, describe, test } from 'node:test';
+import fc from 'fast-check';
+import { greatCircleKm, pointParam } from '#common/geo.js';
+import { createPeople } from './support/people.js';
+import { startService } from './support/service.js';
+
+const LONDON = { lat: 51.5074, lng: -0.1278 };
+const CHICAGO = { lat: 41.8781, lng: -87.6298 };
+
+let service, people, pat;
+before(async () => {
+  service = await startService();
+  people = createPeople(service);
+  pat = await people.passenger();
+});
+after(() => service.stop());
+
+const search = (q, near = LONDON, person = pat) =>
+  person.get(`/places?${new URLSearchParams({ q, near: near ? pointParam(near) : '' })}`);
+
+describe('the first result, with nothing imported', () => {
+  const TYPED_IN_LONDON = {
+    'London Victoria Station': ['victoria', 'VICTORIA ', 'victoria station', 'victor'],
+    'London Kings Cross Station': ['kings cross', "King's Cross", 'cross kings', 'kings x', 'kgx'],
+    'London St Pancras International': ['st pancras', 'St. Pancras', 'saint pancras', 'pancr'],
+    'London Heathrow Airport': ['heathrow', 'lhr', 'heathrow airport', 'heathr'],
+    'Heathrow Terminal 5 Station': ['heathrow terminal 5', 'heathrow t5'],
+    'John F Kennedy International Airport': ['JFK', 'jfk airport', 'kennedy new york'],
+    'London, England': ['london', 'lon', 'london uk', '10 Downing Street, London SW1A 2AA'],
+    'Manchester, England': ['manchester'],
+    'Edinburgh, Scotland': ['edinburgh', 'edinbrugh'],
+    'Łódź, ': ['lodz', 'ŁÓDŹ', 'Łódź'.normalize('NFD')],
+    'Munich, Bavaria': ['munich', 'munchen', 'München', 'muenchen', 'münchen deutschland'],
+    'Munich Airport': ['muc', 'flughafen münchen'],
+    'Köln, ': ['koln', 'koeln', 'cologne'],
+    "L'Aquila, ": ['l’aquila', 'l aquila', 'laquila'],
+    'Stoke-on-Trent, England': ['stoke on trent'],
+    'Paris, Île-de-France': ['paris'],
+    'Paris, Texas': ['paris tx', 'Paris, Texas'],
+    'Springfield, Illinois': ['springfield il', 'Springfield, IL, USA'],
+    'Washington, District of Columbia': ['washington dc', 'Washington, D.C.'],
+    'New York City': ['new york', 'nyc'],
+    'Fort Lauderdale, Florida': ['ft lauderdale'],
+    '90210, Beverly Hills': ['90210', '90210-1234', '９０２１０', 'beverly hills 90210'],
+    '62704, Springfield': ['123 Main St, Springfield, IL 62704'],
+  };
+  for (const [expected, queries] of Object.entries(TYPED_IN_LONDON)) {
+    test(expected, async () => {
+      for (const q of queries) {
+        const [first] = await search(q);
+        assert.ok(first?.addressText.startsWith(expected), `"${q}" gave ${first?.addressText}`);
+      }
+    });
+  }
+});
+
+test('a result has a kind, a position and an address that starts with its name', async () => {
+  const [station] = await search('victoria');
+  assert.deepEqual(Object.keys(station), ['name', 'addressText', 'lat', 'lng', 'kind']);
+  assert.equal(station.kind, 'station');
+  assert.ok(greatCircleKm(station, { lat: 51.4952, lng: -0.1441 }) < 0.3);
+  const results = await search('s');
+  assert.equal(results.length, 10);
+  for (const { name, addressText } of results) assert.ok(addressText.startsWith(name));
+});
+
+test('namesakes sort by the position given, or else by the country of the account', async () => {
+  assert.match((await search('springfield', CHICAGO))[0].addressText, /Illinois/);
+  const american = await people.passenger({ countryCode: 'US' });
+  assert.match((await search('birmingham', null, american))[0].addressText, /Alabama/);
+  assert.match((await search('birmingham', null))[0].addressText, /England/);
+});
+
+test('saved places come first, by label or address, and only for their owner', async () => {
+  const owner = await people.passenger();
+  const location = { lat: 53.48, lng: -2.24 };
+  const addressText = '4 Victoria Road, Manchester';
+  await owner.post('/saved-places', { label: 'Mum’s café', location, addressText });
+  for (const q of ['mums cafe', 'mu', 'victoria', 'victoria rd']) {
+    const [first] = await search(q, LONDON, owner);
+    assert.deepEqual(first, { name: 'Mum’s café', addressText, ...location, kind: 'saved' });
+  }
+  assert.ok((await search('victoria')).every(({ kind }) => kind !== 'saved'));
+});
+
+test('with no text, places come nearest first', async () => {
+  const pin = { lat: 51.531, lng: -0.1229 };
+  const results = await search('', pin);
+  const distances = results.map((place) => greatCircleKm(pin, place));
+  assert.match(results[0].name, /King'?s Cross/);
+  assert.deepEqual(
+    distances,
+    distances.toSorted((one, other) => one - other),
+  );
+  assert.deepEqual(await search('', null), []);
+});
+
+test('a radius gives the most notable places within it, spread apart', async () => {
+  for (const radiusKm of [8, 100, 1500]) {
+    const labels = await pat.get(`/places?near=${pointParam(LONDON)}&radiusKm=${radiusKm}`);
+    assert.equal(labels[0].name, 'London');
+    assert.ok(labels.length >= 20 && labels.length <= 30, `${labels.length} in ${radiusKm} km`);
+    for (const label of labels) {
+      assert.ok(greatCircleKm(LONDON, label) <= radiusKm);
+      assert.equal(labels.filter((other) => greatCircleKm(label, other) < radiusKm / 10).length, 1);
+    }
+  }
+});
+
+test('bad input is refused with its cause', async () => {
+  const refusals = {
+    'q=a&near=91,0': /near must be LAT,LNG/,
+    'near=0,0&radiusKm=-1': /radiusKm must be/,
+    'near=0,0&radiusKm=wide': /radiusKm must be/,
+    'q=a&q=b': /Search must be text/,
+    [`q=${'a'.repeat(201)}`]: /at most 200 characters/,
+  };
+  for (const [query, cause] of Object.entries(refusals)) {
+    const { status, error } = await pat.call('GET', `/places?${query}`);
+    assert.equal(status, 400);
+    assert.match(error.message, cause);
+  }
+  assert.equal((await people.stranger.call('GET', '/places?q=london')).status, 401);
+});
+
+test('any text from anywhere is searched as text', async () => {
+  for (const q of ['zzzzqqqq', '%', "' & | ! ( :*", '\\', '🚕']) {
+    assert.deepEqual(await search(q), []);
+  }
+  const text = fc.oneof(...['grapheme', 'grapheme-ascii'].map((unit) => fc.string({ unit })));
+  const degrees = (bound) => fc.double({ min: -bound, max: bound, noNaN: true });
+  const near = fc.record({ lat: degrees(90), lng: degrees(180) });
+  await fc.assert(
+    fc.asyncProperty(text, near, async (q, point) => (await search(q, point)).length <= 10),
+    { seed: 7, numRuns: 150 },
+  );
+});
