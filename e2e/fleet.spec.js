@@ -146,7 +146,8 @@ test('the roster is searched and filtered, and compliance lists what expires soo
   await phone.fillIn({ 'Search the roster': 'zolc' });
   await phone.seesNo('Max Missing');
   await expect(phone.button(/^Łukasz Żółć.*Insurance expires/)).toBeVisible();
-  await phone.getByRole('checkbox', { name: 'Suspended' }).click();
+  await phone.press('Filter by state');
+  await phone.choose('Suspended');
   await phone.sees('No drivers match');
   await phone.press('Clear');
 
@@ -157,6 +158,8 @@ test('the roster is searched and filtered, and compliance lists what expires soo
   await phone.press(/^1\s*Non-compliant/);
   await phone.sees('Max Missing');
   await phone.seesNo('Łukasz Żółć');
+  await phone.getByRole('checkbox', { name: 'Non-compliant' }).click();
+  await phone.sees('Łukasz Żółć');
 });
 
 test('a fleet suspends and reinstates a driver, who reads the reason and can leave', async ({
@@ -193,6 +196,53 @@ test('a fleet suspends and reinstates a driver, who reads the reason and can lea
   await office.sees('Nothing is about to expire');
   await office.openTab('Roster');
   await office.sees('No drivers yet');
+});
+
+test('a fleet’s vehicle is lent to an owner-driver, whose wallet lists only their own', async ({
+  openPhone,
+  people,
+}) => {
+  const { operator, enrol } = await operatorWithFleet(people);
+  const driver = await people.driver({ online: false });
+  await driver.post('/me/modes', { mode: 'owner_driver' });
+  await people.addDocument(driver, { type: 'vehicle_registration', vehicleId: driver.vehicle.id });
+  await enrol(driver);
+
+  const office = await openPhone(operator, OPERATOR);
+  await office.openTab('Vehicles');
+  await office.press('Add a vehicle');
+  await office.fillIn({ Make: 'Škoda', Model: 'Octavia', Colour: 'Black', Plate: 'lk21 xyz' });
+  await office.press('Save vehicle');
+  await expect(office.button('Remove LK21 XYZ')).toBeVisible();
+  await office.expectAccessible();
+
+  const car = await openPhone(driver, { mode: 'owner_driver', path: '/wallet' });
+  await car.sees('Toyota Prius, AB12 CDE');
+  await car.sees('Vehicle registration');
+  await car.seesNo('LK21 XYZ');
+  await car.openTab('Account');
+  await car.press('Vehicles');
+  await car.sees(/LK21 XYZ.*Sample Cars/);
+});
+
+test('an operator with two fleets switches between them, and reads the roster offline', async ({
+  openPhone,
+  people,
+}) => {
+  const { operator, enrol } = await operatorWithFleet(people);
+  await enrol(await people.passenger({ displayName: 'Max Missing' }));
+  await operator.post('/fleets', { name: 'Sample Vans' });
+  const phone = await openPhone(operator, OPERATOR);
+  await phone.press('Fleet: Sample Cars');
+  await phone.choose('Sample Vans');
+  await phone.sees('No drivers yet');
+  await phone.press('Fleet: Sample Vans');
+  await phone.choose('Sample Cars');
+  await phone.sees('Max Missing');
+
+  await phone.context().setOffline(true);
+  await phone.press(/^Max Missing/);
+  await expect(phone.button('Suspend from fleet')).toBeDisabled();
 });
 
 test.describe('a week later', () => {

@@ -84,7 +84,7 @@ test('a deletion request is confirmed first, and the data can still be downloade
   await phone.press('Your data');
   await phone.press('Request deletion');
   await phone.expectAccessible();
-  await phone.answer('Keep account');
+  await phone.answer('Cancel');
   expect((await person.get('/me')).status).toBe('active');
 
   await phone.press('Request deletion');

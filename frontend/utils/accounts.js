@@ -17,3 +17,7 @@ export function accountName({ displayName, authId, erasedAt }) {
   if (erasedAt) return 'Erased account';
   return displayName ?? (authId ? formatContact(authId) : 'Unnamed account');
 }
+
+/** What tells two accounts of one name apart, in an admin's lists. */
+export const accountDetail = ({ id, displayName, authId, erasedAt }) =>
+  erasedAt ? id : displayName && formatContact(authId);

@@ -1,6 +1,5 @@
 import { spellDate } from '@ride/common/calendar.js';
 import { DOCUMENT_LABELS } from '@ride/common/documents.js';
-import { serverNow } from '../services/clock';
 import { formatContact } from './contact';
 
 export const COMPLIANCE_LOOKS = {
@@ -40,7 +39,7 @@ export function describeCause(cause) {
 
 export const memberName = ({ displayName, contact }) => displayName ?? formatContact(contact);
 
-export const hasLapsed = (invite) => new Date(invite.expiresAt) <= serverNow();
+export const hasLapsed = (invite, now) => new Date(invite.expiresAt) <= now;
 
 /** In fives, to be read out or typed. */
 export const spaceCode = (code) => code.match(/.{1,5}/g).join(' ');

@@ -1,14 +1,13 @@
 import { fleetSchema } from '@ride/common/schemas/fleets.js';
 import { FormError, Screen, SubmitButton, TextField } from '../../components/ui';
 import { useCreateFleet } from '../../hooks/fleets';
-import { useApiForm } from '../../hooks/forms';
+import { useScreenForm } from '../../hooks/saving';
 
-export function CreateFleetScreen({ navigation }) {
-  const form = useApiForm({
+export function CreateFleetScreen() {
+  const form = useScreenForm({
     schema: fleetSchema,
     defaultValues: { name: '' },
     write: useCreateFleet(),
-    onDone: () => navigation.goBack(),
   });
   return (
     <Screen white footer={<SubmitButton form={form} label="Create fleet" />}>

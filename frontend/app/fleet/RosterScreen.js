@@ -1,15 +1,22 @@
 import { isActive } from '@ride/common/accounts.js';
 import { COMPLIANCE_STATES } from '@ride/common/compliance.js';
+import { MINUTE_MS } from '@ride/common/limits.js';
 import { useState } from 'react';
 import { ListControls } from '../../components/account/ListControls';
 import { InviteSheet } from '../../components/fleet/InviteSheet';
 import { MemberSheet } from '../../components/fleet/MemberSheet';
 import { RosterCard } from '../../components/fleet/RosterCard';
 import { WithFleet } from '../../components/fleet/WithFleet';
-import { Button, PagedList, Pill, Screen } from '../../components/ui';
+import { Button, IconButton, OptionSheet, PagedList, Pill, Screen } from '../../components/ui';
 import { useUser } from '../../context/session';
 import { useRoster } from '../../hooks/fleets';
+import { useNow } from '../../hooks/time';
 import { COMPLIANCE_LOOKS } from '../../utils/fleets';
+
+const STATES = [
+  { value: undefined, label: 'Everyone', icon: 'account-group' },
+  ...COMPLIANCE_STATES.map((value) => ({ value, ...COMPLIANCE_LOOKS[value] })),
+];
 
 const NO_MATCH = {
   icon: 'account-search-outline',
@@ -18,12 +25,15 @@ const NO_MATCH = {
 };
 
 function Roster({ fleet, navigation, route }) {
-  const compliance = route.params?.compliance;
+  const compliance = COMPLIANCE_STATES.find((state) => state === route.params?.compliance);
   const user = useUser();
+  const now = useNow(MINUTE_MS);
+  const [filtering, setFiltering] = useState(false);
   const [typed, setTyped] = useState('');
   const [openId, setOpenId] = useState();
   const roster = useRoster(fleet.id, typed, compliance);
   const opened = roster.items.find(({ id }) => id === openId);
+  const filterBy = (state) => navigation.setParams({ compliance: state });
   const close = () => setOpenId(undefined);
 
   const nobody = {
@@ -46,24 +56,40 @@ function Roster({ fleet, navigation, route }) {
     >
       <ListControls
         search={{ label: 'Search the roster', value: typed, onChange: setTyped, maxLength: 100 }}
-      >
-        {[undefined, ...COMPLIANCE_STATES].map((state) => (
-          <Pill
-            key={state ?? 'all'}
-            label={COMPLIANCE_LOOKS[state]?.label ?? 'All'}
-            selected={state === compliance}
-            onPress={() => navigation.setParams({ compliance: state })}
+        button={
+          <IconButton
+            icon="filter-variant"
+            variant={compliance ? 'primary' : 'floating'}
+            label="Filter by state"
+            onPress={() => setFiltering(true)}
           />
-        ))}
+        }
+      >
+        {compliance && (
+          <Pill
+            selected
+            icon="close"
+            label={COMPLIANCE_LOOKS[compliance].label}
+            onPress={filterBy}
+          />
+        )}
       </ListControls>
+      <OptionSheet
+        title="Filter by state"
+        options={STATES}
+        value={compliance}
+        onChange={filterBy}
+        visible={filtering}
+        onClose={() => setFiltering(false)}
+      />
       <PagedList
         query={roster}
         empty={typed || compliance ? NO_MATCH : nobody}
-        renderItem={(row) => <RosterCard row={row} onPress={() => setOpenId(row.id)} />}
+        renderItem={(row) => <RosterCard row={row} now={now} onPress={() => setOpenId(row.id)} />}
       />
       {opened &&
         (opened.status === 'invited' ? (
-          <InviteSheet invite={opened} fleet={fleet} onClose={close} />
+          <InviteSheet invite={opened} fleet={fleet} now={now} onClose={close} />
         ) : (
           <MemberSheet member={opened} onClose={close} />
         ))}

@@ -39,7 +39,6 @@ function Deletion() {
         'You can no longer book or drive, you leave your fleets, and a ride that has not started is cancelled. This cannot be undone.',
       icon: 'delete-outline',
       confirmLabel: 'Delete',
-      cancelLabel: 'Keep account',
       destructive: true,
     });
     if (agreed) request.run();

@@ -1,28 +1,23 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
-import { SearchInput, Stack } from '../ui';
+import { Inline, SearchInput, Stack } from '../ui';
 
-/** What narrows a list, fixed above it: a `search` box, and a row of pills as children. */
-export function ListControls({ search, children }) {
+/** What narrows a list, fixed above it: a `search` box with a `button` beside it, and pills. */
+export function ListControls({ search, button, children }) {
   return (
     <Stack gap={space.sm} style={styles.controls}>
-      {search && <SearchInput {...search} style={styles.search} />}
-      {children && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.pills}
-        >
-          {children}
-        </ScrollView>
+      {search && (
+        <Inline>
+          <SearchInput {...search} style={styles.search} />
+          {button}
+        </Inline>
       )}
+      {children && <Inline wrap>{children}</Inline>}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingTop: space.md, paddingBottom: space.xs },
-  search: { paddingHorizontal: space.gutter },
-  pills: { gap: space.sm, paddingHorizontal: space.gutter },
+  controls: { paddingTop: space.md, paddingBottom: space.xs, paddingHorizontal: space.gutter },
+  search: { flex: 1 },
 });

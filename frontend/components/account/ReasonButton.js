@@ -20,6 +20,11 @@ export function ReasonButton({ label, question, write, onDone, children, ...opti
     },
   });
 
+  function ask() {
+    form.clearErrors();
+    setAsking(true);
+  }
+
   return (
     <>
       <Button
@@ -27,7 +32,7 @@ export function ReasonButton({ label, question, write, onDone, children, ...opti
         icon={question.icon}
         label={label}
         disabled={write.disabled}
-        onPress={() => setAsking(true)}
+        onPress={ask}
       />
       <Dialog
         visible={asking}

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useUserSearch } from '../../hooks/admin';
-import { accountName } from '../../utils/accounts';
-import { formatContact } from '../../utils/contact';
+import { accountDetail, accountName } from '../../utils/accounts';
 import { ChoiceRow, QueryState, SearchInput, Sheet, Text } from '../ui';
 
 /** Picks an account, or `undefined` for anyone. */
@@ -33,7 +32,7 @@ export function PersonPicker({ title, value, onChange, onClose }) {
                 <ChoiceRow
                   key={account.id}
                   title={accountName(account)}
-                  subtitle={account.authId ? formatContact(account.authId) : account.id}
+                  subtitle={accountDetail(account)}
                   {...choice(account)}
                 />
               ))}

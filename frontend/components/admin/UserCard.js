@@ -1,6 +1,5 @@
 import { isActive } from '@ride/common/accounts.js';
-import { ROLE_LABELS, accountName, accountStateOf } from '../../utils/accounts';
-import { formatContact } from '../../utils/contact';
+import { ROLE_LABELS, accountDetail, accountName, accountStateOf } from '../../utils/accounts';
 import { PersonCard } from '../account/PersonCard';
 
 export const roleChipOf = ({ staffRole }) =>
@@ -10,7 +9,7 @@ export const UserCard = ({ account, onPress }) => (
   <PersonCard
     name={accountName(account)}
     icon={account.displayName ? undefined : 'account-outline'}
-    detail={account.displayName && formatContact(account.authId)}
+    detail={accountDetail(account)}
     chips={[!isActive(account) && accountStateOf(account), roleChipOf(account)]}
     onPress={onPress}
   />

@@ -6,7 +6,7 @@ import { colors, space } from '../../theme';
 import { formatContact } from '../../utils/contact';
 import { formatMoment } from '../../utils/dates';
 import { spaceCode } from '../../utils/fleets';
-import { Button, Card, Text } from '../ui';
+import { Button, Card, Row, RowGroup, Text } from '../ui';
 
 const linkOf = ({ inviteCode }) => Linking.createURL(`join/${inviteCode}`);
 
@@ -24,9 +24,10 @@ export function InviteCode({ invite }) {
           {linkOf(invite)}
         </Text>
       </Card>
-      <Text color="muted" center>
-        {`It works once, for the person who signs in as ${formatContact(invite.contact)}, until ${formatMoment(invite.expiresAt)}.`}
-      </Text>
+      <RowGroup outlined>
+        <Row title="Only for" subtitle={formatContact(invite.contact)} />
+        <Row title="Works once, until" subtitle={formatMoment(invite.expiresAt)} />
+      </RowGroup>
     </>
   );
 }

@@ -5,11 +5,11 @@ import { hasLapsed } from '../../utils/fleets';
 import { Banner, Button, Sheet } from '../ui';
 import { InviteCode, ShareInviteButton } from './InviteCode';
 
-export function InviteSheet({ invite, fleet, onClose }) {
+export function InviteSheet({ invite, fleet, now, onClose }) {
   const toast = useToast();
   const confirm = useConfirm();
   const revoke = useRevokeInvite(invite);
-  const lapsed = hasLapsed(invite);
+  const lapsed = hasLapsed(invite, now);
   const contact = formatContact(invite.contact);
 
   async function askToRevoke() {

@@ -46,7 +46,8 @@ function StepButton({ member, onDone }) {
   );
 }
 
-function DatedDocument({ document: { type, status, expiryDate, daysLeft } }) {
+function DatedDocument({ document: { type, status, expiryDate, daysLeft }, cause }) {
+  const expiring = status === 'valid' && type === cause?.type && expiryDate === cause.expiryDate;
   return (
     <Row
       icon={DOCUMENT_ICONS[type]}
@@ -54,7 +55,7 @@ function DatedDocument({ document: { type, status, expiryDate, daysLeft } }) {
       subtitle={`${daysLeft < 0 ? 'Expired' : 'Expires'} ${spellDate(expiryDate)}`}
     >
       <Inline style={styles.status}>
-        <Chip {...DOCUMENT_STATES[status]} />
+        <Chip {...DOCUMENT_STATES[expiring ? 'expiring' : status]} />
       </Inline>
     </Row>
   );
@@ -84,7 +85,7 @@ export function MemberSheet({ member, onClose }) {
         {documents.length ? (
           <RowGroup outlined>
             {documents.map((document) => (
-              <DatedDocument key={document.id} document={document} />
+              <DatedDocument key={document.id} document={document} cause={complianceCause} />
             ))}
           </RowGroup>
         ) : (

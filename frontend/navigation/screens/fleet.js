@@ -1,5 +1,6 @@
 import { ComplianceScreen } from '../../app/fleet/ComplianceScreen';
 import { CreateFleetScreen } from '../../app/fleet/CreateFleetScreen';
+import { FleetVehiclesScreen } from '../../app/fleet/FleetVehiclesScreen';
 import { InviteDriverScreen } from '../../app/fleet/InviteDriverScreen';
 import { JoinFleetScreen } from '../../app/fleet/JoinFleetScreen';
 import { MyFleetsScreen } from '../../app/fleet/MyFleetsScreen';
@@ -19,6 +20,13 @@ export const screens = [
     title: 'Compliance',
     path: 'fleet/compliance',
     icon: 'clipboard-check',
+  },
+  {
+    name: 'FleetVehicles',
+    component: FleetVehiclesScreen,
+    title: 'Vehicles',
+    path: 'fleet/vehicles',
+    icon: 'car-multiple',
   },
   { name: 'CreateFleet', component: CreateFleetScreen, title: 'Create a fleet', path: 'fleet/new' },
   {
