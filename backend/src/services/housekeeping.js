@@ -16,11 +16,16 @@ export async function clearExpiredRows({ db, clock, live }) {
   for (const { id } of ended) live.endSession(id);
 }
 
-/** The embedded database has no autovacuum. It blocks while it works, so only stale tables get one. */
+/**
+ * The embedded database has no autovacuum and no checkpointer. It blocks while it works, so only
+ * stale tables get a vacuum. Its counts of changes restart with it; a table's growth does not.
+ */
 export async function vacuumEmbedded({ database, pool }) {
   if (!database.embedded) return;
   const { rows } = await pool.query(`
-    select relid::regclass::text as name from pg_stat_user_tables
-    where n_dead_tup + n_mod_since_analyze > 50 + n_live_tup / 10`);
+    select relid::regclass::text as name from pg_stat_user_tables join pg_class on oid = relid
+    where n_dead_tup + n_mod_since_analyze > 50 + reltuples / 10
+      or pg_relation_size(relid) / current_setting('block_size')::int > 2 + relpages * 1.1`);
   for (const { name } of rows) await pool.query(`vacuum analyze ${name}`);
+  await pool.query('checkpoint');
 }
