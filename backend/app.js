@@ -13,7 +13,7 @@ export function buildApp(parts, { extraRoutes, servesWeb }) {
 
   if (settings.production) app.use(requireHttps);
   if (settings.corsOrigins) app.use(cors({ origin: settings.corsOrigins, exposedHeaders: 'Date' }));
-  app.use(apiHeaders(settings));
+  app.use(apiHeaders(parts));
   mountRoutes(app, [...apiRoutes, ...extraRoutes], parts);
   app.use('/api', answerUnknownRoute);
   if (servesWeb) app.use(webApp(settings));

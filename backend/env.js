@@ -5,6 +5,7 @@ import { CODE_DIGITS } from '#common/limits.js';
 import { StartupError } from './src/utils/errors.js';
 
 const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost', '::1'];
+const LOG_LEVELS = ['trace', 'debug', 'info', 'warn', 'error', 'fatal', 'silent'];
 const WEB_BUILD = fileURLToPath(new URL('../frontend/dist', import.meta.url));
 
 function insist(condition, message) {
@@ -26,7 +27,12 @@ export function readSettings(env) {
     insist(valid, `${name} must start with ${schemes.join(' or ')}`);
     return value;
   };
-  const webAddress = (name) => address(name, 'https://', 'http://');
+  const url = (name, ...schemes) => {
+    const value = address(name, ...schemes);
+    insist(!value || URL.canParse(value), `${name} is not a valid address.`);
+    return value;
+  };
+  const webAddress = (name) => url(name, 'https://', 'http://');
 
   const production = env.NODE_ENV === 'production';
   const firstAdmin = text('FIRST_ADMIN') ?? (production ? undefined : 'admin@example.com');
@@ -45,17 +51,21 @@ export function readSettings(env) {
     corsOrigins: text('CORS_ORIGINS')?.split(/\s*,\s*/),
     publicUrl: webAddress('PUBLIC_URL'),
     mapTilesUrl: webAddress('MAP_TILES_URL'),
-    smtpUrl: address('SMTP_URL', 'smtps://', 'smtp://'),
+    smtpUrl: url('SMTP_URL', 'smtps://', 'smtp://'),
     mailFrom: text('MAIL_FROM'),
     smsUrl: webAddress('SMS_URL'),
     pushGatewayUrl: webAddress('PUSH_GATEWAY_URL'),
     iosBundleId: text('IOS_BUNDLE_ID'),
-    logLevel: text('LOG_LEVEL') ?? 'warn',
+    logLevel: text('LOG_LEVEL')?.toLowerCase() ?? 'warn',
   };
 
   insist(
     settings.firstAdmin !== null,
     'FIRST_ADMIN must be an e-mail address, or a phone number with its country code.',
+  );
+  insist(
+    LOG_LEVELS.includes(settings.logLevel),
+    `LOG_LEVEL must be one of: ${LOG_LEVELS.join(', ')}.`,
   );
   insist(!settings.smtpUrl || settings.mailFrom, 'SMTP_URL needs MAIL_FROM as well.');
   insist(

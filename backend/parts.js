@@ -5,7 +5,7 @@ import { createImagePartner } from './src/adapters/partner/index.js';
 import { createPushGateway } from './src/adapters/pushGateway.js';
 import { createQueuedPushSender } from './src/adapters/pushSender.js';
 import { createRateLimits } from './src/adapters/rateLimits.js';
-import { createVault, loadMasterKey } from './src/adapters/vault.js';
+import { openVault } from './src/adapters/vault.js';
 import { isInMemory, openDatabase } from './src/config/database.js';
 import { createLogger } from './src/config/logger.js';
 
@@ -15,12 +15,10 @@ export async function openParts(settings, overrides = {}) {
   const clock = overrides.clock ?? systemClock;
   const database = await openDatabase(settings, logger);
   const { db, pool } = database;
-  const hasData = await db.selectFrom('users').select('id').limit(1).executeTakeFirst();
-  const masterKey = await loadMasterKey(settings, hasData).catch(async (error) => {
+  const vault = await openVault(db, settings).catch(async (error) => {
     await database.close();
     throw error;
   });
-  const vault = createVault(masterKey);
 
   return {
     settings,

@@ -19,11 +19,12 @@ async function listen(httpServer, { host, port }) {
 
 /**
  * Migrates, catches up on due work, then listens.
- * With `scheduled: false` nothing runs on a timer, and the caller runs `jobs` by name.
+ * `prepare(parts)` runs just before that. With `scheduled: false` nothing runs on a timer, and
+ * the caller runs `jobs` by name.
  */
 export async function startServer(
   settings,
-  { overrides, extraRoutes = [], scheduled = true } = {},
+  { overrides, extraRoutes = [], scheduled = true, prepare } = {},
 ) {
   const parts = await openParts(settings, overrides);
   parts.live = createLiveChannel(parts);
@@ -42,6 +43,7 @@ export async function startServer(
 
   try {
     await parts.jobs.catchUp();
+    await prepare?.(parts);
     const url = await listen(httpServer, settings);
     if (scheduled) parts.jobs.start();
     return { url, servesWeb, parts, close };

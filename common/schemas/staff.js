@@ -13,5 +13,6 @@ export const auditQuery = form({
   ...pageFields,
   actorId: id('Actor'),
   targetId: id('Target'),
+  subjectId: id('Subject'),
   action: choice('Action', AUDIT_ACTIONS),
 });

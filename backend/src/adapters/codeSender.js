@@ -2,8 +2,18 @@ import nodemailer from 'nodemailer';
 import { isEmail } from '#common/contact.js';
 import { postJson } from './postJson.js';
 
-function mailChannel({ smtpUrl, mailFrom }) {
-  const transport = nodemailer.createTransport(smtpUrl);
+// Someone is waiting for the reply, and nodemailer's own limits run to minutes.
+const SMTP_TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 20_000 };
+
+/** In production, mail is never sent unencrypted unless the address says `?requireTLS=false`. */
+function mailChannel({ smtpUrl, mailFrom, production }) {
+  const url = new URL(smtpUrl);
+  url.search = new URLSearchParams({
+    ...SMTP_TIMEOUTS,
+    requireTLS: production,
+    ...Object.fromEntries(url.searchParams),
+  });
+  const transport = nodemailer.createTransport(url.href);
   return (to, { subject, text }) =>
     transport.sendMail({ from: mailFrom, to: { address: to }, subject, text });
 }

@@ -13,7 +13,7 @@ export function createPushGateway({ pushGatewayUrl, iosBundleId }) {
     title,
     message: body,
     data,
-    ...(platform === 'ios' && { topic: iosBundleId }),
+    ...(platform === 'ios' && { topic: iosBundleId, sound: 'default' }),
   });
 
   return {

@@ -9,6 +9,7 @@ import {
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { sql } from 'kysely';
 import { isInMemory } from '../config/database.js';
 import { StartupError } from '../utils/errors.js';
 
@@ -17,13 +18,13 @@ const KEY_BYTES = 32;
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
 
-export async function loadMasterKey(settings, databaseHasData) {
+async function loadMasterKey(settings, databaseHasKey) {
   if (settings.secretKey) return Buffer.from(settings.secretKey, 'hex');
   if (isInMemory(settings)) return randomBytes(KEY_BYTES);
 
   const keyFile = path.join(settings.dataDir, 'secret.key');
   if (!existsSync(keyFile)) {
-    if (databaseHasData) {
+    if (databaseHasKey) {
       throw new StartupError(
         `The database is in use but ${keyFile} is missing, and a new key could not open its files. Restore that file, or set SECRET_KEY.`,
       );
@@ -36,7 +37,7 @@ export async function loadMasterKey(settings, databaseHasData) {
 }
 
 /** One master key, with a separate key derived for each use. */
-export function createVault(masterKey) {
+function createVault(masterKey) {
   const derive = (use) =>
     createSecretKey(Buffer.from(hkdfSync('sha256', masterKey, '', use, KEY_BYTES)));
   const sealingKey = derive('sealing');
@@ -63,3 +64,19 @@ export function createVault(masterKey) {
     },
   };
 }
+
+/** The vault for this database's own key. Servers that start together take turns here. */
+export const openVault = (db, settings) =>
+  db.transaction().execute(async (locked) => {
+    await sql`lock table key_fingerprints`.execute(locked);
+    const known = await locked.selectFrom('keyFingerprints').selectAll().executeTakeFirst();
+    const vault = createVault(await loadMasterKey(settings, Boolean(known)));
+    const fingerprint = vault.hash('fingerprint');
+    if (!known) await locked.insertInto('keyFingerprints').values({ fingerprint }).execute();
+    else if (known.fingerprint !== fingerprint) {
+      throw new StartupError(
+        'This database was written with a different key. Set SECRET_KEY to that key, or restore its secret.key file.',
+      );
+    }
+    return vault;
+  });

@@ -8,7 +8,7 @@ export function requireHttps(req, res, next) {
 }
 
 /** Replies are private data: never cached, sniffed or run. The web app sets its own on top. */
-export function apiHeaders({ production }) {
+export function apiHeaders({ settings: { production }, clock }) {
   const headers = new Map([
     ['Cache-Control', 'private, no-store'],
     ['X-Content-Type-Options', 'nosniff'],
@@ -17,6 +17,8 @@ export function apiHeaders({ production }) {
   if (production) headers.set('Strict-Transport-Security', `max-age=${STRICT_TRANSPORT_SECONDS}`);
   return (req, res, next) => {
     res.setHeaders(headers);
+    // The app times its countdowns by this.
+    res.setHeader('Date', clock.now().toUTCString());
     next();
   };
 }

@@ -5,6 +5,9 @@ import { ApiError } from '../utils/errors.js';
  * and `now`. In a transaction, `db` is that transaction and the unit has two hooks.
  */
 
+const DEADLOCK_DETECTED = '40P01';
+const TRIES = 3;
+
 export const withoutTransaction = (parts, user, work) =>
   work({ ...parts, user, now: parts.clock.now() });
 
@@ -18,8 +21,7 @@ async function runEach(effects, logger) {
   }
 }
 
-/** Work that throws is undone. Work that returns an ApiError is kept, and then that is thrown. */
-export async function transact(parts, user, work) {
+async function attempt(parts, user, work) {
   const afterCommit = [];
   const onRollback = [];
   const result = await parts.db
@@ -42,6 +44,16 @@ export async function transact(parts, user, work) {
   if (result instanceof ApiError) throw result;
   return result;
 }
+
+/**
+ * Work that throws is undone. Work that returns an ApiError is kept, and then that is thrown.
+ * A change that spreads to other people's rows can deadlock, and the loser then runs again.
+ */
+export const transact = (parts, user, work, triesLeft = TRIES) =>
+  attempt(parts, user, work).catch((error) => {
+    if (error.code !== DEADLOCK_DETECTED || triesLeft === 1) throw error;
+    return transact(parts, user, work, triesLeft - 1);
+  });
 
 /** One transaction of the server's own per item, so that one failure holds up no others. */
 export const transactEach = (parts, items, work) =>

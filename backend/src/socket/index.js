@@ -2,6 +2,15 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import { findSession } from '../services/accounts/sessions.js';
 
+/** The adapter never returns a listening connection that has died, which would drain the pool. */
+const returningDeadClients = (pool) => ({
+  query: (...statement) => pool.query(...statement),
+  async connect() {
+    const client = await pool.connect();
+    return client.once('end', () => client.release(true));
+  },
+});
+
 /** Tells signed-in clients what has changed. It listens to nothing that they send. */
 export function createLiveChannel(parts) {
   const { database, pool, logger } = parts;
@@ -9,7 +18,8 @@ export function createLiveChannel(parts) {
   const report = (err) => logger.error({ err }, 'The live channel failed');
 
   // Lets several servers on one PostgreSQL reach each other's sockets.
-  if (!database.embedded) io.adapter(createAdapter(pool, { errorHandler: report }));
+  if (!database.embedded)
+    io.adapter(createAdapter(returningDeadClients(pool), { errorHandler: report }));
 
   io.use(async (socket, next) => {
     const user = await findSession(parts, socket.handshake.auth.token).catch(report);

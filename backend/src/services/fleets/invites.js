@@ -6,6 +6,7 @@ import { randomText } from '../../utils/random.js';
 import { exists, findRow, insertRow, updateRow } from '../../utils/rows.js';
 import { enableMode } from '../accounts/profile.js';
 import { lockActiveCaller, requireVerified } from '../accounts/users.js';
+import { deliverCode } from '../codes.js';
 import { refreshStanding } from '../drivers/standing.js';
 import { notify } from '../notifications.js';
 import { membershipsOf } from './members.js';
@@ -62,10 +63,11 @@ export async function inviteDriver(unit, { id, contact }) {
     invitedAt: now,
   });
   await auditMember(unit, { action: 'fleet_invite' }, invite);
-  if (codeSender.canReach(contact)) {
-    unit.afterCommit(() => codeSender.send(contact, invitation(unit.settings, fleet, inviteCode)));
-  }
-  return presentMember(invite);
+  const reply = { ...presentMember(invite), sent: codeSender.canReach(contact) };
+  unit.afterCommit(async () => {
+    reply.sent &&= await deliverCode(unit, contact, invitation(unit.settings, fleet, inviteCode));
+  });
+  return reply;
 }
 
 export async function revokeInvite(unit, { id, inviteId }) {
@@ -110,6 +112,7 @@ export async function acceptInvite(unit, { inviteCode }) {
     kind: 'fleet',
     title: `${driver.displayName ?? 'A driver'} joined your fleet`,
     body: 'They are now on your roster.',
+    data: { memberId: member.id },
     aboutUserId: driver.id,
   });
   return presentMembership(
