@@ -55,6 +55,7 @@ export async function checkExtract(file) {
 
 /** Yields the file's elements a block at a time, and reports the share of it that has been read. */
 export async function* readBlocks(file, withTags, onProgress) {
+  await checkExtract(file);
   const handle = await open(file);
   const { size } = await handle.stat();
   const bytes = handle.createReadStream({ highWaterMark: CHUNK_BYTES });

@@ -1,6 +1,5 @@
 import { bundledIndex } from '../../adapters/places/bundled.js';
 import { readFeatures } from '../../adapters/places/osmFeatures.js';
-import { checkExtract } from '../../adapters/places/osmFile.js';
 import { isSearchable, rowsOf } from '../../adapters/places/osmPlaces.js';
 import { surroundingsFinder } from '../../adapters/places/surroundings.js';
 import { termsOf } from './terms.js';
@@ -40,11 +39,10 @@ async function countByKind(pool) {
 }
 
 /**
- * Adds or updates the extract's places, a batch at a time, so it can be stopped and run again.
- * Gives the rows now stored by kind, and how many features had no position in the file.
+ * Adds or updates places, a batch at a time, so it can be stopped and run again.
+ * Gives the rows now stored by kind, and how many features had no position.
  */
-export async function importExtract({ pool }, file, onProgress = () => {}) {
-  await checkExtract(file);
+export async function saveFeatures({ pool }, blocks) {
   const surroundingsOf = await createTownFinder();
   const batch = new Map();
   let unplaced = 0;
@@ -56,7 +54,7 @@ export async function importExtract({ pool }, file, onProgress = () => {}) {
     batch.clear();
   }
 
-  for await (const features of readFeatures(file, isSearchable, onProgress)) {
+  for await (const features of blocks) {
     for (const feature of features) {
       if (!feature.point) {
         unplaced++;
@@ -72,3 +70,6 @@ export async function importExtract({ pool }, file, onProgress = () => {}) {
   await pool.query('vacuum analyze imported_places');
   return { stored: await countByKind(pool), unplaced };
 }
+
+export const importExtract = (database, file, onProgress = () => {}) =>
+  saveFeatures(database, readFeatures(file, isSearchable, onProgress));
