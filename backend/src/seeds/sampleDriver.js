@@ -1,5 +1,5 @@
 import { PIN_DIGITS } from '#common/limits.js';
-import { isMatched } from '#common/rideSteps.js';
+import { isLive, isMatched } from '#common/rideSteps.js';
 
 // How many beats each stage lasts, whatever the distance.
 const BEATS = { requested: 3, accepted: 15, arrived: 5, in_progress: 30 };
@@ -107,7 +107,8 @@ export function createSampleDriver(phone, { home, fares }, beats) {
       beats += 1;
       if (!job && !hasNews) return beats % IDLE_REPORT_BEATS === 0 && cruise();
       hasNews = false;
-      const rides = await phone.get('/rides?role=driver&live=true');
+      // A ride can end while the list is being read.
+      const rides = (await phone.get('/rides?role=driver&live=true')).filter(isLive);
       if (rides.length) await work(rides.find(isMatched) ?? rides.at(-1));
       else job = null;
     },

@@ -4,8 +4,8 @@ import { Refusal } from './phone.js';
 import { createSampleDriver } from './sampleDriver.js';
 import { createSamplePassengers } from './samplePassenger.js';
 
-/** Sets the sample drivers and passengers going, each acting once in `beatMs`. */
-export async function startTraffic(people, { beatMs, logger }) {
+/** Puts the sample drivers online. After `start`, every sample person acts once in `beatMs`. */
+export async function prepareTraffic(people) {
   const drivers = new Map(
     ROAMING_DRIVERS.map((sample, index) => {
       const phone = people[sample.name];
@@ -15,7 +15,7 @@ export async function startTraffic(people, { beatMs, logger }) {
   await Promise.all([...drivers.values()].map((driver) => driver.goOnline()));
 
   const stopping = new AbortController();
-  async function keepActing(actor) {
+  async function keepActing(actor, { beatMs, logger }) {
     while (!stopping.signal.aborted) {
       // A visitor can cancel or suspend at any moment, so refusals are part of the job.
       const acted = actor.beat().catch((err) => {
@@ -24,9 +24,11 @@ export async function startTraffic(people, { beatMs, logger }) {
       await Promise.all([acted, pause(beatMs)]);
     }
   }
-  const running = [...drivers.values(), createSamplePassengers(people)].map(keepActing);
+  const actors = [...drivers.values(), createSamplePassengers(people)];
+  let running = [];
 
   return {
+    start: (options) => (running = actors.map((actor) => keepActing(actor, options))),
     wake: (userId) => drivers.get(userId)?.wake(),
     async stop() {
       stopping.abort();
