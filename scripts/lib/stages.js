@@ -43,7 +43,7 @@ export const STAGES = {
   },
 
   server: (reportFile) =>
-    runNodeTests(['common/test', 'backend/test', 'scripts/test'].flatMap(testsIn), reportFile),
+    runNodeTests(['common', 'backend', 'scripts'].flatMap(testsIn), reportFile),
 
   async app(reportFile) {
     const report = ['--json', `--outputFile=${reportFile}`];
