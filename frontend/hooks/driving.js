@@ -27,7 +27,8 @@ const offerWrite = {
 export const useChangeOffer = () => useWrite(saveOffer, offerWrite);
 
 const LOCATION_PROBLEMS = {
-  denied: 'Allow location access to go online. Passengers find you by where you are.',
+  denied:
+    'Location access is off, so you are still offline. Allow it, so that passengers can find you.',
   silent:
     'Your location could not be found, so you are still offline. Check that it is switched on.',
 };

@@ -28,7 +28,7 @@ export function usePlaceAt(point) {
 
 /** Names for a map that has no streets. The view is rounded, so that small moves share a reply. */
 export function useMapLabels(view) {
-  const radiusKm = view && 2 ** Math.ceil(Math.log2(view.radiusKm));
+  const radiusKm = view && Number(view.radiusKm.toPrecision(2));
   const query = useApiQuery('/places', {
     params: view && { near: pointParam(blurPoint(view)), radiusKm },
     enabled: Boolean(view),

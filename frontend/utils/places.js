@@ -1,8 +1,12 @@
+import { COUNTRY_NAMES } from '@ride/common/countries.js';
 import { greatCircleKm } from '@ride/common/geo.js';
 import { foldText } from '@ride/common/text.js';
 
 const ON_THE_SPOT_KM = 0.04;
+const AREA_KINDS = ['town', 'postcode'];
+const WALK_KM = 0.8;
 const NEARBY_KM = 5;
+const TRAILING_COUNTRY = new RegExp(`, (${Object.values(COUNTRY_NAMES).join('|')})$`);
 
 export const PLACE_ICONS = {
   saved: 'star-outline',
@@ -19,20 +23,22 @@ export const PLACE_ICONS = {
 export const iconOfLabel = (label) =>
   ({ home: 'home-outline', work: 'briefcase-outline' })[foldText(label)] ?? PLACE_ICONS.saved;
 
-/** The three fields that a trip needs from any kind of place. */
+/** What a trip needs of any kind of place. Nobody tells a driver which country they are in. */
 export const toPlace = ({ location, lat = location.lat, lng = location.lng, addressText }) => ({
   lat,
   lng,
-  addressText,
+  addressText: addressText.replace(TRAILING_COUNTRY, ''),
 });
 
-/** Named after a public place: the driver reads this, and the user's saved places are private. */
+/** A point, named after the nearest places. A landmark within a walk says more than a town. */
 export function placeAt({ lat, lng }, nearest = []) {
-  const landmark = nearest.find(({ kind }) => kind !== 'saved');
-  const km = landmark ? greatCircleKm(landmark, { lat, lng }) : Infinity;
-  if (km > NEARBY_KM)
-    return { lat, lng, addressText: `Pin at ${lat.toFixed(4)}, ${lng.toFixed(4)}` };
-  return { lat, lng, addressText: `${km > ON_THE_SPOT_KM ? 'Near ' : ''}${landmark.addressText}` };
+  const kmTo = (place) => greatCircleKm(place, { lat, lng });
+  const landmark =
+    nearest.find((place) => !AREA_KINDS.includes(place.kind) && kmTo(place) <= WALK_KM) ??
+    nearest.find((place) => kmTo(place) <= NEARBY_KM);
+  if (!landmark) return { lat, lng, addressText: `Pin at ${lat.toFixed(4)}, ${lng.toFixed(4)}` };
+  const prefix = kmTo(landmark) > ON_THE_SPOT_KM ? 'Near ' : '';
+  return toPlace({ lat, lng, addressText: prefix + landmark.addressText });
 }
 
 /** An address as a first line and the rest. */

@@ -1,7 +1,7 @@
 import { greatCircleKm, travelMinutes } from '@ride/common/geo.js';
 import { MINUTE_MS } from '@ride/common/limits.js';
 import { formatAge, formatClock } from './dates';
-import { describeCar, fareOf, otherPartyOf, spellMinutes, spellTimer } from './rides';
+import { describeCar, otherPartyOf, spellMinutes, spellTimer } from './rides';
 
 const FRESH_POSITION_MS = 15_000;
 
@@ -23,29 +23,25 @@ export function describeProgress(ride, now) {
 
   const [title, hint] = {
     passenger: {
-      requested: [
-        `Waiting for ${name}`,
-        'If they cannot come, we will suggest the next best driver.',
-      ],
+      requested: [`Waiting for ${name}`, 'They have a minute to answer.'],
       accepted: [`${name} is on the way`, `${estimate} to the pickup`],
-      arrived: [`${name} has arrived`, `${waited}. Check the plate before you get in.`],
+      arrived: [`${name} has arrived`, `${waited}. Check the plate.`],
       in_progress: ['On your way', `${estimate} to the drop-off`],
     },
     driver: {
       requested: [`${name} wants a ride`, 'Declining does not affect your score.'],
       accepted: ['Drive to the pickup', `${estimate} away`],
-      arrived: [`Wait for ${name}`, `${waited}. They know that you are here.`],
-      in_progress: [
-        'Drive to the drop-off',
-        `${estimate} to go. Collect ${fareOf(ride)} at the end.`,
-      ],
+      arrived: [`Wait for ${name}`, waited],
+      in_progress: ['Drive to the drop-off', `${estimate} to go`],
     },
   }[ride.role][ride.status];
   return { title, hint };
 }
 
 /** How far the car on the map can be believed, as a Chip's props. */
-export function describePositionAge({ at }, now) {
+export function describePositionAge(position, now) {
+  if (!position) return { icon: 'access-point-off', label: 'No position' };
+  const { at } = position;
   const age = now - new Date(at);
   if (age < FRESH_POSITION_MS) {
     return {

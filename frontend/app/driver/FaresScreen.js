@@ -21,7 +21,7 @@ import {
 } from '../../components/ui';
 import { useChangeOffer, useMyOffer } from '../../hooks/driving';
 import { useRegion } from '../../hooks/region';
-import { useScreenForm } from '../../hooks/saving';
+import { completing, useScreenForm } from '../../hooks/saving';
 
 const EXAMPLE_DISTANCES = [2, 5, 15];
 const UNIT_NAMES = { mi: 'mile', km: 'km' };
@@ -57,10 +57,7 @@ function FaresForm({ offer }) {
   const change = useChangeOffer();
   const form = useScreenForm({
     schema: faresSchema,
-    write: {
-      ...change,
-      attempt: (fares) => change.attempt({ online: offer.online, ...toRates(fares, units) }),
-    },
+    write: completing(change, (fares) => ({ online: offer.online, ...toRates(fares, units) })),
     defaultValues: {
       baseFare: offer.baseFare ?? '',
       rate: offer.farePerKm ? ratePerUnit(offer.farePerKm, units) : '',

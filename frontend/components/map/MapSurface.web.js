@@ -170,3 +170,5 @@ const styles = {
     transform: 'translate(-50%, -50%)',
   },
 };
+
+export const showsStreets = (tilesUrl) => Boolean(tilesUrl);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { areaOf, middleOf, radiusKmOf } from './camera';
-import { MapSurface } from './MapSurface';
+import { areaOf, middleOf, radiusKmOf, ZOOMS } from './camera';
+import { MapSurface, showsStreets } from './MapSurface';
 import { Pin, PIN_BOX } from './Marks';
 import { centredOn, mapColors } from './mapStyle';
 import { useFraming } from './useFraming';
@@ -43,7 +43,15 @@ function MeasuredMap({
   ...things
 }) {
   const holdsPin = Boolean(onCentreChange);
-  const { target, keep } = useFraming({ frame: frame.filter(Boolean), frameKey, area, holdsPin });
+  // With no streets, a close view of one point is blank: stay far enough out to show names.
+  const closest = showsStreets(tilesUrl) || frame.length > 1 ? ZOOMS.street : ZOOMS.district;
+  const { target, keep } = useFraming({
+    frame: frame.filter(Boolean),
+    frameKey,
+    area,
+    holdsPin,
+    closest,
+  });
 
   function settle(view, byUser) {
     const point = { lat: view.lat, lng: view.lng };

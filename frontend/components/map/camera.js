@@ -2,12 +2,12 @@
 // overlays cover. A `view` is `{lat, lng, zoom}`: the place at the middle of the uncovered part.
 import { EARTH_RADIUS_KM, KM_PER_MILE } from '@ride/common/geo.js';
 
-export const ZOOMS = { min: 2, street: 15.5, max: 18 };
+export const ZOOMS = { min: 2, district: 13, street: 15.5, max: 18 };
 export const WORLD_AT_ZOOM_0 = 256;
 
 const OVERVIEW = { lat: 50, lng: 0, zoom: 4 };
 const MAX_LATITUDE = 85;
-const FRAME_MARGIN = 56;
+const FRAME_MARGIN = 50;
 const MIN_OPEN_HEIGHT = 120;
 const SCALE_BAR_MAX = 96;
 const SCALE_UNITS = {
@@ -63,8 +63,8 @@ export function toScreen(point, view, area) {
   return { x: middle.x + at.x - centre.x, y: middle.y + at.y - centre.y };
 }
 
-/** The closest view, up to street zoom, with all the points clear of edges and overlays. */
-export function fitView(points, area) {
+/** The closest view, up to `closest`, with all the points clear of edges and overlays. */
+export function fitView(points, area, closest = ZOOMS.street) {
   if (points.length === 0) return OVERVIEW;
   const projected = points.map((point) => project(point, 0));
   const fit = (axis, room) => {
@@ -76,7 +76,7 @@ export function fitView(points, area) {
   const [across, down] = [fit('x', area.width), fit('y', openHeight(area))];
   return {
     ...unproject({ x: across.middle, y: down.middle }, 0),
-    zoom: clampZoom(Math.min(across.zoom, down.zoom, ZOOMS.street)),
+    zoom: clampZoom(Math.min(across.zoom, down.zoom, closest)),
   };
 }
 

@@ -5,11 +5,17 @@ import { fitView } from './camera';
  * Decides where the map should look. `target` changes identity only when the map should move.
  * Call `keep(view)` when the user has moved it, so that a change of overlays does not undo that.
  */
-export function useFraming({ frame, frameKey, area, holdsPin }) {
+export function useFraming({ frame, frameKey, area, holdsPin, closest }) {
   const subject = `${frameKey} ${frame.length > 0}`;
   const size = `${area.width} ${area.height}`;
   const cover = `${area.top} ${area.bottom}`;
-  const framed = () => ({ subject, size, cover, target: fitView(frame, area), chosen: null });
+  const framed = () => ({
+    subject,
+    size,
+    cover,
+    target: fitView(frame, area, closest),
+    chosen: null,
+  });
   const [state, setState] = useState(framed);
 
   if (subject !== state.subject) setState(framed());

@@ -28,7 +28,7 @@ const Figure = ({ icon, color, children }) => (
 );
 
 export const DriverFigures = ({ driver }) => (
-  <Inline wrap gap={0} style={styles.figures}>
+  <Inline wrap style={styles.figures}>
     <Figure icon="shield-check" color="ink">{`Trust ${driver.trustScore}`}</Figure>
     <Figure icon={driver.ratingCount ? 'star' : 'star-outline'} color="star">
       {spellRating(driver)}
@@ -39,5 +39,5 @@ export const DriverFigures = ({ driver }) => (
 const styles = StyleSheet.create({
   name: { flexShrink: 1 },
   figure: { fontWeight: '600' },
-  figures: { columnGap: 10 },
+  figures: { rowGap: 0 },
 });

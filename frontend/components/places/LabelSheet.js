@@ -1,5 +1,6 @@
 import { labelSchema } from '@ride/common/schemas/places.js';
 import { useApiForm } from '../../hooks/forms';
+import { completing } from '../../hooks/saving';
 import { iconOfLabel } from '../../utils/places';
 import { FormError, Inline, Pill, Sheet, SubmitButton, Text, TextField } from '../ui';
 
@@ -9,7 +10,7 @@ const USUAL_LABELS = ['Home', 'Work'];
 export function LabelSheet({ title, place, write, onDone, onClose }) {
   const form = useApiForm({
     schema: labelSchema,
-    write: { ...write, attempt: ({ label }) => write.attempt({ ...place, label }) },
+    write: completing(write, ({ label }) => ({ ...place, label })),
     defaultValues: { label: place.label ?? '' },
     onDone,
   });

@@ -29,11 +29,11 @@ export function MapStage({ map, top, corner, header, footer, share = 0.62, fixed
       <View
         style={[
           styles.sheet,
-          { [fixed ? 'height' : 'maxHeight']: `${share * 100}%`, paddingBottom: inset + space.md },
+          { [fixed ? 'height' : 'maxHeight']: `${share * 100}%`, paddingBottom: inset },
         ]}
         onLayout={measure('bottom')}
       >
-        {header && <View style={styles.padded}>{header}</View>}
+        {header && <View style={[styles.padded, styles.header]}>{header}</View>}
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
@@ -42,7 +42,7 @@ export function MapStage({ map, top, corner, header, footer, share = 0.62, fixed
           {children}
         </ScrollView>
         {footer && (
-          <Stack gap={space.sm} style={styles.padded}>
+          <Stack gap={space.sm} style={[styles.padded, styles.footer]}>
             {footer}
           </Stack>
         )}
@@ -60,17 +60,20 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'flex-end',
     padding: space.gutter,
+    // Clear of the map's credit line.
+    paddingBottom: space.xl,
     pointerEvents: 'box-none',
   },
   sheet: {
     ...column,
     ...shadows.floating,
-    gap: space.md,
     paddingTop: space.sheet,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
   },
   padded: { paddingHorizontal: space.sheet },
-  content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.sheet },
+  content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.sheet, paddingBottom: space.md },
+  header: { paddingBottom: space.md },
+  footer: { paddingVertical: space.md, borderTopWidth: 1, borderTopColor: colors.hairline },
 });

@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useApiForm } from '../../hooks/forms';
 import { useRideStep } from '../../hooks/rides';
+import { completing } from '../../hooks/saving';
 import { useNow } from '../../hooks/time';
 import { Button, ChoiceRow, FormError, Sheet, SubmitButton, Text, TextField } from '../ui';
 
@@ -18,8 +19,8 @@ export function CancelSheet({ ride, onClose }) {
   const noShowHint = noShowObstacle(ride, new Date(useNow()));
   const form = useApiForm({
     schema: stepSchema,
-    write: useRideStep(ride.id),
-    defaultValues: { step: 'cancel', reason: '', note: '' },
+    write: completing(useRideStep(ride.id), (why) => ({ ...why, step: 'cancel' })),
+    defaultValues: { reason: '', note: '' },
     onDone: onClose,
   });
   const reason = useWatch({ control: form.control, name: 'reason' });

@@ -13,21 +13,23 @@ import { NextStep } from './NextStep';
 import { SafetySheet } from './SafetySheet';
 
 function Headline({ ride }) {
-  const { title, hint } = describeProgress(ride, useNow());
+  const now = useNow();
+  const { title, hint } = describeProgress(ride, now);
   return (
     <Stack gap={space.xs}>
       <Text variant="header" heading aria-live="polite">
         {title}
       </Text>
-      <Text color="muted">{hint}</Text>
+      <Inline>
+        <Stack grow>
+          <Text color="muted">{hint}</Text>
+        </Stack>
+        {isMatched(ride) && <Chip {...describePositionAge(ride.driverPosition, now)} />}
+      </Inline>
       {ride.status === 'requested' && <Countdown ride={ride} />}
     </Stack>
   );
 }
-
-const PositionAge = ({ position }) => (
-  <Chip {...describePositionAge(position, useNow())} style={shadows.soft} />
-);
 
 export function LiveRide({ ride }) {
   const toast = useToast();
@@ -44,7 +46,7 @@ export function LiveRide({ ride }) {
   return (
     <>
       <MapStage
-        share={0.64}
+        share={0.62}
         map={{
           pickup,
           dropoff,
@@ -52,33 +54,20 @@ export function LiveRide({ ride }) {
           frame: ride.status === 'accepted' && car ? [pickup, car] : [pickup, dropoff, car],
           frameKey: `${ride.status} ${Boolean(car)} ${recentred}`,
         }}
-        top={
-          isMatched(ride) && (
-            <Inline
-              justify="space-between"
-              align="flex-start"
-              style={{ pointerEvents: 'box-none' }}
-            >
-              {car ? (
-                <PositionAge position={car} />
-              ) : (
-                <Chip icon="access-point-off" label="No position yet" />
-              )}
+        corner={
+          <Inline>
+            {isMatched(ride) && (
               <Pill
                 icon="shield-outline"
                 label="Safety"
                 style={shadows.floating}
                 onPress={showSafety}
               />
-            </Inline>
-          )
-        }
-        corner={
-          <Inline>
+            )}
             {ride.role === 'driver' && isMatched(ride) && (
               <Pill
                 icon="navigation-variant"
-                label="Open in maps"
+                label="Navigate"
                 style={shadows.floating}
                 onPress={navigate}
               />

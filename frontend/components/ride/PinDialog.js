@@ -3,14 +3,15 @@ import { stepSchema } from '@ride/common/schemas/rides.js';
 import { StyleSheet } from 'react-native';
 import { useApiForm } from '../../hooks/forms';
 import { useRideStep } from '../../hooks/rides';
+import { completing } from '../../hooks/saving';
 import { Dialog, FormError, TextField } from '../ui';
 
 export function PinDialog({ ride, onClose }) {
-  const write = useRideStep(ride.id);
+  const write = completing(useRideStep(ride.id), ({ pin }) => ({ pin, step: 'start' }));
   const form = useApiForm({
     schema: stepSchema,
     write,
-    defaultValues: { step: 'start', pin: '' },
+    defaultValues: { pin: '' },
     onDone: onClose,
   });
   return (

@@ -1,4 +1,5 @@
 import { isLowRating, RATING_TAGS, tagsFor } from '@ride/common/rating.js';
+import { flag } from '@ride/common/schemas/fields.js';
 import { ratingSchema } from '@ride/common/schemas/rides.js';
 import { useWatch } from 'react-hook-form';
 import { useToast } from '../../context/feedback';
@@ -21,13 +22,15 @@ import {
 } from '../ui';
 import { StarPicker } from './Stars';
 
+const sheetSchema = ratingSchema.shape({ trust: flag('Trust'), block: flag('Block') });
+
 const WORDS = ['Tap a star', 'Bad', 'Poor', 'OK', 'Good', 'Excellent'];
 
 export function RatingSheet({ ride, onClose }) {
   const toast = useToast();
   const name = ride.driver.displayName;
   const form = useApiForm({
-    schema: ratingSchema,
+    schema: sheetSchema,
     write: useRateRide(ride),
     defaultValues: { rating: 0, tags: [], comment: '', trust: ride.trusted, block: false },
     onDone(rated, { trust }) {

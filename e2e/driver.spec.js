@@ -1,0 +1,82 @@
+import { expect, test } from './support/fixtures.js';
+
+const LAND_END = { lat: 50.0657, lng: -5.7132 };
+const onlineSwitch = (phone) => phone.getByRole('switch', { name: 'Online' });
+
+async function verifiedDriver(people, types, profile) {
+  const person = await people.passenger(profile);
+  await person.post('/me/modes', { mode: 'driver' });
+  await people.verify(person);
+  for (const type of types) await people.addDocument(person, { type });
+  return person;
+}
+
+test('acceptance check 2: with no insurance, going online is refused with "Insurance required"', async ({
+  people,
+  openPhone,
+}) => {
+  const dana = await verifiedDriver(people, ['licence']);
+  const phone = await openPhone(dana, { mode: 'driver', location: LAND_END });
+  await phone.press('Go online');
+  await expect(phone.getByRole('alert')).toContainText('Insurance required');
+  await expect(onlineSwitch(phone)).toHaveCount(0);
+  await phone.expectAccessible();
+  expect((await dana.get('/me/offer')).online).toBe(false);
+});
+
+test('Offers: a driver adds a vehicle, types a fare as 1,50, and reports a position only while online', async ({
+  people,
+  openPhone,
+}) => {
+  const dana = await verifiedDriver(people, ['licence', 'insurance'], { countryCode: 'DE' });
+  const phone = await openPhone(dana, { mode: 'driver', location: LAND_END });
+
+  await phone.press(/^Vehicle Not added yet/);
+  await phone.fillIn({
+    Make: 'Škoda',
+    Model: 'Octavia',
+    Colour: 'Green',
+    Plate: 'b-ab 123',
+    'Passenger seats': '0',
+  });
+  await phone.press('Save vehicle');
+  await phone.sees('Passenger seats must be a whole number from 1 to 16.');
+  await phone.fillIn({ 'Passenger seats': '4' });
+  await phone.press('Save vehicle');
+  await phone.sees('Green Škoda Octavia, B-AB 123');
+
+  await onlineSwitch(phone).click();
+  await phone.fillIn({ 'Base fare': '-2', 'Rate per km': '1,50' });
+  await phone.press('Save fares');
+  await phone.sees('Base fare cannot be negative.');
+  await phone.fillIn({ 'Base fare': '2' });
+  await phone.sees('€11.75');
+  await phone.expectAccessible();
+  await phone.press('Save fares');
+  await phone.sees('€2.00 + €1.50 per km');
+
+  const reported = phone.waitForRequest('**/api/me/position');
+  await onlineSwitch(phone).click();
+  expect((await reported).postDataJSON()).toEqual(LAND_END);
+  expect(await dana.get('/me/offer')).toMatchObject({
+    online: true,
+    farePerKm: '1.5000',
+    currency: 'EUR',
+  });
+
+  await onlineSwitch(phone).click();
+  await phone.sees('You are offline');
+  expect(await dana.get('/me/offer')).toMatchObject({ online: false, location: null });
+});
+
+test('without location a driver cannot go online, and a lapsing document is flagged', async ({
+  people,
+  openPhone,
+}) => {
+  const dana = await people.driver({ online: false, insuranceDays: 6 });
+  const phone = await openPhone(dana, { mode: 'driver', permissions: [] });
+  await phone.sees('Insurance expires in 6 days');
+  await onlineSwitch(phone).click();
+  await expect(phone.getByRole('alert')).toContainText('so you are still offline');
+  expect((await dana.get('/me/offer')).online).toBe(false);
+});

@@ -1,0 +1,244 @@
+import { ANSWER_WINDOW_MS, NO_SHOW_WAIT_MS } from '#common/limits.js';
+import { expect, test } from './support/fixtures.js';
+import { moveTo, offerCards, searchForRide, seesHeading, TOWNS, tripIn } from './support/rides.js';
+
+const driving = (location) => ({ mode: 'driver', location });
+
+test('a passenger and a driver go from "where to?" to arrived, side by side', async ({
+  people,
+  openPhone,
+}) => {
+  const town = TOWNS.manchester;
+  const dana = await people.driver({ legalName: 'Dana Sample', online: false });
+  const pat = await people.passenger();
+  const driver = await openPhone(dana, driving(town.north(0.4)));
+  const passenger = await openPhone(pat, {
+    location: town.pickup,
+    permissions: ['geolocation', 'clipboard-read', 'clipboard-write'],
+  });
+
+  await searchForRide(passenger, town);
+  await passenger.sees('No drivers nearby');
+  await driver.getByRole('switch', { name: 'Online' }).click();
+  await driver.sees('Waiting for requests');
+  await expect(offerCards(passenger)).toHaveText([
+    /Dana S\..*Trust 70.*New driver.*£\d.*Silver Toyota Prius.*4 seats/,
+  ]);
+  await passenger.expectAccessible();
+
+  await passenger.press('Profile');
+  for (const check of ['Identity approved', 'Licence current', 'Insurance current'])
+    await passenger.sees(check);
+  await passenger.press('Back');
+
+  await passenger.press('Choose Dana S.');
+  await passenger.fillIn({ 'Note for the driver (optional)': '<b>Red coat</b>' });
+  await passenger.getByRole('switch', { name: 'Start PIN' }).click();
+  await passenger.button(/^Book for/).dblclick();
+  await seesHeading(passenger, 'Waiting for Dana S.');
+  await expect(passenger.getByRole('timer')).toBeVisible();
+  await passenger.seesNo('AB12 CDE');
+  const [ride, ...others] = await pat.get('/rides');
+  expect(others).toEqual([]);
+
+  const request = driver.getByRole('group', { name: 'Request from Pat Sample' });
+  await expect(request).toContainText(`£${ride.fareEstimate}`);
+  await expect(request).toContainText('<b>Red coat</b>');
+  await expect(request).toContainText(/Pickup 0\.\d mi away/);
+  await driver.expectAccessible();
+  await driver.press('Accept');
+  await seesHeading(driver, 'Drive to the pickup');
+  await seesHeading(passenger, 'Dana S. is on the way');
+  await passenger.sees('AB12 CDE');
+  await passenger.sees('Verified, licensed and insured today');
+  await passenger.sees(/^Live, \d+ s ago/);
+  await passenger.expectAccessible();
+
+  await moveTo(driver, town.north(5));
+  await passenger.sees('About 13 min to the pickup');
+  await moveTo(driver, town.pickup);
+  await driver.sees('About 1 min away');
+
+  await passenger.press('Message your driver');
+  await passenger.press('Coming now');
+  await driver.button(/^Coming now/).click();
+  await driver.fillIn({ Message: 'By the tram stop' });
+  await driver.press('Send');
+  await expect(driver.field('Message')).toHaveValue('');
+  await passenger.sees('By the tram stop');
+  await passenger.press('Back');
+  await driver.press('Back');
+
+  await driver.press('I have arrived');
+  await seesHeading(passenger, 'Dana S. has arrived');
+  await driver.sees(/^Waiting 0:\d\d/);
+  const pin = await passenger.getByTestId('start-pin').innerText();
+  await driver.press('Start ride');
+  await driver.fillIn({ PIN: pin === '0000' ? '1111' : '0000' });
+  await driver.answer('Start ride');
+  await driver.sees('That PIN is wrong. 4 attempts left.');
+  await driver.fillIn({ PIN: pin });
+  await driver.answer('Start ride');
+  await seesHeading(passenger, 'On your way');
+
+  await passenger.press('Safety');
+  await expect(passenger.button('Emergency: call 999')).toBeVisible();
+  await passenger.press('Share trip');
+  await passenger.sees('Trip details copied');
+  expect(await passenger.evaluate(() => navigator.clipboard.readText())).toContain(
+    'Silver Toyota Prius, AB12 CDE',
+  );
+  await passenger.answer('Close');
+
+  await driver.press('Complete ride');
+  await driver.sees('Not at the drop-off yet?');
+  await driver.answer('Complete ride');
+  await passenger.sees('How was your ride?');
+  await passenger.press('Not now');
+  await expect(passenger.button('Rate this ride')).toBeVisible();
+  await passenger.sees('Dana S. ended the ride');
+  await passenger.expectAccessible();
+  await driver.press('Back to driving');
+  await expect(driver.button(/Earned today/)).toContainText(`£${ride.fareEstimate}`);
+});
+
+test('Progress: after a decline, and after the driver cancels, the next driver is one tap away', async ({
+  people,
+  openPhone,
+}) => {
+  const town = TOWNS.glasgow;
+  const [ann, bob] = [
+    await people.driver({ legalName: 'Ann Sample', location: town.north(0.2) }),
+    await people.driver({ legalName: 'Bob Sample', location: town.north(1) }),
+    await people.driver({ legalName: 'Cy Sample', location: town.north(2) }),
+  ];
+  const pat = await people.passenger();
+  const first = await openPhone(ann, driving(town.north(0.2)));
+  const second = await openPhone(bob, driving(town.north(1)));
+  const passenger = await openPhone(pat, { location: town.pickup });
+
+  await searchForRide(passenger, town);
+  await passenger.press('Choose Ann S.');
+  await passenger.fillIn({ 'Note for the driver (optional)': 'Two bags' });
+  await passenger.press(/^Book for/);
+  await first.press('Decline');
+  await passenger.sees('Ann S. declined');
+  await passenger.press(/^Book Bob S\. for/);
+
+  await second.sees('Two bags');
+  await second.press('Accept');
+  await second.press('Cancel ride');
+  await expect(
+    second.getByRole('dialog').getByRole('button', { name: 'Cancel ride' }),
+  ).toBeDisabled();
+  await second.choose('Problem with the vehicle');
+  await second.answer('Cancel ride');
+  await passenger.sees('Bob S. cancelled');
+  await passenger.sees(/Problem with the vehicle/);
+  await passenger.expectAccessible();
+
+  await passenger.press(/^Book Cy S\. for/);
+  await seesHeading(passenger, 'Waiting for Cy S.');
+  await passenger.press('Cancel request');
+  await passenger.sees('You cancelled');
+  const rides = await pat.get('/rides');
+  expect(rides.map(({ status }) => status)).toEqual(['cancelled', 'cancelled', 'declined']);
+  expect(new Set(rides.map(({ dropoff }) => dropoff.addressText)).size).toBe(1);
+});
+
+test('Booking: the driver changes the rate after the quote, so the passenger confirms again', async ({
+  people,
+  openPhone,
+}) => {
+  const town = TOWNS.birmingham;
+  const dana = await people.driver({ location: town.pickup });
+  const pat = await people.passenger();
+  const passenger = await openPhone(pat, { location: town.pickup });
+  await searchForRide(passenger, town);
+  await passenger.press('Choose Dana S.');
+
+  await dana.put('/me/offer', { online: true, baseFare: '20', farePerKm: '0' });
+  await passenger.press(/^Book for/);
+  await passenger.sees('The fare is now £20.00. Confirm again to book.');
+  expect(await pat.get('/rides')).toEqual([]);
+  await passenger.press('Book for £20.00');
+  await seesHeading(passenger, 'Waiting for Dana S.');
+});
+
+test('Progress: an app that was closed or lost signal reopens on the ride, in its true state', async ({
+  people,
+  openPhone,
+}) => {
+  const town = TOWNS.leeds;
+  const dana = await people.driver({ location: town.pickup });
+  const pat = await people.passenger();
+  const { id } = await people.ride(pat, dana, 'accepted', tripIn(town));
+  const passenger = await openPhone(pat, { location: town.pickup });
+  await seesHeading(passenger, 'Dana S. is on the way');
+
+  await passenger.context().setOffline(true);
+  await passenger.sees('Offline');
+  await expect(passenger.button('Cancel ride')).toBeDisabled();
+  await dana.put(`/rides/${id}/arrive`);
+  await passenger.context().setOffline(false);
+  await seesHeading(passenger, 'Dana S. has arrived');
+
+  await passenger.press('Back');
+  await dana.put(`/rides/${id}/start`);
+  await passenger.press(/^Your ride has started/);
+  await passenger.press('End ride');
+  await passenger.answer('End ride');
+  await passenger.sees('How was your ride?');
+});
+
+test('a passenger cancels with a reason, which the driver reads', async ({ people, openPhone }) => {
+  const town = TOWNS.york;
+  const dana = await people.driver({ location: town.pickup });
+  const pat = await people.passenger();
+  await people.ride(pat, dana, 'accepted', tripIn(town));
+  const driver = await openPhone(dana, driving(town.pickup));
+  const passenger = await openPhone(pat);
+
+  await seesHeading(driver, 'Drive to the pickup');
+  await passenger.press('Cancel ride');
+  await passenger.choose('Another reason');
+  await passenger.fillIn({ 'What happened? (optional)': 'A friend is collecting me' });
+  await passenger.answer('Cancel ride');
+  await driver.sees('Pat Sample cancelled');
+  await driver.sees(/A friend is collecting me/);
+});
+
+test.describe('as time passes', () => {
+  test.use({ ownService: { scheduled: true } });
+
+  test('an unanswered request times out, and a no-show opens after five minutes', async ({
+    service,
+    people,
+    openPhone,
+  }) => {
+    const town = TOWNS.leeds;
+    const ann = await people.driver({ legalName: 'Ann Sample', location: town.pickup });
+    const bob = await people.driver({ legalName: 'Bob Sample', location: town.pickup });
+    const pat = await people.passenger();
+    await people.ride(pat, ann, 'requested', tripIn(town));
+    const driver = await openPhone(bob, driving(town.pickup));
+    const passenger = await openPhone(pat);
+    await seesHeading(passenger, 'Waiting for Ann S.');
+
+    service.clock.advance(ANSWER_WINDOW_MS);
+    await passenger.sees(/No answer in time/);
+    await passenger.press(/^Book Bob S\. for/);
+    await driver.press('Accept');
+    await driver.press('I have arrived');
+    await seesHeading(driver, 'Wait for Pat Sample');
+    await driver.press('Cancel ride');
+    const noShow = driver.getByRole('radio', { name: /did not show up/ });
+    await expect(noShow).toBeDisabled();
+
+    service.clock.advance(NO_SHOW_WAIT_MS + 2000);
+    await noShow.click();
+    await driver.answer('Cancel ride');
+    await passenger.sees('Bob S. cancelled');
+    expect((await bob.get('/me/trust-score')).score).toBe(70);
+  });
+});
