@@ -25,6 +25,7 @@ test('check 7: an admin confirms a suspension, and its audit entry has before an
   const name = uniqueName('Siobhán');
   const person = await people.passenger({ displayName: name });
   const admin = await people.admin();
+  await people.verify(person);
   const theirs = await openPhone(person, { path: '/account' });
   const phone = await openPhone(admin, { path: '/users' });
 
@@ -49,6 +50,7 @@ test('check 7: an admin confirms a suspension, and its audit entry has before an
   await expect(entries(phone, 'Suspension')).toContainText(
     /Actor: Ada Admin.*Repeated abusive messages.*Before\s*status: active\s*After\s*status: suspended/,
   );
+  await expect(entries(phone, 'Review decision')).toContainText(`${name} (identity)`);
   await phone.expectAccessible();
   expect(await admin.get(`/audit-entries?targetId=${person.id}&action=suspend`)).toMatchObject([
     { actorId: admin.id, before: { status: 'active' }, after: { status: 'suspended' } },

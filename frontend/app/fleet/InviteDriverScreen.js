@@ -17,7 +17,7 @@ const SENT = {
 const NOT_SENT = {
   tone: 'warning',
   title: 'Share this invite yourself',
-  message: 'The service cannot send messages to this kind of contact.',
+  message: 'We could not send it to them, but the code and link work.',
 };
 
 function Invitation({ fleet, navigation }) {
@@ -41,7 +41,7 @@ function Invitation({ fleet, navigation }) {
           </>
         }
       >
-        <Banner {...(invite.sent === false ? NOT_SENT : SENT)} />
+        <Banner {...(invite.sent ? SENT : NOT_SENT)} />
         <InviteCode invite={invite} />
       </Screen>
     );

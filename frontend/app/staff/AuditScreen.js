@@ -25,7 +25,8 @@ export function AuditScreen() {
   const [choosing, setChoosing] = useState();
   const entries = useAuditEntries({
     actorId: chosen.actor?.id,
-    targetId: chosen.target?.id,
+    // A person as the target includes their identity, documents and files.
+    subjectId: chosen.target?.id,
     action: chosen.action,
   });
   useRefreshOnFocus('/audit-entries');
@@ -43,7 +44,6 @@ export function AuditScreen() {
         {Object.entries(FILTERS).map(([name, { title, describe }]) => (
           <Pill
             key={name}
-            icon="chevron-down"
             label={chosen[name] ? `${title}: ${describe(chosen[name])}` : title}
             selected={Boolean(chosen[name])}
             role="button"
