@@ -76,6 +76,7 @@ test('Accounts: B signs in on the phone that A used and finds none of A’s reco
   await expect.poll(stored).toMatch(/(?=.*Sample Authority)(?=.*Half-typed)/);
 
   await signOut(phone);
+  await phone.seesNo('You were signed out');
   await expect.poll(stored).not.toMatch(/Sample Authority|Half-typed|Alex|session-token/);
   expect((await first.call('GET', '/me')).status).toBe(401);
 
@@ -84,6 +85,19 @@ test('Accounts: B signs in on the phone that A used and finds none of A’s reco
   await phone.press('Document wallet');
   await phone.press('Add document');
   await expect(phone.field('Issuer')).toHaveValue('');
+});
+
+test('a dialog keeps the keyboard inside it, and Escape gives it back', async ({
+  openPhone,
+  people,
+}) => {
+  const phone = await openPhone(await people.passenger(), { path: '/account' });
+  await phone.button('Sign out').press('Enter');
+  await expect(phone.getByRole('alertdialog')).toBeFocused();
+  for (const key of ['Tab', 'Tab', 'Tab']) await phone.keyboard.press(key);
+  await expect(phone.button('Cancel')).toBeFocused();
+  await phone.keyboard.press('Escape');
+  await expect(phone.button('Sign out')).toBeFocused();
 });
 
 test('a session ended elsewhere returns to sign-in and says so', async ({ openPhone, people }) => {

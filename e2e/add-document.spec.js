@@ -117,6 +117,9 @@ test('Wallet: an upload that fails and is retried makes one document', async ({
   await phone.press('Try again');
   await phone.sees('Pending review');
   expect((await owner.get('/documents')).map(({ fileKeys }) => fileKeys.length)).toEqual([1]);
+
+  await phone.goto(ADD_LICENCE.path);
+  await expect(phone.field('Number')).toHaveValue('');
 });
 
 test('a document left without photos is finished from the wallet', async ({
@@ -133,6 +136,7 @@ test('a document left without photos is finished from the wallet', async ({
 
   await phone.goto('/wallet');
   await phone.press(/Needs photos/);
+  await phone.press('Add photos');
   await phone.givePhotos('Gallery', PHOTO, PHOTO);
   await phone.sees('Photos (2 of 4)');
   await phone.press('Send for review');

@@ -48,11 +48,16 @@ module.exports = {
         locationAlwaysPermission: false,
         motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
-        isAndroidBackgroundLocationEnabled: true,
+        // A foreground service keeps reporting with only the while-using permission.
+        isAndroidBackgroundLocationEnabled: false,
         isAndroidForegroundServiceEnabled: true,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
   ],
-  extra: { apiUrl: process.env.API_URL, hasMapsKey: Boolean(mapsKey) },
+  extra: {
+    apiUrl: process.env.API_URL,
+    apiPort: process.env.API_PORT,
+    hasMapsKey: Boolean(mapsKey),
+  },
 };

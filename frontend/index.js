@@ -1,6 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App';
 import { followDevice } from './services/queryClient';
+// The system can start the location task with no screen open, so it is defined at launch.
+import './services/tracking';
 
 followDevice();
 registerRootComponent(App);

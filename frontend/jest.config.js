@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-// FlashList ships untranspiled, like the Expo packages that the preset already lets through.
+// These ship as ES modules, like the Expo packages that the preset already lets through.
 const [packagesToSkip, ...otherSkips] = transformIgnorePatterns;
 
 const projectFor = (platform) => ({
@@ -8,7 +8,10 @@ const projectFor = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.test.js'],
   setupFiles: ['<rootDir>/test/setup.js'],
-  transformIgnorePatterns: [packagesToSkip.replace('(?!(', '(?!(@shopify|'), ...otherSkips],
+  transformIgnorePatterns: [
+    packagesToSkip.replace('(?!(', '(?!(@shopify|@openspacelabs|standard-navigation|'),
+    ...otherSkips,
+  ],
 });
 
 module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 30_000 };

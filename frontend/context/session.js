@@ -23,42 +23,44 @@ async function clearRecords() {
   discardEveryPhoto();
 }
 
+async function leave(endedByServer) {
+  stopPush();
+  if (!endedByServer) {
+    // With no signal the phone still signs out, and the session runs out by itself.
+    await api.post('/auth/sign-out', undefined, { timeout: SIGN_OUT_TIMEOUT_MS }).catch(() => {});
+    forgetLink();
+  }
+  await Promise.allSettled([forgetToken(), clearRecords()]);
+}
+
 export function SessionProvider({ children }) {
-  // starting, signed_in, leaving or signed_out
-  const [phase, setPhase] = useState('starting');
-  const [endedByServer, setEndedByServer] = useState(false);
+  // `phase` is starting, signed_in, leaving or signed_out.
+  const [{ phase, endedByServer }, setState] = useState({ phase: 'starting' });
 
   useEffect(() => {
-    readToken().then((token) => setPhase(token ? 'signed_in' : 'signed_out'));
-    return onSessionEnded(() => {
-      setEndedByServer(true);
-      setPhase('leaving');
-    });
+    readToken().then((token) => setState({ phase: token ? 'signed_in' : 'signed_out' }));
+    return onSessionEnded(() =>
+      setState((state) =>
+        state.phase === 'signed_in' ? { phase: 'leaving', endedByServer: true } : state,
+      ),
+    );
   }, []);
 
   // This runs once the screens have gone, so none of them can write a record back.
   useEffect(() => {
     if (phase !== 'leaving') return;
-    stopPush();
-    Promise.allSettled([forgetToken(), clearRecords()]).then(() => setPhase('signed_out'));
-  }, [phase]);
+    leave(endedByServer).then(() => setState({ phase: 'signed_out', endedByServer }));
+  }, [phase, endedByServer]);
 
   const signIn = useCallback(async ({ token, user }, mode) => {
     await clearRecords();
     if (mode) await deviceStore.write('mode', mode);
     await saveToken(token);
     setUser(user);
-    setEndedByServer(false);
-    setPhase('signed_in');
+    setState({ phase: 'signed_in' });
   }, []);
 
-  const signOut = useCallback(async () => {
-    // With no signal the phone still signs out, and the session runs out by itself.
-    await api.post('/auth/sign-out', undefined, { timeout: SIGN_OUT_TIMEOUT_MS }).catch(() => {});
-    forgetLink();
-    setEndedByServer(false);
-    setPhase('leaving');
-  }, []);
+  const signOut = useCallback(() => setState({ phase: 'leaving' }), []);
 
   const session = useMemo(
     () => ({ phase, endedByServer, signIn, signOut }),

@@ -1,5 +1,5 @@
 import { isActive } from '@ride/common/accounts.js';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useOnline } from '../context/connectivity';
 import { setUser, useSession, useUser } from '../context/session';
 import { api } from '../services/api';
@@ -36,12 +36,14 @@ export function useTimeZoneSync() {
   const online = useOnline();
   const timeZone = deviceTimeZone();
   const due = online && isActive(user) && user.timeZone !== timeZone;
+  // Told once, so that two devices in different zones do not keep overruling each other.
+  const told = useRef(null);
   useEffect(() => {
-    // If this fails, the next launch or reconnection tries again.
-    if (due)
-      api.patch('/me', { timeZone }).then(
-        () => refresh(),
-        () => {},
-      );
+    if (!due || told.current === timeZone) return;
+    told.current = timeZone;
+    api.patch('/me', { timeZone }).then(
+      () => refresh(),
+      () => (told.current = null),
+    );
   }, [due, timeZone]);
 }

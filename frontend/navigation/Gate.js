@@ -1,21 +1,20 @@
 import { isActive } from '@ride/common/accounts.js';
 import { useIsRestoring } from '@tanstack/react-query';
-import { Portal } from 'react-native-paper';
 import { SignInScreen } from '../app/auth/SignInScreen';
 import { WelcomeScreen } from '../app/auth/WelcomeScreen';
 import { Question } from '../components/shell/Feedback';
 import { StatusFrame } from '../components/shell/Frame';
-import { Loading, QueryState } from '../components/ui';
+import { Loading, OverlayHost, QueryState } from '../components/ui';
 import { ModeProvider } from '../context/mode';
 import { UserProvider, useSession, useUserQuery } from '../context/session';
 import { AppNavigator } from './AppNavigator';
 
 /** Sheets and dialogs are drawn here, over the whole screen and below the providers around it. */
 const Stage = ({ children }) => (
-  <Portal.Host>
+  <OverlayHost>
     <StatusFrame>{children}</StatusFrame>
     <Question />
-  </Portal.Host>
+  </OverlayHost>
 );
 
 function SignedIn() {

@@ -9,7 +9,7 @@ function findServer() {
   if (Platform.OS === 'web' && !__DEV__) return window.location.origin;
   // In development the backend runs on the machine that serves the app's code.
   const host = hostUri?.replace(/:\d+$/, '') ?? 'localhost';
-  return `http://${host}:${DEVELOPMENT_PORT}`;
+  return `http://${host}:${extra?.apiPort ?? DEVELOPMENT_PORT}`;
 }
 
 export const serverAddress = findServer();

@@ -1,4 +1,5 @@
-const SCREENS_BY_KIND = { identity_decision: 'Identity', fleet: 'MyFleets' };
+// A fleet notice names its fleet when it is for a member; otherwise it is for the operator.
+const SCREENS_BY_KIND = { identity_decision: 'Identity', fleet: 'Roster' };
 
 /** The `[screen, params]` that a notification is about, or null if it is only news. */
 export function destinationOf({ kind, data }) {

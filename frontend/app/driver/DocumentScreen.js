@@ -14,7 +14,6 @@ import { ArchiveButton } from '../../components/wallet/ArchiveButton';
 import { DocumentFacts } from '../../components/wallet/DocumentFacts';
 import { DocumentHeading } from '../../components/wallet/DocumentHeading';
 import { DocumentRow } from '../../components/wallet/DocumentRow';
-import { MissingPhotos } from '../../components/wallet/MissingPhotos';
 import { useOnline } from '../../context/connectivity';
 import { useUser } from '../../context/session';
 import { refresh } from '../../hooks/api';
@@ -22,7 +21,13 @@ import { useDocument, useOwnVehicles, useWallet } from '../../hooks/documents';
 import { useOpen } from '../../hooks/navigation';
 import { describeDocumentEvent } from '../../utils/documents';
 
-const FOLLOW_UPS = { valid: 'Renew', expired: 'Renew', rejected: 'Add again' };
+function followUpTo({ id, state, status }) {
+  if (state === 'needs_photos') {
+    return { label: 'Add photos', icon: 'camera-outline', to: ['AddPhotos', { documentId: id }] };
+  }
+  const label = { valid: 'Renew', expired: 'Renew', rejected: 'Add again' }[status];
+  return label && { label, icon: 'autorenew', to: ['AddDocument', { renews: id }] };
+}
 
 export function DocumentScreen({ route }) {
   const { documentId } = route.params;
@@ -47,7 +52,7 @@ export function DocumentScreen({ route }) {
   }
 
   const replacement = find(document.replacedById);
-  const followUp = FOLLOW_UPS[document.status];
+  const followUp = followUpTo(document);
   const actions = isActive(user) && document.status !== 'archived' && (
     <Inline align="stretch">
       <ArchiveButton
@@ -59,10 +64,10 @@ export function DocumentScreen({ route }) {
       {followUp && (
         <Button
           grow
-          icon="autorenew"
-          label={followUp}
+          icon={followUp.icon}
+          label={followUp.label}
           disabled={!online}
-          onPress={() => open('AddDocument', { renews: documentId })}
+          onPress={() => open(...followUp.to)}
         />
       )}
     </Inline>
@@ -70,8 +75,7 @@ export function DocumentScreen({ route }) {
 
   return (
     <Screen onRefresh={() => refresh('/documents')} footer={actions}>
-      <DocumentHeading document={document} events={detail.data?.events} />
-      {document.state === 'needs_photos' && isActive(user) && <MissingPhotos document={document} />}
+      <DocumentHeading document={document} wallet={wallet} events={detail.data?.events} />
       {document.fileKeys.length > 0 && <StoredImages fileKeys={document.fileKeys} />}
       <DocumentFacts
         document={document}

@@ -41,7 +41,7 @@ export function WalletScreen() {
               <Banner
                 icon="card-account-details-outline"
                 title="Verify your identity"
-                message="You also need this before you can go online."
+                message="You need this to go online."
                 onPress={() => open('Identity')}
               />
             )}

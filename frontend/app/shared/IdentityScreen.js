@@ -20,7 +20,7 @@ import { describeIdentityEvent } from '../../utils/identity';
 
 const NEEDS = [
   {
-    icon: 'form-textbox',
+    icon: 'pencil-outline',
     title: 'Your details',
     subtitle: 'Legal name, date of birth and country',
   },
@@ -30,7 +30,7 @@ const NEEDS = [
     subtitle: 'Passport, driving licence or national ID card',
   },
   {
-    icon: 'face-recognition',
+    icon: 'account-box-outline',
     title: 'A selfie',
     subtitle: 'Only you and our reviewers can see your photos',
   },

@@ -47,7 +47,11 @@ export function ReviewScreen({ navigation, route }) {
 
   return (
     <Screen onRefresh={query.refetch} footer={review && actions}>
-      <QueryState query={query}>{() => <Evidence review={review} />}</QueryState>
+      <QueryState query={query}>
+        {() => (
+          <Evidence review={review} onOpenOwner={() => open('User', { userId: review.owner.id })} />
+        )}
+      </QueryState>
     </Screen>
   );
 }

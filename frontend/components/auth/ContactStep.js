@@ -1,44 +1,22 @@
-import { isEmail } from '@ride/common/contact.js';
 import { CODE_DIGITS } from '@ride/common/limits.js';
 import { contactSchema } from '@ride/common/schemas/account.js';
-import { useState } from 'react';
 import { useSession } from '../../context/session';
 import { useRequestCode } from '../../hooks/account';
 import { useApiForm } from '../../hooks/forms';
 import { guessCountry } from '../../services/locale';
-import { Banner, FormError, PhoneField, Screen, Segments, SubmitButton, TextField } from '../ui';
+import { ContactField } from '../account/ContactField';
+import { Banner, FormError, Screen, SubmitButton } from '../ui';
 import { DemoPersonas } from './DemoPersonas';
 import { Intro } from './Intro';
 
-const WAYS = [
-  { value: 'email', label: 'E-mail' },
-  { value: 'phone', label: 'Phone' },
-];
-
 export function ContactStep({ earlier, onSent }) {
   const { endedByServer } = useSession();
-  const [way, setWay] = useState(earlier && !isEmail(earlier) ? 'phone' : 'email');
-  const [otherText, setOtherText] = useState('');
   const form = useApiForm({
     schema: contactSchema,
     defaultValues: { contact: earlier ?? '', countryCode: guessCountry(earlier ?? '') },
     write: useRequestCode(),
     onDone: (_reply, { contact }) => onSent(contact),
   });
-
-  function switchWay(next) {
-    if (next === way) return;
-    setWay(next);
-    setOtherText(form.getValues('contact'));
-    form.reset({ ...form.getValues(), contact: otherText });
-  }
-
-  const field = {
-    form,
-    hint: `We will send a ${CODE_DIGITS}-digit code. New here? That creates your account.`,
-    enterKeyHint: 'send',
-    onSubmitEditing: form.submit,
-  };
 
   return (
     <Screen white footer={<SubmitButton form={form} label="Send code" />}>
@@ -48,20 +26,12 @@ export function ContactStep({ earlier, onSent }) {
       </Intro>
       {endedByServer && <Banner message="You were signed out. Sign in again to carry on." />}
       <DemoPersonas />
-      <Segments label="Sign in with" options={WAYS} value={way} onChange={switchWay} />
-      {way === 'email' ? (
-        <TextField
-          {...field}
-          name="contact"
-          label="E-mail address"
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-      ) : (
-        <PhoneField {...field} autoComplete="tel" />
-      )}
+      <ContactField
+        form={form}
+        label="Sign in with"
+        ownContact
+        hint={`We will send a ${CODE_DIGITS}-digit code. New here? That creates your account.`}
+      />
       <FormError form={form} />
     </Screen>
   );

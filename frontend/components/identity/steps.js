@@ -1,7 +1,7 @@
 export const IDENTITY_STEPS = [
   {
     fields: ['legalName', 'dateOfBirth', 'countryCode'],
-    icon: 'form-textbox',
+    icon: 'pencil-outline',
     title: 'Your details',
     hint: 'Exactly as they are printed on your ID.',
   },
@@ -24,7 +24,7 @@ export const IDENTITY_STEPS = [
   },
   {
     fields: ['selfie'],
-    icon: 'face-recognition',
+    icon: 'account-box-outline',
     title: 'Take a selfie',
     hint: 'A reviewer compares it with your ID.',
     guide: {

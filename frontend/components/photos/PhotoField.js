@@ -42,12 +42,13 @@ export function PhotoField({ form }) {
       hint="Location and camera details are removed before anything is sent."
     >
       {photos.length ? (
-        <Inline wrap>
+        <Inline wrap gap={0} justify="space-between" style={styles.grid}>
           {photos.map((photo, index) => (
             <View key={photo.uri} style={styles.tile}>
               <Image
                 source={photo.uri}
                 cachePolicy="none"
+                contentFit="contain"
                 accessibilityLabel={`Photo ${index + 1}`}
                 style={styles.fill}
               />
@@ -101,8 +102,9 @@ export function PhotoField({ form }) {
 }
 
 const styles = StyleSheet.create({
+  grid: { rowGap: space.sm },
   tile: {
-    width: '48%',
+    width: '48.8%',
     aspectRatio: 4 / 3,
     overflow: 'hidden',
     borderRadius: radius.card,

@@ -53,7 +53,7 @@ function StoredImage({ fileKey, label, aspectRatio, style }) {
 export function StoredImages({ fileKeys, labels }) {
   const single = fileKeys.length === 1;
   return (
-    <Inline wrap justify="space-between" style={styles.grid}>
+    <Inline wrap gap={0} justify="space-between" style={styles.grid}>
       {fileKeys.map((fileKey, index) => (
         <Stack key={fileKey} gap={space.xs} style={{ width: single ? '100%' : '48.5%' }}>
           <StoredImage
@@ -73,7 +73,7 @@ export function StoredImages({ fileKeys, labels }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { columnGap: 0 },
+  grid: { rowGap: space.sm },
   frame: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.border },
   fill: { flex: 1 },
   zoom: { position: 'absolute', right: space.sm, bottom: space.sm },

@@ -1,20 +1,25 @@
 import { ReactNativeZoomableView } from '@openspacelabs/react-native-zoomable-view';
 import { Image } from 'expo-image';
 import { useRef, useState } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../theme';
-import { IconButton, Inline, Text } from '../ui';
+import { IconButton, Inline, Overlay, Text } from '../ui';
 
 const MAX_ZOOM = 5;
+// Of the window's height; the rest holds the buttons.
+const PHOTO_SHARE = 0.7;
 
 /** A photo over the whole screen. It pinches, drags and double-taps, and has buttons for the same. */
 export function ZoomViewer({ uri, label, onClose }) {
   const view = useRef(null);
   const { width, height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
   const [turns, setTurns] = useState(0);
   const frame =
-    turns % 2 ? { width: height * 0.8, height: width } : { width, height: height * 0.8 };
+    turns % 2
+      ? { width: height * PHOTO_SHARE, height: width }
+      : { width, height: height * PHOTO_SHARE };
 
   function zoomBy(step) {
     const level = view.current.zoomLevel + step;
@@ -22,50 +27,45 @@ export function ZoomViewer({ uri, label, onClose }) {
   }
 
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel="Dismiss"
-        contentContainerStyle={styles.fill}
+    <Overlay
+      role="dialog"
+      label={label}
+      onClose={onClose}
+      style={[styles.viewer, { paddingBottom: bottom }]}
+    >
+      <Inline justify="space-between" style={styles.bar}>
+        <Text variant="section" color="onInk">
+          {label}
+        </Text>
+        <IconButton icon="close" label="Close" onPress={onClose} />
+      </Inline>
+      <ReactNativeZoomableView
+        ref={view}
+        minZoom={1}
+        maxZoom={MAX_ZOOM}
+        zoomStep={1.5}
+        visualTouchFeedbackEnabled={false}
       >
-        <View role="dialog" aria-label={label} style={styles.viewer}>
-          <Inline justify="space-between" style={styles.bar}>
-            <Text variant="section" color="onInk">
-              {label}
-            </Text>
-            <IconButton icon="close" label="Close" onPress={onClose} />
-          </Inline>
-          <ReactNativeZoomableView
-            ref={view}
-            minZoom={1}
-            maxZoom={MAX_ZOOM}
-            zoomStep={1.5}
-            visualTouchFeedbackEnabled={false}
-          >
-            <Image
-              source={uri}
-              accessibilityLabel={label}
-              cachePolicy="none"
-              contentFit="contain"
-              allowDownscaling={false}
-              draggable={false}
-              style={[frame, styles.photo, { transform: [{ rotate: `${turns * 90}deg` }] }]}
-            />
-          </ReactNativeZoomableView>
-          <Inline justify="center" gap={space.gutter} style={styles.bar}>
-            <IconButton icon="minus" label="Zoom out" onPress={() => zoomBy(-1)} />
-            <IconButton icon="plus" label="Zoom in" onPress={() => zoomBy(1)} />
-            <IconButton icon="rotate-right" label="Turn" onPress={() => setTurns(turns + 1)} />
-          </Inline>
-        </View>
-      </Modal>
-    </Portal>
+        <Image
+          source={uri}
+          accessibilityLabel={label}
+          cachePolicy="none"
+          contentFit="contain"
+          allowDownscaling={false}
+          draggable={false}
+          style={[frame, styles.photo, { transform: [{ rotate: `${turns * 90}deg` }] }]}
+        />
+      </ReactNativeZoomableView>
+      <Inline justify="center" gap={space.gutter} style={styles.bar}>
+        <IconButton icon="minus" label="Zoom out" onPress={() => zoomBy(-1)} />
+        <IconButton icon="plus" label="Zoom in" onPress={() => zoomBy(1)} />
+        <IconButton icon="rotate-right" label="Turn" onPress={() => setTurns(turns + 1)} />
+      </Inline>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   viewer: { flex: 1, backgroundColor: colors.ink },
   bar: { padding: space.gutter },
   photo: { pointerEvents: 'none' },

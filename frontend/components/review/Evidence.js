@@ -18,7 +18,7 @@ function PartnerChecks({ checks }) {
               <Row key={title} title={title} right={<Chip {...chip} />} />
             ))}
           </RowGroup>
-          <Text variant="meta">These only advise. Faces are not compared: that is for you.</Text>
+          <Text variant="meta">These only advise. Compare the faces yourself.</Text>
         </>
       ) : (
         <Banner
@@ -63,7 +63,7 @@ const DocumentEvidence = ({ fileKeys, document, vehicle, owner }) => (
 export const subjectOf = ({ document }) => DOCUMENT_LABELS[document?.type] ?? 'Identity';
 
 /** Everything that a decision rests on, on one page. */
-export function Evidence({ review }) {
+export function Evidence({ review, onOpenOwner }) {
   const { kind, owner, events, createdAt } = review;
   const isIdentity = kind === 'identity';
   return (
@@ -73,6 +73,7 @@ export function Evidence({ review }) {
           left={<Avatar name={owner.displayName} />}
           title={`${subjectOf(review)}: ${owner.displayName ?? 'no name given'}`}
           subtitle={`Sent ${formatMoment(createdAt)}`}
+          onPress={onOpenOwner}
         />
       </RowGroup>
       {isIdentity ? <IdentityEvidence {...review} /> : <DocumentEvidence {...review} />}

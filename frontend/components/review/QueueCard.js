@@ -36,7 +36,7 @@ export function QueueCard({ item, now, onPress }) {
           </Inline>
           <Inline wrap gap={6}>
             <Tag
-              icon={DOCUMENT_ICONS[documentType] ?? 'face-recognition'}
+              icon={DOCUMENT_ICONS[documentType] ?? 'account-box-outline'}
               label={DOCUMENT_LABELS[documentType] ?? 'Identity'}
             />
             {checks.length > 0 && <Chip {...checksChip(checks)} />}

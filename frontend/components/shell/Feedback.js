@@ -48,7 +48,7 @@ function useSlot(slot) {
   return { ...showing[slot], close };
 }
 
-/** Goes inside the portal host, so that a question opens above any sheet. */
+/** Goes inside the overlay host, so that a question opens above any sheet. */
 export function Question() {
   const { id, props, close } = useSlot('question');
   if (!id) return null;
@@ -61,7 +61,7 @@ export function Question() {
   );
 }
 
-/** Goes after the portal host, so that notices show above sheets and dialogs. */
+/** Goes after the overlay host, so that notices show above sheets and dialogs. */
 export function Notices() {
   const toast = useSlot('toast');
   const snackbar = useSlot('snackbar');

@@ -4,20 +4,23 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, column, radius, shadows, space, tones } from '../../theme';
 import { IconButton, Text, Touchable } from '../ui';
 
-const SHOWN_MS = 5000;
+// A plain confirmation goes sooner than something to read or tap.
+const GLANCE_MS = 2500;
+const READ_MS = 6000;
 // Clear of the header, whose buttons must stay within reach.
 const TOP = 68;
 
 export function Toast({ title, body, tone = 'good', onPress, onClose }) {
   const { top } = useSafeAreaInsets();
+  const shownMs = tone === 'good' && !onPress ? GLANCE_MS : READ_MS;
   const [arrival] = useState(() => new Animated.Value(-12));
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility([title, body].filter(Boolean).join('. '));
     Animated.spring(arrival, { toValue: 0, useNativeDriver: Platform.OS !== 'web' }).start();
-    const timer = setTimeout(onClose, SHOWN_MS);
+    const timer = setTimeout(onClose, shownMs);
     return () => clearTimeout(timer);
-  }, [title, body, arrival, onClose]);
+  }, [title, body, arrival, onClose, shownMs]);
 
   function follow() {
     onClose();

@@ -1,3 +1,4 @@
+import { isCalendarDate, spellDate } from '@ride/common/calendar.js';
 import { useState } from 'react';
 import { InputBox, Labelled, inputText } from './Input';
 
@@ -12,7 +13,8 @@ export function DateInput({ label, value, onChange, error, hint, style }) {
     <Labelled
       label={label}
       error={error && impossible ? `${label} must be a real date.` : error}
-      hint={hint}
+      // Browsers disagree on whether the day or the month comes first, so say what was understood.
+      hint={isCalendarDate(value) ? spellDate(value) : hint}
       style={style}
     >
       <InputBox focused={focused} invalid={Boolean(error)}>

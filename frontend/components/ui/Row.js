@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
   subtitle: { fontSize: 13, lineHeight: 18 },
   switch: { pointerEvents: 'none' },
   fact: { paddingVertical: space.md },
-  value: { flex: 1, textAlign: 'right' },
+  value: { flex: 1, minWidth: 0, textAlign: 'right' },
 });

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, column, space } from '../../theme';
 import { Stack } from './layout';
@@ -33,7 +33,7 @@ export function Screen({ footer, scroll = true, white, onRefresh, scrollRef, chi
         <ScrollView
           ref={scrollRef}
           // Lets a keyboard scroll a page that holds no controls.
-          tabIndex={0}
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <RefreshControl {...pull} />}
           contentContainerStyle={[styles.content, end, style]}

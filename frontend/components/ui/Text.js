@@ -1,4 +1,4 @@
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import { colors, type } from '../../theme';
 
 const HEADINGS = ['display', 'hero', 'header', 'section', 'eyebrow'];
@@ -10,6 +10,7 @@ export function Text({ variant = 'body', color, center, heading, style, ...props
       role={heading ? 'heading' : undefined}
       maxFontSizeMultiplier={HEADINGS.includes(variant) ? 1.4 : 2}
       style={[
+        styles.breakable,
         type[variant],
         color && { color: colors[color] ?? color },
         center && { textAlign: 'center' },
@@ -19,3 +20,6 @@ export function Text({ variant = 'body', color, center, heading, style, ...props
     />
   );
 }
+
+// Lets a browser break a long word, such as an e-mail address, as a phone does.
+const styles = StyleSheet.create({ breakable: { maxWidth: '100%' } });

@@ -9,6 +9,7 @@ export * from './fields';
 export { Icon, IconCircle, iconFont } from './Icon';
 export { Input, Labelled, SearchInput } from './Input';
 export { Inline, Stack } from './layout';
+export { Overlay, OverlayHost } from './Overlay';
 export { PagedList } from './PagedList';
 export { QueryState } from './QueryState';
 export { Fact, Row, SwitchRow } from './Row';

@@ -8,7 +8,13 @@ export function Stack({ gap = space.md, align, grow, style, ...props }) {
 
 /** Children side by side. */
 export function Inline({ gap = space.sm, align = 'center', justify, wrap, grow, style, ...props }) {
-  const flow = { flexDirection: 'row', gap, alignItems: align, justifyContent: justify };
+  const flow = {
+    flexDirection: 'row',
+    columnGap: gap,
+    rowGap: gap,
+    alignItems: align,
+    justifyContent: justify,
+  };
   return (
     <View style={[flow, wrap && { flexWrap: 'wrap' }, grow && { flex: 1 }, style]} {...props} />
   );

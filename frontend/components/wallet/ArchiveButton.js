@@ -36,8 +36,8 @@ export function ArchiveButton({ document, wallet, now, onArchived }) {
         visible={asking}
         destructive
         icon="archive-outline"
-        title={`Archive this ${name}?`}
-        message="It stops counting for good. It stays on your record with its photos."
+        title="Archive this document?"
+        message="It will never count again, but it stays on your record with its photos."
         confirmLabel="Archive"
         write={archive}
         onConfirm={confirm}

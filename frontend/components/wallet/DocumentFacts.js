@@ -2,9 +2,9 @@ import { spellDate } from '@ride/common/calendar.js';
 import { describeVehicle } from '../../utils/documents';
 import { Fact, RowGroup } from '../ui';
 
-export function DocumentFacts({ document, vehicle }) {
+export function DocumentFacts({ document, vehicle, outlined }) {
   return (
-    <RowGroup>
+    <RowGroup outlined={outlined}>
       <Fact label="Issuer" value={document.issuer} />
       <Fact label="Number" value={document.numberMasked} />
       <Fact label="Issue date" value={spellDate(document.issueDate)} />

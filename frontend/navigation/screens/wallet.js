@@ -1,4 +1,5 @@
 import { AddDocumentScreen } from '../../app/driver/AddDocumentScreen';
+import { AddPhotosScreen } from '../../app/driver/AddPhotosScreen';
 import { DocumentScreen } from '../../app/driver/DocumentScreen';
 import { WalletScreen } from '../../app/driver/WalletScreen';
 import { IdentityScreen } from '../../app/shared/IdentityScreen';
@@ -17,6 +18,12 @@ export const screens = [
   { name: 'Wallet', component: WalletScreen, title: 'Wallet', path: 'wallet', icon: 'wallet' },
   { name: 'AddDocument', component: AddDocumentScreen, title: 'Add document', path: 'wallet/add' },
   { name: 'Document', component: DocumentScreen, title: 'Document', path: 'documents/:documentId' },
+  {
+    name: 'AddPhotos',
+    component: AddPhotosScreen,
+    title: 'Add photos',
+    path: 'documents/:documentId/photos',
+  },
 ];
 
 export const overlays = [KeepForOffline, ReturnToCapture];

@@ -1,0 +1,152 @@
+import { mockPhone } from './test/phone';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import * as ImagePicker from 'expo-image-picker';
+import * as Linking from 'expo-linking';
+import * as Notifications from 'expo-notifications';
+import { BackHandler } from 'react-native';
+import { App } from './App';
+import { deviceTimeZone } from './services/clock';
+import { forgetLink } from './services/links';
+import { queryClient } from './services/queryClient';
+import { forgetToken, saveToken } from './services/token';
+
+jest.mock('./navigation/screens/rides', () => ({ screens: [] }));
+jest.mock('./navigation/screens/fleet', () => ({ screens: [] }));
+jest.mock('./navigation/screens/admin', () => ({ screens: [] }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
+jest.mock('expo-linking', () => ({
+  createURL: () => 'verifiedride://',
+  getInitialURL: async () => null,
+  addEventListener: jest.fn(),
+}));
+jest.mock('socket.io-client', () => ({
+  io: () => Object.assign(new (require('node:events'))(), { connect() {}, disconnect() {} }),
+}));
+
+const USER = {
+  id: 'u1',
+  authId: 'dana@example.com',
+  displayName: 'Dana Sample',
+  countryCode: 'GB',
+  timeZone: deviceTimeZone(),
+  modes: ['driver', 'passenger'],
+  staffRole: 'none',
+  status: 'active',
+  verificationStatus: 'approved',
+};
+const LICENCE = {
+  id: 'd1',
+  type: 'licence',
+  issuer: 'Sample Authority',
+  numberMasked: '••••3456',
+  status: 'valid',
+  issueDate: '2020-01-01',
+  expiryDate: '2099-06-26',
+  startsAt: '2020-01-01T00:00:00Z',
+  endsAt: '2099-06-27T00:00:00Z',
+  fileKeys: [],
+  events: [{ toStatus: 'valid', reason: 'Clear and current.', createdAt: '2020-01-02T00:00:00Z' }],
+};
+
+const [[, receiveLink]] = Linking.addEventListener.mock.calls;
+const launch = () => render(<App />);
+
+async function fire(finding, event, ...details) {
+  const element = await finding;
+  await act(async () => {
+    fireEvent(element, event, ...details);
+    await jest.advanceTimersByTimeAsync(500);
+  });
+}
+const press = (name) => fire(screen.findByLabelText(name), 'press');
+const type = (label, text) => fire(screen.findByLabelText(label), 'changeText', text);
+
+jest.useFakeTimers();
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(async () => {
+  // Lets the last test's cache finish saving before it is wiped.
+  await jest.advanceTimersByTimeAsync(1000);
+  queryClient.clear();
+  forgetLink();
+  await AsyncStorage.clear();
+  await saveToken('token');
+  Object.assign(mockPhone.replies, {
+    'POST /auth/verify': { data: { token: 'fresh-token', user: USER } },
+    'GET /me': { data: USER },
+    'GET /documents': { data: [LICENCE] },
+    'GET /documents/d1': { data: LICENCE },
+    'GET /vehicles': { data: [] },
+    'GET /notifications': { data: [] },
+  });
+});
+
+test('a link that arrives before sign-in opens afterwards', async () => {
+  await forgetToken();
+  launch();
+  await type('E-mail address', ' Dana@Example.com ');
+  receiveLink({ url: 'verifiedride://documents/d1' });
+  await press('Send code');
+  await type('Code', '123456');
+
+  expect(await screen.findByText('Clear and current.')).toBeOnTheScreen();
+  expect(mockPhone.keychain.get('session-token')).toBe('fresh-token');
+});
+
+test('a push that opened the app leads to its document', async () => {
+  const content = { data: { kind: 'document_reminder', documentId: 'd1' } };
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({
+    notification: { request: { content } },
+  });
+  launch();
+  expect(await screen.findByText('Clear and current.')).toBeOnTheScreen();
+});
+
+test('Wallet: killed while the camera is open, the app comes back to the form with the photo', async () => {
+  ImagePicker.launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
+  launch();
+  await press('Add document');
+  await type('Issuer', 'Sample Mutual');
+  await press('Camera');
+  await waitFor(() => expect(ImagePicker.launchCameraAsync).toHaveBeenCalled());
+  screen.unmount();
+
+  ImagePicker.getPendingResultAsync.mockResolvedValueOnce({
+    assets: [{ uri: 'file:///cache/ImagePicker/1.jpg' }],
+  });
+  launch();
+  expect(await screen.findByText('Photos (1 of 4)')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Issuer')).toHaveDisplayValue('Sample Mutual');
+});
+
+test('the back button closes a sheet', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  launch();
+  await press('Mode: Driver');
+  expect(screen.getByText('Switch mode')).toBeOnTheScreen();
+  await act(async () => expect(listen.mock.lastCall[1]()).toBe(true));
+  expect(screen.queryByText('Switch mode')).toBeNull();
+});
+
+test('Accounts: sign-out with no signal still leaves no token, record, photo or push', async () => {
+  mockPhone.files.add('file:///cache/ImageManipulator/draft.jpeg');
+  mockPhone.replies['POST /auth/sign-out'] = { failure: 'ERR_NETWORK' };
+  const stored = async () =>
+    JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  launch();
+  await waitFor(async () => expect(await stored()).toContain('Sample Authority'));
+  await press('Account');
+  await press('Sign out');
+  await press('Sign out');
+
+  expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(await stored()).not.toMatch(/Sample Authority|Dana/);
+  expect([mockPhone.keychain.size, mockPhone.files.size]).toEqual([0, 0]);
+  expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalled();
+});
