@@ -1,10 +1,19 @@
+import { isLive } from '@ride/common/rideSteps.js';
 import { api } from '../services/api';
 import { buzzForStep } from '../services/haptics';
 import { setCached, useApiQuery, usePagedQuery, useWholeList, useWrite } from './api';
 
-export const useRide = (id) => useApiQuery(`/rides/${id}`, { keep: true });
+/** The socket brings changes at once. Asking as well covers a network that blocks it. */
+export const RECHECK_MS = 15_000;
 
-export const useLiveRides = () => useApiQuery('/rides', { params: { live: true }, keep: true });
+export const useRide = (id) =>
+  useApiQuery(`/rides/${id}`, {
+    keep: true,
+    refetchInterval: ({ state }) => Boolean(state.data) && isLive(state.data) && RECHECK_MS,
+  });
+
+export const useLiveRides = (options) =>
+  useApiQuery('/rides', { params: { live: true }, keep: true, ...options });
 
 export const isWaitingRequest = ({ role, status }) => role === 'driver' && status === 'requested';
 

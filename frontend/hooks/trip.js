@@ -1,9 +1,16 @@
+import { HOUR_MS, MINUTE_MS } from '@ride/common/limits.js';
+import { serverNow } from '../services/clock';
 import { useHere } from './here';
 import { useOpen } from './navigation';
 import { usePlaceAt } from './places';
 import { useStored } from './stored';
+import { useNow } from './time';
 
 const NO_TRIP = {};
+
+// Yesterday's abandoned pickup must not become today's.
+const CHOICE_LASTS_MS = HOUR_MS;
+const asChosen = (place) => ({ ...place, chosenAt: serverNow() });
 
 /**
  * The trip being planned, kept on the phone so that a restart loses nothing:
@@ -17,7 +24,8 @@ export function useTripPlanner() {
   const [trip, store] = useStoredTrip();
   const here = useHere();
   const herePlace = usePlaceAt(here.point).place;
-  const chosenPickup = trip.pickup?.chosen ? trip.pickup : undefined;
+  const now = useNow(MINUTE_MS);
+  const chosenPickup = now - trip.pickup?.chosenAt < CHOICE_LASTS_MS ? trip.pickup : undefined;
   const pickup = chosenPickup ?? herePlace;
 
   /** Stores the changes, and gives the end of the trip that is still missing, if any. */
@@ -40,7 +48,7 @@ export function useTripPlanner() {
     chosenPickup,
     dropoff: trip.dropoff,
     begin,
-    choose: (end, place) => plan({ [end]: { ...place, chosen: true } }),
+    choose: (end, place) => plan({ [end]: asChosen(place) }),
     followPhone: () => plan({ pickup: herePlace }),
   };
 }
@@ -50,7 +58,7 @@ export function useRepeatTrip() {
   const open = useOpen();
   const [, store] = useStoredTrip();
   return ({ pickup, dropoff }, driver) => {
-    store({ pickup, dropoff, driver });
+    store({ pickup: asChosen(pickup), dropoff, driver });
     open('Offers');
   };
 }

@@ -3,6 +3,8 @@ import { formatMoney, ratePerUnit } from '@ride/common/fare.js';
 import { EXPIRING_DAYS } from '@ride/common/limits.js';
 import { expiryPhrase } from '@ride/common/reminders.js';
 import { countOf } from '@ride/common/text.js';
+import { useRef } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { OnlineCard } from '../../components/driving/OnlineCard';
 import { RequestCard } from '../../components/driving/RequestCard';
 import { RideCard } from '../../components/ride/RideCard';
@@ -11,8 +13,11 @@ import { refresh } from '../../hooks/api';
 import { useDrivenVehicle, useDriverSummary, useMyOffer } from '../../hooks/driving';
 import { useOpen } from '../../hooks/navigation';
 import { useRegion } from '../../hooks/region';
-import { isWaitingRequest, useCurrentRide, useLiveRides } from '../../hooks/rides';
+import { isWaitingRequest, RECHECK_MS, useCurrentRide, useLiveRides } from '../../hooks/rides';
 import { describeCar } from '../../utils/rides';
+
+// Roughly what the header and the tab bar take from the window.
+const BARS_HEIGHT = 180;
 
 function LapseWarning({ cover: { covered, daysLeft, limitedBy } }) {
   const open = useOpen();
@@ -28,7 +33,7 @@ function LapseWarning({ cover: { covered, daysLeft, limitedBy } }) {
 }
 
 function Requests() {
-  const query = useLiveRides();
+  const query = useLiveRides({ refetchInterval: RECHECK_MS });
   return (
     <Section title="Requests">
       <QueryState query={query}>
@@ -92,18 +97,41 @@ function OfferRows({ offer: { baseFare, farePerKm, currency } }) {
 
 export function DriveScreen() {
   const ride = useCurrentRide();
+  const query = useMyOffer({
+    refetchInterval: ({ state }) => Boolean(state.data?.online) && RECHECK_MS,
+  });
+  const scroller = useRef(null);
+  const room = useWindowDimensions().height - BARS_HEIGHT;
+
+  // A request runs out in a minute, so its buttons must not arrive below the fold.
+  function reveal({ nativeEvent: { layout } }) {
+    const y = Math.min(layout.y, layout.y + layout.height - room);
+    if (y > 0) scroller.current?.scrollTo({ y });
+  }
+
   return (
-    <Screen onRefresh={refresh}>
-      <QueryState query={useMyOffer()}>
+    <Screen scrollRef={scroller} onRefresh={refresh}>
+      <QueryState query={query}>
         {(offer) => (
           <>
             <OnlineCard offer={offer} />
+            {offer.silent && (
+              <Banner
+                tone="bad"
+                title="Passengers cannot see you"
+                message="Your position is not reaching us. Check that location is on and allowed."
+              />
+            )}
             {ride && (
               <Section title="Current ride">
                 <RideCard large selected ride={ride} />
               </Section>
             )}
-            {offer.online && !ride && <Requests />}
+            {offer.online && !ride && (
+              <View onLayout={reveal}>
+                <Requests />
+              </View>
+            )}
             <LapseWarning cover={offer.cover} />
             <OfferRows offer={offer} />
           </>

@@ -1,8 +1,12 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, column, radius, shadows, space } from '../../theme';
 import { Stack, useBottomInset } from '../ui';
 import { LabelledMap } from './LabelledMap';
+
+// On a short phone, or with large text, the sheet needs the room more than the map does.
+const CRAMPED_HEIGHT = 700;
+const CRAMPED_EXTRA = 0.12;
 
 /**
  * A full map under a fixed sheet, which scrolls beyond `share` of the height.
@@ -10,6 +14,8 @@ import { LabelledMap } from './LabelledMap';
  */
 export function MapStage({ map, top, corner, header, footer, share = 0.62, fixed, children }) {
   const inset = useBottomInset();
+  const { height, fontScale } = useWindowDimensions();
+  const percent = 100 * (share + (height / fontScale < CRAMPED_HEIGHT ? CRAMPED_EXTRA : 0));
   const [covered, setCovered] = useState({ top: 0, bottom: 0 });
   // A screen that is hidden behind another measures nothing, and should keep its framing.
   const measure =
@@ -29,7 +35,7 @@ export function MapStage({ map, top, corner, header, footer, share = 0.62, fixed
       <View
         style={[
           styles.sheet,
-          { [fixed ? 'height' : 'maxHeight']: `${share * 100}%`, paddingBottom: inset },
+          { [fixed ? 'height' : 'maxHeight']: `${percent}%`, paddingBottom: inset },
         ]}
         onLayout={measure('bottom')}
       >

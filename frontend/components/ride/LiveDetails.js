@@ -83,6 +83,7 @@ export function LiveDetails({ ride }) {
 
   return (
     <>
+      {ride.pin && ['accepted', 'arrived'].includes(ride.status) && <StartPin pin={ride.pin} />}
       <OtherParty
         ride={ride}
         action={
@@ -93,7 +94,6 @@ export function LiveDetails({ ride }) {
       />
       {isPassenger && ride.driver.verified && ride.driver.covered && <CoveredLine />}
       {isPassenger && <CarLine vehicle={ride.vehicle} />}
-      {ride.pin && ['accepted', 'arrived'].includes(ride.status) && <StartPin pin={ride.pin} />}
       {latest?.senderId === other.id && (
         <Banner icon="message-text" message={latest.text} onPress={openMessages} />
       )}

@@ -89,24 +89,16 @@ export function RatingSheet({ ride, onClose }) {
         </Text>
       </Stack>
       {rating > 0 && (
-        <>
-          <Inline wrap justify="center">
-            {tagsFor(rating).map((tag) => (
-              <Pill
-                key={tag}
-                label={RATING_TAGS[tag]}
-                selected={tags.includes(tag)}
-                onPress={() => toggleTag(tag)}
-              />
-            ))}
-          </Inline>
-          <TextField
-            form={form}
-            name="comment"
-            label="Comment (optional)"
-            hint="Only our staff read comments. The driver does not."
-          />
-        </>
+        <Inline wrap justify="center">
+          {tagsFor(rating).map((tag) => (
+            <Pill
+              key={tag}
+              label={RATING_TAGS[tag]}
+              selected={tags.includes(tag)}
+              onPress={() => toggleTag(tag)}
+            />
+          ))}
+        </Inline>
       )}
       {rating > 0 && isLowRating(rating) ? (
         <SwitchRow
@@ -122,6 +114,14 @@ export function RatingSheet({ ride, onClose }) {
           subtitle="They will lead your offers."
           value={trust}
           onChange={(on) => set('trust', on)}
+        />
+      )}
+      {rating > 0 && (
+        <TextField
+          form={form}
+          name="comment"
+          label="Comment (optional)"
+          hint="Only our staff read comments. The driver does not."
         />
       )}
     </Sheet>
