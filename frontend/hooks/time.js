@@ -1,22 +1,18 @@
 import { dateIn } from '@ride/common/calendar.js';
 import { MINUTE_MS } from '@ride/common/limits.js';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useUser } from '../context/session';
-import { onClockCorrected, serverNow } from '../services/clock';
+import { clockOffset, onClockCorrected } from '../services/clock';
 
 /** The server's time in milliseconds, ticking. */
 export function useNow(everyMs = 1000) {
-  const [now, setNow] = useState(serverNow);
+  const offset = useSyncExternalStore(onClockCorrected, clockOffset);
+  const [deviceNow, setDeviceNow] = useState(Date.now);
   useEffect(() => {
-    const tick = () => setNow(serverNow());
-    const timer = setInterval(tick, everyMs);
-    const stopListening = onClockCorrected(tick);
-    return () => {
-      clearInterval(timer);
-      stopListening();
-    };
+    const timer = setInterval(() => setDeviceNow(Date.now()), everyMs);
+    return () => clearInterval(timer);
   }, [everyMs]);
-  return now;
+  return deviceNow + offset;
 }
 
 /** A value once it has stopped changing, for searching as someone types. */

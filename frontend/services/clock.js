@@ -4,6 +4,8 @@ const TOLERANCE_MS = 2500;
 let offset = 0;
 const listeners = new Set();
 
+export const clockOffset = () => offset;
+
 /** The server's time in milliseconds, so that a wrong phone clock cannot bend a countdown. */
 export const serverNow = () => Date.now() + offset;
 
@@ -15,7 +17,7 @@ export function noteServerTime(dateHeader) {
   }
 }
 
-/** Calls back when `serverNow` jumps. Returns a way to stop. */
+/** Calls back when the offset changes. Returns a way to stop. */
 export function onClockCorrected(listener) {
   listeners.add(listener);
   return () => listeners.delete(listener);

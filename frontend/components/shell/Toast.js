@@ -7,8 +7,8 @@ import { IconButton, Text, Touchable } from '../ui';
 // A plain confirmation goes sooner than something to read or tap.
 const GLANCE_MS = 2500;
 const READ_MS = 6000;
-// Clear of the header, whose buttons must stay within reach.
-const TOP = 68;
+// Clear of a strip and the header, whose buttons must stay within reach.
+const TOP = 84;
 
 export function Toast({ title, body, tone = 'good', onPress, onClose }) {
   const { top } = useSafeAreaInsets();
