@@ -7,6 +7,8 @@ export const DRIVER = 'Daniel';
 export const REVIEWER = 'Rosa';
 export const OPERATOR = 'Frances';
 export const ADMIN = 'Adam';
+export const MATCHING_APPLICANT = 'Sofia';
+export const DIFFERING_APPLICANT = 'Victor';
 
 export const PERSONAS = [
   { id: 'passenger', name: PASSENGER, label: 'Passenger', hint: 'Book a ride and rate it' },

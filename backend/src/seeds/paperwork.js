@@ -1,8 +1,9 @@
 import sharp from 'sharp';
 import { DOCUMENT_LABELS } from '#common/documents.js';
 import { legalNameOf } from './cast.js';
+import { typedIdentityOf } from './identities.js';
 import { formOf } from './phone.js';
-import { drawDocument, drawPassport, drawSelfie } from './specimens.js';
+import { drawDocument } from './specimens.js';
 
 const ISSUERS = {
   licence: 'Sample Licensing Agency',
@@ -19,13 +20,11 @@ const APPROVALS = {
   background_check: 'The certificate is clear, recent and in your name.',
 };
 
-export const BIRTH_DATE = '1988-04-17';
-
 /**
  * Submits and approves the sample people's papers. Drawing is slow, so people in the background
  * (`extra`) share one small specimen.
  */
-export function createPaperwork({ dateIn, jobs, reviewer }) {
+export function createPaperwork({ dateIn, jobs, reviewer, identities }) {
   let serial = 482_113;
   const sharedSpecimen = drawDocument({
     title: 'Sample document',
@@ -35,20 +34,16 @@ export function createPaperwork({ dateIn, jobs, reviewer }) {
     issueDate: dateIn(-400),
     expiryDate: dateIn(400),
   }).then((image) => sharp(image).resize(560).toBuffer());
-  const imageFor = (person, draw, fields) => (person.extra ? sharedSpecimen : draw(fields));
 
   const approve = (id, subject) =>
     reviewer.put(`/reviews/${id}/decide`, { outcome: 'approved', reason: APPROVALS[subject] });
 
-  /** `printed` is whatever the ID says that differs from what the person types. */
-  async function submitIdentity(person, { drawId = drawPassport, printed } = {}) {
-    const legalName = legalNameOf(person.name);
-    const typed = { legalName, dateOfBirth: BIRTH_DATE, countryCode: 'GB' };
-    const [idImage, selfie] = await Promise.all([
-      imageFor(person, drawId, { ...typed, expiryDate: dateIn(2000), ...printed }),
-      imageFor(person, drawSelfie, typed),
-    ]);
-    return person.post('/verifications', formOf({ ...typed, idImage, selfie }));
+  async function submitIdentity(person) {
+    const typed = typedIdentityOf(person.name);
+    const standIn = await sharedSpecimen;
+    const photos = await identities.get(typed.legalName)?.photos;
+    const fields = { ...typed, idImage: standIn, selfie: standIn, ...photos };
+    return person.post('/verifications', formOf(fields));
   }
 
   /** `days` counts from the real today to the document's last day. */
@@ -64,7 +59,7 @@ export function createPaperwork({ dateIn, jobs, reviewer }) {
     const printed = { ...document, title: DOCUMENT_LABELS[type], holder: legalNameOf(person.name) };
     const [{ id }, files] = await Promise.all([
       person.post('/documents', document),
-      imageFor(person, drawDocument, printed),
+      person.extra ? sharedSpecimen : drawDocument(printed),
     ]);
     return person.post(`/documents/${id}/files`, formOf({ files }));
   }

@@ -4,8 +4,10 @@ import {
   ADMIN,
   CENTRAL_DRIVERS,
   contactOf,
+  DIFFERING_APPLICANT,
   DRIVER,
   legalNameOf,
+  MATCHING_APPLICANT,
   OPERATOR,
   OTHER_PASSENGERS,
   OUTER_DRIVERS,
@@ -16,19 +18,13 @@ import {
 import { DEMO_LOCATION, PLACES, ZONE } from './london.js';
 import { createPaperwork } from './paperwork.js';
 import { PAST_RIDES, replayRide } from './pastRides.js';
-import { drawIdCard } from './specimens.js';
 
 const STORY_DAYS = 30;
 const TODAY_SPAN_MS = 4 * HOUR_MS;
 const INSURANCE_DAYS_LEFT = { [DRIVER]: 12, Marta: 26 };
 
-const MATCHING_APPLICANT = 'Sofia';
-const DIFFERING_APPLICANT = 'Victor';
 const LAPSED_MEMBER = 'Liam';
 const SUSPENDED_MEMBER = 'Zara';
-
-/** The partner takes seconds over an ID, so it reads only those that a visitor will look at. */
-export const READ_BY_PARTNER = [DRIVER, MATCHING_APPLICANT, DIFFERING_APPLICANT].map(legalNameOf);
 
 const forEach = (items, work) => Promise.all(items.map(work));
 
@@ -86,11 +82,9 @@ async function openService(stage) {
 }
 
 async function fillReviewQueue({ join, paperwork, people, dateIn: dayFromToday }) {
-  await paperwork.submitIdentity(await join(MATCHING_APPLICANT, { mode: 'driver' }));
-  await paperwork.submitIdentity(await join(DIFFERING_APPLICANT, { mode: 'driver' }), {
-    drawId: drawIdCard,
-    printed: { dateOfBirth: '1979-11-02' },
-  });
+  for (const name of [MATCHING_APPLICANT, DIFFERING_APPLICANT]) {
+    await paperwork.submitIdentity(await join(name, { mode: 'driver' }));
+  }
   await paperwork.submitDocument(people[MATCHING_APPLICANT], 'licence', 1500);
   await paperwork.submitDocument({ ...people[LAPSED_MEMBER], extra: false }, 'insurance', 363, {
     issueDate: dayFromToday(-1),
@@ -130,7 +124,7 @@ function hoursOf(daysAgo, midnight, present) {
  * Lives through the service's last month by way of its API, moving `clock` as it goes.
  * `signIn(name)` gives a phone. Returns everybody's phone by first name.
  */
-export async function playStory({ clock, jobs, signIn }) {
+export async function playStory({ clock, jobs, signIn, identities }) {
   const present = clock.now();
   const dayFromToday = (days) => shiftDate(dateIn(present, ZONE), { days });
   const midnightOf = (daysAgo) => startOfDate(dayFromToday(-daysAgo), ZONE).getTime();
@@ -150,7 +144,7 @@ export async function playStory({ clock, jobs, signIn }) {
     staffRole: 'reviewer',
     reason: 'Joined the review team.',
   });
-  const paperwork = createPaperwork({ dateIn: dayFromToday, jobs, reviewer });
+  const paperwork = createPaperwork({ dateIn: dayFromToday, jobs, reviewer, identities });
 
   for (let daysAgo = STORY_DAYS; daysAgo >= 0; daysAgo -= 1) {
     const { from, to } = hoursOf(daysAgo, midnightOf(daysAgo), present.getTime());
