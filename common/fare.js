@@ -2,12 +2,17 @@ import Big from 'big.js';
 import { KM_PER_MILE, ROAD_FACTOR } from './geo.js';
 
 const KM_PER_UNIT = { km: 1, mi: KM_PER_MILE };
+const NEAR_HALF_CENT = 0.001;
 
-/** Prices one trip at any driver's rates. Decimal throughout, rounded half up once. */
+/** Prices one trip at any driver's rates, as decimal arithmetic does, rounded half up once. */
 export function farePricer(straightKm) {
   const roadKm = Big(straightKm).times(ROAD_FACTOR);
-  return ({ baseFare, farePerKm }) =>
-    roadKm.times(farePerKm).plus(baseFare).toFixed(2, Big.roundHalfUp);
+  return ({ baseFare, farePerKm }) => {
+    // Floating point is far quicker, and can only round the wrong way next to half a cent.
+    const cents = (straightKm * ROAD_FACTOR * farePerKm + Number(baseFare)) * 100;
+    if (Math.abs((cents % 1) - 0.5) > NEAR_HALF_CENT) return (Math.round(cents) / 100).toFixed(2);
+    return roadKm.times(farePerKm).plus(baseFare).toFixed(2, Big.roundHalfUp);
+  };
 }
 
 export const estimateFare = (rates, straightKm) => farePricer(straightKm)(rates);

@@ -1,5 +1,4 @@
 import { CompiledQuery } from 'kysely';
-import { later } from '#common/calendar.js';
 import { farePricer } from '#common/fare.js';
 import { blurPoint, EARTH_RADIUS_KM, greatCircleKm, roundKm, travelMinutes } from '#common/geo.js';
 import { MAX_OFFERS, OFFER_RADIUS_KM, OFFER_SILENCE_MS } from '#common/limits.js';
@@ -8,47 +7,37 @@ import { Page } from '../../utils/paging.js';
 
 // The radius as a straight line through a globe of radius 1.
 const REACH = 2 * Math.sin(OFFER_RADIUS_KM / EARTH_RADIUS_KM / 2);
-const PICKUP = '(select globe_point($2, $3))';
-const MARKED = 'select driver_id from driver_marks where passenger_id = $1';
 
-// What makes an offer bookable, for search, booking and the trusted list alike.
-const AVAILABLE = `
-  o.online and o.covered_until > $4 and o.position_at > $5 and o.driver_id <> $1
-  and o.spot <-> ${PICKUP} <= ${REACH}
-  and (select ride_id from live_rides where user_id = o.driver_id) is null`;
+// The arguments that available_offers and search_offers share. The migrations define both.
+const AVAILABILITY = `$1, globe_point($2, $3), ${REACH}, $4, $4::timestamptz - interval '${OFFER_SILENCE_MS} ms'`;
+const availabilityValues = ({ user, now }, { lat, lng }) => [user.id, lat, lng, now.toISOString()];
 
-const availabilityValues = ({ user, now }, { lat, lng }) => [
-  user.id,
-  lat,
-  lng,
-  now.toISOString(),
-  later(now, -OFFER_SILENCE_MS).toISOString(),
-];
+const SEARCH = `select search_offers(${AVAILABILITY}, $5, ${MAX_OFFERS}) as found`;
 
-const CANDIDATE = `
-  select o.id, o.driver_id, o.vehicle_id, o.lat, o.lng, o.base_fare, o.fare_per_km, o.currency,
-    o.spot <-> ${PICKUP} as distance`;
-const SEATED = '($6 = 1 or (select seats from vehicles where id = o.vehicle_id) >= $6)';
-
-const SEARCH = `
-  select o.id, o.trusted, o.driver_id as "driverId", o.lat, o.lng, o.currency,
-    o.base_fare as "baseFare", o.fare_per_km as "farePerKm", u.public_name as "publicName",
-    t.score, t.rating_sum as "ratingSum", t.rating_count as "ratingCount",
-    v.make, v.model, v.colour, v.seats
-  from (
-    (${CANDIDATE}, true as trusted from ride_offers o
-      where o.driver_id = any(array(${MARKED} and mark = 'trusted')) and ${AVAILABLE} and ${SEATED})
-    union all
-    (${CANDIDATE}, false from ride_offers o
-      where o.spot <@ (select cube_enlarge(globe_point($2, $3), ${REACH}, 3))
-        and o.driver_id <> all(array(${MARKED})) and ${AVAILABLE} and ${SEATED}
-      order by distance limit ${MAX_OFFERS})
-    order by trusted desc, distance limit ${MAX_OFFERS}
-  ) o
-  join users u on u.id = o.driver_id
-  join trust_scores t on t.driver_id = o.driver_id
-  join vehicles v on v.id = o.vehicle_id
-  order by o.trusted desc, o.distance`;
+/** An offer as search_offers packs it: as a list, which is far quicker to write and read. */
+function unpack([id, driverId, lat, lng, currency, baseFare, farePerKm, seats, listing]) {
+  const [publicName, score, ratingSum, ratingCount, make, model, colour] = listing;
+  // Only a verified and covered driver can be online.
+  const driver = {
+    driverId,
+    publicName,
+    score,
+    ratingSum,
+    ratingCount,
+    verified: true,
+    covered: true,
+  };
+  return {
+    id,
+    lat,
+    lng,
+    currency,
+    baseFare,
+    farePerKm,
+    driver,
+    vehicle: { make, model, colour, seats },
+  };
+}
 
 /** Worked out from the rounded position, so that repeated searches cannot pin a driver down. */
 export function approachOf(offer, pickup) {
@@ -60,23 +49,25 @@ export function approachOf(offer, pickup) {
 export async function searchOffers(unit, { pickup, dropoff, seats }) {
   const values = [...availabilityValues(unit, pickup), seats];
   const { rows } = await unit.pool.query({ name: 'search-offers', text: SEARCH, values });
+  const trusted = rows[0].found.trusted
+    .map(unpack)
+    .sort((one, other) => greatCircleKm(pickup, one) - greatCircleKm(pickup, other));
+  const offers = [...trusted, ...rows[0].found.nearest.map(unpack)].slice(0, MAX_OFFERS);
+
   const priceAt = farePricer(greatCircleKm(pickup, dropoff));
   return new Page(
-    rows.map((row) => {
-      const driver = presentDriver(row);
-      // Only a verified and covered driver can be online.
-      driver.verified = driver.covered = true;
-      const { location, pickupKm, etaMinutes } = approachOf(row, pickup);
+    offers.map((offer, index) => {
+      const { location, pickupKm, etaMinutes } = approachOf(offer, pickup);
       return {
-        id: row.id,
-        driver,
-        trusted: row.trusted,
-        vehicle: presentVehicleLook(row),
+        id: offer.id,
+        driver: presentDriver(offer.driver),
+        trusted: index < trusted.length,
+        vehicle: presentVehicleLook(offer.vehicle),
         location,
         pickupKm,
         etaMinutes,
-        fareEstimate: priceAt(row),
-        currency: row.currency,
+        fareEstimate: priceAt(offer),
+        currency: offer.currency,
       };
     }),
   );
@@ -85,9 +76,9 @@ export async function searchOffers(unit, { pickup, dropoff, seats }) {
 /** The offers of these drivers that the caller could book from `pickup` now. */
 export async function bookableOffers(unit, driverIds, pickup) {
   const query = CompiledQuery.raw(
-    `select * from ride_offers o
-     where o.driver_id = any($6::uuid[]) and ${AVAILABLE}
-       and o.driver_id not in (${MARKED} and mark = 'blocked')`,
+    `select * from available_offers(${AVAILABILITY})
+     where driver_id = any($5::uuid[]) and driver_id not in (
+       select driver_id from driver_marks where passenger_id = $1 and mark = 'blocked')`,
     [...availabilityValues(unit, pickup), driverIds],
   );
   return (await unit.db.executeQuery(query)).rows;
