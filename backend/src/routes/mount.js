@@ -27,9 +27,10 @@ const serve = (route, parts) => async (req, res) => {
   const result = await (route.transaction ? transact : withoutTransaction)(parts, user, work);
 
   if (route.send) return route.send(res, result);
-  res
-    .status(route.creates ? 201 : 200)
-    .json(result instanceof Page ? result : { data: result ?? null });
+  // Not res.json, which parses its own headers back and copies the body.
+  res.statusCode = route.creates ? 201 : 200;
+  res.setHeader('Content-Type', 'application/json; charset=utf-8');
+  res.end(JSON.stringify(result instanceof Page ? result : { data: result ?? null }));
 };
 
 export function mountRoutes(app, routes, parts) {

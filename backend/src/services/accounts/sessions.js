@@ -1,13 +1,18 @@
 import jwt from 'jsonwebtoken';
 import { later } from '#common/calendar.js';
 import { SESSION_LIFETIME_MS } from '#common/limits.js';
+import { batched } from '../../utils/batching.js';
 import { insertRow } from '../../utils/rows.js';
 
-// Prepared, because every request runs it.
-const SESSION_USER = `
-  select u.id, u.status, u.staff_role as "staffRole", u.time_zone as "timeZone"
-  from sessions s join users u on u.id = s.user_id
-  where s.id = $1 and s.expires_at > $2`;
+const MAX_CHECKED_TOKENS = 50_000;
+
+// Prepared, because every request runs it. Written so that one plan suits a list of any length.
+const SESSION_USERS = `
+  select json_agg(caller) as callers
+  from unnest((select $1::uuid[])) wanted, lateral (
+    select u.id, u.status, u.staff_role as "staffRole", u.time_zone as "timeZone", s.id as "sessionId"
+    from sessions s join users u on u.id = s.user_id
+    where s.id = wanted and s.expires_at > $2 offset 0) caller`;
 
 /** The token only names a session row, so deleting the row revokes it. */
 export async function openSession({ db, now, vault }, userId) {
@@ -26,13 +31,30 @@ function sessionIdIn(token, vault) {
   }
 }
 
+/** A token's signature is checked once, and its session every time. */
+function createSessionFinder({ pool, clock, vault }) {
+  const sessionIds = new Map();
+  // Requests that arrive together share one query.
+  const readCaller = batched(async (wanted) => {
+    const values = [wanted, clock.now().toISOString()];
+    const { rows } = await pool.query({ name: 'session-users', text: SESSION_USERS, values });
+    return new Map(rows[0].callers?.map((caller) => [caller.sessionId, caller]));
+  });
+  return (token) => {
+    const sessionId = sessionIds.get(token) ?? sessionIdIn(token, vault);
+    if (!sessionId) return undefined;
+    if (sessionIds.size >= MAX_CHECKED_TOKENS) sessionIds.clear();
+    sessionIds.set(token, sessionId);
+    return readCaller(sessionId);
+  };
+}
+
+const findersByPool = new WeakMap();
+
 /** The token's user, with only what guards need, or undefined. */
-export async function findSession({ pool, clock, vault }, token) {
-  const sessionId = sessionIdIn(token, vault);
-  if (!sessionId) return undefined;
-  const values = [sessionId, clock.now().toISOString()];
-  const { rows } = await pool.query({ name: 'session-user', text: SESSION_USER, values });
-  return rows[0] && { ...rows[0], sessionId };
+export async function findSession(parts, token) {
+  if (!findersByPool.has(parts.pool)) findersByPool.set(parts.pool, createSessionFinder(parts));
+  return findersByPool.get(parts.pool)(token);
 }
 
 export async function endSessions(unit, column, id) {
