@@ -4,7 +4,7 @@ import { ValidationError } from 'yup';
 import { dateIn } from '#common/calendar.js';
 import { MAX_JSON_KB } from '#common/limits.js';
 import { UUID } from '#common/schemas/fields.js';
-import { problem } from '../utils/errors.js';
+import { invalidField, problem } from '../utils/errors.js';
 
 const parseJson = promisify(
   express.json({
@@ -18,6 +18,7 @@ export async function readJson(req, res) {
   await parseJson(req, res);
   const sentSomethingElse = req.body === undefined && Number(req.headers['content-length']) > 0;
   if (sentSomethingElse) throw problem('unsupported_body');
+  if (Array.isArray(req.body)) throw invalidField('body', 'The request body must be an object.');
 }
 
 /** Every parameter in a path is an id. */

@@ -53,12 +53,18 @@ async function eraseRides({ db }, userId) {
     delete from ride_messages where ride_id in (select id from theirs)`.execute(db);
 }
 
+// A plate of theirs is also quoted to passengers of drivers who borrowed the vehicle.
 async function eraseMentions({ db, vault }, { id, contact }) {
   await sql`
-    with mentions as (
+    with plated as (
+      select n.id from vehicles v
+      join rides r on r.vehicle_id = v.id
+      join notifications n on n.user_id = r.passenger_id and n.data ->> 'rideId' = r.id::text
+      where v.owner_id = ${id} and strpos(n.body, v.plate) > 0),
+    mentions as (
       update notifications
       set title = 'Details removed', body = 'The other person''s account was deleted.'
-      where about_user_id = ${id} returning id)
+      where about_user_id = ${id} or id = any(array(select id from plated)) returning id)
     delete from push_queue where (data ->> 'notificationId')::uuid in (select id from mentions)`.execute(
     db,
   );
@@ -77,9 +83,9 @@ export async function eraseUser(unit, { id, reason }) {
   if (await hasRideInProgress(unit, id)) throw problem('ride_under_way');
 
   await closeFleetsOf(unit, id);
+  await eraseMentions(unit, user);
   await eraseWallet(unit, id);
   await eraseRides(unit, id);
-  await eraseMentions(unit, user);
   await endSessions(unit, 'userId', id);
   for (const [table, column] of OWN_ROWS)
     await db.deleteFrom(table).where(column, '=', id).execute();

@@ -45,12 +45,11 @@ export const searchTextOf = ({ displayName, publicName, contact }) =>
   foldText([displayName, publicName, contact].join(' '));
 
 /** Every typed word is somewhere in `column`. A phone number's leading zeros are not stored. */
-export const matchesWords = (column, typed) => (eb) =>
-  eb.and(
-    foldText(typed)
-      .split(' ')
-      .map((word) => eb(column, 'like', `%${word.replace(/^0+(?=\d)/, '')}%`)),
-  );
+export const matchesWords = (column, typed) => (eb) => {
+  const words = foldText(typed).match(/\S+/g);
+  const holds = (word) => eb(column, 'like', `%${word.replace(/^0+(?=\d)/, '')}%`);
+  return words ? eb.and(words.map(holds)) : eb.lit(false);
+};
 
 /** Changes a locked user. The caller writes the event or audit entry. */
 export const updateUser = ({ db }, user, changes) =>

@@ -1,5 +1,6 @@
 import { regionOf } from '#common/countries.js';
 import { coverAt, onlineChecklist } from '#common/cover.js';
+import { OFFER_SILENCE_MS } from '#common/limits.js';
 import { presentCover } from '../../presenters/documents.js';
 import { invalidField, problem } from '../../utils/errors.js';
 import { exists, findRow, pick } from '../../utils/rows.js';
@@ -44,6 +45,7 @@ export async function showMyOffer(unit) {
     ...pick(offer, ['id', 'vehicleId', 'baseFare', 'farePerKm', 'updatedAt']),
     driverId: user.id,
     online,
+    silent: online && now - offer.positionAt >= OFFER_SILENCE_MS,
     currency: online ? offer.currency : regionOf(user.countryCode).currency,
     location: locationOf(offer),
     cover: presentCover(cover, now, user.timeZone),

@@ -8,14 +8,20 @@ const STATUS_GROUPS = { completed: ['completed'], not_completed: ['cancelled', '
 export const showRide = async (unit, { id }) =>
   presentRide(requireParticipant(await readRide(unit, id), unit.user), unit.user.id);
 
+const matching =
+  ({ live, status }) =>
+  (rides) =>
+    rides
+      .$if(live !== undefined, (all) => all.where('deadlineAt', live ? 'is not' : 'is', null))
+      .$if(Boolean(status), (all) => all.where('rides.status', 'in', STATUS_GROUPS[status]));
+
 /** The newest rides in one role, straight from that role's index. */
-const newestAs = ({ db, user }, role, { live, status, cursor, limit }) =>
+const newestAs = ({ db, user }, role, { cursor, limit, ...filters }) =>
   db
     .selectFrom('rides')
     .select(['id', 'seq'])
     .where(`${role}Id`, '=', user.id)
-    .$if(live !== undefined, (rides) => rides.where('deadlineAt', live ? 'is not' : 'is', null))
-    .$if(Boolean(status), (rides) => rides.where('status', 'in', STATUS_GROUPS[status]))
+    .$call(matching(filters))
     .$if(Boolean(cursor), (rides) => rides.where('seq', '<', Number(cursor)))
     .orderBy('seq', 'desc')
     .limit(limit + 1)
@@ -24,12 +30,9 @@ const newestAs = ({ db, user }, role, { live, status, cursor, limit }) =>
 export async function listRides(unit, { role, ...filters }) {
   const roles = role ? [role] : ['passenger', 'driver'];
   const newest = await Promise.all(roles.map((one) => newestAs(unit, one, filters)));
-  const query = rideDetails(unit).where(
-    isAnyOf(
-      'rides.id',
-      newest.flat().map(({ id }) => id),
-    ),
-  );
+  const ids = newest.flat().map(({ id }) => id);
+  // Filtered again, as a ride may have ended in between.
+  const query = rideDetails(unit).where(isAnyOf('rides.id', ids)).$call(matching(filters));
   const page = await readPage(query, filters, { by: 'rides.seq' });
   return page.map((ride) => presentRide(ride, unit.user.id));
 }
