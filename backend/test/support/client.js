@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
+import { checkReply } from './contract.js';
 
 /**
  * Calls the API as one person. `call` gives `{status, headers, body, data, error}`, where `body`
  * is a Buffer unless the reply is JSON. The verbs insist on success and give `data`.
+ * Every reply is held to openapi.yaml. A Buffer is sent as it is.
  */
 export function createClient(service, token) {
   async function call(method, path, body, headers) {
-    const isJson = body !== undefined && !(body instanceof FormData);
+    const isJson = body !== undefined && !(body instanceof FormData) && !Buffer.isBuffer(body);
     const response = await fetch(`${service.url}/api${path}`, {
       method,
       headers: {
@@ -20,13 +22,15 @@ export function createClient(service, token) {
     const parsed = response.headers.get('content-type')?.includes('json')
       ? JSON.parse(bytes)
       : bytes;
-    return {
+    const reply = {
       status: response.status,
       headers: response.headers,
       body: parsed,
       data: parsed.data,
       error: parsed.error,
     };
+    checkReply(method, path, reply);
+    return reply;
   }
 
   const succeeding = (method) => async (path, body, headers) => {

@@ -146,7 +146,30 @@ export function createPeople(service) {
     return rider.get(`/rides/${id}`);
   }
 
+  /** A verified operator with a `fleet`. */
+  async function operator(profile) {
+    const person = await passenger({ displayName: 'Olly Operator', ...profile });
+    await verify(person, { legalName: 'Olly Operator' });
+    person.fleet = await person.post('/fleets', { name: 'Sample Cars' });
+    return person;
+  }
+
+  const invite = (owner, { contact }) =>
+    owner.post(`/fleets/${owner.fleet.id}/invites`, { contact });
+
+  async function join(owner, person) {
+    const { inviteCode } = await invite(owner, person);
+    return person.post('/fleet-invites/accept', { inviteCode });
+  }
+
+  const suspend = async (person, reason = 'Under investigation.') =>
+    (await admin()).put(`/users/${person.id}/suspend`, { reason });
+
   return {
+    operator,
+    invite,
+    join,
+    suspend,
     stranger,
     signIn,
     passenger,

@@ -18,10 +18,10 @@ function createMovableClock(start) {
   };
 }
 
-/** A database of its own on TEST_DATABASE_URL's server, or else one in memory. */
-async function createScratchDatabase() {
+/** A database of its own on TEST_DATABASE_URL's server, or else an embedded one. */
+async function createScratchDatabase(onDisk) {
   const serverUrl = process.env.TEST_DATABASE_URL;
-  if (!serverUrl) return { url: 'memory:', drop() {} };
+  if (!serverUrl) return { url: onDisk ? '' : 'memory:', drop() {} };
   async function run(statement) {
     const client = new pg.Client(serverUrl);
     await client.connect();
@@ -40,18 +40,20 @@ const silentPartner = { check: async () => ({ reference: 'test', checks: [] }), 
  * The real server on a free port, with codes, pushes and logged errors recorded.
  * - now: the instant at which the clock stands; null for real time
  * - scheduled: whether jobs run on their timers, or only through `runJob`
+ * - onDisk: whether files are written to `dataDir`, and data outlives a restart
  * - realPartner, env, overrides, extraRoutes: as their names say
  */
 export async function startService({
   now = '2030-03-12T12:00:00Z',
   scheduled = false,
+  onDisk = false,
   realPartner = false,
   env,
   overrides,
   extraRoutes,
 } = {}) {
   const clock = createMovableClock(now);
-  const database = await createScratchDatabase();
+  const database = await createScratchDatabase(onDisk);
   const dataDir = await mkdtemp(path.join(tmpdir(), 'ride-test-'));
   const codes = [];
   const pushes = [];
@@ -102,7 +104,7 @@ export async function startService({
     dateIn: (days, zone = 'Europe/London') => shiftDate(dateIn(clock.now(), zone), { days }),
     runJob: (name) => server.parts.jobs.run(name),
     sql: async (text, values) => (await server.parts.pool.query(text, values)).rows,
-    /** Data survives this on PostgreSQL, or on disk with `env: {DATABASE_URL: ''}`. */
+    /** Data survives this on PostgreSQL, or with `onDisk`. */
     async restart(whileStopped) {
       await server.close();
       await whileStopped?.();

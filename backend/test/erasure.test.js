@@ -1,0 +1,184 @@
+import assert from 'node:assert/strict';
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+import { test } from 'node:test';
+import {
+  assertHas,
+  fieldOf,
+  freshTrip,
+  meet,
+  refused,
+  reread,
+  step,
+  tablesHolding,
+  useService,
+} from './support/suite.js';
+
+const { service, people } = await useService({
+  onDisk: true,
+  overrides: { pushSender: undefined },
+});
+const admin = await people.admin();
+
+const reason = 'Requested by the account holder.';
+const erase = ({ id }) => admin.call('PUT', `/users/${id}/erase`, { reason });
+const once = { 'idempotency-key': 'once' };
+
+test('a request hides the profile, ends driving, blocks writes and is listed with its due date', async () => {
+  const { driver, rider, ride, trip } = await meet(people, 'completed');
+  await rider.put(`/trusted-drivers/${driver.id}`);
+  const waiting = await people.addDocument(driver, { outcome: null });
+  await driver.post('/me/deletion-request');
+  assertHas(await driver.post('/me/deletion-request'), { status: 'deletion_requested' });
+
+  await refused(rider.call('GET', `/drivers/${driver.id}`), 404);
+  assert.deepEqual(await rider.get('/trusted-drivers'), []);
+  assert.deepEqual(await people.offersFor(rider, trip.pickup, trip.dropoff), []);
+  assert.doesNotMatch(JSON.stringify(await reread(rider, ride)), /Dana|AB12/);
+  assertHas(await driver.get('/me/offer'), { online: false, location: null });
+  await refused(driver.call('PATCH', '/me', {}), 403, 'deletion_requested');
+  assert.ok(!fieldOf(await admin.get('/reviews'), 'id').includes(waiting.id));
+
+  const request = (await admin.get('/deletion-requests')).find(({ id }) => id === driver.id);
+  assertHas(request, { deletionDueDate: '2030-04-12' });
+  const audit = await admin.get(`/audit-entries?targetId=${driver.id}&action=deletion_request`);
+  assert.deepEqual(fieldOf(audit, 'after'), [{ status: 'deletion_requested' }]);
+});
+
+test('only an account that asked is erased, once, and its page shows an earlier suspension', async () => {
+  const { rider, ride } = await meet(people, 'in_progress');
+  await refused(erase(rider), 409, /not asked for deletion/);
+  await people.suspend(rider, 'Abusive to a driver.');
+  await rider.post('/me/deletion-request');
+  assertHas(await admin.get(`/users/${rider.id}`), { suspensionReason: 'Abusive to a driver.' });
+  await refused(admin.call('PUT', `/users/${rider.id}/reinstate`, { reason }), 409);
+  await refused(erase(rider), 409, 'ride_under_way');
+
+  await step(rider, ride, 'complete');
+  assert.equal((await erase(rider)).status, 200);
+  await refused(erase(rider), 409, /already erased/);
+  assert.ok(!fieldOf(await admin.get('/deletion-requests'), 'id').includes(rider.id));
+});
+
+/** Someone who has used every part of the product, and whose details appear nowhere else. */
+async function liveAFullLife() {
+  const { pickup, dropoff } = freshTrip();
+  const person = await people.driver({
+    contact: 'zq.private@example.org',
+    legalName: 'Zenobia Quillfeather',
+    location: pickup,
+    vehicle: { plate: 'ZQ99 XYZ' },
+  });
+  await people.addDocument(person, { issuer: 'Ottershaw Mutual', number: 'WXKJ', outcome: null });
+  await person.post('/devices', { token: 'phone-of-zq', platform: 'ios' });
+  const home = { label: 'Nuthatch House', location: pickup, addressText: '9 Larkspur Walk' };
+  await person.post('/saved-places', home, once);
+
+  const other = await people.driver({ location: pickup });
+  await other.post('/devices', { token: 'phone-of-other', platform: 'android' });
+  const ownTrip = {
+    pickup: { ...pickup, addressText: '9 Larkspur Walk' },
+    dropoff: { ...dropoff, addressText: 'Bramblewick Clinic' },
+  };
+  for (const [rider, driver, trip] of [
+    [person, other, ownTrip],
+    [other, person, { pickup, dropoff }],
+  ]) {
+    const booking = await people.bookingFor(driver, { ...trip, note: 'Ask for Zenobia' });
+    const ride = await rider.post('/rides', booking, once);
+    await step(driver, ride, 'accept');
+    await person.post(`/rides/${ride.id}/messages`, { text: 'I wear a vermilion hat' }, once);
+    await other.post(`/rides/${ride.id}/messages`, { text: 'Hello Zenobia' }, once);
+    for (const name of ['arrive', 'start', 'complete']) await step(driver, ride, name);
+    await rider.post(`/rides/${ride.id}/rating`, { rating: 5, comment: 'Zenobia was here' }, once);
+    await rider.put(`/trusted-drivers/${driver.id}`);
+    const dropped = await people.ride(rider, driver, 'accepted', trip);
+    await step(person, dropped, 'cancel', { reason: 'Back to Larkspur Walk' });
+  }
+
+  const employer = await people.operator();
+  const invites = `/fleets/${employer.fleet.id}/invites`;
+  const { inviteCode } = await employer.post(invites, { contact: person.contact }, once);
+  await person.post('/fleet-invites/accept', { inviteCode }, once);
+  await people.invite(await people.operator(), person);
+
+  person.fleet = await person.post('/fleets', { name: 'Quillfeather Cars' }, once);
+  await people.addVehicle(person, { fleetId: person.fleet.id, plate: 'ZQ98 XYZ' });
+  const code = (await people.invite(person, other)).inviteCode;
+  await other.post('/fleet-invites/accept', { inviteCode: code }, once);
+  await person.put(`/fleets/${person.fleet.id}/members/${other.id}/suspend`, { reason });
+  await people.stranger.post('/auth/code', { contact: person.contact });
+  return { person, other, employer };
+}
+
+const PERSONAL_DETAILS = [
+  'zq.private',
+  'Zenobia',
+  'Quillfeather',
+  'ZQ99',
+  'ZQ98',
+  'Ottershaw',
+  'WXKJ',
+  'phone-of-zq',
+  'Nuthatch',
+  'Larkspur',
+  'Bramblewick',
+  'vermilion',
+];
+
+test("erasure leaves a person's details in no table and their files gone, with the audit rows kept", async () => {
+  const { person, other, employer } = await liveAFullLife();
+  const exported = await person.get('/me/export');
+  for (const [name, rows] of Object.entries(exported)) assert.notDeepEqual(rows, [], name);
+  assertHas(exported.verifications[0], { legalName: 'Zenobia Quillfeather' });
+  for (const detail of PERSONAL_DETAILS) {
+    assert.notDeepEqual(await tablesHolding(service, detail), [], detail);
+  }
+  const { idImageKey, selfieKey } = exported.verifications[0];
+  const keys = [idImageKey, selfieKey, ...fieldOf(exported.documents, 'fileKeys').flat()];
+  const storedFiles = () => readdir(path.join(service.dataDir, 'files'));
+  const othersFiles = (await storedFiles()).filter((key) => !keys.includes(key));
+  const auditOf = async () =>
+    fieldOf(await admin.get(`/audit-entries?subjectId=${person.id}`), 'id');
+  const audit = await auditOf();
+
+  await person.post('/me/deletion-request');
+  assert.equal((await erase(person)).status, 200);
+
+  for (const detail of PERSONAL_DETAILS) {
+    assert.deepEqual(await tablesHolding(service, detail), [], detail);
+  }
+  assert.deepEqual(await storedFiles(), othersFiles);
+  await refused(admin.call('GET', `/files/${idImageKey}`), 404);
+  const submission = await admin.get(`/reviews/${exported.verifications[0].id}`);
+  assertHas(submission.submission, { legalName: null, dateOfBirth: null });
+  assert.deepEqual((await auditOf()).slice(-audit.length), audit);
+  assertHas((await admin.get(`/documents/${person.licence.id}`)).events.at(-2), {
+    reason: 'Checked against the photos.',
+  });
+  await refused(person.call('GET', '/me'), 401);
+
+  assert.equal((await other.get('/me/export')).rides.length, 4);
+  assertHas(await other.get('/me/driver-summary'), { ridesCompleted: 1, trustedByCount: 0 });
+  assert.deepEqual(await other.get('/me/fleets'), []);
+  assert.deepEqual(await employer.get(`/fleets/${employer.fleet.id}/roster`), []);
+
+  const newcomer = await people.signIn(person.contact);
+  assert.notEqual(newcomer.id, person.id);
+  assert.deepEqual(await newcomer.get('/documents'), []);
+});
+
+test("erasing an operator takes their vehicles' plates out of passengers' inboxes too", async () => {
+  const operator = await people.operator();
+  const van = await people.addVehicle(operator, { fleetId: operator.fleet.id, plate: 'OP77 VAN' });
+  const { driver, rider, trip } = await meet(people);
+  await rider.post('/devices', { token: 'phone-of-rider', platform: 'ios' });
+  await people.join(operator, driver);
+  await driver.put('/me/offer', { online: true, vehicleId: van.id });
+  await people.ride(rider, driver, 'completed', trip);
+
+  await operator.post('/me/deletion-request');
+  await erase(operator);
+  assert.deepEqual(await tablesHolding(service, 'OP77'), []);
+  assertHas(await driver.get('/me/offer'), { online: false });
+});

@@ -1,0 +1,179 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY_MS } from '#common/limits.js';
+import {
+  assertHas,
+  fieldOf,
+  freshTrip,
+  meet,
+  readAll,
+  refused,
+  reread,
+  useService,
+} from './support/suite.js';
+
+const { service, people } = await useService({ env: { PUBLIC_URL: 'https://rides.example.com' } });
+const reason = 'Missed two shifts.';
+
+const accept = (person, { inviteCode }) =>
+  person.call('POST', '/fleet-invites/accept', { inviteCode });
+const rosterOf = (operator, query = '') =>
+  readAll(operator, `/fleets/${operator.fleet.id}/roster?${query}`, 3);
+const move = (operator, { id }, verb, body = { reason }) =>
+  operator.call('PUT', `/fleets/${operator.fleet.id}/members/${id}/${verb}`, body);
+
+test('acceptance check 10: an invited driver who accepts is on the roster, active, with their compliance', async () => {
+  const operator = await people.operator();
+  const driver = await people.driver({ online: false });
+  const invite = await people.invite(operator, { contact: driver.contact.toUpperCase() });
+  assertHas(invite, { sent: true });
+  assertHas((await rosterOf(operator))[0], { status: 'invited', driverId: null });
+  const { to, text } = service.codes.at(-1);
+  assert.equal(to, driver.contact);
+  assert.ok(text.endsWith(`https://rides.example.com/join/${invite.inviteCode}`));
+
+  await accept(driver, { inviteCode: invite.inviteCode.toLowerCase().replace(/.{3}/g, '$& ') });
+  const roster = await rosterOf(operator);
+  assert.equal(roster.length, 1);
+  assertHas(roster[0], { driverId: driver.id, status: 'active', compliance: 'compliant' });
+  assertHas((await driver.get('/me/fleets'))[0], { fleetName: 'Sample Cars' });
+  const audit = await (await people.admin()).get(`/audit-entries?targetId=${invite.id}`);
+  assertHas(audit[0], { action: 'fleet_invite', actorId: operator.id });
+
+  await refused(operator.call('GET', `/documents/${driver.licence.id}`), 403);
+  await refused(operator.call('GET', `/files/${driver.licence.fileKeys[0]}`), 403);
+});
+
+test('creating a fleet needs an approved identity', async () => {
+  const person = await people.passenger();
+  await person.post('/me/modes', { mode: 'fleet_operator' });
+  await refused(person.call('POST', '/fleets', { name: 'Cabs' }), 403, /Identity verification/);
+});
+
+test("a used, expired, revoked, replaced or someone else's code says which, and changes nothing", async () => {
+  const operator = await people.operator();
+  const [person, other] = [await people.passenger(), await people.passenger()];
+  const revoked = await people.invite(operator, person);
+  await operator.delete(`/fleets/${operator.fleet.id}/invites/${revoked.id}`);
+  const replaced = await people.invite(operator, person);
+  const [invite, late] = [
+    await people.invite(operator, person),
+    await people.invite(operator, other),
+  ];
+
+  await refused(accept(person, revoked), 409, /revoked/);
+  await refused(accept(person, replaced), 409, /revoked/);
+  await refused(accept(other, invite), 403, /for someone else/);
+  await refused(accept(person, { inviteCode: 'NOSUCHCODE' }), 404, /No invite has this code/);
+  assert.deepEqual(fieldOf(await rosterOf(operator), 'status'), ['invited', 'invited']);
+
+  service.clock.advance(7 * DAY_MS - 1);
+  assert.equal((await accept(person, invite)).status, 201);
+  const again = { contact: person.contact };
+  await refused(operator.call('POST', `/fleets/${operator.fleet.id}/invites`, again), 409);
+  await person.delete(`/me/fleets/${operator.fleet.id}`);
+  await refused(accept(person, invite), 409, /already been used/);
+  service.clock.advance(1);
+  await refused(accept(other, late), 409, /expired/);
+  assert.deepEqual([await person.get('/me/fleets'), await other.get('/me/fleets')], [[], []]);
+});
+
+test('guessing codes is rate-limited', async () => {
+  const person = await people.passenger();
+  for (let guess = 0; guess < 10; guess++) {
+    await refused(accept(person, { inviteCode: `GUESS${guess}` }), 404);
+  }
+  await refused(accept(person, { inviteCode: 'GUESS' }), 429, /10 in 15 minutes/);
+});
+
+test('the roster and the compliance view give each state, its cause, and expiries by date', async () => {
+  const operator = await people.operator();
+  const members = {};
+  for (const [legalName, insuranceDays] of Object.entries({
+    'Clara Current': 31,
+    'Edgar Edge': 30,
+    'Søren Soon': 2,
+    'Fiona Fleet': 365,
+    'Adam Admin': 365,
+  })) {
+    const driver = await people.driver({ legalName, insuranceDays, online: false });
+    await people.join(operator, driver);
+    members[legalName] = driver;
+  }
+  await people.join(operator, await people.passenger({ displayName: 'Nina None' }));
+  await move(operator, members['Fiona Fleet'], 'suspend');
+  await people.suspend(members['Adam Admin']);
+  const states = async (query) =>
+    Object.fromEntries(
+      (await rosterOf(operator, query)).map((row) => [
+        row.displayName,
+        [row.compliance, row.complianceCause?.problem].join(' ').trim(),
+      ]),
+    );
+
+  assert.deepEqual(await states(), {
+    'Clara Current': 'compliant',
+    'Edgar Edge': 'expiring expiring',
+    'Søren Soon': 'expiring expiring',
+    'Fiona Fleet': 'suspended suspended_by_fleet',
+    'Adam Admin': 'suspended suspended_by_admin',
+    'Nina None': 'non_compliant missing',
+  });
+  const { counts, expiring } = await operator.get(`/fleets/${operator.fleet.id}/compliance`);
+  assert.deepEqual(counts, { compliant: 1, expiring: 2, non_compliant: 1, suspended: 2 });
+  assert.deepEqual(fieldOf(expiring, 'displayName'), ['Søren Soon', 'Edgar Edge']);
+  assert.deepEqual(Object.keys(await states('q=SOREN')), ['Søren Soon']);
+  assert.deepEqual(Object.keys(await states('compliance=compliant')), ['Clara Current']);
+
+  service.clock.advance(3 * DAY_MS);
+  await people.addDocument(members['Edgar Edge'], { type: 'insurance' });
+  assertHas(await states(), {
+    'Clara Current': 'expiring expiring',
+    'Edgar Edge': 'compliant',
+    'Søren Soon': 'non_compliant expired',
+  });
+});
+
+test("a fleet's suspension takes back its vehicles, and the driver reads why", async () => {
+  const operator = await people.operator();
+  const { id: vehicleId } = await people.addVehicle(operator, { fleetId: operator.fleet.id });
+  const { driver, rider, trip } = await meet(people);
+  const drive = (id) =>
+    driver.call('PUT', '/me/offer', { online: true, vehicleId: id, location: trip.pickup });
+  await refused(drive(vehicleId), 403, /someone else/);
+  await people.join(operator, driver);
+  await drive(vehicleId);
+  const ride = await people.ride(rider, driver, 'accepted', trip);
+
+  await refused(move(operator, driver, 'suspend', { reason: 'bad' }), 400, /10 characters/);
+  await move(operator, driver, 'suspend');
+  assertHas((await driver.get('/me/fleets'))[0], { status: 'suspended', suspensionReason: reason });
+  assertHas(await reread(rider, ride), { status: 'cancelled' });
+  assertHas(await driver.get('/me/offer'), { online: false });
+  await refused(drive(vehicleId), 403, 'fleet_suspension');
+  assert.equal((await drive(driver.vehicle.id)).status, 200);
+
+  await move(operator, driver, 'reinstate');
+  assert.equal((await drive(vehicleId)).status, 200);
+  await driver.delete(`/me/fleets/${operator.fleet.id}`);
+  assertHas(await driver.get('/me/offer'), { online: false, vehicleId: null });
+  assert.deepEqual(await rosterOf(operator), []);
+
+  const admin = await people.admin();
+  const audit = await admin.get(`/audit-entries?targetId=${driver.id}&actorId=${operator.id}`);
+  assert.deepEqual(fieldOf(audit, 'action'), ['reinstate', 'suspend']);
+});
+
+test("an operator cannot reach another's invites, members or fleet through their own", async () => {
+  const [operator, rival] = [await people.operator(), await people.operator()];
+  const driver = await people.driver({ location: freshTrip().pickup });
+  await people.join(operator, driver);
+  const invite = await people.invite(operator, { contact: 'new@example.com' });
+  const roster = await rosterOf(operator);
+
+  await refused(rival.call('DELETE', `/fleets/${rival.fleet.id}/invites/${invite.id}`), 404);
+  await refused(move(rival, driver, 'suspend'), 404);
+  const vehicle = { ...driver.vehicle, fleetId: operator.fleet.id };
+  await refused(rival.call('POST', '/vehicles', vehicle), 403, /fleet belongs to someone else/);
+  assert.deepEqual(await rosterOf(operator), roster);
+});

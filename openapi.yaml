@@ -1,0 +1,2498 @@
+openapi: 3.1.0
+info:
+  title: Driver Verification Ride API
+  version: 0.1.0
+  description: |
+    Send `Authorization: Bearer TOKEN`, with the token from `/auth/verify`. Bodies are JSON, and
+    unknown fields are dropped. Money is a decimal string, and a date is `YYYY-MM-DD`.
+
+    ## Replies
+    Success is `{data}`. A list is `{data, next}`: pass `next` as `cursor` until it is null.
+    Failure is `{error: {code, message}}`, with a message fit to show.
+
+    | Status | Meaning |
+    |---|---|
+    | 400 | Bad input; `fields` names each fault |
+    | 401 | No session, or a wrong sign-in code |
+    | 403 | Not the caller's, or not open to this account |
+    | 404 | No such thing, or a malformed id |
+    | 409 | Not possible in the present state |
+    | 413 | Over 100 KB of JSON, or an image over 10 MB or 60 megapixels |
+    | 415 | Not JSON, or an image that is not JPEG or PNG by content |
+    | 429 | Rate limited; see `Retry-After` |
+    | 503 | The sign-in code could not be sent |
+
+    An account that is suspended or has asked for deletion loses its staff rights and gets 403 on
+    writes, except for signing out, asking for deletion, and seeing through a ride in progress
+    (position, messages, completing).
+
+    ## Repeats
+    A route that answers 201 honours `Idempotency-Key` for a day: the same request gets the first
+    result, and a different request with that key gets 409. Repeating a ride step that has just
+    succeeded returns the ride unchanged.
+
+    ## Socket.IO
+    Same origin, default path, WebSocket transport, `auth: {token}`. The socket only tells, after
+    commit. Every change goes through HTTP, and a client refetches on reconnecting.
+
+    | Event | Schema of its payload |
+    |---|---|
+    | `ride:changed` | Ride, as that user would get it |
+    | `ride:position` | RidePosition |
+    | `ride:message` | Message |
+    | `notification` | Notification |
+servers: [{ url: /api }]
+security: [{ session: [] }]
+tags:
+  - { name: Account }
+  - { name: Wallet }
+  - { name: Driving }
+  - { name: Places }
+  - { name: Rides, description: A step that the status does not allow is 409. }
+  - { name: Fleets, description: Routes under a fleet are its operator's alone. }
+  - { name: Staff, description: For reviewers and admins. }
+  - name: Admin
+    description: For admins. The last active admin cannot be demoted or suspended.
+paths:
+  /health:
+    get:
+      tags: [Account]
+      summary: Answers once migrations and the start-up jobs are done
+      security: []
+      responses:
+        '200': { $ref: '#/components/responses/Health' }
+        default: { $ref: '#/components/responses/Error' }
+  /config:
+    get:
+      tags: [Account]
+      summary: What the app needs before sign-in
+      security: []
+      responses:
+        '200': { $ref: '#/components/responses/Config' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/code:
+    post:
+      tags: [Account]
+      summary: Send a sign-in code
+      description:
+        Six digits, good for 10 minutes, 5 tries and one use. The reply never shows whether an
+        account exists.
+      security: []
+      requestBody: { $ref: '#/components/requestBodies/Contact' }
+      responses:
+        '200': { $ref: '#/components/responses/Done' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/verify:
+    post:
+      tags: [Account]
+      summary: Exchange a code for a session
+      description: The first sign-in creates a passenger. A wrong or expired code is 401.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [contact, code]
+              properties:
+                contact: { $ref: '#/components/schemas/Contact' }
+                code: { type: string }
+                countryCode: { $ref: '#/components/schemas/CountryCode' }
+                timeZone: { type: string }
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Error' }
+  /demo/sign-in:
+    post:
+      tags: [Account]
+      summary: Sign in as a sample person
+      description: Exists only in the demo, whose `/config` lists the personas.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [persona]
+              properties: { persona: { type: string } }
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/sign-out:
+    post:
+      tags: [Account]
+      summary: End this session, its sockets and its pushes
+      responses:
+        '200': { $ref: '#/components/responses/Done' }
+        default: { $ref: '#/components/responses/Error' }
+  /me:
+    get:
+      tags: [Account]
+      summary: The caller
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      tags: [Account]
+      summary: Change the profile or silence pushes
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                displayName: { type: string, maxLength: 80 }
+                countryCode: { $ref: '#/components/schemas/CountryCode' }
+                timeZone: { type: string }
+                mutedTopics: { type: array, items: { $ref: '#/components/schemas/Topic' } }
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/modes:
+    post:
+      tags: [Account]
+      summary: Add a mode
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [mode]
+              properties: { mode: { $ref: '#/components/schemas/Mode' } }
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/deletion-request:
+    post:
+      tags: [Account]
+      summary: Ask for deletion
+      description: Hides the profile, ends driving and blocks writes. The last admin gets 409.
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/export:
+    get:
+      tags: [Account]
+      summary: Everything held about the caller
+      responses:
+        '200': { $ref: '#/components/responses/Export' }
+        default: { $ref: '#/components/responses/Error' }
+  /devices:
+    post:
+      tags: [Account]
+      summary: Register this phone for pushes
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [token, platform]
+              properties:
+                token: { type: string, maxLength: 512 }
+                platform: { $ref: '#/components/schemas/Platform' }
+      responses:
+        '200': { $ref: '#/components/responses/Done' }
+        default: { $ref: '#/components/responses/Error' }
+  /notifications:
+    get:
+      tags: [Account]
+      summary: The inbox, newest first
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200': { $ref: '#/components/responses/NotificationList' }
+        default: { $ref: '#/components/responses/Error' }
+  /notifications/unread:
+    get:
+      tags: [Account]
+      summary: How many are unread
+      responses:
+        '200': { $ref: '#/components/responses/Count' }
+        default: { $ref: '#/components/responses/Error' }
+  /notifications/read:
+    put:
+      tags: [Account]
+      summary: Mark the inbox read
+      responses:
+        '200': { $ref: '#/components/responses/Done' }
+        default: { $ref: '#/components/responses/Error' }
+  /verifications:
+    post:
+      tags: [Wallet]
+      summary: Submit an identity for review
+      description: Age 18 or over, and one open submission at a time.
+      parameters: [{ $ref: '#/components/parameters/Key' }]
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [legalName, dateOfBirth, countryCode, idImage, selfie]
+              properties:
+                legalName: { type: string, maxLength: 120 }
+                dateOfBirth: { type: string, format: date }
+                countryCode: { $ref: '#/components/schemas/CountryCode' }
+                idImage: { type: string, format: binary }
+                selfie: { type: string, format: binary }
+      responses:
+        '201': { $ref: '#/components/responses/Submitted' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/verification:
+    get:
+      tags: [Wallet]
+      summary: Identity status, reason and history
+      responses:
+        '200': { $ref: '#/components/responses/Verification' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/cover:
+    get:
+      tags: [Wallet]
+      summary: Whether licence and insurance hold now, and until when
+      responses:
+        '200': { $ref: '#/components/responses/Cover' }
+        default: { $ref: '#/components/responses/Error' }
+  /documents:
+    get:
+      tags: [Wallet]
+      summary: The wallet, newest first
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200': { $ref: '#/components/responses/DocumentList' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [Wallet]
+      summary: Add a document
+      description: Only the last four characters of the number are kept.
+      parameters: [{ $ref: '#/components/parameters/Key' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [type, issuer, number, issueDate, expiryDate]
+              properties:
+                type: { $ref: '#/components/schemas/DocumentType' }
+                issuer: { type: string, maxLength: 120 }
+                number: { type: string, maxLength: 60 }
+                issueDate: { type: string, format: date }
+                expiryDate: { type: string, format: date }
+                vehicleId: { $ref: '#/components/schemas/Id' }
+      responses:
+        '201': { $ref: '#/components/responses/DocumentDetail' }
+        default: { $ref: '#/components/responses/Error' }
+  /documents/{id}:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    get:
+      tags: [Wallet]
+      summary: A document with its history, for its owner or staff
+      responses:
+        '200': { $ref: '#/components/responses/DocumentDetail' }
+        default: { $ref: '#/components/responses/Error' }
+  /documents/{id}/files:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    post:
+      tags: [Wallet]
+      summary: Add images, which sends the document for review
+      parameters: [{ $ref: '#/components/parameters/Key' }]
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [files]
+              properties:
+                files:
+                  type: array
+                  items: { type: string, format: binary }
+                  minItems: 1
+                  maxItems: 4
+      responses:
+        '201': { $ref: '#/components/responses/DocumentDetail' }
+        default: { $ref: '#/components/responses/Error' }
+  /documents/{id}/archive:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    put:
+      tags: [Wallet]
+      summary: Archive, with a replacement or a confirmation
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                replacedById: { $ref: '#/components/schemas/Id' }
+                confirm: { type: boolean }
+      responses:
+        '200': { $ref: '#/components/responses/DocumentDetail' }
+        default: { $ref: '#/components/responses/Error' }
+  /files/{key}:
+    parameters: [{ $ref: '#/components/parameters/PathKey' }]
+    get:
+      tags: [Wallet]
+      summary: An image, for its owner or staff
+      description: A view by staff is audited.
+      responses:
+        '200': { $ref: '#/components/responses/Image' }
+        default: { $ref: '#/components/responses/Error' }
+  /vehicles:
+    get:
+      tags: [Driving]
+      summary: The caller's vehicles and those of their fleets
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200': { $ref: '#/components/responses/VehicleList' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [Driving]
+      summary: Add a vehicle
+      parameters: [{ $ref: '#/components/parameters/Key' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [make, model, colour, plate, seats]
+              properties:
+                make: { type: string, maxLength: 40 }
+                model: { type: string, maxLength: 40 }
+                colour: { type: string, maxLength: 30 }
+                plate: { type: string, maxLength: 16 }
+                seats: { type: integer, minimum: 1, maximum: 16 }
+                fleetId: { $ref: '#/components/schemas/Id' }
+      responses:
+        '201': { $ref: '#/components/responses/Vehicle' }
+        default: { $ref: '#/components/responses/Error' }
+  /vehicles/{id}:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    delete:
+      tags: [Driving]
+      summary: Retire a vehicle that is not in use
+      responses:
+        '200': { $ref: '#/components/responses/Done' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/offer:
+    get:
+      tags: [Driving]
+      summary: The caller's offer, and what going online still needs
+      responses:
+        '200': { $ref: '#/components/responses/OwnOffer' }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      tags: [Driving]
+      summary: Set fares and vehicle, and go online or offline
+      description: Fields left out keep their values. An ineligible driver gets 403 with the first unmet item.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [online]
+              properties:
+                online: { type: boolean }
+                vehicleId: { $ref: '#/components/schemas/Id' }
+                baseFare: { $ref: '#/components/schemas/Amount' }
+                farePerKm: { $ref: '#/components/schemas/Amount' }
+                location: { $ref: '#/components/schemas/Point' }
+      responses:
+        '200': { $ref: '#/components/responses/OwnOffer' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/position:
+    put:
+      tags: [Driving]
+      summary: Report a position
+      description: After 120 seconds of silence the offer is hidden; after 30 minutes the driver is offline.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PointFields' } } }
+      responses:
+        '200': { $ref: '#/components/responses/Tracking' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/driver-summary:
+    get:
+      tags: [Driving]
+      summary: Earnings today and this week, in the caller's zone, and ratings
+      responses:
+        '200': { $ref: '#/components/responses/DriverSummary' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/trust-score:
+    get:
+      tags: [Driving]
+      summary: The trust score and its factors
+      responses:
+        '200': { $ref: '#/components/responses/TrustScore' }
+        default: { $ref: '#/components/responses/Error' }
+  /places:
+    get:
+      tags: [Places]
+      summary: Search places
+      description:
+        With `q`, the 10 best matches, saved places first. With only `near`, the 10 nearest.
+        With `near` and `radiusKm`, up to 30 notable places as map labels.
+      parameters:
+        - { name: q, in: query, schema: { type: string, maxLength: 200 } }
+        - { name: near, in: query, schema: { $ref: '#/components/schemas/PointText' } }
+        - { name: radiusKm, in: query, schema: { type: number } }
+      responses:
+        '200': { $ref: '#/components/responses/PlaceList' }
+        default: { $ref: '#/components/responses/Error' }
+  /places/recent:
+    get:
+      tags: [Places]
+      summary: The last five destinations
+      responses:
+        '200': { $ref: '#/components/responses/RidePlaceList' }
+        default: { $ref: '#/components/responses/Error' }
+  /saved-places:
+    get:
+      tags: [Places]
+      summary: Saved places, oldest first
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200': { $ref: '#/components/responses/SavedPlaceList' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [Places]
+      summary: Save a place, up to 100
+      parameters: [{ $ref: '#/components/parameters/Key' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [label, location]
+              properties:
+                label: { type: string, maxLength: 40 }
+                location: { $ref: '#/components/schemas/Point' }
+                addressText: { type: string, maxLength: 200 }
+      responses:
+        '201': { $ref: '#/components/responses/SavedPlace' }
+        default: { $ref: '#/components/responses/Error' }
+  /saved-places/{id}:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    patch:
+      tags: [Places]
+      summary: Change a saved place
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                label: { type: string, maxLength: 40 }
+                location: { $ref: '#/components/schemas/Point' }
+                addressText: { type: string, maxLength: 200 }
+      responses:
+        '200': { $ref: '#/components/responses/SavedPlace' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      tags: [Places]
+      summary: Delete a saved place
+      responses:
+        '200': { $ref: '#/components/responses/Done' }
+        default: { $ref: '#/components/responses/Error' }
+  /offers:
+    get:
+      tags: [Rides]
+      summary: Up to 20 offers within 10 km, trusted drivers first, then nearest
+      parameters:
+        - name: pickup
+          in: query
+          required: true
+          schema: { $ref: '#/components/schemas/PointText' }
+        - name: dropoff
+          in: query
+          required: true
+          schema: { $ref: '#/components/schemas/PointText' }
+        - { name: seats, in: query, schema: { type: integer, minimum: 1, maximum: 16 } }
+      responses:
+        '200': { $ref: '#/components/responses/OfferList' }
+        default: { $ref: '#/components/responses/Error' }
+  /drivers/{id}:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    get:
+      tags: [Rides]
+      summary: A driver's public profile
+      responses:
+        '200': { $ref: '#/components/responses/DriverProfile' }
+        default: { $ref: '#/components/responses/Error' }
+  /rides:
+    get:
+      tags: [Rides]
+      summary: The caller's rides, newest first
+      parameters:
+        - { name: role, in: query, schema: { enum: [passenger, driver] } }
+        - { name: live, in: query, schema: { type: boolean } }
+        - { name: status, in: query, schema: { enum: [completed, not_completed] } }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200': { $ref: '#/components/responses/RideList' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [Rides]
+      summary: Book an offer
+      description: If the fare is no longer the expected one, 409 `fare_changed` carries the new one.
+      parameters: [{ $ref: '#/components/parameters/Key' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [offerId, pickup, dropoff, expectedFare]
+              properties:
+                offerId: { $ref: '#/components/schemas/Id' }
+                pickup: { $ref: '#/components/schemas/PlaceInput' }
+                dropoff: { $ref: '#/components/schemas/PlaceInput' }
+                expectedFare: { $ref: '#/components/schemas/Amount' }
+                expectedCurrency: { $ref: '#/components/schemas/Currency' }
+                note: { type: string, maxLength: 500 }
+                requirePin: { type: boolean }
+      responses:
+        '201': { $ref: '#/components/responses/Ride' }
+        default: { $ref: '#/components/responses/Error' }
+  /rides/{id}:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    get:
+      tags: [Rides]
+      summary: A ride, for its two participants
+      responses:
+        '200': { $ref: '#/components/responses/Ride' }
+        default: { $ref: '#/components/responses/Error' }
+  /rides/{id}/accept:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    put:
+      tags: [Rides]
+      summary: Driver, within 60 seconds; declines the driver's other requests
+      responses:
+        '200': { $ref: '#/components/responses/Ride' }
+        default: { $ref: '#/components/responses/Error' }
+  /rides/{id}/decline:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    put:
+      tags: [Rides]
+      summary: Driver, while requested
+      responses:
+        '200': { $ref: '#/components/responses/Ride' }
+        default: { $ref: '#/components/responses/Error' }
+  /rides/{id}/arrive:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    put:
+      tags: [Rides]
+      summary: Driver, once accepted
+      responses:
+        '200': { $ref: '#/components/responses/Ride' }
+        default: { $ref: '#/components/responses/Error' }
+  /rides/{id}/start:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    put:
+      tags: [Rides]
+      summary: Driver, once arrived
+      description: Needs the PIN if the passenger asked for one. Five wrong PINs cancel the ride.
+      requestBody:
+        content:
+          application/json:
+            schema: { type: object, properties: { pin: { type: string } } }
+      responses:
+        '200': { $ref: '#/components/responses/Ride' }
+        default: { $ref: '#/components/responses/Error' }
+  /rides/{id}/complete:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    put:
+      tags: [Rides]
+      summary: Either side, while in progress
+      responses:
+        '200': { $ref: '#/components/responses/Ride' }
+        default: { $ref: '#/components/responses/Error' }
+  /rides/{id}/cancel:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    put:
+      tags: [Rides]
+      summary: Passenger before the start, or driver after accepting
+      description: 'A driver must give a reason: `cannot_reach`, `vehicle_problem`, `felt_unsafe`,
+        `other`, or `no_show` (5 minutes after arriving, within 300 m). A passenger may give
+        `plans_changed`, `wait_too_long`, `wrong_pickup`, `wrong_car` or `other`. Other text is kept
+        as the `endNote`.'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                reason: { type: string, maxLength: 500 }
+                note: { type: string, maxLength: 500 }
+      responses:
+        '200': { $ref: '#/components/responses/Ride' }
+        default: { $ref: '#/components/responses/Error' }
+  /rides/{id}/messages:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    get:
+      tags: [Rides]
+      summary: Messages, oldest first
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200': { $ref: '#/components/responses/MessageList' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [Rides]
+      summary: Send a message, from acceptance to the end
+      parameters: [{ $ref: '#/components/parameters/Key' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [text]
+              properties: { text: { type: string, maxLength: 500 } }
+      responses:
+        '201': { $ref: '#/components/responses/Message' }
+        default: { $ref: '#/components/responses/Error' }
+  /rides/{id}/rating:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    post:
+      tags: [Rides]
+      summary: Rate a completed ride, once, as its passenger
+      parameters: [{ $ref: '#/components/parameters/Key' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [rating]
+              properties:
+                rating: { type: integer, minimum: 1, maximum: 5 }
+                tags: { type: array, items: { $ref: '#/components/schemas/RatingTag' } }
+                comment: { type: string, maxLength: 500 }
+      responses:
+        '201': { $ref: '#/components/responses/Ride' }
+        default: { $ref: '#/components/responses/Error' }
+  /trusted-drivers:
+    get:
+      tags: [Rides]
+      summary: Trusted drivers, with their offers if `pickup` is given
+      parameters:
+        - { name: pickup, in: query, schema: { $ref: '#/components/schemas/PointText' } }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200': { $ref: '#/components/responses/TrustedDriverList' }
+        default: { $ref: '#/components/responses/Error' }
+  /trusted-drivers/{driverId}:
+    parameters: [{ $ref: '#/components/parameters/PathDriverId' }]
+    put:
+      tags: [Rides]
+      summary: Trust a driver, after a completed ride together
+      responses:
+        '200': { $ref: '#/components/responses/Done' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      tags: [Rides]
+      summary: Stop trusting a driver
+      responses:
+        '200': { $ref: '#/components/responses/Done' }
+        default: { $ref: '#/components/responses/Error' }
+  /blocked-drivers:
+    get:
+      tags: [Rides]
+      summary: Blocked drivers
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200': { $ref: '#/components/responses/BlockedDriverList' }
+        default: { $ref: '#/components/responses/Error' }
+  /blocked-drivers/{driverId}:
+    parameters: [{ $ref: '#/components/parameters/PathDriverId' }]
+    put:
+      tags: [Rides]
+      summary: Block a driver, which removes trust
+      responses:
+        '200': { $ref: '#/components/responses/Done' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      tags: [Rides]
+      summary: Unblock a driver
+      responses:
+        '200': { $ref: '#/components/responses/Done' }
+        default: { $ref: '#/components/responses/Error' }
+  /fleets:
+    get:
+      tags: [Fleets]
+      summary: The caller's fleets
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200': { $ref: '#/components/responses/FleetList' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [Fleets]
+      summary: Create a fleet, with an approved identity
+      parameters: [{ $ref: '#/components/parameters/Key' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [name]
+              properties: { name: { type: string, maxLength: 80 } }
+      responses:
+        '201': { $ref: '#/components/responses/Fleet' }
+        default: { $ref: '#/components/responses/Error' }
+  /fleets/{id}/invites:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    post:
+      tags: [Fleets]
+      summary: Invite a contact
+      description: The code works once, for 7 days, for that contact only. It replaces any open invite to them.
+      parameters: [{ $ref: '#/components/parameters/Key' }]
+      requestBody: { $ref: '#/components/requestBodies/Contact' }
+      responses:
+        '201': { $ref: '#/components/responses/Invite' }
+        default: { $ref: '#/components/responses/Error' }
+  /fleets/{id}/invites/{inviteId}:
+    parameters:
+      - { $ref: '#/components/parameters/PathId' }
+      - { $ref: '#/components/parameters/PathInviteId' }
+    delete:
+      tags: [Fleets]
+      summary: Revoke an invite
+      responses:
+        '200': { $ref: '#/components/responses/Done' }
+        default: { $ref: '#/components/responses/Error' }
+  /fleet-invites/accept:
+    post:
+      tags: [Fleets]
+      summary: Join a fleet
+      parameters: [{ $ref: '#/components/parameters/Key' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [inviteCode]
+              properties: { inviteCode: { type: string } }
+      responses:
+        '201': { $ref: '#/components/responses/Membership' }
+        default: { $ref: '#/components/responses/Error' }
+  /fleets/{id}/roster:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    get:
+      tags: [Fleets]
+      summary: Members and open invites, newest first
+      parameters:
+        - { name: q, in: query, schema: { type: string, maxLength: 100 } }
+        - { name: compliance, in: query, schema: { $ref: '#/components/schemas/Compliance' } }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200': { $ref: '#/components/responses/RosterRowList' }
+        default: { $ref: '#/components/responses/Error' }
+  /fleets/{id}/compliance:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    get:
+      tags: [Fleets]
+      summary: Counts by state, and documents that expire within 30 days
+      responses:
+        '200': { $ref: '#/components/responses/FleetCompliance' }
+        default: { $ref: '#/components/responses/Error' }
+  /fleets/{id}/members/{driverId}/suspend:
+    parameters:
+      - { $ref: '#/components/parameters/PathId' }
+      - { $ref: '#/components/parameters/PathDriverId' }
+    put:
+      tags: [Fleets]
+      summary: Stop a member using the fleet's vehicles
+      requestBody: { $ref: '#/components/requestBodies/Reason' }
+      responses:
+        '200': { $ref: '#/components/responses/Member' }
+        default: { $ref: '#/components/responses/Error' }
+  /fleets/{id}/members/{driverId}/reinstate:
+    parameters:
+      - { $ref: '#/components/parameters/PathId' }
+      - { $ref: '#/components/parameters/PathDriverId' }
+    put:
+      tags: [Fleets]
+      summary: Reinstate a member
+      requestBody: { $ref: '#/components/requestBodies/Reason' }
+      responses:
+        '200': { $ref: '#/components/responses/Member' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/fleets:
+    get:
+      tags: [Fleets]
+      summary: The fleets that the caller drives for
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200': { $ref: '#/components/responses/MembershipList' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/fleets/{id}:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    delete:
+      tags: [Fleets]
+      summary: Leave the fleet with this id
+      responses:
+        '200': { $ref: '#/components/responses/Done' }
+        default: { $ref: '#/components/responses/Error' }
+  /reviews:
+    get:
+      tags: [Staff]
+      summary: The review queue, oldest first
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200': { $ref: '#/components/responses/ReviewList' }
+        default: { $ref: '#/components/responses/Error' }
+  /reviews/{id}:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    get:
+      tags: [Staff]
+      summary: A submission or document, by its own id
+      responses:
+        '200': { $ref: '#/components/responses/ReviewDetail' }
+        default: { $ref: '#/components/responses/Error' }
+  /reviews/{id}/decide:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    put:
+      tags: [Staff]
+      summary: Decide an item
+      description: A second decision is 409, and one on the caller's own record is 403.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [outcome, reason]
+              properties:
+                outcome: { enum: [approved, rejected] }
+                reason: { $ref: '#/components/schemas/Reason' }
+      responses:
+        '200': { $ref: '#/components/responses/Decision' }
+        default: { $ref: '#/components/responses/Error' }
+  /deletion-requests:
+    get:
+      tags: [Staff]
+      summary: Open deletion requests, soonest due first
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200': { $ref: '#/components/responses/DeletionRequestList' }
+        default: { $ref: '#/components/responses/Error' }
+  /users/{id}:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    get:
+      tags: [Staff]
+      summary: A user
+      responses:
+        '200': { $ref: '#/components/responses/UserDetail' }
+        default: { $ref: '#/components/responses/Error' }
+  /users/{id}/comments:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    get:
+      tags: [Staff]
+      summary: What passengers wrote about a driver
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200': { $ref: '#/components/responses/CommentList' }
+        default: { $ref: '#/components/responses/Error' }
+  /users:
+    get:
+      tags: [Admin]
+      summary: Find users by name, contact or id
+      parameters:
+        - { name: q, in: query, schema: { type: string, maxLength: 254 } }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200': { $ref: '#/components/responses/UserList' }
+        default: { $ref: '#/components/responses/Error' }
+  /users/{id}/role:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    put:
+      tags: [Admin]
+      summary: Change a staff role
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [staffRole, reason]
+              properties:
+                staffRole: { $ref: '#/components/schemas/StaffRole' }
+                reason: { $ref: '#/components/schemas/Reason' }
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Error' }
+  /users/{id}/suspend:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    put:
+      tags: [Admin]
+      summary: Suspend an account
+      requestBody: { $ref: '#/components/requestBodies/Reason' }
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Error' }
+  /users/{id}/reinstate:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    put:
+      tags: [Admin]
+      summary: Reinstate an account
+      requestBody: { $ref: '#/components/requestBodies/Reason' }
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Error' }
+  /users/{id}/erase:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    put:
+      tags: [Admin]
+      summary: Erase an account that asked for deletion
+      requestBody: { $ref: '#/components/requestBodies/Reason' }
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Error' }
+  /audit-entries:
+    get:
+      tags: [Admin]
+      summary: The audit log, newest first
+      description: The subject is the person whom the target belongs to.
+      parameters:
+        - { name: actorId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: targetId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: subjectId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: action, in: query, schema: { $ref: '#/components/schemas/AuditAction' } }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200': { $ref: '#/components/responses/AuditEntryList' }
+        default: { $ref: '#/components/responses/Error' }
+components:
+  securitySchemes: { session: { type: http, scheme: bearer } }
+  parameters:
+    Cursor:
+      name: cursor
+      in: query
+      description: The `next` of the page before.
+      schema: { type: string }
+    Limit:
+      name: limit
+      in: query
+      schema: { type: integer, minimum: 1, maximum: 100, default: 50 }
+    Key: { name: Idempotency-Key, in: header, schema: { type: string, maxLength: 200 } }
+    PathId: { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+    PathKey:
+      name: key
+      in: path
+      required: true
+      schema: { $ref: '#/components/schemas/Id' }
+    PathDriverId:
+      name: driverId
+      in: path
+      required: true
+      schema: { $ref: '#/components/schemas/Id' }
+    PathInviteId:
+      name: inviteId
+      in: path
+      required: true
+      schema: { $ref: '#/components/schemas/Id' }
+  requestBodies:
+    Reason:
+      required: true
+      content:
+        application/json:
+          schema:
+            type: object
+            required: [reason]
+            properties: { reason: { $ref: '#/components/schemas/Reason' } }
+    Contact:
+      required: true
+      content:
+        application/json:
+          schema:
+            type: object
+            required: [contact]
+            properties:
+              contact: { $ref: '#/components/schemas/Contact' }
+              countryCode: { $ref: '#/components/schemas/CountryCode' }
+  responses:
+    Error:
+      description: A refusal or failure.
+      content: { application/json: { schema: { $ref: '#/components/schemas/Error' } } }
+    Health:
+      description: The health.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/Health' } }
+    Config:
+      description: The config.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/Config' } }
+    Done:
+      description: Done.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { type: 'null' } }
+    Session:
+      description: The session.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/Session' } }
+    User:
+      description: The user.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/User' } }
+    Export:
+      description: The export.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/Export' } }
+    NotificationList:
+      description: A page of notification rows.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/Notification' } }
+    Count:
+      description: The count.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/Count' } }
+    Submitted:
+      description: The submitted.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/Submitted' } }
+    Verification:
+      description: The verification.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/Verification' } }
+    Cover:
+      description: The cover.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/Cover' } }
+    DocumentList:
+      description: A page of document rows.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/Document' } }
+    DocumentDetail:
+      description: The document detail.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/DocumentDetail' } }
+    Image:
+      description: The image, upright and with no metadata.
+      content: { image/jpeg: {}, image/png: {} }
+    VehicleList:
+      description: A page of vehicle rows.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/Vehicle' } }
+    Vehicle:
+      description: The vehicle.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/Vehicle' } }
+    OwnOffer:
+      description: The own offer.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/OwnOffer' } }
+    Tracking:
+      description: The tracking.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/Tracking' } }
+    DriverSummary:
+      description: The driver summary.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/DriverSummary' } }
+    TrustScore:
+      description: The trust score.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/TrustScore' } }
+    PlaceList:
+      description: A page of place rows.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/Place' } }
+    RidePlaceList:
+      description: A page of ride place rows.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/RidePlace' } }
+    SavedPlaceList:
+      description: A page of saved place rows.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/SavedPlace' } }
+    SavedPlace:
+      description: The saved place.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/SavedPlace' } }
+    OfferList:
+      description: A page of offer rows.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/Offer' } }
+    DriverProfile:
+      description: The driver profile.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/DriverProfile' } }
+    RideList:
+      description: A page of ride rows.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/Ride' } }
+    Ride:
+      description: The ride.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/Ride' } }
+    MessageList:
+      description: A page of message rows.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/Message' } }
+    Message:
+      description: The message.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/Message' } }
+    TrustedDriverList:
+      description: A page of trusted driver rows.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/TrustedDriver' } }
+    BlockedDriverList:
+      description: A page of blocked driver rows.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/BlockedDriver' } }
+    FleetList:
+      description: A page of fleet rows.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/Fleet' } }
+    Fleet:
+      description: The fleet.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/Fleet' } }
+    Invite:
+      description: The invite.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/Invite' } }
+    Membership:
+      description: The membership.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/Membership' } }
+    RosterRowList:
+      description: A page of roster row rows.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/RosterRow' } }
+    FleetCompliance:
+      description: The fleet compliance.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/FleetCompliance' } }
+    Member:
+      description: The member.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/Member' } }
+    MembershipList:
+      description: A page of membership rows.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/Membership' } }
+    ReviewList:
+      description: A page of review rows.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/Review' } }
+    ReviewDetail:
+      description: The review detail.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/ReviewDetail' } }
+    Decision:
+      description: The decision.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/Decision' } }
+    DeletionRequestList:
+      description: A page of deletion request rows.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/DeletionRequest' } }
+    UserDetail:
+      description: The user detail.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/UserDetail' } }
+    CommentList:
+      description: A page of comment rows.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/Comment' } }
+    UserList:
+      description: A page of user rows.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/User' } }
+    AuditEntryList:
+      description: A page of audit entry rows.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/AuditEntry' } }
+  schemas:
+    Error:
+      type: object
+      additionalProperties: false
+      required: [error]
+      properties:
+        error:
+          type: object
+          additionalProperties: false
+          required: [code, message]
+          properties:
+            code:
+              description: Stable, such as `invalid_input` or `fare_changed`.
+              type: string
+            message: { description: Fit to show., type: string }
+            fields:
+              type: object
+              description: A message for each faulty field.
+              additionalProperties: { type: string }
+            retryAfterSeconds: { description: With `rate_limited`., type: integer }
+            item:
+              description: With `not_eligible`.
+              $ref: '#/components/schemas/ChecklistItem'
+            rideId: { description: With `already_on_ride`., type: string, format: uuid }
+            status:
+              description: With `illegal_step`.
+              $ref: '#/components/schemas/RideStatus'
+            fareEstimate:
+              description: With `fare_changed`.
+              $ref: '#/components/schemas/Money'
+            currency: { $ref: '#/components/schemas/Currency' }
+    Id: { type: string, format: uuid }
+    Instant: { type: string, format: date-time }
+    Money: { type: string, pattern: ^\d+\.\d\d$ }
+    Amount:
+      type: [string, number]
+      description: A decimal. A comma may stand for the point.
+    Reason: { type: string, minLength: 10, maxLength: 500 }
+    Contact:
+      type: string
+      description: An e-mail address or a phone number. A national number needs `countryCode`.
+    CountryCode:
+      type: string
+      pattern: ^[A-Z]{2}$
+      description: GB, US or an EU member.
+    Currency: { enum: [GBP, USD, EUR] }
+    Mode: { enum: [passenger, driver, owner_driver, fleet_operator] }
+    StaffRole: { enum: [none, reviewer, admin] }
+    Topic: { enum: [rides, messages, reminders, reviews, account] }
+    Platform: { enum: [ios, android, web] }
+    VerificationStatus: { enum: [none, pending, in_review, approved, rejected] }
+    DocumentType:
+      enum: [licence, insurance, vehicle_registration, background_check, other]
+    DocumentStatus: { enum: [pending, valid, rejected, expired, archived] }
+    ChecklistItem: { enum: [identity, licence, insurance, vehicle] }
+    RideStatus:
+      enum: [requested, accepted, arrived, in_progress, completed, cancelled, declined]
+    RatingTag:
+      enum:
+        [
+          safe_driving,
+          friendly,
+          clean_car,
+          on_time,
+          good_route,
+          unsafe_driving,
+          rude,
+          dirty_car,
+          late,
+          wrong_fare,
+        ]
+    Compliance: { enum: [compliant, expiring, non_compliant, suspended] }
+    AuditAction:
+      enum:
+        [
+          role_change,
+          suspend,
+          reinstate,
+          decision,
+          archive,
+          fleet_invite,
+          fleet_invite_revoke,
+          fleet_join,
+          fleet_leave,
+          deletion_request,
+          erasure,
+          sign_up,
+          profile_change,
+          file_view,
+        ]
+    PointFields:
+      type: object
+      required: [lat, lng]
+      properties:
+        lat: { type: number, minimum: -90, maximum: 90 }
+        lng: { type: number, minimum: -180, maximum: 180 }
+    Point: { $ref: '#/components/schemas/PointFields', unevaluatedProperties: false }
+    PlaceInput:
+      $ref: '#/components/schemas/PointFields'
+      properties: { addressText: { type: string, maxLength: 200 } }
+    RidePlace:
+      description: The position is null once the passenger is erased.
+      type: object
+      additionalProperties: false
+      required: [lat, lng, addressText]
+      properties:
+        lat: { type: [number, 'null'] }
+        lng: { type: [number, 'null'] }
+        addressText: { type: string }
+    Place:
+      $ref: '#/components/schemas/PointFields'
+      unevaluatedProperties: false
+      required: [name, addressText, kind]
+      properties:
+        name: { type: string }
+        addressText: { type: string }
+        kind: { enum: [saved, town, airport, station, postcode, street, address, place] }
+    SavedPlace:
+      type: object
+      additionalProperties: false
+      required: [id, userId, label, addressText, location]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        userId: { $ref: '#/components/schemas/Id' }
+        label: { type: string }
+        addressText: { type: string }
+        location: { $ref: '#/components/schemas/Point' }
+    Health:
+      type: object
+      additionalProperties: false
+      required: [status]
+      properties: { status: { enum: [ok] } }
+    Config:
+      type: object
+      additionalProperties: false
+      required: [mapTilesUrl, demo]
+      properties:
+        mapTilesUrl: { type: [string, 'null'] }
+        demo:
+          type: [object, 'null']
+          additionalProperties: false
+          required: [location, personas]
+          properties:
+            location: { $ref: '#/components/schemas/PlaceInput' }
+            personas:
+              type: array
+              items:
+                type: object
+                additionalProperties: false
+                required: [id, label, hint]
+                properties:
+                  id: { type: string }
+                  label: { type: string }
+                  hint: { type: string }
+    UserFields:
+      type: object
+      required:
+        [
+          id,
+          displayName,
+          publicName,
+          countryCode,
+          country,
+          timeZone,
+          modes,
+          staffRole,
+          status,
+          suspensionReason,
+          verificationStatus,
+          deletionRequestedAt,
+          deletionDueDate,
+          erasedAt,
+          createdAt,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        displayName: { type: [string, 'null'] }
+        publicName: { type: [string, 'null'] }
+        countryCode: { type: [string, 'null'] }
+        country: { enum: [UK, US, EU, null] }
+        timeZone: { type: string }
+        modes: { type: array, items: { $ref: '#/components/schemas/Mode' } }
+        staffRole: { $ref: '#/components/schemas/StaffRole' }
+        status: { enum: [active, suspended, deletion_requested] }
+        suspensionReason: { type: [string, 'null'] }
+        verificationStatus: { $ref: '#/components/schemas/VerificationStatus' }
+        deletionRequestedAt: { type: [string, 'null'], format: date-time }
+        deletionDueDate: { type: [string, 'null'], format: date }
+        erasedAt: { type: [string, 'null'], format: date-time }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+    User:
+      $ref: '#/components/schemas/UserFields'
+      unevaluatedProperties: false
+      required: [authId, mutedTopics]
+      properties:
+        authId: { description: The contact., type: [string, 'null'] }
+        mutedTopics: { type: array, items: { $ref: '#/components/schemas/Topic' } }
+    StaffUserFields:
+      description: Only an admin gets these two.
+      $ref: '#/components/schemas/UserFields'
+      properties:
+        authId: { type: [string, 'null'] }
+        mutedTopics: { type: array, items: { $ref: '#/components/schemas/Topic' } }
+    DeletionRequest:
+      $ref: '#/components/schemas/StaffUserFields'
+      unevaluatedProperties: false
+    UserDetail:
+      $ref: '#/components/schemas/StaffUserFields'
+      unevaluatedProperties: false
+      required: [trustScore, ridesCompleted, ratingAverage]
+      properties:
+        trustScore: { type: integer }
+        ridesCompleted: { type: integer }
+        ratingAverage: { type: [number, 'null'] }
+    Session:
+      type: object
+      additionalProperties: false
+      required: [token, user]
+      properties: { token: { type: string }, user: { $ref: '#/components/schemas/User' } }
+    Notification:
+      type: object
+      additionalProperties: false
+      required: [id, kind, title, body, readAt, createdAt, data]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        kind:
+          enum:
+            [
+              ride_request,
+              ride_update,
+              ride_message,
+              document_reminder,
+              document_expired,
+              identity_decision,
+              document_decision,
+              account,
+              offer,
+              fleet,
+            ]
+        title: { type: string }
+        body: { type: string }
+        readAt: { type: [string, 'null'], format: date-time }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+        data:
+          type: object
+          additionalProperties: false
+          properties:
+            rideId: { $ref: '#/components/schemas/Id' }
+            documentId: { $ref: '#/components/schemas/Id' }
+            fleetId: { $ref: '#/components/schemas/Id' }
+            memberId: { $ref: '#/components/schemas/Id' }
+    Count:
+      type: object
+      additionalProperties: false
+      required: [count]
+      properties: { count: { type: integer } }
+    Submitted:
+      type: object
+      additionalProperties: false
+      required: [id, status]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        status: { $ref: '#/components/schemas/VerificationStatus' }
+    Submission:
+      type: object
+      additionalProperties: false
+      required: [id, status, legalName, dateOfBirth, countryCode, idImageKey, selfieKey, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        status: { $ref: '#/components/schemas/VerificationStatus' }
+        legalName: { type: [string, 'null'] }
+        dateOfBirth: { type: [string, 'null'], format: date }
+        countryCode: { type: [string, 'null'] }
+        idImageKey: { type: [string, 'null'], format: uuid }
+        selfieKey: { type: [string, 'null'], format: uuid }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+    VerificationEvent:
+      type: object
+      additionalProperties: false
+      required: [id, userId, kind, status, reason, actorId, partnerRef, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        userId: { $ref: '#/components/schemas/Id' }
+        kind: { enum: [submitted, partner_result, decision] }
+        status: { $ref: '#/components/schemas/VerificationStatus' }
+        reason: { type: [string, 'null'] }
+        actorId: { type: [string, 'null'], format: uuid }
+        partnerRef: { type: [string, 'null'] }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+    Verification:
+      type: object
+      additionalProperties: false
+      required: [status, reason, submission, events]
+      properties:
+        status: { $ref: '#/components/schemas/VerificationStatus' }
+        reason: { type: [string, 'null'] }
+        submission: { oneOf: [{ $ref: '#/components/schemas/Submission' }, { type: 'null' }] }
+        events: { type: array, items: { $ref: '#/components/schemas/VerificationEvent' } }
+    DocumentDates:
+      type: object
+      required: [id, type, status, issueDate, expiryDate, daysLeft]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        type: { $ref: '#/components/schemas/DocumentType' }
+        status: { $ref: '#/components/schemas/DocumentStatus' }
+        issueDate: { type: string, format: date }
+        expiryDate: { type: string, format: date }
+        daysLeft:
+          description: "In the owner's zone: 0 on the last day, then negative."
+          type: integer
+    DocumentFields:
+      $ref: '#/components/schemas/DocumentDates'
+      required:
+        [
+          ownerId,
+          vehicleId,
+          issuer,
+          numberMasked,
+          fileKeys,
+          replacedById,
+          startsAt,
+          endsAt,
+          createdAt,
+        ]
+      properties:
+        ownerId: { $ref: '#/components/schemas/Id' }
+        vehicleId: { type: [string, 'null'], format: uuid }
+        issuer: { type: [string, 'null'] }
+        numberMasked: { type: [string, 'null'] }
+        fileKeys: { type: array, items: { $ref: '#/components/schemas/Id' } }
+        replacedById: { type: [string, 'null'], format: uuid }
+        startsAt: { $ref: '#/components/schemas/Instant' }
+        endsAt: { $ref: '#/components/schemas/Instant' }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+    StoredDocument:
+      $ref: '#/components/schemas/DocumentFields'
+      unevaluatedProperties: false
+    Document:
+      $ref: '#/components/schemas/DocumentFields'
+      unevaluatedProperties: false
+      required: [renewed]
+      properties:
+        renewed: { description: An approved renewal takes over with no gap., type: boolean }
+    DocumentDetail:
+      $ref: '#/components/schemas/DocumentFields'
+      unevaluatedProperties: false
+      required: [renewed, events, endsCover]
+      properties:
+        renewed: { type: boolean }
+        events: { type: array, items: { $ref: '#/components/schemas/DocumentEvent' } }
+        endsCover:
+          description: Archiving it would leave the driver without cover.
+          type: boolean
+    DocumentEvent:
+      type: object
+      additionalProperties: false
+      required: [id, documentId, fromStatus, toStatus, reason, actorId, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        documentId: { $ref: '#/components/schemas/Id' }
+        fromStatus:
+          oneOf: [{ $ref: '#/components/schemas/DocumentStatus' }, { type: 'null' }]
+        toStatus: { $ref: '#/components/schemas/DocumentStatus' }
+        reason: { type: [string, 'null'] }
+        actorId: { type: [string, 'null'], format: uuid }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+    Cover:
+      type: object
+      additionalProperties: false
+      required: [covered, missing, coveredUntil, endsAt, daysLeft, limitedBy]
+      properties:
+        covered: { type: boolean }
+        missing: { type: array, items: { enum: [licence, insurance] } }
+        coveredUntil: { type: [string, 'null'], format: date }
+        endsAt: { type: [string, 'null'], format: date-time }
+        daysLeft: { type: [integer, 'null'] }
+        limitedBy:
+          type: [object, 'null']
+          additionalProperties: false
+          required: [id, type]
+          properties:
+            id: { $ref: '#/components/schemas/Id' }
+            type: { $ref: '#/components/schemas/DocumentType' }
+    Check:
+      type: object
+      additionalProperties: false
+      required: [name, result]
+      properties:
+        name: { type: string }
+        result: { enum: [matches, differs, unreadable] }
+    ReviewFields:
+      type: object
+      required: [id, kind, checks, createdAt, own]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        kind: { enum: [identity, document] }
+        checks: { type: array, items: { $ref: '#/components/schemas/Check' } }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+        own: { description: 'The caller owns it, so cannot decide it.', type: boolean }
+    Review:
+      $ref: '#/components/schemas/ReviewFields'
+      unevaluatedProperties: false
+      required: [documentType, owner]
+      properties:
+        documentType:
+          oneOf: [{ $ref: '#/components/schemas/DocumentType' }, { type: 'null' }]
+        owner:
+          type: object
+          additionalProperties: false
+          required: [id, displayName]
+          properties:
+            id: { $ref: '#/components/schemas/Id' }
+            displayName: { type: [string, 'null'] }
+    ReviewDetail:
+      $ref: '#/components/schemas/ReviewFields'
+      unevaluatedProperties: false
+      required: [open, status, fileKeys, owner, events]
+      properties:
+        open: { type: boolean }
+        status: { type: string }
+        fileKeys: { type: array, items: { $ref: '#/components/schemas/Id' } }
+        submission: { $ref: '#/components/schemas/Submission' }
+        document: { $ref: '#/components/schemas/StoredDocument' }
+        vehicle: { oneOf: [{ $ref: '#/components/schemas/Vehicle' }, { type: 'null' }] }
+        owner:
+          type: object
+          additionalProperties: false
+          required: [id, displayName, legalName, verificationStatus]
+          properties:
+            id: { $ref: '#/components/schemas/Id' }
+            displayName: { type: [string, 'null'] }
+            legalName: { type: [string, 'null'] }
+            verificationStatus: { $ref: '#/components/schemas/VerificationStatus' }
+        events:
+          type: array
+          items:
+            oneOf:
+              - { $ref: '#/components/schemas/VerificationEvent' }
+              - { $ref: '#/components/schemas/DocumentEvent' }
+    Decision:
+      type: object
+      additionalProperties: false
+      required: [id, status, nextId]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        status: { enum: [approved, valid, rejected] }
+        nextId:
+          description: The oldest item that the caller may decide.
+          type: [string, 'null']
+          format: uuid
+    VehicleFields:
+      type: object
+      required: [make, model, colour, seats]
+      properties:
+        make: { type: string }
+        model: { type: string }
+        colour: { type: string }
+        seats: { type: integer }
+    VehicleLook: { $ref: '#/components/schemas/VehicleFields', unevaluatedProperties: false }
+    Vehicle:
+      $ref: '#/components/schemas/VehicleFields'
+      unevaluatedProperties: false
+      required: [id, ownerId, plate, fleetId, fleetName]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        ownerId: { $ref: '#/components/schemas/Id' }
+        plate: { type: [string, 'null'] }
+        fleetId: { type: [string, 'null'], format: uuid }
+        fleetName: { type: [string, 'null'] }
+    OwnOffer:
+      type: object
+      additionalProperties: false
+      required:
+        [
+          id,
+          driverId,
+          online,
+          vehicleId,
+          baseFare,
+          farePerKm,
+          currency,
+          location,
+          updatedAt,
+          cover,
+          eligible,
+          silent,
+          checklist,
+        ]
+      properties:
+        id: { type: [string, 'null'], format: uuid }
+        driverId: { $ref: '#/components/schemas/Id' }
+        online: { type: boolean }
+        vehicleId: { type: [string, 'null'], format: uuid }
+        baseFare: { oneOf: [{ $ref: '#/components/schemas/Money' }, { type: 'null' }] }
+        farePerKm: { type: [string, 'null'] }
+        currency: { $ref: '#/components/schemas/Currency' }
+        location: { oneOf: [{ $ref: '#/components/schemas/Point' }, { type: 'null' }] }
+        updatedAt: { type: [string, 'null'], format: date-time }
+        cover: { $ref: '#/components/schemas/Cover' }
+        eligible: { type: boolean }
+        silent:
+          description: Online, but hidden for want of a recent position.
+          type: boolean
+        checklist:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [item, met, message]
+            properties:
+              item: { $ref: '#/components/schemas/ChecklistItem' }
+              met: { type: boolean }
+              message: { type: string }
+    Tracking:
+      type: object
+      additionalProperties: false
+      required: [tracking]
+      properties:
+        tracking:
+          description: 'False when offline with no ride: stop reporting.'
+          type: boolean
+    DriverFields:
+      type: object
+      required: [id, displayName, verified, covered, trustScore, ratingAverage, ratingCount]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        displayName: { type: [string, 'null'] }
+        verified: { type: boolean }
+        covered: { type: boolean }
+        trustScore: { type: integer, minimum: 0, maximum: 100 }
+        ratingAverage: { type: [number, 'null'] }
+        ratingCount: { type: integer }
+    Driver: { $ref: '#/components/schemas/DriverFields', unevaluatedProperties: false }
+    DriverProfile:
+      $ref: '#/components/schemas/DriverFields'
+      unevaluatedProperties: false
+      required: [vehicle, ridesCompleted, ridesTogether, trusted, blocked, memberSince, checks]
+      properties:
+        vehicle: { oneOf: [{ $ref: '#/components/schemas/VehicleLook' }, { type: 'null' }] }
+        ridesCompleted: { type: integer }
+        ridesTogether: { type: integer }
+        trusted: { type: boolean }
+        blocked: { type: boolean }
+        memberSince: { $ref: '#/components/schemas/Instant' }
+        checks:
+          type: object
+          additionalProperties: false
+          required: [identity, licence, insurance]
+          properties:
+            identity: { type: boolean }
+            licence: { type: boolean }
+            insurance: { type: boolean }
+    ApproachFields:
+      type: object
+      required: [id, pickupKm, etaMinutes, location]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        pickupKm: { type: number }
+        etaMinutes: { type: integer }
+        location: { description: Rounded to about 100 m., $ref: '#/components/schemas/Point' }
+    Approach: { $ref: '#/components/schemas/ApproachFields', unevaluatedProperties: false }
+    Offer:
+      $ref: '#/components/schemas/ApproachFields'
+      unevaluatedProperties: false
+      required: [driver, trusted, vehicle, fareEstimate, currency]
+      properties:
+        driver: { $ref: '#/components/schemas/Driver' }
+        trusted: { type: boolean }
+        vehicle: { $ref: '#/components/schemas/VehicleLook' }
+        fareEstimate: { $ref: '#/components/schemas/Money' }
+        currency: { $ref: '#/components/schemas/Currency' }
+    MarkFields:
+      type: object
+      required: [driverId, driver, ridesTogether, createdAt]
+      properties:
+        driverId: { $ref: '#/components/schemas/Id' }
+        driver: { $ref: '#/components/schemas/Driver' }
+        ridesTogether: { type: integer }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+    BlockedDriver: { $ref: '#/components/schemas/MarkFields', unevaluatedProperties: false }
+    TrustedDriver:
+      $ref: '#/components/schemas/MarkFields'
+      unevaluatedProperties: false
+      required: [offer]
+      properties:
+        offer: { oneOf: [{ $ref: '#/components/schemas/Approach' }, { type: 'null' }] }
+    TrustScore:
+      type: object
+      additionalProperties: false
+      required: [driverId, baseline, score, computedAt, factors]
+      properties:
+        driverId: { $ref: '#/components/schemas/Id' }
+        baseline: { type: integer }
+        score: { type: integer, minimum: 0, maximum: 100 }
+        computedAt: { $ref: '#/components/schemas/Instant' }
+        factors:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [name, value, weight, contribution]
+            properties:
+              name: { enum: [rides, rating, documents, cancellations] }
+              value: { type: number }
+              weight: { type: number }
+              contribution: { type: number }
+    Totals:
+      type: object
+      additionalProperties: false
+      required: [rides, earnings]
+      properties:
+        rides: { type: integer }
+        earnings:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [currency, amount]
+            properties:
+              currency: { $ref: '#/components/schemas/Currency' }
+              amount: { $ref: '#/components/schemas/Money' }
+    DriverSummary:
+      type: object
+      additionalProperties: false
+      required:
+        [
+          today,
+          week,
+          ridesCompleted,
+          ratingCount,
+          ratingAverage,
+          trustScore,
+          trustedByCount,
+          tagTotals,
+        ]
+      properties:
+        today: { $ref: '#/components/schemas/Totals' }
+        week: { $ref: '#/components/schemas/Totals' }
+        ridesCompleted: { type: integer }
+        ratingCount: { type: integer }
+        ratingAverage: { type: [number, 'null'] }
+        trustScore: { type: integer }
+        trustedByCount: { type: integer }
+        tagTotals:
+          type: object
+          propertyNames: { $ref: '#/components/schemas/RatingTag' }
+          additionalProperties: { type: integer }
+    RideFields:
+      type: object
+      required:
+        [
+          id,
+          status,
+          passengerId,
+          driverId,
+          driver,
+          trusted,
+          pickup,
+          dropoff,
+          distanceKm,
+          fareEstimate,
+          currency,
+          note,
+          endNote,
+          pinRequired,
+          arrivedAt,
+          createdAt,
+          updatedAt,
+          passenger,
+          vehicle,
+          pickupKm,
+          deadlineAt,
+          driverPosition,
+          events,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        status: { $ref: '#/components/schemas/RideStatus' }
+        passengerId: { $ref: '#/components/schemas/Id' }
+        driverId: { $ref: '#/components/schemas/Id' }
+        driver: { $ref: '#/components/schemas/Driver' }
+        trusted: { type: boolean }
+        pickup: { $ref: '#/components/schemas/RidePlace' }
+        dropoff: { $ref: '#/components/schemas/RidePlace' }
+        distanceKm: { type: number }
+        fareEstimate: { $ref: '#/components/schemas/Money' }
+        currency: { $ref: '#/components/schemas/Currency' }
+        note: { type: [string, 'null'] }
+        endNote: { type: [string, 'null'] }
+        pinRequired: { type: boolean }
+        arrivedAt: { type: [string, 'null'], format: date-time }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        passenger:
+          type: object
+          additionalProperties: false
+          required: [id, displayName]
+          properties:
+            id: { $ref: '#/components/schemas/Id' }
+            displayName: { type: string }
+        vehicle:
+          $ref: '#/components/schemas/VehicleFields'
+          unevaluatedProperties: false
+          required: [plate]
+          properties:
+            plate:
+              description: Null to the passenger until acceptance.
+              type: [string, 'null']
+        pickupKm: { description: Only while requested., type: [number, 'null'] }
+        deadlineAt:
+          description: When the server ends this status.
+          type: [string, 'null']
+          format: date-time
+        driverPosition:
+          description: Only from acceptance to the end.
+          type: [object, 'null']
+          additionalProperties: false
+          required: [lat, lng, at]
+          properties:
+            lat: { type: number }
+            lng: { type: number }
+            at: { $ref: '#/components/schemas/Instant' }
+        events:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [step, status, actor, reason, createdAt]
+            properties:
+              step: { enum: [request, accept, decline, arrive, start, complete, cancel] }
+              status: { $ref: '#/components/schemas/RideStatus' }
+              actor: { enum: [passenger, driver, server] }
+              reason: { type: [string, 'null'] }
+              createdAt: { $ref: '#/components/schemas/Instant' }
+    Ride:
+      oneOf:
+        - $ref: '#/components/schemas/RideFields'
+          unevaluatedProperties: false
+          required: [role]
+          properties: { role: { enum: [driver] } }
+        - $ref: '#/components/schemas/RideFields'
+          unevaluatedProperties: false
+          required: [role, pin, rating, ratingTags, blocked]
+          properties:
+            role: { enum: [passenger] }
+            pin: { type: [string, 'null'] }
+            rating: { type: [integer, 'null'], minimum: 1, maximum: 5 }
+            ratingTags: { type: array, items: { $ref: '#/components/schemas/RatingTag' } }
+            blocked: { type: boolean }
+            ratingComment: { description: Only in an export., type: [string, 'null'] }
+    RidePosition:
+      type: object
+      additionalProperties: false
+      required: [rideId, lat, lng, at]
+      properties:
+        rideId: { $ref: '#/components/schemas/Id' }
+        lat: { type: number }
+        lng: { type: number }
+        at: { $ref: '#/components/schemas/Instant' }
+    Message:
+      type: object
+      additionalProperties: false
+      required: [id, rideId, senderId, text, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        rideId: { $ref: '#/components/schemas/Id' }
+        senderId: { $ref: '#/components/schemas/Id' }
+        text: { type: string }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+    Comment:
+      type: object
+      additionalProperties: false
+      required: [id, rating, tags, comment, completedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        rating: { type: integer, minimum: 1, maximum: 5 }
+        tags: { type: array, items: { $ref: '#/components/schemas/RatingTag' } }
+        comment: { type: string }
+        completedAt: { $ref: '#/components/schemas/Instant' }
+    Fleet:
+      type: object
+      additionalProperties: false
+      required: [id, operatorId, name, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        operatorId: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+    MembershipFields:
+      type: object
+      required:
+        [
+          id,
+          fleetId,
+          driverId,
+          status,
+          compliance,
+          suspensionReason,
+          invitedAt,
+          joinedAt,
+          complianceCause,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        fleetId: { $ref: '#/components/schemas/Id' }
+        driverId: { type: [string, 'null'], format: uuid }
+        status: { enum: [invited, active, suspended] }
+        compliance: { oneOf: [{ $ref: '#/components/schemas/Compliance' }, { type: 'null' }] }
+        suspensionReason: { type: [string, 'null'] }
+        invitedAt: { $ref: '#/components/schemas/Instant' }
+        joinedAt: { type: [string, 'null'], format: date-time }
+        complianceCause:
+          type: [object, 'null']
+          additionalProperties: false
+          required: [problem]
+          properties:
+            problem:
+              enum:
+                [
+                  missing,
+                  pending,
+                  not_started,
+                  rejected,
+                  expired,
+                  expiring,
+                  suspended_by_fleet,
+                  suspended_by_admin,
+                ]
+            type: { $ref: '#/components/schemas/DocumentType' }
+            expiryDate: { type: string, format: date }
+    Membership:
+      $ref: '#/components/schemas/MembershipFields'
+      unevaluatedProperties: false
+      required: [fleetName]
+      properties: { fleetName: { type: string } }
+    MemberFields:
+      $ref: '#/components/schemas/MembershipFields'
+      required: [contact, displayName, inviteCode, expiresAt]
+      properties:
+        contact: { type: string }
+        displayName: { type: [string, 'null'] }
+        inviteCode: { type: [string, 'null'] }
+        expiresAt: { type: [string, 'null'], format: date-time }
+    Member: { $ref: '#/components/schemas/MemberFields', unevaluatedProperties: false }
+    Invite:
+      $ref: '#/components/schemas/MemberFields'
+      unevaluatedProperties: false
+      required: [sent]
+      properties:
+        sent:
+          description: 'False when the code could not be sent: share it another way.'
+          type: boolean
+    RosterRow:
+      $ref: '#/components/schemas/MemberFields'
+      unevaluatedProperties: false
+      required: [documents]
+      properties:
+        documents:
+          type: array
+          items: { $ref: '#/components/schemas/DocumentDates', unevaluatedProperties: false }
+    FleetCompliance:
+      type: object
+      additionalProperties: false
+      required: [counts, expiring]
+      properties:
+        counts:
+          type: object
+          additionalProperties: false
+          required: [compliant, expiring, non_compliant, suspended]
+          properties:
+            compliant: { type: integer }
+            expiring: { type: integer }
+            non_compliant: { type: integer }
+            suspended: { type: integer }
+        expiring:
+          type: array
+          items:
+            $ref: '#/components/schemas/DocumentDates'
+            unevaluatedProperties: false
+            required: [driverId, displayName]
+            properties:
+              driverId: { $ref: '#/components/schemas/Id' }
+              displayName: { type: [string, 'null'] }
+    AuditState:
+      description: States, ids and field names, never personal values.
+      type: [object, 'null']
+      additionalProperties: false
+      properties:
+        status: { type: string }
+        staffRole: { $ref: '#/components/schemas/StaffRole' }
+        changed: { type: array, items: { type: string } }
+        fleetId: { $ref: '#/components/schemas/Id' }
+        replacedById: { $ref: '#/components/schemas/Id' }
+        erased: { type: boolean }
+    AuditFields:
+      type: object
+      required: [action, targetType, targetId, reason, before, after, createdAt]
+      properties:
+        action: { $ref: '#/components/schemas/AuditAction' }
+        targetType:
+          enum: [user, verification, document, file, fleet_invite, fleet_member]
+        targetId: { $ref: '#/components/schemas/Id' }
+        reason: { type: [string, 'null'] }
+        before: { $ref: '#/components/schemas/AuditState' }
+        after: { $ref: '#/components/schemas/AuditState' }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+    AuditEntry:
+      $ref: '#/components/schemas/AuditFields'
+      unevaluatedProperties: false
+      required: [id, actorId, actorName, subjectId, subjectName]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        actorId: { $ref: '#/components/schemas/Id' }
+        actorName: { type: [string, 'null'] }
+        subjectId: { type: [string, 'null'], format: uuid }
+        subjectName: { type: [string, 'null'] }
+    Export:
+      type: object
+      additionalProperties: false
+      required:
+        [
+          exportedAt,
+          user,
+          verifications,
+          verificationEvents,
+          documents,
+          documentEvents,
+          vehicles,
+          offer,
+          trustScore,
+          rides,
+          messages,
+          savedPlaces,
+          fleets,
+          memberships,
+          notifications,
+          driverMarks,
+          devices,
+          auditEntries,
+        ]
+      properties:
+        exportedAt: { $ref: '#/components/schemas/Instant' }
+        user: { $ref: '#/components/schemas/User' }
+        verifications: { type: array, items: { $ref: '#/components/schemas/Submission' } }
+        verificationEvents:
+          type: array
+          items: { $ref: '#/components/schemas/VerificationEvent' }
+        documents: { type: array, items: { $ref: '#/components/schemas/StoredDocument' } }
+        documentEvents: { type: array, items: { $ref: '#/components/schemas/DocumentEvent' } }
+        vehicles: { type: array, items: { $ref: '#/components/schemas/Vehicle' } }
+        offer: { $ref: '#/components/schemas/OwnOffer' }
+        trustScore: { $ref: '#/components/schemas/TrustScore' }
+        rides: { type: array, items: { $ref: '#/components/schemas/Ride' } }
+        messages: { type: array, items: { $ref: '#/components/schemas/Message' } }
+        savedPlaces: { type: array, items: { $ref: '#/components/schemas/SavedPlace' } }
+        fleets: { type: array, items: { $ref: '#/components/schemas/Fleet' } }
+        memberships: { type: array, items: { $ref: '#/components/schemas/Membership' } }
+        notifications: { type: array, items: { $ref: '#/components/schemas/Notification' } }
+        driverMarks:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [driverId, mark, createdAt]
+            properties:
+              driverId: { $ref: '#/components/schemas/Id' }
+              mark: { enum: [trusted, blocked] }
+              createdAt: { $ref: '#/components/schemas/Instant' }
+        devices:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [platform, createdAt]
+            properties:
+              platform: { $ref: '#/components/schemas/Platform' }
+              createdAt: { $ref: '#/components/schemas/Instant' }
+        auditEntries:
+          type: array
+          items: { $ref: '#/components/schemas/AuditFields', unevaluatedProperties: false }
+    PointText: { type: string, description: 'LAT,LNG', examples: ['51.5074,-0.1278'] }
