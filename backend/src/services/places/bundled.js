@@ -23,8 +23,11 @@ function idsUnder({ words, starts, ids }, word) {
 /** Flat-earth distance to an id: close enough to shortlist by, and far cheaper. */
 function roughKmFrom({ lats, lngs }, { lat, lng }) {
   const narrowing = Math.cos((lat * Math.PI) / 180);
-  return (id) =>
-    KM_PER_DEGREE * Math.sqrt((lats[id] - lat) ** 2 + ((lngs[id] - lng) * narrowing) ** 2);
+  return (id) => {
+    const north = lats[id] - lat;
+    const east = (lngs[id] - lng) * narrowing;
+    return KM_PER_DEGREE * Math.sqrt(north * north + east * east);
+  };
 }
 
 /** For each id, how many of the words it holds in a row, and their points. */

@@ -26,7 +26,8 @@ const SAME_STATION_KM = 0.1;
 export function standingPoints(weight, km) {
   const fame = weight * POINTS_PER_WEIGHT;
   if (km === undefined) return fame;
-  return fame + NEARBY_POINTS / (1 + (km / NEARBY_KM) ** 4) - Math.log10(1 + km);
+  const farness = (km * km) / (NEARBY_KM * NEARBY_KM);
+  return fame + NEARBY_POINTS / (1 + farness * farness) - Math.log10(1 + km);
 }
 
 function matchName(name, context, words) {
