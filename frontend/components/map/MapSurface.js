@@ -5,9 +5,11 @@ import { DrawnMap } from './DrawnMap';
 import { PlatformMap } from './PlatformMap';
 
 // Google's map crashes an Android app that was built without a key. Expo Go brings its own.
-export const showsStreets = () =>
+const hasPlatformMap = () =>
   Platform.OS !== 'android' || isRunningInExpoGo() || Constants.expoConfig?.extra?.hasMapsKey;
 
 /** Draws `scene`, moves to each new `target`, and calls `onSettle(view, byUser)` after a move. */
 export const MapSurface = (props) =>
-  showsStreets() ? <PlatformMap {...props} /> : <DrawnMap {...props} />;
+  hasPlatformMap() ? <PlatformMap {...props} /> : <DrawnMap {...props} />;
+
+export const needsWideView = () => false;

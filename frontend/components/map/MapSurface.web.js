@@ -171,4 +171,4 @@ const styles = {
   },
 };
 
-export const showsStreets = (tilesUrl) => Boolean(tilesUrl);
+export const needsWideView = (tilesUrl) => !tilesUrl;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { areaOf, middleOf, radiusKmOf, ZOOMS } from './camera';
-import { MapSurface, showsStreets } from './MapSurface';
+import { MapSurface, needsWideView } from './MapSurface';
 import { Pin, PIN_BOX } from './Marks';
 import { centredOn, mapColors } from './mapStyle';
 import { useFraming } from './useFraming';
@@ -44,7 +44,7 @@ function MeasuredMap({
 }) {
   const holdsPin = Boolean(onCentreChange);
   // With no streets, a close view of one point is blank: stay far enough out to show names.
-  const closest = showsStreets(tilesUrl) || frame.length > 1 ? ZOOMS.street : ZOOMS.district;
+  const closest = !needsWideView(tilesUrl) || frame.length > 1 ? ZOOMS.street : ZOOMS.district;
   const { target, keep } = useFraming({
     frame: frame.filter(Boolean),
     frameKey,
