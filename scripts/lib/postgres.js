@@ -1,11 +1,10 @@
 import { execFile, execFileSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { once } from 'node:events';
 import fs from 'node:fs';
-import net from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { freePort } from './freePort.js';
 
 const DEBIAN_ROOT = '/usr/lib/postgresql';
 const INITDB = process.platform === 'win32' ? 'initdb.exe' : 'initdb';
@@ -26,16 +25,11 @@ function clusterOwner() {
   return { uid: id('-u'), gid: id('-g') };
 }
 
-async function freePort() {
-  const probe = net.createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
-
-/** Starts a throwaway cluster on a free loopback port. `stop()` ends it and deletes its files. */
-export async function startScratchPostgres() {
+/**
+ * Starts a throwaway cluster on a free loopback port. `stop()` ends it and deletes its files.
+ * With `durable`, commits wait for the disk as they do in production.
+ */
+export async function startScratchPostgres({ durable = false } = {}) {
   const programs = findPostgres();
   if (!programs) {
     throw new Error(
@@ -85,13 +79,19 @@ export async function startScratchPostgres() {
         `port = ${port}`,
         "unix_socket_directories = ''",
         'max_connections = 300',
-        'fsync = off\n',
+        `fsync = ${durable}\n`,
       ].join('\n'),
     );
-    await run(pgCtl, ['start', '-D', data, '-l', log, '-w', '-s']);
+    const start = () => run(pgCtl, ['start', '-D', data, '-l', log, '-w', '-s']);
+    await start();
     return {
       url: `postgres://${ROLE}:${password}@127.0.0.1:${port}/postgres`,
       stop: async () => remove(),
+      /** Shuts it down in one of pg_ctl's modes while `during` runs. */
+      async interrupt(mode, during) {
+        await run(pgCtl, ['stop', '-D', data, '-m', mode, '-s']);
+        await during().finally(start);
+      },
     };
   } catch (cause) {
     const said = fs.existsSync(log) ? fs.readFileSync(log, 'utf8') : cause.message;
