@@ -1,12 +1,12 @@
 import { systemClock } from './src/adapters/clock.js';
 import { createCodeSender } from './src/adapters/codeSender.js';
-import { createDiskFileStore, createMemoryFileStore } from './src/adapters/fileStore.js';
+import { createFileStore } from './src/adapters/files/index.js';
 import { createImagePartner } from './src/adapters/partner/index.js';
 import { createPushGateway } from './src/adapters/pushGateway.js';
 import { createQueuedPushSender } from './src/adapters/pushSender.js';
 import { createRateLimits } from './src/adapters/rateLimits.js';
 import { openVault } from './src/adapters/vault.js';
-import { isInMemory, openDatabase } from './src/config/database.js';
+import { openDatabase } from './src/config/database.js';
 import { createLogger } from './src/config/logger.js';
 
 /** Everything that services need from outside. `overrides` swaps any adapter. */
@@ -29,9 +29,7 @@ export async function openParts(settings, overrides = {}) {
     pool,
     vault,
     rateLimits: createRateLimits(pool, vault, settings),
-    fileStore: isInMemory(settings)
-      ? createMemoryFileStore()
-      : createDiskFileStore(settings.dataDir, vault),
+    fileStore: createFileStore(settings, vault),
     codeSender: createCodeSender(settings),
     pushSender: createQueuedPushSender(db, clock),
     pushGateway: createPushGateway(settings),

@@ -3,6 +3,7 @@ import { expireDocuments } from '../services/documents/expiry.js';
 import { sendReminders } from '../services/documents/reminders.js';
 import { dropSilentDrivers } from '../services/drivers/availability.js';
 import { refreshDueStandings } from '../services/drivers/standing.js';
+import { sweepLooseFiles } from '../services/files.js';
 import { clearExpiredRows, vacuumEmbedded } from '../services/housekeeping.js';
 import { runPartnerChecks } from '../services/identity/partnerChecks.js';
 import { prepareBundledPlaces } from '../services/places/bundled.js';
@@ -24,6 +25,7 @@ const JOBS = {
   partner: { schedule: EVERY_MINUTE, work: runPartnerChecks },
   pushes: { schedule: EVERY_SECOND, work: deliverPushes },
   housekeeping: { schedule: EVERY_QUARTER_HOUR, work: clearExpiredRows },
+  looseFiles: { schedule: EVERY_QUARTER_HOUR, work: sweepLooseFiles },
   vacuum: { schedule: '*/5 * * * *', work: vacuumEmbedded },
 };
 

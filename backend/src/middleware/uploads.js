@@ -1,16 +1,37 @@
 import { promisify } from 'node:util';
 import multer from 'multer';
+import pLimit from 'p-limit';
 import { MAX_IMAGE_BYTES } from '#common/limits.js';
 import { cleanImage } from '../adapters/images.js';
-import { invalidField, problem } from '../utils/errors.js';
+import { createSpool } from '../adapters/spool.js';
+import { discardLooseFiles, storeLooseImage } from '../services/files.js';
+import { ApiError, invalidField, problem } from '../utils/errors.js';
 
-// Held in memory, so nothing unencrypted or refused ever touches the disk.
-const receiver = multer({ limits: { fileSize: MAX_IMAGE_BYTES, fields: 20, fieldSize: 4096 } });
+// Bounds memory, and leaves two of Node's four I/O threads to everything else.
+const inTurn = pLimit(2);
+
+const receiver = multer({
+  limits: { fileSize: MAX_IMAGE_BYTES, fields: 20, fieldSize: 4096, fieldNestingDepth: 0 },
+  // Chunks this large cost the spool few writes.
+  fileHwm: 1 << 20,
+  storage: {
+    _handleFile: (req, { stream }, done) =>
+      req.spool.park(stream).then(
+        (read) => done(null, { read }),
+        (error) => {
+          stream.resume();
+          done(error);
+        },
+      ),
+    _removeFile: (req, file, done) => done(),
+  },
+});
 
 const beside = (field, error) =>
   Object.assign(error, { details: { fields: { [field]: error.message } } });
 
 function explain(error, expected) {
+  if (error instanceof ApiError) return error;
   if (error.code === 'LIMIT_FILE_SIZE') return beside(error.field, problem('image_too_large'));
   if (error.code !== 'LIMIT_UNEXPECTED_FILE') {
     return problem('malformed_request', {
@@ -25,36 +46,50 @@ function explain(error, expected) {
   });
 }
 
-/** `expected` is a list of `{name, label, maxCount}`. */
+async function storeOne(parts, user, name, { read }) {
+  const image = await cleanImage(await read()).catch((error) => {
+    throw beside(name, error);
+  });
+  return storeLooseImage(parts, user, image);
+}
+
+/**
+ * Reads a multipart body with the images in `expected`, a list of `{name, label, maxCount}`.
+ * `work` gets `storeImages`, which gives them by field name. Those that it does not keep are
+ * removed again.
+ */
 export function imageUpload(expected) {
   const parse = promisify(receiver.fields(expected));
-  return {
-    async receive(req, res) {
-      if (!req.is('multipart/form-data')) {
-        throw problem('unsupported_body', {
-          message: 'Images must be sent as multipart/form-data.',
-        });
-      }
-      await parse(req, res).catch((error) => {
-        throw explain(error, expected);
-      });
-    },
 
-    /** The cleaned images by field name. One at a time, to bound memory. */
-    async clean(req) {
+  return async (req, res, parts, user, work) => {
+    if (!req.is('multipart/form-data')) {
+      throw problem('unsupported_body', { message: 'Images must be sent as multipart/form-data.' });
+    }
+
+    const stored = [];
+    async function storeImages() {
+      const missing = expected.find(({ name }) => !req.files[name]);
+      if (missing) throw invalidField(missing.name, `${missing.label} is required.`);
       const images = {};
-      for (const { name, label } of expected) {
-        if (!req.files[name]) throw invalidField(name, `${label} is required.`);
+      for (const { name } of expected) {
         images[name] = [];
-        for (const { buffer } of req.files[name]) {
-          images[name].push(
-            await cleanImage(buffer).catch((error) => {
-              throw beside(name, error);
-            }),
-          );
+        for (const file of req.files[name]) {
+          const image = await inTurn(storeOne, parts, user, name, file);
+          stored.push(image.key);
+          images[name].push(image);
         }
       }
       return images;
-    },
+    }
+
+    req.spool = createSpool();
+    try {
+      await parse(req, res).catch((error) => {
+        throw explain(error, expected);
+      });
+      return await work(storeImages);
+    } finally {
+      await Promise.all([req.spool.close(), stored.length && discardLooseFiles(parts, stored)]);
+    }
   };
 }

@@ -4,19 +4,17 @@ import { onlyOnce } from '../services/idempotency.js';
 import { transact, withoutTransaction } from '../services/unit.js';
 import { Page } from '../utils/paging.js';
 
-async function readInput(route, req, res, parts, user) {
+async function readInput(route, req, res, parts, user, storeImages) {
   const ids = readIds(req.params);
   if (route.query) return Object.assign(validate(route.query, req.query, parts, user), ids);
 
-  if (route.images) await route.images.receive(req, res);
-  else if (route.body) await readJson(req, res);
+  if (route.body && !route.images) await readJson(req, res);
   const body = route.body && validate(route.body, req.body ?? {}, parts, user);
-  return { ...body, ...(await route.images?.clean(req)), ...ids };
+  return { ...body, ...(await storeImages?.()), ...ids };
 }
 
-const serve = (route, parts) => async (req, res) => {
-  const user = await admit(parts, req, route.access);
-  const input = await readInput(route, req, res, parts, user);
+async function handle(route, req, res, parts, user, storeImages) {
+  const input = await readInput(route, req, res, parts, user, storeImages);
   if (route.limit) await route.limit(parts.rateLimits, { ...input, user, address: req.ip });
 
   const key = route.creates && req.headers['idempotency-key'];
@@ -24,7 +22,13 @@ const serve = (route, parts) => async (req, res) => {
     key
       ? onlyOnce(unit, { key, path: route.path, input }, () => route.handler(unit, input))
       : route.handler(unit, input);
-  const result = await (route.transaction ? transact : withoutTransaction)(parts, user, work);
+  return (route.transaction ? transact : withoutTransaction)(parts, user, work);
+}
+
+const serve = (route, parts) => async (req, res) => {
+  const user = await admit(parts, req, route.access);
+  const run = (storeImages) => handle(route, req, res, parts, user, storeImages);
+  const result = await (route.images ? route.images(req, res, parts, user, run) : run());
 
   if (route.send) return route.send(res, result);
   // Not res.json, which parses its own headers back and copies the body.

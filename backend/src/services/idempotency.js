@@ -1,14 +1,10 @@
-import { createHash } from 'node:crypto';
 import { invalidField, problem } from '../utils/errors.js';
 import { pick } from '../utils/rows.js';
 
 const MAX_KEY_LENGTH = 200;
 
-// Fields in one order, and an image as its digest rather than as millions of numbers.
-function canonical(name, value) {
-  if (value?.contentType) return createHash('sha256').update(value.bytes).digest('hex');
-  return value?.constructor === Object ? pick(value, Object.keys(value).sort()) : value;
-}
+const inFieldOrder = (name, value) =>
+  value?.constructor === Object ? pick(value, Object.keys(value).sort()) : value;
 
 /**
  * Runs `create` once per key, and answers a repeat with the first result. The key is claimed in
@@ -22,7 +18,7 @@ export async function onlyOnce({ db, user, now, vault }, { key, path, input }, c
     );
   }
   const claim = { userId: user.id, key: vault.hash(`${path} ${input.id} ${key}`) };
-  const requestHash = vault.hash(JSON.stringify(input, canonical));
+  const requestHash = vault.hash(JSON.stringify(input, inFieldOrder));
   const stored = await db
     .insertInto('storedReplies')
     .values({ ...claim, requestHash, createdAt: now })

@@ -2,7 +2,7 @@ import { ApiError } from '../utils/errors.js';
 
 /*
  * A service takes a unit of work: the server's parts, plus `user` (null for the server itself)
- * and `now`. In a transaction, `db` is that transaction and the unit has two hooks.
+ * and `now`. In a transaction, `db` is that transaction and the unit has `afterCommit`.
  */
 
 const DEADLOCK_DETECTED = '40P01';
@@ -23,23 +23,15 @@ async function runEach(effects, logger) {
 
 async function attempt(parts, user, work) {
   const afterCommit = [];
-  const onRollback = [];
-  const result = await parts.db
-    .transaction()
-    .execute((db) =>
-      work({
-        ...parts,
-        db,
-        user,
-        now: parts.clock.now(),
-        afterCommit: (effect) => afterCommit.push(effect),
-        onRollback: (effect) => onRollback.push(effect),
-      }),
-    )
-    .catch(async (error) => {
-      await runEach(onRollback, parts.logger);
-      throw error;
-    });
+  const result = await parts.db.transaction().execute((db) =>
+    work({
+      ...parts,
+      db,
+      user,
+      now: parts.clock.now(),
+      afterCommit: (effect) => afterCommit.push(effect),
+    }),
+  );
   await runEach(afterCommit, parts.logger);
   if (result instanceof ApiError) throw result;
   return result;

@@ -90,6 +90,11 @@ const CATALOGUE = {
 
   internal: [500, 'Something went wrong on our side. Try again.'],
   code_not_sent: [503, 'The code could not be sent. Try again in a moment.'],
+  database_unavailable: [
+    503,
+    'The service cannot reach its records just now. Try again in a moment.',
+  ],
+  storage_unavailable: [503, 'Photos cannot be stored or opened just now. Try again in a moment.'],
 };
 
 /** An error from the catalogue. `message` says it more exactly; other details join the reply. */
@@ -97,6 +102,9 @@ export function problem(code, { message, ...details } = {}) {
   const [status, standardMessage] = CATALOGUE[code];
   return new ApiError(status, code, message ?? standardMessage, details);
 }
+
+/** A 503 whose `cause` goes to the log. */
+export const outage = (code, cause) => Object.assign(problem(code), { cause });
 
 export const invalidField = (name, message) =>
   problem('invalid_input', { message, fields: { [name]: message } });

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { presentUser } from '../../presenters/users.js';
 import { problem } from '../../utils/errors.js';
 import { changeStatus, documentsOf } from '../documents/records.js';
+import { removeFiles } from '../files.js';
 import { closeFleetsOf } from '../fleets/members.js';
 import { hasRideInProgress } from '../rides/records.js';
 import { endSessions } from './sessions.js';
@@ -107,7 +108,6 @@ export async function eraseUser(unit, { id, reason }) {
   });
 
   // Before the commit: after a crash here the request is still open, and no file is forgotten.
-  const files = await db.deleteFrom('files').where('ownerId', '=', id).returning('key').execute();
-  for (const { key } of files) await unit.fileStore.remove(key);
+  await removeFiles(unit, 'ownerId', '=', id);
   return presentUser(erased);
 }

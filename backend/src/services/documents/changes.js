@@ -7,7 +7,7 @@ import { lockActiveCaller } from '../accounts/users.js';
 import { writeAudit } from '../audit.js';
 import { refreshStanding } from '../drivers/standing.js';
 import { getOwnVehicle } from '../drivers/vehicles.js';
-import { storeImage } from '../files.js';
+import { keepImage } from '../files.js';
 import { changeStatus, writeDocumentEvent } from './records.js';
 import { describeDocument } from './wallet.js';
 
@@ -45,7 +45,7 @@ export async function addImages(unit, { id, files }) {
     throw problem('too_many_images');
 
   const fileKeys = [...document.fileKeys];
-  for (const image of files) fileKeys.push(await storeImage(unit, image));
+  for (const image of files) fileKeys.push(await keepImage(unit, image));
   if (!document.fileKeys.length) {
     await insertRow(unit.db, 'reviewItems', {
       id,

@@ -4,7 +4,7 @@ import { problem } from '../../utils/errors.js';
 import { insertRow, pick, updateRow } from '../../utils/rows.js';
 import { applyProfileChanges } from '../accounts/profile.js';
 import { lockActiveCaller, updateUser } from '../accounts/users.js';
-import { storeImage } from '../files.js';
+import { keepImage } from '../files.js';
 
 const NO_FIELDS = { legalName: null, dateOfBirth: null, countryCode: null };
 
@@ -59,8 +59,8 @@ export async function submitIdentity(unit, { idImage, selfie, ...fields }) {
     userId: user.id,
     status: 'pending',
     sealedFields: unit.vault.seal(JSON.stringify(fields)),
-    idImageKey: await storeImage(unit, idImage[0]),
-    selfieKey: await storeImage(unit, selfie[0]),
+    idImageKey: await keepImage(unit, idImage[0]),
+    selfieKey: await keepImage(unit, selfie[0]),
     createdAt: now,
   });
   await recordVerification(unit, {
