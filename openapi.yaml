@@ -1,7 +1,7 @@
 openapi: 3.1.0
 info:
   title: Driver Verification Ride API
-  version: 0.1.0
+  version: 0.2.0
   description: |
     Send `Authorization: Bearer TOKEN`, with the token from `/auth/verify`. Bodies are JSON, and
     unknown fields are dropped. Money is a decimal string, and a date is `YYYY-MM-DD`.
@@ -20,7 +20,10 @@ info:
     | 413 | Over 100 KB of JSON, or an image over 10 MB or 60 megapixels |
     | 415 | Not JSON, or an image that is not JPEG or PNG by content |
     | 429 | Rate limited; see `Retry-After` |
-    | 503 | The sign-in code could not be sent |
+    | 503 | Something that the server depends on is down; try again |
+
+    Any route can answer 503 with `database_unavailable`, and one that stores or opens an image
+    with `storage_unavailable`. `/auth/code` answers `code_not_sent` when its sender fails.
 
     An account that is suspended or has asked for deletion loses its staff rights and gets 403 on
     writes, except for signing out, asking for deletion, and seeing through a ride in progress

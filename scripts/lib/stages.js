@@ -10,6 +10,9 @@ import { prepareToServe } from './setUp.js';
 // These never read TEST_DATABASE_URL, so a second run would only repeat them.
 const WITHOUT_DATABASE = /(demo|partner)\.test\.js$/;
 
+// These start their own databases, and are a stage of their own.
+const FAULT_TESTS = path.join('backend', 'test', 'faults');
+
 const readReport = (file) => (existsSync(file) ? readFileSync(file, 'utf8') : '{}');
 
 const testsIn = (folder) =>
@@ -17,6 +20,8 @@ const testsIn = (folder) =>
     .filter((name) => name.endsWith('.test.js'))
     .map((name) => path.join(folder, name))
     .sort();
+
+const usualTestsIn = (folder) => testsIn(folder).filter((file) => !file.startsWith(FAULT_TESTS));
 
 async function runNodeTests(files, reportFile, env) {
   const passed = await run(
@@ -43,7 +48,7 @@ export const STAGES = {
   },
 
   server: (reportFile) =>
-    runNodeTests(['common', 'backend', 'scripts'].flatMap(testsIn), reportFile),
+    runNodeTests(['common', 'backend', 'scripts'].flatMap(usualTestsIn), reportFile),
 
   async app(reportFile) {
     const report = ['--json', `--outputFile=${reportFile}`];
@@ -64,8 +69,13 @@ export const STAGES = {
   async postgres(reportFile) {
     if (!findPostgres()) return { missing: 'found no PostgreSQL' };
     const { url, stop } = await startScratchPostgres();
-    const files = testsIn('backend/test').filter((file) => !WITHOUT_DATABASE.test(file));
+    const files = usualTestsIn('backend/test').filter((file) => !WITHOUT_DATABASE.test(file));
     return runNodeTests(files, reportFile, { TEST_DATABASE_URL: url }).finally(stop);
+  },
+
+  async faults(reportFile) {
+    if (!findPostgres()) return { missing: 'found no PostgreSQL' };
+    return runNodeTests(testsIn(FAULT_TESTS), reportFile);
   },
 
   async bundles() {
