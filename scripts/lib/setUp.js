@@ -1,6 +1,6 @@
 // Set-up talks on standard error only, because standard output belongs to the command.
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import { EXPO_ENV, fail, inRoot, npm, ROOT } from './processes.js';
+import { EXPO_ENV, fail, inRoot, npm, readManifest, ROOT } from './processes.js';
 import { isInstalled, webFingerprint } from './staleness.js';
 
 const FINGERPRINT_FILE = inRoot('frontend', 'dist', '.fingerprint');
@@ -12,8 +12,7 @@ const IS_PACKED = !existsSync(inRoot('frontend', 'package.json'));
 const INSTALL_FLAGS = ['--include=dev', '--include=optional', '--no-dry-run', '--loglevel=error'];
 
 function requireSupportedNode() {
-  const { engines } = JSON.parse(readFileSync(inRoot('package.json'), 'utf8'));
-  const oldest = engines.node.replace('>=', '');
+  const oldest = readManifest().engines.node.replace('>=', '');
   if (process.versions.node.localeCompare(oldest, 'en', { numeric: true }) < 0) {
     fail(`This needs Node.js ${oldest} or newer, and found ${process.versions.node}.`);
   }

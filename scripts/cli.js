@@ -1,0 +1,33 @@
+#!/usr/bin/env node
+import { become, fail, readManifest } from './lib/processes.js';
+
+const { name, version } = readManifest();
+
+const COMMANDS = {
+  serve: { script: 'start', does: 'Serve the API and the web app. This is the default.' },
+  demo: { script: 'demo', does: 'Serve a throwaway copy with sample people.' },
+  'places:import': {
+    script: 'importPlaces',
+    takes: 'FILE.osm.pbf...',
+    does: 'Add OpenStreetMap extracts to place search.',
+  },
+};
+
+const row = (typed, does) => `  ${typed.padEnd(32)}${does}`;
+
+const HELP = [
+  `Usage: ${name} [COMMAND]\n`,
+  ...Object.entries(COMMANDS).map(([word, { takes = '', does }]) => row(`${word} ${takes}`, does)),
+  row('--help, --version', 'Print this help, or the version.'),
+  '\nSettings come from the environment, then from .env in this folder.',
+].join('\n');
+
+const typed = process.argv.slice(2);
+const [word = 'serve', ...rest] = typed;
+const hasFlag = (...spellings) => spellings.some((flag) => typed.includes(flag));
+
+if (hasFlag('--help', '-h') || word === 'help') console.log(HELP);
+else if (hasFlag('--version', '-v')) console.log(version);
+else if (!Object.hasOwn(COMMANDS, word)) fail(`There is no command "${word}".\n\n${HELP}`);
+else if (rest.length && !COMMANDS[word].takes) fail(`${word} takes no "${rest[0]}".\n\n${HELP}`);
+else await become(`scripts/${COMMANDS[word].script}.js`, rest);

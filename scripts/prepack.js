@@ -1,3 +1,0 @@
-import { buildWebApp } from './lib/setUp.js';
-
-await buildWebApp();
