@@ -79,7 +79,8 @@ paths:
       summary: Send a sign-in code
       description:
         Six digits, good for 10 minutes, 5 tries and one use. The reply never shows whether an
-        account exists.
+        account exists. A kind of contact that the server has no sender for is 400, with
+        `channel_unavailable`. A 503 uses up no allowance.
       security: []
       requestBody: { $ref: '#/components/requestBodies/Contact' }
       responses:
@@ -2370,6 +2371,7 @@ components:
         sent:
           description: 'False when the code could not be sent: share it another way.'
           type: boolean
+        notSentReason: { description: Fit to show., type: [string, 'null'] }
     RosterRow:
       $ref: '#/components/schemas/MemberFields'
       unevaluatedProperties: false

@@ -1,115 +1,175 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
-import http from 'node:http';
-import net from 'node:net';
-import { createInterface } from 'node:readline';
-import { json } from 'node:stream/consumers';
-import { after, test } from 'node:test';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { CODE_TRIES, CODES_PER_CONTACT } from '#common/limits.js';
 import { createCodeSender } from '../src/adapters/codeSender.js';
-import { assertHas, refused, useService } from './support/suite.js';
+import { postJson } from '../src/adapters/postJson.js';
+import { asLogged, SMTP_LOGIN, startMailServer, startSmsGateway } from './support/senders.js';
+import { assertHas, fieldOf, refused, useService } from './support/suite.js';
 
-async function listen(server) {
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  after(() => void server.close());
-  return `127.0.0.1:${server.address().port}`;
-}
-
-const gateway = { status: 200, calls: [] };
-const gatewayHost = await listen(
-  http.createServer(async (req, res) => {
-    gateway.calls.push({ authorization: req.headers.authorization, ...(await json(req)) });
-    res.writeHead(gateway.status, { connection: 'close' }).end();
-  }),
-);
-
-const mail = [];
-const mailHost = await listen(
-  net.createServer((socket) => {
-    let inBody = false;
-    socket.write('220 ready\r\n');
-    createInterface(socket).on('line', (line) => {
-      mail.push(line);
-      if (inBody && line !== '.') return;
-      inBody = line === 'DATA';
-      socket.write(`${{ DATA: 354, STARTTLS: 502 }[line] ?? 250} noted\r\n`);
-    });
-  }),
-);
+const mail = await startMailServer();
+const sms = await startSmsGateway();
+const login = Object.values(SMTP_LOGIN).map(encodeURIComponent).join(':');
+const smtpUrl = `smtp://${login}@${mail.host}?tls.rejectUnauthorized=false`;
 
 const { service, people, takeErrors } = await useService({
-  overrides: { codeSender: undefined, pushSender: undefined },
+  overrides: { codeSender: undefined },
   env: {
-    SMTP_URL: `smtp://${mailHost}`,
-    MAIL_FROM: 'rides@example.com',
-    SMS_URL: `http://rides:p%40ss@${gatewayHost}/sms`,
-    PUSH_GATEWAY_URL: `http://${gatewayHost}/api/push`,
-    IOS_BUNDLE_ID: 'com.example.rides',
+    SMTP_URL: smtpUrl,
+    MAIL_FROM: 'Sample Rides <rides@example.com>',
+    SMS_URL: `http://rides:p%40ss@${sms.host}/sms?account=7`,
+    PUBLIC_URL: 'https://rides.example.com',
   },
 });
-service.lastCodeFor = () =>
-  mail
-    .join('\n')
-    .match(/\d{6}(?= is your)/g)
-    .at(-1);
+const lastTo = (contact) => [...mail.inbox, ...sms.sent].findLast(({ to }) => `${to}` === contact);
+service.lastCodeFor = (contact) => lastTo(contact).text.slice(0, 6);
 
-async function deliver() {
-  gateway.calls.length = 0;
-  await service.runJob('pushes');
-  return gateway.calls.flatMap(({ notifications }) => notifications);
+let numbersUsed = 0;
+const newAddress = () => `${randomUUID()}@example.com`;
+const newNumber = () => `+44740012${String(numbersUsed++).padStart(4, '0')}`;
+const ask = (contact) => people.stranger.call('POST', '/auth/code', { contact });
+const verify = (contact, code) => people.stranger.call('POST', '/auth/verify', { contact, code });
+
+const productionSender = (settings) =>
+  createCodeSender({ production: true, mailFrom: 'rides@example.com', ...settings });
+const sendThrough = (url) =>
+  productionSender({ smtpUrl: url }).send(newAddress(), { subject: 'Code', text: '1' });
+
+function assertLoggedWithout(secret, cause) {
+  const logged = asLogged(takeErrors());
+  assert.match(logged, cause);
+  assert.ok(!logged.includes(secret), logged);
 }
 
-test('a code goes by SMTP to an address, and through the SMS gateway to a number', async () => {
-  await people.signIn('sam@example.com');
-  assert.ok(mail.includes('RCPT TO:<sam@example.com>'));
-
-  const contact = '+447400123456';
-  await people.stranger.post('/auth/code', { contact });
-  const sms = gateway.calls.at(-1);
-  assertHas(sms, { to: contact, authorization: `Basic ${btoa('rides:p@ss')}` });
-  await people.stranger.post('/auth/verify', { contact, code: sms.text.slice(0, 6) });
-
-  gateway.status = 500;
-  await refused(people.stranger.call('POST', '/auth/code', { contact }), 503);
-  gateway.status = 200;
-  assert.doesNotMatch(JSON.stringify(takeErrors()), /7400/);
+test('a code goes by SMTP, after STARTTLS and a login', async () => {
+  const { contact } = await people.signIn("o'neill+rides@example.com");
+  assertHas(lastTo(contact), { from: 'rides@example.com', secure: true });
+  assert.match(lastTo(contact).head, /^Subject: Sign-in code$/m);
 });
 
-test('in production a code is neither printed nor mailed unencrypted', async () => {
-  const sender = createCodeSender({ ...service.parts.settings, smsUrl: null, production: true });
-  assert.deepEqual([sender.printsCodes, sender.canReach('+447400123456')], [false, false]);
-  await assert.rejects(sender.send('sam@example.com', { subject: 'Code', text: '1' }), /STARTTLS/);
+test('a code goes through the SMS gateway, signed with the login in its address', async () => {
+  const { contact } = await people.signIn(newNumber());
+  assertHas(lastTo(contact), { url: '/sms?account=7', auth: `Basic ${btoa('rides:p@ss')}` });
 });
 
-test("a push reaches each device once in Gorush's format, and waits out a failure", async () => {
-  const person = await people.passenger();
-  await person.post('/devices', { token: 'iphone', platform: 'ios' });
-  await person.post('/devices', { token: 'pixel', platform: 'android' });
-  const { id } = await people.addDocument(person);
-  gateway.status = 500;
-  await deliver();
-  gateway.status = 200;
-  assert.equal(takeErrors().length, 1);
+test('in production, mail needs encryption, a trusted certificate and the right login', async () => {
+  const plain = await startMailServer({ disabledCommands: ['STARTTLS', 'AUTH'] });
+  const sent = mail.inbox.length;
+  await assert.rejects(sendThrough(`smtp://${plain.host}`), /STARTTLS/);
+  await assert.rejects(sendThrough(`smtp://${login}@${mail.host}`), /CERT/);
+  await assert.rejects(sendThrough(smtpUrl.replace(login, 'rides:wrong')), /EAUTH/);
+  assert.deepEqual([plain.inbox.length, mail.inbox.length], [0, sent]);
 
-  const [ios, android] = (await deliver()).sort((one, other) => one.platform - other.platform);
-  const text = { title: 'Licence approved', message: 'Checked against the photos.' };
-  assertHas(ios, { ...text, tokens: ['iphone'], platform: 1, topic: 'com.example.rides' });
-  assertHas(android, { ...text, tokens: ['pixel'], platform: 2, topic: undefined });
-  assertHas(android.data, { kind: 'document_decision', documentId: id });
-  assert.deepEqual(await deliver(), []);
+  const wrapped = await startMailServer({ secure: true });
+  await sendThrough(smtpUrl.replace('smtp:', 'smtps:').replace(mail.host, wrapped.host));
+  await sendThrough(`smtp://${plain.host}?requireTLS=false`);
+  assert.deepEqual(fieldOf([...wrapped.inbox, ...plain.inbox], 'secure'), [true, false]);
 });
 
-test("field case: B, on the phone that A used, gets none of A's pushes", async () => {
-  const [first, second] = [await people.passenger(), await people.passenger()];
-  const phone = { token: 'shared', platform: 'ios' };
-  await first.post('/devices', phone);
-  await people.addDocument(first);
-  await second.post('/devices', phone);
-  await people.addDocument(first);
-  assert.deepEqual(await deliver(), []);
+test("a fleet's name stays text in an invite", async () => {
+  const owner = await people.operator();
+  owner.fleet = await owner.post('/fleets', { name: '.Żółć <b>\r\nBcc: x@example.com\r\n.\r\n' });
+  for (const contact of [newAddress(), newNumber()]) {
+    const { inviteCode, sent, notSentReason } = await people.invite(owner, { contact });
+    assert.deepEqual([sent, notSentReason], [true, null]);
+    const { text, head = '' } = lastTo(contact);
+    assert.ok(text.startsWith(`${owner.fleet.name} invites you`), text);
+    assert.ok(text.endsWith(`https://rides.example.com/join/${inviteCode}`), text);
+    assert.doesNotMatch(head, /bcc|html/i);
+  }
+});
 
-  await people.addDocument(second);
-  assert.equal((await deliver()).length, 1);
-  await people.addDocument(second);
-  await second.post('/auth/sign-out');
-  assert.deepEqual(await deliver(), []);
+test('a kind of contact with no sender is told so, on signing in and on inviting', async (t) => {
+  const owner = await people.operator();
+  const reach = t.mock.method(service.parts.codeSender, 'canReach');
+  for (const [settings, contact, advice] of [
+    [{ smtpUrl }, newNumber(), /cannot send text messages\. Use an e-mail address/],
+    [{ smsUrl: `http://${sms.host}` }, newAddress(), /cannot send e-mail\. Use a phone number/],
+  ]) {
+    const { canReach, printsCodes } = productionSender(settings);
+    assert.equal(printsCodes, false);
+    reach.mock.mockImplementation(canReach);
+    const { fields } = await refused(ask(contact), 400, 'channel_unavailable');
+    assert.match(fields.contact, advice);
+    assertHas(await people.invite(owner, { contact }), {
+      sent: false,
+      notSentReason: fields.contact,
+    });
+  }
+});
+
+for (const [name, sender, newContact] of [
+  ['mail server', mail, newAddress],
+  ['SMS gateway', sms, newNumber],
+]) {
+  test(`a dead ${name} gives 503, and costs no allowance and no earlier code`, async () => {
+    const contact = newContact();
+    await ask(contact);
+    await sender.whileDown(async () => {
+      for (let asked = 0; asked <= CODES_PER_CONTACT.count; asked++) {
+        await refused(ask(contact), 503, 'code_not_sent');
+      }
+    });
+    assertLoggedWithout(contact, /ECONNREFUSED/);
+    assert.equal((await verify(contact, service.lastCodeFor(contact))).status, 200);
+    await people.signIn(contact);
+  });
+
+  test(`an invite outlives a dead ${name}, and a repeat says the same`, async () => {
+    const owner = await people.operator();
+    const driver = await people.passenger({ contact: newContact() });
+    const { contact } = driver;
+    const invite = (key) =>
+      owner.post(`/fleets/${owner.fleet.id}/invites`, { contact }, { 'idempotency-key': key });
+
+    const sent = await invite('first');
+    assert.deepEqual(await invite('first'), { ...sent, sent: true });
+    const unsent = await sender.whileDown(() => invite('second'));
+    assert.deepEqual(await invite('second'), { ...unsent, sent: false });
+    assert.match(unsent.notSentReason, /could not be sent/);
+    assertLoggedWithout(unsent.inviteCode, /ECONNREFUSED/);
+    await driver.post('/fleet-invites/accept', { inviteCode: unsent.inviteCode });
+  });
+}
+
+test('a failed send gives no fresh tries at a code', async () => {
+  const contact = newAddress();
+  await ask(contact);
+  for (let tried = 0; tried < CODE_TRIES; tried++) await refused(verify(contact, 'wrong'), 401);
+  const storedCodes = () => service.sql('select * from sign_in_codes order by contact_hash');
+  const before = await storedCodes();
+  await mail.whileDown(() => refused(ask(contact), 503));
+  takeErrors();
+  assert.deepEqual(await storedCodes(), before);
+  await refused(verify(contact, service.lastCodeFor(contact)), 401);
+});
+
+test('a refused recipient is told to check it; other refusals are 503; neither is quoted', async (t) => {
+  t.after(() => [(mail.refusal = null), (sms.status = 200)]);
+  for (const [refusal, status] of [
+    [[550, '5.1.1 No such user'], 400],
+    [[550, '5.7.1 Relaying denied'], 503],
+    [[451, '4.3.0 Try later'], 503],
+  ]) {
+    const contact = newAddress();
+    mail.refusal = refusal;
+    await refused(ask(contact), status, status === 400 ? /Check it/ : /Try again/);
+    assertLoggedWithout(contact, new RegExp(`RCPT TO, ${refusal[0]}`));
+  }
+  for (const [answer, status] of Object.entries({ 422: 400, 302: 503, 401: 503, 500: 503 })) {
+    const contact = newNumber();
+    sms.status = Number(answer);
+    await refused(ask(contact), status);
+    assertLoggedWithout(contact, new RegExp(`answered ${answer}`));
+  }
+});
+
+test('a sender that hangs is given up on', async () => {
+  const hang = (socket) => socket.resume();
+  const impatient = `${smtpUrl}&greetingTimeout=50`;
+  await mail.whileDown(() => assert.rejects(sendThrough(impatient), /ETIMEDOUT/), hang);
+
+  const gateway = { name: 'It', url: `http://${sms.host}`, timeoutMs: 50, askFirst: true };
+  const failure = { message: /timed out/, maybeSent: false };
+  await sms.whileDown(() => assert.rejects(postJson(gateway, {}), failure), hang);
 });

@@ -1,34 +1,64 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import nodemailer from 'nodemailer';
 import { isEmail } from '#common/contact.js';
 import { postJson } from './postJson.js';
+import { SendFailure } from './sendFailure.js';
 
-// Someone is waiting for the reply, and nodemailer's own limits run to minutes.
-const SMTP_TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 20_000 };
+// Someone is waiting, and the app gives up after 15 seconds.
+const TIMEOUT_MS = 10_000;
+
+const NO_SUCH_MAILBOX = [501, 550, 551, 553];
+const BAD_NUMBER = [400, 422];
+
+function mailFailure({ code, originalCode, command, response, responseCode }) {
+  // A status of 5.7.x is a policy, such as no relaying, which is not the recipient's fault.
+  const badRecipient =
+    command === 'RCPT TO' && NO_SUCH_MAILBOX.includes(responseCode) && !/ 5\.7\./.test(response);
+  const facts = [code, originalCode, command, responseCode].filter(Boolean).join(', ');
+  return new SendFailure(`The mail server took no message (${facts}).`, { badRecipient });
+}
 
 /** In production, mail is never sent unencrypted unless the address says `?requireTLS=false`. */
 function mailChannel({ smtpUrl, mailFrom, production }) {
   const url = new URL(smtpUrl);
   url.search = new URLSearchParams({
-    ...SMTP_TIMEOUTS,
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS,
     requireTLS: production,
     ...Object.fromEntries(url.searchParams),
   });
-  const transport = nodemailer.createTransport(url.href);
+  const transport = nodemailer.createTransport(url.href, {
+    from: mailFrom,
+    headers: { 'Auto-Submitted': 'auto-generated' },
+  });
+  // Nodemailer's own limits apply to each step, and can add up.
+  const deadline = () =>
+    delay(TIMEOUT_MS, null, { ref: false }).then(() => Promise.reject({ code: 'ETIMEDOUT' }));
+
   return (to, { subject, text }) =>
-    transport.sendMail({ from: mailFrom, to: { address: to }, subject, text });
+    Promise.race([transport.sendMail({ to: { address: to }, subject, text }), deadline()]).catch(
+      (error) => Promise.reject(mailFailure(error)),
+    );
 }
 
-const smsChannel =
-  ({ smsUrl }) =>
-  (to, { text }) =>
-    postJson(smsUrl, { to, text });
+function smsChannel({ smsUrl }) {
+  const gateway = { name: 'The SMS gateway', url: smsUrl, timeoutMs: TIMEOUT_MS };
+  return async (to, { text }) => {
+    const { status } = await postJson(gateway, { to, text });
+    if (status < 300) return;
+    throw new SendFailure(`${gateway.name} answered ${status}.`, {
+      badRecipient: BAD_NUMBER.includes(status),
+    });
+  };
+}
 
 const terminalChannel = async (to, { subject, code }) =>
   console.log(`${subject} for ${to}: ${code}`);
 
 /**
- * Sends sign-in and invite codes as `{subject, text, code}`. Outside production, a channel that
- * is not set up prints to the terminal; in production a code is never written to a log.
+ * Sends sign-in and invite codes as `{subject, text, code}`, or throws a SendFailure. Outside
+ * production, a channel that is not set up prints to the terminal.
  */
 export function createCodeSender(settings) {
   const local = settings.production ? null : terminalChannel;

@@ -1,19 +1,37 @@
-const TIMEOUT_MS = 10_000;
+import http from 'node:http';
+import https from 'node:https';
+import { text } from 'node:stream/consumers';
+import { SendFailure } from './sendFailure.js';
 
-/** Posts to one of the operator's own gateways. A user and password in `address` sign the call. */
-export async function postJson(address, body) {
-  const { origin, pathname, search, username, password } = new URL(address);
-  const credentials = Buffer.from(decodeURIComponent(`${username}:${password}`)).toString('base64');
-  const response = await fetch(origin + pathname + search, {
+/**
+ * Posts to one of the operator's own gateways, and gives the reply's `status` and `body`.
+ * A user and password in `url` sign the call. With `askFirst`, the body is held back until the
+ * gateway asks for it, so that one which is down or hung has certainly not received it.
+ */
+export function postJson({ name, url, timeoutMs, askFirst = false }, content) {
+  const payload = JSON.stringify(content);
+  const signal = AbortSignal.timeout(timeoutMs);
+  const request = (url.startsWith('https:') ? https : http).request(url, {
     method: 'POST',
     headers: {
       'content-type': 'application/json',
-      ...(username && { authorization: `Basic ${credentials}` }),
+      'content-length': Buffer.byteLength(payload),
+      ...(askFirst && { expect: '100-continue' }),
     },
-    body: JSON.stringify(body),
-    redirect: 'error',
-    signal: AbortSignal.timeout(TIMEOUT_MS),
+    // A connection that was kept open may have died since.
+    agent: false,
+    signal,
   });
-  await response.body?.cancel();
-  if (!response.ok) throw new Error(`The gateway answered ${response.status}`);
+  if (askFirst) request.once('continue', () => request.end(payload));
+  else request.end(payload);
+
+  return new Promise((resolve, reject) => request.on('response', resolve).on('error', reject))
+    .then(async (response) => ({ status: response.statusCode, body: await text(response) }))
+    .catch(({ code }) => {
+      const why = signal.aborted ? 'timed out' : code;
+      throw new SendFailure(`${name} gave no answer (${why}).`, {
+        maybeSent: request.writableEnded,
+      });
+    })
+    .finally(() => request.destroy());
 }

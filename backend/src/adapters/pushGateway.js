@@ -1,25 +1,76 @@
 import { postJson } from './postJson.js';
+import { SendFailure } from './sendFailure.js';
 
 const PLATFORMS = { ios: 1, android: 2 };
+const TIMEOUT_MS = 20_000;
+const PROXY_TIMEOUT = 504;
+
+// Gorush passes on Apple's reason and Google's message. BadDeviceToken, DeviceTokenNotForTopic
+// and "SenderId mismatch" are left out: a wrongly set-up relay gets those for every good token.
+const DEAD_TOKEN = {
+  ios: /^(Unregistered|ExpiredToken)$/,
+  android:
+    /^(NotRegistered|InvalidRegistration|Requested entity was not found|The registration token is not a valid FCM registration token)\.?$/,
+};
+
+/** A network error quotes the address that it called, and Apple's has the token in it. */
+const loggable = (error, { token }) =>
+  /^[a-z .]{1,80}$/i.test(error) && !error.includes(token) ? error : "See the relay's own log";
+
+/** Gorush hides part of each token in its `logs`, so entries are matched by `notif_id`. */
+function readFailures(body, pushes) {
+  let logs;
+  try {
+    logs = [...JSON.parse(body).logs];
+  } catch {
+    return [];
+  }
+  return logs.flatMap(({ type, notif_id: id, error }) => {
+    const push = type === 'failed-push' && pushes.find(({ seq }) => String(seq) === id);
+    if (!push) return [];
+    return { push, reason: loggable(error, push), dead: DEAD_TOKEN[push.platform].test(error) };
+  });
+}
 
 /** Hands queued pushes to the operator's own Gorush server, or is null when there is none. */
 export function createPushGateway({ pushGatewayUrl, iosBundleId }) {
   if (!pushGatewayUrl) return null;
+  const relay = {
+    name: 'The push relay',
+    url: pushGatewayUrl,
+    timeoutMs: TIMEOUT_MS,
+    askFirst: true,
+  };
 
-  const toNotification = ({ token, platform, title, body, data }) => ({
+  // To Android, a `topic` would mean a broadcast.
+  const toNotification = ({ seq, token, platform, title, body, data }) => ({
+    notif_id: String(seq),
     tokens: [token],
     platform: PLATFORMS[platform],
     priority: 'high',
     title,
     message: body,
     data,
-    ...(platform === 'ios' && { topic: iosBundleId, sound: 'default' }),
+    ...(platform === 'ios'
+      ? { topic: iosBundleId, push_type: 'alert', sound: 'default' }
+      : { android: { notification: { channel_id: 'default' } } }),
   });
 
   return {
+    /** Gorush's default `max_notification`. */
+    batchSize: 100,
+
+    /** Gives `{push, reason, dead}` for each that Apple or Google refused, or throws a SendFailure. */
     async deliver(pushes) {
-      const notifications = pushes.filter((push) => PLATFORMS[push.platform]).map(toNotification);
-      if (notifications.length) await postJson(pushGatewayUrl, { notifications });
+      const toPhones = pushes.filter((push) => PLATFORMS[push.platform]);
+      if (!toPhones.length) return [];
+      const { status, body } = await postJson(relay, {
+        notifications: toPhones.map(toNotification),
+      });
+      if (status < 300) return readFailures(body, toPhones);
+      throw new SendFailure(`${relay.name} answered ${status}.`, {
+        maybeSent: status === PROXY_TIMEOUT,
+      });
     },
   };
 }

@@ -1,7 +1,4 @@
-import { insertRow, pick } from '../utils/rows.js';
-import { transactEach } from './unit.js';
-
-const BATCH_SIZE = 100;
+import { sql } from 'kysely';
 
 /** A phone belongs to whoever registered it last, and loses what was queued for anyone else. */
 export async function registerDevice({ db, user, now }, { token, platform }) {
@@ -18,26 +15,54 @@ export async function registerDevice({ db, user, now }, { token, platform }) {
     .execute();
 }
 
-/** Hands a batch to the gateway. It leaves the queue first, so no two servers send it. */
-export async function deliverPushes(parts) {
-  if (!parts.pushGateway) return;
-  const oldest = parts.db.selectFrom('pushQueue').select('seq').orderBy('seq').limit(BATCH_SIZE);
-  const batch = await parts.db
-    .deleteFrom('pushQueue')
-    .using('devices')
-    .whereRef('devices.id', '=', 'deviceId')
-    .where('seq', 'in', oldest)
-    .returningAll('pushQueue')
-    .returning(['token', 'platform'])
-    .execute();
-  if (!batch.length) return;
+async function takeBatch({ db, pushGateway }) {
+  const { rows } = await sql`
+    update push_queue set taken = true from devices
+    where devices.id = device_id and seq = any(array(
+      select seq from push_queue where not taken
+      order by seq limit ${pushGateway.batchSize} for update skip locked))
+    returning push_queue.*, token, platform`.execute(db);
+  return rows.sort((one, other) => one.seq - other.seq);
+}
 
-  try {
-    await parts.pushGateway.deliver(batch.sort((one, other) => one.seq - other.seq));
-  } catch (err) {
-    parts.logger.error({ err }, 'The push gateway failed; its batch is queued again');
-    await transactEach(parts, batch, ({ db }, push) =>
-      insertRow(db, 'pushQueue', pick(push, ['deviceId', 'title', 'body', 'data', 'createdAt'])),
+async function actOnFailures({ db, logger }, failures) {
+  const deadIds = failures.filter(({ dead }) => dead).map(({ push }) => push.deviceId);
+  if (deadIds.length) await db.deleteFrom('devices').where('id', 'in', deadIds).execute();
+
+  const others = failures.filter(({ dead }) => !dead);
+  if (!others.length) return;
+  const reasons = [...new Set(others.map(({ push, reason }) => `${push.platform}: ${reason}`))];
+  logger.error({ count: others.length, reasons }, 'Apple or Google refused some pushes');
+}
+
+/** Whether the relay took the batch. It is queued again only if it certainly did not. */
+async function sendBatch(parts, batch) {
+  const { db, logger, pushGateway } = parts;
+  const inBatch = (eb) =>
+    eb(
+      'seq',
+      'in',
+      batch.map(({ seq }) => seq),
     );
+  let failures;
+  try {
+    failures = await pushGateway.deliver(batch);
+  } catch (err) {
+    const fate = err.maybeSent ? 'may have gone out, so they are not repeated' : 'stay queued';
+    logger.error({ err, count: batch.length }, `The push relay failed. Its pushes ${fate}`);
+    if (!err.maybeSent)
+      await db.updateTable('pushQueue').set({ taken: false }).where(inBatch).execute();
+    return false;
+  }
+  await db.deleteFrom('pushQueue').where(inBatch).execute();
+  await actOnFailures(parts, failures);
+  return true;
+}
+
+/** Drains the queue. No push goes twice, and one that is missed is still in its owner's inbox. */
+export async function deliverPushes(parts, stopping) {
+  while (parts.pushGateway && !stopping.aborted) {
+    const batch = await takeBatch(parts);
+    if (!batch.length || !(await sendBatch(parts, batch))) return;
   }
 }

@@ -25,6 +25,19 @@ function invitation({ publicUrl }, fleet, code) {
   return { subject: 'Fleet invite code', text, code };
 }
 
+/** Puts the outcome in the reply, and in the copy of it that answers a repeated request. */
+async function sendInvite(unit, fleet, reply) {
+  const stored = JSON.stringify(reply);
+  const message = invitation(unit.settings, fleet, reply.inviteCode);
+  const failure = await deliverCode(unit, reply.contact, message);
+  Object.assign(reply, { sent: !failure, notSentReason: failure?.message ?? null });
+  await unit.pool.query('update stored_replies set reply = $1 where user_id = $2 and reply = $3', [
+    JSON.stringify(reply),
+    unit.user.id,
+    stored,
+  ]);
+}
+
 async function revokeOpenInvites(unit, match) {
   const revoked = await unit.db
     .updateTable('fleetMembers')
@@ -39,7 +52,7 @@ async function revokeOpenInvites(unit, match) {
 
 /** A new invite replaces any open one to the same contact. */
 export async function inviteDriver(unit, { id, contact }) {
-  const { db, now, codeSender } = unit;
+  const { db, now } = unit;
   const fleet = await getOwnFleet(unit, id);
   requireVerified(await lockActiveCaller(unit));
   const sameContact = { fleetId: id, contact };
@@ -63,10 +76,8 @@ export async function inviteDriver(unit, { id, contact }) {
     invitedAt: now,
   });
   await auditMember(unit, { action: 'fleet_invite' }, invite);
-  const reply = { ...presentMember(invite), sent: codeSender.canReach(contact) };
-  unit.afterCommit(async () => {
-    reply.sent &&= await deliverCode(unit, contact, invitation(unit.settings, fleet, inviteCode));
-  });
+  const reply = { ...presentMember(invite), sent: false, notSentReason: null };
+  unit.afterCommit(() => sendInvite(unit, fleet, reply));
   return reply;
 }
 

@@ -1,0 +1,139 @@
+import assert from 'node:assert/strict';
+import { afterEach, test } from 'node:test';
+import { deliverPushes } from '../src/services/pushes.js';
+import { asLogged, startPushRelay } from './support/senders.js';
+import { assertHas, fieldOf, useService } from './support/suite.js';
+
+const relay = await startPushRelay();
+afterEach(() => void Object.assign(relay, { errors: {}, answer: null }));
+
+const { service, people, takeErrors } = await useService({
+  overrides: { pushSender: undefined },
+  env: { PUSH_GATEWAY_URL: `http://${relay.host}/api/push`, IOS_BUNDLE_ID: 'com.example.rides' },
+});
+
+async function deliver() {
+  await service.runJob('pushes');
+  return relay.received.splice(0);
+}
+
+/** As a process of its own would: with no regard for this one's jobs. */
+const deliverElsewhere = () => deliverPushes(service.parts, new AbortController().signal);
+
+async function personWith(phones) {
+  const person = await people.passenger();
+  for (const [token, platform] of Object.entries(phones)) {
+    await person.post('/devices', { token, platform });
+  }
+  return person;
+}
+
+async function queue(person, count = 1) {
+  const titles = Array.from({ length: count }, (_, at) => `Push ${String(at).padStart(3, '0')}`);
+  for (const title of titles) await service.parts.pushSender.send(person.id, title, 'Hello');
+  return titles;
+}
+
+test("a push reaches each phone once, in Gorush's format", async () => {
+  const person = await personWith({ iphone: 'ios', pixel: 'android', laptop: 'web' });
+  const { id } = await people.addDocument(person);
+
+  const [ios, android] = (await deliver()).sort((one, other) => one.platform - other.platform);
+  const text = { title: 'Licence approved', message: 'Checked against the photos.' };
+  assertHas(ios, { ...text, tokens: ['iphone'], platform: 1, topic: 'com.example.rides' });
+  assertHas(android, { ...text, tokens: ['pixel'], platform: 2, topic: undefined });
+  assertHas(android.data, { kind: 'document_decision', documentId: id });
+  assert.deepEqual(await service.sql('select from push_queue'), []);
+});
+
+test('a backlog waits out a relay that is down, then drains in order', async () => {
+  const titles = await queue(await personWith({ backlog: 'ios' }), 250);
+  await relay.whileDown(deliver);
+  await relay.whileDown(deliver, (socket) => socket.destroy());
+  relay.answer = (res) => res.writeHead(502).end();
+  await deliver();
+  relay.answer = null;
+
+  const logged = takeErrors();
+  assert.equal(logged.filter(({ message }) => /stay queued/.test(message)).length, 3);
+  assert.doesNotMatch(asLogged(logged), /backlog|Hello/);
+  assert.deepEqual(fieldOf(await deliver(), 'title'), titles);
+});
+
+test('servers that share a database send each push once', async () => {
+  const titles = await queue(await personWith({ shared: 'android' }), 350);
+  await Promise.all([deliverElsewhere(), deliverElsewhere(), deliverElsewhere()]);
+  assert.deepEqual(fieldOf(await deliver(), 'title').sort(), titles);
+});
+
+test('a batch that may have gone out is never repeated', async () => {
+  const person = await personWith({ unsure: 'ios' });
+  for (const answer of [(res) => res.destroy(), (res) => res.writeHead(504).end()]) {
+    await queue(person);
+    relay.answer = answer;
+    assert.equal((await deliver()).length, 1);
+    assert.match(takeErrors()[0].message, /not repeated/);
+    assert.deepEqual(await deliver(), []);
+  }
+});
+
+test('a batch whose server died while sending it is not sent by the next one', async () => {
+  await queue(await personWith({ crash: 'ios' }));
+  await new Promise((taken) => {
+    const neverReturns = () => new Promise(taken);
+    const pushGateway = { ...service.parts.pushGateway, deliver: neverReturns };
+    deliverPushes({ ...service.parts, pushGateway }, new AbortController().signal);
+  });
+  assert.deepEqual(await deliver(), []);
+});
+
+test("a dead token is dropped, and none for a failure that may be the relay's", async () => {
+  const dead = [
+    ['ios', 'Unregistered'],
+    ['ios', 'ExpiredToken'],
+    ['android', 'Requested entity was not found.'],
+    ['android', 'NotRegistered'],
+    ['android', 'The registration token is not a valid FCM registration token'],
+  ];
+  const alive = [
+    ['ios', undefined],
+    ['ios', 'BadDeviceToken'],
+    ['ios', 'DeviceTokenNotForTopic'],
+    ['ios', 'ExpiredProviderToken'],
+    ['ios', 'Post "https://api.push.apple.com/3/device/token-9": i/o timeout'],
+    ['android', 'SenderId mismatch'],
+    ['android', 'Request contains an invalid argument.'],
+    ['android', 'The service is currently unavailable.'],
+  ];
+  const phones = [...dead, ...alive].map(([platform, error], at) => {
+    relay.errors[`token-${at}`] = error;
+    return [`token-${at}`, platform];
+  });
+  const person = await personWith(Object.fromEntries(phones));
+  await queue(person);
+  assert.equal((await deliver()).length, phones.length);
+  const logged = asLogged(takeErrors());
+  assert.match(logged, /ios: BadDeviceToken/);
+  assert.doesNotMatch(logged, /token-/);
+
+  relay.errors = {};
+  await queue(person);
+  assert.deepEqual(
+    (await deliver()).flatMap(({ tokens }) => tokens).sort(),
+    fieldOf(phones.slice(dead.length), 0).sort(),
+  );
+});
+
+test("field case: B, on the phone that A used, gets none of A's pushes", async () => {
+  const first = await personWith({ family: 'ios' });
+  await people.addDocument(first);
+  const second = await personWith({ family: 'ios' });
+  await people.addDocument(first);
+  assert.deepEqual(await deliver(), []);
+
+  await people.addDocument(second);
+  assert.equal((await deliver()).length, 1);
+  await people.addDocument(second);
+  await second.post('/auth/sign-out');
+  assert.deepEqual(await deliver(), []);
+});
