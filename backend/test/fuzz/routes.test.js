@@ -1,0 +1,66 @@
+// For a longer search: FUZZ_SEED=2 FUZZ_ROUNDS=100 node --test backend/test/fuzz/routes.test.js
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { DAY_MS } from '#common/limits.js';
+import { apiRoutes } from '../../src/routes/index.js';
+import { useService } from '../support/suite.js';
+import { requestMaker } from './requests.js';
+import { buildWorld } from './world.js';
+
+const seed = Number(process.env.FUZZ_SEED ?? 1);
+const rounds = Number(process.env.FUZZ_ROUNDS ?? 3);
+
+const { service, people } = await useService({ env: { TRUSTED_PROXIES: '1' } });
+
+// These end what a caller can do, so they come last in a round.
+const LAST = ['/me/deletion-request', '/auth/sign-out'];
+const turnsOf = ({ body, query, images }) => (body || query || images ? 10 : 2);
+const turns = apiRoutes
+  .filter(({ path }) => !LAST.includes(path))
+  .flatMap((route) => Array(turnsOf(route)).fill(route));
+const lastTurns = apiRoutes.filter(({ path }) => LAST.includes(path));
+
+const succeeded = new Set();
+
+async function send(route, { caller, method, path, body, headers, copies }) {
+  const calls = Array.from({ length: copies }, () => caller.call(method, path, body, headers));
+  for (const { status } of await Promise.all(calls)) {
+    if (status < 300) succeeded.add(route);
+    if (status < 500 && !service.loggedErrors.length) continue;
+    const sent = JSON.stringify({ headers, copies, body: body?.toString().slice(0, 2000) });
+    assert.fail(`${method} ${path} ${sent}: ${status} ${service.loggedErrors[0]?.err?.stack}`);
+  }
+}
+
+async function playRound(g) {
+  const makeRequest = requestMaker(g);
+  const world = await buildWorld(service, people);
+  const shuffled = g(fc.shuffledSubarray, turns, { minLength: turns.length });
+  for (const route of [...shuffled, ...lastTurns]) {
+    await send(route, await makeRequest(route, world));
+  }
+
+  // Whatever was stored must not trip a job later.
+  const start = service.clock.now();
+  service.clock.advance(5 * DAY_MS);
+  for (const job of ['partner', 'expiry', 'reminders', 'standings', 'deadlines', 'silence']) {
+    await service.runJob(job);
+  }
+  service.clock.set(start);
+}
+
+test('no request, to any route in any role, gets a 500 or a reply outside openapi.yaml', async (t) => {
+  await fc.assert(fc.asyncProperty(fc.gen(), playRound), {
+    seed,
+    numRuns: rounds,
+    endOnFailure: true,
+    asyncReporter: async ({ failed, errorInstance }) =>
+      assert.ifError(failed ? errorInstance : null),
+  });
+
+  // Requests that never get past the guards would prove little.
+  const missed = apiRoutes.filter((route) => !succeeded.has(route));
+  t.diagnostic(`Never succeeded: ${missed.map(({ method, path }) => `${method} ${path}`)}`);
+  assert.ok(missed.length < apiRoutes.length / 4);
+});
