@@ -42,7 +42,7 @@ async function openForImport(settings) {
 }
 
 async function run(names) {
-  if (!names.length) throw new StartupError('Name the FILE.osm.pbf to import.');
+  if (!names.length) throw new StartupError('Usage: places:import FILE.osm.pbf...');
   // npm runs scripts from the project's root, wherever the command was typed.
   const files = names.map((name) => path.resolve(process.env.INIT_CWD ?? '', name));
   for (const file of files) await checkExtract(file);

@@ -10,8 +10,12 @@ import { prepareToServe } from './setUp.js';
 // These never read TEST_DATABASE_URL, so a second run would only repeat them.
 const WITHOUT_DATABASE = /(demo|partner)\.test\.js$/;
 
-// These start their own databases, and are a stage of their own.
+// Each of these folders is a stage of its own.
 const FAULT_TESTS = path.join('backend', 'test', 'faults');
+const PACKED_TESTS = path.join('scripts', 'test', 'packed');
+
+const NO_CHROMIUM = { missing: 'found no Chromium on the PATH or in CHROMIUM_PATH' };
+const NO_POSTGRES = { missing: 'found no PostgreSQL' };
 
 const readReport = (file) => (existsSync(file) ? readFileSync(file, 'utf8') : '{}');
 
@@ -21,7 +25,8 @@ const testsIn = (folder) =>
     .map((name) => path.join(folder, name))
     .sort();
 
-const usualTestsIn = (folder) => testsIn(folder).filter((file) => !file.startsWith(FAULT_TESTS));
+const usualTestsIn = (folder) =>
+  testsIn(folder).filter((file) => ![FAULT_TESTS, PACKED_TESTS].includes(path.dirname(file)));
 
 async function runNodeTests(files, reportFile, env) {
   const passed = await run(
@@ -58,7 +63,7 @@ export const STAGES = {
   },
 
   async browser(reportFile) {
-    if (!findChromium()) return { missing: 'found no Chromium on the PATH or in CHROMIUM_PATH' };
+    if (!findChromium()) return NO_CHROMIUM;
     await prepareToServe();
     const passed = await tool(['playwright', 'test', '--reporter=list,json'], {
       env: { PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile },
@@ -67,15 +72,20 @@ export const STAGES = {
   },
 
   async postgres(reportFile) {
-    if (!findPostgres()) return { missing: 'found no PostgreSQL' };
+    if (!findPostgres()) return NO_POSTGRES;
     const { url, stop } = await startScratchPostgres();
     const files = usualTestsIn('backend/test').filter((file) => !WITHOUT_DATABASE.test(file));
     return runNodeTests(files, reportFile, { TEST_DATABASE_URL: url }).finally(stop);
   },
 
   async faults(reportFile) {
-    if (!findPostgres()) return { missing: 'found no PostgreSQL' };
+    if (!findPostgres()) return NO_POSTGRES;
     return runNodeTests(testsIn(FAULT_TESTS), reportFile);
+  },
+
+  async packed(reportFile) {
+    if (!findChromium()) return NO_CHROMIUM;
+    return runNodeTests(testsIn(PACKED_TESTS), reportFile);
   },
 
   async bundles() {
