@@ -9,9 +9,9 @@ import { mountRoutes } from './src/routes/mount.js';
 export function buildApp(parts, { extraRoutes, servesWeb }) {
   const { settings } = parts;
   const app = express();
-  app.disable('x-powered-by').disable('etag').set('trust proxy', settings.trustedProxies);
+  app.disable('x-powered-by').disable('etag').set('trust proxy', settings.trustsProxy);
 
-  if (settings.production) app.use(requireHttps);
+  if (settings.production) app.use(requireHttps(settings));
   if (settings.corsOrigins) app.use(cors({ origin: settings.corsOrigins, exposedHeaders: 'Date' }));
   app.use(apiHeaders(parts));
   mountRoutes(app, [...apiRoutes, ...extraRoutes], parts);

@@ -10,6 +10,12 @@ export async function runUntilStopped(start, welcome) {
     process.exit(1);
   }
 
+  // Node's own report would print the values that an error carries.
+  process.on('uncaughtException', (err) => {
+    server.parts.logger.fatal({ err }, 'The server crashed');
+    process.exit(1);
+  });
+
   // Ctrl+C under npm arrives twice, and the second must not cut the first short.
   let closing;
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {

@@ -6,6 +6,7 @@ import { buildApp } from './app.js';
 import { openParts } from './parts.js';
 import { createJobs } from './src/jobs/index.js';
 import { createLiveChannel } from './src/socket/index.js';
+import { prepareToDrain } from './src/utils/drain.js';
 import { StartupError } from './src/utils/errors.js';
 
 async function listen(httpServer, { host, port }) {
@@ -33,11 +34,14 @@ export async function startServer(
   const servesWeb = existsSync(path.join(settings.webDir, 'index.html'));
   const httpServer = createServer(buildApp(parts, { extraRoutes, servesWeb }));
   parts.live.attach(httpServer);
+  const drain = prepareToDrain(httpServer);
+  // Longer than a proxy keeps an idle connection, or it could reuse one that is closing.
+  httpServer.keepAliveTimeout = 95_000;
 
   async function close() {
-    const socketsClosed = parts.live.close();
-    httpServer.closeAllConnections();
-    await Promise.all([socketsClosed, parts.jobs.stop(), parts.partner.close()]);
+    await drain();
+    await Promise.all([parts.jobs.stop(), parts.partner.close()]);
+    await parts.live.close();
     await parts.database.close();
   }
 

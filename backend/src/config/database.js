@@ -1,4 +1,4 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { StartupError } from '../utils/errors.js';
 import { migrate } from './migrate.js';
@@ -12,7 +12,10 @@ async function openServerPool(connectionString, logger) {
   const getTypeParser = (oid, format) => PARSERS[oid] ?? pg.types.getTypeParser(oid, format);
   const pool = new pg.Pool({
     connectionString,
-    connectionTimeoutMillis: 15_000,
+    connectionTimeoutMillis: 10_000,
+    // Finds out when the database's machine has vanished without closing the connection.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     types: { getTypeParser },
   });
   // Without listeners, a database restart would take this process down with it.
@@ -44,4 +47,13 @@ export async function openDatabase(settings, logger) {
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   return { db, pool, embedded, close: () => pool.end() };
+}
+
+/** Runs `work` unless another server is at work on `name`. A claim ends with its server. */
+export async function unlessClaimed({ db, embedded }, name, work) {
+  if (embedded) return work();
+  await db.transaction().execute(async (holder) => {
+    const claim = sql`select pg_try_advisory_xact_lock(hashtextextended(${name}, 0)) as won`;
+    if ((await claim.execute(holder)).rows[0].won) await work();
+  });
 }

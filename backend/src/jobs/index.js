@@ -32,13 +32,25 @@ const JOBS = {
 export function createJobs(parts) {
   const stopping = new AbortController();
   const latestRuns = new Map();
+  const failures = new Map();
   let timers = [];
+
+  async function attempt(name) {
+    try {
+      await JOBS[name].work(parts, stopping.signal);
+      failures.delete(name);
+    } catch (err) {
+      // In an outage, a job that runs every second would flood the log with one message.
+      if (failures.get(name) !== err.message)
+        parts.logger.error({ err, job: name }, 'A job failed');
+      failures.set(name, err.message);
+    }
+  }
 
   /** Runs a job once any earlier run of it has finished. A failure is logged, not thrown. */
   function run(name) {
-    const next = (latestRuns.get(name) ?? Promise.resolve())
-      .then(() => stopping.signal.aborted || JOBS[name].work(parts, stopping.signal))
-      .catch((err) => parts.logger.error({ err, job: name }, 'A job failed'));
+    const previous = latestRuns.get(name) ?? Promise.resolve();
+    const next = previous.then(() => stopping.signal.aborted || attempt(name));
     latestRuns.set(name, next);
     return next;
   }

@@ -1,4 +1,5 @@
-import { ApiError, notFound, problem } from '../utils/errors.js';
+import { isDatabaseOutage } from '../config/outages.js';
+import { ApiError, notFound, outage, problem } from '../utils/errors.js';
 
 const BODY_PARSER_CODES = {
   'entity.too.large': 'body_too_large',
@@ -9,19 +10,20 @@ const BODY_PARSER_CODES = {
 
 function asApiError(error) {
   if (error instanceof ApiError) return error;
-  const isClientFault = error.status >= 400 && error.status < 500;
-  return problem(
-    isClientFault ? (BODY_PARSER_CODES[error.type] ?? 'malformed_request') : 'internal',
-  );
+  if (isDatabaseOutage(error)) return outage('database_unavailable', error);
+  if (error.status >= 400 && error.status < 500) {
+    return problem(BODY_PARSER_CODES[error.type] ?? 'malformed_request');
+  }
+  return outage('internal', error);
 }
 
 export const answerUnknownRoute = (req, res, next) => next(notFound('route'));
 
 export const answerError = (logger) => (error, req, res, next) => {
   if (res.headersSent) return next(error);
-  const { status, code, message, details } = asApiError(error);
+  const { status, code, message, details, cause } = asApiError(error);
   // The route's pattern, not its address, which can hold what someone searched for.
-  if (code === 'internal') logger.error({ err: error, route: req.route?.path }, 'A request failed');
+  if (cause) logger.error({ err: cause, route: req.route?.path }, 'A request failed');
   if (details.retryAfterSeconds) res.set('Retry-After', details.retryAfterSeconds);
   res.status(status).json({ error: { code, message, ...details } });
 };

@@ -2,10 +2,18 @@ import { problem } from '../utils/errors.js';
 
 const STRICT_TRANSPORT_SECONDS = 365 * 24 * 60 * 60;
 
-/** Refuses what the proxy says reached it unencrypted. */
-export function requireHttps(req, res, next) {
-  next(req.headers['x-forwarded-proto'] === 'http' ? problem('https_required') : undefined);
-}
+/** In production, a trusted proxy must say that the request reached it over HTTPS. */
+export const arrivedSafely = ({ production, trustsProxy }, { socket, headers }) =>
+  !production ||
+  (trustsProxy(socket.remoteAddress, 0) && /^(https|wss)\b/i.test(headers['x-forwarded-proto']));
+
+/** The health check holds nothing private, and load balancers ask for it directly. */
+export const requireHttps = (settings) => (req, res, next) =>
+  next(
+    arrivedSafely(settings, req) || req.path === '/api/health'
+      ? undefined
+      : problem('https_required'),
+  );
 
 /** Replies are private data: never cached, sniffed or run. The web app sets its own on top. */
 export function apiHeaders({ settings: { production }, clock }) {

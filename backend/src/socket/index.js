@@ -1,30 +1,37 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
+import { arrivedSafely } from '../middleware/security.js';
 import { findSession } from '../services/accounts/sessions.js';
-
-/** The adapter never returns a listening connection that has died, which would drain the pool. */
-const returningDeadClients = (pool) => ({
-  query: (...statement) => pool.query(...statement),
-  async connect() {
-    const client = await pool.connect();
-    return client.once('end', () => client.release(true));
-  },
-});
+import { problem } from '../utils/errors.js';
+import { createRelay } from './relay.js';
 
 /** Tells signed-in clients what has changed. It listens to nothing that they send. */
 export function createLiveChannel(parts) {
-  const { database, pool, logger } = parts;
-  const io = new Server({ transports: ['websocket'], serveClient: false, maxHttpBufferSize: 4096 });
-  const report = (err) => logger.error({ err }, 'The live channel failed');
+  const { settings, database, pool, logger } = parts;
+  const io = new Server({
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: 4096,
+    allowRequest: (req, answer) =>
+      answer(problem('https_required').message, arrivedSafely(settings, req)),
+  });
+  const onError = (err) => logger.error({ err }, 'The live channel failed');
 
-  // Lets several servers on one PostgreSQL reach each other's sockets.
-  if (!database.embedded)
-    io.adapter(createAdapter(returningDeadClients(pool), { errorHandler: report }));
+  // A client whose connection drops comes back by itself, is checked again, and refetches.
+  const drop = (socket) => socket.conn.close();
+
+  if (!database.embedded) {
+    io.adapter(createRelay(pool, { onError, onGap: () => io.sockets.sockets.forEach(drop) }));
+  }
 
   io.use(async (socket, next) => {
-    const user = await findSession(parts, socket.handshake.auth.token).catch(report);
-    socket.data.rooms = user && [`user:${user.id}`, `session:${user.sessionId}`];
-    next(user ? undefined : new Error('Sign in to continue.'));
+    try {
+      const user = await findSession(parts, socket.handshake.auth.token);
+      socket.data.rooms = user && [`user:${user.id}`, `session:${user.sessionId}`];
+      next(user ? undefined : new Error('Sign in to continue.'));
+    } catch (error) {
+      onError(error);
+      drop(socket);
+    }
   });
   io.on('connection', (socket) => socket.join(socket.data.rooms));
 

@@ -103,7 +103,7 @@ export function problem(code, { message, ...details } = {}) {
   return new ApiError(status, code, message ?? standardMessage, details);
 }
 
-/** A 503 whose `cause` goes to the log. */
+/** A failure on our side, whose `cause` goes to the log. */
 export const outage = (code, cause) => Object.assign(problem(code), { cause });
 
 export const invalidField = (name, message) =>

@@ -1,4 +1,5 @@
 import { dateIn } from '#common/calendar.js';
+import { unlessClaimed } from '../../config/database.js';
 import { findRow, updateRow } from '../../utils/rows.js';
 import { lockUser } from '../accounts/users.js';
 import { transact } from '../unit.js';
@@ -43,17 +44,24 @@ async function passToReviewers(unit, { id, userId }, answer) {
   await recordVerification(unit, { user, submission, event });
 }
 
+async function check(parts, id, stopping) {
+  const submission = await findRow(parts.db, 'verifications', id);
+  if (submission.status !== 'pending') return;
+  const answer = await askPartner(parts, submission);
+  if (stopping.aborted) return;
+  await transact(parts, null, (unit) => passToReviewers(unit, submission, answer));
+}
+
 /** Whatever the partner says, or fails to, a pending submission goes on to a person. */
 export async function runPartnerChecks(parts, stopping) {
   const pending = await parts.db
     .selectFrom('verifications')
-    .selectAll()
+    .select('id')
     .where('status', '=', 'pending')
     .orderBy('seq')
     .execute();
-  for (const submission of pending) {
-    const answer = await askPartner(parts, submission);
+  for (const { id } of pending) {
     if (stopping.aborted) return;
-    await transact(parts, null, (unit) => passToReviewers(unit, submission, answer));
+    await unlessClaimed(parts.database, id, () => check(parts, id, stopping));
   }
 }
