@@ -120,6 +120,18 @@ test('a contact gets five codes from one address, and twenty from all', async ()
   await refused(askFrom('192.0.2.5', contact), 429, /20 in 60 minutes/);
 });
 
+test('an IPv6 network is one address, and so is an IPv4 address in either spelling', async () => {
+  for (const [spell, neighbour] of [
+    [(sent) => `2001:db8:0:1:${sent}::1`, '2001:db8:0:2::1'],
+    [(sent) => `${sent % 2 ? '::ffff:' : ''}192.0.2.20`, '::ffff:192.0.2.21'],
+  ]) {
+    const contact = newContact();
+    for (let sent = 0; sent < 5; sent++) await askFrom(spell(sent), contact);
+    await refused(askFrom(spell(5), contact), 429);
+    assert.equal((await askFrom(neighbour, contact)).status, 200);
+  }
+});
+
 test('SIGN_INS_PER_IP limits an address across contacts', async () => {
   for (let sent = 0; sent < 60; sent++) {
     assert.equal((await askFrom('192.0.2.9', newContact())).status, 200);

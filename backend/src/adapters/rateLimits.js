@@ -11,7 +11,10 @@ import {
 import { countOf } from '#common/text.js';
 import { problem } from '../utils/errors.js';
 
-/** Each limit counts one attempt against a key, or throws 429. Never call one in a transaction. */
+/**
+ * Each limit counts one attempt against a key and gives a function that takes it back, or throws
+ * 429. Never call one in a transaction.
+ */
 export function createRateLimits(pool, vault, { signInsPerIp }) {
   function limit(keyPrefix, { count, windowMs }, attempts) {
     const limiter = new RateLimiterPostgres({
@@ -24,8 +27,9 @@ export function createRateLimits(pool, vault, { signInsPerIp }) {
       points: count,
       duration: windowMs / SECOND_MS,
     });
-    return (key) =>
-      limiter.consume(vault.hash(key)).catch((refusal) => {
+    return async (key) => {
+      const hashed = vault.hash(key);
+      await limiter.consume(hashed).catch((refusal) => {
         if (!(refusal instanceof RateLimiterRes)) throw refusal;
         const wait = countOf(Math.ceil(refusal.msBeforeNext / MINUTE_MS), 'minute');
         throw problem('rate_limited', {
@@ -33,6 +37,8 @@ export function createRateLimits(pool, vault, { signInsPerIp }) {
           retryAfterSeconds: Math.ceil(refusal.msBeforeNext / SECOND_MS),
         });
       });
+      return () => limiter.reward(hashed);
+    };
   }
 
   const perAddress = { count: signInsPerIp, windowMs: CODES_PER_ADDRESS_WINDOW_MS };

@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js';
 import { isActive } from '#common/accounts.js';
 import { later } from '#common/calendar.js';
 import { CODE_DIGITS, CODE_LIFETIME_MS, CODE_TRIES, MINUTE_MS } from '#common/limits.js';
@@ -11,11 +12,19 @@ import { applyProfileChanges } from './profile.js';
 import { openSession } from './sessions.js';
 import { auditUser, hasAdminBesides, lockAdmins, searchTextOf, updateUser } from './users.js';
 
+/** One home has a whole /64 of IPv6 addresses, so those count as one client. */
+function networkOf(address = '') {
+  if (!ipaddr.isValid(address)) return address;
+  const parsed = ipaddr.process(address);
+  return parsed.kind() === 'ipv6' ? parsed.parts.slice(0, 4).join(':') : parsed.toString();
+}
+
 // In this order, so that one address cannot use up a contact's whole hourly allowance.
 export async function limitCodes(rateLimits, { contact, address }) {
+  const network = networkOf(address);
   const refunds = [
-    await rateLimits.codesPerAddress(address),
-    await rateLimits.codesPerContactAndAddress(`${contact} ${address}`),
+    await rateLimits.codesPerAddress(network),
+    await rateLimits.codesPerContactAndAddress(`${contact} ${network}`),
     await rateLimits.codesPerContact(contact),
   ];
   return () => Promise.all(refunds.map((refund) => refund()));
