@@ -5,11 +5,17 @@ import { cleanLine } from './text.js';
 const EMAIL = /^[\p{L}\p{N}.!#$%&'*+/=?^_`{|}~-]+@(?:[\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u;
 const MAX_CONTACT_LENGTH = 254;
 
+// What comes along from a link, a mail header or the end of a sentence.
+const COPIED_WITH_IT = /^(mailto:|tel:|<)|>?[.,;]?$/g;
+
 export const isEmail = (contact) => contact.includes('@');
 
 /** The one stored form of an e-mail address or phone number, or null if it is neither. */
 export function normaliseContact(typed, countryCode) {
-  const text = cleanLine(typed.normalize('NFKC')).replace(/’/g, "'").toLowerCase();
+  const text = cleanLine(typed.normalize('NFKC'))
+    .replace(/’/g, "'")
+    .toLowerCase()
+    .replace(COPIED_WITH_IT, '');
   if (text.length > MAX_CONTACT_LENGTH) return null;
   if (isEmail(text)) return EMAIL.test(text) ? text : null;
 

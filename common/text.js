@@ -1,5 +1,8 @@
-// Control characters, half surrogates and direction overrides: never meant, and they can disguise text.
-const UNPRINTABLE = /[\p{Cc}\p{Cs}\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/gu;
+// Control characters, half surrogates, invisible marks and direction overrides: never meant, and
+// they can disguise text.
+const UNPRINTABLE =
+  /[\p{Cc}\p{Cs}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\u3164\ufeff]/gu;
+const LINE_BREAK = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
 
 // Letters that Unicode does not split into a base letter and an accent.
 const PLAIN_LETTERS = { ł: 'l', ø: 'o', đ: 'd', ð: 'd', ħ: 'h', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };
@@ -7,6 +10,7 @@ const PLAIN_LETTERS = { ł: 'l', ø: 'o', đ: 'd', ð: 'd', ħ: 'h', ı: 'i', ß
 export const cleanParagraphs = (text) =>
   text
     .normalize('NFC')
+    .replace(LINE_BREAK, '\n')
     .replace(UNPRINTABLE, (character) => ({ '\n': '\n', '\t': ' ' })[character] ?? '')
     .trim();
 

@@ -75,15 +75,12 @@ export const paragraph = (label) => upTo(text(label, cleanParagraphs), MAX_TEXT_
 
 export const code = (label) => upTo(text(label, compactCode), 40);
 
-export const choice = (label, options) =>
-  text(label, (value) => cleanLine(value).toLowerCase()).oneOf(options);
+const keyword = (label) => text(label, (value) => cleanLine(value.normalize('NFKC')).toLowerCase());
+
+export const choice = (label, options) => keyword(label).oneOf(options);
 
 export const id = (label) =>
-  rule(
-    text(label, (value) => cleanLine(value).toLowerCase()),
-    `${label} is not a valid id.`,
-    (value) => UUID.test(value),
-  );
+  rule(keyword(label), `${label} is not a valid id.`, (value) => UUID.test(value));
 
 export const flag = (label) => yup.boolean().label(label);
 
@@ -130,12 +127,11 @@ export const contact = () =>
     ).required(),
   );
 
-/** A decimal string. Takes a decimal comma, and ignores spaces and a currency sign. */
+/** A decimal string. Takes a decimal comma and a currency sign, but "1 50" is not read as 150. */
 export function amount(label, { decimals = 2, max }) {
   const clean = (typed) =>
-    typed
-      .normalize('NFKC')
-      .replace(/[\s£$€]/g, '')
+    cleanLine(typed.normalize('NFKC').replace(/[£$€]/g, ' '))
+      .replace(/ (?=\d{3}\b)| (?=[.,])|([.,]) /g, '$1')
       .replace(',', '.')
       .replace(/^\./, '0.')
       .replace(/\.$/, '');
