@@ -1,5 +1,5 @@
 import { DateTime, IANAZone } from 'luxon';
-import { DAY_MS } from './limits.js';
+import { DAY_MS, MINUTE_MS } from './limits.js';
 
 const localTime = (instant, zone) => DateTime.fromJSDate(instant, { zone });
 const utcDay = (date) => DateTime.fromISO(date, { zone: 'utc' });
@@ -9,15 +9,25 @@ export const isTimeZone = (name) => IANAZone.isValidZone(name);
 export const isCalendarDate = (text) =>
   /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && utcDay(text).isValid;
 
-export const dateIn = (instant, zone) => localTime(instant, zone).toISODate();
+// Looking a zone up is slow, and every document in a list asks for the same minute.
+const latestDates = new Map();
 
-export const hourIn = (instant, zone) => localTime(instant, zone).hour;
+export function dateIn(instant, zone) {
+  const minute = Math.floor(instant / MINUTE_MS);
+  if (latestDates.get(zone)?.minute !== minute) {
+    latestDates.set(zone, { minute, date: localTime(instant, zone).toISODate() });
+  }
+  return latestDates.get(zone).date;
+}
 
 export const shiftDate = (date, duration) => utcDay(date).plus(duration).toISODate();
 
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 export const startOfDate = (date, zone) => DateTime.fromISO(date, { zone }).toJSDate();
+
+export const atHour = (date, hour, zone) =>
+  DateTime.fromISO(date, { zone }).set({ hour }).toJSDate();
 
 export const endOfDate = (date, zone) => startOfDate(shiftDate(date, { days: 1 }), zone);
 

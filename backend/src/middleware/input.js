@@ -31,9 +31,7 @@ export function readIds(params) {
   return ids;
 }
 
-/** `schema` is a yup schema, or a plain function where yup is too slow. */
-export function validate(schema, values, { clock }, user) {
-  if (typeof schema === 'function') return schema(values);
+function check(schema, values, { clock }, user) {
   const context = {
     get today() {
       return dateIn(clock.now(), user.timeZone);
@@ -47,4 +45,15 @@ export function validate(schema, values, { clock }, user) {
     for (const { path, message } of error.inner) fields[path || 'body'] ??= message;
     throw problem('invalid_input', { message: Object.values(fields).join(' '), fields });
   }
+}
+
+// Most reads and ride steps send nothing, and yup is slow to find that out.
+const resultsForNothing = new WeakMap();
+
+/** `schema` is a yup schema, or a plain function where yup is too slow. Copy the result to change it. */
+export function validate(schema, values, parts, user) {
+  if (typeof schema === 'function') return schema(values);
+  if (Object.keys(values).length) return check(schema, values, parts, user);
+  if (!resultsForNothing.has(schema)) resultsForNothing.set(schema, check(schema, {}, parts, user));
+  return resultsForNothing.get(schema);
 }

@@ -13,7 +13,9 @@ export const passengerNameOf = (ride) =>
 export const driverNameOf = (ride) =>
   isHidden(ride.driverStatus, ride) ? 'Former driver' : ride.publicName;
 
-export const driverPositionOf = ({ lat, lng, positionAt }) =>
+export const roleIn = (ride, userId) => (userId === ride.passengerId ? 'passenger' : 'driver');
+
+const driverPositionOf = ({ lat, lng, positionAt }) =>
   lat === null ? null : { lat, lng, at: positionAt };
 
 /** While a request waits, its distance comes from the same rounded position as the offer's. */
@@ -29,7 +31,7 @@ const passengerExtras = (ride) => ({
 
 /** A row of `rideDetails`, as one of its two participants may see it. */
 export function presentRide(ride, viewerId) {
-  const role = viewerId === ride.passengerId ? 'passenger' : 'driver';
+  const role = roleIn(ride, viewerId);
   const events = ride.events.map((event) => ({ ...event, createdAt: new Date(event.createdAt) }));
   const reached = (status) => events.find((event) => event.status === status)?.createdAt ?? null;
   const showsPlate =
@@ -66,5 +68,6 @@ export function presentRide(ride, viewerId) {
   };
 }
 
-export const presentMessage = (message) =>
-  pick(message, ['id', 'rideId', 'senderId', 'text', 'createdAt']);
+export const MESSAGE_FIELDS = ['id', 'rideId', 'senderId', 'text', 'createdAt'];
+
+export const presentMessage = (message) => pick(message, MESSAGE_FIELDS);

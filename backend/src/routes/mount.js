@@ -6,7 +6,7 @@ import { Page } from '../utils/paging.js';
 
 async function readInput(route, req, res, parts, user, storeImages) {
   const ids = readIds(req.params);
-  if (route.query) return Object.assign(validate(route.query, req.query, parts, user), ids);
+  if (route.query) return { ...validate(route.query, req.query, parts, user), ...ids };
 
   if (route.body && !route.images) await readJson(req, res);
   const body = route.body && validate(route.body, req.body ?? {}, parts, user);
@@ -15,14 +15,20 @@ async function readInput(route, req, res, parts, user, storeImages) {
 
 async function handle(route, req, res, parts, user, storeImages) {
   const input = await readInput(route, req, res, parts, user, storeImages);
-  if (route.limit) await route.limit(parts.rateLimits, { ...input, user, address: req.ip });
+  const refund =
+    route.limit && (await route.limit(parts.rateLimits, { ...input, user, address: req.ip }));
 
   const key = route.creates && req.headers['idempotency-key'];
   const work = (unit) =>
     key
       ? onlyOnce(unit, { key, path: route.path, input }, () => route.handler(unit, input))
       : route.handler(unit, input);
-  return (route.transaction ? transact : withoutTransaction)(parts, user, work);
+  try {
+    return await (route.transaction ? transact : withoutTransaction)(parts, user, work);
+  } catch (error) {
+    if (error.status === 503) await refund?.();
+    throw error;
+  }
 }
 
 const serve = (route, parts) => async (req, res) => {

@@ -29,7 +29,11 @@ export const rideRoutes = [
   put('/rides/:id/decline', { body: stepSchema }, takeStep('decline')),
   put('/rides/:id/arrive', { body: stepSchema }, takeStep('arrive')),
   put('/rides/:id/start', { body: stepSchema }, takeStep('start')),
-  put('/rides/:id/complete', { access: 'activeOrOnRide', body: stepSchema }, takeStep('complete')),
+  put(
+    '/rides/:id/complete',
+    { access: 'activeOrFinishing', body: stepSchema },
+    takeStep('complete'),
+  ),
   put('/rides/:id/cancel', { body: stepSchema }, takeStep('cancel')),
   get('/rides/:id/messages', { query: pageQuery }, listMessages),
   post(

@@ -1,9 +1,9 @@
 /**
  * Declares a route. Its handler is a service: `(unit, input) => data`. Options:
- * - access: public, signedIn, active, activeOrOnRide, staff or admin
+ * - access: public, signedIn, active, activeOrOnRide, activeOrFinishing, staff or admin
  * - query, body: schemas whose results join the path's ids as `input`
  * - images: an imageUpload, for a multipart body
- * - limit: a rate limit, counted before the transaction
+ * - limit: a rate limit, counted before the transaction and given back after a 503
  * - creates: answers 201 and honours Idempotency-Key
  * - transaction: whether the handler runs in one
  * - send: writes a reply that is not JSON

@@ -1,4 +1,5 @@
 import { invalidField, problem } from '../utils/errors.js';
+import { prepared } from '../utils/prepared.js';
 import { pick } from '../utils/rows.js';
 
 const MAX_KEY_LENGTH = 200;
@@ -6,11 +7,28 @@ const MAX_KEY_LENGTH = 200;
 const inFieldOrder = (name, value) =>
   value?.constructor === Object ? pick(value, Object.keys(value).sort()) : value;
 
+const claimKey = prepared((db, { userId, key, requestHash, createdAt }) =>
+  db
+    .insertInto('storedReplies')
+    .values({ userId, key, requestHash, createdAt })
+    .onConflict((conflict) => conflict.columns(['userId', 'key']).doUpdateSet({ key }))
+    .returning(['requestHash', 'reply']),
+);
+
+const storeReply = prepared((db, { userId, key, reply }) =>
+  db
+    .updateTable('storedReplies')
+    .set({ reply })
+    .where('userId', '=', userId)
+    .where('key', '=', key),
+);
+
 /**
  * Runs `create` once per key, and answers a repeat with the first result. The key is claimed in
  * the same transaction, so a repeat that arrives early waits, and a failure frees the key.
  */
-export async function onlyOnce({ db, user, now, vault }, { key, path, input }, create) {
+export async function onlyOnce(unit, { key, path, input }, create) {
+  const { user, now, vault } = unit;
   if (key.length > MAX_KEY_LENGTH) {
     throw invalidField(
       'Idempotency-Key',
@@ -19,20 +37,11 @@ export async function onlyOnce({ db, user, now, vault }, { key, path, input }, c
   }
   const claim = { userId: user.id, key: vault.hash(`${path} ${input.id} ${key}`) };
   const requestHash = vault.hash(JSON.stringify(input, inFieldOrder));
-  const stored = await db
-    .insertInto('storedReplies')
-    .values({ ...claim, requestHash, createdAt: now })
-    .onConflict((conflict) => conflict.columns(['userId', 'key']).doUpdateSet(claim))
-    .returningAll()
-    .executeTakeFirst();
+  const [stored] = await claimKey(unit, { ...claim, requestHash, createdAt: now });
   if (stored.requestHash !== requestHash) throw problem('idempotency_key_reused');
   if (stored.reply !== null) return JSON.parse(stored.reply);
 
   const result = await create();
-  await db
-    .updateTable('storedReplies')
-    .set({ reply: JSON.stringify(result) })
-    .where((eb) => eb.and(claim))
-    .execute();
+  await storeReply(unit, { ...claim, reply: JSON.stringify(result) });
   return result;
 }

@@ -9,6 +9,13 @@ export class Page {
   }
 }
 
+/** A page from rows in order, of which there are more than `limit` if another page follows. */
+export const pageOf = (rows, limit) =>
+  new Page(rows.slice(0, limit), rows.length > limit ? String(rows[limit - 1].seq) : null);
+
+/** Every row of a newest-first page has a lower `seq` than this. */
+export const ceilingOf = (cursor) => Number(cursor ?? Number.MAX_SAFE_INTEGER);
+
 /** One page of a query that selects `seq`. The cursor is the last row's, so depth costs nothing. */
 export async function readPage(query, { cursor, limit }, { by = 'seq', order = 'desc' } = {}) {
   const rows = await query
@@ -16,5 +23,5 @@ export async function readPage(query, { cursor, limit }, { by = 'seq', order = '
     .orderBy(by, order)
     .limit(limit + 1)
     .execute();
-  return new Page(rows.slice(0, limit), rows.length > limit ? String(rows[limit - 1].seq) : null);
+  return pageOf(rows, limit);
 }

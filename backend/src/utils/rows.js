@@ -39,4 +39,8 @@ export async function countRows(query) {
   return count;
 }
 
-export const pick = (row, names) => Object.fromEntries(names.map((name) => [name, row[name]]));
+export function pick(row, names) {
+  const picked = {};
+  for (const name of names) picked[name] = row[name];
+  return picked;
+}

@@ -1,9 +1,17 @@
+import { sql } from 'kysely';
 import { presentDocumentEvent } from '../../presenters/documents.js';
+import { prepared } from '../../utils/prepared.js';
 import { insertRow, updateRow } from '../../utils/rows.js';
 
+const selectWallet = prepared(
+  (db, { ownerId }) => sql`
+    select id, seq, owner_id, vehicle_id, type, issuer, number_masked, issue_date, expiry_date,
+      starts_at, ends_at, status, file_keys, replaced_by_id, approved_at, archived_at, created_at
+    from documents where owner_id = ${ownerId} order by seq`,
+);
+
 /** Oldest first. */
-export const documentsOf = ({ db }, ownerId) =>
-  db.selectFrom('documents').selectAll().where('ownerId', '=', ownerId).orderBy('seq').execute();
+export const documentsOf = (unit, ownerId) => selectWallet(unit, { ownerId });
 
 export const documentEventsOf = async ({ db }, documentId) =>
   (

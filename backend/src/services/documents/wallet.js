@@ -3,7 +3,7 @@ import { coverAt, isRenewed, lastInRun } from '#common/cover.js';
 import { REQUIRED_TYPES } from '#common/documents.js';
 import { presentCover, presentDocument } from '../../presenters/documents.js';
 import { notYours } from '../../utils/errors.js';
-import { readPage } from '../../utils/paging.js';
+import { ceilingOf, pageOf } from '../../utils/paging.js';
 import { findRow, getRow } from '../../utils/rows.js';
 import { documentEventsOf, documentsOf } from './records.js';
 
@@ -32,11 +32,12 @@ export async function describeDocument(unit, document, owner) {
   };
 }
 
-export async function listDocuments(unit, page) {
-  const { db, user, now } = unit;
+/** Whether a document is renewed depends on the whole wallet, so the page is cut from that. */
+export async function listDocuments(unit, { cursor, limit }) {
+  const { user, now } = unit;
   const wallet = await documentsOf(unit, user.id);
-  const query = db.selectFrom('documents').selectAll().where('ownerId', '=', user.id);
-  return (await readPage(query, page)).map((document) =>
+  const newestFirst = wallet.filter(({ seq }) => seq < ceilingOf(cursor)).reverse();
+  return pageOf(newestFirst, limit).map((document) =>
     presentInWallet(document, wallet, now, user.timeZone),
   );
 }

@@ -1,18 +1,30 @@
-import { CompiledQuery } from 'kysely';
+import { sql } from 'kysely';
 import { farePricer } from '#common/fare.js';
 import { blurPoint, EARTH_RADIUS_KM, greatCircleKm, roundKm, travelMinutes } from '#common/geo.js';
 import { MAX_OFFERS, OFFER_RADIUS_KM, OFFER_SILENCE_MS } from '#common/limits.js';
 import { presentDriver, presentVehicleLook } from '../../presenters/drivers.js';
 import { Page } from '../../utils/paging.js';
+import { prepared } from '../../utils/prepared.js';
 
 // The radius as a straight line through a globe of radius 1.
 const REACH = 2 * Math.sin(OFFER_RADIUS_KM / EARTH_RADIUS_KM / 2);
 
 // The arguments that available_offers and search_offers share. The migrations define both.
-const AVAILABILITY = `$1, globe_point($2, $3), ${REACH}, $4, $4::timestamptz - interval '${OFFER_SILENCE_MS} ms'`;
-const availabilityValues = ({ user, now }, { lat, lng }) => [user.id, lat, lng, now.toISOString()];
+const availability = ({ passengerId, lat, lng, now }) => sql`
+  ${passengerId}, globe_point(${lat}, ${lng}), ${sql.lit(REACH)},
+  ${now}, ${now}::timestamptz - ${sql.lit(`${OFFER_SILENCE_MS} ms`)}::interval`;
 
-const SEARCH = `select search_offers(${AVAILABILITY}, $5, ${MAX_OFFERS}) as found`;
+const searchFrom = ({ user, now }, { lat, lng }) => ({
+  passengerId: user.id,
+  lat,
+  lng,
+  now: now.toISOString(),
+});
+
+const selectNearest = prepared(
+  (db, search) =>
+    sql`select search_offers(${availability(search)}, ${search.seats}, ${sql.lit(MAX_OFFERS)}) as found`,
+);
 
 /** An offer as search_offers packs it: as a list, which is far quicker to write and read. */
 function unpack([id, driverId, lat, lng, currency, baseFare, farePerKm, seats, listing]) {
@@ -47,8 +59,7 @@ export function approachOf(offer, pickup) {
 }
 
 export async function searchOffers(unit, { pickup, dropoff, seats }) {
-  const values = [...availabilityValues(unit, pickup), seats];
-  const { rows } = await unit.pool.query({ name: 'search-offers', text: SEARCH, values });
+  const rows = await selectNearest(unit, { ...searchFrom(unit, pickup), seats });
   const trusted = rows[0].found.trusted
     .map(unpack)
     .sort((one, other) => greatCircleKm(pickup, one) - greatCircleKm(pickup, other));
@@ -73,13 +84,16 @@ export async function searchOffers(unit, { pickup, dropoff, seats }) {
   );
 }
 
+const selectBookable = prepared(
+  (db, search) => sql`
+    select offer.* from unnest((select ${search.driverIds}::uuid[])) wanted, lateral (
+      select id, driver_id, vehicle_id, lat, lng, currency, base_fare, fare_per_km
+      from available_offers(${availability(search)}) where driver_id = wanted offset 0) offer
+    where not exists (
+      select from driver_marks
+      where passenger_id = ${search.passengerId} and driver_id = wanted and mark = 'blocked')`,
+);
+
 /** The offers of these drivers that the caller could book from `pickup` now. */
-export async function bookableOffers(unit, driverIds, pickup) {
-  const query = CompiledQuery.raw(
-    `select * from available_offers(${AVAILABILITY})
-     where driver_id = any($5::uuid[]) and driver_id not in (
-       select driver_id from driver_marks where passenger_id = $1 and mark = 'blocked')`,
-    [...availabilityValues(unit, pickup), driverIds],
-  );
-  return (await unit.db.executeQuery(query)).rows;
-}
+export const bookableOffers = (unit, driverIds, pickup) =>
+  selectBookable(unit, { ...searchFrom(unit, pickup), driverIds });

@@ -25,7 +25,7 @@ async function refreshCompliance({ db, now }, driver, documents) {
 
 /**
  * Brings everything that follows from a locked driver's documents up to date: the trust score,
- * the cover on their offer and their fleet compliance.
+ * the cover on their offer and their fleet compliance. The reminder job takes a fresh look.
  */
 export async function refreshStanding(unit, driver) {
   const { db, now } = unit;
@@ -33,6 +33,7 @@ export async function refreshStanding(unit, driver) {
   await updateTrustRecord(unit, driver.id, () => ({
     lapsedTypeCount: lapsedTypes(documents, now).length,
     recheckAt: nextTurningPoint(documents, now, driver.timeZone),
+    remindAt: now,
   }));
   await refreshCompliance(unit, driver, documents);
 

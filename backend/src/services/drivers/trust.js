@@ -1,6 +1,7 @@
 import { lapsedTypes } from '#common/cover.js';
 import { BASELINE_SCORE, trustScoreOf } from '#common/trustScore.js';
-import { insertRow } from '../../utils/rows.js';
+import { prepared } from '../../utils/prepared.js';
+import { insertRow, pick } from '../../utils/rows.js';
 import { documentsOf } from '../documents/records.js';
 
 const NO_TALLIES = {
@@ -20,18 +21,36 @@ function scoreColumns(tallies, now) {
 export const openTrustRecord = ({ db, now }, driverId) =>
   insertRow(db, 'trustScores', { driverId, ...scoreColumns(NO_TALLIES, now) });
 
-export const readTrustRecord = ({ db }, driverId) =>
-  db.selectFrom('trustScores').selectAll().where('driverId', '=', driverId).executeTakeFirst();
+const COLUMNS = [
+  ...Object.keys(NO_TALLIES),
+  'tagTotals',
+  'recheckAt',
+  'remindAt',
+  'score',
+  'computedAt',
+];
 
-/** Applies `changesTo(record)` to a locked driver's tallies, and scores them again. */
-export async function updateTrustRecord(unit, driverId, changesTo) {
-  const record = await readTrustRecord(unit, driverId);
-  const changes = changesTo(record);
-  await unit.db
+const selectRecord = prepared((db, { driverId }) =>
+  db.selectFrom('trustScores').select(COLUMNS).where('driverId', '=', driverId),
+);
+
+const updateRecord = prepared((db, record) =>
+  db
     .updateTable('trustScores')
-    .set({ ...changes, ...scoreColumns({ ...record, ...changes }, unit.now) })
-    .where('driverId', '=', driverId)
-    .execute();
+    .set(pick(record, [...COLUMNS, 'factors']))
+    .where('driverId', '=', record.driverId),
+);
+
+export const readTrustRecord = async (unit, driverId) =>
+  (await selectRecord(unit, { driverId }))[0];
+
+/** Applies `changesTo(record)` to a locked driver's tallies, scores them again and gives the score. */
+export async function updateTrustRecord(unit, driverId, changesTo) {
+  const stored = await readTrustRecord(unit, driverId);
+  const record = { ...stored, ...changesTo(stored), driverId };
+  Object.assign(record, scoreColumns(record, unit.now));
+  await updateRecord(unit, record);
+  return record.score;
 }
 
 export async function showMyTrustScore(unit) {

@@ -1,13 +1,17 @@
+import { sql } from 'kysely';
 import { estimateFare, formatMoney, sameAmount } from '#common/fare.js';
 import { greatCircleKm } from '#common/geo.js';
 import { PIN_DIGITS } from '#common/limits.js';
 import { presentRide } from '../../presenters/rides.js';
-import { problem } from '../../utils/errors.js';
+import { notFound, problem } from '../../utils/errors.js';
+import { prepared } from '../../utils/prepared.js';
 import { randomDigits } from '../../utils/random.js';
-import { getRow, insertRow } from '../../utils/rows.js';
-import { lockUsers, requireActive } from '../accounts/users.js';
+import { pick } from '../../utils/rows.js';
+import { requireActive } from '../accounts/users.js';
 import { bookableOffers } from '../drivers/offerSearch.js';
-import { deadlineFor, declineWaiting, recordStep } from './transitions.js';
+import { announce } from './notices.js';
+import { readRide } from './records.js';
+import { deadlineFor, declineWaiting, withEvent } from './transitions.js';
 
 const withAddress = ({ lat, lng, addressText }) => ({
   lat,
@@ -15,14 +19,31 @@ const withAddress = ({ lat, lng, addressText }) => ({
   addressText: addressText ?? `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
 });
 
-async function refuseIfOnRide({ db, user }) {
-  const live = await db
-    .selectFrom('liveRides')
-    .select('rideId')
-    .where('userId', '=', user.id)
-    .executeTakeFirst();
-  if (live) throw problem('already_on_ride', live);
-}
+// The same lock as lockUsers, in the same order.
+const lockBothSides = prepared(
+  (db, { passengerId, offerId }) => sql`
+    select users.id, status, driver_id from users, ride_offers
+    where ride_offers.id = ${offerId} and users.id = any(array[${passengerId}, driver_id])
+    order by users.id for no key update of users`,
+);
+
+const selectLiveRide = prepared((db, { userId }) =>
+  db.selectFrom('liveRides').select('rideId').where('userId', '=', userId),
+);
+
+const BOOKED = `passengerId driverId vehicleId pickup dropoff distanceKm fareEstimate currency note
+  pin deadlineAt`.split(/\s+/);
+
+const insertRide = withEvent((db, ride) =>
+  db
+    .insertInto('rides')
+    .values({
+      ...pick(ride, BOOKED),
+      status: 'requested',
+      createdAt: ride.now,
+      updatedAt: ride.now,
+    }),
+);
 
 function confirmFare(offer, distanceKm, { expectedFare, expectedCurrency = offer.currency }) {
   const fare = { fareEstimate: estimateFare(offer, distanceKm), currency: offer.currency };
@@ -33,16 +54,18 @@ function confirmFare(offer, distanceKm, { expectedFare, expectedCurrency = offer
 }
 
 export async function bookRide(unit, booking) {
-  const { db, user, now } = unit;
-  const { driverId } = await getRow(db, 'rideOffers', booking.offerId, 'offer');
-  const [passenger] = await lockUsers(unit, [user.id, driverId]);
-  requireActive(passenger);
-  await refuseIfOnRide(unit);
+  const { user, now } = unit;
+  const locked = await lockBothSides(unit, { passengerId: user.id, offerId: booking.offerId });
+  if (!locked.length) throw notFound('offer');
+  const { driverId } = locked[0];
+  requireActive(locked.find(({ id }) => id === user.id));
+  const [live] = await selectLiveRide(unit, { userId: user.id });
+  if (live) throw problem('already_on_ride', live);
   const [offer] = await bookableOffers(unit, [driverId], booking.pickup);
   if (!offer) throw problem('offer_unavailable');
 
   const distanceKm = greatCircleKm(booking.pickup, booking.dropoff);
-  const ride = await insertRow(db, 'rides', {
+  const [{ id }] = await insertRide(unit, {
     passengerId: user.id,
     driverId,
     vehicleId: offer.vehicleId,
@@ -52,15 +75,14 @@ export async function bookRide(unit, booking) {
     ...confirmFare(offer, distanceKm, booking),
     note: booking.note,
     pin: booking.requirePin ? randomDigits(PIN_DIGITS) : null,
-    status: 'requested',
     deadlineAt: deadlineFor('requested', now),
-    createdAt: now,
-    updatedAt: now,
+    step: 'request',
+    actor: 'passenger',
+    now,
   });
   // A driver who books as a passenger can no longer answer their own requests.
   await declineWaiting(unit, user.id, 'driver_busy');
-  return presentRide(
-    await recordStep(unit, ride, { step: 'request', actor: 'passenger' }),
-    user.id,
-  );
+  const ride = await readRide(unit, id);
+  await announce(unit, ride);
+  return presentRide(ride, user.id);
 }

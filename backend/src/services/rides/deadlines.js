@@ -7,15 +7,15 @@ import { applyStep } from './transitions.js';
 export async function enforceDeadline(unit, ride) {
   if (!ride.deadlineAt || ride.deadlineAt > unit.now) return ride;
   const { step, reason } = DEADLINES[ride.status];
-  return (await applyStep(unit, ride.id, { step, actor: 'server', reason })) ?? ride;
+  return (await applyStep(unit, ride, { step, actor: 'server', reason })) ?? ride;
 }
 
 export async function enforceDeadlines(parts) {
   const overdue = await liveRides(parts)
-    .select(['id', 'passengerId', 'driverId'])
+    .select('id')
     .where('deadlineAt', '<=', parts.clock.now())
     .execute();
-  await transactEach(parts, overdue, async (unit, row) =>
-    enforceDeadline(unit, (await lockRide(unit, row)).ride),
+  await transactEach(parts, overdue, async (unit, { id }) =>
+    enforceDeadline(unit, await lockRide(unit, id)),
   );
 }

@@ -1,38 +1,47 @@
+import { sql } from 'kysely';
+import { LIVE_STATUSES } from '#common/rideSteps.js';
 import { presentRide } from '../../presenters/rides.js';
-import { readPage } from '../../utils/paging.js';
-import { isAnyOf } from '../../utils/rows.js';
-import { readRide, requireParticipant, rideDetails } from './records.js';
+import { ceilingOf, pageOf } from '../../utils/paging.js';
+import { prepared } from '../../utils/prepared.js';
+import { liveRides, readRide, requireParticipant, rideDetails } from './records.js';
 
 const STATUS_GROUPS = { completed: ['completed'], not_completed: ['cancelled', 'declined'] };
+const STATUSES = [...LIVE_STATUSES, ...Object.values(STATUS_GROUPS).flat()];
 
 export const showRide = async (unit, { id }) =>
   presentRide(requireParticipant(await readRide(unit, id), unit.user), unit.user.id);
 
-const matching =
-  ({ live, status }) =>
-  (rides) =>
-    rides
-      .$if(live !== undefined, (all) => all.where('deadlineAt', live ? 'is not' : 'is', null))
-      .$if(Boolean(status), (all) => all.where('rides.status', 'in', STATUS_GROUPS[status]));
+/** The newest of `ridesIn(db)` in each role, straight from that role's index, with their details. */
+const newestOf = (ridesIn) =>
+  prepared((db, { passengerId, driverId, statuses, below, rows, now }) => {
+    const newestAs = (column, id) =>
+      sql`${ridesIn(db)
+        .select('id')
+        .where(column, '=', id)
+        .where('status', '=', sql`any(${statuses})`)
+        .where('seq', '<', below)
+        .orderBy('seq', 'desc')
+        .limit(rows)}`;
+    const both = sql`${newestAs('passengerId', passengerId)} union all ${newestAs('driverId', driverId)}`;
+    return rideDetails({ db, now })
+      .where('rides.id', '=', sql`any(array(${both}))`)
+      .orderBy('rides.seq', 'desc');
+  });
 
-/** The newest rides in one role, straight from that role's index. */
-const newestAs = ({ db, user }, role, { cursor, limit, ...filters }) =>
-  db
-    .selectFrom('rides')
-    .select(['id', 'seq'])
-    .where(`${role}Id`, '=', user.id)
-    .$call(matching(filters))
-    .$if(Boolean(cursor), (rides) => rides.where('seq', '<', Number(cursor)))
-    .orderBy('seq', 'desc')
-    .limit(limit + 1)
-    .execute();
+const selectLive = newestOf((db) => liveRides({ db }));
+const selectAny = newestOf((db) => db.selectFrom('rides'));
 
-export async function listRides(unit, { role, ...filters }) {
-  const roles = role ? [role] : ['passenger', 'driver'];
-  const newest = await Promise.all(roles.map((one) => newestAs(unit, one, filters)));
-  const ids = newest.flat().map(({ id }) => id);
-  // Filtered again, as a ride may have ended in between.
-  const query = rideDetails(unit).where(isAnyOf('rides.id', ids)).$call(matching(filters));
-  const page = await readPage(query, filters, { by: 'rides.seq' });
-  return page.map((ride) => presentRide(ride, unit.user.id));
+export async function listRides(unit, { role, live, status, cursor, limit }) {
+  const { user, now } = unit;
+  const rides = await (live ? selectLive : selectAny)(unit, {
+    passengerId: role === 'driver' ? null : user.id,
+    driverId: role === 'passenger' ? null : user.id,
+    statuses: (STATUS_GROUPS[status] ?? STATUSES).filter(
+      (one) => live === undefined || live === LIVE_STATUSES.includes(one),
+    ),
+    below: ceilingOf(cursor),
+    rows: limit + 1,
+    now,
+  });
+  return pageOf(rides, limit).map((ride) => presentRide(ride, user.id));
 }

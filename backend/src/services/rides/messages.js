@@ -1,26 +1,57 @@
 import { isMatched } from '#common/rideSteps.js';
-import { presentMessage } from '../../presenters/rides.js';
+import { MESSAGE_FIELDS, presentMessage } from '../../presenters/rides.js';
 import { problem } from '../../utils/errors.js';
-import { readPage } from '../../utils/paging.js';
-import { insertRow } from '../../utils/rows.js';
+import { pageOf } from '../../utils/paging.js';
+import { prepared } from '../../utils/prepared.js';
 import { notify } from '../notifications.js';
 import { sidesOf } from './notices.js';
-import { getOwnRide, lockRide } from './records.js';
+import { lockRide, requireParticipant } from './records.js';
 
-export async function listMessages(unit, { id, ...page }) {
-  await getOwnRide(unit, id);
-  const query = unit.db.selectFrom('rideMessages').selectAll().where('rideId', '=', id);
-  return (await readPage(query, page, { order: 'asc' })).map(presentMessage);
+// A ride with no messages still gives one row, which says who may read them.
+const selectMessages = prepared((db, { id, after, rows }) =>
+  db
+    .selectFrom('rides')
+    .leftJoinLateral(
+      db
+        .selectFrom('rideMessages')
+        .select([...MESSAGE_FIELDS, 'seq'])
+        .where('rideId', '=', id)
+        .where('seq', '>', after)
+        .orderBy('seq')
+        .limit(rows)
+        .as('message'),
+      (join) => join.onTrue(),
+    )
+    .select(['passengerId', 'driverId'])
+    .selectAll('message')
+    .where('rides.id', '=', id)
+    .orderBy('message.seq'),
+);
+
+export async function listMessages(unit, { id, cursor = 0, limit }) {
+  const rows = await selectMessages(unit, { id, after: cursor, rows: limit + 1 });
+  requireParticipant(rows[0], unit.user);
+  return pageOf(rows[0].id ? rows : [], limit).map(presentMessage);
 }
 
+const insertMessage = prepared((db, { rideId, senderId, text, createdAt }) =>
+  db
+    .insertInto('rideMessages')
+    .values({ rideId, senderId, text, createdAt })
+    .returning(MESSAGE_FIELDS),
+);
+
 export async function sendMessage(unit, { id, text }) {
-  const { db, user, now } = unit;
-  const { ride } = await lockRide(unit, await getOwnRide(unit, id));
+  const { user, now } = unit;
+  const ride = await lockRide(unit, id);
   if (!isMatched(ride)) throw problem('messages_closed');
 
-  const message = presentMessage(
-    await insertRow(db, 'rideMessages', { rideId: id, senderId: user.id, text, createdAt: now }),
-  );
+  const [message] = await insertMessage(unit, {
+    rideId: id,
+    senderId: user.id,
+    text,
+    createdAt: now,
+  });
   for (const { userId, otherName } of sidesOf(ride)) {
     unit.afterCommit(() => unit.live.tell(userId, 'ride:message', message));
     if (userId === user.id) continue;

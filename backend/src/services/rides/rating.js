@@ -2,10 +2,10 @@ import { problem } from '../../utils/errors.js';
 import { updateRow } from '../../utils/rows.js';
 import { updateTrustRecord } from '../drivers/trust.js';
 import { showRide } from './history.js';
-import { getOwnRide, lockRide } from './records.js';
+import { lockRide } from './records.js';
 
 export async function rateRide(unit, { id, rating, tags = [], comment }) {
-  const { ride } = await lockRide(unit, await getOwnRide(unit, id));
+  const ride = await lockRide(unit, id);
   if (ride.passengerId !== unit.user.id) throw problem('passenger_only');
   if (ride.status !== 'completed') throw problem('ride_not_completed');
   if (ride.rating !== null) throw problem('already_rated');

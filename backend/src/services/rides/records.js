@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
+import { roleIn } from '../../presenters/rides.js';
 import { notFound, notYours } from '../../utils/errors.js';
-import { exists, findRow } from '../../utils/rows.js';
-import { lockUsers } from '../accounts/users.js';
+import { prepared } from '../../utils/prepared.js';
+import { exists } from '../../utils/rows.js';
 
 export const isParticipant = (userId) => (eb) =>
   eb.or([eb('rides.passengerId', '=', userId), eb('rides.driverId', '=', userId)]);
@@ -22,6 +23,11 @@ export const driverColumns = (now) => [
   sql`coalesce(covered_until > ${now}, false)`.as('covered'),
 ];
 
+const RIDE_COLUMNS = sql`
+  rides.id, rides.seq, passenger_id, rides.driver_id, pickup, dropoff, distance_km, rides.status,
+  fare_estimate, rides.currency, note, end_note, pin, wrong_pins, rating, rating_tags,
+  rating_comment, deadline_at, rides.created_at, rides.updated_at`;
+
 const EVENTS = sql`(
   select json_agg(json_build_object(
     'step', step, 'status', status, 'actor', actor, 'reason', reason, 'createdAt', created_at) order by seq)
@@ -39,26 +45,48 @@ export const rideDetails = ({ db, now }) =>
     .innerJoin('trustScores', 'trustScores.driverId', 'rides.driverId')
     .innerJoin('vehicles', 'vehicles.id', 'rides.vehicleId')
     .leftJoin('rideOffers', 'rideOffers.driverId', 'rides.driverId')
-    .selectAll('rides')
+    .select(RIDE_COLUMNS)
     .select(['passenger.displayName as passengerName', 'passenger.status as passengerStatus'])
-    .select([...driverColumns(now), 'driver.status as driverStatus', 'coveredUntil'])
+    .select([...driverColumns(now), 'driver.status as driverStatus', 'online as driverOnline'])
     .select(['make', 'model', 'colour', 'seats', 'plate', 'lat', 'lng', 'positionAt'])
     .select([EVENTS.as('events'), MARK.as('mark')]);
 
-export const readRide = (unit, id) =>
-  rideDetails(unit).where('rides.id', '=', id).executeTakeFirst();
+const selectRide = prepared((db, { id, now }) =>
+  rideDetails({ db, now }).where('rides.id', '=', id),
+);
+
+export const readRide = async (unit, id) => (await selectRide(unit, { id, now: unit.now }))[0];
+
+const hasAboard = (ride, user) => [ride.passengerId, ride.driverId].includes(user.id);
 
 export function requireParticipant(ride, user) {
   if (!ride) throw notFound('ride');
-  if (![ride.passengerId, ride.driverId].includes(user.id)) throw notYours('ride');
+  if (!hasAboard(ride, user)) throw notYours('ride');
   return ride;
 }
 
-export const getOwnRide = async ({ db, user }, id) =>
-  requireParticipant(await findRow(db, 'rides', id), user);
+/** Whether the ride's latest step is this one, taken by this person. */
+export function hasJustTaken(step, ride, user) {
+  const latest = ride.events.at(-1);
+  return hasAboard(ride, user) && latest.step === step && latest.actor === roleIn(ride, user.id);
+}
 
-/** Locks both participants, then reads the ride as it stands once nobody else can change it. */
-export async function lockRide(unit, { id, passengerId, driverId }) {
-  const [passenger, driver] = await lockUsers(unit, [passengerId, driverId]);
-  return { ride: await readRide(unit, id), passenger, driver };
+// The same lock as lockUsers, in the same order. A stranger's request locks nobody.
+const lockParticipants = prepared(
+  (db, { id, userId }) => sql`
+    select from users
+    where id = any((
+      select array[passenger_id, driver_id] from rides
+      where id = ${id} and coalesce(${userId}, driver_id) in (passenger_id, driver_id))::uuid[])
+    order by id for no key update`,
+);
+
+/**
+ * Locks both participants, then reads the ride as it stands once nobody else can change it.
+ * The caller must be one of them, or the server.
+ */
+export async function lockRide(unit, id) {
+  await lockParticipants(unit, { id, userId: unit.user?.id });
+  const ride = await readRide(unit, id);
+  return unit.user ? requireParticipant(ride, unit.user) : ride;
 }

@@ -1,12 +1,13 @@
 import { PIN_TRIES } from '#common/limits.js';
 import { CANCEL_REASONS, canTakeStep, isLive, noShowObstacle } from '#common/rideSteps.js';
 import { countOf, foldText } from '#common/text.js';
-import { presentRide } from '../../presenters/rides.js';
+import { presentRide, roleIn } from '../../presenters/rides.js';
 import { invalidField, problem } from '../../utils/errors.js';
 import { updateRow } from '../../utils/rows.js';
+import { lockUser } from '../accounts/users.js';
 import { refreshStanding } from '../drivers/standing.js';
 import { enforceDeadline } from './deadlines.js';
-import { getOwnRide, lockRide, readRide } from './records.js';
+import { hasJustTaken, lockRide, readRide } from './records.js';
 import { applyStep, declineWaiting } from './transitions.js';
 
 const STATUS_PHRASES = {
@@ -26,10 +27,10 @@ const illegalStep = (step, actor, ride) =>
   });
 
 /** Applies what time has already decided, so that no step ever waits for a job. */
-async function catchUp(unit, { ride, driver }) {
+async function catchUp(unit, ride) {
   const current = await enforceDeadline(unit, ride);
   if (current.covered || !isLive(current)) return current;
-  await refreshStanding(unit, driver);
+  await refreshStanding(unit, await lockUser(unit, ride.driverId));
   return readRide(unit, ride.id);
 }
 
@@ -53,17 +54,15 @@ async function countWrongPin(unit, ride) {
     const message = `That PIN is wrong. ${countOf(PIN_TRIES - wrongPins, 'attempt')} left.`;
     return problem('wrong_pin', { message, fields: { pin: message } });
   }
-  await applyStep(unit, ride.id, { step: 'cancel', actor: 'server', reason: 'wrong_pins' });
+  await applyStep(unit, ride, { step: 'cancel', actor: 'server', reason: 'wrong_pins' });
   return problem('too_many_pins');
 }
 
 // Refusals are returned rather than thrown where a deadline or a wrong PIN has to be kept.
 export const takeStep = (step) => async (unit, input) => {
-  const ride = await catchUp(unit, await lockRide(unit, await getOwnRide(unit, input.id)));
-  const actor = unit.user.id === ride.passengerId ? 'passenger' : 'driver';
-
-  const latest = ride.events.at(-1);
-  if (latest.step === step && latest.actor === actor) return presentRide(ride, unit.user.id);
+  const ride = await catchUp(unit, await lockRide(unit, input.id));
+  if (hasJustTaken(step, ride, unit.user)) return presentRide(ride, unit.user.id);
+  const actor = roleIn(ride, unit.user.id);
   if (!canTakeStep(step, actor, ride.status)) return illegalStep(step, actor, ride);
 
   if (step === 'start' && ride.pin) {
@@ -71,7 +70,7 @@ export const takeStep = (step) => async (unit, input) => {
     if (input.pin !== ride.pin) return countWrongPin(unit, ride);
   }
   const cancellation = step === 'cancel' && readCancellation(unit, ride, actor, input);
-  const moved = await applyStep(unit, ride.id, { step, actor, ...cancellation });
+  const moved = await applyStep(unit, ride, { step, actor, ...cancellation });
   if (step === 'accept') await declineWaiting(unit, ride.driverId, 'driver_busy');
   return presentRide(moved, unit.user.id);
 };

@@ -1,6 +1,13 @@
+import { sql } from 'kysely';
 import { later } from '#common/calendar.js';
-import { countsAgainstDriver, DEADLINES, isLive, RIDE_STEPS } from '#common/rideSteps.js';
-import { insertRow } from '../../utils/rows.js';
+import {
+  canTakeStep,
+  countsAgainstDriver,
+  DEADLINES,
+  isLive,
+  RIDE_STEPS,
+} from '#common/rideSteps.js';
+import { prepared } from '../../utils/prepared.js';
 import { forgetIdlePosition } from '../drivers/position.js';
 import { updateTrustRecord } from '../drivers/trust.js';
 import { announce } from './notices.js';
@@ -14,55 +21,83 @@ function tallyFor(event) {
   return { accept: 'ridesAccepted', complete: 'ridesCompleted' }[event.step];
 }
 
-/** Writes the event for a ride's new status and tells both sides. Returns the ride's details. */
-export async function recordStep(unit, { id, status }, event) {
-  await insertRow(unit.db, 'rideEvents', { ...event, rideId: id, status, createdAt: unit.now });
-  const ride = await readRide(unit, id);
-  await announce(unit, ride);
-  return ride;
-}
+/**
+ * Prepares a write to one ride together with its event, as one statement. It gives the ride's id,
+ * or no row if nothing was written.
+ */
+export const withEvent = (write) =>
+  prepared((db, values) =>
+    db
+      .with('written', () => write(db, values).returning(['id', 'status']))
+      .insertInto('rideEvents')
+      .columns(['rideId', 'status', 'step', 'actor', 'reason', 'createdAt'])
+      .expression(
+        sql`select id, status, ${values.step}, ${values.actor}, ${values.reason}, ${values.now} from written`,
+      )
+      .returning('rideId as id'),
+  );
+
+const changeStatus = withEvent((db, { id, from, status, deadlineAt, completedAt, endNote, now }) =>
+  db
+    .updateTable('rides')
+    .set({ status, deadlineAt, completedAt, endNote, updatedAt: now })
+    .where('id', '=', id)
+    .where('status', '=', from),
+);
 
 /**
- * The only way that a ride changes status: one update, conditional on the status that the step
- * starts from. Returns the ride's details, or undefined if the step was not open to this actor.
+ * The only way that a ride changes status: one update, conditional on the status in `ride`, which
+ * is its details as read with a participant locked. Tells both sides and returns the new details,
+ * or undefined if the step was not open to this actor.
  */
-export async function applyStep(unit, rideId, { note, ...event }) {
-  const { to, from } = RIDE_STEPS[event.step];
-  if (!from[event.actor]) return undefined;
-  const ride = await unit.db
-    .updateTable('rides')
-    .set({
-      status: to,
-      deadlineAt: deadlineFor(to, unit.now),
-      completedAt: to === 'completed' ? unit.now : null,
-      endNote: note,
-      updatedAt: unit.now,
-    })
-    .where('id', '=', rideId)
-    .where('status', 'in', from[event.actor])
-    .returning(['id', 'status', 'driverId'])
-    .executeTakeFirst();
-  if (!ride) return undefined;
+export async function applyStep(unit, ride, { step, actor, reason = null, note = null }) {
+  if (!canTakeStep(step, actor, ride.status)) return undefined;
+  const { now } = unit;
+  const status = RIDE_STEPS[step].to;
+  const event = { step, status, actor, reason, createdAt: now };
+  const changes = {
+    status,
+    deadlineAt: deadlineFor(status, now),
+    completedAt: status === 'completed' ? now : null,
+    endNote: note,
+    updatedAt: now,
+  };
+  const [written] = await changeStatus(unit, {
+    ...changes,
+    ...event,
+    id: ride.id,
+    from: ride.status,
+    now,
+  });
+  if (!written) return undefined;
 
+  const moved = { ...ride, ...changes, events: [...ride.events, event] };
   const tally = tallyFor(event);
-  if (tally)
-    await updateTrustRecord(unit, ride.driverId, (record) => ({ [tally]: record[tally] + 1 }));
-  if (!isLive(ride)) await forgetIdlePosition(unit, ride.driverId);
-  return recordStep(unit, ride, event);
+  if (tally) {
+    const addOne = (record) => ({ [tally]: record[tally] + 1 });
+    moved.score = await updateTrustRecord(unit, ride.driverId, addOne);
+  }
+  if (!isLive(moved) && !ride.driverOnline) await forgetIdlePosition(unit, ride.driverId);
+  await announce(unit, moved);
+  return moved;
 }
 
 async function applyToEach(unit, rides, step, reason) {
-  for (const { id } of await rides.select('id').orderBy('id').execute()) {
-    await applyStep(unit, id, { step, actor: 'server', reason });
+  for (const { id } of rides) {
+    await applyStep(unit, await readRide(unit, id), { step, actor: 'server', reason });
   }
 }
 
-export const cancelUnstarted = (unit, rides, reason) => applyToEach(unit, rides, 'cancel', reason);
+export const cancelUnstarted = async (unit, rides, reason) =>
+  applyToEach(unit, await rides.select('id').orderBy('id').execute(), 'cancel', reason);
 
-export const declineWaiting = (unit, driverId, reason) =>
-  applyToEach(
-    unit,
-    liveRides(unit).where('driverId', '=', driverId).where('status', '=', 'requested'),
-    'decline',
-    reason,
-  );
+const selectWaiting = prepared((db, { driverId }) =>
+  liveRides({ db })
+    .select('id')
+    .where('driverId', '=', driverId)
+    .where('status', '=', 'requested')
+    .orderBy('id'),
+);
+
+export const declineWaiting = async (unit, driverId, reason) =>
+  applyToEach(unit, await selectWaiting(unit, { driverId }), 'decline', reason);
