@@ -11,6 +11,10 @@ const COMMANDS = {
     takes: 'FILE.osm.pbf...',
     does: 'Add OpenStreetMap extracts to place search.',
   },
+  'move-to-postgres': {
+    script: 'moveToPostgres',
+    does: 'Copy the embedded database to DATABASE_URL.',
+  },
 };
 
 const row = (typed, does) => `  ${typed.padEnd(32)}${does}`;

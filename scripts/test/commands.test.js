@@ -68,13 +68,15 @@ test('a skipped test or stage is said plainly, and fails only in CI', () => {
   assert.equal(judge({ passed: true, skipped: 0 }, { strict: true }).ok, true);
 });
 
-test('every setting is in .env.example and in the operations guide', () => {
+test('every setting is in .env.example and in the settings page', () => {
   const read = (name) => fs.readFileSync(inRoot(name), 'utf8');
-  const settings = [...read('backend/env.js').matchAll(/\('([A-Z_]+)'/g)].map(([, name]) => name);
+  const settings = [...read('backend/env.js').matchAll(/\(\s*'([A-Z][A-Z\d_]+)'/g)].map(
+    ([, name]) => name,
+  );
   assert.ok(settings.includes('DATABASE_URL'));
   for (const name of settings) {
     assert.match(read('.env.example'), new RegExp(`^# ${name}=`, 'm'));
-    assert.ok(read('docs/operations.md').includes(`\`${name}\``), name);
+    assert.ok(read('docs/settings.md').includes(`\`${name}\``), name);
   }
 });
 

@@ -88,6 +88,7 @@ test('the program gives its version and help, and refuses anything else', async 
   await assert.rejects(npx('dmeo'), { code: 1, stderr: /no command "dmeo"[^]*Usage/ });
   await assert.rejects(npx('demo', '--port=1'), { code: 1, stderr: /takes no "--port=1"/ });
   await assert.rejects(npx('places:import', 'none.osm.pbf'), { code: 1, stderr: /none\.osm/ });
+  await assert.rejects(npx('move-to-postgres'), { code: 1, stderr: /Set DATABASE_URL/ });
 });
 
 test('it serves the web app, finds places and reads an uploaded passport', PATIENCE, async (t) => {
