@@ -2,7 +2,9 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { cleanLine } from './text.js';
 
 // No quotes, commas or brackets: a mail library would read those as a list of recipients.
-const EMAIL = /^[\p{L}\p{N}.!#$%&'*+/=?^_`{|}~-]+@(?:[\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u;
+// No "=?": some mail servers decode what follows, and deliver to another mailbox.
+const EMAIL =
+  /^(?!.*=\?)[\p{L}\p{N}.!#$%&'*+/=?^_`{|}~-]+@(?:[\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u;
 const MAX_CONTACT_LENGTH = 254;
 
 // What comes along from a link, a mail header or the end of a sentence.

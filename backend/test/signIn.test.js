@@ -56,7 +56,8 @@ test('one person has one account, however the contact is typed', async () => {
 
 test('a contact that is neither an address nor a number is refused, and nothing is sent', async () => {
   const sent = service.codes.length;
-  for (const contact of ['', 'sam', '12345', 'a@b', 'a@example.com, b@example.com']) {
+  const disguised = ['a@example.com, b@example.com', '=?utf-8?q?a?=@example.com'];
+  for (const contact of ['', 'sam', '12345', 'a@b', ...disguised]) {
     const error = await refused(stranger.call('POST', '/auth/code', { contact }), 400);
     assert.ok(error.fields.contact, contact);
   }
