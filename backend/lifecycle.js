@@ -12,7 +12,7 @@ export async function runUntilStopped(start, welcome) {
 
   // Node's own report would print the values that an error carries.
   process.on('uncaughtException', (err) => {
-    server.parts.logger.fatal({ err }, 'The server crashed');
+    server.parts.logger.error({ err }, 'The server crashed');
     process.exit(1);
   });
 

@@ -1,94 +1,69 @@
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { describe, test } from 'node:test';
-import { fileURLToPath } from 'node:url';
-import { findPostgres, startScratchPostgres } from '../../scripts/lib/postgres.js';
+import { randomBytes } from 'node:crypto';
+import { test } from 'node:test';
 import { readSettings } from '../env.js';
 import { createClient } from './support/client.js';
-import { listenAs } from './support/sockets.js';
+import { launch, scratchFolder, signInTo } from './support/processes.js';
 import { assertHas } from './support/suite.js';
 
-const ENTRY = fileURLToPath(new URL('../index.js', import.meta.url));
-const CODE = '123456';
+const PRODUCTION = {
+  NODE_ENV: 'production',
+  DATABASE_URL: 'postgres://ride@127.0.0.1/ride',
+  SECRET_KEY: randomBytes(32).toString('hex'),
+  SMS_URL: 'http://127.0.0.1:9000/send',
+  PUBLIC_URL: 'https://rides.example.com',
+  TRUSTED_PROXIES: '10.0.0.0/24, ::1',
+};
 
-/** Gives `launch(env)`, which starts a server process on one scratch DATA_DIR. */
-async function launcher(t) {
-  const folder = await mkdtemp(path.join(tmpdir(), 'ride-start-'));
-  const children = [];
-  t.after(async () => {
-    for (const child of children) child.kill('SIGKILL');
-    await rm(folder, { recursive: true, force: true, maxRetries: 5 });
-  });
-  return (settings) => {
-    const env = { PORT: '0', DATA_DIR: folder, TEST_SIGN_IN_CODE: CODE, ...settings };
-    const child = spawn(process.execPath, [ENTRY], { env, cwd: folder });
-    children.push(child);
-    let output = '';
-    return new Promise((resolve, reject) => {
-      child.stderr.on('data', (text) => (output += text));
-      child.stdout.on('data', (text) => {
-        const [url] = /http:\/\/127\.0\.0\.1:\d+/.exec(text) ?? [];
-        if (url) resolve({ url, child });
-      });
-      child.on('close', () => reject(new Error(output)));
-    });
-  };
-}
-
-async function signIn(server, contact = 'admin@example.com') {
-  await createClient(server).post('/auth/code', { contact });
-  return createClient(server).post('/auth/verify', { contact, code: CODE });
-}
+const assertRefuses = (base, faults) => {
+  for (const fault of faults) {
+    assert.throws(() => readSettings({ ...base, ...fault }), new RegExp(Object.keys(fault)[0]));
+  }
+};
 
 test('settings have safe defaults, and a faulty one is refused by name', () => {
   assertHas(readSettings({}), { host: '127.0.0.1', port: 4040, testSignInCode: undefined });
-  assertHas(readSettings({ NODE_ENV: 'production' }), { firstAdmin: undefined });
-  for (const env of [
-    { TEST_SIGN_IN_CODE: CODE, NODE_ENV: 'production' },
-    { HOST: '0.0.0.0', NODE_ENV: 'production' },
+  assert.equal(readSettings({}).trustsProxy('127.0.0.1', 0), false);
+  assertRefuses({}, [
     { PORT: 'eighty' },
     { DATABASE_URL: 'mysql://localhost' },
     { FIRST_ADMIN: 'admin' },
     { SECRET_KEY: 'short' },
     { PUBLIC_URL: 'https://' },
     { SMTP_URL: 'smtp://localhost' },
+    { S3_URL: 'http://127.0.0.1:8333/files' },
+    { TRUSTED_PROXIES: 'proxy.example.com' },
+    { TRUSTED_PROXIES: '1', HOST: '0.0.0.0' },
     { LOG_LEVEL: 'loud' },
-  ]) {
-    assert.throws(() => readSettings(env), new RegExp(Object.keys(env)[0]));
-  }
+  ]);
 });
 
-describe('server processes', { concurrency: true, timeout: 150_000 }, () => {
-  test('an embedded folder takes one process, and recovers after a kill with nothing lost', async (t) => {
-    const launch = await launcher(t);
-    const first = await launch();
-    await assert.rejects(launch(), /Another process is using/);
-    const { token } = await signIn(first);
-    await createClient(first, token).patch('/me', { displayName: 'Kept' });
-    first.child.kill('SIGKILL');
-    assertHas(await createClient(await launch(), token).get('/me'), { displayName: 'Kept' });
-  });
+test('production refuses each unsafe setting, and names all that are missing at once', async (t) => {
+  assertHas(readSettings(PRODUCTION), { production: true, firstAdmin: undefined });
+  assertRefuses(PRODUCTION, [
+    { DATABASE_URL: 'memory:' },
+    { SECRET_KEY: '0'.repeat(64) },
+    { SECRET_KEY: '0123456789abcdef'.repeat(4) },
+    { SMS_URL: ' ' },
+    { PUBLIC_URL: 'http://rides.example.com' },
+    { TRUSTED_PROXIES: '0' },
+    { TEST_SIGN_IN_CODE: '123456' },
+  ]);
+  await assert.rejects(
+    launch(t, { NODE_ENV: 'production' }),
+    /^Error: Ended by 1.*DATABASE_URL.*SECRET_KEY.*SMTP_URL.*PUBLIC_URL.*TRUSTED_PROXIES.*TEST_SIGN/s,
+  );
+});
 
-  const skip = !findPostgres() && 'PostgreSQL is not installed';
-  test('two servers start at once on one PostgreSQL and act as one', { skip }, async (t) => {
-    const launch = await launcher(t);
-    const postgres = await startScratchPostgres();
-    t.after(postgres.stop);
-    const env = { DATABASE_URL: postgres.url };
-    const [one, other] = await Promise.all([launch(env), launch(env)]);
-    await assert.rejects(launch({ ...env, SECRET_KEY: 'a'.repeat(64) }), /different key/);
+test('a second process on one DATA_DIR is refused, and a restart after a crash is not', async (t) => {
+  const env = { DATA_DIR: await scratchFolder(t) };
+  const first = await launch(t, env);
+  await assert.rejects(launch(t, env), /Another process is using/);
+  const person = await signInTo(first);
+  await person.patch('/me', { displayName: 'Kept' });
+  await first.stop('SIGKILL');
 
-    const admin = createClient(one, (await signIn(one)).token);
-    const { token, user } = await signIn(one, 'sam@example.com');
-    const { heard } = await listenAs(t, other, token);
-    await admin.put(`/users/${user.id}/suspend`, { reason: 'Under investigation.' });
-    assertHas(await heard('notification'), { kind: 'account' });
-
-    one.child.kill('SIGTERM');
-    assert.deepEqual(await once(one.child, 'exit'), [0, null]);
-  });
+  const second = await launch(t, env);
+  assertHas(await createClient(second, person.token).get('/me'), { displayName: 'Kept' });
+  assert.deepEqual(await second.stop('SIGTERM'), [0, null]);
 });

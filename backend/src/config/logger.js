@@ -19,6 +19,8 @@ function describeError(error) {
 
 export function createLogger({ logLevel }) {
   // A log on a full disk must not stop the server. Lines wait, up to this many bytes.
-  const destination = pino.destination({ fd: 2, maxLength: 1 << 20 }).on('error', () => {});
+  const destination = pino
+    .destination({ fd: 2, sync: true, maxLength: 1 << 20 })
+    .on('error', () => {});
   return pino({ level: logLevel, serializers: { err: describeError } }, destination);
 }

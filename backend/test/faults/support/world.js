@@ -1,0 +1,18 @@
+import { createPeople } from '../../support/people.js';
+import { startService } from '../../support/service.js';
+
+/** A service on real time, on disk and with its real push queue, that lasts as long as the test. */
+export async function startWorld(t, options) {
+  const service = await startService({
+    now: null,
+    onDisk: true,
+    postgresUrl: null,
+    overrides: { pushSender: undefined },
+    ...options,
+  });
+  t.after(() => service.stop());
+  return { service, people: createPeople(service) };
+}
+
+/** Settings for a process that stands in for the stopped service, so that its clients carry on. */
+export const inPlaceOf = ({ env, url }) => ({ ...env, PORT: new URL(url).port });
