@@ -95,7 +95,7 @@ test('a low rating can block the driver, and the block can be lifted', async ({
   await phone.press('Not now');
   await phone.press('Rate this ride');
   await phone.choose('1 star');
-  await switchNamed(phone, "Don't show me this driver again").click();
+  await switchNamed(phone, 'Don’t show me this driver again').click();
   await phone.press('Submit rating');
   await phone.sees('Your rating');
   expect((await pat.get(`/rides/${id}`)).rating).toBe(1);

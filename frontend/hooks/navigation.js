@@ -16,13 +16,6 @@ export function useOpen() {
   );
 }
 
-/** For a tab or a screen on the stack: `hasScreen(name)` tells whether one is registered. */
-export function useHasScreen() {
-  const navigation = useNavigation();
-  const { routeNames } = (navigation.getParent() ?? navigation).getState();
-  return (name) => routeNames.includes(name);
-}
-
 /** A screen stays mounted behind others, so coming back to it would not otherwise refetch. */
 export function useRefreshOnFocus(path) {
   const navigation = useNavigation();

@@ -1,19 +1,22 @@
 import { blurPoint, pointParam } from '@ride/common/geo.js';
 import { keepPreviousData } from '@tanstack/react-query';
 import { api } from '../services/api';
-import { placeAt } from '../utils/places';
+import { placeAt, toPlace } from '../utils/places';
 import { useApiQuery, useWholeList, useWrite } from './api';
 import { useSettled } from './time';
 
 const refreshes = ['/saved-places', '/places'];
 
+/** `best` is the first match, once it is for what has been typed. */
 export function usePlaceSearch(typed, near) {
   const q = useSettled(typed.trim(), 150);
-  return useApiQuery('/places', {
+  const query = useApiQuery('/places', {
     params: { q, near: near ? pointParam(blurPoint(near)) : undefined },
     enabled: Boolean(q),
     placeholderData: keepPreviousData,
   });
+  const current = q === typed.trim() && !query.isPlaceholderData;
+  return { query, best: current && query.data?.[0] && toPlace(query.data[0]) };
 }
 
 /** A point as a place, named after what is nearest. `ready` once that has been looked up. */

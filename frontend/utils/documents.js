@@ -1,5 +1,12 @@
-import { coverAt, isRenewed } from '@ride/common/cover.js';
-import { DOCUMENT_LABELS, DOCUMENT_TYPES, daysLeft, statusAt } from '@ride/common/documents.js';
+import { spellDate } from '@ride/common/calendar.js';
+import { coverAt, isRenewed, seriesOf } from '@ride/common/cover.js';
+import {
+  DOCUMENT_LABELS,
+  DOCUMENT_TYPES,
+  EXPIRABLE_STATUSES,
+  daysLeft,
+  statusAt,
+} from '@ride/common/documents.js';
 import { EXPIRING_DAYS } from '@ride/common/limits.js';
 import { countOf } from '@ride/common/text.js';
 import { formatMoment } from './dates';
@@ -73,6 +80,15 @@ export function walletSections(wallet, vehicles) {
     },
   ].filter(({ documents, vehicle }) => documents.length || vehicle);
 }
+
+/** Whether a later one has been added, approved or not. */
+export const hasRenewal = (document, wallet) =>
+  seriesOf(document, wallet).some(
+    (other) => other.endsAt > document.endsAt && EXPIRABLE_STATUSES.includes(other.status),
+  );
+
+export const spellExpiry = ({ expiryDate, daysLeft }) =>
+  `${daysLeft < 0 ? 'Expired' : 'Expires'} ${spellDate(expiryDate)}`;
 
 /** Whether this is the only licence or insurance that counts right now. */
 export function isOnlyCover(document, wallet, now) {

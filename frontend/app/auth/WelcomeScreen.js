@@ -1,13 +1,6 @@
 import { profileSchema } from '@ride/common/schemas/account.js';
 import { Intro } from '../../components/auth/Intro';
-import {
-  Button,
-  CountryField,
-  FormError,
-  Screen,
-  SubmitButton,
-  TextField,
-} from '../../components/ui';
+import { Button, CountryField, Screen, SubmitBar, TextField } from '../../components/ui';
 import { useSession, useUser } from '../../context/session';
 import { useSaveProfile } from '../../hooks/account';
 import { useApiForm } from '../../hooks/forms';
@@ -23,7 +16,7 @@ export function WelcomeScreen() {
   });
 
   return (
-    <Screen white footer={<SubmitButton form={form} label="Continue" />}>
+    <Screen white footer={<SubmitBar form={form} label="Continue" />}>
       <Intro icon="hand-wave" title="Welcome">
         One account serves you as a passenger, a driver or a fleet operator.
       </Intro>
@@ -39,7 +32,6 @@ export function WelcomeScreen() {
         onSubmitEditing={form.submit}
       />
       <CountryField form={form} hint="Sets your currency and units of distance." />
-      <FormError form={form} />
       <Button small variant="plain" label="Use another account" onPress={signOut} />
     </Screen>
   );

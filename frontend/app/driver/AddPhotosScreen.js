@@ -1,11 +1,12 @@
+import { DOCUMENT_LABELS } from '@ride/common/documents.js';
 import { object } from 'yup';
 import { PhotoField, photosRule } from '../../components/photos/PhotoField';
 import { UploadBar } from '../../components/photos/UploadBar';
-import { QueryState, Screen } from '../../components/ui';
-import { DocumentFacts } from '../../components/wallet/DocumentFacts';
+import { QueryState, Row, RowGroup, Screen } from '../../components/ui';
 import { useToast } from '../../context/feedback';
 import { useAddPhotos, useDocument } from '../../hooks/documents';
 import { useDraft, useDraftForm } from '../../hooks/drafts';
+import { DOCUMENT_ICONS } from '../../utils/documents';
 
 const schema = object({ photos: photosRule });
 
@@ -18,7 +19,13 @@ function PhotosForm({ draft, document, onDone }) {
   });
   return (
     <Screen white footer={<UploadBar form={form} label="Send for review" />}>
-      <DocumentFacts outlined document={document} />
+      <RowGroup outlined>
+        <Row
+          icon={DOCUMENT_ICONS[document.type]}
+          title={DOCUMENT_LABELS[document.type]}
+          subtitle={`${document.issuer} · ${document.numberMasked}`}
+        />
+      </RowGroup>
       <PhotoField form={form} />
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { vehicleSchema } from '@ride/common/schemas/driving.js';
-import { FormError, Screen, SubmitButton, TextField } from '../../components/ui';
+import { Screen, SubmitBar, TextField } from '../../components/ui';
 import { useScreenForm } from '../../hooks/saving';
 import { useAddVehicle } from '../../hooks/vehicles';
 
@@ -17,7 +17,7 @@ export function AddVehicleScreen({ route }) {
     },
   });
   return (
-    <Screen white footer={<SubmitButton form={form} label="Save vehicle" />}>
+    <Screen white footer={<SubmitBar form={form} label="Save vehicle" />}>
       <TextField form={form} name="make" label="Make" placeholder="Toyota" autoCapitalize="words" />
       <TextField
         form={form}
@@ -36,7 +36,6 @@ export function AddVehicleScreen({ route }) {
         autoCorrect={false}
       />
       <TextField form={form} name="seats" label="Passenger seats" inputMode="numeric" />
-      <FormError form={form} />
     </Screen>
   );
 }

@@ -10,10 +10,12 @@ import { RequestCard } from '../../components/driving/RequestCard';
 import { RideCard } from '../../components/ride/RideCard';
 import { Banner, Card, QueryState, Row, RowGroup, Screen, Section } from '../../components/ui';
 import { refresh } from '../../hooks/api';
+import { useWallet } from '../../hooks/documents';
 import { useDrivenVehicle, useDriverSummary, useMyOffer } from '../../hooks/driving';
 import { useOpen } from '../../hooks/navigation';
 import { useRegion } from '../../hooks/region';
 import { isWaitingRequest, RECHECK_MS, useCurrentRide, useLiveRides } from '../../hooks/rides';
+import { hasRenewal } from '../../utils/documents';
 import { describeCar } from '../../utils/rides';
 
 // Roughly what the header and the tab bar take from the window.
@@ -21,12 +23,18 @@ const BARS_HEIGHT = 180;
 
 function LapseWarning({ cover: { covered, daysLeft, limitedBy } }) {
   const open = useOpen();
+  const { wallet } = useWallet();
   if (!covered || daysLeft > EXPIRING_DAYS) return null;
+  const ending = wallet.find(({ id }) => id === limitedBy.id);
   return (
     <Banner
       tone="warning"
       title={`${DOCUMENT_LABELS[limitedBy.type]} ${expiryPhrase(daysLeft)}`}
-      message="Add the renewal now, and you will stay online."
+      message={
+        ending && hasRenewal(ending, wallet)
+          ? 'Your renewal does not count yet.'
+          : 'Add the renewal now, and you will stay online.'
+      }
       onPress={() => open('Document', { documentId: limitedBy.id })}
     />
   );
@@ -57,6 +65,9 @@ function Requests() {
   );
 }
 
+const describeStanding = ({ trustScore, trustedByCount }) =>
+  `${trustScore} of 100${trustedByCount ? `, trusted by ${countOf(trustedByCount, 'passenger')}` : ''}`;
+
 function OfferRows({ offer: { baseFare, farePerKm, currency } }) {
   const open = useOpen();
   const { units } = useRegion();
@@ -84,10 +95,7 @@ function OfferRows({ offer: { baseFare, farePerKm, currency } }) {
         <Row
           icon="shield-check-outline"
           title="Trust score"
-          subtitle={
-            summary &&
-            `${summary.trustScore} of 100, trusted by ${countOf(summary.trustedByCount, 'passenger')}`
-          }
+          subtitle={summary && describeStanding(summary)}
           onPress={() => open('TrustScore')}
         />
       </RowGroup>

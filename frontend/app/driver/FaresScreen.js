@@ -9,13 +9,12 @@ import { KM_PER_MILE, ROAD_FACTOR } from '@ride/common/geo.js';
 import { faresSchema } from '@ride/common/schemas/driving.js';
 import { useWatch } from 'react-hook-form';
 import {
-  FormError,
   Inline,
   QueryState,
   Screen,
   Section,
   StatTile,
-  SubmitButton,
+  SubmitBar,
   Text,
   TextField,
 } from '../../components/ui';
@@ -65,7 +64,7 @@ function FaresForm({ offer }) {
   });
   const amount = { form, inputMode: 'decimal', prefix: currencySymbol(currency) };
   return (
-    <Screen white footer={<SubmitButton form={form} label="Save fares" />}>
+    <Screen white footer={<SubmitBar form={form} label="Save fares" />}>
       <TextField {...amount} name="baseFare" label="Base fare" placeholder="2.50" />
       <TextField
         {...amount}
@@ -73,7 +72,6 @@ function FaresForm({ offer }) {
         label={`Rate per ${UNIT_NAMES[units]}`}
         placeholder="1.50"
       />
-      <FormError form={form} />
       <Examples form={form} />
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { fleetSchema } from '@ride/common/schemas/fleets.js';
-import { FormError, Screen, SubmitButton, TextField } from '../../components/ui';
+import { Screen, SubmitBar, TextField } from '../../components/ui';
 import { useCreateFleet } from '../../hooks/fleets';
 import { useScreenForm } from '../../hooks/saving';
 
@@ -10,7 +10,7 @@ export function CreateFleetScreen() {
     write: useCreateFleet(),
   });
   return (
-    <Screen white footer={<SubmitButton form={form} label="Create fleet" />}>
+    <Screen white footer={<SubmitBar form={form} label="Create fleet" />}>
       <TextField
         form={form}
         name="name"
@@ -21,7 +21,6 @@ export function CreateFleetScreen() {
         autoComplete="organization"
         onSubmitEditing={form.submit}
       />
-      <FormError form={form} />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { ContactField } from '../../components/account/ContactField';
 import { InviteCode, ShareInviteButton } from '../../components/fleet/InviteCode';
 import { WithFleet } from '../../components/fleet/WithFleet';
-import { Banner, Button, FormError, Screen, SubmitButton, Text } from '../../components/ui';
+import { Banner, Button, Screen, SubmitBar, Text } from '../../components/ui';
 import { useUser } from '../../context/session';
 import { useInviteDriver } from '../../hooks/fleets';
 import { useApiForm } from '../../hooks/forms';
@@ -14,11 +14,11 @@ const SENT = {
   title: 'Invite sent',
   message: 'You can also share the link yourself.',
 };
-const NOT_SENT = {
+const notSent = ({ notSentReason }) => ({
   tone: 'warning',
   title: 'Share this invite yourself',
-  message: 'We could not send it to them, but the code and link work.',
-};
+  message: `${notSentReason} The code and link still work.`,
+});
 
 function Invitation({ fleet, navigation }) {
   const { countryCode } = useUser();
@@ -41,18 +41,17 @@ function Invitation({ fleet, navigation }) {
           </>
         }
       >
-        <Banner {...(invite.sent ? SENT : NOT_SENT)} />
+        <Banner {...(invite.sent ? SENT : notSent(invite))} />
         <InviteCode invite={invite} />
       </Screen>
     );
   }
   return (
-    <Screen white footer={<SubmitButton form={form} label="Send invite" />}>
+    <Screen white footer={<SubmitBar form={form} label="Send invite" />}>
       <Text>
         {`We send the driver a code to join ${fleet.name}. It works once, for ${INVITE_LIFETIME_MS / DAY_MS} days.`}
       </Text>
       <ContactField form={form} label="Invite by" hint="The one that they sign in with." />
-      <FormError form={form} />
     </Screen>
   );
 }

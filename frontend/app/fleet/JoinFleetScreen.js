@@ -1,6 +1,6 @@
 import { DRIVER_MODES } from '@ride/common/accounts.js';
 import { inviteCodeSchema } from '@ride/common/schemas/fleets.js';
-import { Banner, FormError, Screen, SubmitButton, TextField } from '../../components/ui';
+import { Banner, Screen, SubmitBar, TextField } from '../../components/ui';
 import { useToast } from '../../context/feedback';
 import { useMode } from '../../context/mode';
 import { useUser } from '../../context/session';
@@ -25,7 +25,7 @@ export function JoinFleetScreen({ navigation, route }) {
   });
 
   return (
-    <Screen white footer={<SubmitButton form={form} label="Join fleet" />}>
+    <Screen white footer={<SubmitBar form={form} label="Join fleet" />}>
       <TextField
         form={form}
         name="inviteCode"
@@ -37,7 +37,6 @@ export function JoinFleetScreen({ navigation, route }) {
         autoCorrect={false}
         onSubmitEditing={form.submit}
       />
-      <FormError form={form} />
       <Banner
         tone="neutral"
         icon="eye-outline"

@@ -4,7 +4,7 @@ import { PinPicker } from '../../components/places/PinPicker';
 import { PlaceResults } from '../../components/places/PlaceResults';
 import { Row, Screen, SearchInput } from '../../components/ui';
 import { useHere } from '../../hooks/here';
-import { useSavePlace } from '../../hooks/places';
+import { usePlaceSearch, useSavePlace } from '../../hooks/places';
 
 /** Search finds the area and the pin the exact spot, which is seldom a town's centre. */
 export function AddPlaceScreen({ navigation }) {
@@ -13,15 +13,22 @@ export function AddPlaceScreen({ navigation }) {
   const [typed, setTyped] = useState('');
   const [pin, setPin] = useState(null);
   const [place, setPlace] = useState(null);
+  const { query, best } = usePlaceSearch(typed, here.point);
   const pinHere = () => setPin({ start: here.point });
 
   if (!pin) {
     return (
       <Screen white>
-        <SearchInput autoFocus label="Search for a place" value={typed} onChange={setTyped} />
+        <SearchInput
+          autoFocus
+          label="Search for a place"
+          value={typed}
+          onChange={setTyped}
+          onSubmit={() => best && setPin({ start: best })}
+        />
         {typed.trim() ? (
           <PlaceResults
-            typed={typed}
+            query={query}
             near={here.point}
             onChoose={(start) => setPin({ start })}
             onPin={pinHere}

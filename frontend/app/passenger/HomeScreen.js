@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { MapStage } from '../../components/places/MapStage';
 import { PickupLine } from '../../components/places/PickupLine';
-import { PlaceRow } from '../../components/places/PlaceResults';
+import { PlaceList } from '../../components/places/PlaceResults';
 import { SavedPills } from '../../components/places/SavedPills';
 import { END_PROMPTS } from '../../components/places/TripFields';
 import { RideCard } from '../../components/ride/RideCard';
-import { TrustedRow } from '../../components/trusted/TrustedRow';
+import { BookButton, TrustedRow } from '../../components/trusted/TrustedRow';
 import { Icon, IconButton, Section, Stack, Text, Touchable } from '../../components/ui';
 import { useToast } from '../../context/feedback';
 import { useUser } from '../../context/session';
@@ -35,14 +35,11 @@ const DestinationCard = ({ onPress }) => (
   </Touchable>
 );
 
-function Shortcuts({ title, children }) {
-  if (!children.length) return null;
-  return (
-    <Section title={title} style={styles.shortcuts}>
-      <View>{children.slice(0, SHORTCUTS_SHOWN)}</View>
-    </Section>
-  );
-}
+const Shortcuts = ({ title, children }) => (
+  <Section title={title} style={styles.shortcuts}>
+    {children}
+  </Section>
+);
 
 export function HomeScreen() {
   const toast = useToast();
@@ -50,7 +47,7 @@ export function HomeScreen() {
   const planner = useTripPlanner();
   const { here, pickup, chosenPickup, begin } = planner;
   const ride = useCurrentRide();
-  const recent = useRecentDestinations().data ?? [];
+  const recent = useRecentDestinations().data?.slice(0, SHORTCUTS_SHOWN) ?? [];
   const available = useTrustedDrivers(pickup, useIsFocused()).items.filter(({ offer }) => offer);
   const [recentred, setRecentred] = useState(0);
   const goTo = (dropoff) => begin({ dropoff });
@@ -95,27 +92,28 @@ export function HomeScreen() {
       <PickupLine planner={planner} />
       <DestinationCard onPress={() => begin({ end: 'dropoff' })} />
       <SavedPills onChoose={goTo} />
-      <Shortcuts title="Trusted drivers nearby">
-        {available.map((row) => (
-          <TrustedRow
-            key={row.driverId}
-            row={row}
-            pickup={pickup}
-            onBook={() => begin({ driver: row.driver, end: 'dropoff' })}
-          />
-        ))}
-      </Shortcuts>
-      <Shortcuts title="Recent">
-        {recent.map((place) => (
-          <PlaceRow
-            key={place.addressText}
-            place={place}
-            kind="recent"
-            near={pickup}
-            onChoose={goTo}
-          />
-        ))}
-      </Shortcuts>
+      {available.length > 0 && (
+        <Shortcuts title="Trusted drivers nearby">
+          {available.slice(0, SHORTCUTS_SHOWN).map((row) => (
+            <TrustedRow
+              key={row.driverId}
+              row={row}
+              pickup={pickup}
+              action={
+                <BookButton
+                  driver={row.driver}
+                  onPress={() => begin({ driver: row.driver, end: 'dropoff' })}
+                />
+              }
+            />
+          ))}
+        </Shortcuts>
+      )}
+      {recent.length > 0 && (
+        <Shortcuts title="Recent">
+          <PlaceList places={recent} kind="recent" near={pickup} onChoose={goTo} />
+        </Shortcuts>
+      )}
     </MapStage>
   );
 }

@@ -39,6 +39,7 @@ export function SavedPlacesScreen({ navigation }) {
       icon={iconOfLabel(place.label)}
       title={place.label}
       subtitle={place.addressText}
+      lines={2}
       action={
         <Inline gap={0}>
           <IconButton

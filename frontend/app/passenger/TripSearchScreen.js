@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { PlaceResults, PlaceRow } from '../../components/places/PlaceResults';
+import { PlaceList, PlaceResults } from '../../components/places/PlaceResults';
 import { SavedPills } from '../../components/places/SavedPills';
 import { TripFields } from '../../components/places/TripFields';
 import { Row, Screen, Section } from '../../components/ui';
-import { useRecentDestinations } from '../../hooks/places';
+import { usePlaceSearch, useRecentDestinations } from '../../hooks/places';
 import { useTripPlanner } from '../../hooks/trip';
 
 export function TripSearchScreen({ navigation, route }) {
@@ -14,6 +14,7 @@ export function TripSearchScreen({ navigation, route }) {
   const recent = useRecentDestinations().data ?? [];
   const [typed, setTyped] = useState('');
   const near = pickup ?? dropoff ?? recent[0];
+  const { query, best } = usePlaceSearch(typed, near);
 
   function edit(next) {
     setTyped('');
@@ -42,10 +43,11 @@ export function TripSearchScreen({ navigation, route }) {
         }}
         typed={typed}
         onType={setTyped}
+        onSubmit={() => best && choose(best)}
         onActivate={edit}
       />
       {typed.trim() ? (
-        <PlaceResults typed={typed} near={near} onChoose={choose} onPin={pin} />
+        <PlaceResults query={query} near={near} onChoose={choose} onPin={pin} />
       ) : (
         <>
           <SavedPills onChoose={choose} />
@@ -61,17 +63,7 @@ export function TripSearchScreen({ navigation, route }) {
           </View>
           {recent.length > 0 && (
             <Section title="Recent">
-              <View>
-                {recent.map((place) => (
-                  <PlaceRow
-                    key={place.addressText}
-                    place={place}
-                    kind="recent"
-                    near={pickup}
-                    onChoose={choose}
-                  />
-                ))}
-              </View>
+              <PlaceList places={recent} kind="recent" near={pickup} onChoose={choose} />
             </Section>
           )}
         </>

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { TrustedRow } from '../../components/trusted/TrustedRow';
-import { IconButton, PagedList, RowGroup, Screen } from '../../components/ui';
+import { StyleSheet } from 'react-native';
+import { BookButton, TrustedRow } from '../../components/trusted/TrustedRow';
+import { Card, IconButton, PagedList, Screen } from '../../components/ui';
 import { useToast } from '../../context/feedback';
 import { useSetMark, useTrustedDrivers } from '../../hooks/marks';
 import { useTripPlanner } from '../../hooks/trip';
@@ -24,30 +25,40 @@ export function TrustedScreen() {
         query={query}
         keyExtractor={({ driverId }) => driverId}
         renderItem={(row) => (
-          <RowGroup>
+          <Card>
             <TrustedRow
               row={row}
               pickup={pickup}
-              onBook={() => begin({ driver: row.driver, end: 'dropoff' })}
-            >
-              <IconButton
-                icon="heart-remove-outline"
-                variant="plain"
-                color="muted"
-                label={`Remove ${row.driver.displayName}`}
-                disabled={setMark.disabled}
-                onPress={() => removeWithUndo(row.driver)}
+              action={
+                <IconButton
+                  icon="heart-remove-outline"
+                  variant="plain"
+                  color="muted"
+                  label={`Remove ${row.driver.displayName}`}
+                  disabled={setMark.disabled}
+                  onPress={() => removeWithUndo(row.driver)}
+                />
+              }
+              style={styles.row}
+            />
+            {row.offer && (
+              <BookButton
+                driver={row.driver}
+                onPress={() => begin({ driver: row.driver, end: 'dropoff' })}
               />
-            </TrustedRow>
-          </RowGroup>
+            )}
+          </Card>
         )}
         empty={{
           icon: 'heart-outline',
           title: 'No trusted drivers yet',
-          hint: 'After a good ride, choose "Trust this driver". They will lead your offers from then on.',
+          hint: 'After a good ride, choose “Trust this driver”. They will lead your offers from then on.',
           action: { label: 'Book a ride', onPress: () => begin({ end: 'dropoff' }) },
         }}
       />
     </Screen>
   );
 }
+
+// The card has its own padding.
+const styles = StyleSheet.create({ row: { marginVertical: -10 } });

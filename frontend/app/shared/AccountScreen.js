@@ -1,11 +1,11 @@
 import { DRIVER_MODES } from '@ride/common/accounts.js';
 import { ProfileHero } from '../../components/account/ProfileHero';
-import { Button, Chip, Row, RowGroup, Screen, Section } from '../../components/ui';
+import { Banner, Button, Chip, Row, RowGroup, Screen, Section } from '../../components/ui';
 import { useConfirm } from '../../context/feedback';
 import { useMode } from '../../context/mode';
 import { useSession, useUser } from '../../context/session';
 import { refresh } from '../../hooks/api';
-import { useHasScreen, useOpen, useRefreshOnFocus } from '../../hooks/navigation';
+import { useOpen, useRefreshOnFocus } from '../../hooks/navigation';
 import { IDENTITY_STATES } from '../../utils/identity';
 
 const GROUPS = [
@@ -51,13 +51,10 @@ export function AccountScreen() {
   const { mode } = useMode();
   const { signOut } = useSession();
   const open = useOpen();
-  const hasScreen = useHasScreen();
   const confirm = useConfirm();
   useRefreshOnFocus('/me/profile');
 
-  const groups = GROUPS.filter(({ modes }) => !modes || modes.includes(mode))
-    .map((group) => ({ ...group, rows: group.rows.filter(({ screen }) => hasScreen(screen)) }))
-    .filter(({ rows }) => rows.length);
+  const groups = GROUPS.filter(({ modes }) => !modes || modes.includes(mode));
   const badges = { Identity: <Chip {...IDENTITY_STATES[user.verificationStatus]} /> };
 
   async function askToSignOut() {
@@ -74,6 +71,14 @@ export function AccountScreen() {
 
   return (
     <Screen onRefresh={() => refresh('/me')}>
+      {user.status === 'suspended' && (
+        <Banner
+          tone="bad"
+          icon="account-lock"
+          title="You can read your records, but not book, drive or invite"
+          message={user.suspensionReason}
+        />
+      )}
       <ProfileHero user={user} mode={mode} />
       {groups.map(({ title, rows }) => (
         <Section key={title} title={title}>

@@ -5,7 +5,7 @@ const SECTIONS = {
     {
       icon: 'lock-outline',
       title: 'Encrypted in transit',
-      subtitle: 'Identity details and photos are also encrypted where they are stored.',
+      subtitle: 'Your legal name, date of birth and photos are also encrypted where we store them.',
     },
     {
       icon: 'hand-back-left-outline',
@@ -23,7 +23,7 @@ const SECTIONS = {
       icon: 'account-outline',
       title: 'Account',
       subtitle:
-        'Your name, contact, country, time zone and push address, to sign you in and reach you. Drivers and passengers never see your contact.',
+        'Your name, contact, country, time zone and push address, to sign you in and reach you. A driver whom you book sees your name. Nobody on a ride sees your contact.',
     },
     {
       icon: 'card-account-details-outline',
@@ -35,7 +35,7 @@ const SECTIONS = {
       icon: 'map-marker-outline',
       title: 'Location',
       subtitle:
-        'Your saved places, pickups and drop-offs, to arrange rides. Of a driver’s positions we keep only the latest.',
+        'Your saved places, pickups and drop-offs, to arrange rides. Of a driver’s positions we keep only the latest. Passengers nearby see it to about 100 m, and exactly once their ride is accepted.',
     },
     {
       icon: 'car-outline',
@@ -57,16 +57,19 @@ const SECTIONS = {
     },
   ],
   'Data credits': [
-    { title: 'GeoNames', subtitle: 'Towns and postcodes. CC BY 4.0, geonames.org' },
+    { title: 'GeoNames', subtitle: 'Towns and US ZIP codes. CC BY 4.0, geonames.org' },
     { title: 'OurAirports', subtitle: 'Airports. Public domain, ourairports.com' },
-    { title: 'UK railway stations', subtitle: 'Stations. Open Database Licence (ODbL)' },
+    {
+      title: 'David Wheatley, Trainline EU and its sources',
+      subtitle: 'UK railway stations. ODbL 1.0, github.com/davwheat/uk-railway-stations',
+    },
     {
       title: '© OpenStreetMap contributors',
-      subtitle: 'Streets and addresses. ODbL, openstreetmap.org/copyright',
+      subtitle: 'Streets, addresses and places. ODbL 1.0, openstreetmap.org/copyright',
     },
     {
       title: 'Natural Earth',
-      subtitle: 'Coastlines and borders. Public domain, naturalearthdata.com',
+      subtitle: 'Coastlines. Public domain, naturalearthdata.com',
     },
   ],
 };
@@ -78,7 +81,7 @@ export function PrivacyScreen() {
         <Section key={title} title={title}>
           <RowGroup>
             {rows.map((row) => (
-              <Row key={row.title} {...row} />
+              <Row key={row.title} prose {...row} />
             ))}
           </RowGroup>
         </Section>

@@ -1,15 +1,7 @@
 import { isActive } from '@ride/common/accounts.js';
 import { profileSchema } from '@ride/common/schemas/account.js';
 import { useFormState } from 'react-hook-form';
-import {
-  CountryField,
-  Fact,
-  FormError,
-  RowGroup,
-  Screen,
-  SubmitButton,
-  TextField,
-} from '../../components/ui';
+import { CountryField, Fact, RowGroup, Screen, SubmitBar, TextField } from '../../components/ui';
 import { useToast } from '../../context/feedback';
 import { useUser } from '../../context/session';
 import { useSaveProfile } from '../../hooks/account';
@@ -34,7 +26,7 @@ export function ProfileScreen() {
   return (
     <Screen
       white
-      footer={<SubmitButton form={form} label="Save" disabled={!isDirty || !isActive(user)} />}
+      footer={<SubmitBar form={form} label="Save" disabled={!isDirty || !isActive(user)} />}
     >
       <TextField
         form={form}
@@ -47,7 +39,6 @@ export function ProfileScreen() {
         onSubmitEditing={form.submit}
       />
       <CountryField form={form} hint="Sets your currency and units of distance." />
-      <FormError form={form} />
       <RowGroup outlined>
         <Fact label="Signed in as" value={formatContact(user.authId)} />
         {user.publicName && <Fact label="Passengers see" value={user.publicName} />}

@@ -46,8 +46,7 @@ export function AuditScreen() {
             key={name}
             label={chosen[name] ? `${title}: ${describe(chosen[name])}` : title}
             selected={Boolean(chosen[name])}
-            role="button"
-            aria-checked={undefined}
+            menu
             onPress={() => setChoosing(name)}
           />
         ))}

@@ -21,14 +21,12 @@ export function NotificationCard({ notification, isNew, now, onPress }) {
       <Inline align="flex-start" gap={space.md}>
         <IconCircle name="bell-outline" {...LOOKS[kind]} />
         <Stack grow gap={space.xs}>
-          <Inline align="flex-start">
-            <Stack grow>
-              <Text variant="row">{title}</Text>
-            </Stack>
+          <Text variant="row">{title}</Text>
+          <Text>{body}</Text>
+          <Inline justify="space-between">
+            <Text variant="meta">{formatAge(createdAt, now)}</Text>
             {isNew && <Chip tone="waiting" label="New" />}
           </Inline>
-          <Text>{body}</Text>
-          <Text variant="meta">{formatAge(createdAt, now)}</Text>
         </Stack>
       </Inline>
     </Card>

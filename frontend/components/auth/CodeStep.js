@@ -7,7 +7,7 @@ import { useToast } from '../../context/feedback';
 import { useRequestCode, useVerifyCode } from '../../hooks/account';
 import { useApiForm } from '../../hooks/forms';
 import { formatContact } from '../../utils/contact';
-import { Button, FormError, Inline, Screen, SubmitButton, TextField } from '../ui';
+import { Button, Inline, Screen, SubmitBar, TextField } from '../ui';
 import { Intro } from './Intro';
 
 export function CodeStep({ contact, onBack }) {
@@ -28,7 +28,7 @@ export function CodeStep({ contact, onBack }) {
     });
 
   return (
-    <Screen white footer={<SubmitButton form={form} label="Sign in" />}>
+    <Screen white footer={<SubmitBar form={form} label="Sign in" />}>
       <Intro icon={isEmail(contact) ? 'email' : 'message-text'} title="Enter your code">
         {`We sent it to ${formatContact(contact)}. It works for ${CODE_LIFETIME_MS / MINUTE_MS} minutes.`}
       </Intro>
@@ -43,7 +43,6 @@ export function CodeStep({ contact, onBack }) {
         onChanged={submitWhenWhole}
         onSubmitEditing={form.submit}
       />
-      <FormError form={form} />
       <Inline wrap>
         <Button small variant="grey" label="Send a new code" write={resend} onPress={sendAgain} />
         <Button

@@ -5,7 +5,7 @@ import { useRequestCode } from '../../hooks/account';
 import { useApiForm } from '../../hooks/forms';
 import { guessCountry } from '../../services/locale';
 import { ContactField } from '../account/ContactField';
-import { Banner, FormError, Screen, SubmitButton } from '../ui';
+import { Banner, Screen, SubmitBar } from '../ui';
 import { DemoPersonas } from './DemoPersonas';
 import { Intro } from './Intro';
 
@@ -19,7 +19,7 @@ export function ContactStep({ earlier, onSent }) {
   });
 
   return (
-    <Screen white footer={<SubmitButton form={form} label="Send code" />}>
+    <Screen white footer={<SubmitBar form={form} label="Send code" />}>
       <Intro icon="shield-check" title="Know who is driving">
         Every driver here has a checked identity, and a licence and insurance that are current
         today.
@@ -32,7 +32,6 @@ export function ContactStep({ earlier, onSent }) {
         ownContact
         hint={`We will send a ${CODE_DIGITS}-digit code. New here? That creates your account.`}
       />
-      <FormError form={form} />
     </Screen>
   );
 }

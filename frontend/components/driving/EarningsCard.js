@@ -29,22 +29,26 @@ export function EarningsCard() {
                 label={`Average\n${countOf(ratingCount, 'rating')}`}
               />
             </Inline>
-            <Inline wrap gap={6}>
-              <Tag
-                icon="heart"
-                tone="done"
-                label={`Trusted by ${countOf(trustedByCount, 'passenger')}`}
-              />
-              {Object.entries(tagTotals)
-                .sort(([, one], [, other]) => other - one)
-                .map(([tag, total]) => (
+            {(trustedByCount > 0 || Object.keys(tagTotals).length > 0) && (
+              <Inline wrap gap={6}>
+                {trustedByCount > 0 && (
                   <Tag
-                    key={tag}
-                    icon={PRAISE.includes(tag) ? 'thumb-up-outline' : 'thumb-down-outline'}
-                    label={`${RATING_TAGS[tag]} ${total}`}
+                    icon="heart"
+                    tone="done"
+                    label={`Trusted by ${countOf(trustedByCount, 'passenger')}`}
                   />
-                ))}
-            </Inline>
+                )}
+                {Object.entries(tagTotals)
+                  .sort(([, one], [, other]) => other - one)
+                  .map(([tag, total]) => (
+                    <Tag
+                      key={tag}
+                      icon={PRAISE.includes(tag) ? 'thumb-up-outline' : 'thumb-down-outline'}
+                      label={`${RATING_TAGS[tag]} ${total}`}
+                    />
+                  ))}
+              </Inline>
+            )}
           </>
         )}
       </QueryState>

@@ -98,7 +98,12 @@ export function OnlineCard({ offer }) {
         <>
           <Checklist checklist={offer.checklist} />
           {refusalBanner}
-          <Button label="Go online" write={setOnline} onPress={() => switchTo(true)} />
+          <Button
+            label="Go online"
+            disabled={!isActive(user)}
+            write={setOnline}
+            onPress={() => switchTo(true)}
+          />
         </>
       )}
     </Card>

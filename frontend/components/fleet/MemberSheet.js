@@ -1,12 +1,11 @@
-import { spellDate } from '@ride/common/calendar.js';
 import { DOCUMENT_LABELS } from '@ride/common/documents.js';
 import { StyleSheet } from 'react-native';
 import { useToast } from '../../context/feedback';
-import { useMemberStep } from '../../hooks/fleets';
+import { useCompliance, useMemberStep } from '../../hooks/fleets';
 import { space } from '../../theme';
 import { formatContact } from '../../utils/contact';
 import { formatDay } from '../../utils/dates';
-import { DOCUMENT_ICONS, DOCUMENT_STATES } from '../../utils/documents';
+import { DOCUMENT_ICONS, DOCUMENT_STATES, spellExpiry } from '../../utils/documents';
 import { COMPLIANCE_LOOKS, describeCause, memberName } from '../../utils/fleets';
 import { ReasonButton } from '../account/ReasonButton';
 import { Banner, Chip, Fact, Inline, Row, RowGroup, Section, Sheet, Text } from '../ui';
@@ -46,14 +45,10 @@ function StepButton({ member, onDone }) {
   );
 }
 
-function DatedDocument({ document: { type, status, expiryDate, daysLeft }, cause }) {
-  const expiring = status === 'valid' && type === cause?.type && expiryDate === cause.expiryDate;
+function DatedDocument({ document, expiring }) {
+  const { type, status } = document;
   return (
-    <Row
-      icon={DOCUMENT_ICONS[type]}
-      title={DOCUMENT_LABELS[type]}
-      subtitle={`${daysLeft < 0 ? 'Expired' : 'Expires'} ${spellDate(expiryDate)}`}
-    >
+    <Row icon={DOCUMENT_ICONS[type]} title={DOCUMENT_LABELS[type]} subtitle={spellExpiry(document)}>
       <Inline style={styles.status}>
         <Chip {...DOCUMENT_STATES[expiring ? 'expiring' : status]} />
       </Inline>
@@ -64,6 +59,7 @@ function DatedDocument({ document: { type, status, expiryDate, daysLeft }, cause
 export function MemberSheet({ member, onClose }) {
   const { compliance, complianceCause, suspensionReason, documents } = member;
   const { label, icon, tone } = COMPLIANCE_LOOKS[compliance];
+  const expiring = useCompliance(member.fleetId).data?.expiring ?? [];
   return (
     <Sheet
       visible
@@ -85,7 +81,11 @@ export function MemberSheet({ member, onClose }) {
         {documents.length ? (
           <RowGroup outlined>
             {documents.map((document) => (
-              <DatedDocument key={document.id} document={document} cause={complianceCause} />
+              <DatedDocument
+                key={document.id}
+                document={document}
+                expiring={expiring.some(({ id }) => id === document.id)}
+              />
             ))}
           </RowGroup>
         ) : (

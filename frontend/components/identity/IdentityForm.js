@@ -57,7 +57,8 @@ export function IdentityForm({ draft, details, onDone }) {
   }
 
   const picker = usePhotoPicker((photos) => guide && setPhotos(photos.slice(0, 1)));
-  const advance = async () => (await form.trigger(fields)) && goTo(step + 1);
+  const advance = async () => (await form.trigger(fields, { shouldFocus: true })) && goTo(step + 1);
+  const firstStep = { ...form, submit: advance };
 
   function actions() {
     if (!guide) return <Button label="Continue" onPress={advance} />;
@@ -113,7 +114,7 @@ export function IdentityForm({ draft, details, onDone }) {
       ) : (
         <>
           <TextField
-            form={form}
+            form={firstStep}
             name="legalName"
             label="Legal name"
             autoComplete="name"
@@ -121,7 +122,7 @@ export function IdentityForm({ draft, details, onDone }) {
             autoCorrect={false}
           />
           <DateField
-            form={form}
+            form={firstStep}
             name="dateOfBirth"
             label="Date of birth"
             startAt={shiftDate(today, { years: -30 })}

@@ -6,7 +6,7 @@ import { useBook, useBookingChoices } from '../../hooks/offers';
 import { useRegion } from '../../hooks/region';
 import { fareOf } from '../../utils/rides';
 import { RouteDots } from '../places/RouteDots';
-import { FormError, Sheet, SubmitButton, SwitchRow, Text, TextField } from '../ui';
+import { Sheet, SubmitBar, SwitchRow, Text, TextField } from '../ui';
 import { OfferCard } from './OfferCard';
 
 /** The fare here never moves by itself: only a refusal that names the new one changes it. */
@@ -34,12 +34,7 @@ export function ConfirmSheet({ offer, trip, onBooked, onClose }) {
       visible
       title="Confirm your ride"
       onClose={onClose}
-      footer={
-        <>
-          <FormError form={form} />
-          <SubmitButton form={form} label={`Book for ${fareOf(quote)}`} />
-        </>
-      }
+      footer={<SubmitBar form={form} label={`Book for ${fareOf(quote)}`} />}
     >
       <OfferCard offer={quote} />
       <RouteDots trip={trip} lines={2} />

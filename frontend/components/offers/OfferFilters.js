@@ -19,6 +19,7 @@ function Filter({ title, icon, options, value, onChange }) {
   return (
     <>
       <Pill
+        menu
         icon={icon}
         label={label}
         accessibilityLabel={`${title}: ${label}`}

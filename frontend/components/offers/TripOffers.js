@@ -1,7 +1,9 @@
+import { isActive } from '@ride/common/accounts.js';
 import { OFFER_RADIUS_KM } from '@ride/common/limits.js';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useOnline } from '../../context/connectivity';
+import { useUser } from '../../context/session';
 import { useBookingChoices, useOffers } from '../../hooks/offers';
 import { useRegion } from '../../hooks/region';
 import { useCurrentRide } from '../../hooks/rides';
@@ -31,7 +33,8 @@ function NoDrivers({ seats, onAnySeats }) {
 /** The offers for one trip. `wanted` is a driver whom the passenger asked for by name. */
 export function TripOffers({ trip, wanted }) {
   const navigation = useNavigation();
-  const online = useOnline();
+  const user = useUser();
+  const canBook = useOnline() && isActive(user);
   const focused = useIsFocused();
   const currentRide = useCurrentRide();
   const [choices, choose] = useBookingChoices();
@@ -45,7 +48,7 @@ export function TripOffers({ trip, wanted }) {
   const selected = offers.find(({ id }) => id === pickedId) ?? wantedOffer ?? offers[0];
   if (query.data && !looked) {
     setLooked(true);
-    if (!currentRide) setConfirming(wantedOffer);
+    if (canBook && !currentRide) setConfirming(wantedOffer);
   }
   // Held, so that a refresh which reorders the list never changes the driver under a thumb.
   if (selected && selected.id !== pickedId) setPickedId(selected.id);
@@ -76,7 +79,7 @@ export function TripOffers({ trip, wanted }) {
         <Button
           grow
           label={`Choose ${selected.driver.displayName}`}
-          disabled={!online}
+          disabled={!canBook}
           onPress={() => setConfirming(selected)}
         />
       </Inline>

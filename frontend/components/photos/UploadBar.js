@@ -18,7 +18,7 @@ export function UploadBar({ form, label, beside }) {
       <FormError form={form} />
       {problems > 0 && (
         <Text variant="meta" color="danger" center>
-          {`Check the ${problems === 1 ? 'field' : countOf(problems, 'field')} marked above.`}
+          {`Check the ${problems === 1 ? 'marked field' : countOf(problems, 'marked field')}.`}
         </Text>
       )}
       {pending && (

@@ -2,7 +2,7 @@ import { labelSchema } from '@ride/common/schemas/places.js';
 import { useApiForm } from '../../hooks/forms';
 import { completing } from '../../hooks/saving';
 import { iconOfLabel } from '../../utils/places';
-import { FormError, Inline, Pill, Sheet, SubmitButton, Text, TextField } from '../ui';
+import { Inline, Pill, Sheet, SubmitBar, Text, TextField } from '../ui';
 
 const USUAL_LABELS = ['Home', 'Work'];
 
@@ -15,12 +15,7 @@ export function LabelSheet({ title, place, write, onDone, onClose }) {
     onDone,
   });
   return (
-    <Sheet
-      visible
-      title={title}
-      onClose={onClose}
-      footer={<SubmitButton form={form} label="Save" />}
-    >
+    <Sheet visible title={title} onClose={onClose} footer={<SubmitBar form={form} label="Save" />}>
       <Text>{place.addressText}</Text>
       <TextField form={form} name="label" label="Label" onSubmitEditing={form.submit} />
       <Inline>
@@ -33,7 +28,6 @@ export function LabelSheet({ title, place, write, onDone, onClose }) {
           />
         ))}
       </Inline>
-      <FormError form={form} />
     </Sheet>
   );
 }

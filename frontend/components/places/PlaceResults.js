@@ -1,33 +1,37 @@
 import { greatCircleKm } from '@ride/common/geo.js';
 import { View } from 'react-native';
-import { usePlaceSearch } from '../../hooks/places';
 import { useRegion } from '../../hooks/region';
 import { PLACE_ICONS, splitAddress, toPlace } from '../../utils/places';
 import { EmptyState, QueryState, Row, Text } from '../ui';
 
-export function PlaceRow({ place, kind = place.kind, near, onChoose }) {
+function PlaceRow({ place, kind = place.kind, near, onChoose }) {
   const { distance } = useRegion();
   return (
     <Row
       icon={PLACE_ICONS[kind]}
       {...splitAddress(place.addressText, place.name)}
+      lines={2}
       right={near ? <Text variant="meta">{distance(greatCircleKm(near, place))}</Text> : null}
       onPress={() => onChoose(toPlace(place))}
     />
   );
 }
 
-/** Suggestions for what has been typed. `onPin` is the way out when nothing matches. */
-export function PlaceResults({ typed, near, onChoose, onPin }) {
+export const PlaceList = ({ places, ...row }) => (
+  <View>
+    {places.map((place, index) => (
+      <PlaceRow key={index} place={place} {...row} />
+    ))}
+  </View>
+);
+
+/** The matches of a `usePlaceSearch`. `onPin` is the way out when nothing matches. */
+export function PlaceResults({ query, near, onChoose, onPin }) {
   return (
-    <QueryState query={usePlaceSearch(typed, near)}>
+    <QueryState query={query}>
       {(places) =>
         places.length ? (
-          <View>
-            {places.map((place, index) => (
-              <PlaceRow key={index} place={place} near={near} onChoose={onChoose} />
-            ))}
-          </View>
+          <PlaceList places={places} near={near} onChoose={onChoose} />
         ) : (
           <EmptyState
             icon="map-search-outline"

@@ -21,6 +21,7 @@ export function SavedPills({ onChoose }) {
           key={place.id}
           label={place.label}
           icon={iconOfLabel(place.label)}
+          style={styles.saved}
           onPress={() => onChoose(toPlace(place))}
         />
       ))}
@@ -31,5 +32,6 @@ export function SavedPills({ onChoose }) {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
+  saved: { maxWidth: 200 },
   pills: { gap: space.sm },
 });

@@ -2,11 +2,12 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, radius, size, space } from '../../theme';
 import { IconButton, Inline, Text, Touchable } from '../ui';
 import { inputText } from '../ui/Input';
+import { onEnter } from '../ui/keys';
 import { Dot, END_LABELS } from './RouteDots';
 
 export const END_PROMPTS = { pickup: 'Search for a pickup', dropoff: 'Search for a destination' };
 
-function EndField({ end, active, shown, typed, onType, onActivate }) {
+function EndField({ end, active, shown, typed, onType, onSubmit, onActivate }) {
   return (
     <Inline gap={space.md} style={styles.line}>
       <Dot end={end} />
@@ -22,6 +23,7 @@ function EndField({ end, active, shown, typed, onType, onActivate }) {
           maxLength={200}
           value={typed}
           onChangeText={onType}
+          {...onEnter(onSubmit)}
           style={[styles.field, styles.input]}
         />
       ) : (

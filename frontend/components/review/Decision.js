@@ -2,16 +2,7 @@ import { reasonSchema } from '@ride/common/schemas/fields.js';
 import { useState } from 'react';
 import { useApiForm } from '../../hooks/forms';
 import { useDecide } from '../../hooks/reviews';
-import {
-  Button,
-  FormError,
-  Inline,
-  Pill,
-  ReasonField,
-  Sheet,
-  SubmitButton,
-  useHasReason,
-} from '../ui';
+import { Button, Inline, Pill, ReasonField, Sheet, SubmitBar, useHasReason } from '../ui';
 
 const LOOKS = {
   approved: { verb: 'Approve', icon: 'check', variant: 'primary', submit: 'Submit approval' },
@@ -71,7 +62,7 @@ export function Decision({ review, outcome, subject, onDecided }) {
         title={`${verb} ${subject.toLowerCase()}`}
         visible={asking}
         onClose={() => setAsking(false)}
-        footer={<SubmitButton form={form} variant={variant} label={submit} disabled={!hasReason} />}
+        footer={<SubmitBar form={form} variant={variant} label={submit} disabled={!hasReason} />}
       >
         <Inline wrap>
           {Object.entries(USUAL_REASONS[review.kind][outcome]).map(([label, reason]) => (
@@ -79,7 +70,6 @@ export function Decision({ review, outcome, subject, onDecided }) {
           ))}
         </Inline>
         <ReasonField form={form} />
-        <FormError form={form} />
       </Sheet>
     </>
   );

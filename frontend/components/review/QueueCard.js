@@ -1,6 +1,5 @@
 import { DOCUMENT_LABELS } from '@ride/common/documents.js';
 import { countOf } from '@ride/common/text.js';
-import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
 import { formatAge } from '../../utils/dates';
 import { DOCUMENT_ICONS } from '../../utils/documents';
@@ -28,12 +27,10 @@ export function QueueCard({ item, now, onPress }) {
       <Inline gap={space.md}>
         <Avatar name={owner.displayName} />
         <Stack grow gap={6}>
-          <Inline align="baseline">
-            <Text variant="row" style={styles.name}>
-              {owner.displayName ?? 'No name given'}
-            </Text>
+          <Stack gap={2}>
+            <Text variant="row">{owner.displayName ?? 'No name given'}</Text>
             <Text variant="meta">{formatAge(createdAt, now)}</Text>
-          </Inline>
+          </Stack>
           <Inline wrap gap={6}>
             <Tag
               icon={DOCUMENT_ICONS[documentType] ?? 'account-box-outline'}
@@ -48,5 +45,3 @@ export function QueueCard({ item, now, onPress }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ name: { flex: 1 } });

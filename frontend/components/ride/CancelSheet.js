@@ -6,7 +6,7 @@ import { useApiForm } from '../../hooks/forms';
 import { useRideStep } from '../../hooks/rides';
 import { completing } from '../../hooks/saving';
 import { useNow } from '../../hooks/time';
-import { Button, ChoiceRow, FormError, Sheet, SubmitButton, Text, TextField } from '../ui';
+import { Button, ChoiceRow, FormError, Inline, Sheet, SubmitButton, Text, TextField } from '../ui';
 
 function costOf(role, reason) {
   if (role === 'passenger') return 'Cancelling is free. Your driver is told at once.';
@@ -33,13 +33,16 @@ export function CancelSheet({ ride, onClose }) {
       footer={
         <>
           <FormError form={form} />
-          <SubmitButton
-            form={form}
-            variant="destructive"
-            label="Cancel ride"
-            disabled={ride.role === 'driver' && !reason}
-          />
-          <Button variant="secondary" label="Keep ride" onPress={onClose} />
+          <Inline align="stretch">
+            <Button grow variant="secondary" label="Keep ride" onPress={onClose} />
+            <SubmitButton
+              grow
+              form={form}
+              variant="destructive"
+              label="Cancel ride"
+              disabled={ride.role === 'driver' && !reason}
+            />
+          </Inline>
         </>
       }
     >
@@ -58,6 +61,7 @@ export function CancelSheet({ ride, onClose }) {
       {reason === 'other' && (
         <TextField
           form={form}
+          autoFocus
           name="note"
           label="What happened? (optional)"
           hint="The other person can read this."

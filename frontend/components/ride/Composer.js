@@ -42,6 +42,7 @@ export function Composer({ ride }) {
         placeholder="Write a message"
         enterKeyHint="send"
         submitBehavior="submit"
+        blurOnSubmit={false}
         onSubmitEditing={form.submit}
         suffix={
           <IconButton

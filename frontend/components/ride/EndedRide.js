@@ -57,7 +57,8 @@ function FareBar({ ride }) {
 
 function Outcome({ ride }) {
   const { title, detail, icon } = describeRideEvent(ride, lastEventOf(ride));
-  const message = [detail, 'There is nothing to pay.'].filter(Boolean).join('\n');
+  const owed = ride.role === 'passenger' ? 'There is nothing to pay.' : 'No fare is due.';
+  const message = [detail, owed].filter(Boolean).join('\n');
   return <Banner tone={statusChipOf(ride).tone} icon={icon} title={title} message={message} />;
 }
 

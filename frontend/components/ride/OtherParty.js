@@ -17,7 +17,9 @@ export function OtherParty({ ride, action }) {
       <Inline gap={space.md}>
         <Avatar name={passenger.displayName} />
         <Stack grow gap={3} align="flex-start">
-          <Text variant="row">{passenger.displayName}</Text>
+          <Text variant="row" numberOfLines={2}>
+            {passenger.displayName}
+          </Text>
           {ride.trusted ? <TrustsYouTag /> : <Text variant="meta">Passenger</Text>}
         </Stack>
         {action}
@@ -63,6 +65,7 @@ const styles = StyleSheet.create({
   grow: { flex: 1 },
   car: {
     minHeight: 48,
+    paddingVertical: space.sm,
     paddingLeft: space.card,
     paddingRight: space.sm,
     borderRadius: radius.small,

@@ -103,7 +103,7 @@ export function RatingSheet({ ride, onClose }) {
       {rating > 0 && isLowRating(rating) ? (
         <SwitchRow
           icon="account-cancel-outline"
-          title="Don't show me this driver again"
+          title="Don’t show me this driver again"
           value={block}
           onChange={setBlock}
         />

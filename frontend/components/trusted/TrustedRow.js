@@ -16,10 +16,14 @@ function availabilityOf({ driver, offer }, pickup, distance) {
   return { tone: 'good', icon: 'check-circle', words };
 }
 
-/** A trusted driver, with Book when they can come now. `children` are further controls. */
-export function TrustedRow({ row, pickup, onBook, children }) {
+export const BookButton = ({ driver, onPress }) => (
+  <Button small label="Book" accessibilityLabel={`Book ${driver.displayName}`} onPress={onPress} />
+);
+
+/** A trusted driver, and whether they can come now. */
+export function TrustedRow({ row, pickup, action }) {
   const open = useOpen();
-  const { driver, ridesTogether, offer } = row;
+  const { driver, ridesTogether } = row;
   const { tone, icon, words } = availabilityOf(row, pickup, useRegion().distance);
   return (
     <Row
@@ -27,19 +31,7 @@ export function TrustedRow({ row, pickup, onBook, children }) {
       title={driver.displayName}
       subtitle={`${countOf(ridesTogether, 'ride')} together`}
       onPress={() => open('Driver', { driverId: driver.id })}
-      action={
-        <Inline gap={0}>
-          {offer && (
-            <Button
-              small
-              label="Book"
-              accessibilityLabel={`Book ${driver.displayName}`}
-              onPress={onBook}
-            />
-          )}
-          {children}
-        </Inline>
-      }
+      action={action}
     >
       <Inline gap={4}>
         <Icon name={icon} size={14} color={tones[tone].text} />

@@ -20,13 +20,13 @@ export function Chip({ label, icon, tone = 'neutral', style }) {
 /** A small grey fact, such as a seat count. */
 export const Tag = ({ style, ...props }) => <Chip style={[styles.tag, style]} {...props} />;
 
-/** A tappable pill. With `selected` set either way it is a choice; without, a shortcut. */
-export function Pill({ label, icon, selected, accessibilityLabel, style, ...props }) {
+/** A tappable pill. A `menu` opens a list; else `selected`, set either way, makes it a choice. */
+export function Pill({ label, icon, menu, selected, accessibilityLabel, style, ...props }) {
   const color = selected ? 'onInk' : 'ink';
   return (
     <Touchable
       label={accessibilityLabel ?? label}
-      {...(selected !== undefined && { role: 'checkbox', 'aria-checked': selected })}
+      {...(selected !== undefined && !menu && { role: 'checkbox', 'aria-checked': selected })}
       style={[styles.pill, selected && styles.selected, props.disabled && styles.faded, style]}
       {...props}
     >
@@ -34,6 +34,7 @@ export function Pill({ label, icon, selected, accessibilityLabel, style, ...prop
       <Text variant="label" color={color} numberOfLines={1} style={styles.shrink}>
         {label}
       </Text>
+      {menu && <Icon name="chevron-down" size={18} color={color} style={styles.chevron} />}
     </Touchable>
   );
 }
@@ -64,5 +65,6 @@ const styles = StyleSheet.create({
   },
   selected: { backgroundColor: colors.ink, borderColor: colors.ink },
   faded: { opacity: 0.5 },
+  chevron: { marginLeft: -2, marginRight: -6 },
   shrink: { flexShrink: 1 },
 });

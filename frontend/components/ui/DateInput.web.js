@@ -1,11 +1,12 @@
 import { isCalendarDate, spellDate } from '@ride/common/calendar.js';
 import { useState } from 'react';
+import { colors } from '../../theme';
 import { InputBox, Labelled, inputText } from './Input';
 
 // A browser reports an impossible or half-typed date as blank, which would read as "required".
 const IMPOSSIBLE = 'impossible';
 
-export function DateInput({ label, value, onChange, error, hint, style }) {
+export function DateInput({ label, value, onChange, onSubmitEditing, error, hint, style }) {
   const [focused, setFocused] = useState(false);
   const report = ({ target }) => onChange(target.validity.badInput ? IMPOSSIBLE : target.value);
   const impossible = value === IMPOSSIBLE;
@@ -25,12 +26,13 @@ export function DateInput({ label, value, onChange, error, hint, style }) {
           aria-invalid={Boolean(error)}
           value={impossible ? '' : (value ?? '')}
           onChange={report}
+          onKeyDown={({ key }) => key === 'Enter' && onSubmitEditing?.()}
           onFocus={() => setFocused(true)}
           onBlur={(event) => {
             setFocused(false);
             report(event);
           }}
-          style={input}
+          style={value ? input : blank}
         />
       </InputBox>
     </Labelled>
@@ -48,3 +50,5 @@ const input = {
   background: 'none',
   fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
 };
+
+const blank = { ...input, color: colors.muted };

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, radius, size, space } from '../../theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
+import { onEnter } from './keys';
 import { Stack } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -79,7 +80,7 @@ export function Input({ label, error, hint, icon, prefix, suffix, style, inputSt
   );
 }
 
-export function SearchInput({ label, value, onChange, ...props }) {
+export function SearchInput({ label, value, onChange, onSubmit, ...props }) {
   const clear = () => onChange('');
   return (
     <Input
@@ -91,6 +92,7 @@ export function SearchInput({ label, value, onChange, ...props }) {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      {...onEnter(onSubmit)}
       suffix={
         value ? <IconButton icon="close" variant="plain" label="Clear" onPress={clear} /> : null
       }

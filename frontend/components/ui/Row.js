@@ -6,9 +6,12 @@ import { Inline, Stack } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A line in a list. `right` is part of the tap target; `action` is a control beside it. */
+/**
+ * A line in a list. `right` is part of the tap target; `action` is a control beside it.
+ * `lines` caps the subtitle, and `prose` is for one that is a paragraph.
+ */
 export function Row({ icon, tone, left, title, subtitle, right, action, children, ...props }) {
-  const { onPress, style, ...touchable } = props;
+  const { onPress, lines, prose, style, ...touchable } = props;
   const content = (
     <>
       {left ?? (icon && <IconCircle name={icon} tone={tone} />)}
@@ -17,7 +20,7 @@ export function Row({ icon, tone, left, title, subtitle, right, action, children
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="meta" style={styles.subtitle}>
+          <Text variant="meta" numberOfLines={lines} style={styles.subtitle}>
             {subtitle}
           </Text>
         ) : null}
@@ -34,7 +37,7 @@ export function Row({ icon, tone, left, title, subtitle, right, action, children
           {content}
         </Touchable>
       ) : (
-        <View style={styles.row}>{content}</View>
+        <View style={[styles.row, prose && styles.prose]}>{content}</View>
       )}
       {action}
     </Inline>
@@ -81,8 +84,9 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: 10,
   },
+  prose: { alignItems: 'flex-start', paddingVertical: space.md },
   subtitle: { fontSize: 13, lineHeight: 18 },
   switch: { pointerEvents: 'none' },
   fact: { paddingVertical: space.md },
-  value: { flex: 1, minWidth: 0, textAlign: 'right' },
+  value: { flex: 1, textAlign: 'right' },
 });

@@ -33,13 +33,27 @@ export function OptionSheet({ title, options, value, onChange, visible, onClose 
     setSearch('');
     onClose();
   }
+  function pick(option) {
+    onChange(option.value);
+    close();
+  }
+
   return (
     <Sheet
       title={title}
       visible={visible}
       onClose={close}
       tall={searchable}
-      header={searchable && <SearchInput label="Search" value={search} onChange={setSearch} />}
+      header={
+        searchable && (
+          <SearchInput
+            label="Search"
+            value={search}
+            onChange={setSearch}
+            onSubmit={() => search && matches[0] && pick(matches[0])}
+          />
+        )
+      }
     >
       <View role="radiogroup" aria-label={title}>
         {matches.map((option) => (
@@ -49,10 +63,7 @@ export function OptionSheet({ title, options, value, onChange, visible, onClose 
             title={option.label}
             subtitle={option.hint}
             selected={option.value === value}
-            onPress={() => {
-              onChange(option.value);
-              close();
-            }}
+            onPress={() => pick(option)}
           />
         ))}
       </View>

@@ -22,4 +22,4 @@ export function Text({ variant = 'body', color, center, heading, style, ...props
 }
 
 // Lets a browser break a long word, such as an e-mail address, as a phone does.
-const styles = StyleSheet.create({ breakable: { maxWidth: '100%' } });
+const styles = StyleSheet.create({ breakable: { minWidth: 0, maxWidth: '100%' } });

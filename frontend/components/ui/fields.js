@@ -11,6 +11,7 @@ import { Button } from './Button';
 import { DateInput } from './DateInput';
 import { Icon } from './Icon';
 import { Input } from './Input';
+import { onEnter } from './keys';
 import { OptionSheet, Select } from './Select';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -51,25 +52,26 @@ export const TextField = ({ form, name, onChanged, ...props }) => (
         }}
         onBlur={onBlur}
         error={error}
+        {...onEnter(form.submit)}
         {...props}
       />
     )}
   </Bound>
 );
 
-const pickerField = (Picker) =>
-  function PickerField({ form, name, ...props }) {
-    return (
-      <Bound form={form} name={name}>
-        {({ value, onChange }, error) => (
-          <Picker value={value} onChange={onChange} error={error} {...props} />
-        )}
-      </Bound>
-    );
-  };
+const PickerField = ({ picker: Picker, form, name, ...props }) => (
+  <Bound form={form} name={name}>
+    {({ value, onChange }, error) => (
+      <Picker value={value} onChange={onChange} error={error} {...props} />
+    )}
+  </Bound>
+);
 
-export const DateField = pickerField(DateInput);
-export const SelectField = pickerField(Select);
+export const DateField = (props) => (
+  <PickerField picker={DateInput} {...onEnter(props.form.submit)} {...props} />
+);
+
+export const SelectField = (props) => <PickerField picker={Select} {...props} />;
 
 export const CountryField = (props) => (
   <SelectField name="countryCode" label="Country" options={COUNTRIES} {...props} />
@@ -132,6 +134,14 @@ export function FormError({ form }) {
 
 export const SubmitButton = ({ form, ...props }) => (
   <Button write={form.write} onPress={form.submit} {...props} />
+);
+
+/** The pinned end of a form. A failure shows here, where it cannot be scrolled out of sight. */
+export const SubmitBar = (props) => (
+  <>
+    <FormError form={props.form} />
+    <SubmitButton {...props} />
+  </>
 );
 
 const styles = StyleSheet.create({

@@ -2,9 +2,9 @@ import { spellDate } from '@ride/common/calendar.js';
 import { describeVehicle } from '../../utils/documents';
 import { Fact, RowGroup } from '../ui';
 
-export function DocumentFacts({ document, vehicle, outlined }) {
+export function DocumentFacts({ document, vehicle }) {
   return (
-    <RowGroup outlined={outlined}>
+    <RowGroup>
       <Fact label="Issuer" value={document.issuer} />
       <Fact label="Number" value={document.numberMasked} />
       <Fact label="Issue date" value={spellDate(document.issueDate)} />

@@ -1,25 +1,22 @@
 import { spellDate } from '@ride/common/calendar.js';
-import { seriesOf } from '@ride/common/cover.js';
-import { DOCUMENT_LABELS, EXPIRABLE_STATUSES } from '@ride/common/documents.js';
+import { DOCUMENT_LABELS } from '@ride/common/documents.js';
 import { space } from '../../theme';
-import { DOCUMENT_ICONS, DOCUMENT_STATES } from '../../utils/documents';
+import { DOCUMENT_ICONS, DOCUMENT_STATES, hasRenewal } from '../../utils/documents';
 import { Banner, Card, IconCircle, Inline, Stack, Text } from '../ui';
 import { DocumentStatus } from './DocumentRow';
 
 function adviceOn(document, wallet, events = []) {
-  const { state, issueDate, endsAt } = document;
-  const hasRenewal = seriesOf(document, wallet).some(
-    (other) => other.endsAt > endsAt && EXPIRABLE_STATUSES.includes(other.status),
-  );
+  const { state, issueDate } = document;
+  const needsRenewal = !hasRenewal(document, wallet);
   const rejection = events.find(({ toStatus }) => toStatus === 'rejected');
   return {
     needs_photos: { message: 'The details are saved. Add the photos to send it for review.' },
     pending: { message: 'A reviewer will check it. We will notify you of the decision.' },
     upcoming: { message: `Approved. It counts from ${spellDate(issueDate)}.` },
-    expiring: !hasRenewal && {
+    expiring: needsRenewal && {
       message: 'Add the renewal now, so that it is approved before this one ends.',
     },
-    expired: !hasRenewal && { message: 'This no longer counts. Add its renewal.' },
+    expired: needsRenewal && { message: 'This no longer counts. Add its renewal.' },
     rejected: rejection && { title: 'The reviewer’s reason', message: rejection.reason },
   }[state];
 }

@@ -1,8 +1,7 @@
-import { spellDate } from '@ride/common/calendar.js';
 import { DOCUMENT_LABELS, EXPIRABLE_STATUSES } from '@ride/common/documents.js';
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
-import { DOCUMENT_ICONS, DOCUMENT_STATES, spellDaysLeft } from '../../utils/documents';
+import { DOCUMENT_ICONS, DOCUMENT_STATES, spellDaysLeft, spellExpiry } from '../../utils/documents';
 import { Chip, Inline, Row, Text } from '../ui';
 
 export function DocumentStatus({ document }) {
@@ -20,12 +19,12 @@ export function DocumentStatus({ document }) {
 
 /** `showType` is for a list that is not already headed by the type. */
 export function DocumentRow({ document, showType, onPress }) {
-  const { type, issuer, numberMasked, expiryDate, daysLeft } = document;
+  const { type, issuer, numberMasked } = document;
   return (
     <Row
       icon={DOCUMENT_ICONS[type]}
       title={showType ? `${DOCUMENT_LABELS[type]}: ${issuer}` : issuer}
-      subtitle={`${numberMasked} · ${daysLeft < 0 ? 'Expired' : 'Expires'} ${spellDate(expiryDate)}`}
+      subtitle={`${numberMasked} · ${spellExpiry(document)}`}
       onPress={onPress}
     >
       <DocumentStatus document={document} />

@@ -1,0 +1,3 @@
+// Only a browser has these keys.
+export const onEnter = () => null;
+export const onSpace = () => null;
