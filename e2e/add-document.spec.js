@@ -1,10 +1,16 @@
 import sharp from 'sharp';
 import { PHOTO } from '../backend/test/support/people.js';
-import { expect, test } from './support/fixtures.js';
+import { expect, test as base } from './support/fixtures.js';
 import { fillInDocument } from './support/journeys.js';
 
 const ADD_LICENCE = { path: '/wallet/add?type=licence' };
 const UPLOADS = '**/api/documents/*/files';
+
+// Every test starts with a new account on the form for a licence.
+const test = base.extend({
+  owner: ({ people }, use) => people.passenger().then(use),
+  phone: ({ openPhone, owner }, use) => openPhone(owner, ADD_LICENCE).then(use),
+});
 
 /** The request reaches the server, but its reply never comes back. */
 async function loseReply(route) {
@@ -13,12 +19,10 @@ async function loseReply(route) {
 }
 
 test('bad input is named beside its field, and the form keeps what was typed', async ({
-  openPhone,
-  people,
+  owner,
+  phone,
   service,
 }) => {
-  const owner = await people.passenger();
-  const phone = await openPhone(owner, ADD_LICENCE);
   await phone.fillIn({
     Issuer: 'Sample Authority',
     'Issue date': service.dateIn(20),
@@ -47,8 +51,8 @@ test('bad input is named beside its field, and the form keeps what was typed', a
 });
 
 test('Wallet: a sideways IMG_1.JPG leaves the phone upright and without its metadata', async ({
-  openPhone,
-  people,
+  owner,
+  phone,
   service,
 }) => {
   const sideways = await sharp({
@@ -58,8 +62,6 @@ test('Wallet: a sideways IMG_1.JPG leaves the phone upright and without its meta
     .withExifMerge({ IFD0: { Copyright: 'Private camera note' } })
     .jpeg()
     .toBuffer();
-  const owner = await people.passenger();
-  const phone = await openPhone(owner, ADD_LICENCE);
   await fillInDocument(phone, service, { photos: [sideways] });
 
   const prepared = await phone
@@ -77,10 +79,8 @@ test('Wallet: a sideways IMG_1.JPG leaves the phone upright and without its meta
 });
 
 test('Wallet: the app is killed while the camera is open, and the form comes back filled in', async ({
-  openPhone,
-  people,
+  phone,
 }) => {
-  const phone = await openPhone(await people.passenger(), ADD_LICENCE);
   await phone.fillIn({
     Issuer: 'Sample Authority',
     Number: 'AB 123456',
@@ -98,12 +98,10 @@ test('Wallet: the app is killed while the camera is open, and the form comes bac
 });
 
 test('Wallet: an upload that fails and is retried makes one document', async ({
-  openPhone,
-  people,
+  owner,
+  phone,
   service,
 }) => {
-  const owner = await people.passenger();
-  const phone = await openPhone(owner, ADD_LICENCE);
   await fillInDocument(phone, service);
 
   await phone.route('**/api/documents', loseReply, { times: 1 });
@@ -123,12 +121,10 @@ test('Wallet: an upload that fails and is retried makes one document', async ({
 });
 
 test('a document left without photos is finished from the wallet', async ({
-  openPhone,
-  people,
+  owner,
+  phone,
   service,
 }) => {
-  const owner = await people.passenger();
-  const phone = await openPhone(owner, ADD_LICENCE);
   await fillInDocument(phone, service);
   await phone.route(UPLOADS, (route) => route.abort(), { times: 1 });
   await phone.press('Send for review');

@@ -1,3 +1,4 @@
+import { OFFER_SILENCE_MS } from '#common/limits.js';
 import { expect, test } from './support/fixtures.js';
 
 const LAND_END = { lat: 50.0657, lng: -5.7132 };
@@ -79,4 +80,24 @@ test('without location a driver cannot go online, and a lapsing document is flag
   await onlineSwitch(phone).click();
   await expect(phone.getByRole('alert')).toContainText('so you are still offline');
   expect((await dana.get('/me/offer')).online).toBe(false);
+});
+
+test.describe('with the clock moved', () => {
+  test.use({ ownService: {} });
+
+  test('an online driver whose position has stopped is told, until it flows again', async ({
+    people,
+    openPhone,
+    service,
+  }) => {
+    const dana = await people.driver();
+    service.clock.advance(OFFER_SILENCE_MS + 1000);
+    const phone = await openPhone(dana, { mode: 'driver', permissions: [] });
+    await phone.sees('Passengers cannot see you');
+
+    await dana.put('/me/position', LAND_END);
+    await phone.reload();
+    await phone.sees('You are online');
+    await phone.seesNo('Passengers cannot see you');
+  });
 });

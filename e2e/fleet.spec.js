@@ -245,10 +245,29 @@ test('an operator with two fleets switches between them, and reads the roster of
   await expect(phone.button('Suspend from fleet')).toBeDisabled();
 });
 
-test.describe('a week later', () => {
+test.describe('on a server of its own', () => {
   test.use({ ownService: {} });
 
-  test('an invite shows as expired to the operator and to the driver', async ({
+  test('an invite that cannot be sent says why, and its code still works', async ({
+    openPhone,
+    people,
+    service,
+  }) => {
+    const { operator } = await operatorWithFleet(people);
+    const driver = await people.passenger();
+    service.parts.codeSender.canReach = () => false;
+
+    const office = await openPhone(operator, { ...OPERATOR, path: '/fleet/invite' });
+    await office.fillIn({ 'E-mail address': driver.contact });
+    await office.press('Send invite');
+    await office.sees('Share this invite yourself');
+    await office.sees('This service cannot send e-mail.');
+    const [, inviteCode] = (await office.text('/join/').textContent()).split('/join/');
+    const membership = await driver.post('/fleet-invites/accept', { inviteCode });
+    expect(membership.status).toBe('active');
+  });
+
+  test('a week later, an invite shows as expired to the operator and to the driver', async ({
     openPhone,
     people,
     service,

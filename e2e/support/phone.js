@@ -3,6 +3,22 @@ import { expect } from '@playwright/test';
 
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 
+/** Runs in the page. Finds text and controls that stick out sideways, other than in a map or strip. */
+function findOverflow() {
+  const { document, getComputedStyle, innerWidth } = globalThis;
+  const isInStrip = (element) =>
+    Boolean(element) &&
+    (getComputedStyle(element).overflowX === 'auto' || isInStrip(element.parentElement));
+  return [...document.querySelectorAll('[dir], [role], button, input, textarea')]
+    .filter((element) => element.checkVisibility({ visibilityProperty: true }))
+    .filter((element) => !element.closest('[data-testid="ride-map"]') && !isInStrip(element))
+    .filter((element) => {
+      const { left, right } = element.getBoundingClientRect();
+      return left < -1 || right > innerWidth + 1;
+    })
+    .map((element) => element.ariaLabel ?? element.textContent);
+}
+
 /** Adds short ways to use a page as a person would. Only what is on show is ever found. */
 export function asPhone(page) {
   const shown = (locator) => locator.filter({ visible: true });
@@ -47,6 +63,8 @@ export function asPhone(page) {
       );
       expect(faults).toEqual([]);
     },
+
+    expectNoOverflow: async () => expect(await page.evaluate(findOverflow)).toEqual([]),
   };
   return Object.assign(page, phone);
 }
