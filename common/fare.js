@@ -6,11 +6,11 @@ const NEAR_HALF_CENT = 0.001;
 
 /** Prices one trip at any driver's rates, as decimal arithmetic does, rounded half up once. */
 export function farePricer(straightKm) {
-  const roadKm = Big(straightKm).times(ROAD_FACTOR);
   return ({ baseFare, farePerKm }) => {
     // Floating point is far quicker, and can only round the wrong way next to half a cent.
     const cents = (straightKm * ROAD_FACTOR * farePerKm + Number(baseFare)) * 100;
     if (Math.abs((cents % 1) - 0.5) > NEAR_HALF_CENT) return (Math.round(cents) / 100).toFixed(2);
+    const roadKm = Big(straightKm).times(ROAD_FACTOR);
     return roadKm.times(farePerKm).plus(baseFare).toFixed(2, Big.roundHalfUp);
   };
 }

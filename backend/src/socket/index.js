@@ -19,8 +19,20 @@ export function createLiveChannel(parts) {
   // A client whose connection drops comes back by itself, is checked again, and refetches.
   const drop = (socket) => socket.conn.close();
 
+  const tellHere = (userId, event, payload) => io.local.to(`user:${userId}`).emit(event, payload);
+
   if (!database.embedded) {
     io.adapter(createRelay(pool, { onError, onGap: () => io.sockets.sockets.forEach(drop) }));
+    io.on('told', (news) => news.forEach((item) => tellHere(...item)));
+  }
+
+  // A plain broadcast would keep this server's sockets waiting for a trip to the database, once
+  // for each event. They hear first, and the other servers get all of a change's events together.
+  const unsent = [];
+  function tell(...item) {
+    tellHere(...item);
+    if (database.embedded || unsent.push(item) > 1) return;
+    process.nextTick(() => io.serverSideEmit('told', unsent.splice(0)));
   }
 
   io.use(async (socket, next) => {
@@ -37,7 +49,7 @@ export function createLiveChannel(parts) {
 
   return {
     attach: (httpServer) => io.attach(httpServer),
-    tell: (userId, event, payload) => io.to(`user:${userId}`).emit(event, payload),
+    tell,
     endSession: (sessionId) => io.in(`session:${sessionId}`).disconnectSockets(true),
     close: () => io.close(),
   };

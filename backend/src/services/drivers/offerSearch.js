@@ -27,8 +27,9 @@ const selectNearest = prepared(
 );
 
 /** An offer as search_offers packs it: as a list, which is far quicker to write and read. */
-function unpack([id, driverId, lat, lng, currency, baseFare, farePerKm, seats, listing]) {
-  const [publicName, score, ratingSum, ratingCount, make, model, colour] = listing;
+function unpack([lat, lng, listing]) {
+  const [id, driverId, currency, baseFare, farePerKm, ...shown] = listing;
+  const [publicName, score, ratingSum, ratingCount, make, model, colour, seats] = shown;
   // Only a verified and covered driver can be online.
   const driver = {
     driverId,
@@ -60,10 +61,11 @@ export function approachOf(offer, pickup) {
 
 export async function searchOffers(unit, { pickup, dropoff, seats }) {
   const rows = await selectNearest(unit, { ...searchFrom(unit, pickup), seats });
-  const trusted = rows[0].found.trusted
+  const found = JSON.parse(rows[0].found);
+  const trusted = found.trusted
     .map(unpack)
     .sort((one, other) => greatCircleKm(pickup, one) - greatCircleKm(pickup, other));
-  const offers = [...trusted, ...rows[0].found.nearest.map(unpack)].slice(0, MAX_OFFERS);
+  const offers = [...trusted, ...found.nearest.map(unpack)].slice(0, MAX_OFFERS);
 
   const priceAt = farePricer(greatCircleKm(pickup, dropoff));
   return new Page(

@@ -4,9 +4,11 @@ import { KM_PER_DEGREE } from '#common/geo.js';
 import { bundledIndex } from '../../adapters/places/bundled.js';
 import { isJustAStart } from '../../utils/placeWords.js';
 import { firstNotBelow } from '../../utils/sorted.js';
-import { standingPoints, WORD_POINTS } from './ranking.js';
+import { famePoints, nearnessPoints, WORD_POINTS } from './ranking.js';
 
 const SHORTLIST = 24;
+const FAR_KM = 200;
+const FAR_POINTS = nearnessPoints(FAR_KM);
 
 /** Builds the index ahead of the first search, without making a shutdown wait for it. */
 export const prepareBundledPlaces = (parts, stopping) =>
@@ -20,20 +22,23 @@ function idsUnder({ words, starts, ids }, word) {
   return [ids.subarray(from, longer), ids.subarray(longer, to)];
 }
 
+/** How much narrower a degree of longitude is than one of latitude. */
+const narrowingAt = ({ lat }) => Math.cos((lat * Math.PI) / 180);
+
 /** Flat-earth distance to an id: close enough to shortlist by, and far cheaper. */
-function roughKmFrom({ lats, lngs }, { lat, lng }) {
-  const narrowing = Math.cos((lat * Math.PI) / 180);
-  return (id) => {
-    const north = lats[id] - lat;
-    const east = (lngs[id] - lng) * narrowing;
-    return KM_PER_DEGREE * Math.sqrt(north * north + east * east);
-  };
+function roughKm({ lats, lngs }, id, { lat, lng }, narrowing) {
+  const north = lats[id] - lat;
+  const east = (lngs[id] - lng) * narrowing;
+  return KM_PER_DEGREE * Math.sqrt(north * north + east * east);
 }
+
+// One search runs at a time, and arrays of this size are slow to make and to collect.
+let scratch;
 
 /** For each id, how many of the words it holds in a row, and their points. */
 function tally({ byName, byContext, weights }, words) {
-  const held = new Uint8Array(weights.length);
-  const points = new Uint8Array(weights.length);
+  scratch ??= [new Uint8Array(weights.length), new Uint8Array(weights.length)];
+  const [held, points] = scratch.map((counts) => counts.fill(0));
   const named = [];
   words.forEach((word, position) => {
     const credit = (ids, amount) => {
@@ -59,17 +64,25 @@ function tally({ byName, byContext, weights }, words) {
 export async function matchBundled({ words, near }) {
   const index = await bundledIndex();
   const { held, points, named } = tally(index, words);
-  const kmTo = near && roughKmFrom(index, near);
+  const narrowing = near ? narrowingAt(near) : 0;
   const best = [];
+  let toBeat = -Infinity;
   for (const ids of named) {
     for (let at = 0; at < ids.length; at++) {
       const id = ids[at];
       if (held[id] !== words.length) continue;
       held[id] = 0;
-      const score = points[id] / words.length + standingPoints(index.weights[id], kmTo?.(id));
-      if (best.length === SHORTLIST && score <= best[SHORTLIST - 1].score) continue;
+      let score = points[id] / words.length + famePoints(index.weights[id]);
+      if (near) {
+        const km = roughKm(index, id, near, narrowing);
+        // Most of a long list is far away, and out of the running before any logarithm.
+        if (km > FAR_KM && score + FAR_POINTS <= toBeat) continue;
+        score += nearnessPoints(km);
+      }
+      if (score <= toBeat) continue;
       best.splice(best.findLastIndex((other) => other.score >= score) + 1, 0, { id, score });
       if (best.length > SHORTLIST) best.pop();
+      if (best.length === SHORTLIST) toBeat = best.at(-1).score;
     }
   }
   return best.map(({ id }) => index.placeAt(id));
@@ -82,10 +95,10 @@ export async function nearestBundled({ lat, lng }, count) {
 
 export async function notableBundled(near, radiusKm, count) {
   const index = await bundledIndex();
-  const kmTo = roughKmFrom(index, near);
+  const narrowing = narrowingAt(near);
   const places = [];
   for (let id = 0; id < index.tree.numItems && places.length < count; id++) {
-    if (kmTo(id) <= radiusKm) places.push(index.placeAt(id));
+    if (roughKm(index, id, near, narrowing) <= radiusKm) places.push(index.placeAt(id));
   }
   return places;
 }

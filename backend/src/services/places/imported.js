@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import { EARTH_RADIUS_KM } from '#common/geo.js';
+import { prepared } from '../../utils/prepared.js';
 import { NOTABLE_WEIGHT, queriesFor } from './terms.js';
 
 const NEAREST_WITHIN_KM = 1;
@@ -6,13 +8,22 @@ const NEAREST_WITHIN_KM = 1;
 const ALL_LABELS_KM = 1;
 const NOTABLE_LABELS_KM = 15;
 
-const MATCH = {
-  name: 'match-imported-places',
-  text: `
-    select entry from match_imported_places($1::text[]::tsquery[], globe_point($3, $4), 8) entry
-    union all
-    select entry from match_imported_places($2::text[]::tsquery[], globe_point($3, $4), 24) entry`,
-};
+const NOTABLE_MATCHES = sql.lit(8);
+const MATCHES = sql.lit(24);
+
+const selectIfRare = prepared(
+  (db, { anywhere, lat, lng }) => sql`
+    select match_rare_places(${anywhere}::text::tsquery, globe_point(${lat}, ${lng}),
+      ${sql.lit(NOTABLE_WEIGHT)}, ${NOTABLE_MATCHES}, ${MATCHES}) as entries`,
+);
+
+const selectOutwards = prepared((db, { notable, all, lat, lng }) => {
+  const matching = (queries, count) =>
+    sql`select match_imported_places(${queries}::text[]::tsquery[], globe_point(${lat}, ${lng}), ${count})`;
+  return sql`
+    select array_to_json(array(
+      ${matching(notable, NOTABLE_MATCHES)} union all ${matching(all, MATCHES)})) as entries`;
+});
 
 const AROUND = `
   select entry from imported_places
@@ -23,9 +34,10 @@ const entriesOf = async (pool, statement) =>
 
 const areaValues = ({ lat, lng }, km) => [lat, lng, km / EARTH_RADIUS_KM];
 
-export async function matchImported({ pool }, query) {
-  const { notable, all } = queriesFor(query);
-  return entriesOf(pool, { ...MATCH, values: [notable, all, query.near?.lat, query.near?.lng] });
+export async function matchImported(unit, query) {
+  const values = { ...queriesFor(query), ...query.near };
+  const [rare] = values.anywhere ? await selectIfRare(unit, values) : [];
+  return rare?.entries ?? (await selectOutwards(unit, values))[0].entries;
 }
 
 export const nearestImported = ({ pool }, near, count) =>

@@ -22,12 +22,12 @@ const SAME_PLACE_KM = {
 };
 const SAME_STATION_KM = 0.1;
 
-/** What a place scores whatever was typed. Being nearby outweighs a whole name and any fame. */
-export function standingPoints(weight, km) {
-  const fame = weight * POINTS_PER_WEIGHT;
-  if (km === undefined) return fame;
+export const famePoints = (weight) => weight * POINTS_PER_WEIGHT;
+
+/** Being nearby outweighs a whole name and any fame. */
+export function nearnessPoints(km) {
   const farness = (km * km) / (NEARBY_KM * NEARBY_KM);
-  return fame + NEARBY_POINTS / (1 + farness * farness) - Math.log10(1 + km);
+  return NEARBY_POINTS / (1 + farness * farness) - Math.log10(1 + km);
 }
 
 function matchName(name, context, words) {
@@ -59,9 +59,10 @@ export function rank(places, { words, near, country }) {
       .filter(Boolean)
       .sort(byPoints);
     if (!match) continue;
-    const standing = standingPoints(place.weight, near && greatCircleKm(near, place));
-    const atHome = !near && place.country === country ? HOME_COUNTRY_POINTS : 0;
-    ranked.push({ place, exact: match.exact, points: match.points + standing + atHome });
+    const atHome = place.country === country ? HOME_COUNTRY_POINTS : 0;
+    const nearness = near ? nearnessPoints(greatCircleKm(near, place)) : atHome;
+    const points = match.points + famePoints(place.weight) + nearness;
+    ranked.push({ place, exact: match.exact, points });
   }
   return ranked.sort(byPoints);
 }

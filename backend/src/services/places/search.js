@@ -1,6 +1,8 @@
+import { sql } from 'kysely';
 import { greatCircleKm } from '#common/geo.js';
 import { Page } from '../../utils/paging.js';
 import { spellContext, spellOut } from '../../utils/placeWords.js';
+import { prepared } from '../../utils/prepared.js';
 import { matchBundled, nearestBundled, notableBundled } from './bundled.js';
 import { matchImported, nearestImported, notableImported } from './imported.js';
 import { keepNamesakeInView, rank, takeDistinct } from './ranking.js';
@@ -12,15 +14,14 @@ const MAX_LABELS = 30;
 const LABEL_CANDIDATES = 200;
 const LABEL_GAPS_PER_RADIUS = 8;
 
-const SEARCHER = {
-  name: 'place-searcher',
-  text: `
+const selectSearcher = prepared(
+  (db, { id }) => sql`
     select country_code as country, (
       select coalesce(json_agg(json_build_object(
         'name', label, 'addressText', address_text, 'lat', lat, 'lng', lng) order by seq), '[]')
-      from saved_places where user_id = $1) as saved
-    from users where id = $1`,
-};
+      from saved_places where user_id = users.id) as saved
+    from users where id = ${id}`,
+);
 
 const present = ({ name, addressText, lat, lng, kind }) => ({ name, addressText, lat, lng, kind });
 const placesOf = (ranked) => ranked.map(({ place }) => place);
@@ -34,7 +35,7 @@ const savedEntry = (place) => ({
 });
 
 async function matching(unit, typed, near) {
-  const [searcher] = (await unit.pool.query({ ...SEARCHER, values: [unit.user.id] })).rows;
+  const [searcher] = await selectSearcher(unit, unit.user);
   const saved = searcher.saved.map(savedEntry);
   for (const words of readingsOf(typed)) {
     const query = { words, near, country: searcher.country };

@@ -53,7 +53,10 @@ const areasAround = ({ lat, lng }) =>
     ),
   );
 
-/** Two lists of tsqueries that each widen outwards: one for notable places, one for all. */
+/**
+ * Two lists of tsqueries that each widen outwards: one for notable places, one for all. If they
+ * end by reaching everywhere, `anywhere` is the one query that covers them.
+ */
 export function queriesFor({ words, near }) {
   // Folded words hold only letters and digits, so they cannot be read as operators.
   const starts = words.map((word) => startsOf(word).at(-1));
@@ -66,5 +69,9 @@ export function queriesFor({ words, near }) {
   const rings = areas.map((area, level) => (level ? `${area}&!${areas[level - 1]}` : area));
   const queries = rings.map((ring) => `${text}&${ring}`);
   if (farReaching) queries.push(near ? `${text}&!${areas.at(-1)}` : text);
-  return { notable: queries.map((query) => `${query}&${NOTABLE}`), all: queries };
+  return {
+    anywhere: farReaching && text,
+    notable: queries.map((query) => `${query}&${NOTABLE}`),
+    all: queries,
+  };
 }

@@ -35,14 +35,12 @@ const BOOKED = `passengerId driverId vehicleId pickup dropoff distanceKm fareEst
   pin deadlineAt`.split(/\s+/);
 
 const insertRide = withEvent((db, ride) =>
-  db
-    .insertInto('rides')
-    .values({
-      ...pick(ride, BOOKED),
-      status: 'requested',
-      createdAt: ride.now,
-      updatedAt: ride.now,
-    }),
+  db.insertInto('rides').values({
+    ...pick(ride, BOOKED),
+    status: 'requested',
+    createdAt: ride.now,
+    updatedAt: ride.now,
+  }),
 );
 
 function confirmFare(offer, distanceKm, { expectedFare, expectedCurrency = offer.currency }) {

@@ -4,7 +4,7 @@ import { problem } from '../../utils/errors.js';
 import { pageOf } from '../../utils/paging.js';
 import { prepared } from '../../utils/prepared.js';
 import { notify } from '../notifications.js';
-import { sidesOf } from './notices.js';
+import { sidesOf, tellBoth } from './notices.js';
 import { lockRide, requireParticipant } from './records.js';
 
 // A ride with no messages still gives one row, which says who may read them.
@@ -52,16 +52,14 @@ export async function sendMessage(unit, { id, text }) {
     text,
     createdAt: now,
   });
-  for (const { userId, otherName } of sidesOf(ride)) {
-    unit.afterCommit(() => unit.live.tell(userId, 'ride:message', message));
-    if (userId === user.id) continue;
-    await notify(unit, userId, {
-      kind: 'ride_message',
-      title: `Message from ${otherName}`,
-      body: text,
-      data: { rideId: id },
-      aboutUserId: user.id,
-    });
-  }
+  tellBoth(unit, ride, 'ride:message', () => message);
+  const reader = sidesOf(ride).find(({ userId }) => userId !== user.id);
+  await notify(unit, reader.userId, {
+    kind: 'ride_message',
+    title: `Message from ${reader.otherName}`,
+    body: text,
+    data: { rideId: id },
+    aboutUserId: user.id,
+  });
   return message;
 }

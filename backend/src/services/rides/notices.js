@@ -63,11 +63,18 @@ export const sidesOf = (ride) => [
   },
 ];
 
+/** Once committed, and first to the side that is waiting to hear. */
+export const tellBoth = (unit, { passengerId, driverId }, event, payloadFor) =>
+  unit.afterCommit(() => {
+    const ids = unit.user?.id === passengerId ? [driverId, passengerId] : [passengerId, driverId];
+    for (const userId of ids) unit.live.tell(userId, event, payloadFor(userId));
+  });
+
 /** Sends both sides the ride, and tells whoever did not take its latest step. */
 export async function announce(unit, ride) {
   const event = ride.events.at(-1);
+  tellBoth(unit, ride, 'ride:changed', (userId) => presentRide(ride, userId));
   for (const { role, userId, otherId, otherName } of sidesOf(ride)) {
-    unit.afterCommit(() => unit.live.tell(userId, 'ride:changed', presentRide(ride, userId)));
     const notice = role !== event.actor && NOTICES[ride.status][role]?.(otherName, ride, event);
     if (!notice) continue;
     const [title, body] = notice;
