@@ -26,6 +26,16 @@ const HELP = [
   '\nSettings come from the environment, then from .env in this folder.',
 ].join('\n');
 
+/** npx runs this through a shell, which dies of a signal without passing it on. */
+function stopWithNpx() {
+  const shell = process.ppid;
+  const check = () => process.ppid === shell || process.kill(process.pid, 'SIGTERM');
+  setInterval(check, 250).unref();
+}
+
+const { npm_command: npmCommand, npm_lifecycle_script: npmScript } = process.env;
+if (npmCommand === 'exec' && npmScript?.includes(name)) stopWithNpx();
+
 const typed = process.argv.slice(2);
 const [word = 'serve', ...rest] = typed;
 const hasFlag = (...spellings) => spellings.some((flag) => typed.includes(flag));

@@ -53,13 +53,13 @@ async function serve(t, ...args) {
     cwd: folder,
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
-    detached: true,
   });
   const closed = once(child, 'close');
-  t.after(async () => {
-    if (child.exitCode === null) process.kill(-child.pid, 'SIGTERM');
-    await closed;
-  });
+  // Only npx is signalled, and its output closes only once the server has stopped too.
+  t.after(() => {
+    child.kill();
+    return closed;
+  }, PATIENCE);
   for await (const line of createInterface(child.stdout)) {
     const [url] = line.match(/http:\S+/) ?? [];
     if (!url) continue;
