@@ -34,12 +34,11 @@ function fieldsOf({ method, path }) {
   ];
 }
 
-const asText = (value) =>
-  typeof value === 'string'
-    ? value
-    : value?.lat
-      ? pointParam(value)
-      : (JSON.stringify(value) ?? '');
+function asText(value) {
+  if (typeof value === 'string') return value;
+  const isPoint = [value?.lat, value?.lng].every(Number.isFinite);
+  return isPoint ? pointParam(value) : (JSON.stringify(value) ?? '');
+}
 
 /** Gives `(route, world) => request`: a valid one, or one spoilt in a few ways. `g` is an fc.gen. */
 export function requestMaker(g) {
