@@ -16,6 +16,9 @@ const TEXTS = [
 const NUMBERS = [0, -1, 0.5, 2 ** 31, 2 ** 53, 1e21, 1e308, -1e308, 5e-324, 1e-7];
 const SHAPES = [null, true, [], [[]], [null], ['a', 1], {}, { length: 1 }, { toString: 1 }];
 
+export const WORST_VALUES = ['a\0b\ud800 with more words', 1e308, [[]]];
+export const ALL_VALUES = [...WORST_VALUES, ...TEXTS, ...NUMBERS, ...SHAPES];
+
 export const awkwardValue = fc.oneof(
   { weight: 8, arbitrary: fc.constantFrom(...TEXTS) },
   { weight: 2, arbitrary: fc.constantFrom(...NUMBERS) },

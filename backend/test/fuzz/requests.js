@@ -40,7 +40,20 @@ function asText(value) {
   return isPoint ? pointParam(value) : (JSON.stringify(value) ?? '');
 }
 
-/** Gives `(route, world) => request`: a valid one, or one spoilt in a few ways. `g` is an fc.gen. */
+/** For each of a route's fields, and each field inside those, a change that puts `value` there. */
+export const changesFor = (route, { plausible }, value) =>
+  fieldsOf(route).flatMap(({ name }) => {
+    const [usual] = plausible[name] ?? [];
+    const inner = usual?.constructor === Object ? Object.keys(usual) : [];
+    return [value, ...inner.map((key) => ({ ...usual, [key]: value }))].map((changed) => ({
+      [name]: changed,
+    }));
+  });
+
+/**
+ * Gives `(route, world, change) => request`, drawing from the fc.gen `g`. The request is valid but
+ * for `change`, or with no `change` is spoilt at random, or left valid.
+ */
 export function requestMaker(g) {
   const draw = (arbitrary) => g(() => arbitrary);
   const oneOf = (list) => list[draw(fc.noBias(fc.nat(list.length - 1)))];
@@ -85,9 +98,9 @@ export function requestMaker(g) {
     };
   }
 
-  return async (route, world) => {
+  return async (route, world, change) => {
     const { roles, things } = world;
-    const isSpoilt = !sometimes(3);
+    const isSpoilt = !change && !sometimes(3);
 
     const concerned = ['staff', 'admin'].includes(route.access) ? [roles.admin] : [];
     const isStaged = route.path.startsWith('/rides/') && route.method !== 'get' && sometimes(2);
@@ -99,9 +112,10 @@ export function requestMaker(g) {
       const [idOfAnotherKind] = oneOf(oneOf(Object.values(things)));
       return `${kind}/${oneOf([idOfAnotherKind, id.toUpperCase(), draw(awkward.awkwardId)])}`;
     });
-    const caller = oneOf(concerned.length && !sometimes(4) ? concerned : Object.values(roles));
+    const likely = concerned.length ? concerned : [roles.driver, roles.rider, roles.operator];
+    const caller = oneOf(change || sometimes(2) ? likely : Object.values(roles));
 
-    let values = validValues(route, world);
+    let values = { ...validValues(route, world), ...change };
     if (isSpoilt) values = sometimes(4) ? spoil(spoil(values)) : spoil(values);
     const { query = '', body, type } = await encode(route, values, isSpoilt);
     const headers = {
