@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { createServer } from 'node:http';
 import path from 'node:path';
 import { buildApp } from './app.js';
 import { openParts } from './parts.js';
@@ -8,6 +7,7 @@ import { createJobs } from './src/jobs/index.js';
 import { createLiveChannel } from './src/socket/index.js';
 import { prepareToDrain } from './src/utils/drain.js';
 import { StartupError } from './src/utils/errors.js';
+import { httpServerFor } from './src/utils/httpServer.js';
 
 async function listen(httpServer, { host, port }) {
   httpServer.listen(port, host);
@@ -32,7 +32,7 @@ export async function startServer(
   parts.jobs = createJobs(parts);
 
   const servesWeb = existsSync(path.join(settings.webDir, 'index.html'));
-  const httpServer = createServer(buildApp(parts, { extraRoutes, servesWeb }));
+  const httpServer = httpServerFor(buildApp(parts, { extraRoutes, servesWeb }));
   parts.live.attach(httpServer);
   const drain = prepareToDrain(httpServer);
   // Longer than a proxy keeps an idle connection, or it could reuse one that is closing.

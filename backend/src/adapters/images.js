@@ -1,13 +1,23 @@
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { MAX_IMAGE_MEGAPIXELS } from '#common/limits.js';
 import { problem } from '../utils/errors.js';
 
+// No image is read twice, so the cache would only hold memory.
+sharp.cache(false);
+
+// The largest pictures take 300 MB each, and rides need the other cores.
+const oneAtATime = pLimit(1);
+
 const MAX_PIXELS = MAX_IMAGE_MEGAPIXELS * 1_000_000;
 const LONGEST_SIDE = 4096;
 
+// Optimised coding would hold a second copy of the picture, to save a few per cent.
+const JPEG = { quality: 90, optimiseCoding: false };
+
 // Only these two formats ever reach a decoder.
 const FORMATS = [
-  { format: 'jpeg', signature: Buffer.from('ffd8ff', 'hex'), options: { quality: 90 } },
+  { format: 'jpeg', signature: Buffer.from('ffd8ff', 'hex'), options: JPEG },
   { format: 'png', signature: Buffer.from('89504e47', 'hex'), options: {} },
 ];
 
@@ -18,13 +28,12 @@ export async function cleanImage(upload) {
   );
   if (!match) throw problem('unsupported_image');
 
-  const bytes = await sharp(upload, { failOn: 'error', limitInputPixels: MAX_PIXELS })
+  const picture = sharp(upload, { failOn: 'error', limitInputPixels: MAX_PIXELS })
     .autoOrient()
     .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
-    .toFormat(match.format, match.options)
-    .toBuffer()
-    .catch((error) => {
-      throw problem(error.message.includes('pixel limit') ? 'too_many_pixels' : 'broken_image');
-    });
+    .toFormat(match.format, match.options);
+  const bytes = await oneAtATime(() => picture.toBuffer()).catch((error) => {
+    throw problem(error.message.includes('pixel limit') ? 'too_many_pixels' : 'broken_image');
+  });
   return { bytes, contentType: `image/${match.format}` };
 }

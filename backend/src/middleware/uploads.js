@@ -7,7 +7,7 @@ import { createSpool } from '../adapters/spool.js';
 import { discardLooseFiles, storeLooseImage } from '../services/files.js';
 import { ApiError, invalidField, problem } from '../utils/errors.js';
 
-// Bounds memory, and leaves two of Node's four I/O threads to everything else.
+// Images in memory at once: one being re-encoded while another is stored.
 const inTurn = pLimit(2);
 
 const receiver = multer({

@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID, subtle } from 'node:crypto';
 import { isStaff } from '#common/accounts.js';
 import { later } from '#common/calendar.js';
 import { HOUR_MS } from '#common/limits.js';
@@ -16,10 +16,12 @@ export async function storeLooseImage({ db, clock, fileStore }, owner, { bytes, 
   const key = randomUUID();
   const row = { key, ownerId: owner.id, contentType, loose: true, createdAt: clock.now() };
   await insertRow(db, 'files', row);
-  await fileStore.write(key, bytes);
-  const digest = createHash('sha256').update(bytes).digest('hex');
+  const [digest] = await Promise.all([
+    subtle.digest('SHA-256', bytes),
+    fileStore.write(key, bytes),
+  ]);
   // A repeated request is known by its JSON, where the content must stand and not the new key.
-  return { key, toJSON: () => digest };
+  return { key, toJSON: () => Buffer.from(digest).toString('hex') };
 }
 
 /** Gives the key, for a record in the same transaction to hold. */
