@@ -7,7 +7,6 @@ export const colors = {
 
   canvas: '#F5F5F5',
   card: '#FFFFFF',
-  inset: '#FAFAFA',
   field: '#F9FAFB',
   hairline: '#F3F4F6',
   border: '#E5E7EB',

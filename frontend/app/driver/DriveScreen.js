@@ -40,28 +40,39 @@ function LapseWarning({ cover: { covered, daysLeft, limitedBy } }) {
   );
 }
 
-function Requests() {
+function Requests({ scroller }) {
   const query = useLiveRides({ refetchInterval: RECHECK_MS });
+  const room = useWindowDimensions().height - BARS_HEIGHT;
+  // Oldest first: it runs out soonest, and a new one never moves a button under a thumb.
+  const requests = query.data?.filter(isWaitingRequest).reverse() ?? [];
+
+  // A request runs out in a minute, so its buttons must not arrive below the fold.
+  function reveal({ nativeEvent: { layout } }) {
+    const toEnd = layout.y + layout.height - room;
+    const y = requests.length > 1 ? Math.min(layout.y, toEnd) : toEnd;
+    if (y > 0) scroller.current?.scrollTo({ y });
+  }
+
   return (
-    <Section title="Requests">
-      <QueryState query={query}>
-        {(rides) => {
-          // Oldest first: it runs out soonest, and a new one never moves a button under a thumb.
-          const requests = rides.filter(isWaitingRequest).reverse();
-          if (requests.length)
-            return requests.map((ride) => <RequestCard key={ride.id} ride={ride} />);
-          return (
-            <Card large>
-              <Row
-                icon="radar"
-                title="Waiting for requests"
-                subtitle="A new one shows here, and you have a minute to answer."
-              />
-            </Card>
-          );
-        }}
-      </QueryState>
-    </Section>
+    <View onLayout={reveal}>
+      <Section title="Requests">
+        <QueryState query={query}>
+          {() =>
+            requests.length ? (
+              requests.map((ride) => <RequestCard key={ride.id} ride={ride} />)
+            ) : (
+              <Card large>
+                <Row
+                  icon="radar"
+                  title="Waiting for requests"
+                  subtitle="A new one shows here, and you have a minute to answer."
+                />
+              </Card>
+            )
+          }
+        </QueryState>
+      </Section>
+    </View>
   );
 }
 
@@ -109,13 +120,6 @@ export function DriveScreen() {
     refetchInterval: ({ state }) => Boolean(state.data?.online) && RECHECK_MS,
   });
   const scroller = useRef(null);
-  const room = useWindowDimensions().height - BARS_HEIGHT;
-
-  // A request runs out in a minute, so its buttons must not arrive below the fold.
-  function reveal({ nativeEvent: { layout } }) {
-    const y = Math.min(layout.y, layout.y + layout.height - room);
-    if (y > 0) scroller.current?.scrollTo({ y });
-  }
 
   return (
     <Screen scrollRef={scroller} onRefresh={refresh}>
@@ -135,11 +139,7 @@ export function DriveScreen() {
                 <RideCard large selected ride={ride} />
               </Section>
             )}
-            {offer.online && !ride && (
-              <View onLayout={reveal}>
-                <Requests />
-              </View>
-            )}
+            {offer.online && !ride && <Requests scroller={scroller} />}
             <LapseWarning cover={offer.cover} />
             <OfferRows offer={offer} />
           </>

@@ -35,7 +35,7 @@ const SECTIONS = {
       icon: 'map-marker-outline',
       title: 'Location',
       subtitle:
-        'Your saved places, pickups and drop-offs, to arrange rides. Of a driver’s positions we keep only the latest. Passengers nearby see it to about 100 m, and exactly once their ride is accepted.',
+        'Your saved places, pickups and drop-offs, to arrange rides. Of a driver’s positions we keep only the latest. Passengers nearby see it to about 100 m, and only the one on the ride sees it exactly.',
     },
     {
       icon: 'car-outline',

@@ -1,12 +1,15 @@
 import { exactTotal } from '@ride/common/trustScore.js';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, space, tones } from '../../theme';
 import { spellContribution, TRUST_FACTORS, withMinus } from '../../utils/trustFactors';
 import { Card, Text } from '../ui';
 
 const COLUMN_SHARES = [1.7, 1.1, 0.9, 1.5];
+// The columns just fit a phone this wide, so their text grows only as far as the width allows.
+const NARROWEST = 320;
 
 function TableRow({ cells, role = 'cell', variant = 'body', lastColor = 'ink', style }) {
+  const { width } = useWindowDimensions();
   const last = cells.length - 1;
   return (
     <View role="row" style={[styles.row, style]}>
@@ -14,6 +17,7 @@ function TableRow({ cells, role = 'cell', variant = 'body', lastColor = 'ink', s
         <Text
           key={index}
           role={role}
+          maxFontSizeMultiplier={Math.max(1, width / NARROWEST)}
           variant={
             role === 'cell' && [0, last].includes(index) && variant === 'body' ? 'label' : variant
           }

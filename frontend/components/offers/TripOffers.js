@@ -96,7 +96,8 @@ export function TripOffers({ trip, wanted }) {
           cars: offers.map((offer) => ({
             id: offer.id,
             ...offer.location,
-            label: fareOf(offer),
+            // In a town centre, a fare over every car would bury the pins.
+            label: offer === selected ? fareOf(offer) : undefined,
             selected: offer === selected,
           })),
           onCarPress: setPickedId,

@@ -46,8 +46,8 @@ export function OtherParty({ ride, action }) {
 
 /** What to look for at the kerb. */
 export const CarLine = ({ vehicle }) => (
-  <Inline style={styles.car}>
-    <Text variant="label" style={styles.grow}>
+  <Inline wrap justify="space-between" style={styles.car}>
+    <Text variant="label" style={styles.words}>
       {describeCar(vehicle)}
     </Text>
     {vehicle.plate && (
@@ -62,9 +62,10 @@ export const CarLine = ({ vehicle }) => (
 
 const styles = StyleSheet.create({
   driver: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  grow: { flex: 1 },
+  words: { flexShrink: 1 },
   car: {
     minHeight: 48,
+    alignContent: 'center',
     paddingVertical: space.sm,
     paddingLeft: space.card,
     paddingRight: space.sm,

@@ -63,10 +63,10 @@ export function SwitchRow({ value, onChange, disabled, ...row }) {
   );
 }
 
-/** A label with its value on the right. */
+/** A label with its value on the right, or beneath when it is too long. */
 export function Fact({ label, value }) {
   return (
-    <Inline align="flex-start" justify="space-between" gap={space.gutter} style={styles.fact}>
+    <Inline wrap align="flex-start" justify="space-between" gap={space.gutter} style={styles.fact}>
       <Text color="muted">{label}</Text>
       <Text variant="label" selectable style={styles.value}>
         {value}
@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
   prose: { alignItems: 'flex-start', paddingVertical: space.md },
   subtitle: { fontSize: 13, lineHeight: 18 },
   switch: { pointerEvents: 'none' },
-  fact: { paddingVertical: space.md },
-  value: { flex: 1, textAlign: 'right' },
+  fact: { rowGap: 2, paddingVertical: space.md },
+  value: { flexShrink: 1 },
 });

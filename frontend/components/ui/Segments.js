@@ -17,7 +17,13 @@ export function Segments({ label, options, value, onChange, style }) {
             onPress={() => onChange(option.value)}
             style={[styles.segment, active && styles.active]}
           >
-            <Text variant="label" color={active ? 'onInk' : 'body'} center>
+            <Text
+              variant="label"
+              color={active ? 'onInk' : 'body'}
+              center
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -4,14 +4,25 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+// A browser cannot shrink text to fit, and would cut an amount such as £104.50 short.
+const FULL_SIZE_LENGTH = 6;
+
 /** A number over its label. Tiles in an `Inline` share the width equally. */
 export function StatTile({ value, label, icon, tone, onPress, style }) {
   const Frame = onPress ? Touchable : View;
   const { fill = colors.canvas, text } = tones[tone] ?? {};
+  const words = String(value).split(' ');
   return (
     <Frame onPress={onPress} style={[styles.tile, { backgroundColor: fill }, style]}>
       {icon && <Icon name={icon} size={18} color={text ?? 'muted'} />}
-      <Text variant="section" color={text} center numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="section"
+        color={text}
+        center
+        numberOfLines={words.length}
+        adjustsFontSizeToFit
+        style={words.some((word) => word.length > FULL_SIZE_LENGTH) && styles.long}
+      >
         {value}
       </Text>
       <Text variant="meta" color={text} center>
@@ -22,6 +33,7 @@ export function StatTile({ value, label, icon, tone, onPress, style }) {
 }
 
 const styles = StyleSheet.create({
+  long: { fontSize: 14 },
   tile: {
     flex: 1,
     alignSelf: 'stretch',

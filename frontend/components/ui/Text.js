@@ -1,14 +1,15 @@
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { colors, type } from '../../theme';
 
-const HEADINGS = ['display', 'hero', 'header', 'section', 'eyebrow'];
+// These are large already, so they grow less with the phone's text size.
+const LARGE = ['display', 'hero', 'header'];
 
 /** `color` is a name from the theme's colours, or a tone's text colour. */
 export function Text({ variant = 'body', color, center, heading, style, ...props }) {
   return (
     <NativeText
       role={heading ? 'heading' : undefined}
-      maxFontSizeMultiplier={HEADINGS.includes(variant) ? 1.4 : 2}
+      maxFontSizeMultiplier={LARGE.includes(variant) ? 1.5 : 2}
       style={[
         styles.breakable,
         type[variant],
