@@ -118,6 +118,27 @@ test("reminders wait for 08:00 in the owner's zone", async () => {
   }
 });
 
+test('the time of a reminder follows a change of zone', async () => {
+  const person = await people.passenger({ timeZone: 'America/New_York' });
+  await people.addDocument(person, { days: 8 });
+  await service.runJob('reminders');
+  await person.patch('/me', { timeZone: 'Europe/London' });
+  service.clock.set('2030-06-02T07:00:00Z');
+  await service.runJob('reminders');
+  assert.deepEqual(remindersOf(person), ['Licence expires in 7 days']);
+});
+
+test('reminders resume when the renewal that stopped them is archived', async () => {
+  const person = await people.passenger();
+  await people.addDocument(person, { days: 7 });
+  const renewal = await people.addDocument(person);
+  await passDays(1);
+  assert.deepEqual(remindersOf(person), []);
+  await person.put(`/documents/${renewal.id}/archive`, { confirm: true });
+  await service.runJob('reminders');
+  assert.deepEqual(remindersOf(person), ['Licence expires in 6 days']);
+});
+
 test('a push that fails is logged, its row stays, and it is not sent again', async (t) => {
   const person = await people.passenger();
   const document = await people.addDocument(person, { days: 7 });

@@ -7,6 +7,7 @@ import {
   meet,
   north,
   pushesTo,
+  readAll,
   refused,
   reread,
   step,
@@ -120,6 +121,7 @@ for (const [status, hours, ending] of [
 
 test('messages pass from acceptance to the end, and stay readable', async () => {
   const { driver, rider, ride } = await meet(people, 'requested');
+  assert.deepEqual(await rider.get(`/rides/${ride.id}/messages`), []);
   await refused(say(rider, ride, 'Hello?'), 409, 'messages_closed');
   await step(driver, ride, 'accept');
   const texts = ['<script>alert(1)</script> ${name}', "'; drop table rides; --"];
@@ -130,7 +132,7 @@ test('messages pass from acceptance to the end, and stay readable', async () => 
   await step(rider, ride, 'cancel');
   await refused(say(driver, ride, 'Bye'), 409, 'messages_closed');
 
-  assert.deepEqual(fieldOf(await driver.get(`/rides/${ride.id}/messages`), 'text'), texts);
+  assert.deepEqual(fieldOf(await readAll(driver, `/rides/${ride.id}/messages`, 1), 'text'), texts);
   assert.deepEqual(fieldOf(pushesTo(service, driver, 'ride_message'), 'body'), [texts[0]]);
 });
 
@@ -144,6 +146,15 @@ const INTERRUPTIONS = {
   'the driver asks for deletion': ({ driver }) => driver.post('/me/deletion-request'),
   'the passenger asks for deletion': ({ rider }) => rider.post('/me/deletion-request'),
 };
+
+test('a suspended person may repeat only a completion of their own', async () => {
+  const { driver, rider, ride } = await meet(people, 'completed');
+  await people.suspend(rider);
+  await refused(step(rider, ride, 'complete'), 403, 'suspended');
+  await refused(step(rider, { id: 'none' }, 'complete'), 403, 'suspended');
+  await people.suspend(driver);
+  assertHas(await step(driver, ride, 'complete'), { status: 200 });
+});
 
 function meetBeforeMidnight(status) {
   service.clock.set('2030-03-12T23:59:30Z');
@@ -169,7 +180,9 @@ for (const [event, interrupt] of Object.entries(INTERRUPTIONS)) {
     assert.deepEqual(await driver.put('/me/position', trip.dropoff), { tracking: true });
     for (const person of [rider, driver]) assert.equal((await say(person, ride, 'Hi')).status, 201);
     const finisher = event.includes('passenger') ? rider : driver;
-    assertHas((await step(finisher, ride, 'complete')).data, { status: 'completed' });
+    const { data } = await step(finisher, ride, 'complete');
+    assertHas(data, { status: 'completed' });
+    assertHas(await step(finisher, ride, 'complete'), { status: 200, data });
     assertHas(await driver.get('/me/offer'), { online: finisher === rider });
   });
 }

@@ -1,7 +1,16 @@
 // Requests truly overlap only on PostgreSQL (TEST_DATABASE_URL); the embedded database takes turns.
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { DAY_MS, MINUTE_MS } from '#common/limits.js';
+import { expireDocuments } from '../src/services/documents/expiry.js';
+import { sendReminders } from '../src/services/documents/reminders.js';
+import { dropSilentDrivers } from '../src/services/drivers/availability.js';
+import { refreshDueStandings } from '../src/services/drivers/standing.js';
+import { notify } from '../src/services/notifications.js';
+import { enforceDeadlines } from '../src/services/rides/deadlines.js';
+import { transact } from '../src/services/unit.js';
 import { REASON } from './support/people.js';
 import { assertHas, fieldOf, meet, pushesTo, reread, step, useService } from './support/suite.js';
 
@@ -73,6 +82,50 @@ test('two ratings, decisions or reminder runs at once count once', async () => {
   assert.deepEqual(await twice(decide), [200, 409]);
   await Promise.all([service.runJob('reminders'), service.runJob('reminders')]);
   assert.equal(pushesTo(service, rider, 'document_reminder').length, 1);
+});
+
+test('jobs that several servers run at the same moment act once', async () => {
+  // Called directly, as one server's own runs of a job take turns.
+  const onThreeServers = (job) => Promise.all([1, 2, 3].map(() => job(service.parts)));
+  const titlesFor = (person, kind) => fieldOf(pushesTo(service, person, kind), 'title');
+
+  const silent = await meet(people, 'requested');
+  const lapsing = await meet(people, 'accepted', { driver: { insuranceDays: 1 } });
+  await onThreeServers(sendReminders);
+  assert.deepEqual(titlesFor(lapsing.driver, 'document_reminder'), ['Insurance expires tomorrow']);
+
+  service.clock.advance(MINUTE_MS);
+  await onThreeServers(enforceDeadlines);
+  const { events } = await reread(silent.rider, silent.ride);
+  assert.deepEqual(fieldOf(events, 'status'), ['requested', 'declined']);
+  assert.equal(titlesFor(silent.rider, 'ride_update').length, 1);
+
+  service.clock.advance(2 * DAY_MS);
+  await Promise.all([refreshDueStandings, expireDocuments].map(onThreeServers));
+  const insurance = await lapsing.driver.get(`/documents/${lapsing.driver.insurance.id}`);
+  assert.deepEqual(fieldOf(insurance.events, 'toStatus').slice(-2), ['valid', 'expired']);
+  assert.equal(titlesFor(lapsing.driver, 'document_expired').length, 1);
+  assert.deepEqual(titlesFor(lapsing.rider, 'ride_update').slice(1), ['Your ride was cancelled']);
+
+  await onThreeServers(dropSilentDrivers);
+  for (const { driver } of [silent, lapsing]) {
+    assert.deepEqual(titlesFor(driver, 'offer'), ['You are offline']);
+  }
+});
+
+test('a write that was sent ahead and fails undoes its transaction, and nobody is told', async () => {
+  const person = await people.passenger();
+  const notice = { kind: 'account', title: 'Hello', body: 'Hello' };
+  for (const readsOn of [false, true]) {
+    const failing = transact(service.parts, null, async (unit) => {
+      notify(unit, person.id, notice);
+      notify(unit, randomUUID(), notice);
+      if (readsOn) await unit.db.selectFrom('users').select('id').execute();
+    });
+    await assert.rejects(failing, /foreign key/);
+  }
+  assert.deepEqual(await person.get('/notifications'), []);
+  assert.deepEqual(pushesTo(service, person, 'account'), []);
 });
 
 test('two people racing for one invite code give one member', async () => {

@@ -8,6 +8,7 @@ import {
   fieldOf,
   freshTrip,
   pushesTo,
+  readAll,
   refused,
   tablesHolding,
   useService,
@@ -192,4 +193,18 @@ test('the inbox keeps every push, and a silenced topic reaches only the inbox', 
   assert.deepEqual(await person.get('/notifications/unread'), { count: 2 });
   await person.put('/notifications/read');
   assert.deepEqual(await person.get('/notifications/unread'), { count: 0 });
+});
+
+test('the wallet is paged newest first, and a renewal on one page counts on another', async () => {
+  const person = await people.passenger();
+  const old = await people.addDocument(person, { days: 5 });
+  const renewal = await people.addDocument(person);
+  const listed = await readAll(person, '/documents', 1);
+  assert.deepEqual(
+    listed.map(({ id, renewed }) => [id, renewed]),
+    [
+      [renewal.id, false],
+      [old.id, true],
+    ],
+  );
 });

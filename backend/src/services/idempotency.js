@@ -42,6 +42,6 @@ export async function onlyOnce(unit, { key, path, input }, create) {
   if (stored.reply !== null) return JSON.parse(stored.reply);
 
   const result = await create();
-  await storeReply(unit, { ...claim, reply: JSON.stringify(result) });
+  unit.sendAhead(storeReply(unit, { ...claim, reply: JSON.stringify(result) }));
   return result;
 }

@@ -1,31 +1,32 @@
+import { randomUUID } from 'node:crypto';
 import { wantsPush } from '#common/notifications.js';
 import { readPage } from '../utils/paging.js';
 import { prepared } from '../utils/prepared.js';
 import { countRows, pick } from '../utils/rows.js';
 
-export const presentNotification = (notification) =>
-  pick(notification, ['id', 'kind', 'title', 'body', 'data', 'readAt', 'createdAt']);
+const FIELDS = ['id', 'kind', 'title', 'body', 'data', 'readAt', 'createdAt'];
 
-const insertNotification = prepared(
-  (db, { userId, aboutUserId, kind, title, body, data, createdAt }) =>
-    db
-      .insertInto('notifications')
-      .values({ userId, aboutUserId, kind, title, body, data, createdAt })
-      .returning('id')
-      .returning(db.selectFrom('users').select('mutedTopics').where('id', '=', userId).as('muted')),
+export const presentNotification = (notification) => pick(notification, FIELDS);
+
+const insertNotification = prepared((db, given) =>
+  db
+    .insertInto('notifications')
+    .values(pick(given, [...FIELDS, 'userId', 'aboutUserId']))
+    .returning(
+      db.selectFrom('users').select('mutedTopics').where('id', '=', given.userId).as('muted'),
+    ),
 );
 
 /** Keeps a notification in the inbox, then shows it live and pushes it once that is committed. */
-export async function notify(unit, userId, { kind, title, body, data = {}, aboutUserId }) {
-  const content = { kind, title, body, data, readAt: null, createdAt: unit.now };
-  const [{ id, muted }] = await insertNotification(unit, { ...content, userId, aboutUserId });
-
-  unit.afterCommit(() => unit.live.tell(userId, 'notification', { id, ...content }));
-  if (wantsPush(muted, kind)) {
-    unit.afterCommit(() =>
-      unit.pushSender.send(userId, title, body, { ...data, kind, notificationId: id }),
-    );
-  }
+export function notify(unit, userId, { kind, title, body, data = {}, aboutUserId }) {
+  const shown = { id: randomUUID(), kind, title, body, data, readAt: null, createdAt: unit.now };
+  const stored = unit.sendAhead(insertNotification(unit, { ...shown, userId, aboutUserId }));
+  unit.afterCommit(async () => {
+    unit.live.tell(userId, 'notification', shown);
+    const [{ muted }] = await stored;
+    if (!wantsPush(muted, kind)) return;
+    await unit.pushSender.send(userId, title, body, { ...data, kind, notificationId: shown.id });
+  });
 }
 
 const inbox = ({ db, user }) => db.selectFrom('notifications').where('userId', '=', user.id);

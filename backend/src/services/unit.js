@@ -1,8 +1,10 @@
 import { ApiError } from '../utils/errors.js';
+import { inTransaction } from '../utils/transaction.js';
 
 /*
  * A service takes a unit of work: the server's parts, plus `user` (null for the server itself)
- * and `now`. In a transaction, `db` is that transaction and the unit has `afterCommit`.
+ * and `now`. In a transaction, `db` is that transaction, and the unit has its `connection`,
+ * `sendAhead` and `afterCommit`.
  */
 
 const DEADLOCK_DETECTED = '40P01';
@@ -23,10 +25,10 @@ async function runEach(effects, logger) {
 
 async function attempt(parts, user, work) {
   const afterCommit = [];
-  const result = await parts.db.transaction().execute((db) =>
+  const result = await inTransaction(parts.pool, (transaction) =>
     work({
       ...parts,
-      db,
+      ...transaction,
       user,
       now: parts.clock.now(),
       afterCommit: (effect) => afterCommit.push(effect),

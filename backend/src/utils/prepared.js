@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
-import { CompiledQuery } from 'kysely';
 
 const PLACEHOLDERS = new Proxy({}, { get: (_, name) => Symbol(name) });
+
+const camelCase = (column) => column.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 
 /**
  * A hot query, built once here and planned once per connection. `build(db, names)` gets a
@@ -9,15 +10,21 @@ const PLACEHOLDERS = new Proxy({}, { get: (_, name) => Symbol(name) });
  * Name the columns: after a migration adds one, PostgreSQL refuses to run a prepared `*`.
  */
 export function prepared(build) {
-  let compiled, name;
-  return async ({ db }, values) => {
+  let compiled, name, columns;
+
+  function renamed(row) {
+    columns ??= Object.keys(row).map((column) => [column, camelCase(column)]);
+    const copy = {};
+    for (const [column, field] of columns) copy[field] = row[column];
+    return copy;
+  }
+
+  return async ({ db, pool, connection = pool }, given) => {
     compiled ??= build(db, PLACEHOLDERS).compile(db);
     name ??= createHash('sha1').update(compiled.sql).digest('hex');
-    const parameters = compiled.parameters.map((parameter) =>
-      typeof parameter === 'symbol' ? (values[parameter.description] ?? null) : parameter,
+    const values = compiled.parameters.map((parameter) =>
+      typeof parameter === 'symbol' ? (given[parameter.description] ?? null) : parameter,
     );
-    // Kysely has no names for statements, but hands this object to the driver as it is.
-    const statement = CompiledQuery.raw({ name, text: compiled.sql }, parameters);
-    return (await db.executeQuery(statement)).rows;
+    return (await connection.query({ name, text: compiled.sql, values })).rows.map(renamed);
   };
 }

@@ -1,18 +1,21 @@
 import jwt from 'jsonwebtoken';
+import { sql } from 'kysely';
 import { later } from '#common/calendar.js';
 import { SESSION_LIFETIME_MS } from '#common/limits.js';
 import { batched } from '../../utils/batching.js';
+import { prepared } from '../../utils/prepared.js';
 import { insertRow } from '../../utils/rows.js';
 
 const MAX_CHECKED_TOKENS = 50_000;
 
-// Prepared, because every request runs it. Written so that one plan suits a list of any length.
-const SESSION_USERS = `
-  select json_agg(caller) as callers
-  from unnest((select $1::uuid[])) wanted, lateral (
-    select u.id, u.status, u.staff_role as "staffRole", u.time_zone as "timeZone", s.id as "sessionId"
-    from sessions s join users u on u.id = s.user_id
-    where s.id = wanted and s.expires_at > $2 offset 0) caller`;
+// Written so that one plan suits a list of any length.
+const selectCallers = prepared(
+  (db, { sessionIds, now }) => sql`
+    select caller.* from unnest((select ${sessionIds}::uuid[])) wanted, lateral (
+      select u.id, u.status, u.staff_role, u.time_zone, s.id as session_id
+      from sessions s join users u on u.id = s.user_id
+      where s.id = wanted and s.expires_at > ${now} offset 0) caller`,
+);
 
 /** The token only names a session row, so deleting the row revokes it. */
 export async function openSession({ db, now, vault }, userId) {
@@ -32,16 +35,15 @@ function sessionIdIn(token, vault) {
 }
 
 /** A token's signature is checked once, and its session every time. */
-function createSessionFinder({ pool, clock, vault }) {
+function createSessionFinder(parts) {
   const sessionIds = new Map();
   // Requests that arrive together share one query.
   const readCaller = batched(async (wanted) => {
-    const values = [wanted, clock.now().toISOString()];
-    const { rows } = await pool.query({ name: 'session-users', text: SESSION_USERS, values });
-    return new Map(rows[0].callers?.map((caller) => [caller.sessionId, caller]));
+    const callers = await selectCallers(parts, { sessionIds: wanted, now: parts.clock.now() });
+    return new Map(callers.map((caller) => [caller.sessionId, caller]));
   });
   return (token) => {
-    const sessionId = sessionIds.get(token) ?? sessionIdIn(token, vault);
+    const sessionId = sessionIds.get(token) ?? sessionIdIn(token, parts.vault);
     if (!sessionId) return undefined;
     if (sessionIds.size >= MAX_CHECKED_TOKENS) sessionIds.clear();
     sessionIds.set(token, sessionId);

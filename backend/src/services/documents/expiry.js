@@ -12,7 +12,7 @@ async function expireWallet(unit, owner) {
   for (const document of wallet.filter((one) => statusAt(one, unit.now) !== one.status)) {
     await changeStatus({ ...unit, user: null }, document, 'expired', 'expired automatically');
     if (isRenewed(document, wallet)) continue;
-    await notify(unit, owner.id, {
+    notify(unit, owner.id, {
       kind: 'document_expired',
       title: `${DOCUMENT_LABELS[document.type]} has expired`,
       body: 'Add the renewed document to your wallet.',

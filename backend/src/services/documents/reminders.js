@@ -25,7 +25,7 @@ async function remindOf(unit, document, { timeZone }) {
     .insertInto('remindersSent')
     .values(due.map((threshold) => ({ documentId: document.id, threshold, sentAt: unit.now })))
     .execute();
-  await notify(unit, document.ownerId, {
+  notify(unit, document.ownerId, {
     kind: 'document_reminder',
     title: `${DOCUMENT_LABELS[document.type]} ${expiryPhrase(days)}`,
     body: `It is valid until the end of ${spellDate(document.expiryDate)}. Add the renewal in time for review.`,

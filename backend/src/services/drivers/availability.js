@@ -26,7 +26,7 @@ export async function setOffline(unit, driverId, cause) {
   await declineWaiting(unit, driverId, 'driver_offline');
   await forgetIdlePosition(unit, driverId);
   const body = OFFLINE_NOTICES[cause];
-  if (body) await notify(unit, driverId, { kind: 'offer', title: 'You are offline', body });
+  if (body) notify(unit, driverId, { kind: 'offer', title: 'You are offline', body });
 }
 
 /** Offline, and rides not yet started are cancelled at nobody's cost. One in progress finishes. */

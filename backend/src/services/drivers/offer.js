@@ -25,7 +25,7 @@ const NEEDED_ONLINE = {
   location: 'Your location is needed to go online.',
 };
 
-export const findOffer = ({ db }, driverId) =>
+const findOffer = ({ db }, driverId) =>
   db.selectFrom('rideOffers').selectAll().where('driverId', '=', driverId).executeTakeFirst();
 
 const locationOf = (offer) => (offer.lat === null ? null : pick(offer, ['lat', 'lng']));

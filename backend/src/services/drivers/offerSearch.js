@@ -18,7 +18,7 @@ const searchFrom = ({ user, now }, { lat, lng }) => ({
   passengerId: user.id,
   lat,
   lng,
-  now: now.toISOString(),
+  now,
 });
 
 const selectNearest = prepared(

@@ -9,8 +9,7 @@ export const presentSavedPlace = (place) => ({
   location: pick(place, ['lat', 'lng']),
 });
 
-export const savedPlacesOf = ({ db, user }) =>
-  db.selectFrom('savedPlaces').where('userId', '=', user.id);
+const savedPlacesOf = ({ db, user }) => db.selectFrom('savedPlaces').where('userId', '=', user.id);
 
 async function requireOwnPlace({ db, user }, id) {
   const place = await getRow(db, 'savedPlaces', id, 'saved place');

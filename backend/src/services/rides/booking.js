@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { estimateFare, formatMoney, sameAmount } from '#common/fare.js';
 import { greatCircleKm } from '#common/geo.js';
@@ -31,17 +32,11 @@ const selectLiveRide = prepared((db, { userId }) =>
   db.selectFrom('liveRides').select('rideId').where('userId', '=', userId),
 );
 
-const BOOKED = `passengerId driverId vehicleId pickup dropoff distanceKm fareEstimate currency note
-  pin deadlineAt`.split(/\s+/);
+const BOOKED =
+  `id passengerId driverId vehicleId pickup dropoff distanceKm fareEstimate currency note
+  pin status deadlineAt createdAt updatedAt`.split(/\s+/);
 
-const insertRide = withEvent((db, ride) =>
-  db.insertInto('rides').values({
-    ...pick(ride, BOOKED),
-    status: 'requested',
-    createdAt: ride.now,
-    updatedAt: ride.now,
-  }),
-);
+const insertRide = withEvent((db, ride) => db.insertInto('rides').values(pick(ride, BOOKED)));
 
 function confirmFare(offer, distanceKm, { expectedFare, expectedCurrency = offer.currency }) {
   const fare = { fareEstimate: estimateFare(offer, distanceKm), currency: offer.currency };
@@ -57,13 +52,16 @@ export async function bookRide(unit, booking) {
   if (!locked.length) throw notFound('offer');
   const { driverId } = locked[0];
   requireActive(locked.find(({ id }) => id === user.id));
-  const [live] = await selectLiveRide(unit, { userId: user.id });
+  const [[live], [offer]] = await Promise.all([
+    selectLiveRide(unit, { userId: user.id }),
+    bookableOffers(unit, [driverId], booking.pickup),
+  ]);
   if (live) throw problem('already_on_ride', live);
-  const [offer] = await bookableOffers(unit, [driverId], booking.pickup);
   if (!offer) throw problem('offer_unavailable');
 
   const distanceKm = greatCircleKm(booking.pickup, booking.dropoff);
-  const [{ id }] = await insertRide(unit, {
+  const booked = {
+    id: randomUUID(),
     passengerId: user.id,
     driverId,
     vehicleId: offer.vehicleId,
@@ -73,14 +71,16 @@ export async function bookRide(unit, booking) {
     ...confirmFare(offer, distanceKm, booking),
     note: booking.note,
     pin: booking.requirePin ? randomDigits(PIN_DIGITS) : null,
+    status: 'requested',
     deadlineAt: deadlineFor('requested', now),
-    step: 'request',
-    actor: 'passenger',
-    now,
-  });
+    createdAt: now,
+    updatedAt: now,
+  };
+  unit.sendAhead(insertRide(unit, { ...booked, step: 'request', actor: 'passenger' }));
+  const details = unit.sendAhead(readRide(unit, booked.id));
   // A driver who books as a passenger can no longer answer their own requests.
   await declineWaiting(unit, user.id, 'driver_busy');
-  const ride = await readRide(unit, id);
-  await announce(unit, ride);
+  const ride = await details;
+  announce(unit, ride);
   return presentRide(ride, user.id);
 }

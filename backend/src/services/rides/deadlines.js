@@ -7,7 +7,7 @@ import { applyStep } from './transitions.js';
 export async function enforceDeadline(unit, ride) {
   if (!ride.deadlineAt || ride.deadlineAt > unit.now) return ride;
   const { step, reason } = DEADLINES[ride.status];
-  return (await applyStep(unit, ride, { step, actor: 'server', reason })) ?? ride;
+  return applyStep(unit, ride, { step, actor: 'server', reason });
 }
 
 export async function enforceDeadlines(parts) {

@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { isMatched } from '#common/rideSteps.js';
 import { MESSAGE_FIELDS, presentMessage } from '../../presenters/rides.js';
 import { problem } from '../../utils/errors.js';
 import { pageOf } from '../../utils/paging.js';
 import { prepared } from '../../utils/prepared.js';
+import { pick } from '../../utils/rows.js';
 import { notify } from '../notifications.js';
 import { sidesOf, tellBoth } from './notices.js';
 import { lockRide, requireParticipant } from './records.js';
@@ -34,11 +36,8 @@ export async function listMessages(unit, { id, cursor = 0, limit }) {
   return pageOf(rows[0].id ? rows : [], limit).map(presentMessage);
 }
 
-const insertMessage = prepared((db, { rideId, senderId, text, createdAt }) =>
-  db
-    .insertInto('rideMessages')
-    .values({ rideId, senderId, text, createdAt })
-    .returning(MESSAGE_FIELDS),
+const insertMessage = prepared((db, message) =>
+  db.insertInto('rideMessages').values(pick(message, MESSAGE_FIELDS)),
 );
 
 export async function sendMessage(unit, { id, text }) {
@@ -46,15 +45,11 @@ export async function sendMessage(unit, { id, text }) {
   const ride = await lockRide(unit, id);
   if (!isMatched(ride)) throw problem('messages_closed');
 
-  const [message] = await insertMessage(unit, {
-    rideId: id,
-    senderId: user.id,
-    text,
-    createdAt: now,
-  });
+  const message = { id: randomUUID(), rideId: id, senderId: user.id, text, createdAt: now };
+  unit.sendAhead(insertMessage(unit, message));
   tellBoth(unit, ride, 'ride:message', () => message);
   const reader = sidesOf(ride).find(({ userId }) => userId !== user.id);
-  await notify(unit, reader.userId, {
+  notify(unit, reader.userId, {
     kind: 'ride_message',
     title: `Message from ${reader.otherName}`,
     body: text,

@@ -71,7 +71,7 @@ export const tellBoth = (unit, { passengerId, driverId }, event, payloadFor) =>
   });
 
 /** Sends both sides the ride, and tells whoever did not take its latest step. */
-export async function announce(unit, ride) {
+export function announce(unit, ride) {
   const event = ride.events.at(-1);
   tellBoth(unit, ride, 'ride:changed', (userId) => presentRide(ride, userId));
   for (const { role, userId, otherId, otherName } of sidesOf(ride)) {
@@ -79,7 +79,7 @@ export async function announce(unit, ride) {
     if (!notice) continue;
     const [title, body] = notice;
     const kind = ride.status === 'requested' ? 'ride_request' : 'ride_update';
-    await notify(unit, userId, {
+    notify(unit, userId, {
       kind,
       title,
       body,

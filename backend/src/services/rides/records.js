@@ -3,6 +3,7 @@ import { roleIn } from '../../presenters/rides.js';
 import { notFound, notYours } from '../../utils/errors.js';
 import { prepared } from '../../utils/prepared.js';
 import { exists } from '../../utils/rows.js';
+import { TALLIES } from '../drivers/trust.js';
 
 export const isParticipant = (userId) => (eb) =>
   eb.or([eb('rides.passengerId', '=', userId), eb('rides.driverId', '=', userId)]);
@@ -47,7 +48,7 @@ export const rideDetails = ({ db, now }) =>
     .leftJoin('rideOffers', 'rideOffers.driverId', 'rides.driverId')
     .select(RIDE_COLUMNS)
     .select(['passenger.displayName as passengerName', 'passenger.status as passengerStatus'])
-    .select([...driverColumns(now), 'driver.status as driverStatus', 'online as driverOnline'])
+    .select([...driverColumns(now), 'driver.status as driverStatus'])
     .select(['make', 'model', 'colour', 'seats', 'plate', 'lat', 'lng', 'positionAt'])
     .select([EVENTS.as('events'), MARK.as('mark')]);
 
@@ -81,12 +82,27 @@ const lockParticipants = prepared(
     order by id for no key update`,
 );
 
+const HAS_RIVALS = sql`rides.status = 'requested' and exists (
+  select from rides rival
+  where rival.driver_id = rides.driver_id and rival.deadline_at is not null and rival.id <> rides.id)`;
+
+const selectForStep = prepared((db, { id, now }) =>
+  rideDetails({ db, now })
+    .select(TALLIES)
+    .select(['online as driverOnline', HAS_RIVALS.as('hasRivals')])
+    .where('rides.id', '=', id),
+);
+
+/** The details, and all else that a step depends on, so that it needs no further reads. */
+export const readForStep = async (unit, id) =>
+  (await selectForStep(unit, { id, now: unit.now }))[0];
+
 /**
  * Locks both participants, then reads the ride as it stands once nobody else can change it.
  * The caller must be one of them, or the server.
  */
 export async function lockRide(unit, id) {
-  await lockParticipants(unit, { id, userId: unit.user?.id });
-  const ride = await readRide(unit, id);
+  unit.sendAhead(lockParticipants(unit, { id, userId: unit.user?.id }));
+  const ride = await readForStep(unit, id);
   return unit.user ? requireParticipant(ride, unit.user) : ride;
 }

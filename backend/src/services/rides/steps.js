@@ -7,7 +7,7 @@ import { updateRow } from '../../utils/rows.js';
 import { lockUser } from '../accounts/users.js';
 import { refreshStanding } from '../drivers/standing.js';
 import { enforceDeadline } from './deadlines.js';
-import { hasJustTaken, lockRide, readRide } from './records.js';
+import { hasJustTaken, lockRide, readForStep } from './records.js';
 import { applyStep, declineWaiting } from './transitions.js';
 
 const STATUS_PHRASES = {
@@ -31,7 +31,7 @@ async function catchUp(unit, ride) {
   const current = await enforceDeadline(unit, ride);
   if (current.covered || !isLive(current)) return current;
   await refreshStanding(unit, await lockUser(unit, ride.driverId));
-  return readRide(unit, ride.id);
+  return readForStep(unit, ride.id);
 }
 
 /** A reason is one of the actor's codes, or their own words, which stay off the permanent event. */
@@ -71,6 +71,6 @@ export const takeStep = (step) => async (unit, input) => {
   }
   const cancellation = step === 'cancel' && readCancellation(unit, ride, actor, input);
   const moved = await applyStep(unit, ride, { step, actor, ...cancellation });
-  if (step === 'accept') await declineWaiting(unit, ride.driverId, 'driver_busy');
+  if (step === 'accept' && ride.hasRivals) await declineWaiting(unit, ride.driverId, 'driver_busy');
   return presentRide(moved, unit.user.id);
 };

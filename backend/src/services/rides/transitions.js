@@ -8,10 +8,11 @@ import {
   RIDE_STEPS,
 } from '#common/rideSteps.js';
 import { prepared } from '../../utils/prepared.js';
+import { pick } from '../../utils/rows.js';
 import { forgetIdlePosition } from '../drivers/position.js';
-import { updateTrustRecord } from '../drivers/trust.js';
+import { addToTally } from '../drivers/trust.js';
 import { announce } from './notices.js';
-import { liveRides, readRide } from './records.js';
+import { liveRides, readForStep } from './records.js';
 
 export const deadlineFor = (status, now) =>
   DEADLINES[status] ? later(now, DEADLINES[status].afterMs) : null;
@@ -21,37 +22,33 @@ function tallyFor(event) {
   return { accept: 'ridesAccepted', complete: 'ridesCompleted' }[event.step];
 }
 
-/**
- * Prepares a write to one ride together with its event, as one statement. It gives the ride's id,
- * or no row if nothing was written.
- */
+/** Prepares a write to one ride together with its event. It fails if no ride was written. */
 export const withEvent = (write) =>
   prepared((db, values) =>
     db
-      .with('written', () => write(db, values).returning(['id', 'status']))
+      .with('written', () => write(db, values).returning('id'))
       .insertInto('rideEvents')
-      .columns(['rideId', 'status', 'step', 'actor', 'reason', 'createdAt'])
-      .expression(
-        sql`select id, status, ${values.step}, ${values.actor}, ${values.reason}, ${values.now} from written`,
-      )
-      .returning('rideId as id'),
+      .values({
+        ...pick(values, ['step', 'status', 'actor', 'reason', 'createdAt']),
+        rideId: sql`(select id from written)`,
+      }),
   );
 
-const changeStatus = withEvent((db, { id, from, status, deadlineAt, completedAt, endNote, now }) =>
+const changeStatus = withEvent((db, values) =>
   db
     .updateTable('rides')
-    .set({ status, deadlineAt, completedAt, endNote, updatedAt: now })
-    .where('id', '=', id)
-    .where('status', '=', from),
+    .set(pick(values, ['status', 'deadlineAt', 'completedAt', 'endNote', 'updatedAt']))
+    .where('id', '=', values.id)
+    .where('status', '=', values.from),
 );
 
 /**
- * The only way that a ride changes status: one update, conditional on the status in `ride`, which
- * is its details as read with a participant locked. Tells both sides and returns the new details,
- * or undefined if the step was not open to this actor.
+ * The only way that a ride changes status: one update, conditional on the status in `ride`, as
+ * `readForStep` gave it under a lock. Tells both sides and returns the ride as it now is, which
+ * is unchanged if the step was not open to this actor.
  */
 export async function applyStep(unit, ride, { step, actor, reason = null, note = null }) {
-  if (!canTakeStep(step, actor, ride.status)) return undefined;
+  if (!canTakeStep(step, actor, ride.status)) return ride;
   const { now } = unit;
   const status = RIDE_STEPS[step].to;
   const event = { step, status, actor, reason, createdAt: now };
@@ -62,42 +59,31 @@ export async function applyStep(unit, ride, { step, actor, reason = null, note =
     endNote: note,
     updatedAt: now,
   };
-  const [written] = await changeStatus(unit, {
-    ...changes,
-    ...event,
-    id: ride.id,
-    from: ride.status,
-    now,
-  });
-  if (!written) return undefined;
+  unit.sendAhead(changeStatus(unit, { ...changes, ...event, id: ride.id, from: ride.status }));
 
-  const moved = { ...ride, ...changes, events: [...ride.events, event] };
   const tally = tallyFor(event);
-  if (tally) {
-    const addOne = (record) => ({ [tally]: record[tally] + 1 });
-    moved.score = await updateTrustRecord(unit, ride.driverId, addOne);
-  }
+  const scored = tally && addToTally(unit, ride, tally);
+  const moved = { ...ride, ...changes, ...scored, events: [...ride.events, event] };
   if (!isLive(moved) && !ride.driverOnline) await forgetIdlePosition(unit, ride.driverId);
-  await announce(unit, moved);
+  announce(unit, moved);
   return moved;
 }
 
+// Only one participant is locked here, so the rides are too.
+const lockedIds = (rides) => rides.select('id').orderBy('id').forNoKeyUpdate();
+
 async function applyToEach(unit, rides, step, reason) {
   for (const { id } of rides) {
-    await applyStep(unit, await readRide(unit, id), { step, actor: 'server', reason });
+    await applyStep(unit, await readForStep(unit, id), { step, actor: 'server', reason });
   }
 }
 
 export const cancelUnstarted = async (unit, rides, reason) =>
-  applyToEach(unit, await rides.select('id').orderBy('id').execute(), 'cancel', reason);
+  applyToEach(unit, await lockedIds(rides).execute(), 'cancel', reason);
 
-const selectWaiting = prepared((db, { driverId }) =>
-  liveRides({ db })
-    .select('id')
-    .where('driverId', '=', driverId)
-    .where('status', '=', 'requested')
-    .orderBy('id'),
+const lockWaiting = prepared((db, { driverId }) =>
+  lockedIds(liveRides({ db }).where('driverId', '=', driverId).where('status', '=', 'requested')),
 );
 
 export const declineWaiting = async (unit, driverId, reason) =>
-  applyToEach(unit, await selectWaiting(unit, { driverId }), 'decline', reason);
+  applyToEach(unit, await lockWaiting(unit, { driverId }), 'decline', reason);
