@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { afterEach, test } from 'node:test';
-import { deliverPushes } from '../src/services/pushes.js';
+import { deliverPushes, registerDevice } from '../src/services/pushes.js';
+import { transact } from '../src/services/unit.js';
 import { asLogged, startPushRelay } from './support/senders.js';
 import { assertHas, fieldOf, useService } from './support/suite.js';
 
@@ -122,6 +124,12 @@ test("a dead token is dropped, and none for a failure that may be the relay's", 
     (await deliver()).flatMap(({ tokens }) => tokens).sort(),
     fieldOf(phones.slice(dead.length), 0).sort(),
   );
+});
+
+test('a phone that signs out while it registers is told that it is signed out', async () => {
+  const caller = { id: (await people.passenger()).id, sessionId: randomUUID() };
+  const register = (unit) => registerDevice(unit, { token: 'leaving', platform: 'ios' });
+  await assert.rejects(transact(service.parts, caller, register), { code: 'signed_out' });
 });
 
 test("field case: B, on the phone that A used, gets none of A's pushes", async () => {

@@ -1,7 +1,12 @@
 import { sql } from 'kysely';
+import { problem } from '../utils/errors.js';
+import { exists } from '../utils/rows.js';
 
 /** A phone belongs to whoever registered it last, and loses what was queued for anyone else. */
 export async function registerDevice({ db, user, now }, { token, platform }) {
+  // Held until the commit, in case the phone is signing out at this moment.
+  const session = db.selectFrom('sessions').where('id', '=', user.sessionId).forKeyShare();
+  if (!(await exists(session))) throw problem('signed_out');
   await db
     .deleteFrom('devices')
     .where('token', '=', token)
@@ -38,12 +43,8 @@ async function actOnFailures({ db, logger }, failures) {
 /** Whether the relay took the batch. It is queued again only if it certainly did not. */
 async function sendBatch(parts, batch) {
   const { db, logger, pushGateway } = parts;
-  const inBatch = (eb) =>
-    eb(
-      'seq',
-      'in',
-      batch.map(({ seq }) => seq),
-    );
+  const seqs = batch.map(({ seq }) => seq);
+  const inBatch = (eb) => eb('seq', 'in', seqs);
   let failures;
   try {
     failures = await pushGateway.deliver(batch);
