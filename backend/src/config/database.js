@@ -1,6 +1,7 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
+import { sql } from 'kysely';
 import pg from 'pg';
 import { StartupError } from '../utils/errors.js';
+import { queryBuilderOn } from '../utils/queryBuilder.js';
 import { migrate } from './migrate.js';
 
 // Counts fit a number, and a calendar date must never become an instant.
@@ -16,6 +17,8 @@ async function openServerPool(connectionString, logger) {
     // Finds out when the database's machine has vanished without closing the connection.
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
+    // Lets a transaction send a statement without waiting for the last one's result.
+    pipeline: true,
     types: { getTypeParser },
   });
   // Without listeners, a database restart would take this process down with it.
@@ -42,11 +45,7 @@ export async function openDatabase(settings, logger) {
     await pool.end();
     throw error;
   });
-  const db = new Kysely({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
-  return { db, pool, embedded, close: () => pool.end() };
+  return { db: queryBuilderOn(pool), pool, embedded, close: () => pool.end() };
 }
 
 /** Runs `work` unless another server is at work on `name`. A claim ends with its server. */
