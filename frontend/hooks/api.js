@@ -85,7 +85,6 @@ export function useWrite(send, { refreshes = [], onSuccess, onError } = {}) {
     attempt: mutation.mutateAsync,
     run: (input, onDone) => mutation.mutateAsync(input).then(onDone, toast.error),
     input: mutation.variables,
-    error: mutation.error,
     pending: mutation.isPending,
     disabled: !online || mutation.isPending,
   };

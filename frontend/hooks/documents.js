@@ -5,6 +5,7 @@ import { walletAt } from '../utils/documents';
 import { useApiQuery, useWholeList, useWrite } from './api';
 import { useNow } from './time';
 import { useUpload } from './uploads';
+import { useVehicles } from './vehicles';
 
 // Cover, the online switch and the trust score all follow from documents.
 const refreshes = ['/documents', '/me'];
@@ -23,7 +24,7 @@ export const useDocument = (id) => useApiQuery(`/documents/${id}`, { keep: true 
 /** The vehicles that a document can name: the user's own, not their fleet's. */
 export function useOwnVehicles() {
   const { id } = useUser();
-  const { data = [] } = useWholeList('/vehicles', { keep: true });
+  const { data = [] } = useVehicles();
   return data.filter(({ ownerId }) => ownerId === id);
 }
 

@@ -14,7 +14,7 @@ export function useDemoLocation() {
 
 /** Where the phone is: `point`, or a `problem`, or neither while it is being found. */
 export function useHere() {
-  const { data, refetch, isFetching } = useQuery({
+  const { data, refetch } = useQuery({
     queryKey: ['here', useDemoLocation()],
     queryFn: locate,
     networkMode: 'always',
@@ -23,5 +23,5 @@ export function useHere() {
     gcTime: RELOCATE_MS,
     refetchInterval: ({ state }) => (state.data?.point ? RELOCATE_MS : false),
   });
-  return { ...data, locating: isFetching, relocate: async () => (await refetch()).data };
+  return { ...data, relocate: async () => (await refetch()).data };
 }

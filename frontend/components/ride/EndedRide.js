@@ -58,7 +58,7 @@ function FareBar({ ride }) {
 function Outcome({ ride }) {
   const { title, detail, icon } = describeRideEvent(ride, lastEventOf(ride));
   const owed = ride.role === 'passenger' ? 'There is nothing to pay.' : 'No fare is due.';
-  const message = [detail, owed].filter(Boolean).join('\n');
+  const message = detail ? `${detail.replace(/[^.!?]$/u, '$&.')} ${owed}` : owed;
   return <Banner tone={statusChipOf(ride).tone} icon={icon} title={title} message={message} />;
 }
 

@@ -1,7 +1,7 @@
 import { Children, Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../theme';
-import { Inline, Stack } from './layout';
+import { Stack } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -36,16 +36,14 @@ export function RowGroup({ outlined, children, style }) {
   );
 }
 
-/** Content under an eyebrow, with room for a small action on the right. */
-export function Section({ title, action, children, style }) {
+/** Content under an eyebrow. */
+export function Section({ title, children, style }) {
   return (
     <Stack gap={space.sm} style={style}>
-      <Inline justify="space-between">
-        <Text variant="eyebrow" heading style={styles.eyebrow}>
-          {title}
-        </Text>
-        {action}
-      </Inline>
+      <Text variant="eyebrow" heading style={styles.eyebrow}>
+        {title}
+      </Text>
+
       {children}
     </Stack>
   );
@@ -65,5 +63,5 @@ const styles = StyleSheet.create({
   selected: { borderColor: colors.ink },
   group: { gap: 0, paddingVertical: 2 },
   divider: { height: 1, backgroundColor: colors.hairline },
-  eyebrow: { flexShrink: 1, paddingHorizontal: space.xs },
+  eyebrow: { paddingHorizontal: space.xs },
 });

@@ -6,9 +6,9 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** `action` holds a Button's props. */
-export function EmptyState({ icon, title, hint, action, style }) {
+export function EmptyState({ icon, title, hint, action }) {
   return (
-    <View style={[styles.centre, style]}>
+    <View style={styles.centre}>
       <Icon name={icon} size={56} color="faint" />
       <Text variant="section" heading center>
         {title}

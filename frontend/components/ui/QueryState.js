@@ -7,7 +7,7 @@ const isRefusal = (error) => [403, 404].includes(error?.status);
 const hasContent = (query) => query.data !== undefined && !isRefusal(query.error);
 
 /** Shows loading, offline or failure until the query has data, then calls `children(data)`. */
-export function QueryState({ query, children, style }) {
+export function QueryState({ query, children }) {
   if (hasContent(query)) return children(query.data);
   if (query.isPaused) {
     return (
@@ -16,18 +16,16 @@ export function QueryState({ query, children, style }) {
         title="No connection"
         hint="This will load by itself when you are back online."
         action={{ label: 'Try again', variant: 'secondary', onPress: recheckConnection }}
-        style={style}
       />
     );
   }
-  if (!query.isError || query.isFetching) return <Loading style={style} />;
+  if (!query.isError || query.isFetching) return <Loading />;
   return (
     <EmptyState
       icon="alert-circle-outline"
       title={isRefusal(query.error) ? 'Not available' : 'This did not load'}
       hint={query.error.message}
       action={{ label: 'Try again', onPress: query.refetch }}
-      style={style}
     />
   );
 }

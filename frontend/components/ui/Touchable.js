@@ -1,4 +1,5 @@
-import { Pressable } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
+import { colors } from '../../theme';
 import { onSpace } from './keys';
 
 const dimming = ({ pressed, hovered }) => (pressed || hovered) && { opacity: pressed ? 0.6 : 0.88 };
@@ -12,9 +13,12 @@ export function Touchable({ label, role = 'button', onPress, style, ...props }) 
       role={role}
       aria-label={label}
       onPress={press}
-      style={(state) => [style, dimming(state)]}
+      style={(state) => [styles.focusRing, style, dimming(state)]}
       {...(role !== 'button' && !props.disabled && onSpace(press))}
       {...props}
     />
   );
 }
+
+// A browser's own ring is black and tight, so it would vanish on a black button.
+const styles = StyleSheet.create({ focusRing: { outlineColor: colors.link, outlineOffset: 2 } });
