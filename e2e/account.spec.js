@@ -69,7 +69,7 @@ test('Accounts: B signs in on the phone that A used and finds none of A’s reco
     await people.passenger(),
   ];
   const phone = await openPhone(first, { mode: 'driver', path: '/wallet' });
-  const stored = () => phone.evaluate(() => JSON.stringify(localStorage));
+  const stored = () => phone.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
   await phone.press('Add document');
   await phone.fillIn({ Issuer: 'Half-typed issuer' });
   await phone.press('Back');
@@ -133,7 +133,7 @@ test('a reviewer has no admin tabs and keeps no staff data on the phone', async 
   await expect(phone.getByRole('tab', { name: 'Queue' })).toBeVisible();
   await expect(phone.getByRole('tab', { name: /Users|Audit/ })).toHaveCount(0);
 
-  const stored = () => phone.evaluate(() => JSON.stringify(localStorage));
+  const stored = () => phone.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
   await expect.poll(stored).toContain('Rae Reviewer');
   expect(await stored()).not.toMatch(/Private Applicant|data:image/);
 });

@@ -1,23 +1,20 @@
-import * as SecureStore from 'expo-secure-store';
+import { keychain } from './keychain';
 
 const KEY = 'session-token';
-// A driver's position is reported while the phone is locked, so the token must be readable then.
-const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 let known;
 
 export async function readToken() {
-  // A keychain that cannot be read, as after a restore to a new phone, means signing in again.
-  known ??= await SecureStore.getItemAsync(KEY, OPTIONS).catch(() => null);
+  known ??= await keychain.read(KEY);
   return known;
 }
 
 export async function saveToken(token) {
-  await SecureStore.setItemAsync(KEY, token, OPTIONS);
+  await keychain.write(KEY, token);
   known = token;
 }
 
 export async function forgetToken() {
-  await SecureStore.deleteItemAsync(KEY, OPTIONS);
+  await keychain.remove(KEY);
   known = null;
 }

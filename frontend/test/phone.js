@@ -35,7 +35,7 @@ jest.mock('expo-secure-store', () => ({
   deleteItemAsync: jest.fn(async (key) => mockPhone.keychain.delete(key)),
 }));
 
-jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
+jest.mock('expo-crypto', () => require('./crypto'));
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
