@@ -1,16 +1,33 @@
 import { isLive } from '@ride/common/rideSteps.js';
 import { api } from '../services/api';
 import { buzzForStep } from '../services/haptics';
-import { setCached, useApiQuery, usePagedQuery, useWholeList, useWrite } from './api';
+import { queryClient } from '../services/queryClient';
+import { keyOf, setCached, useApiQuery, usePagedQuery, useWholeList, useWrite } from './api';
 
 /** The socket brings changes at once. Asking as well covers a network that blocks it. */
 export const RECHECK_MS = 15_000;
 
+const withoutPosition = ({ driverPosition, ...ride }) => ({
+  ...ride,
+  hasPosition: Boolean(driverPosition),
+});
+const onlyPosition = (ride) => ride.driverPosition;
+
+/** A ride without the driver's position, so that it stays the same object while the car moves. */
 export const useRide = (id) =>
   useApiQuery(`/rides/${id}`, {
     keep: true,
+    select: withoutPosition,
     refetchInterval: ({ state }) => Boolean(state.data) && isLive(state.data) && RECHECK_MS,
   });
+
+/** The position that `useRide` leaves out. Whatever calls this re-renders with every update. */
+export const useDriverPosition = (rideId) =>
+  useApiQuery(`/rides/${rideId}`, { keep: true, enabled: false, select: onlyPosition }).data;
+
+/** The same position at this moment, for a tap or a move of the map. */
+export const driverPositionNow = (rideId) =>
+  queryClient.getQueryData(keyOf(`/rides/${rideId}`))?.driverPosition;
 
 export const useLiveRides = (options) =>
   useApiQuery('/rides', { params: { live: true }, keep: true, ...options });

@@ -5,11 +5,9 @@ import { DrawnMap } from './DrawnMap';
 import { PlatformMap } from './PlatformMap';
 
 // Google's map crashes an Android app that was built without a key. Expo Go brings its own.
-const hasPlatformMap = () =>
+export const showsStreets = () =>
   Platform.OS !== 'android' || isRunningInExpoGo() || Constants.expoConfig?.extra?.hasMapsKey;
 
 /** Draws `scene`, moves to each new `target`, and calls `onSettle(view, byUser)` after a move. */
 export const MapSurface = (props) =>
-  hasPlatformMap() ? <PlatformMap {...props} /> : <DrawnMap {...props} />;
-
-export const needsWideView = () => false;
+  showsStreets() ? <PlatformMap {...props} /> : <DrawnMap {...props} />;

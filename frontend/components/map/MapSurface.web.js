@@ -171,4 +171,4 @@ const styles = {
   },
 };
 
-export const needsWideView = (tilesUrl) => !tilesUrl;
+export const showsStreets = (tilesUrl) => Boolean(tilesUrl);

@@ -26,7 +26,7 @@ export function Pin({ tone }) {
   );
 }
 
-function Car({ Anchor, car, onPress }) {
+export function Car({ Anchor, car, onPress }) {
   const point = useGlide(car);
   const { label, selected = false } = car;
   const press = onPress && (() => onPress(car.id));
@@ -94,6 +94,7 @@ export function Marks({ Anchor, scene }) {
       {scene.cars.map((car) => (
         <Car key={car.id} Anchor={Anchor} car={car} onPress={scene.onCarPress} />
       ))}
+      {scene.movingMark?.(Anchor)}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { areaOf, middleOf, radiusKmOf, ZOOMS } from './camera';
-import { MapSurface, needsWideView } from './MapSurface';
+import { MapSurface, showsStreets } from './MapSurface';
 import { Pin, PIN_BOX } from './Marks';
 import { centredOn, mapColors } from './mapStyle';
 import { useFraming } from './useFraming';
@@ -9,7 +9,8 @@ import { useFraming } from './useFraming';
 /**
  * The map, filling its parent. Points are `{lat, lng}`.
  * - `pickup`, `dropoff`, `me`, `cars` (`{id, lat, lng, label?, selected?}`), `onCarPress(id)`
- * - `frame`: points to fit, again whenever `frameKey` changes
+ * - `movingMark(Anchor)`: an element that follows a point by itself, with no redraw of the map
+ * - `frame`: points to fit, again whenever `frameKey` changes; a function gives a moving point
  * - `inset`: the `{top, bottom}` that overlays cover
  * - `onCentreChange(point)`: shows a fixed pin in `pinTone`, and tells where the user moved it
  * - `labels` (`{name, lat, lng}`, most important first) and `units`: for maps with no streets
@@ -44,7 +45,7 @@ function MeasuredMap({
 }) {
   const holdsPin = Boolean(onCentreChange);
   // With no streets, a close view of one point is blank: stay far enough out to show names.
-  const closest = !needsWideView(tilesUrl) || frame.length > 1 ? ZOOMS.street : ZOOMS.district;
+  const closest = showsStreets(tilesUrl) || frame.length > 1 ? ZOOMS.street : ZOOMS.district;
   const { target, keep } = useFraming({
     frame: frame.filter(Boolean),
     frameKey,

@@ -115,7 +115,7 @@ if (Platform.OS === 'android') {
   test('with no maps key, a drawn map shows the trip and lets the pin be moved', () => {
     Constants.expoConfig.extra.hasMapsKey = false;
     const [onCentreChange, onCarPress] = [jest.fn(), jest.fn()];
-    const labels = [{ name: 'Leamouth', lat: 51.502, lng: 0.002 }];
+    const labels = [{ name: 'Leamouth', lat: 51.49, lng: 0.012 }];
     show({ frame: [pickup], dropoff, cars: [car], labels, onCentreChange, onCarPress });
     expect(screen.queryByTestId('platform-map')).toBeNull();
     expect(screen.getByText('Leamouth', { includeHiddenElements: true })).toBeOnTheScreen();
@@ -127,7 +127,7 @@ if (Platform.OS === 'android') {
     touch('responderGrant', 100);
     touch('responderMove', 200);
     touch('responderRelease', 200);
-    // 100 points at street zoom are 210 m.
-    expect(onCentreChange.mock.calls).toEqual([[{ lat: expect.closeTo(51.5019, 4), lng: 0 }]]);
+    // With no streets it starts at district zoom, where 100 points are 1.19 km.
+    expect(onCentreChange.mock.calls).toEqual([[{ lat: expect.closeTo(51.5107, 4), lng: 0 }]]);
   });
 }

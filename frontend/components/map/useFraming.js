@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { fitView } from './camera';
 
+const pointNow = (point) => (typeof point === 'function' ? point() : point);
+
 /**
  * Decides where the map should look. `target` changes identity only when the map should move.
  * Call `keep(view)` when the user has moved it, so that a change of overlays does not undo that.
@@ -13,7 +15,7 @@ export function useFraming({ frame, frameKey, area, holdsPin, closest }) {
     subject,
     size,
     cover,
-    target: fitView(frame, area, closest),
+    target: fitView(frame.map(pointNow), area, closest),
     chosen: null,
   });
   const [state, setState] = useState(framed);

@@ -1,41 +1,35 @@
 import { isMatched } from '@ride/common/rideSteps.js';
 import { useState } from 'react';
 import { useToast } from '../../context/feedback';
-import { useNow } from '../../hooks/time';
+import { driverPositionNow } from '../../hooks/rides';
+import { serverNow } from '../../services/clock';
 import { openInMaps } from '../../services/handoff';
 import { shadows, space } from '../../theme';
-import { describePositionAge, describeProgress, nextStopOf } from '../../utils/progress';
+import { describeProgress, nextStopOf } from '../../utils/progress';
 import { MapStage } from '../places/MapStage';
-import { Chip, IconButton, Inline, Pill, Stack, Text } from '../ui';
+import { IconButton, Inline, Pill, Stack, Text } from '../ui';
 import { Countdown } from './Countdown';
 import { LiveDetails } from './LiveDetails';
+import { DriverMarker, Estimate } from './LiveProgress';
 import { NextStep } from './NextStep';
 import { SafetySheet } from './SafetySheet';
 
-function Headline({ ride }) {
-  const now = useNow();
-  const { title, hint } = describeProgress(ride, now);
-  return (
-    <Stack gap={space.xs}>
-      <Text variant="header" heading aria-live="polite">
-        {title}
-      </Text>
-      <Inline>
-        <Stack grow>
-          <Text color="muted">{hint}</Text>
-        </Stack>
-        {isMatched(ride) && <Chip {...describePositionAge(ride.driverPosition, now)} />}
-      </Inline>
-      {ride.status === 'requested' && <Countdown ride={ride} />}
-    </Stack>
-  );
-}
+const Headline = ({ ride }) => (
+  <Stack gap={space.xs}>
+    <Text variant="header" heading aria-live="polite">
+      {describeProgress(ride, serverNow()).title}
+    </Text>
+    <Estimate ride={ride} />
+    {ride.status === 'requested' && <Countdown ride={ride} />}
+  </Stack>
+);
 
 export function LiveRide({ ride }) {
   const toast = useToast();
   const [showingSafety, setShowingSafety] = useState(false);
   const [recentred, setRecentred] = useState(0);
-  const { pickup, dropoff, driverPosition: car } = ride;
+  const { pickup, dropoff, hasPosition } = ride;
+  const car = hasPosition && (() => driverPositionNow(ride.id));
   const showSafety = () => setShowingSafety(true);
 
   async function navigate() {
@@ -50,9 +44,9 @@ export function LiveRide({ ride }) {
         map={{
           pickup,
           dropoff,
-          cars: car ? [{ id: 'car', lat: car.lat, lng: car.lng }] : [],
+          movingMark: (Anchor) => <DriverMarker Anchor={Anchor} rideId={ride.id} />,
           frame: ride.status === 'accepted' && car ? [pickup, car] : [pickup, dropoff, car],
-          frameKey: `${ride.status} ${Boolean(car)} ${recentred}`,
+          frameKey: `${ride.status} ${hasPosition} ${recentred}`,
         }}
         corner={
           <Inline>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useConfirm } from '../../context/feedback';
 import { useOpen } from '../../hooks/navigation';
 import { useRegion } from '../../hooks/region';
-import { useRideStep } from '../../hooks/rides';
+import { driverPositionNow, useRideStep } from '../../hooks/rides';
 import { nextStopOf } from '../../utils/progress';
 import { Button } from '../ui';
 import { AnswerButtons } from './AnswerButtons';
@@ -27,8 +27,8 @@ function DriverStep({ ride }) {
 
   async function proceed() {
     if (step === 'start' && ride.pinRequired) return setAskingPin(true);
-    const kmAway =
-      stop && ride.driverPosition ? greatCircleKm(ride.driverPosition, nextStopOf(ride)) : 0;
+    const position = driverPositionNow(ride.id);
+    const kmAway = stop && position ? greatCircleKm(position, nextStopOf(ride)) : 0;
     const question = {
       title: `Not at the ${stop} yet?`,
       message: `You seem to be ${distance(kmAway)} from it. This step cannot be undone.`,

@@ -1,5 +1,6 @@
 import { regionOfCurrency } from '@ride/common/countries.js';
 import { useToast } from '../../context/feedback';
+import { useDriverPosition } from '../../hooks/rides';
 import { serverNow } from '../../services/clock';
 import { dial, shareText } from '../../services/handoff';
 import { describeTrip } from '../../utils/progress';
@@ -8,7 +9,8 @@ import { Button, Card, Sheet, Text } from '../ui';
 export function SafetySheet({ ride, onClose }) {
   const toast = useToast();
   const { emergencyNumber } = regionOfCurrency(ride.currency);
-  const trip = describeTrip(ride, serverNow());
+  const driverPosition = useDriverPosition(ride.id);
+  const trip = describeTrip({ ...ride, driverPosition }, serverNow());
 
   const share = () =>
     shareText(trip).then((outcome) => {

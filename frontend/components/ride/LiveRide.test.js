@@ -1,0 +1,127 @@
+import { rendersDuring } from '../../test/renders';
+import { mockPhone } from '../../test/phone';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { RideScreen } from '../../app/shared/RideScreen';
+import { UserProvider } from '../../context/session';
+import { refresh } from '../../hooks/api';
+import { queryClient } from '../../services/queryClient';
+import { socket } from '../../services/socket';
+import { FeedbackProvider } from '../shell/Feedback';
+import { RideWatcher } from './RideWatcher';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
+jest.mock('../../services/tracking', () => ({ startTracking() {}, stopTracking() {} }));
+jest.mock('../../services/socket', () => ({ socket: new (require('node:events'))() }));
+jest.mock('../../hooks/navigation', () => ({ useOpen: () => () => {} }));
+jest.mock('@react-navigation/native', () => ({
+  useNavigation: () => ({ getState() {}, navigate() {} }),
+}));
+jest.mock('../ui/Icon', () => ({ Icon: () => null, IconCircle: () => null }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-maps', () => {
+  const { View } = require('react-native');
+  return { __esModule: true, default: View, Marker: View, Polyline: View };
+});
+
+const USER = { id: 'u1', countryCode: 'GB', timeZone: 'Europe/London', modes: ['passenger'] };
+const AT = '2030-03-12T12:00:00Z';
+const FAR = { lat: 51.53, lng: 0, at: AT };
+const NEAR = { lat: 51.52, lng: 0, at: AT };
+const RIDE = {
+  id: 'r1',
+  status: 'accepted',
+  pickup: { lat: 51.5, lng: 0, addressText: 'Here' },
+  dropoff: { lat: 51.45, lng: 0, addressText: 'There' },
+  distanceKm: 5.6,
+  fareEstimate: '11.80',
+  currency: 'GBP',
+  passenger: { id: 'p1', displayName: 'Pat Sample' },
+  driver: { id: 'd1', displayName: 'Dana S.', verified: true, covered: true, trustScore: 70 },
+  vehicle: { make: 'Toyota', model: 'Prius', colour: 'Silver', plate: 'AB12 CDE' },
+  driverPosition: FAR,
+  events: [{ step: 'accept', status: 'accepted', actor: 'driver', createdAt: AT }],
+};
+
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+async function openRide(ride) {
+  Object.assign(mockPhone.replies, {
+    'GET /rides/r1': { data: ride },
+    'GET /rides': { data: [ride] },
+    'GET /rides/r1/messages': { data: [] },
+    'GET /places': { data: [] },
+  });
+  render(
+    <QueryClientProvider client={queryClient}>
+      <UserProvider value={USER}>
+        <FeedbackProvider>
+          <RideWatcher />
+          <RideScreen route={{ params: { rideId: ride.id } }} />
+        </FeedbackProvider>
+      </UserProvider>
+    </QueryClientProvider>,
+  );
+  await wait(100);
+  fireEvent(screen.getByTestId('ride-map'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 700 } },
+  });
+  await wait(1000);
+}
+
+async function pushPosition(position) {
+  socket.emit('ride:position', { rideId: RIDE.id, ...position });
+  // Long enough for the car to glide there.
+  await wait(1500);
+}
+
+jest.useFakeTimers({ now: new Date(AT) });
+beforeEach(() => queryClient.clear());
+
+const MAPS = [
+  ['the phone’s own map', true],
+  ['the drawn map', false],
+].slice(0, Platform.OS === 'android' ? 2 : 1);
+
+describe.each(MAPS)('on %s', (_map, hasMapsKey) => {
+  beforeEach(() => Object.assign(Constants.expoConfig.extra, { hasMapsKey }));
+
+  test.each(['passenger', 'driver'])(
+    'a position update re-renders only the %s’s marker and estimate',
+    async (role) => {
+      await openRide({ ...RIDE, role });
+      expect(screen.getByText(/About 9 min/)).toBeOnTheScreen();
+
+      const rendered = await rendersDuring(() => pushPosition(NEAR));
+      expect(screen.getByText(/About 6 min/)).toBeOnTheScreen();
+      expect(new Set(rendered)).toEqual(new Set(['DriverMarker', 'Car', 'Estimate']));
+      expect(rendered.filter((name) => name === 'DriverMarker')).toHaveLength(1);
+    },
+  );
+});
+
+test('so does a position that comes by asking, when the socket is blocked', async () => {
+  await openRide({ ...RIDE, role: 'passenger' });
+  mockPhone.replies['GET /rides/r1'] = {
+    data: { ...RIDE, role: 'passenger', driverPosition: NEAR },
+  };
+  const rendered = await rendersDuring(async () => {
+    refresh('/rides/r1');
+    await wait(100);
+  });
+  expect(screen.getByText(/About 6 min/)).toBeOnTheScreen();
+  expect(new Set(rendered)).toEqual(new Set(['DriverMarker', 'Car', 'Estimate']));
+});
+
+test('the first position puts the car on the map', async () => {
+  await openRide({ ...RIDE, role: 'passenger', driverPosition: null });
+  expect(screen.queryAllByLabelText('Car')).toEqual([]);
+  await pushPosition(NEAR);
+  expect(screen.getAllByLabelText('Car')).not.toEqual([]);
+});
