@@ -1,21 +1,101 @@
-const mapsKey = process.env.ANDROID_MAPS_KEY;
+const { withInfoPlist } = require('expo/config-plugins');
+const { version } = require('./package.json');
 
-const APP_ID = 'app.driververification.ride';
+const setting = (name) => process.env[name]?.trim() || undefined;
+
+function checked(name, pattern, example) {
+  const value = setting(name);
+  if (value && !pattern.test(value)) throw new Error(`${name} must look like ${example}`);
+  return value;
+}
+
+const SAMPLE_ID = 'app.driververification.ride';
 const INK = '#111111';
+
+const apiUrl = checked('API_URL', /^https?:\/\/[^/\s]+/, 'https://rides.example.com');
+const buildNumber = checked('BUILD_NUMBER', /^[1-9]\d{0,8}$/, '12') ?? '1';
+const mapsKey = setting('ANDROID_MAPS_KEY');
+// A phone hands a web address to an app only over HTTPS.
+const linkHosts = apiUrl?.startsWith('https:') ? [new URL(apiUrl).hostname] : [];
+
+// What the server keeps about a user, in Apple's terms. None of it is used for tracking.
+const COLLECTED = [
+  'Name',
+  'EmailAddress',
+  'PhoneNumber',
+  'PhysicalAddress',
+  'PreciseLocation',
+  'PhotosorVideos',
+  'EmailsOrTextMessages',
+  'OtherUserContent',
+  'PurchaseHistory',
+  'UserID',
+  'DeviceID',
+  'OtherDataTypes',
+];
+
+// Apple's reason codes for the system calls that React Native and Expo's modules make.
+const SYSTEM_CALLS = {
+  UserDefaults: ['CA92.1'],
+  FileTimestamp: ['C617.1', '0A2A.1', '3B52.1'],
+  DiskSpace: ['E174.1', '85F4.1'],
+  SystemBootTime: ['35F9.1'],
+};
+
+const privacyManifests = {
+  NSPrivacyTracking: false,
+  NSPrivacyCollectedDataTypes: COLLECTED.map((type) => ({
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+    NSPrivacyCollectedDataTypeLinked: true,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+  })),
+  NSPrivacyAccessedAPITypes: Object.entries(SYSTEM_CALLS).map(([category, reasons]) => ({
+    NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+    NSPrivacyAccessedAPITypeReasons: reasons,
+  })),
+};
+
+// expo-task-manager asks for background fetch, which the app never uses.
+const withoutBackgroundFetch = (config) =>
+  withInfoPlist(config, (mod) => {
+    const plist = mod.modResults;
+    plist.UIBackgroundModes = plist.UIBackgroundModes.filter((mode) => mode !== 'fetch');
+    return mod;
+  });
 
 module.exports = {
   name: 'Driver Verification Ride',
   slug: 'driver-verification-ride',
-  version: require('./package.json').version,
+  version,
   scheme: 'verifiedride',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID },
+  ios: {
+    bundleIdentifier: setting('IOS_BUNDLE_ID') ?? SAMPLE_ID,
+    appleTeamId: setting('IOS_TEAM_ID'),
+    buildNumber,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    // HTTPS and the encryption of stored records both come from the system.
+    config: { usesNonExemptEncryption: false },
+    privacyManifests,
+  },
   android: {
-    package: APP_ID,
-    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: INK },
-    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    package: setting('ANDROID_PACKAGE') ?? SAMPLE_ID,
+    versionCode: Number(buildNumber),
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: INK,
+    },
+    googleServicesFile: setting('GOOGLE_SERVICES_FILE'),
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: { scheme: 'https', host, pathPrefix: '/join/' },
+    })),
     // Cached records and drafts hold identity details, which must stay out of cloud backups.
     allowBackup: false,
     blockedPermissions: [
@@ -27,9 +107,15 @@ module.exports = {
   },
   web: { output: 'single', favicon: './assets/favicon.png', lang: 'en-GB', themeColor: '#FFFFFF' },
   plugins: [
+    // Changes to a native file are applied from the last plugin to the first.
+    withoutBackgroundFetch,
     'expo-font',
     '@react-native-community/datetimepicker',
-    ['expo-notifications', { icon: './assets/mark.png', color: INK }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: INK }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification.png', color: INK, defaultChannel: 'default' },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',
@@ -42,7 +128,8 @@ module.exports = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Your location sets your pickup and finds drivers near you.',
+        locationWhenInUsePermission:
+          'Your location sets your pickup and finds drivers near you. If you drive, passengers see it while you are online.',
         locationAlwaysAndWhenInUsePermission:
           'While you are online as a driver, passengers see where you are even when the app is in the background.',
         locationAlwaysPermission: false,
@@ -55,9 +142,5 @@ module.exports = {
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
   ],
-  extra: {
-    apiUrl: process.env.API_URL,
-    apiPort: process.env.API_PORT,
-    hasMapsKey: Boolean(mapsKey),
-  },
+  extra: { apiUrl, apiPort: setting('API_PORT'), hasMapsKey: Boolean(mapsKey) },
 };

@@ -21,6 +21,7 @@ const ICONS = [
   { name: 'favicon', size: 64, scale: 1.3, ground: '#111111' },
   // Android crops an adaptive icon to its middle two thirds.
   { name: 'mark', size: 1024, scale: 0.75 },
+  { name: 'notification', size: 96, scale: 1.5 },
 ];
 
 for (const icon of ICONS) {

@@ -1,10 +1,13 @@
-import path from 'node:path';
 import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
+import { appLinks } from './appLinks.js';
+import { packedScripts } from './packedScripts.js';
 
 // Expo puts a content hash in the name of everything under these folders.
 const HASHED_FOLDERS = /^\/(_expo|assets)\//;
+// A file's name, or anything under /.well-known.
+const NOT_A_PAGE = /^\/\.|\.[^/]*$/;
 
 function policyFor({ mapTilesUrl }) {
   const tileOrigins = mapTilesUrl ? [new URL(mapTilesUrl.replace('{s}', '*')).origin] : [];
@@ -12,6 +15,7 @@ function policyFor({ mapTilesUrl }) {
     defaultSrc: ["'self'"],
     styleSrc: ["'self'", "'unsafe-inline'"],
     imgSrc: ["'self'", 'blob:', 'data:', ...tileOrigins],
+    fontSrc: ["'self'", 'data:'],
     connectSrc: ["'self'", 'blob:', 'data:'],
     baseUri: ["'none'"],
     objectSrc: ["'none'"],
@@ -34,10 +38,12 @@ export function webApp(settings) {
         contentSecurityPolicy: { useDefaults: false, directives: policyFor(settings) },
         strictTransportSecurity: false,
       }),
+      appLinks(settings),
+      packedScripts(settings.webDir, setHeaders),
       compression(),
       express.static(settings.webDir, { setHeaders }),
     )
     .get('/*page', (req, res, next) =>
-      path.extname(req.path) ? next() : res.sendFile('index.html', { root: settings.webDir }),
+      NOT_A_PAGE.test(req.path) ? next() : res.sendFile('index.html', { root: settings.webDir }),
     );
 }

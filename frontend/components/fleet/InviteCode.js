@@ -1,14 +1,14 @@
-import * as Linking from 'expo-linking';
 import { StyleSheet } from 'react-native';
 import { useToast } from '../../context/feedback';
 import { shareText } from '../../services/handoff';
+import { linkTo } from '../../services/links';
 import { colors, space } from '../../theme';
 import { formatContact } from '../../utils/contact';
 import { formatMoment } from '../../utils/dates';
 import { spaceCode } from '../../utils/fleets';
 import { Button, Card, Row, RowGroup, Text } from '../ui';
 
-const linkOf = ({ inviteCode }) => Linking.createURL(`join/${inviteCode}`);
+const linkOf = ({ inviteCode }) => linkTo(`join/${inviteCode}`);
 
 export function InviteCode({ invite }) {
   return (
