@@ -36,7 +36,7 @@ test('the app starts with no server and shows records that were never opened', a
     path: '/account',
   });
   await expect
-    .poll(() => phone.evaluate(() => localStorage['ride.cache']))
+    .poll(() => phone.evaluate(() => sessionStorage['ride.cache']))
     .toMatch(/(?=.*numberMasked)(?=.*legalName)/);
 
   await phone.route('**/api/**', (route) => route.abort());
@@ -63,4 +63,76 @@ test('a failed load says so and can be tried again', async ({ openPhone, people 
   await phone.unrouteAll();
   await phone.press('Try again');
   await phone.sees('Sample Authority');
+});
+
+const SIGNED_IN_CODE = '**/SignedInApp-*.js';
+
+test('if the signed-in part fails to download, it says so and can be tried again', async ({
+  openPhone,
+  people,
+}) => {
+  const phone = await openPhone(await people.passenger(), { path: '/api/health' });
+  await phone.route(SIGNED_IN_CODE, (route) => route.abort());
+  await phone.goto('/');
+  await phone.sees('This did not load');
+  await phone.expectAccessible();
+
+  await phone.unrouteAll();
+  await phone.press('Try again');
+  await phone.sees('Where to?');
+});
+
+test('sign-in works without the signed-in part, which is fetched ahead', async ({ openPhone }) => {
+  const phone = await openPhone(null, { path: '/api/health' });
+  await phone.route(SIGNED_IN_CODE, (route) => route.abort());
+  const fetchedAhead = phone.waitForRequest(SIGNED_IN_CODE);
+  await phone.goto('/');
+  await fetchedAhead;
+  await phone.fillIn({ 'E-mail address': 'ahead@example.com' });
+  await phone.press('Send code');
+  await phone.sees('Enter your code');
+});
+
+test('the first download holds no navigation, map, socket or lists', async ({ openPhone }) => {
+  const phone = await openPhone(null);
+  const firstDownload = await phone.evaluate(async () => {
+    const scripts = [...document.querySelectorAll('script[defer]')];
+    return (await Promise.all(scripts.map(async ({ src }) => (await fetch(src)).text()))).join();
+  });
+  const holds = (words) => firstDownload.includes(words);
+  expect(holds('Know who is driving')).toBe(true);
+  expect(['NavigationContainer', 'leaflet-pane', 'engine.io', 'FlashList'].filter(holds)).toEqual(
+    [],
+  );
+});
+
+const lastingStorage = (phone) => phone.evaluate(() => JSON.stringify(localStorage));
+
+test('a browser keeps records and drafts for the tab only', async ({ openPhone, people }) => {
+  const driver = await people.driver({ legalName: 'Dana Private', online: false });
+  const phone = await openPhone(driver, WALLET);
+  await phone.press('Add document');
+  await phone.fillIn({ Number: 'SECRET123456' });
+  await expect
+    .poll(() => phone.evaluate(() => JSON.stringify(sessionStorage)))
+    .toMatch(/(?=.*SECRET123456)(?=.*legalName)/);
+  expect(await lastingStorage(phone)).not.toMatch(/SECRET|Private|Sample Authority|example\.com/);
+
+  // As if someone else had signed in on another tab.
+  const { token } = await people.passenger();
+  await phone.evaluate((other) => localStorage.setItem('session-token', other), token);
+  await phone.reload();
+  await expect(phone.field('Number')).toHaveValue('');
+});
+
+test('a draft that version 0.1 left in lasting storage opens, and is moved out of it', async ({
+  openPhone,
+  people,
+}) => {
+  const phone = await openPhone(await people.passenger(), { path: '/api/health' });
+  const draft = JSON.stringify({ values: { legalName: 'Dana Private', idImage: [], selfie: [] } });
+  await phone.evaluate((text) => localStorage.setItem('ride.draft.identity', text), draft);
+  await phone.goto('/identity/submit');
+  await expect(phone.field(/legal name/i)).toHaveValue('Dana Private');
+  expect(await lastingStorage(phone)).not.toContain('Private');
 });

@@ -1,7 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
-import { useConfirm } from '../context/feedback';
 
 /**
  * A form checked by a schema from `common/` and sent by a `useWrite`. What the server refuses
@@ -21,20 +19,4 @@ export function useApiForm({ schema, write, onDone, ...options }) {
   );
 
   return { ...form, write, submit: () => !write.disabled && sendValid() };
-}
-
-/** Asks before going back would throw away what was typed. */
-export function useLeaveGuard(hasUnsavedText) {
-  const navigation = useNavigation();
-  const confirm = useConfirm();
-  usePreventRemove(hasUnsavedText, async ({ data }) => {
-    const leave = await confirm({
-      title: 'Leave without saving?',
-      message: 'What you typed here will be lost.',
-      confirmLabel: 'Leave',
-      cancelLabel: 'Stay',
-      destructive: true,
-    });
-    if (leave) navigation.dispatch(data.action);
-  });
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useApiForm, useLeaveGuard } from './forms';
+import { useApiForm } from './forms';
+import { useLeaveGuard } from './leaveGuard';
 
 /** The same write, for a form that holds only part of its input. `complete` adds the rest. */
 export const completing = (write, complete) => ({

@@ -5,10 +5,10 @@ import { useMemo, useState } from 'react';
 import { Header } from '../components/shell/Header';
 import { AccountStrip } from '../components/shell/Strips';
 import { useMode } from '../context/mode';
-import { navigationTheme } from '../theme/libraries';
 import { linkingFor } from './linking';
 import { ModeTabs } from './ModeTabs';
 import { overlays, screens } from './screens';
+import { navigationTheme } from './theme';
 
 const Stack = createNativeStackNavigator();
 

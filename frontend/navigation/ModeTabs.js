@@ -1,11 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Bell } from '../components/shell/Bell';
 import { Header } from '../components/shell/Header';
 import { ModeSwitcher } from '../components/shell/ModeSwitcher';
 import { Icon } from '../components/ui';
 import { useMode } from '../context/mode';
+import { InTabContext } from '../context/tabs';
 import { colors, column, space } from '../theme';
 import { HiddenUnlessFocused } from './HiddenUnlessFocused';
 import { screensNamed } from './screens';
@@ -23,12 +24,19 @@ const TabHeader = ({ options }) => (
   </HiddenUnlessFocused>
 );
 
+const TabScreen = ({ children }) => (
+  <InTabContext value>
+    <HiddenUnlessFocused fill>{children}</HiddenUnlessFocused>
+  </InTabContext>
+);
+
 export function ModeTabs() {
   const { tabs } = useMode();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
-      screenLayout={({ children }) => <HiddenUnlessFocused fill>{children}</HiddenUnlessFocused>}
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+      screenLayout={({ children }) => <TabScreen>{children}</TabScreen>}
       screenOptions={{
         header: TabHeader,
         tabBarActiveTintColor: colors.ink,

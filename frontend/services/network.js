@@ -11,7 +11,8 @@ export function watchConnection(onChange) {
     useNativeReachability: false,
     reachabilityUrl: `${apiAddress}/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.ok,
+    // A 503 is our backend too, saying that a part of it is down.
+    reachabilityTest: async (response) => response.ok || response.status === 503,
     reachabilityShortTimeout: 3000,
   });
   if (Platform.OS === 'web') {

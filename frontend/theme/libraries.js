@@ -1,11 +1,11 @@
-import { DefaultTheme } from '@react-navigation/native';
-import { MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin does not know this theme as MD3LightTheme, and would bundle all of Paper.
+import { DefaultTheme } from 'react-native-paper';
 import { colors, tones } from './tokens';
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.ink,
     onPrimary: colors.onInk,
     primaryContainer: colors.hairline,
@@ -30,17 +30,5 @@ export const paperTheme = {
     inversePrimary: colors.onInk,
     backdrop: colors.scrim,
     elevation: Object.fromEntries([0, 1, 2, 3, 4, 5].map((n) => [`level${n}`, colors.card])),
-  },
-};
-
-export const navigationTheme = {
-  ...DefaultTheme,
-  colors: {
-    primary: colors.ink,
-    background: colors.canvas,
-    card: colors.card,
-    text: colors.ink,
-    border: colors.border,
-    notification: colors.danger,
   },
 };

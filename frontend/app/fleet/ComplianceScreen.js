@@ -8,7 +8,6 @@ import {
   Card,
   EmptyState,
   Inline,
-  PagedList,
   QueryState,
   Screen,
   Section,
@@ -16,6 +15,7 @@ import {
   StatTile,
   Text,
 } from '../../components/ui';
+import { PagedList } from '../../components/ui/PagedList';
 import { useCompliance } from '../../hooks/fleets';
 import { useOpen } from '../../hooks/navigation';
 import { space } from '../../theme';

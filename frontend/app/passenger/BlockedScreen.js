@@ -1,4 +1,5 @@
-import { Avatar, Button, PagedList, Row, RowGroup, Screen } from '../../components/ui';
+import { Avatar, Button, Row, RowGroup, Screen } from '../../components/ui';
+import { PagedList } from '../../components/ui/PagedList';
 import { useBlockedDrivers, useSetMark } from '../../hooks/marks';
 import { formatDay } from '../../utils/dates';
 

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { BookButton, TrustedRow } from '../../components/trusted/TrustedRow';
-import { Card, IconButton, PagedList, Screen } from '../../components/ui';
+import { Card, IconButton, Screen } from '../../components/ui';
+import { PagedList } from '../../components/ui/PagedList';
 import { useToast } from '../../context/feedback';
 import { useSetMark, useTrustedDrivers } from '../../hooks/marks';
 import { useTripPlanner } from '../../hooks/trip';

@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@ride/common/limits.js';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { NotificationCard } from '../../components/account/NotificationCard';
-import { PagedList, Screen } from '../../components/ui';
+import { Screen } from '../../components/ui';
+import { PagedList } from '../../components/ui/PagedList';
 import { useInbox, useMarkRead, useOpenNotification } from '../../hooks/notifications';
 import { useNow } from '../../hooks/time';
 import { destinationOf } from '../../utils/notifications';

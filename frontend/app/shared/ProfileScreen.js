@@ -5,7 +5,8 @@ import { CountryField, Fact, RowGroup, Screen, SubmitBar, TextField } from '../.
 import { useToast } from '../../context/feedback';
 import { useUser } from '../../context/session';
 import { useSaveProfile } from '../../hooks/account';
-import { useApiForm, useLeaveGuard } from '../../hooks/forms';
+import { useApiForm } from '../../hooks/forms';
+import { useLeaveGuard } from '../../hooks/leaveGuard';
 import { formatContact } from '../../utils/contact';
 
 export function ProfileScreen() {

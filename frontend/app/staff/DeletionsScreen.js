@@ -1,7 +1,8 @@
 import { isAdmin } from '@ride/common/accounts.js';
 import { daysBetween, spellDate } from '@ride/common/calendar.js';
 import { PersonCard } from '../../components/account/PersonCard';
-import { Banner, PagedList, Screen } from '../../components/ui';
+import { Banner, Screen } from '../../components/ui';
+import { PagedList } from '../../components/ui/PagedList';
 import { useUser } from '../../context/session';
 import { useDeletionRequests } from '../../hooks/admin';
 import { useRefreshOnFocus } from '../../hooks/navigation';

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@ride/common/limits.js';
 import { QueueCard } from '../../components/review/QueueCard';
-import { PagedList, Screen, Text } from '../../components/ui';
+import { Screen, Text } from '../../components/ui';
+import { PagedList } from '../../components/ui/PagedList';
 import { useOpen, useRefreshOnFocus } from '../../hooks/navigation';
 import { useReviewQueue } from '../../hooks/reviews';
 import { useNow } from '../../hooks/time';

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { ListControls } from '../../components/account/ListControls';
 import { UserCard } from '../../components/admin/UserCard';
-import { PagedList, Screen } from '../../components/ui';
+import { Screen } from '../../components/ui';
+import { PagedList } from '../../components/ui/PagedList';
 import { useUserSearch } from '../../hooks/admin';
 import { useRefreshOnFocus } from '../../hooks/navigation';
 

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent } from 'react';
 import { useOnline } from '../../context/connectivity';
 import { useToast } from '../../context/feedback';
 import { useTimeZoneSync } from '../../hooks/account';
@@ -7,8 +8,15 @@ import { useOpenNotification } from '../../hooks/notifications';
 import { useSocketConnection, useSocketEvent } from '../../hooks/socket';
 import { onPushTapped, registerForPush } from '../../services/push';
 
+// The screens on which each kind of news is plain to see already.
+const SHOWN_ON = { ride_update: ['Ride'], ride_message: ['Ride', 'Messages'] };
+
+const isInView = ({ kind, data }, route) =>
+  SHOWN_ON[kind]?.includes(route?.name) && route.params?.rideId === data?.rideId;
+
 /** Everything that listens while someone is signed in. Draws nothing. */
 export function LiveUpdates() {
+  const navigator = use(NavigationContainerRefContext);
   const online = useOnline();
   const toast = useToast();
   const openNotification = useOpenNotification();
@@ -19,7 +27,9 @@ export function LiveUpdates() {
 
   useSocketEvent('notification', (notification) => {
     const { title, body } = notification;
-    toast.show({ title, body, tone: 'waiting', onPress: () => openNotification(notification) });
+    if (!isInView(notification, navigator.getCurrentRoute())) {
+      toast.show({ title, body, tone: 'waiting', onPress: () => openNotification(notification) });
+    }
     refresh();
   });
 

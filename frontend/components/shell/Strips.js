@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useOnline } from '../../context/connectivity';
 import { useUser } from '../../context/session';
 import { useConfig } from '../../hooks/config';
+import { useOutage } from '../../hooks/outage';
 import { space, tones } from '../../theme';
 import { Icon, Inline, Text } from '../ui';
 
@@ -15,7 +16,7 @@ function Strip({ tone, icon, title, message }) {
       style={[styles.strip, { backgroundColor: fill }]}
     >
       <Icon name={icon} size={14} color={text} />
-      <Text variant="meta" color={text} style={styles.words}>
+      <Text variant="meta" color={text} numberOfLines={2} style={styles.words}>
         <Text variant="meta" color={text} style={styles.title}>
           {title}
         </Text>
@@ -28,6 +29,7 @@ function Strip({ tone, icon, title, message }) {
 /** What is true of the whole app, shown above every screen. */
 export function ServiceStrips() {
   const online = useOnline();
+  const outage = useOutage();
   const { demo } = useConfig();
   return (
     <>
@@ -45,6 +47,14 @@ export function ServiceStrips() {
           icon="cloud-off-outline"
           title="Offline"
           message="saved records only, no changes"
+        />
+      )}
+      {online && outage && (
+        <Strip
+          tone="ended"
+          icon="server-off"
+          title="Service problem"
+          message="saved records only, trying again"
         />
       )}
     </>

@@ -1,14 +1,14 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState } from 'react';
 import { Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { InTabContext } from '../../context/tabs';
 import { colors, column, space } from '../../theme';
 import { Stack } from './layout';
 
 /** The room to leave for the home bar: none inside a tab, where the tab bar has left it. */
 export function useBottomInset() {
   const { bottom } = useSafeAreaInsets();
-  return useContext(BottomTabBarHeightContext) === undefined ? bottom : 0;
+  return useContext(InTabContext) ? 0 : bottom;
 }
 
 /** Props for pull-to-refresh that spin only for a pull, not for every background refetch. */

@@ -1,3 +1,4 @@
+// All of this is in the web app's first download, which is why PagedList is imported by itself.
 export { Avatar } from './Avatar';
 export { Banner } from './Banner';
 export { Button, IconButton } from './Button';
@@ -10,7 +11,6 @@ export { Icon, IconCircle, iconFont } from './Icon';
 export { Input, Labelled, SearchInput } from './Input';
 export { Inline, Stack } from './layout';
 export { Overlay, OverlayHost } from './Overlay';
-export { PagedList } from './PagedList';
 export { QueryState } from './QueryState';
 export { Fact, Row, SwitchRow } from './Row';
 export { Screen, useBottomInset } from './Screen';

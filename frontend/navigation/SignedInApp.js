@@ -1,0 +1,17 @@
+import { isActive } from '@ride/common/accounts.js';
+import { WelcomeScreen } from '../app/auth/WelcomeScreen';
+import { Stage } from '../components/shell/Stage';
+import { ModeProvider } from '../context/mode';
+import { UserProvider } from '../context/session';
+import { AppNavigator } from './AppNavigator';
+
+export function SignedInApp({ user }) {
+  const isNew = isActive(user) && !(user.displayName && user.countryCode);
+  return (
+    <UserProvider value={user}>
+      <ModeProvider>
+        <Stage>{isNew ? <WelcomeScreen /> : <AppNavigator />}</Stage>
+      </ModeProvider>
+    </UserProvider>
+  );
+}

@@ -1,0 +1,3 @@
+import { getLocales } from 'expo-localization';
+
+export const deviceRegions = () => getLocales().map((locale) => locale.regionCode);
