@@ -46,7 +46,17 @@ test('Enter takes the best match, and Back and reload keep the trip', async ({
   await expect(page.button('Change the trip')).toContainText('Dundee Station');
 });
 
-test('Back closes a sheet first, and asks before it loses what was typed', async ({
+test('Back returns to the previous tab', async ({ openPhone, people }) => {
+  const page = await openPhone(await people.passenger(), DESKTOP);
+  await page.openTab('Rides');
+  await page.sees('No rides yet');
+  await page.openTab('Trusted');
+  await page.sees('No trusted drivers yet');
+  await page.goBack();
+  await page.sees('No rides yet');
+});
+
+test('Back closes a sheet first, and Back and reload ask before losing what was typed', async ({
   openPhone,
   people,
 }) => {
@@ -64,6 +74,10 @@ test('Back closes a sheet first, and asks before it loses what was typed', async
   await typeKeys(page, 'Escape');
   await expect(page.field('Your name')).toHaveValue('Half typed');
   await expect(page).toHaveURL(/profile$/);
+
+  const question = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+  await Promise.all([question, page.evaluate(() => globalThis.location.reload())]);
+  await expect(page.field('Your name')).toHaveValue('Half typed');
 
   await goBack();
   await page.answer('Leave');

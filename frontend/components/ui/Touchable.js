@@ -2,8 +2,6 @@ import { Pressable, StyleSheet } from 'react-native';
 import { colors } from '../../theme';
 import { onSpace } from './keys';
 
-const dimming = ({ pressed, hovered }) => (pressed || hovered) && { opacity: pressed ? 0.6 : 0.88 };
-
 /** Anything that can be tapped: a button to assistive technology, and dimmed while pressed. */
 export function Touchable({ label, role = 'button', onPress, style, ...props }) {
   // Handlers often take an optional argument, which the press event must not fill.
@@ -13,12 +11,15 @@ export function Touchable({ label, role = 'button', onPress, style, ...props }) 
       role={role}
       aria-label={label}
       onPress={press}
-      style={(state) => [styles.focusRing, style, dimming(state)]}
+      style={({ pressed }) => [styles.focusRing, style, pressed && styles.pressed]}
       {...(role !== 'button' && !props.disabled && onSpace(press))}
       {...props}
     />
   );
 }
 
-// A browser's own ring is black and tight, so it would vanish on a black button.
-const styles = StyleSheet.create({ focusRing: { outlineColor: colors.link, outlineOffset: 2 } });
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+  // A browser's own ring is black and tight, so it would vanish on a black button.
+  focusRing: { outlineColor: colors.link, outlineOffset: 2 },
+});
