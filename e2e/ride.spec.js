@@ -236,9 +236,6 @@ test.describe('as time passes', () => {
     await expect(noShow).toBeDisabled();
 
     service.clock.advance(NO_SHOW_WAIT_MS + 2000);
-    // The phone learns of the jump in time from its next reply, which a message brings on.
-    const [{ id }] = await pat.get('/rides?live=true');
-    await pat.post(`/rides/${id}/messages`, { text: 'Where are you?' });
     await noShow.click();
     await driver.answer('Cancel ride');
     await passenger.sees('Bob S. cancelled');

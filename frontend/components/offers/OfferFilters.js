@@ -19,7 +19,6 @@ function Filter({ title, icon, options, value, onChange }) {
   return (
     <>
       <Pill
-        menu
         icon={icon}
         label={label}
         accessibilityLabel={`${title}: ${label}`}

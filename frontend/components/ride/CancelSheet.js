@@ -3,7 +3,7 @@ import { stepSchema } from '@ride/common/schemas/rides.js';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useApiForm } from '../../hooks/forms';
-import { useRideStep } from '../../hooks/rides';
+import { useDriverPosition, useRideStep } from '../../hooks/rides';
 import { completing } from '../../hooks/saving';
 import { useNow } from '../../hooks/time';
 import { Button, ChoiceRow, FormError, Inline, Sheet, SubmitButton, Text, TextField } from '../ui';
@@ -16,7 +16,8 @@ function costOf(role, reason) {
 }
 
 export function CancelSheet({ ride, onClose }) {
-  const noShowHint = noShowObstacle(ride, new Date(useNow()));
+  const driverPosition = useDriverPosition(ride.id);
+  const noShowHint = noShowObstacle({ ...ride, driverPosition }, new Date(useNow()));
   const form = useApiForm({
     schema: stepSchema,
     write: completing(useRideStep(ride.id), (why) => ({ ...why, step: 'cancel' })),

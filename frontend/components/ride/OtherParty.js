@@ -46,7 +46,7 @@ export function OtherParty({ ride, action }) {
 
 /** What to look for at the kerb. */
 export const CarLine = ({ vehicle }) => (
-  <Inline wrap justify="space-between" style={styles.car}>
+  <Inline wrap style={styles.car}>
     <Text variant="label" style={styles.words}>
       {describeCar(vehicle)}
     </Text>
@@ -62,7 +62,7 @@ export const CarLine = ({ vehicle }) => (
 
 const styles = StyleSheet.create({
   driver: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flexShrink: 1 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   car: {
     minHeight: 48,
     alignContent: 'center',
