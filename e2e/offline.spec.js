@@ -65,14 +65,14 @@ test('a failed load says so and can be tried again', async ({ openPhone, people 
   await phone.sees('Sample Authority');
 });
 
-const SIGNED_IN_CODE = '**/SignedInApp-*.js';
+const SECOND_DOWNLOAD = '**/later-*.js';
 
-test('if the signed-in part fails to download, it says so and can be tried again', async ({
+test('if the second download fails, it says so and can be tried again', async ({
   openPhone,
   people,
 }) => {
   const phone = await openPhone(await people.passenger(), { path: '/api/health' });
-  await phone.route(SIGNED_IN_CODE, (route) => route.abort());
+  await phone.route(SECOND_DOWNLOAD, (route) => route.abort());
   await phone.goto('/');
   await phone.sees('This did not load');
   await phone.expectAccessible();
@@ -82,18 +82,21 @@ test('if the signed-in part fails to download, it says so and can be tried again
   await phone.sees('Where to?');
 });
 
-test('sign-in works without the signed-in part, which is fetched ahead', async ({ openPhone }) => {
+test('sign-in fetches the second download ahead, and asks again when it is needed', async ({
+  openPhone,
+}) => {
   const phone = await openPhone(null, { path: '/api/health' });
-  await phone.route(SIGNED_IN_CODE, (route) => route.abort());
-  const fetchedAhead = phone.waitForRequest(SIGNED_IN_CODE);
+  await phone.route(SECOND_DOWNLOAD, (route) => route.abort());
+  const fetchedAhead = phone.waitForRequest(SECOND_DOWNLOAD);
   await phone.goto('/');
-  await fetchedAhead;
+  await (await fetchedAhead).response();
+  await phone.unrouteAll();
   await phone.fillIn({ 'E-mail address': 'ahead@example.com' });
   await phone.press('Send code');
   await phone.sees('Enter your code');
 });
 
-test('the first download holds no navigation, map, socket or lists', async ({ openPhone }) => {
+test('the first download holds none of the large libraries', async ({ openPhone }) => {
   const phone = await openPhone(null);
   const firstDownload = await phone.evaluate(async () => {
     const scripts = [...document.querySelectorAll('script[defer]')];
@@ -101,9 +104,17 @@ test('the first download holds no navigation, map, socket or lists', async ({ op
   });
   const holds = (words) => firstDownload.includes(words);
   expect(holds('Know who is driving')).toBe(true);
-  expect(['NavigationContainer', 'leaflet-pane', 'engine.io', 'FlashList'].filter(holds)).toEqual(
-    [],
-  );
+  expect(
+    [
+      'NavigationContainer',
+      'leaflet-pane',
+      'engine.io',
+      'FlashList',
+      'AxiosError',
+      'country_calling_codes',
+      'Invalid DateTime',
+    ].filter(holds),
+  ).toEqual([]);
 });
 
 const lastingStorage = (phone) => phone.evaluate(() => JSON.stringify(localStorage));

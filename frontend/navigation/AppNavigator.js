@@ -17,9 +17,7 @@ const documentTitle = {
 };
 
 const StackHeader = ({ navigation, options }) => (
-  <Header title={options.title} onBack={navigation.goBack}>
-    {options.headerRight?.()}
-  </Header>
+  <Header title={options.title} onBack={navigation.goBack} />
 );
 
 // Another ride or document is another screen, rather than new params for the one that is open.

@@ -3,11 +3,11 @@ import { SignInScreen } from '../app/auth/SignInScreen';
 import { Stage } from '../components/shell/Stage';
 import { Loading, QueryState } from '../components/ui';
 import { useSession, useUserQuery } from '../context/session';
-import { useSignedInCode } from './signedInCode';
+import { useLaterCode } from './laterCode';
 
-function SignedIn({ code }) {
+function SignedIn({ later }) {
   const user = useUserQuery();
-  const awaited = [code, user].find((query) => !query.data);
+  const awaited = [later, user].find((query) => !query.data);
   if (awaited) {
     return (
       <Stage>
@@ -15,21 +15,21 @@ function SignedIn({ code }) {
       </Stage>
     );
   }
-  return <code.data.SignedInApp user={user.data} />;
+  return <later.data.SignedInApp user={user.data} />;
 }
 
 /** Sign-in sits outside the navigator, so a link that opened the app is still there afterwards. */
 export function Gate() {
   const { phase } = useSession();
   const restoring = useIsRestoring();
-  const code = useSignedInCode(phase === 'signed_in');
+  const later = useLaterCode(phase === 'signed_in');
   // Reading the device's storage is over before a spinner could be seen.
   if (restoring || phase === 'starting') return null;
   if (phase === 'leaving') return <Loading />;
-  if (phase === 'signed_in') return <SignedIn code={code} />;
+  if (phase === 'signed_in') return <SignedIn later={later} />;
   return (
     <Stage>
-      <SignInScreen />
+      <SignInScreen later={later} />
     </Stage>
   );
 }

@@ -1,7 +1,7 @@
 import { MAX_PAGE_SIZE } from '@ride/common/limits.js';
-import { create as createClient } from 'axios';
 import { apiAddress } from './address';
 import { noteServerTime } from './clock';
+import { createHttpClient } from './http';
 import { recheckConnection } from './network';
 import { readToken } from './token';
 
@@ -30,7 +30,7 @@ function toApiError({ response, code }) {
   return new ApiError({ code: failure, message: FAILURES[failure] }, response?.status);
 }
 
-const client = createClient({ baseURL: apiAddress });
+let client;
 const sessionEndListeners = new Set();
 
 /** Calls back when the server stops accepting the stored token. Returns a way to stop. */
@@ -43,6 +43,7 @@ async function send(method, url, { idempotencyKey, onProgress, ...request } = {}
   const token = await readToken();
   const isUpload = request.data instanceof FormData;
   try {
+    client ??= await createHttpClient({ baseURL: apiAddress });
     const response = await client.request({
       method,
       url,

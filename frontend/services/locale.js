@@ -1,10 +1,9 @@
 import { COUNTRY_CODES } from '@ride/common/countries.js';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
-import { deviceRegions } from './regions';
+import { deviceCountry } from './deviceCountry';
 
 /** The best guess at someone's country: their phone number's, else their device's. */
-export function guessCountry(contact = '') {
-  const number = contact && parsePhoneNumberFromString(contact, { extract: false });
-  const guesses = [number?.country, ...deviceRegions()];
-  return guesses.find((code) => COUNTRY_CODES.includes(code)) ?? COUNTRY_CODES[0];
+export function guessCountry(contact) {
+  const country = parsePhoneNumberFromString(contact, { extract: false })?.country;
+  return COUNTRY_CODES.includes(country) ? country : deviceCountry();
 }

@@ -1,19 +1,22 @@
 import { useState } from 'react';
-import { CodeStep } from '../../components/auth/CodeStep';
 import { ContactStep } from '../../components/auth/ContactStep';
+import { QueryState } from '../../components/ui';
 
-export function SignInScreen() {
-  const [contact, setContact] = useState(null);
+/** `later` is a query for the code behind the first screen, which holds the second step. */
+export function SignInScreen({ later }) {
+  const [typed, setTyped] = useState();
   const [codeSent, setCodeSent] = useState(false);
 
   function askForCode(sentTo) {
-    setContact(sentTo);
+    setTyped(sentTo);
     setCodeSent(true);
+    if (!later.data) later.refetch();
   }
 
-  return codeSent ? (
-    <CodeStep contact={contact} onBack={() => setCodeSent(false)} />
-  ) : (
-    <ContactStep earlier={contact} onSent={askForCode} />
+  if (!codeSent) return <ContactStep earlier={typed} onSent={askForCode} />;
+  return (
+    <QueryState query={later}>
+      {({ CodeStep }) => <CodeStep typed={typed} onBack={() => setCodeSent(false)} />}
+    </QueryState>
   );
 }

@@ -1,4 +1,3 @@
-import { isEmail } from '@ride/common/contact.js';
 import { useState } from 'react';
 import { PhoneField, Segments, TextField } from '../ui';
 
@@ -11,7 +10,7 @@ const WAYS = [
 export function ContactField({ form, label, ownContact, ...field }) {
   const [way, setWay] = useState(() => {
     const given = form.getValues('contact');
-    return given && !isEmail(given) ? 'phone' : 'email';
+    return given && !given.includes('@') ? 'phone' : 'email';
   });
   const [otherText, setOtherText] = useState('');
 

@@ -1,6 +1,6 @@
 import { isEmail } from '@ride/common/contact.js';
 import { CODE_DIGITS, CODE_LIFETIME_MS, MINUTE_MS } from '@ride/common/limits.js';
-import { signInSchema } from '@ride/common/schemas/account.js';
+import { contactSchema, signInSchema } from '@ride/common/schemas/account.js';
 import { compactCode } from '@ride/common/text.js';
 import { StyleSheet } from 'react-native';
 import { useToast } from '../../context/feedback';
@@ -10,7 +10,8 @@ import { formatContact } from '../../utils/contact';
 import { Button, Inline, Screen, SubmitBar, TextField } from '../ui';
 import { Intro } from './Intro';
 
-export function CodeStep({ contact, onBack }) {
+export function CodeStep({ typed, onBack }) {
+  const { contact } = contactSchema.cast(typed);
   const toast = useToast();
   const resend = useRequestCode();
   const form = useApiForm({

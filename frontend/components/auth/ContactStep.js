@@ -1,9 +1,8 @@
 import { CODE_DIGITS } from '@ride/common/limits.js';
-import { contactSchema } from '@ride/common/schemas/account.js';
 import { useSession } from '../../context/session';
 import { useRequestCode } from '../../hooks/account';
 import { useApiForm } from '../../hooks/forms';
-import { guessCountry } from '../../services/locale';
+import { deviceCountry } from '../../services/deviceCountry';
 import { ContactField } from '../account/ContactField';
 import { Banner, Screen, SubmitBar } from '../ui';
 import { DemoPersonas } from './DemoPersonas';
@@ -11,11 +10,11 @@ import { Intro } from './Intro';
 
 export function ContactStep({ earlier, onSent }) {
   const { endedByServer } = useSession();
+  // The server alone checks this form, which keeps the rules' libraries out of the first download.
   const form = useApiForm({
-    schema: contactSchema,
-    defaultValues: { contact: earlier ?? '', countryCode: guessCountry(earlier ?? '') },
+    defaultValues: earlier ?? { contact: '', countryCode: deviceCountry() },
     write: useRequestCode(),
-    onDone: (_reply, { contact }) => onSent(contact),
+    onDone: (_reply, typed) => onSent(typed),
   });
 
   return (

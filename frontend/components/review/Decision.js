@@ -1,8 +1,9 @@
 import { reasonSchema } from '@ride/common/schemas/fields.js';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useApiForm } from '../../hooks/forms';
 import { useDecide } from '../../hooks/reviews';
-import { Button, Inline, Pill, ReasonField, Sheet, SubmitBar, useHasReason } from '../ui';
+import { Button, Inline, Pill, ReasonField, Sheet, SubmitBar } from '../ui';
 
 const LOOKS = {
   approved: { verb: 'Approve', icon: 'check', variant: 'primary', submit: 'Submit approval' },
@@ -46,7 +47,9 @@ export function Decision({ review, outcome, subject, onDecided }) {
       onDecided(outcome, result);
     },
   });
-  const hasReason = useHasReason(form);
+  const hasReason = reasonSchema.isValidSync({
+    reason: useWatch({ control: form.control, name: 'reason' }),
+  });
 
   return (
     <>

@@ -1,5 +1,6 @@
 import { isMatched } from '@ride/common/rideSteps.js';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useToast } from '../../context/feedback';
 import { driverPositionNow } from '../../hooks/rides';
 import { serverNow } from '../../services/clock';
@@ -13,6 +14,18 @@ import { LiveDetails } from './LiveDetails';
 import { DriverMarker, Estimate } from './LiveProgress';
 import { NextStep } from './NextStep';
 import { SafetySheet } from './SafetySheet';
+
+// Any narrower, and two pills would cover the car.
+const ROOM_FOR_WORDS = 360;
+
+function MapButton(props) {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale >= ROOM_FOR_WORDS ? (
+    <Pill style={shadows.floating} {...props} />
+  ) : (
+    <IconButton variant="floating" {...props} />
+  );
+}
 
 const Headline = ({ ride }) => (
   <Stack gap={space.xs}>
@@ -51,20 +64,10 @@ export function LiveRide({ ride }) {
         corner={
           <Inline>
             {isMatched(ride) && (
-              <Pill
-                icon="shield-outline"
-                label="Safety"
-                style={shadows.floating}
-                onPress={showSafety}
-              />
+              <MapButton icon="shield-outline" label="Safety" onPress={showSafety} />
             )}
             {ride.role === 'driver' && isMatched(ride) && (
-              <Pill
-                icon="navigation-variant"
-                label="Navigate"
-                style={shadows.floating}
-                onPress={navigate}
-              />
+              <MapButton icon="navigation-variant" label="Navigate" onPress={navigate} />
             )}
             <IconButton
               icon="crosshairs-gps"

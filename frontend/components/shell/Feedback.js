@@ -1,15 +1,8 @@
 import { createContext, useCallback, useContext, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
 import { FeedbackContext } from '../../context/feedback';
 import { newId } from '../../services/ids';
-import { column, radius } from '../../theme';
 import { Dialog } from '../ui';
 import { Toast } from './Toast';
-
-const UNDO_MS = 6000;
-// Clear of the tab bar and of a pinned button.
-const SNACKBAR_LIFT = 76;
 
 const ShowingContext = createContext(null);
 
@@ -39,7 +32,7 @@ export function FeedbackProvider({ children }) {
   );
 }
 
-function useSlot(slot) {
+export function useSlot(slot) {
   const [showing, setShowing] = useContext(ShowingContext);
   const close = useCallback(
     () => setShowing((others) => ({ ...others, [slot]: null })),
@@ -63,29 +56,6 @@ export function Question() {
 
 /** Goes after the overlay host, so that notices show above sheets and dialogs. */
 export function Notices() {
-  const toast = useSlot('toast');
-  const snackbar = useSlot('snackbar');
-  return (
-    <>
-      {toast.id && <Toast key={toast.id} {...toast.props} onClose={toast.close} />}
-      {snackbar.id && (
-        <Snackbar
-          key={snackbar.id}
-          visible
-          duration={UNDO_MS}
-          onDismiss={snackbar.close}
-          action={{ label: 'Undo', onPress: () => snackbar.props.onUndo() }}
-          wrapperStyle={styles.lifted}
-          style={styles.snackbar}
-        >
-          {snackbar.props.message}
-        </Snackbar>
-      )}
-    </>
-  );
+  const { id, props, close } = useSlot('toast');
+  return id ? <Toast key={id} {...props} onClose={close} /> : null;
 }
-
-const styles = StyleSheet.create({
-  lifted: { ...column, bottom: SNACKBAR_LIFT },
-  snackbar: { borderRadius: radius.small },
-});

@@ -1,8 +1,13 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
 import { DateInput } from './DateInput';
+import { OverlayHost } from './Overlay';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
 
 jest.mock('./Icon', () => ({ Icon: () => null }));
 
@@ -12,7 +17,7 @@ const pickerProps = () =>
 test.each([0, 23])('the day picked at hour %i is the day that is saved', (hour) => {
   const onChange = jest.fn();
   render(<DateInput label="Expiry date" value="2030-06-26" onChange={onChange} />, {
-    wrapper: PaperProvider,
+    wrapper: OverlayHost,
   });
   fireEvent.press(screen.getByLabelText('Expiry date: 26 June 2030'));
   expect(pickerProps().value.getDate()).toBe(26);

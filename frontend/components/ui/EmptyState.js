@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { space } from '../../theme';
+import { colors, space } from '../../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -26,7 +26,7 @@ export function EmptyState({ icon, title, hint, action }) {
 export function Loading({ label = 'Loading', style }) {
   return (
     <View style={[styles.centre, style]}>
-      <ActivityIndicator aria-label={label} size={28} />
+      <ActivityIndicator aria-label={label} size={28} color={colors.ink} />
     </View>
   );
 }

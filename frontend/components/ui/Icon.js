@@ -1,19 +1,9 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, tones } from '../../theme';
-
-export const iconFont = MaterialCommunityIcons.font;
+import { Glyph } from './Glyph';
 
 export function Icon({ name, size = 20, color = 'ink', style }) {
-  return (
-    <MaterialCommunityIcons
-      aria-hidden
-      name={name}
-      size={size}
-      color={colors[color] ?? color}
-      style={style}
-    />
-  );
+  return <Glyph aria-hidden name={name} size={size} color={colors[color] ?? color} style={style} />;
 }
 
 export function IconCircle({ name, tone = 'neutral', size = 40, style }) {

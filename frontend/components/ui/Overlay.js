@@ -1,29 +1,39 @@
-import { createContext, useContext, useEffect, useRef, useState } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { Animated, Platform, Pressable, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme';
 import { useModalKeys } from './useModalKeys';
 
 const ARRIVAL_MS = 180;
 
-const CountContext = createContext(() => {});
+// Not Paper's Portal, which would load Paper and its four themes before the first screen.
+const LayersContext = createContext(() => {});
 
 /** Where overlays are drawn. While one is open, a phone's screen reader skips what it covers. */
 export function OverlayHost({ children }) {
-  const [count, setCount] = useState(0);
+  const [layers, setLayers] = useState({});
+  const open = Object.entries(layers);
   return (
-    <CountContext value={setCount}>
-      <Portal.Host>
-        <View
-          aria-hidden={Platform.OS !== 'web' && count > 0}
-          collapsable={false}
-          style={styles.fill}
-        >
-          {children}
-        </View>
-      </Portal.Host>
-    </CountContext>
+    <LayersContext value={setLayers}>
+      <View
+        aria-hidden={Platform.OS !== 'web' && open.length > 0}
+        collapsable={false}
+        style={styles.fill}
+      >
+        {children}
+      </View>
+      {open.map(([id, props]) => (
+        <Layer key={id} {...props} />
+      ))}
+    </LayersContext>
   );
 }
 
@@ -65,17 +75,14 @@ function Layer({ role, label, onClose, rise = 0, placement, style, children }) {
  * modal, of which iOS shows only one at a time, and which would cover toasts.
  */
 export function Overlay(props) {
-  const setCount = useContext(CountContext);
-  useEffect(() => {
-    setCount((count) => count + 1);
-    return () => setCount((count) => count - 1);
-  }, [setCount]);
-
-  return (
-    <Portal>
-      <Layer {...props} />
-    </Portal>
+  const setLayers = useContext(LayersContext);
+  const id = useId();
+  useLayoutEffect(
+    () => setLayers((layers) => ({ ...layers, [id]: props })),
+    [setLayers, id, props],
   );
+  useLayoutEffect(() => () => setLayers(({ [id]: closed, ...others }) => others), [setLayers, id]);
+  return null;
 }
 
 const styles = StyleSheet.create({

@@ -1,14 +1,12 @@
 import { COUNTRY_CODES, COUNTRY_NAMES } from '@ride/common/countries.js';
 import { MIN_REASON_LENGTH } from '@ride/common/limits.js';
-import { reasonSchema } from '@ride/common/schemas/fields.js';
-import { getCountryCallingCode } from 'libphonenumber-js';
 import { useState } from 'react';
 import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { size } from '../../theme';
+import { dialCodeOf } from '../../utils/dialCodes';
 import { Banner } from './Banner';
 import { Button } from './Button';
-import { DateInput } from './DateInput';
 import { Icon } from './Icon';
 import { Input } from './Input';
 import { onEnter } from './keys';
@@ -26,8 +24,6 @@ const COUNTRIES = COUNTRY_CODES.map((code) => ({
   label: COUNTRY_NAMES[code],
   keywords: ALSO_KNOWN_AS[code],
 }));
-
-const dialCodeOf = (country) => `+${getCountryCallingCode(country)}`;
 
 /** Connects any control to a form: `children(field, errorMessage)`. */
 export function Bound({ form, name, children }) {
@@ -59,16 +55,12 @@ export const TextField = ({ form, name, onChanged, ...props }) => (
   </Bound>
 );
 
-const PickerField = ({ picker: Picker, form, name, ...props }) => (
+export const PickerField = ({ picker: Picker, form, name, ...props }) => (
   <Bound form={form} name={name}>
     {({ value, onChange }, error) => (
       <Picker value={value} onChange={onChange} error={error} {...props} />
     )}
   </Bound>
-);
-
-export const DateField = (props) => (
-  <PickerField picker={DateInput} {...onEnter(props.form.submit)} {...props} />
 );
 
 export const SelectField = (props) => <PickerField picker={Select} {...props} />;
@@ -121,10 +113,6 @@ export const ReasonField = (props) => (
     {...props}
   />
 );
-
-/** Whether the form's reason is good enough to send. */
-export const useHasReason = (form) =>
-  reasonSchema.isValidSync({ reason: useWatch({ control: form.control, name: 'reason' }) });
 
 /** A failure that belongs to no one field. */
 export function FormError({ form }) {

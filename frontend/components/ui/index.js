@@ -1,4 +1,5 @@
-// All of this is in the web app's first download, which is why PagedList is imported by itself.
+// All of this is in the web app's first download. PagedList and DateField bring large libraries, so
+// they are imported from their own files.
 export { Avatar } from './Avatar';
 export { Banner } from './Banner';
 export { Button, IconButton } from './Button';
@@ -7,8 +8,9 @@ export { Chip, Pill, Tag } from './Chip';
 export { Dialog } from './Dialog';
 export { EmptyState, Loading } from './EmptyState';
 export * from './fields';
-export { Icon, IconCircle, iconFont } from './Icon';
-export { Input, Labelled, SearchInput } from './Input';
+export { useGlyphsSettled } from './Glyph';
+export { Icon, IconCircle } from './Icon';
+export { Labelled, SearchInput } from './Input';
 export { Inline, Stack } from './layout';
 export { Overlay, OverlayHost } from './Overlay';
 export { QueryState } from './QueryState';

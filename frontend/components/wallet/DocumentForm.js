@@ -8,7 +8,8 @@ import { useToday } from '../../hooks/time';
 import { DOCUMENT_ICONS, describeVehicle } from '../../utils/documents';
 import { PhotoField, photosRule } from '../photos/PhotoField';
 import { UploadBar } from '../photos/UploadBar';
-import { Banner, Button, DateField, Inline, Screen, SelectField, Text, TextField } from '../ui';
+import { Banner, Button, Inline, Screen, SelectField, Text, TextField } from '../ui';
+import { DateField } from '../ui/DateField';
 
 const schema = documentSchema.shape({ photos: photosRule });
 

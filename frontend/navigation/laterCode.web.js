@@ -9,18 +9,16 @@ const FETCH_AHEAD_MS = 1000;
 // One piece, so that no screen is missing when the connection drops. Expo would also move whatever
 // two pieces share back into the first download.
 const fetchCode = () =>
-  import('./SignedInApp').then(
-    ({ SignedInApp }) => ({ SignedInApp }),
-    (cause) => {
-      throw new Error('Check your connection and try again.', { cause });
-    },
-  );
+  import('./later').catch((cause) => {
+    throw new Error('Check your connection and try again.', { cause });
+  });
 
 const CODE = {
   queryKey: ['code'],
   queryFn: fetchCode,
   staleTime: Infinity,
   gcTime: Infinity,
+  structuralSharing: false,
   // The browser may have it cached, so it is worth trying even with no server.
   networkMode: 'always',
   refetchOnReconnect: true,
@@ -29,8 +27,8 @@ const CODE = {
 // Someone who is signed in already should not wait for the first render to ask for it.
 readToken().then((token) => token && queryClient.prefetchQuery(CODE));
 
-/** A query for everything behind sign-in, which a browser downloads apart from the first screen. */
-export function useSignedInCode(needed) {
+/** A query for the second download. */
+export function useLaterCode(needed) {
   useEffect(() => {
     if (needed) return;
     const timer = setTimeout(() => queryClient.prefetchQuery(CODE), FETCH_AHEAD_MS);
