@@ -168,7 +168,8 @@ test('a fleet suspends and reinstates a driver, who reads the reason and can lea
 }) => {
   const { operator, enrol } = await operatorWithFleet(people);
   const driver = await enrol(await people.driver({ online: false }));
-  const office = await openPhone(operator, OPERATOR);
+  // Short enough that the member's sheet scrolls.
+  const office = await openPhone(operator, { ...OPERATOR, viewport: { width: 320, height: 480 } });
   const car = await openPhone(driver, { mode: 'driver', path: '/my-fleets' });
 
   await office.press(/^Dana Sample/);

@@ -43,7 +43,7 @@ export function TrustScoreScreen() {
             <Section title="What moves it">
               <RowGroup>
                 {Object.values(TRUST_FACTORS).map(({ label, icon, moves }) => (
-                  <Row key={label} icon={icon} title={label} subtitle={moves} />
+                  <Row key={label} prose icon={icon} title={label} subtitle={moves} />
                 ))}
               </RowGroup>
             </Section>

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, column, radius, space } from '../../theme';
 import { IconButton } from './Button';
@@ -27,7 +27,12 @@ export function Sheet({ visible, onClose, title, header, footer, tall, children 
         <IconButton icon="close" label="Close" onPress={onClose} />
       </Inline>
       {header && <View style={styles.padded}>{header}</View>}
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        // Lets a keyboard scroll a sheet that holds no controls.
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         {children}
       </ScrollView>
       {footer && (
