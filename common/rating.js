@@ -18,7 +18,7 @@ const COMPLAINTS = {
 
 export const RATING_TAGS = { ...PRAISE, ...COMPLAINTS };
 
-export const isGoodRating = (stars) => stars >= 4;
+const isGoodRating = (stars) => stars >= 4;
 export const isLowRating = (stars) => stars <= 2;
 
 export const tagsFor = (stars) => Object.keys(isGoodRating(stars) ? PRAISE : COMPLAINTS);

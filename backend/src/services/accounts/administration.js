@@ -27,7 +27,7 @@ async function changeAccount(unit, id, { action, field, changes, reason, unchang
     before: pick(user, [field]),
     after: pick(changed, [field]),
   });
-  await notify(unit, id, { kind: 'account', title, body: reason });
+  notify(unit, id, { kind: 'account', title, body: reason });
   return changed;
 }
 

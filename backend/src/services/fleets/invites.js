@@ -119,7 +119,7 @@ export async function acceptInvite(unit, { inviteCode }) {
   await refreshStanding(unit, driver);
 
   const fleet = await findRow(db, 'fleets', invite.fleetId);
-  await notify(unit, fleet.operatorId, {
+  notify(unit, fleet.operatorId, {
     kind: 'fleet',
     title: `${driver.displayName ?? 'A driver'} joined your fleet`,
     body: 'They are now on your roster.',

@@ -50,7 +50,7 @@ const operatorStep =
   async (unit, { id, driverId, reason }) => {
     const fleet = await getOwnFleet(unit, id);
     const member = await moveMember(unit, { fleetId: id, driverId }, { action, status, reason });
-    await notify(unit, driverId, {
+    notify(unit, driverId, {
       kind: 'fleet',
       title: `${fleet.name} has ${verb} you`,
       body: reason,

@@ -16,7 +16,7 @@ async function decideIdentity(unit, submission, user, { outcome, reason }) {
   const event = { kind: 'decision', status: outcome, reason };
   await recordVerification(unit, { user, submission, event, userChanges });
   await unit.db.deleteFrom('reviewItems').where('id', '=', submission.id).execute();
-  await notify(unit, user.id, {
+  notify(unit, user.id, {
     kind: 'identity_decision',
     title: `Identity ${outcome}`,
     body: reason,
@@ -30,7 +30,7 @@ async function decideDocument(unit, document, owner, { outcome, reason }) {
   const status = approved ? 'valid' : 'rejected';
   await changeStatus(unit, document, status, reason, approved && { approvedAt: unit.now });
   await refreshStanding(unit, owner);
-  await notify(unit, owner.id, {
+  notify(unit, owner.id, {
     kind: 'document_decision',
     title: `${DOCUMENT_LABELS[document.type]} ${outcome}`,
     body: reason,
