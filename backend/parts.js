@@ -31,7 +31,7 @@ export async function openParts(settings, overrides = {}) {
     rateLimits: createRateLimits(pool, vault, settings),
     fileStore: createFileStore(settings, vault),
     codeSender: createCodeSender(settings),
-    pushSender: createQueuedPushSender(db, clock),
+    pushSender: createQueuedPushSender(database, clock),
     pushGateway: createPushGateway(settings),
     partner: createImagePartner(),
     ...overrides,

@@ -1,11 +1,16 @@
 import { sql } from 'kysely';
+import { prepared } from '../utils/prepared.js';
+
+const queuePush = prepared(
+  (db, { userId, title, body, data, now }) => sql`
+    insert into push_queue (device_id, title, body, data, created_at)
+    select id, ${title}, ${body}, ${data}::jsonb, ${now}::timestamptz
+    from devices where user_id = ${userId} for key share`,
+);
 
 /** Queues a push for each device that the user is signed in on, and is not just leaving. */
-export const createQueuedPushSender = (db, clock) => ({
+export const createQueuedPushSender = (database, clock) => ({
   async send(userId, title, body, data = {}) {
-    await sql`
-      insert into push_queue (device_id, title, body, data, created_at)
-      select id, ${title}, ${body}, ${JSON.stringify(data)}::jsonb, ${clock.now()}::timestamptz
-      from devices where user_id = ${userId} for key share`.execute(db);
+    await queuePush(database, { userId, title, body, data, now: clock.now() });
   },
 });

@@ -17,6 +17,8 @@ async function openServerPool(connectionString, logger) {
     // Finds out when the database's machine has vanished without closing the connection.
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
+    // A new connection would have to plan every hot query again.
+    idleTimeoutMillis: 0,
     // Lets a transaction send a statement without waiting for the last one's result.
     pipeline: true,
     types: { getTypeParser },
