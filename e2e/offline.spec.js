@@ -110,6 +110,7 @@ test('the first download holds none of the large libraries', async ({ openPhone 
       'leaflet-pane',
       'engine.io',
       'FlashList',
+      'VirtualizedList',
       'AxiosError',
       'country_calling_codes',
       'Invalid DateTime',

@@ -75,3 +75,14 @@ export const shadows = {
 
 /** Keeps content in a centred column on a wide browser. */
 export const column = { width: '100%', maxWidth: size.column, alignSelf: 'center' };
+
+/** Where each kind of arrival starts from. */
+export const motion = {
+  ms: 180,
+  arrivals: {
+    fade: { opacity: 0 },
+    drop: { offset: -12 },
+    lift: { offset: 12 },
+    rise: { offset: 48 },
+  },
+};

@@ -1,7 +1,8 @@
 import { DAY_MS, INVITE_LIFETIME_MS } from '@ride/common/limits.js';
 import { contactSchema } from '@ride/common/schemas/account.js';
 import { useState } from 'react';
-import { ContactField } from '../../components/account/ContactField';
+import { useController } from 'react-hook-form';
+import { ContactInput } from '../../components/account/ContactInput';
 import { InviteCode, ShareInviteButton } from '../../components/fleet/InviteCode';
 import { WithFleet } from '../../components/fleet/WithFleet';
 import { Banner, Button, Screen, SubmitBar, Text } from '../../components/ui';
@@ -19,6 +20,23 @@ const notSent = ({ notSentReason }) => ({
   title: 'Share this invite yourself',
   message: `${notSentReason} The code and link still work.`,
 });
+
+function InviteeField({ form: { control, submit } }) {
+  const contact = useController({ control, name: 'contact' });
+  const country = useController({ control, name: 'countryCode' });
+  return (
+    <ContactInput
+      label="Invite by"
+      hint="The one that they sign in with."
+      contact={contact.field.value}
+      onContact={contact.field.onChange}
+      country={country.field.value}
+      onCountry={country.field.onChange}
+      error={contact.fieldState.error?.message}
+      onSubmit={submit}
+    />
+  );
+}
 
 function Invitation({ fleet, navigation }) {
   const { countryCode } = useUser();
@@ -51,7 +69,7 @@ function Invitation({ fleet, navigation }) {
       <Text>
         {`We send the driver a code to join ${fleet.name}. It works once, for ${INVITE_LIFETIME_MS / DAY_MS} days.`}
       </Text>
-      <ContactField form={form} label="Invite by" hint="The one that they sign in with." />
+      <InviteeField form={form} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { isActive } from '@ride/common/accounts.js';
 import { PUSH_TOPICS } from '@ride/common/notifications.js';
-import { RowGroup, Screen, SwitchRow, Text } from '../../components/ui';
+import { RowGroup, Screen, Text } from '../../components/ui';
+import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useUser } from '../../context/session';
 import { useSaveProfile } from '../../hooks/account';
 

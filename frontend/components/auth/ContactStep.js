@@ -1,32 +1,55 @@
 import { CODE_DIGITS } from '@ride/common/limits.js';
+import { useState } from 'react';
 import { useSession } from '../../context/session';
 import { useRequestCode } from '../../hooks/account';
-import { useApiForm } from '../../hooks/forms';
 import { deviceCountry } from '../../services/deviceCountry';
-import { ContactField } from '../account/ContactField';
-import { Banner, Screen, SubmitBar } from '../ui';
+import { ContactInput } from '../account/ContactInput';
+import { Banner, Button, Screen } from '../ui';
 import { DemoPersonas } from './DemoPersonas';
 import { Intro } from './Intro';
 
 export function ContactStep({ earlier, onSent }) {
   const { endedByServer } = useSession();
-  // The server alone checks this form, which keeps the rules' libraries out of the first download.
-  const form = useApiForm({
-    defaultValues: earlier ?? { contact: '', countryCode: deviceCountry() },
-    write: useRequestCode(),
-    onDone: (_reply, typed) => onSent(typed),
-  });
+  const [contact, setContact] = useState(earlier?.contact ?? '');
+  const [countryCode, setCountryCode] = useState(() => earlier?.countryCode ?? deviceCountry());
+  const [refusal, setRefusal] = useState();
+  const request = useRequestCode();
+  const fieldError = refusal?.fields?.contact;
 
+  // The server alone checks this, so the first screen waits for no form or rule library.
+  function submit() {
+    if (request.disabled) return;
+    const typed = { contact, countryCode };
+    setRefusal();
+    request.attempt(typed).then(() => onSent(typed), setRefusal);
+  }
+
+  function type(text) {
+    setContact(text);
+    setRefusal();
+  }
+
+  const footer = (
+    <>
+      {refusal && !fieldError && <Banner tone="bad" message={refusal.message} />}
+      <Button label="Send code" write={request} onPress={submit} />
+    </>
+  );
   return (
-    <Screen white footer={<SubmitBar form={form} label="Send code" />}>
+    <Screen white footer={footer}>
       <Intro icon="shield-check" title="Know who is driving">
         Every driver here has a checked identity, and a licence and insurance that are current
         today.
       </Intro>
       {endedByServer && <Banner message="You were signed out. Sign in again to carry on." />}
       <DemoPersonas />
-      <ContactField
-        form={form}
+      <ContactInput
+        contact={contact}
+        onContact={type}
+        country={countryCode}
+        onCountry={setCountryCode}
+        error={fieldError}
+        onSubmit={submit}
         label="Sign in with"
         ownContact
         hint={`We will send a ${CODE_DIGITS}-digit code. New here? That creates your account.`}

@@ -6,7 +6,8 @@ import { useOpen } from '../../hooks/navigation';
 import { canOpenLocationSettings, openLocationSettings } from '../../services/location';
 import { space } from '../../theme';
 import { spellEarnings } from '../../utils/rides';
-import { Banner, Button, Card, Inline, Stack, StatTile, SwitchRow, Text } from '../ui';
+import { Banner, Button, Card, Inline, Stack, StatTile, Text } from '../ui';
+import { SwitchRow } from '../ui/SwitchRow';
 import { Checklist } from './Checklist';
 
 function Today({ currency }) {

@@ -6,7 +6,8 @@ import { useBook, useBookingChoices } from '../../hooks/offers';
 import { useRegion } from '../../hooks/region';
 import { fareOf } from '../../utils/rides';
 import { RouteDots } from '../places/RouteDots';
-import { Sheet, SubmitBar, SwitchRow, Text, TextField } from '../ui';
+import { Sheet, SubmitBar, Text, TextField } from '../ui';
+import { SwitchRow } from '../ui/SwitchRow';
 import { OfferCard } from './OfferCard';
 
 /** The fare here never moves by itself: only a refusal that names the new one changes it. */

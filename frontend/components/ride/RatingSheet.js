@@ -16,10 +16,10 @@ import {
   Sheet,
   Stack,
   SubmitButton,
-  SwitchRow,
   Text,
   TextField,
 } from '../ui';
+import { SwitchRow } from '../ui/SwitchRow';
 import { StarPicker } from './Stars';
 
 const sheetSchema = ratingSchema.shape({ trust: flag('Trust'), block: flag('Block') });

@@ -1,8 +1,8 @@
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Animated, Platform, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, column, radius, shadows, space, tones } from '../../theme';
-import { IconButton, Text, Touchable } from '../ui';
+import { Arriving, IconButton, Text, Touchable } from '../ui';
 
 // A plain confirmation goes sooner than something to read or tap.
 const GLANCE_MS = 2500;
@@ -13,14 +13,12 @@ const TOP = 84;
 export function Toast({ title, body, tone = 'good', onPress, onClose }) {
   const { top } = useSafeAreaInsets();
   const shownMs = tone === 'good' && !onPress ? GLANCE_MS : READ_MS;
-  const [arrival] = useState(() => new Animated.Value(-12));
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility([title, body].filter(Boolean).join('. '));
-    Animated.spring(arrival, { toValue: 0, useNativeDriver: Platform.OS !== 'web' }).start();
     const timer = setTimeout(onClose, shownMs);
     return () => clearTimeout(timer);
-  }, [title, body, arrival, onClose, shownMs]);
+  }, [title, body, onClose, shownMs]);
 
   function follow() {
     onClose();
@@ -29,19 +27,17 @@ export function Toast({ title, body, tone = 'good', onPress, onClose }) {
 
   return (
     <View style={[styles.layer, { top: top + TOP }]}>
-      <Animated.View
+      <Arriving
+        by="drop"
         role="status"
-        style={[
-          styles.toast,
-          { borderLeftColor: tones[tone].text, transform: [{ translateY: arrival }] },
-        ]}
+        style={[styles.toast, { borderLeftColor: tones[tone].text }]}
       >
         <Touchable onPress={follow} style={styles.words}>
           <Text variant="row">{title}</Text>
           {body ? <Text numberOfLines={3}>{body}</Text> : null}
         </Touchable>
         <IconButton icon="close" variant="plain" color="muted" label="Hide" onPress={onClose} />
-      </Animated.View>
+      </Arriving>
     </View>
   );
 }

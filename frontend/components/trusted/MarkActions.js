@@ -1,6 +1,7 @@
 import { useConfirm } from '../../context/feedback';
 import { useSetMark } from '../../hooks/marks';
-import { Row, RowGroup, SwitchRow } from '../ui';
+import { Row, RowGroup } from '../ui';
+import { SwitchRow } from '../ui/SwitchRow';
 
 /** Trusting and blocking, for a driver's profile. */
 export function MarkActions({ driver }) {

@@ -1,5 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radius, shadows, size, space, tones } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -35,7 +34,7 @@ export function Button({ label, variant = 'primary', icon, small, grow, write, s
       {...touchable}
     >
       {loading ? (
-        <ActivityIndicator aria-hidden size={18} color={text} />
+        <ActivityIndicator aria-hidden color={text} />
       ) : (
         icon && <Icon name={icon} size={small ? 18 : 20} color={text} />
       )}

@@ -15,7 +15,7 @@ export function Dialog({ visible, title, message, icon, destructive, children, .
       role="alertdialog"
       label={title}
       onClose={onCancel}
-      rise={12}
+      arrival="lift"
       placement={styles.placement}
       style={styles.dialog}
     >

@@ -1,5 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, space } from '../../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -26,7 +25,7 @@ export function EmptyState({ icon, title, hint, action }) {
 export function Loading({ label = 'Loading', style }) {
   return (
     <View style={[styles.centre, style]}>
-      <ActivityIndicator aria-label={label} size={28} color={colors.ink} />
+      <ActivityIndicator aria-label={label} size="large" color={colors.ink} />
     </View>
   );
 }

@@ -1,18 +1,9 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useId,
-  useLayoutEffect,
-  useRef,
-  useState,
-} from 'react';
-import { Animated, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { createContext, useContext, useId, useLayoutEffect, useRef, useState } from 'react';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme';
+import { Arriving } from './Arriving';
 import { useModalKeys } from './useModalKeys';
-
-const ARRIVAL_MS = 180;
 
 // Not Paper's Portal, which would load Paper and its four themes before the first screen.
 const LayersContext = createContext(() => {});
@@ -37,34 +28,28 @@ export function OverlayHost({ children }) {
   );
 }
 
-function Layer({ role, label, onClose, rise = 0, placement, style, children }) {
+function Layer({ role, label, onClose, arrival = 'fade', placement, style, children }) {
   const { top } = useSafeAreaInsets();
   const panel = useRef(null);
-  const [arrival] = useState(() => new Animated.Value(0));
-  const translateY = arrival.interpolate({ inputRange: [0, 1], outputRange: [rise, 0] });
   useModalKeys(panel, onClose);
-
-  useEffect(() => {
-    const useNativeDriver = Platform.OS !== 'web';
-    Animated.timing(arrival, { toValue: 1, duration: ARRIVAL_MS, useNativeDriver }).start();
-  }, [arrival]);
 
   return (
     <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
-      <Animated.View aria-hidden style={[styles.scrim, { opacity: arrival }]}>
+      <Arriving by="fade" aria-hidden style={styles.scrim}>
         <Pressable tabIndex={-1} onPress={() => onClose()} style={styles.fill} />
-      </Animated.View>
+      </Arriving>
       <View style={[styles.stage, { marginTop: top }, placement]}>
-        <Animated.View
+        <Arriving
+          by={arrival}
           ref={panel}
           role={role}
           aria-modal
           aria-label={label}
           tabIndex={-1}
-          style={[styles.panel, { transform: [{ translateY }] }, style]}
+          style={[styles.panel, style]}
         >
           {children}
-        </Animated.View>
+        </Arriving>
       </View>
     </View>
   );

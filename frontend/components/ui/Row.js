@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
-import { colors, size, space } from '../../theme';
+import { size, space } from '../../theme';
 import { Icon, IconCircle } from './Icon';
 import { Inline, Stack } from './layout';
 import { Text } from './Text';
@@ -44,25 +43,6 @@ export function Row({ icon, tone, left, title, subtitle, right, action, children
   );
 }
 
-/** The whole row is the switch, which gives it a thumb-sized target and one label. */
-export function SwitchRow({ value, onChange, disabled, ...row }) {
-  return (
-    <Row
-      role="switch"
-      label={row.title}
-      aria-checked={value}
-      disabled={disabled}
-      onPress={() => onChange(!value)}
-      right={
-        <View aria-hidden inert style={styles.switch}>
-          <Switch value={value} disabled={disabled} color={colors.ink} />
-        </View>
-      }
-      {...row}
-    />
-  );
-}
-
 /** A label with its value on the right, or beneath when it is too long. */
 export function Fact({ label, value }) {
   return (
@@ -86,7 +66,6 @@ const styles = StyleSheet.create({
   },
   prose: { alignItems: 'flex-start', paddingVertical: space.md },
   subtitle: { fontSize: 13, lineHeight: 18 },
-  switch: { pointerEvents: 'none' },
   fact: { rowGap: 2, paddingVertical: space.md },
   value: { flexShrink: 1 },
 });

@@ -15,7 +15,7 @@ export function Sheet({ visible, onClose, title, header, footer, tall, children 
       role="dialog"
       label={title}
       onClose={onClose}
-      rise={48}
+      arrival="rise"
       placement={styles.placement}
       style={[styles.sheet, tall && styles.fill, { paddingBottom: bottom + space.gutter }]}
     >

@@ -1,29 +1,11 @@
-import { COUNTRY_CODES, COUNTRY_NAMES } from '@ride/common/countries.js';
 import { MIN_REASON_LENGTH } from '@ride/common/limits.js';
-import { useState } from 'react';
-import { Controller, useFormState, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import { size } from '../../theme';
-import { dialCodeOf } from '../../utils/dialCodes';
+import { Controller, useFormState } from 'react-hook-form';
+import { COUNTRY_OPTIONS } from '../../utils/countryOptions';
 import { Banner } from './Banner';
 import { Button } from './Button';
-import { Icon } from './Icon';
 import { Input } from './Input';
 import { onEnter } from './keys';
-import { OptionSheet, Select } from './Select';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
-
-const ALSO_KNOWN_AS = {
-  GB: 'UK Britain England Scotland Wales Northern Ireland',
-  US: 'USA America',
-};
-
-const COUNTRIES = COUNTRY_CODES.map((code) => ({
-  value: code,
-  label: COUNTRY_NAMES[code],
-  keywords: ALSO_KNOWN_AS[code],
-}));
+import { Select } from './Select';
 
 /** Connects any control to a form: `children(field, errorMessage)`. */
 export function Bound({ form, name, children }) {
@@ -66,43 +48,8 @@ export const PickerField = ({ picker: Picker, form, name, ...props }) => (
 export const SelectField = (props) => <PickerField picker={Select} {...props} />;
 
 export const CountryField = (props) => (
-  <SelectField name="countryCode" label="Country" options={COUNTRIES} {...props} />
+  <SelectField name="countryCode" label="Country" options={COUNTRY_OPTIONS} {...props} />
 );
-
-/** Binds `contact`, and `countryCode` for a number that is typed without its country. */
-export function PhoneField({ form, ...props }) {
-  const [choosing, setChoosing] = useState(false);
-  const country = useWatch({ control: form.control, name: 'countryCode' });
-  return (
-    <>
-      <TextField
-        form={form}
-        name="contact"
-        label="Phone number"
-        inputMode="tel"
-        prefix={
-          <Touchable
-            label={`Country code: ${COUNTRY_NAMES[country]} ${dialCodeOf(country)}`}
-            onPress={() => setChoosing(true)}
-            style={styles.dialCode}
-          >
-            <Text variant="row">{`${country} ${dialCodeOf(country)}`}</Text>
-            <Icon name="chevron-down" color="muted" />
-          </Touchable>
-        }
-        {...props}
-      />
-      <OptionSheet
-        title="Country code"
-        options={COUNTRIES.map((option) => ({ ...option, hint: dialCodeOf(option.value) }))}
-        value={country}
-        onChange={(code) => form.setValue('countryCode', code)}
-        visible={choosing}
-        onClose={() => setChoosing(false)}
-      />
-    </>
-  );
-}
 
 export const ReasonField = (props) => (
   <TextField
@@ -131,7 +78,3 @@ export const SubmitBar = (props) => (
     <SubmitButton {...props} />
   </>
 );
-
-const styles = StyleSheet.create({
-  dialCode: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center' },
-});

@@ -1,5 +1,6 @@
-// All of this is in the web app's first download. PagedList and DateField bring large libraries, so
-// they are imported from their own files.
+// All of this is in the web app's first download. PagedList, DateField and SwitchRow bring large
+// libraries, so they are imported from their own files.
+export { Arriving } from './Arriving';
 export { Avatar } from './Avatar';
 export { Banner } from './Banner';
 export { Button, IconButton } from './Button';
@@ -10,11 +11,11 @@ export { EmptyState, Loading } from './EmptyState';
 export * from './fields';
 export { useGlyphsSettled } from './Glyph';
 export { Icon, IconCircle } from './Icon';
-export { Labelled, SearchInput } from './Input';
+export { Input, Labelled, SearchInput } from './Input';
 export { Inline, Stack } from './layout';
 export { Overlay, OverlayHost } from './Overlay';
 export { QueryState } from './QueryState';
-export { Fact, Row, SwitchRow } from './Row';
+export { Fact, Row } from './Row';
 export { Screen, useBottomInset } from './Screen';
 export { Segments } from './Segments';
 export { ChoiceRow, OptionSheet, Select } from './Select';

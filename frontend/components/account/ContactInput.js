@@ -1,0 +1,89 @@
+import { COUNTRY_NAMES } from '@ride/common/countries.js';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { size } from '../../theme';
+import { COUNTRY_OPTIONS } from '../../utils/countryOptions';
+import { dialCodeOf } from '../../utils/dialCodes';
+import { Icon, Input, OptionSheet, Segments, Text, Touchable } from '../ui';
+
+const WAYS = [
+  { value: 'email', label: 'E-mail' },
+  { value: 'phone', label: 'Phone' },
+];
+
+/** For a number that is typed without its country. */
+function DialCode({ country, onChange }) {
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <>
+      <Touchable
+        label={`Country code: ${COUNTRY_NAMES[country]} ${dialCodeOf(country)}`}
+        onPress={() => setChoosing(true)}
+        style={styles.dialCode}
+      >
+        <Text variant="row">{`${country} ${dialCodeOf(country)}`}</Text>
+        <Icon name="chevron-down" color="muted" />
+      </Touchable>
+      <OptionSheet
+        title="Country code"
+        options={COUNTRY_OPTIONS.map((option) => ({ ...option, hint: dialCodeOf(option.value) }))}
+        value={country}
+        onChange={onChange}
+        visible={choosing}
+        onClose={() => setChoosing(false)}
+      />
+    </>
+  );
+}
+
+/** An e-mail address or a phone number. Only `ownContact` is auto-filled. */
+export function ContactInput({ label, contact, onContact, country, onCountry, ...props }) {
+  const { ownContact, onSubmit, ...input } = props;
+  const [way, setWay] = useState(contact && !contact.includes('@') ? 'phone' : 'email');
+  const [otherText, setOtherText] = useState('');
+
+  function switchWay(next) {
+    if (next === way) return;
+    setWay(next);
+    setOtherText(contact);
+    onContact(otherText);
+  }
+
+  const shared = {
+    value: contact,
+    onChangeText: onContact,
+    enterKeyHint: 'send',
+    onSubmitEditing: onSubmit,
+    blurOnSubmit: false,
+    ...input,
+  };
+  return (
+    <>
+      <Segments label={label} options={WAYS} value={way} onChange={switchWay} />
+      {way === 'email' ? (
+        <Input
+          key={way}
+          {...shared}
+          label="E-mail address"
+          inputMode="email"
+          autoComplete={ownContact ? 'email' : 'off'}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      ) : (
+        <Input
+          key={way}
+          {...shared}
+          label="Phone number"
+          inputMode="tel"
+          autoComplete={ownContact ? 'tel' : 'off'}
+          prefix={<DialCode country={country} onChange={onCountry} />}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialCode: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,8 @@
+// Starts the download of the signed-in app for someone who will need it.
+import './navigation/laterCode';
+import { followDevice } from './services/queryClient';
+
+// The page has just come from the server, so checking the connection can wait for the first screen.
+const FIRST_SCREEN_MS = 500;
+
+setTimeout(followDevice, FIRST_SCREEN_MS);
