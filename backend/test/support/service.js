@@ -29,7 +29,8 @@ export async function createScratchDatabase(serverUrl, onDisk) {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await run(`create database ${name}`);
   const url = Object.assign(new URL(serverUrl), { pathname: name }).href;
-  return { url, drop: () => run(`drop database ${name} with (force)`) };
+  // Not forced: a pool ends before its connections have closed, and they would log the cut.
+  return { url, drop: () => run(`drop database ${name}`) };
 }
 
 // For tests that are not about the partner, which takes seconds to read an image.
