@@ -113,6 +113,32 @@ test('field case: a pickup at longitude 0 works', async () => {
   }
 });
 
+test('a longitude next to zero works for drivers and passengers', async () => {
+  const pickup = { lat: 89, lng: 1e-321 };
+  const driver = await people.driver({ location: pickup });
+  assert.deepEqual(await offered({ pickup, dropoff: north(pickup, 3) }), [driver.id]);
+});
+
+test('searches sent together each get their own drivers, seats and blocks', async () => {
+  const [here, there] = [await meet(people, 'completed'), await meet(people)];
+  await here.rider.put(`/blocked-drivers/${here.driver.id}`);
+  const cases = [
+    [searcher, here.trip, 1, [here.driver.id]],
+    [here.rider, here.trip, 1, []],
+    [here.rider, there.trip, 1, [there.driver.id]],
+    [there.driver, there.trip, 1, []],
+    [searcher, there.trip, 8, []],
+  ];
+  const all = Array(6).fill(cases).flat();
+  const ask = async ([person, { pickup, dropoff }, seats]) => {
+    const query = `pickup=${pointParam(pickup)}&dropoff=${pointParam(dropoff)}&seats=${seats}`;
+    return (await person.get(`/offers?${query}`)).map(({ driver }) => driver.id);
+  };
+  // The first round only opens the connections, so that the second arrives all at once.
+  await Promise.all(all.map(ask));
+  assert.deepEqual(await Promise.all(all.map(ask)), fieldOf(all, 3));
+});
+
 test('field case: a driver on a ride is not offered, though one with requests waiting is', async () => {
   const { driver, ride, trip } = await meet(people, 'requested');
   assert.deepEqual(await offered(trip), [driver.id]);

@@ -1,21 +1,26 @@
 import { setImmediate } from 'node:timers/promises';
 
 /**
- * Gathers the keys asked for in one turn of the event loop into one call of `readMany`, which
- * gives a Map. Nothing is remembered: every read starts after the call that asked for it.
+ * Gathers the keys that a server asks for in one turn of the event loop into calls of
+ * `readMany(unit, keys)`, which gives a Map. A call takes at most `most` keys, and runs in no
+ * transaction. Nothing is remembered: every read starts after the call that asked for it.
  */
-export function batched(readMany) {
-  let open;
-  return async (key) => {
-    open ??= {
-      keys: new Set(),
-      found: setImmediate().then(() => {
-        const { keys } = open;
-        open = undefined;
-        return readMany([...keys]);
-      }),
-    };
-    open.keys.add(key);
-    return (await open.found).get(key);
+export function batched(readMany, most = Infinity) {
+  const openByPool = new WeakMap();
+
+  function openBatch({ db, pool, clock }) {
+    const keys = new Set();
+    const found = setImmediate().then(() => {
+      openByPool.delete(pool);
+      return readMany({ db, pool, now: clock.now() }, [...keys]);
+    });
+    return openByPool.set(pool, { keys, found }).get(pool);
+  }
+
+  return async (parts, key) => {
+    const open = openByPool.get(parts.pool);
+    const { keys, found } = open && open.keys.size < most ? open : openBatch(parts);
+    keys.add(key);
+    return (await found).get(key);
   };
 }

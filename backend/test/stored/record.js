@@ -6,6 +6,7 @@ import path from 'node:path';
 import { brotliCompressSync, constants } from 'node:zlib';
 import { DAY_MS } from '#common/limits.js';
 import { findPostgres, startScratchPostgres } from '../../../scripts/lib/postgres.js';
+import { saveFeatures } from '../../src/services/places/import.js';
 import { createPeople } from '../support/people.js';
 import { startService } from '../support/service.js';
 
@@ -54,6 +55,9 @@ async function populate(service) {
   await people.addDocument(applicant, { outcome: 'rejected' });
   await people.suspend(applicant);
 
+  const tags = { name: 'Samplewick Lane', highway: 'residential' };
+  await saveFeatures(service.parts, [[{ id: 1, type: 'way', tags, point: home.location }]]);
+
   const asks = [
     [
       driver,
@@ -71,6 +75,7 @@ async function populate(service) {
     ],
     [operator, [`/fleets/${operator.fleet.id}/roster`, `/fleets/${operator.fleet.id}/compliance`]],
     [applicant, OWN_RECORDS],
+    [rider, ['/places?q=samplewick&near=51.5,-0.1']],
     [
       await people.admin(),
       ['/users', '/reviews', `/reviews/${submission.id}`, '/audit-entries?limit=100'],

@@ -34,29 +34,23 @@ function sessionIdIn(token, vault) {
   }
 }
 
-/** A token's signature is checked once, and its session every time. */
-function createSessionFinder(parts) {
-  const sessionIds = new Map();
-  // Requests that arrive together share one query.
-  const readCaller = batched(async (wanted) => {
-    const callers = await selectCallers(parts, { sessionIds: wanted, now: parts.clock.now() });
-    return new Map(callers.map((caller) => [caller.sessionId, caller]));
-  });
-  return (token) => {
-    const sessionId = sessionIds.get(token) ?? sessionIdIn(token, parts.vault);
-    if (!sessionId) return undefined;
-    if (sessionIds.size >= MAX_CHECKED_TOKENS) sessionIds.clear();
-    sessionIds.set(token, sessionId);
-    return readCaller(sessionId);
-  };
-}
+const readCaller = batched(async (unit, sessionIds) => {
+  const callers = await selectCallers(unit, { sessionIds, now: unit.now });
+  return new Map(callers.map((caller) => [caller.sessionId, caller]));
+});
 
-const findersByPool = new WeakMap();
+// A token's signature is checked once, and its session every time.
+const checkedByVault = new WeakMap();
 
 /** The token's user, with only what guards need, or undefined. */
 export async function findSession(parts, token) {
-  if (!findersByPool.has(parts.pool)) findersByPool.set(parts.pool, createSessionFinder(parts));
-  return findersByPool.get(parts.pool)(token);
+  if (!checkedByVault.has(parts.vault)) checkedByVault.set(parts.vault, new Map());
+  const sessionIds = checkedByVault.get(parts.vault);
+  const sessionId = sessionIds.get(token) ?? sessionIdIn(token, parts.vault);
+  if (!sessionId) return undefined;
+  if (sessionIds.size >= MAX_CHECKED_TOKENS) sessionIds.clear();
+  sessionIds.set(token, sessionId);
+  return readCaller(parts, sessionId);
 }
 
 export async function endSessions(unit, column, id) {

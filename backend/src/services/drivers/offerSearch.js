@@ -3,28 +3,31 @@ import { farePricer } from '#common/fare.js';
 import { blurPoint, EARTH_RADIUS_KM, greatCircleKm, roundKm, travelMinutes } from '#common/geo.js';
 import { MAX_OFFERS, OFFER_RADIUS_KM, OFFER_SILENCE_MS } from '#common/limits.js';
 import { presentDriver, presentVehicleLook } from '../../presenters/drivers.js';
+import { batched } from '../../utils/batching.js';
 import { Page } from '../../utils/paging.js';
 import { prepared } from '../../utils/prepared.js';
 
 // The radius as a straight line through a globe of radius 1.
 const REACH = 2 * Math.sin(OFFER_RADIUS_KM / EARTH_RADIUS_KM / 2);
 
-// The arguments that available_offers and search_offers share. The migrations define both.
-const availability = ({ passengerId, lat, lng, now }) => sql`
-  ${passengerId}, globe_point(${lat}, ${lng}), ${sql.lit(REACH)},
-  ${now}, ${now}::timestamptz - ${sql.lit(`${OFFER_SILENCE_MS} ms`)}::interval`;
+// A batch runs on one connection, so a larger one would leave the database's other cores idle.
+const SEARCHES_PER_QUERY = 8;
 
-const searchFrom = ({ user, now }, { lat, lng }) => ({
-  passengerId: user.id,
-  lat,
-  lng,
-  now,
-});
+// The arguments that available_offers and search_offers share. The migrations define both.
+const availability = (now) => sql`
+  ${sql.lit(REACH)}, ${now}, ${now}::timestamptz - ${sql.lit(`${OFFER_SILENCE_MS} ms`)}::interval`;
 
 const selectNearest = prepared(
-  (db, search) =>
-    sql`select search_offers(${availability(search)}, ${search.seats}, ${sql.lit(MAX_OFFERS)}) as found`,
+  (db, { searches, now }) => sql`
+    select search_number, offers_found
+    from search_offers(${searches}, ${availability(now)}, ${sql.lit(MAX_OFFERS)})`,
 );
+
+const readNearest = batched(async (unit, searches) => {
+  const numbered = JSON.stringify(searches.map((search, number) => ({ ...search, number })));
+  const rows = await selectNearest(unit, { searches: numbered, now: unit.now });
+  return new Map(rows.map((row) => [searches[row.searchNumber], JSON.parse(row.offersFound)]));
+}, SEARCHES_PER_QUERY);
 
 /** An offer as search_offers packs it: as a list, which is far quicker to write and read. */
 function unpack([lat, lng, listing]) {
@@ -60,8 +63,7 @@ export function approachOf(offer, pickup) {
 }
 
 export async function searchOffers(unit, { pickup, dropoff, seats }) {
-  const rows = await selectNearest(unit, { ...searchFrom(unit, pickup), seats });
-  const found = JSON.parse(rows[0].found);
+  const found = await readNearest(unit, { passenger: unit.user.id, ...pickup, seats });
   const trusted = found.trusted
     .map(unpack)
     .sort((one, other) => greatCircleKm(pickup, one) - greatCircleKm(pickup, other));
@@ -87,15 +89,16 @@ export async function searchOffers(unit, { pickup, dropoff, seats }) {
 }
 
 const selectBookable = prepared(
-  (db, search) => sql`
-    select offer.* from unnest((select ${search.driverIds}::uuid[])) wanted, lateral (
+  (db, { passengerId, driverIds, lat, lng, now }) => sql`
+    select offer.* from unnest((select ${driverIds}::uuid[])) wanted, lateral (
       select id, driver_id, vehicle_id, lat, lng, currency, base_fare, fare_per_km
-      from available_offers(${availability(search)}) where driver_id = wanted offset 0) offer
+      from available_offers(${passengerId}, globe_point(${lat}, ${lng}), ${availability(now)})
+      where driver_id = wanted offset 0) offer
     where not exists (
       select from driver_marks
-      where passenger_id = ${search.passengerId} and driver_id = wanted and mark = 'blocked')`,
+      where passenger_id = ${passengerId} and driver_id = wanted and mark = 'blocked')`,
 );
 
 /** The offers of these drivers that the caller could book from `pickup` now. */
 export const bookableOffers = (unit, driverIds, pickup) =>
-  selectBookable(unit, { ...searchFrom(unit, pickup), driverIds });
+  selectBookable(unit, { ...pickup, passengerId: unit.user.id, driverIds, now: unit.now });
