@@ -13,7 +13,7 @@ import { membershipsOf } from '../fleets/members.js';
 import { openSubmission } from '../identity/submissions.js';
 import { presentNotification } from '../notifications.js';
 import { presentSavedPlace } from '../places/saved.js';
-import { isParticipant, rideDetails } from '../rides/records.js';
+import { rideDetails } from '../rides/records.js';
 import { showMe } from './profile.js';
 
 /** Everything held about the caller. Images are named by key, and stream from /files. */
@@ -47,7 +47,9 @@ export async function exportMyData(unit) {
     offer: await showMyOffer(unit),
     trustScore: await showMyTrustScore(unit),
     rides: await all(
-      rideDetails(unit).where(isParticipant(user.id)).orderBy('rides.seq'),
+      rideDetails(unit)
+        .where((eb) => eb.or({ 'rides.passengerId': user.id, 'rides.driverId': user.id }))
+        .orderBy('rides.seq'),
       (ride) => ({
         ...presentRide(ride, user.id),
         ...(ride.passengerId === user.id && { ratingComment: ride.ratingComment }),

@@ -2,7 +2,7 @@ import { later } from '#common/calendar.js';
 import { MINUTE_MS, OFFLINE_SILENCE_MS } from '#common/limits.js';
 import { lockUser } from '../accounts/users.js';
 import { notify } from '../notifications.js';
-import { liveRides } from '../rides/records.js';
+import { liveRides, liveRidesOf } from '../rides/records.js';
 import { cancelUnstarted, declineWaiting } from '../rides/transitions.js';
 import { transactEach } from '../unit.js';
 import { forgetIdlePosition } from './position.js';
@@ -31,18 +31,14 @@ export async function setOffline(unit, driverId, cause) {
 
 /** Offline, and rides not yet started are cancelled at nobody's cost. One in progress finishes. */
 export async function stopDriving(unit, driverId, reason) {
-  await cancelUnstarted(unit, liveRides(unit).where('driverId', '=', driverId), reason);
+  await cancelUnstarted(unit, liveRidesOf(unit, 'driverId', driverId), reason);
   await setOffline(unit, driverId, reason);
 }
 
 /** For a locked account that is suspended or closing: the same, in both roles. */
 export async function withdrawFromRides(unit, userId) {
   await stopDriving(unit, userId, 'account_unavailable');
-  await cancelUnstarted(
-    unit,
-    liveRides(unit).where('passengerId', '=', userId),
-    'account_unavailable',
-  );
+  await cancelUnstarted(unit, liveRidesOf(unit, 'passengerId', userId), 'account_unavailable');
 }
 
 /** Ends a locked driver's use of a fleet's vehicles. Their own vehicle is left alone. */

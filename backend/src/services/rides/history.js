@@ -3,7 +3,7 @@ import { LIVE_STATUSES } from '#common/rideSteps.js';
 import { presentRide } from '../../presenters/rides.js';
 import { ceilingOf, pageOf } from '../../utils/paging.js';
 import { prepared } from '../../utils/prepared.js';
-import { liveRides, readRide, requireParticipant, rideDetails } from './records.js';
+import { liveRidesOf, readRide, requireParticipant, rideDetails } from './records.js';
 
 const STATUS_GROUPS = { completed: ['completed'], not_completed: ['cancelled', 'declined'] };
 const STATUSES = [...LIVE_STATUSES, ...Object.values(STATUS_GROUPS).flat()];
@@ -11,13 +11,12 @@ const STATUSES = [...LIVE_STATUSES, ...Object.values(STATUS_GROUPS).flat()];
 export const showRide = async (unit, { id }) =>
   presentRide(requireParticipant(await readRide(unit, id), unit.user), unit.user.id);
 
-/** The newest of `ridesIn(db)` in each role, straight from that role's index, with their details. */
-const newestOf = (ridesIn) =>
+/** The newest of `ridesOf` in each role, straight from that role's index, with their details. */
+const newestOf = (ridesOf) =>
   prepared((db, { passengerId, driverId, statuses, below, rows, now }) => {
     const newestAs = (column, id) =>
-      sql`${ridesIn(db)
+      sql`${ridesOf({ db }, column, id)
         .select('id')
-        .where(column, '=', id)
         .where('status', '=', sql`any(${statuses})`)
         .where('seq', '<', below)
         .orderBy('seq', 'desc')
@@ -28,8 +27,8 @@ const newestOf = (ridesIn) =>
       .orderBy('rides.seq', 'desc');
   });
 
-const selectLive = newestOf((db) => liveRides({ db }));
-const selectAny = newestOf((db) => db.selectFrom('rides'));
+const selectLive = newestOf(liveRidesOf);
+const selectAny = newestOf(({ db }, column, id) => db.selectFrom('rides').where(column, '=', id));
 
 export async function listRides(unit, { role, live, status, cursor, limit }) {
   const { user, now } = unit;

@@ -1,18 +1,29 @@
 import { sql } from 'kysely';
+import { LIVE_STATUSES } from '#common/rideSteps.js';
 import { roleIn } from '../../presenters/rides.js';
 import { notFound, notYours } from '../../utils/errors.js';
 import { prepared } from '../../utils/prepared.js';
 import { exists } from '../../utils/rows.js';
 import { TALLIES } from '../drivers/trust.js';
 
-export const isParticipant = (userId) => (eb) =>
-  eb.or([eb('rides.passengerId', '=', userId), eb('rides.driverId', '=', userId)]);
-
-/** Only live rides have a deadline, and their indexes stay small however long the history. */
+/** Only live rides have a deadline, so its index stays small however long the history. */
 export const liveRides = ({ db }) => db.selectFrom('rides').where('deadlineAt', 'is not', null);
 
-export const hasRideInProgress = (unit, userId) =>
-  exists(liveRides(unit).where(isParticipant(userId)).where('status', '=', 'in_progress'));
+// Written out, as a prepared query can use a partial index only if its text meets the condition.
+const LIVE = sql`(${sql.join(LIVE_STATUSES.map(sql.lit))})`;
+
+/** `column` is the person's role: passengerId or driverId. */
+export const liveRidesOf = ({ db }, column, userId) =>
+  db.selectFrom('rides').where(column, '=', userId).where('status', 'in', LIVE);
+
+export const hasRideInProgress = ({ db }, userId) =>
+  exists(
+    db
+      .selectFrom('liveRides')
+      .innerJoin('rides', 'rides.id', 'rideId')
+      .where('userId', '=', userId)
+      .where('status', '=', 'in_progress'),
+  );
 
 /** What presentDriver needs, from `driver`, `trustScores` and `rideOffers`. */
 export const driverColumns = (now) => [
@@ -84,7 +95,7 @@ const lockParticipants = prepared(
 
 const HAS_RIVALS = sql`rides.status = 'requested' and exists (
   select from rides rival
-  where rival.driver_id = rides.driver_id and rival.deadline_at is not null and rival.id <> rides.id)`;
+  where rival.driver_id = rides.driver_id and rival.status in ${LIVE} and rival.id <> rides.id)`;
 
 const selectForStep = prepared((db, { id, now }) =>
   rideDetails({ db, now })

@@ -12,7 +12,7 @@ import { pick } from '../../utils/rows.js';
 import { forgetIdlePosition } from '../drivers/position.js';
 import { addToTally } from '../drivers/trust.js';
 import { announce } from './notices.js';
-import { liveRides, readForStep } from './records.js';
+import { liveRidesOf, readForStep } from './records.js';
 
 export const deadlineFor = (status, now) =>
   DEADLINES[status] ? later(now, DEADLINES[status].afterMs) : null;
@@ -82,7 +82,7 @@ export const cancelUnstarted = async (unit, rides, reason) =>
   applyToEach(unit, await lockedIds(rides).execute(), 'cancel', reason);
 
 const lockWaiting = prepared((db, { driverId }) =>
-  lockedIds(liveRides({ db }).where('driverId', '=', driverId).where('status', '=', 'requested')),
+  lockedIds(liveRidesOf({ db }, 'driverId', driverId).where('status', '=', 'requested')),
 );
 
 export const declineWaiting = async (unit, driverId, reason) =>
