@@ -19,13 +19,13 @@ export function fail(message) {
 }
 
 /**
- * Runs a program in the project's root and says whether it succeeded. A signal to this process
- * stops the program with all its children, and then this process.
+ * Runs a program, by default in the project's root, and says whether it succeeded. A signal to this
+ * process stops the program with all its children, and then this process.
  * With `aside`, its output goes to standard error.
  */
-export async function run(program, args, { env, aside = false, shell = false } = {}) {
+export async function run(program, args, { env, cwd = ROOT, aside = false, shell = false } = {}) {
   const child = spawn(program, args, {
-    cwd: ROOT,
+    cwd,
     env: { ...process.env, ...env },
     stdio: ['ignore', aside ? process.stderr : 'inherit', 'inherit'],
     detached: !IS_WINDOWS,
