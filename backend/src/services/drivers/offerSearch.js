@@ -11,7 +11,7 @@ import { prepared } from '../../utils/prepared.js';
 const REACH = 2 * Math.sin(OFFER_RADIUS_KM / EARTH_RADIUS_KM / 2);
 
 // A batch runs on one connection, so a larger one would leave the database's other cores idle.
-const SEARCHES_PER_QUERY = 8;
+const SEARCHES_PER_QUERY = 4;
 
 // The arguments that available_offers and search_offers share. The migrations define both.
 const availability = (now) => sql`
