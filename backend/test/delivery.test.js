@@ -75,7 +75,7 @@ test("a fleet's name stays text in an invite", async () => {
     const { text, head = '' } = lastTo(contact);
     assert.ok(text.startsWith(`${owner.fleet.name} invites you`), text);
     assert.ok(text.endsWith(`https://rides.example.com/join/${inviteCode}`), text);
-    assert.doesNotMatch(head, /bcc|html/i);
+    assert.doesNotMatch(head, /bcc:|x@example|html/i);
   }
 });
 
