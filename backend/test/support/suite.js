@@ -68,13 +68,16 @@ export async function readAll(person, path, limit = 100) {
   return rows;
 }
 
+// Among many keyed hashes, a short word can turn up by chance.
+const HASH = '(?<![A-Za-z0-9_-])[A-Za-z0-9_-]{43}(?![A-Za-z0-9_-])';
+
 /** The tables that hold `text` anywhere, in any case. */
 export async function tablesHolding(service, text) {
   const tables = await service.sql(`select tablename from pg_tables where schemaname = 'public'`);
   const searches = tables.map(
     ({ tablename }) => `
       select '${tablename}' as name from ${tablename} whole_row
-      where strpos(lower(whole_row::text), lower($1)) > 0
+      where strpos(lower(regexp_replace(whole_row::text, '${HASH}', '', 'g')), lower($1)) > 0
         or strpos(whole_row::text, encode(convert_to($1, 'utf8'), 'hex')) > 0`,
   );
   return fieldOf(await service.sql(searches.join(' union '), [text]), 'name');
