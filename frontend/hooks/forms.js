@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
  * shows beside its field, or else in `<FormError>`; what was typed always stays.
  */
 export function useApiForm({ schema, write, onDone, ...options }) {
-  const form = useForm({ resolver: schema && yupResolver(schema), ...options });
+  const form = useForm({ resolver: yupResolver(schema), ...options });
 
   function showRefusal({ fields = {}, message }) {
     const shown = Object.keys(fields).filter((name) => name in form.getValues());

@@ -1,7 +1,7 @@
 import { DAY_MS, INVITE_LIFETIME_MS } from '@ride/common/limits.js';
 import { contactSchema } from '@ride/common/schemas/account.js';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { ContactInput } from '../../components/account/ContactInput';
 import { InviteCode, ShareInviteButton } from '../../components/fleet/InviteCode';
 import { WithFleet } from '../../components/fleet/WithFleet';
@@ -21,19 +21,23 @@ const notSent = ({ notSentReason }) => ({
   message: `${notSentReason} The code and link still work.`,
 });
 
-function InviteeField({ form: { control, submit } }) {
-  const contact = useController({ control, name: 'contact' });
-  const country = useController({ control, name: 'countryCode' });
+function InviteeField({ form }) {
+  const typed = useWatch({ control: form.control });
+  const { errors } = useFormState({ control: form.control });
+
+  function change(values) {
+    for (const [name, value] of Object.entries(values)) form.setValue(name, value);
+    form.clearErrors();
+  }
+
   return (
     <ContactInput
       label="Invite by"
       hint="The one that they sign in with."
-      contact={contact.field.value}
-      onContact={contact.field.onChange}
-      country={country.field.value}
-      onCountry={country.field.onChange}
-      error={contact.fieldState.error?.message}
-      onSubmit={submit}
+      value={typed}
+      onChange={change}
+      error={errors.contact?.message}
+      onSubmit={form.submit}
     />
   );
 }

@@ -36,9 +36,10 @@ function DialCode({ country, onChange }) {
   );
 }
 
-/** An e-mail address or a phone number. Only `ownContact` is auto-filled. */
-export function ContactInput({ label, contact, onContact, country, onCountry, ...props }) {
-  const { ownContact, onSubmit, ...input } = props;
+/** Edits `{contact, countryCode}` as an address or a number. Only `ownContact` is auto-filled. */
+export function ContactInput({ label, value, onChange, onSubmit, ownContact, ...input }) {
+  const { contact, countryCode } = value;
+  const setContact = (text) => onChange({ contact: text, countryCode });
   const [way, setWay] = useState(contact && !contact.includes('@') ? 'phone' : 'email');
   const [otherText, setOtherText] = useState('');
 
@@ -46,12 +47,12 @@ export function ContactInput({ label, contact, onContact, country, onCountry, ..
     if (next === way) return;
     setWay(next);
     setOtherText(contact);
-    onContact(otherText);
+    setContact(otherText);
   }
 
   const shared = {
     value: contact,
-    onChangeText: onContact,
+    onChangeText: setContact,
     enterKeyHint: 'send',
     onSubmitEditing: onSubmit,
     blurOnSubmit: false,
@@ -77,7 +78,12 @@ export function ContactInput({ label, contact, onContact, country, onCountry, ..
           label="Phone number"
           inputMode="tel"
           autoComplete={ownContact ? 'tel' : 'off'}
-          prefix={<DialCode country={country} onChange={onCountry} />}
+          prefix={
+            <DialCode
+              country={countryCode}
+              onChange={(code) => onChange({ contact, countryCode: code })}
+            />
+          }
         />
       )}
     </>

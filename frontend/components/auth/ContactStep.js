@@ -10,8 +10,9 @@ import { Intro } from './Intro';
 
 export function ContactStep({ earlier, onSent }) {
   const { endedByServer } = useSession();
-  const [contact, setContact] = useState(earlier?.contact ?? '');
-  const [countryCode, setCountryCode] = useState(() => earlier?.countryCode ?? deviceCountry());
+  const [typed, setTyped] = useState(
+    () => earlier ?? { contact: '', countryCode: deviceCountry() },
+  );
   const [refusal, setRefusal] = useState();
   const request = useRequestCode();
   const fieldError = refusal?.fields?.contact;
@@ -19,13 +20,12 @@ export function ContactStep({ earlier, onSent }) {
   // The server alone checks this, so the first screen waits for no form or rule library.
   function submit() {
     if (request.disabled) return;
-    const typed = { contact, countryCode };
     setRefusal();
     request.attempt(typed).then(() => onSent(typed), setRefusal);
   }
 
-  function type(text) {
-    setContact(text);
+  function change(values) {
+    setTyped(values);
     setRefusal();
   }
 
@@ -44,10 +44,8 @@ export function ContactStep({ earlier, onSent }) {
       {endedByServer && <Banner message="You were signed out. Sign in again to carry on." />}
       <DemoPersonas />
       <ContactInput
-        contact={contact}
-        onContact={type}
-        country={countryCode}
-        onCountry={setCountryCode}
+        value={typed}
+        onChange={change}
         error={fieldError}
         onSubmit={submit}
         label="Sign in with"
