@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import proxyAddress from 'proxy-addr';
 import { normaliseContact } from '#common/contact.js';
 import { CODE_DIGITS } from '#common/limits.js';
-import { settingsReader } from './src/config/settingsReader.js';
+import { settingsReader } from './settingsReader.js';
 
 const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost', '::1'];
 const LOG_LEVELS = ['trace', 'debug', 'info', 'warn', 'error', 'fatal', 'silent'];

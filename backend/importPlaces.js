@@ -2,10 +2,10 @@ import path from 'node:path';
 import dotenv from 'dotenv';
 import { readSettings } from './env.js';
 import { checkExtract } from './src/adapters/places/osmFile.js';
-import { isInMemory, openDatabase } from './src/config/database.js';
-import { createLogger } from './src/config/logger.js';
+import { isInMemory, openDatabase } from './src/database/open.js';
+import { createLogger } from './src/adapters/logger.js';
 import { importExtract } from './src/services/places/import.js';
-import { StartupError } from './src/utils/errors.js';
+import { StartupError } from './src/errors.js';
 
 const STEPS = ['Checking the file', 'Finding streets and buildings', 'Saving places'];
 const KINDS = {

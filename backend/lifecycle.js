@@ -1,4 +1,4 @@
-import { StartupError } from './src/utils/errors.js';
+import { StartupError } from './src/errors.js';
 
 /** Runs a server as this process: prints its welcome lines, and closes it on a signal. */
 export async function runUntilStopped(start, welcome) {

@@ -2,10 +2,10 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import dotenv from 'dotenv';
 import { readSettings } from './env.js';
-import { copyDatabase } from './src/config/copyDatabase.js';
-import { openDatabase } from './src/config/database.js';
-import { createLogger } from './src/config/logger.js';
-import { StartupError } from './src/utils/errors.js';
+import { copyDatabase } from './src/database/copyDatabase.js';
+import { openDatabase } from './src/database/open.js';
+import { createLogger } from './src/adapters/logger.js';
+import { StartupError } from './src/errors.js';
 
 async function move(settings) {
   if (!settings.databaseUrl?.startsWith('postgres')) {

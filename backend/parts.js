@@ -6,8 +6,8 @@ import { createPushGateway } from './src/adapters/pushGateway.js';
 import { createQueuedPushSender } from './src/adapters/pushSender.js';
 import { createRateLimits } from './src/adapters/rateLimits.js';
 import { openVault } from './src/adapters/vault.js';
-import { openDatabase } from './src/config/database.js';
-import { createLogger } from './src/config/logger.js';
+import { openDatabase } from './src/database/open.js';
+import { createLogger } from './src/adapters/logger.js';
 
 /** Everything that services need from outside. `overrides` swaps any adapter. */
 export async function openParts(settings, overrides = {}) {

@@ -5,9 +5,9 @@ import { buildApp } from './app.js';
 import { openParts } from './parts.js';
 import { createJobs } from './src/jobs/index.js';
 import { createLiveChannel } from './src/socket/index.js';
-import { prepareToDrain } from './src/utils/drain.js';
-import { StartupError } from './src/utils/errors.js';
-import { httpServerFor } from './src/utils/httpServer.js';
+import { prepareToDrain } from './src/http/drain.js';
+import { StartupError } from './src/errors.js';
+import { httpServerFor } from './src/http/httpServer.js';
 
 async function listen(httpServer, { host, port }) {
   httpServer.listen(port, host);

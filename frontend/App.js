@@ -6,7 +6,7 @@ import { KeyboardFrame } from './components/shell/Frame';
 import { useGlyphsSettled } from './components/ui';
 import { SessionProvider } from './context/session';
 import { Gate } from './navigation/Gate';
-import { persistOptions, queryClient } from './services/queryClient';
+import { persistOptions, queryClient } from './services/server/queryClient';
 
 export function App() {
   const glyphsSettled = useGlyphsSettled();

@@ -5,11 +5,11 @@ import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { BackHandler } from 'react-native';
 import { App } from './App';
-import { deviceTimeZone } from './services/clock';
-import { deviceStore } from './services/deviceStore';
-import { forgetLink } from './services/links';
-import { queryClient } from './services/queryClient';
-import { forgetToken, saveToken } from './services/token';
+import { deviceTimeZone } from './services/server/clock';
+import { deviceStore } from './services/storage/deviceStore';
+import { forgetLink } from './services/otherApps/links';
+import { queryClient } from './services/server/queryClient';
+import { forgetToken, saveToken } from './services/storage/token';
 
 jest.mock('./navigation/screens/rides', () => ({ screens: [] }));
 jest.mock('./navigation/screens/fleet', () => ({ screens: [] }));

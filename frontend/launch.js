@@ -1,5 +1,5 @@
-import { followDevice } from './services/queryClient';
+import { followDevice } from './services/server/queryClient';
 // The system can start the location task with no screen open, so it is defined at launch.
-import './services/tracking';
+import './services/location/tracking';
 
 followDevice();

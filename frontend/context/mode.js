@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
-import { deviceStore } from '../services/deviceStore';
+import { deviceStore } from '../services/storage/deviceStore';
 import { modesOf, tabsOf } from '../utils/modes';
 import { useUser } from './session';
 

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
-import { api, onSessionEnded } from '../services/api';
-import { deviceStore } from '../services/deviceStore';
-import { forgetLink } from '../services/links';
-import { discardEveryPhoto } from '../services/photoFiles';
-import { stopPush } from '../services/push';
-import { queryClient } from '../services/queryClient';
-import { forgetToken, readToken, saveToken } from '../services/token';
+import { api, onSessionEnded } from '../services/server/api';
+import { deviceStore } from '../services/storage/deviceStore';
+import { forgetLink } from '../services/otherApps/links';
+import { discardEveryPhoto } from '../services/photos/photoFiles';
+import { stopPush } from '../services/alerts/push';
+import { queryClient } from '../services/server/queryClient';
+import { forgetToken, readToken, saveToken } from '../services/storage/token';
 
 const USER_KEY = ['me', 'profile'];
 const SIGN_OUT_TIMEOUT_MS = 4000;

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { queryClient } from '../services/queryClient';
-import { readToken } from '../services/token';
+import { queryClient } from '../services/server/queryClient';
+import { readToken } from '../services/storage/token';
 
 // Long enough for the sign-in screen to settle, and over before anyone has a code to type.
 const FETCH_AHEAD_MS = 1000;

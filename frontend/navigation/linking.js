@@ -1,4 +1,4 @@
-import { linkPrefixes, waitingLink } from '../services/links';
+import { linkPrefixes, waitingLink } from '../services/otherApps/links';
 import { screens } from './screens';
 
 const pathsOf = (list) => Object.fromEntries(list.map(({ name, path }) => [name, path]));

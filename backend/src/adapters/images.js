@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { MAX_IMAGE_MEGAPIXELS } from '#common/limits.js';
-import { problem } from '../utils/errors.js';
+import { problem } from '../errors.js';
 
 // No image is read twice, so the cache would only hold memory.
 sharp.cache(false);

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { prepared } from '../utils/prepared.js';
+import { prepared } from '../database/prepared.js';
 
 const queuePush = prepared(
   (db, { userId, title, body, data, now }) => sql`

@@ -9,7 +9,7 @@ import {
   SECOND_MS,
 } from '#common/limits.js';
 import { countOf } from '#common/text.js';
-import { problem } from '../utils/errors.js';
+import { problem } from '../errors.js';
 
 /**
  * Each limit counts one attempt against a key and gives a function that takes it back, or throws

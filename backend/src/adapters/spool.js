@@ -2,7 +2,7 @@ import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:
 import { open, unlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { outage } from '../utils/errors.js';
+import { outage } from '../errors.js';
 
 const CIPHER = 'aes-256-ctr';
 

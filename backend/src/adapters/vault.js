@@ -10,8 +10,8 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'kysely';
-import { isInMemory } from '../config/database.js';
-import { StartupError } from '../utils/errors.js';
+import { isInMemory } from '../database/open.js';
+import { StartupError } from '../errors.js';
 
 const CIPHER = 'aes-256-gcm';
 const KEY_BYTES = 32;

@@ -4,7 +4,7 @@ import { findSession } from '../services/accounts/sessions.js';
 import { requireActive } from '../services/accounts/users.js';
 import { hasJustTaken, hasRideInProgress, readRide } from '../services/rides/records.js';
 import { withoutTransaction } from '../services/unit.js';
-import { problem } from '../utils/errors.js';
+import { problem } from '../errors.js';
 
 const CHECKS = {
   signedIn() {},

@@ -1,5 +1,5 @@
-import { isDatabaseOutage } from '../config/outages.js';
-import { ApiError, notFound, outage, problem } from '../utils/errors.js';
+import { isDatabaseOutage } from '../database/outages.js';
+import { ApiError, notFound, outage, problem } from '../errors.js';
 
 const BODY_PARSER_CODES = {
   'entity.too.large': 'body_too_large',

@@ -4,7 +4,7 @@ import { ValidationError } from 'yup';
 import { dateIn } from '#common/calendar.js';
 import { MAX_JSON_KB } from '#common/limits.js';
 import { UUID } from '#common/schemas/fields.js';
-import { invalidField, problem } from '../utils/errors.js';
+import { invalidField, problem } from '../errors.js';
 
 const parseJson = promisify(
   express.json({

@@ -1,4 +1,4 @@
-import { problem } from '../utils/errors.js';
+import { problem } from '../errors.js';
 
 const STRICT_TRANSPORT_SECONDS = 365 * 24 * 60 * 60;
 

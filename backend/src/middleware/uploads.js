@@ -5,7 +5,7 @@ import { MAX_IMAGE_BYTES } from '#common/limits.js';
 import { cleanImage } from '../adapters/images.js';
 import { createSpool } from '../adapters/spool.js';
 import { discardLooseFiles, storeLooseImage } from '../services/files.js';
-import { ApiError, invalidField, problem } from '../utils/errors.js';
+import { ApiError, invalidField, problem } from '../errors.js';
 
 // Images in memory at once: one being re-encoded while another is stored.
 const inTurn = pLimit(2);

@@ -1,5 +1,5 @@
 import { daysLeft, statusAt } from '#common/documents.js';
-import { pick } from '../utils/rows.js';
+import { pick } from '../database/rows.js';
 
 /** All that a fleet operator sees: no images, issuer or number. */
 export const presentDocumentDates = (document, now, zone) => ({

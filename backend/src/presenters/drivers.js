@@ -1,5 +1,5 @@
 import { averageRating } from '#common/trustScore.js';
-import { pick } from '../utils/rows.js';
+import { pick } from '../database/rows.js';
 
 /** A driver as passengers see them. */
 export const presentDriver = (row) => ({

@@ -1,6 +1,6 @@
 import { later } from '#common/calendar.js';
 import { INVITE_LIFETIME_MS } from '#common/limits.js';
-import { pick } from '../utils/rows.js';
+import { pick } from '../database/rows.js';
 
 export const inviteExpiry = (member) => later(member.invitedAt, INVITE_LIFETIME_MS);
 

@@ -1,6 +1,6 @@
 import { blurPoint, greatCircleKm, roundKm } from '#common/geo.js';
 import { isLive, isMatched } from '#common/rideSteps.js';
-import { pick } from '../utils/rows.js';
+import { pick } from '../database/rows.js';
 import { presentDriver, presentVehicleLook } from './drivers.js';
 
 const ERASED_PLACE = { lat: null, lng: null, addressText: 'Address removed' };

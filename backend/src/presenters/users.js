@@ -1,7 +1,7 @@
 import { dateIn, shiftDate } from '#common/calendar.js';
 import { regionOf } from '#common/countries.js';
 import { DELETION_DUE_MONTHS } from '#common/limits.js';
-import { pick } from '../utils/rows.js';
+import { pick } from '../database/rows.js';
 
 const dueDate = (requestedAt) =>
   requestedAt && shiftDate(dateIn(requestedAt, 'UTC'), { months: DELETION_DUE_MONTHS });

@@ -6,9 +6,9 @@ import {
   signInSchema,
 } from '#common/schemas/account.js';
 import { pageQuery } from '#common/schemas/fields.js';
-import { requestDeletion } from '../services/accounts/deletion.js';
-import { exportMyData } from '../services/accounts/export.js';
-import { addMode, changeProfile, showMe } from '../services/accounts/profile.js';
+import { requestDeletion } from '../services/people/deletion.js';
+import { exportMyData } from '../services/people/export.js';
+import { addMode, changeProfile, showMe } from '../services/profile/profile.js';
 import { signOut } from '../services/accounts/sessions.js';
 import { limitCodes, sendCode, signIn } from '../services/accounts/signIn.js';
 import { countUnread, listNotifications, markInboxRead } from '../services/notifications.js';

@@ -1,11 +1,11 @@
 import { offerSchema, positionSchema, vehicleSchema } from '#common/schemas/driving.js';
 import { pageQuery } from '#common/schemas/fields.js';
 import { saveOffer, showMyOffer } from '../services/drivers/offer.js';
-import { searchOffers } from '../services/drivers/offerSearch.js';
-import { reportPosition } from '../services/drivers/position.js';
+import { searchOffers } from '../services/offers/search.js';
+import { reportPosition } from '../services/offers/position.js';
 import { showDriver } from '../services/drivers/profile.js';
 import { showDriverSummary } from '../services/drivers/summary.js';
-import { showMyTrustScore } from '../services/drivers/trust.js';
+import { showMyTrustScore } from '../services/trust/records.js';
 import { addVehicle, listVehicles, retireVehicle } from '../services/drivers/vehicles.js';
 import { offersQuery } from './offersQuery.js';
 import { get, post, put, remove } from './route.js';

@@ -2,7 +2,7 @@ import { admit } from '../middleware/access.js';
 import { readIds, readJson, validate } from '../middleware/input.js';
 import { onlyOnce } from '../services/idempotency.js';
 import { transact, withoutTransaction } from '../services/unit.js';
-import { Page } from '../utils/paging.js';
+import { Page } from '../database/paging.js';
 
 async function readInput(route, req, res, parts, user, storeImages) {
   const ids = readIds(req.params);

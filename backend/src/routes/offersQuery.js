@@ -2,7 +2,7 @@ import { parsePoint } from '#common/geo.js';
 import { MAX_SEATS } from '#common/limits.js';
 import { pointTextMessage } from '#common/schemas/fields.js';
 import { isSamePlace, SAME_PLACE_MESSAGE } from '#common/schemas/rides.js';
-import { invalidField } from '../utils/errors.js';
+import { invalidField } from '../errors.js';
 
 function requirePoint(query, name) {
   const point = parsePoint(query[name]);

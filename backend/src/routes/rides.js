@@ -13,7 +13,7 @@ import {
   listTrustedDrivers,
   trustDriver,
   unmarkDriver,
-} from '../services/drivers/marks.js';
+} from '../services/rides/marks.js';
 import { bookRide } from '../services/rides/booking.js';
 import { listRides, showRide } from '../services/rides/history.js';
 import { listMessages, sendMessage } from '../services/rides/messages.js';

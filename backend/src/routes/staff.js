@@ -1,9 +1,9 @@
 import { pageQuery, reasonSchema } from '#common/schemas/fields.js';
 import { auditQuery, decisionSchema, roleSchema, usersQuery } from '#common/schemas/staff.js';
-import { changeRole, reinstateUser, suspendUser } from '../services/accounts/administration.js';
-import { listDeletionRequests } from '../services/accounts/deletion.js';
-import { findUsers, listComments, showUser } from '../services/accounts/directory.js';
-import { eraseUser } from '../services/accounts/erasure.js';
+import { changeRole, reinstateUser, suspendUser } from '../services/people/administration.js';
+import { listDeletionRequests } from '../services/people/deletion.js';
+import { findUsers, listComments, showUser } from '../services/people/directory.js';
+import { eraseUser } from '../services/people/erasure.js';
 import { listAuditEntries } from '../services/audit.js';
 import { decide } from '../services/reviews/decisions.js';
 import { listReviews, showReview } from '../services/reviews/queue.js';

@@ -1,5 +1,5 @@
-import { readPage } from '../utils/paging.js';
-import { pick } from '../utils/rows.js';
+import { readPage } from '../database/paging.js';
+import { pick } from '../database/rows.js';
 
 /** `before` and `after` hold states, ids and field names, never personal values. */
 export async function writeAudit({ db, user, now }, entry) {

@@ -1,5 +1,5 @@
 import { isEmail } from '#common/contact.js';
-import { problem } from '../utils/errors.js';
+import { problem } from '../errors.js';
 
 const aboutContact = (code, message) => problem(code, { message, fields: { contact: message } });
 

@@ -2,8 +2,8 @@ import { randomUUID, subtle } from 'node:crypto';
 import { isStaff } from '#common/accounts.js';
 import { later } from '#common/calendar.js';
 import { HOUR_MS } from '#common/limits.js';
-import { notFound, notYours, problem } from '../utils/errors.js';
-import { insertRow } from '../utils/rows.js';
+import { notFound, notYours, problem } from '../errors.js';
+import { insertRow } from '../database/rows.js';
 import { writeAudit } from './audit.js';
 
 /*

@@ -1,6 +1,6 @@
-import { invalidField, problem } from '../utils/errors.js';
-import { prepared } from '../utils/prepared.js';
-import { pick } from '../utils/rows.js';
+import { invalidField, problem } from '../errors.js';
+import { prepared } from '../database/prepared.js';
+import { pick } from '../database/rows.js';
 
 const MAX_KEY_LENGTH = 200;
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { wantsPush } from '#common/notifications.js';
-import { readPage } from '../utils/paging.js';
-import { prepared } from '../utils/prepared.js';
-import { countRows, pick } from '../utils/rows.js';
+import { readPage } from '../database/paging.js';
+import { prepared } from '../database/prepared.js';
+import { countRows, pick } from '../database/rows.js';
 
 const FIELDS = ['id', 'kind', 'title', 'body', 'data', 'readAt', 'createdAt'];
 

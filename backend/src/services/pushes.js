@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { problem } from '../utils/errors.js';
-import { exists } from '../utils/rows.js';
+import { problem } from '../errors.js';
+import { exists } from '../database/rows.js';
 
 /** A phone belongs to whoever registered it last, and loses what was queued for anyone else. */
 export async function registerDevice({ db, user, now }, { token, platform }) {

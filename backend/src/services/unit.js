@@ -1,5 +1,5 @@
-import { ApiError } from '../utils/errors.js';
-import { inTransaction } from '../utils/transaction.js';
+import { ApiError } from '../errors.js';
+import { inTransaction } from '../database/transaction.js';
 
 /*
  * A service takes a unit of work: the server's parts, plus `user` (null for the server itself)

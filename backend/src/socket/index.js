@@ -1,7 +1,7 @@
 import { Server } from 'socket.io';
 import { arrivedSafely } from '../middleware/security.js';
 import { findSession } from '../services/accounts/sessions.js';
-import { problem } from '../utils/errors.js';
+import { problem } from '../errors.js';
 import { createRelay } from './relay.js';
 
 /** Tells signed-in clients what has changed. It listens to nothing that they send. */

@@ -2,9 +2,9 @@ import { profileSchema } from '@ride/common/schemas/account.js';
 import { Intro } from '../../components/auth/Intro';
 import { Button, CountryField, Screen, SubmitBar, TextField } from '../../components/ui';
 import { useSession, useUser } from '../../context/session';
-import { useSaveProfile } from '../../hooks/account';
-import { useApiForm } from '../../hooks/forms';
-import { guessCountry } from '../../services/locale';
+import { useSaveProfile } from '../../hooks/account/account';
+import { useApiForm } from '../../hooks/forms/forms';
+import { guessCountry } from '../../services/locale/locale';
 
 export function WelcomeScreen() {
   const user = useUser();

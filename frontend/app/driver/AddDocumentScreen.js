@@ -2,9 +2,9 @@ import { spellDate } from '@ride/common/calendar.js';
 import { QueryState, Screen } from '../../components/ui';
 import { DocumentForm } from '../../components/wallet/DocumentForm';
 import { useToast } from '../../context/feedback';
-import { useWallet } from '../../hooks/documents';
-import { useDraft } from '../../hooks/drafts';
-import { useOpen } from '../../hooks/navigation';
+import { useWallet } from '../../hooks/wallet/documents';
+import { useDraft } from '../../hooks/forms/drafts';
+import { useOpen } from '../../hooks/screen/navigation';
 
 /** Starts blank, from a `type` and `vehicleId`, or from the document that it `renews`. */
 export function AddDocumentScreen({ route }) {

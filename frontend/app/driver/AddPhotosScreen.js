@@ -4,8 +4,8 @@ import { PhotoField, photosRule } from '../../components/photos/PhotoField';
 import { UploadBar } from '../../components/photos/UploadBar';
 import { QueryState, Row, RowGroup, Screen } from '../../components/ui';
 import { useToast } from '../../context/feedback';
-import { useAddPhotos, useDocument } from '../../hooks/documents';
-import { useDraft, useDraftForm } from '../../hooks/drafts';
+import { useAddPhotos, useDocument } from '../../hooks/wallet/documents';
+import { useDraft, useDraftForm } from '../../hooks/forms/drafts';
 import { DOCUMENT_ICONS } from '../../utils/documents';
 
 const schema = object({ photos: photosRule });

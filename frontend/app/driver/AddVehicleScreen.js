@@ -1,7 +1,7 @@
 import { vehicleSchema } from '@ride/common/schemas/driving.js';
 import { Screen, SubmitBar, TextField } from '../../components/ui';
-import { useScreenForm } from '../../hooks/saving';
-import { useAddVehicle } from '../../hooks/vehicles';
+import { useScreenForm } from '../../hooks/forms/saving';
+import { useAddVehicle } from '../../hooks/wallet/vehicles';
 
 export function AddVehicleScreen({ route }) {
   const form = useScreenForm({

@@ -16,9 +16,9 @@ import { DocumentHeading } from '../../components/wallet/DocumentHeading';
 import { DocumentRow } from '../../components/wallet/DocumentRow';
 import { useOnline } from '../../context/connectivity';
 import { useUser } from '../../context/session';
-import { refresh } from '../../hooks/api';
-import { useDocument, useOwnVehicles, useWallet } from '../../hooks/documents';
-import { useOpen } from '../../hooks/navigation';
+import { refresh } from '../../hooks/server/api';
+import { useDocument, useOwnVehicles, useWallet } from '../../hooks/wallet/documents';
+import { useOpen } from '../../hooks/screen/navigation';
 import { describeDocumentEvent } from '../../utils/documents';
 
 function followUpTo({ id, state, status }) {

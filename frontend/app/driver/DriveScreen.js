@@ -9,12 +9,17 @@ import { OnlineCard } from '../../components/driving/OnlineCard';
 import { RequestCard } from '../../components/driving/RequestCard';
 import { RideCard } from '../../components/ride/RideCard';
 import { Banner, Card, QueryState, Row, RowGroup, Screen, Section } from '../../components/ui';
-import { refresh } from '../../hooks/api';
-import { useWallet } from '../../hooks/documents';
-import { useDrivenVehicle, useDriverSummary, useMyOffer } from '../../hooks/driving';
-import { useOpen } from '../../hooks/navigation';
-import { useRegion } from '../../hooks/region';
-import { isWaitingRequest, RECHECK_MS, useCurrentRide, useLiveRides } from '../../hooks/rides';
+import { refresh } from '../../hooks/server/api';
+import { useWallet } from '../../hooks/wallet/documents';
+import { useDrivenVehicle, useDriverSummary, useMyOffer } from '../../hooks/rides/driving';
+import { useOpen } from '../../hooks/screen/navigation';
+import { useRegion } from '../../hooks/account/region';
+import {
+  isWaitingRequest,
+  RECHECK_MS,
+  useCurrentRide,
+  useLiveRides,
+} from '../../hooks/rides/rides';
 import { hasRenewal } from '../../utils/documents';
 import { describeCar } from '../../utils/rides';
 

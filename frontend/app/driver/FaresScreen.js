@@ -18,9 +18,9 @@ import {
   Text,
   TextField,
 } from '../../components/ui';
-import { useChangeOffer, useMyOffer } from '../../hooks/driving';
-import { useRegion } from '../../hooks/region';
-import { completing, useScreenForm } from '../../hooks/saving';
+import { useChangeOffer, useMyOffer } from '../../hooks/rides/driving';
+import { useRegion } from '../../hooks/account/region';
+import { completing, useScreenForm } from '../../hooks/forms/saving';
 
 const EXAMPLE_DISTANCES = [2, 5, 15];
 const UNIT_NAMES = { mi: 'mile', km: 'km' };

@@ -10,7 +10,7 @@ import {
   Section,
   Text,
 } from '../../components/ui';
-import { useTrustScore } from '../../hooks/driving';
+import { useTrustScore } from '../../hooks/rides/driving';
 import { colors, radius } from '../../theme';
 import { TRUST_FACTORS } from '../../utils/trustFactors';
 

@@ -1,6 +1,6 @@
 import { VehicleList } from '../../components/driving/VehicleList';
 import { Text } from '../../components/ui';
-import { useChangeOffer, useDrivenVehicle, useMyOffer } from '../../hooks/driving';
+import { useChangeOffer, useDrivenVehicle, useMyOffer } from '../../hooks/rides/driving';
 
 export function VehiclesScreen() {
   const offer = useMyOffer().data;

@@ -14,8 +14,8 @@ import { DocumentRow } from '../../components/wallet/DocumentRow';
 import { useOnline } from '../../context/connectivity';
 import { useMode } from '../../context/mode';
 import { useUser } from '../../context/session';
-import { useOwnVehicles, useWallet } from '../../hooks/documents';
-import { useOpen } from '../../hooks/navigation';
+import { useOwnVehicles, useWallet } from '../../hooks/wallet/documents';
+import { useOpen } from '../../hooks/screen/navigation';
 import { describeVehicle, walletSections } from '../../utils/documents';
 
 export function WalletScreen() {

@@ -16,8 +16,8 @@ import {
   Text,
 } from '../../components/ui';
 import { PagedList } from '../../components/ui/PagedList';
-import { useCompliance } from '../../hooks/fleets';
-import { useOpen } from '../../hooks/navigation';
+import { useCompliance } from '../../hooks/fleets/fleets';
+import { useOpen } from '../../hooks/screen/navigation';
 import { space } from '../../theme';
 import { DOCUMENT_ICONS, DOCUMENT_STATES, spellDaysLeft } from '../../utils/documents';
 import { COMPLIANCE_LOOKS } from '../../utils/fleets';

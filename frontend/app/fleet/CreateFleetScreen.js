@@ -1,7 +1,7 @@
 import { fleetSchema } from '@ride/common/schemas/fleets.js';
 import { Screen, SubmitBar, TextField } from '../../components/ui';
-import { useCreateFleet } from '../../hooks/fleets';
-import { useScreenForm } from '../../hooks/saving';
+import { useCreateFleet } from '../../hooks/fleets/fleets';
+import { useScreenForm } from '../../hooks/forms/saving';
 
 export function CreateFleetScreen() {
   const form = useScreenForm({

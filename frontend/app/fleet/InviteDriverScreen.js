@@ -7,8 +7,8 @@ import { InviteCode, ShareInviteButton } from '../../components/fleet/InviteCode
 import { WithFleet } from '../../components/fleet/WithFleet';
 import { Banner, Button, Screen, SubmitBar, Text } from '../../components/ui';
 import { useUser } from '../../context/session';
-import { useInviteDriver } from '../../hooks/fleets';
-import { useApiForm } from '../../hooks/forms';
+import { useInviteDriver } from '../../hooks/fleets/fleets';
+import { useApiForm } from '../../hooks/forms/forms';
 
 const SENT = {
   tone: 'good',

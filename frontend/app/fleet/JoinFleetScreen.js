@@ -4,8 +4,8 @@ import { Banner, Screen, SubmitBar, TextField } from '../../components/ui';
 import { useToast } from '../../context/feedback';
 import { useMode } from '../../context/mode';
 import { useUser } from '../../context/session';
-import { useJoinFleet } from '../../hooks/fleets';
-import { useApiForm } from '../../hooks/forms';
+import { useJoinFleet } from '../../hooks/fleets/fleets';
+import { useApiForm } from '../../hooks/forms/forms';
 import { formatContact } from '../../utils/contact';
 
 /** A link fills the code in, but never joins by itself: joining shares records with the fleet. */

@@ -2,8 +2,8 @@ import { canSubmitIdentity, isActive } from '@ride/common/accounts.js';
 import { MembershipCard } from '../../components/fleet/MembershipCard';
 import { Banner, Button, EmptyState, QueryState, Screen } from '../../components/ui';
 import { useUser } from '../../context/session';
-import { useMemberships } from '../../hooks/fleets';
-import { useOpen } from '../../hooks/navigation';
+import { useMemberships } from '../../hooks/fleets/fleets';
+import { useOpen } from '../../hooks/screen/navigation';
 
 export function MyFleetsScreen() {
   const user = useUser();

@@ -10,8 +10,8 @@ import { WithFleet } from '../../components/fleet/WithFleet';
 import { Button, IconButton, OptionSheet, Pill, Screen } from '../../components/ui';
 import { PagedList } from '../../components/ui/PagedList';
 import { useUser } from '../../context/session';
-import { useRoster } from '../../hooks/fleets';
-import { useNow } from '../../hooks/time';
+import { useRoster } from '../../hooks/fleets/fleets';
+import { useNow } from '../../hooks/screen/time';
 import { COMPLIANCE_LOOKS } from '../../utils/fleets';
 
 const STATES = [

@@ -3,8 +3,8 @@ import { LabelSheet } from '../../components/places/LabelSheet';
 import { PinPicker } from '../../components/places/PinPicker';
 import { PlaceResults } from '../../components/places/PlaceResults';
 import { Row, Screen, SearchInput } from '../../components/ui';
-import { useHere } from '../../hooks/here';
-import { usePlaceSearch, useSavePlace } from '../../hooks/places';
+import { useHere } from '../../hooks/places/here';
+import { usePlaceSearch, useSavePlace } from '../../hooks/places/places';
 
 /** Search finds the area and the pin the exact spot, which is seldom a town's centre. */
 export function AddPlaceScreen({ navigation }) {

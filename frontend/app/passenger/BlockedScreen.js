@@ -1,6 +1,6 @@
 import { Avatar, Button, Row, RowGroup, Screen } from '../../components/ui';
 import { PagedList } from '../../components/ui/PagedList';
-import { useBlockedDrivers, useSetMark } from '../../hooks/marks';
+import { useBlockedDrivers, useSetMark } from '../../hooks/rides/marks';
 import { formatDay } from '../../utils/dates';
 
 export function BlockedScreen() {

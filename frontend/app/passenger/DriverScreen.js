@@ -14,7 +14,7 @@ import {
   StatTile,
   Text,
 } from '../../components/ui';
-import { useDriver } from '../../hooks/offers';
+import { useDriver } from '../../hooks/rides/offers';
 import { space } from '../../theme';
 import { formatDay } from '../../utils/dates';
 import { describeCar } from '../../utils/rides';

@@ -11,11 +11,11 @@ import { BookButton, TrustedRow } from '../../components/trusted/TrustedRow';
 import { Icon, IconButton, Section, Stack, Text, Touchable } from '../../components/ui';
 import { useToast } from '../../context/feedback';
 import { useUser } from '../../context/session';
-import { useTrustedDrivers } from '../../hooks/marks';
-import { useRecentDestinations } from '../../hooks/places';
-import { useCurrentRide } from '../../hooks/rides';
-import { useTripPlanner } from '../../hooks/trip';
-import { canOpenLocationSettings, openLocationSettings } from '../../services/location';
+import { useTrustedDrivers } from '../../hooks/rides/marks';
+import { useRecentDestinations } from '../../hooks/places/places';
+import { useCurrentRide } from '../../hooks/rides/rides';
+import { useTripPlanner } from '../../hooks/rides/trip';
+import { canOpenLocationSettings, openLocationSettings } from '../../services/location/location';
 import { colors, radius, shadows, space } from '../../theme';
 import { overviewOf } from '../../utils/overviews';
 

@@ -2,7 +2,7 @@ import { pointParam } from '@ride/common/geo.js';
 import { isSamePlace, SAME_PLACE_MESSAGE } from '@ride/common/schemas/rides.js';
 import { TripOffers } from '../../components/offers/TripOffers';
 import { EmptyState, Loading, Screen } from '../../components/ui';
-import { useStoredTrip } from '../../hooks/trip';
+import { useStoredTrip } from '../../hooks/rides/trip';
 import { toPlace } from '../../utils/places';
 
 export function OffersScreen({ navigation }) {

@@ -1,6 +1,6 @@
 import { PinPicker } from '../../components/places/PinPicker';
 import { END_LABELS } from '../../components/places/RouteDots';
-import { useTripPlanner } from '../../hooks/trip';
+import { useTripPlanner } from '../../hooks/rides/trip';
 
 export function PinScreen({ navigation, route }) {
   const end = route.params?.end === 'pickup' ? 'pickup' : 'dropoff';

@@ -11,7 +11,12 @@ import {
   Screen,
 } from '../../components/ui';
 import { useToast } from '../../context/feedback';
-import { useDeletePlace, useRenamePlace, useSavedPlaces, useSavePlace } from '../../hooks/places';
+import {
+  useDeletePlace,
+  useRenamePlace,
+  useSavedPlaces,
+  useSavePlace,
+} from '../../hooks/places/places';
 import { iconOfLabel } from '../../utils/places';
 
 export function SavedPlacesScreen({ navigation }) {

@@ -4,8 +4,8 @@ import { PlaceList, PlaceResults } from '../../components/places/PlaceResults';
 import { SavedPills } from '../../components/places/SavedPills';
 import { TripFields } from '../../components/places/TripFields';
 import { Row, Screen, Section } from '../../components/ui';
-import { usePlaceSearch, useRecentDestinations } from '../../hooks/places';
-import { useTripPlanner } from '../../hooks/trip';
+import { usePlaceSearch, useRecentDestinations } from '../../hooks/places/places';
+import { useTripPlanner } from '../../hooks/rides/trip';
 
 export function TripSearchScreen({ navigation, route }) {
   const end = route.params?.end === 'pickup' ? 'pickup' : 'dropoff';

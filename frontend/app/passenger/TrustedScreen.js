@@ -4,8 +4,8 @@ import { BookButton, TrustedRow } from '../../components/trusted/TrustedRow';
 import { Card, IconButton, Screen } from '../../components/ui';
 import { PagedList } from '../../components/ui/PagedList';
 import { useToast } from '../../context/feedback';
-import { useSetMark, useTrustedDrivers } from '../../hooks/marks';
-import { useTripPlanner } from '../../hooks/trip';
+import { useSetMark, useTrustedDrivers } from '../../hooks/rides/marks';
+import { useTripPlanner } from '../../hooks/rides/trip';
 
 export function TrustedScreen() {
   const toast = useToast();

@@ -4,8 +4,8 @@ import { Banner, Button, Chip, Row, RowGroup, Screen, Section } from '../../comp
 import { useConfirm } from '../../context/feedback';
 import { useMode } from '../../context/mode';
 import { useSession, useUser } from '../../context/session';
-import { refresh } from '../../hooks/api';
-import { useOpen, useRefreshOnFocus } from '../../hooks/navigation';
+import { refresh } from '../../hooks/server/api';
+import { useOpen, useRefreshOnFocus } from '../../hooks/screen/navigation';
 import { IDENTITY_STATES } from '../../utils/identity';
 
 const GROUPS = [

@@ -13,9 +13,9 @@ import {
 } from '../../components/ui';
 import { useMode } from '../../context/mode';
 import { useUser } from '../../context/session';
-import { refresh } from '../../hooks/api';
-import { useVerification } from '../../hooks/identity';
-import { useOpen } from '../../hooks/navigation';
+import { refresh } from '../../hooks/server/api';
+import { useVerification } from '../../hooks/wallet/identity';
+import { useOpen } from '../../hooks/screen/navigation';
 import { describeIdentityEvent } from '../../utils/identity';
 
 const NEEDS = [

@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { NotificationCard } from '../../components/account/NotificationCard';
 import { Screen } from '../../components/ui';
 import { PagedList } from '../../components/ui/PagedList';
-import { useInbox, useMarkRead, useOpenNotification } from '../../hooks/notifications';
-import { useNow } from '../../hooks/time';
+import { useInbox, useMarkRead, useOpenNotification } from '../../hooks/account/notifications';
+import { useNow } from '../../hooks/screen/time';
 import { destinationOf } from '../../utils/notifications';
 
 const EMPTY = {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Composer } from '../../components/ride/Composer';
 import { EmptyState, QueryState, Screen, Text } from '../../components/ui';
 import { useUser } from '../../context/session';
-import { useMessages, useRide } from '../../hooks/rides';
+import { useMessages, useRide } from '../../hooks/rides/rides';
 import { colors, radius, space } from '../../theme';
 import { formatClock } from '../../utils/dates';
 import { otherPartyOf } from '../../utils/rides';

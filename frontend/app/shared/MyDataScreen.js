@@ -4,7 +4,7 @@ import { countOf } from '@ride/common/text.js';
 import { Banner, Button, Card, Screen, Section, Text } from '../../components/ui';
 import { useConfirm, useToast } from '../../context/feedback';
 import { useUser } from '../../context/session';
-import { useDownloadMyData, useRequestDeletion } from '../../hooks/myData';
+import { useDownloadMyData, useRequestDeletion } from '../../hooks/account/myData';
 
 function Download() {
   const toast = useToast();

@@ -3,7 +3,7 @@ import { PUSH_TOPICS } from '@ride/common/notifications.js';
 import { RowGroup, Screen, Text } from '../../components/ui';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useUser } from '../../context/session';
-import { useSaveProfile } from '../../hooks/account';
+import { useSaveProfile } from '../../hooks/account/account';
 
 const LOOKS = {
   rides: { icon: 'car-outline', subtitle: 'Requests, arrivals and cancellations' },

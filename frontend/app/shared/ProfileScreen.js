@@ -4,9 +4,9 @@ import { useFormState } from 'react-hook-form';
 import { CountryField, Fact, RowGroup, Screen, SubmitBar, TextField } from '../../components/ui';
 import { useToast } from '../../context/feedback';
 import { useUser } from '../../context/session';
-import { useSaveProfile } from '../../hooks/account';
-import { useApiForm } from '../../hooks/forms';
-import { useLeaveGuard } from '../../hooks/leaveGuard';
+import { useSaveProfile } from '../../hooks/account/account';
+import { useApiForm } from '../../hooks/forms/forms';
+import { useLeaveGuard } from '../../hooks/forms/leaveGuard';
 import { formatContact } from '../../utils/contact';
 
 export function ProfileScreen() {

@@ -2,7 +2,7 @@ import { isLive } from '@ride/common/rideSteps.js';
 import { EndedRide } from '../../components/ride/EndedRide';
 import { LiveRide } from '../../components/ride/LiveRide';
 import { QueryState } from '../../components/ui';
-import { useRide } from '../../hooks/rides';
+import { useRide } from '../../hooks/rides/rides';
 
 export function RideScreen({ route }) {
   const query = useRide(route.params.rideId);

@@ -6,8 +6,8 @@ import { RideCard } from '../../components/ride/RideCard';
 import { Screen, Segments } from '../../components/ui';
 import { PagedList } from '../../components/ui/PagedList';
 import { useMode } from '../../context/mode';
-import { useOpen } from '../../hooks/navigation';
-import { useRideHistory } from '../../hooks/rides';
+import { useOpen } from '../../hooks/screen/navigation';
+import { useRideHistory } from '../../hooks/rides/rides';
 import { space } from '../../theme';
 
 const FILTERS = [

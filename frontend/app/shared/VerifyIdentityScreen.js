@@ -1,8 +1,8 @@
 import { IdentityForm } from '../../components/identity/IdentityForm';
 import { QueryState, Screen } from '../../components/ui';
 import { useUser } from '../../context/session';
-import { useDraft } from '../../hooks/drafts';
-import { useVerification } from '../../hooks/identity';
+import { useDraft } from '../../hooks/forms/drafts';
+import { useVerification } from '../../hooks/wallet/identity';
 
 export function VerifyIdentityScreen({ navigation }) {
   const user = useUser();

@@ -5,8 +5,8 @@ import { AuditCard } from '../../components/admin/AuditCard';
 import { PersonPicker } from '../../components/admin/PersonPicker';
 import { OptionSheet, Pill, Screen } from '../../components/ui';
 import { PagedList } from '../../components/ui/PagedList';
-import { useAuditEntries } from '../../hooks/admin';
-import { useRefreshOnFocus } from '../../hooks/navigation';
+import { useAuditEntries } from '../../hooks/staff/admin';
+import { useRefreshOnFocus } from '../../hooks/screen/navigation';
 import { accountName } from '../../utils/accounts';
 import { ACTION_LOOKS } from '../../utils/audit';
 

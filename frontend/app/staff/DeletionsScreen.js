@@ -4,9 +4,9 @@ import { PersonCard } from '../../components/account/PersonCard';
 import { Banner, Screen } from '../../components/ui';
 import { PagedList } from '../../components/ui/PagedList';
 import { useUser } from '../../context/session';
-import { useDeletionRequests } from '../../hooks/admin';
-import { useRefreshOnFocus } from '../../hooks/navigation';
-import { useToday } from '../../hooks/time';
+import { useDeletionRequests } from '../../hooks/staff/admin';
+import { useRefreshOnFocus } from '../../hooks/screen/navigation';
+import { useToday } from '../../hooks/screen/time';
 import { accountName } from '../../utils/accounts';
 import { spellDaysLeft } from '../../utils/documents';
 

@@ -2,9 +2,9 @@ import { MINUTE_MS } from '@ride/common/limits.js';
 import { QueueCard } from '../../components/review/QueueCard';
 import { Screen, Text } from '../../components/ui';
 import { PagedList } from '../../components/ui/PagedList';
-import { useOpen, useRefreshOnFocus } from '../../hooks/navigation';
-import { useReviewQueue } from '../../hooks/reviews';
-import { useNow } from '../../hooks/time';
+import { useOpen, useRefreshOnFocus } from '../../hooks/screen/navigation';
+import { useReviewQueue } from '../../hooks/staff/reviews';
+import { useNow } from '../../hooks/screen/time';
 
 const EMPTY = {
   icon: 'check-all',

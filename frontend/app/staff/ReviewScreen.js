@@ -2,8 +2,8 @@ import { Decision } from '../../components/review/Decision';
 import { Evidence, subjectOf } from '../../components/review/Evidence';
 import { Banner, Button, Inline, QueryState, Screen } from '../../components/ui';
 import { useToast } from '../../context/feedback';
-import { useOpen } from '../../hooks/navigation';
-import { useReview } from '../../hooks/reviews';
+import { useOpen } from '../../hooks/screen/navigation';
+import { useReview } from '../../hooks/staff/reviews';
 
 function whyClosed({ open, own }) {
   if (!open) return 'This is not waiting for a decision. Its history says what happened.';

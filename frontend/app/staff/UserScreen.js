@@ -16,8 +16,8 @@ import {
   Text,
 } from '../../components/ui';
 import { useUser } from '../../context/session';
-import { useAccount } from '../../hooks/admin';
-import { refresh } from '../../hooks/api';
+import { useAccount } from '../../hooks/staff/admin';
+import { refresh } from '../../hooks/server/api';
 import { space } from '../../theme';
 import { accountName, accountStateOf } from '../../utils/accounts';
 

@@ -3,8 +3,8 @@ import { ListControls } from '../../components/account/ListControls';
 import { UserCard } from '../../components/admin/UserCard';
 import { Screen } from '../../components/ui';
 import { PagedList } from '../../components/ui/PagedList';
-import { useUserSearch } from '../../hooks/admin';
-import { useRefreshOnFocus } from '../../hooks/navigation';
+import { useUserSearch } from '../../hooks/staff/admin';
+import { useRefreshOnFocus } from '../../hooks/screen/navigation';
 
 const NO_MATCH = {
   icon: 'account-search-outline',

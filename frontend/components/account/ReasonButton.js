@@ -1,6 +1,6 @@
 import { reasonSchema } from '@ride/common/schemas/fields.js';
 import { useState } from 'react';
-import { useApiForm } from '../../hooks/forms';
+import { useApiForm } from '../../hooks/forms/forms';
 import { Button, Dialog, FormError, ReasonField } from '../ui';
 
 /**

@@ -2,7 +2,7 @@ import { STAFF_ROLES } from '@ride/common/accounts.js';
 import { MIN_REASON_LENGTH } from '@ride/common/limits.js';
 import { roleSchema } from '@ride/common/schemas/staff.js';
 import { useToast } from '../../context/feedback';
-import { useAccountStep } from '../../hooks/admin';
+import { useAccountStep } from '../../hooks/staff/admin';
 import { ROLE_LABELS, accountName } from '../../utils/accounts';
 import { ReasonButton } from '../account/ReasonButton';
 import { Bound, Segments } from '../ui';

@@ -1,5 +1,5 @@
 import { MAX_STARS, RATING_TAGS } from '@ride/common/rating.js';
-import { useRatingComments } from '../../hooks/admin';
+import { useRatingComments } from '../../hooks/staff/admin';
 import { formatDay } from '../../utils/dates';
 import { Button, Card, Icon, Inline, QueryState, Section, StatTile, Tag, Text } from '../ui';
 

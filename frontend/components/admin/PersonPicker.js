@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useUserSearch } from '../../hooks/admin';
+import { useUserSearch } from '../../hooks/staff/admin';
 import { accountDetail, accountName } from '../../utils/accounts';
 import { ChoiceRow, QueryState, SearchInput, Sheet, Text } from '../ui';
 

@@ -1,8 +1,8 @@
 import { CODE_DIGITS } from '@ride/common/limits.js';
 import { useState } from 'react';
 import { useSession } from '../../context/session';
-import { useRequestCode } from '../../hooks/account';
-import { deviceCountry } from '../../services/deviceCountry';
+import { useRequestCode } from '../../hooks/account/account';
+import { deviceCountry } from '../../services/locale/deviceCountry';
 import { ContactInput } from '../account/ContactInput';
 import { Banner, Button, Screen } from '../ui';
 import { DemoPersonas } from './DemoPersonas';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useUser } from '../../context/session';
-import { useWallet } from '../../hooks/documents';
-import { useOpen } from '../../hooks/navigation';
+import { useWallet } from '../../hooks/wallet/documents';
+import { useOpen } from '../../hooks/screen/navigation';
 import { DOCUMENT_STATES } from '../../utils/documents';
 import { IDENTITY_STATES } from '../../utils/identity';
 import { Row } from '../ui';

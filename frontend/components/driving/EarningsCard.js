@@ -1,7 +1,7 @@
 import { RATING_TAGS, tagsFor, MAX_STARS } from '@ride/common/rating.js';
 import { countOf } from '@ride/common/text.js';
-import { useDriverSummary } from '../../hooks/driving';
-import { useRegion } from '../../hooks/region';
+import { useDriverSummary } from '../../hooks/rides/driving';
+import { useRegion } from '../../hooks/account/region';
 import { spellEarnings } from '../../utils/rides';
 import { Card, Inline, QueryState, StatTile, Tag } from '../ui';
 

@@ -1,9 +1,9 @@
 import { isActive } from '@ride/common/accounts.js';
 import { useState } from 'react';
 import { useUser } from '../../context/session';
-import { useDrivenVehicle, useDriverSummary, useSetOnline } from '../../hooks/driving';
-import { useOpen } from '../../hooks/navigation';
-import { canOpenLocationSettings, openLocationSettings } from '../../services/location';
+import { useDrivenVehicle, useDriverSummary, useSetOnline } from '../../hooks/rides/driving';
+import { useOpen } from '../../hooks/screen/navigation';
+import { canOpenLocationSettings, openLocationSettings } from '../../services/location/location';
 import { space } from '../../theme';
 import { spellEarnings } from '../../utils/rides';
 import { Banner, Button, Card, Inline, Stack, StatTile, Text } from '../ui';

@@ -1,6 +1,6 @@
 import { travelMinutes } from '@ride/common/geo.js';
 import { StyleSheet } from 'react-native';
-import { useRegion } from '../../hooks/region';
+import { useRegion } from '../../hooks/account/region';
 import { radius, space, tones } from '../../theme';
 import { fareOf, spellMinutes } from '../../utils/rides';
 import { RouteDots } from '../places/RouteDots';

@@ -1,8 +1,8 @@
 import { countOf } from '@ride/common/text.js';
 import { useConfirm } from '../../context/feedback';
 import { useUser } from '../../context/session';
-import { useOpen } from '../../hooks/navigation';
-import { useRemoveVehicle, useVehicles } from '../../hooks/vehicles';
+import { useOpen } from '../../hooks/screen/navigation';
+import { useRemoveVehicle, useVehicles } from '../../hooks/wallet/vehicles';
 import { describeCar } from '../../utils/rides';
 import { Button, EmptyState, IconButton, QueryState, Row, RowGroup, Screen } from '../ui';
 

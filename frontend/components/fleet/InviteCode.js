@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useToast } from '../../context/feedback';
-import { shareText } from '../../services/handoff';
-import { linkTo } from '../../services/links';
+import { shareText } from '../../services/otherApps/handoff';
+import { linkTo } from '../../services/otherApps/links';
 import { colors, space } from '../../theme';
 import { formatContact } from '../../utils/contact';
 import { formatMoment } from '../../utils/dates';

@@ -1,5 +1,5 @@
 import { useConfirm, useToast } from '../../context/feedback';
-import { useRevokeInvite } from '../../hooks/fleets';
+import { useRevokeInvite } from '../../hooks/fleets/fleets';
 import { formatContact } from '../../utils/contact';
 import { hasLapsed } from '../../utils/fleets';
 import { Banner, Button, Sheet } from '../ui';

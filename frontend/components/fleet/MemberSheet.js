@@ -1,7 +1,7 @@
 import { DOCUMENT_LABELS } from '@ride/common/documents.js';
 import { StyleSheet } from 'react-native';
 import { useToast } from '../../context/feedback';
-import { useCompliance, useMemberStep } from '../../hooks/fleets';
+import { useCompliance, useMemberStep } from '../../hooks/fleets/fleets';
 import { space } from '../../theme';
 import { formatContact } from '../../utils/contact';
 import { formatDay } from '../../utils/dates';

@@ -1,5 +1,5 @@
 import { useConfirm, useToast } from '../../context/feedback';
-import { useLeaveFleet } from '../../hooks/fleets';
+import { useLeaveFleet } from '../../hooks/fleets/fleets';
 import { formatDay } from '../../utils/dates';
 import { COMPLIANCE_LOOKS, describeCause } from '../../utils/fleets';
 import { Banner, Button, Card, Row } from '../ui';

@@ -1,8 +1,8 @@
 import { canSubmitIdentity, isVerified } from '@ride/common/accounts.js';
 import { StyleSheet, View } from 'react-native';
 import { useUser } from '../../context/session';
-import { useOwnFleets } from '../../hooks/fleets';
-import { useOpen, useRefreshOnFocus } from '../../hooks/navigation';
+import { useOwnFleets } from '../../hooks/fleets/fleets';
+import { useOpen, useRefreshOnFocus } from '../../hooks/screen/navigation';
 import { colors, column, space } from '../../theme';
 import { EmptyState, QueryState, Screen, Select } from '../ui';
 

@@ -1,9 +1,9 @@
 import { greatCircleKm } from '@ride/common/geo.js';
 import { noteSchema } from '@ride/common/schemas/rides.js';
 import { useState } from 'react';
-import { useApiForm } from '../../hooks/forms';
-import { useBook, useBookingChoices } from '../../hooks/offers';
-import { useRegion } from '../../hooks/region';
+import { useApiForm } from '../../hooks/forms/forms';
+import { useBook, useBookingChoices } from '../../hooks/rides/offers';
+import { useRegion } from '../../hooks/account/region';
 import { fareOf } from '../../utils/rides';
 import { RouteDots } from '../places/RouteDots';
 import { Sheet, SubmitBar, Text, TextField } from '../ui';

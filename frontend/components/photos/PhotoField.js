@@ -4,8 +4,8 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { array } from 'yup';
 import { useToast } from '../../context/feedback';
-import { usePhotoPicker } from '../../hooks/photos';
-import { discardPhotos } from '../../services/photoFiles';
+import { usePhotoPicker } from '../../hooks/wallet/photos';
+import { discardPhotos } from '../../services/photos/photoFiles';
 import { colors, radius, space } from '../../theme';
 import { Button, Icon, IconButton, Inline, Labelled, Loading, Text } from '../ui';
 

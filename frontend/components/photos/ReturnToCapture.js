@@ -1,4 +1,4 @@
-import { useReturnToCapture } from '../../hooks/photos';
+import { useReturnToCapture } from '../../hooks/wallet/photos';
 
 export function ReturnToCapture() {
   useReturnToCapture();

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStoredImage } from '../../hooks/photos';
+import { useStoredImage } from '../../hooks/wallet/photos';
 import { colors, radius, space } from '../../theme';
 import { Button, Icon, IconCircle, Inline, Loading, Stack, Text, Touchable } from '../ui';
 import { ZoomViewer } from './ZoomViewer';

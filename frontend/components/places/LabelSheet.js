@@ -1,6 +1,6 @@
 import { labelSchema } from '@ride/common/schemas/places.js';
-import { useApiForm } from '../../hooks/forms';
-import { completing } from '../../hooks/saving';
+import { useApiForm } from '../../hooks/forms/forms';
+import { completing } from '../../hooks/forms/saving';
 import { iconOfLabel } from '../../utils/places';
 import { Inline, Pill, Sheet, SubmitBar, Text, TextField } from '../ui';
 

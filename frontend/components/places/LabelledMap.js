@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useConfig } from '../../hooks/config';
-import { useMapLabels } from '../../hooks/places';
-import { useRegion } from '../../hooks/region';
+import { useConfig } from '../../hooks/server/config';
+import { useMapLabels } from '../../hooks/places/places';
+import { useRegion } from '../../hooks/account/region';
 import { RideMap } from '../map/RideMap';
 
 /** The map, with the place names, units and tiles that this user and server have. */

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useUser } from '../../context/session';
-import { usePlaceAt } from '../../hooks/places';
+import { usePlaceAt } from '../../hooks/places/places';
 import { overviewOf } from '../../utils/overviews';
 import { Button, Row, Text } from '../ui';
 import { MapStage } from './MapStage';

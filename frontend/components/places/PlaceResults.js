@@ -1,6 +1,6 @@
 import { greatCircleKm } from '@ride/common/geo.js';
 import { View } from 'react-native';
-import { useRegion } from '../../hooks/region';
+import { useRegion } from '../../hooks/account/region';
 import { PLACE_ICONS, splitAddress, toPlace } from '../../utils/places';
 import { EmptyState, QueryState, Row, Text } from '../ui';
 

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { useOpen } from '../../hooks/navigation';
-import { useSavedPlaces } from '../../hooks/places';
+import { useOpen } from '../../hooks/screen/navigation';
+import { useSavedPlaces } from '../../hooks/places/places';
 import { space } from '../../theme';
 import { iconOfLabel, toPlace } from '../../utils/places';
 import { Pill } from '../ui';

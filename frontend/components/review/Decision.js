@@ -1,8 +1,8 @@
 import { reasonSchema } from '@ride/common/schemas/fields.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useApiForm } from '../../hooks/forms';
-import { useDecide } from '../../hooks/reviews';
+import { useApiForm } from '../../hooks/forms/forms';
+import { useDecide } from '../../hooks/staff/reviews';
 import { Button, Inline, Pill, ReasonField, Sheet, SubmitBar } from '../ui';
 
 const LOOKS = {

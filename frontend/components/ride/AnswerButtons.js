@@ -1,5 +1,5 @@
-import { useOpen } from '../../hooks/navigation';
-import { useRideStep } from '../../hooks/rides';
+import { useOpen } from '../../hooks/screen/navigation';
+import { useRideStep } from '../../hooks/rides/rides';
 import { Button, Inline } from '../ui';
 
 /** A driver's two answers to a request. */

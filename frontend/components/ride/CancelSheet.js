@@ -2,10 +2,10 @@ import { CANCEL_REASONS, countsAgainstDriver, noShowObstacle } from '@ride/commo
 import { stepSchema } from '@ride/common/schemas/rides.js';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { useApiForm } from '../../hooks/forms';
-import { useDriverPosition, useRideStep } from '../../hooks/rides';
-import { completing } from '../../hooks/saving';
-import { useNow } from '../../hooks/time';
+import { useApiForm } from '../../hooks/forms/forms';
+import { useDriverPosition, useRideStep } from '../../hooks/rides/rides';
+import { completing } from '../../hooks/forms/saving';
+import { useNow } from '../../hooks/screen/time';
 import { Button, ChoiceRow, FormError, Inline, Sheet, SubmitButton, Text, TextField } from '../ui';
 
 function costOf(role, reason) {

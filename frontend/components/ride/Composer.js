@@ -1,7 +1,7 @@
 import { messageSchema } from '@ride/common/schemas/rides.js';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useApiForm } from '../../hooks/forms';
-import { useSendMessage } from '../../hooks/rides';
+import { useApiForm } from '../../hooks/forms/forms';
+import { useSendMessage } from '../../hooks/rides/rides';
 import { space } from '../../theme';
 import { FormError, IconButton, Pill, TextField } from '../ui';
 

@@ -1,6 +1,6 @@
 import { ANSWER_WINDOW_MS } from '@ride/common/limits.js';
 import { StyleSheet, View } from 'react-native';
-import { useNow } from '../../hooks/time';
+import { useNow } from '../../hooks/screen/time';
 import { colors, radius } from '../../theme';
 import { Inline, Text } from '../ui';
 

@@ -1,10 +1,10 @@
 import { MINUTE_MS } from '@ride/common/limits.js';
 import { StyleSheet, View } from 'react-native';
-import { useOpen } from '../../hooks/navigation';
-import { useRegion } from '../../hooks/region';
-import { useCurrentRide, useMessages } from '../../hooks/rides';
-import { useNow } from '../../hooks/time';
-import { useRepeatTrip } from '../../hooks/trip';
+import { useOpen } from '../../hooks/screen/navigation';
+import { useRegion } from '../../hooks/account/region';
+import { useCurrentRide, useMessages } from '../../hooks/rides/rides';
+import { useNow } from '../../hooks/screen/time';
+import { useRepeatTrip } from '../../hooks/rides/trip';
 import { colors, radius } from '../../theme';
 import { formatMoment } from '../../utils/dates';
 import {

@@ -1,7 +1,7 @@
 // The only parts of a live ride that follow the car, so a new position redraws nothing else.
 import { isMatched } from '@ride/common/rideSteps.js';
-import { useDriverPosition } from '../../hooks/rides';
-import { useNow } from '../../hooks/time';
+import { useDriverPosition } from '../../hooks/rides/rides';
+import { useNow } from '../../hooks/screen/time';
 import { describePositionAge, describeProgress } from '../../utils/progress';
 import { Car } from '../map/Marks';
 import { Chip, Inline, Stack, Text } from '../ui';

@@ -6,17 +6,17 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { RideScreen } from '../../app/shared/RideScreen';
 import { UserProvider } from '../../context/session';
-import { refresh } from '../../hooks/api';
-import { queryClient } from '../../services/queryClient';
-import { socket } from '../../services/socket';
+import { refresh } from '../../hooks/server/api';
+import { queryClient } from '../../services/server/queryClient';
+import { socket } from '../../services/server/socket';
 import { FeedbackProvider } from '../shell/Feedback';
 import { RideWatcher } from './RideWatcher';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
-jest.mock('../../services/tracking', () => ({ startTracking() {}, stopTracking() {} }));
-jest.mock('../../services/socket', () => ({ socket: new (require('node:events'))() }));
-jest.mock('../../hooks/navigation', () => ({ useOpen: () => () => {} }));
+jest.mock('../../services/location/tracking', () => ({ startTracking() {}, stopTracking() {} }));
+jest.mock('../../services/server/socket', () => ({ socket: new (require('node:events'))() }));
+jest.mock('../../hooks/screen/navigation', () => ({ useOpen: () => () => {} }));
 jest.mock('@react-navigation/native', () => ({
   useNavigation: () => ({ getState() {}, navigate() {} }),
 }));

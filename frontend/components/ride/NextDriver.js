@@ -1,8 +1,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useBook, useBookingChoices, useOffers } from '../../hooks/offers';
-import { useRideHistory } from '../../hooks/rides';
-import { useRepeatTrip } from '../../hooks/trip';
-import { serverNow } from '../../services/clock';
+import { useBook, useBookingChoices, useOffers } from '../../hooks/rides/offers';
+import { useRideHistory } from '../../hooks/rides/rides';
+import { useRepeatTrip } from '../../hooks/rides/trip';
+import { serverNow } from '../../services/server/clock';
 import { sortOffers } from '../../utils/offers';
 import { endedJustNow, fareOf, wasLetDown } from '../../utils/rides';
 import { OfferCard } from '../offers/OfferCard';

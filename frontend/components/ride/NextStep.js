@@ -1,9 +1,9 @@
 import { greatCircleKm } from '@ride/common/geo.js';
 import { useState } from 'react';
 import { useConfirm } from '../../context/feedback';
-import { useOpen } from '../../hooks/navigation';
-import { useRegion } from '../../hooks/region';
-import { driverPositionNow, useRideStep } from '../../hooks/rides';
+import { useOpen } from '../../hooks/screen/navigation';
+import { useRegion } from '../../hooks/account/region';
+import { driverPositionNow, useRideStep } from '../../hooks/rides/rides';
 import { nextStopOf } from '../../utils/progress';
 import { Button } from '../ui';
 import { AnswerButtons } from './AnswerButtons';

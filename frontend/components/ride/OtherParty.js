@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useOpen } from '../../hooks/navigation';
+import { useOpen } from '../../hooks/screen/navigation';
 import { colors, radius, space } from '../../theme';
 import { describeCar } from '../../utils/rides';
 import { DriverFigures, DriverName } from '../offers/DriverBadges';

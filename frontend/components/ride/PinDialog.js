@@ -1,9 +1,9 @@
 import { PIN_DIGITS } from '@ride/common/limits.js';
 import { stepSchema } from '@ride/common/schemas/rides.js';
 import { StyleSheet } from 'react-native';
-import { useApiForm } from '../../hooks/forms';
-import { useRideStep } from '../../hooks/rides';
-import { completing } from '../../hooks/saving';
+import { useApiForm } from '../../hooks/forms/forms';
+import { useRideStep } from '../../hooks/rides/rides';
+import { completing } from '../../hooks/forms/saving';
 import { Dialog, FormError, TextField } from '../ui';
 
 export function PinDialog({ ride, onClose }) {

@@ -1,8 +1,8 @@
 import { RATING_TAGS } from '@ride/common/rating.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { useStored } from '../../hooks/stored';
-import { serverNow } from '../../services/clock';
+import { useStored } from '../../hooks/screen/stored';
+import { serverNow } from '../../services/server/clock';
 import { endedJustNow } from '../../utils/rides';
 import { Button, Card, Inline, Tag, Text } from '../ui';
 import { RatingSheet } from './RatingSheet';

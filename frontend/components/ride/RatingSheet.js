@@ -3,8 +3,8 @@ import { flag } from '@ride/common/schemas/fields.js';
 import { ratingSchema } from '@ride/common/schemas/rides.js';
 import { useWatch } from 'react-hook-form';
 import { useToast } from '../../context/feedback';
-import { useApiForm } from '../../hooks/forms';
-import { useRateRide } from '../../hooks/marks';
+import { useApiForm } from '../../hooks/forms/forms';
+import { useRateRide } from '../../hooks/rides/marks';
 import { space } from '../../theme';
 import { fareOf } from '../../utils/rides';
 import {

@@ -1,4 +1,4 @@
-import { useOpen } from '../../hooks/navigation';
+import { useOpen } from '../../hooks/screen/navigation';
 import { space } from '../../theme';
 import { formatMoment } from '../../utils/dates';
 import { fareOf, otherPartyOf, statusChipOf } from '../../utils/rides';

@@ -3,13 +3,13 @@ import { DRIVER_MODES } from '@ride/common/accounts.js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useUser } from '../../context/session';
-import { refresh, setCached } from '../../hooks/api';
-import { useMyOffer } from '../../hooks/driving';
-import { useDemoLocation } from '../../hooks/here';
-import { isWaitingRequest, showRide, useCurrentRide, useLiveRides } from '../../hooks/rides';
-import { useSocketEvent } from '../../hooks/socket';
-import { buzzForRequest, buzzForStep } from '../../services/haptics';
-import { startTracking, stopTracking } from '../../services/tracking';
+import { refresh, setCached } from '../../hooks/server/api';
+import { useMyOffer } from '../../hooks/rides/driving';
+import { useDemoLocation } from '../../hooks/places/here';
+import { isWaitingRequest, showRide, useCurrentRide, useLiveRides } from '../../hooks/rides/rides';
+import { useSocketEvent } from '../../hooks/server/socket';
+import { buzzForRequest, buzzForStep } from '../../services/alerts/haptics';
+import { startTracking, stopTracking } from '../../services/location/tracking';
 import { lastEventOf } from '../../utils/rides';
 
 /** Brings the passenger back to a ride that has ended, to rate it or to find another driver. */

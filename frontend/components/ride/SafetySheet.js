@@ -1,8 +1,8 @@
 import { regionOfCurrency } from '@ride/common/countries.js';
 import { useToast } from '../../context/feedback';
-import { useDriverPosition } from '../../hooks/rides';
-import { serverNow } from '../../services/clock';
-import { dial, shareText } from '../../services/handoff';
+import { useDriverPosition } from '../../hooks/rides/rides';
+import { serverNow } from '../../services/server/clock';
+import { dial, shareText } from '../../services/otherApps/handoff';
 import { describeTrip } from '../../utils/progress';
 import { Button, Card, Sheet, Text } from '../ui';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useUnreadCount } from '../../hooks/notifications';
+import { useUnreadCount } from '../../hooks/account/notifications';
 import { colors, radius, space } from '../../theme';
 import { IconButton, Text } from '../ui';
 

@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext, useMemo, useState } from 'react';
 import { FeedbackContext } from '../../context/feedback';
-import { newId } from '../../services/ids';
+import { newId } from '../../services/server/ids';
 import { Dialog } from '../ui';
 import { Toast } from './Toast';
 

@@ -2,11 +2,11 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent } from 'react';
 import { useOnline } from '../../context/connectivity';
 import { useToast } from '../../context/feedback';
-import { useTimeZoneSync } from '../../hooks/account';
-import { refresh } from '../../hooks/api';
-import { useOpenNotification } from '../../hooks/notifications';
-import { useSocketConnection, useSocketEvent } from '../../hooks/socket';
-import { onPushTapped, registerForPush } from '../../services/push';
+import { useTimeZoneSync } from '../../hooks/account/account';
+import { refresh } from '../../hooks/server/api';
+import { useOpenNotification } from '../../hooks/account/notifications';
+import { useSocketConnection, useSocketEvent } from '../../hooks/server/socket';
+import { onPushTapped, registerForPush } from '../../services/alerts/push';
 
 // The screens on which each kind of news is plain to see already.
 const SHOWN_ON = { ride_update: ['Ride'], ride_message: ['Ride', 'Messages'] };

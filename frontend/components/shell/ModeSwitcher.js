@@ -3,7 +3,7 @@ import { MODES, canSubmitIdentity } from '@ride/common/accounts.js';
 import { useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useMode } from '../../context/mode';
-import { useAddMode } from '../../hooks/account';
+import { useAddMode } from '../../hooks/account/account';
 import { colors, radius, size, space } from '../../theme';
 import { MODE_DETAILS } from '../../utils/modes';
 import { ChoiceRow, Icon, Row, Section, Sheet, Text, Touchable } from '../ui';

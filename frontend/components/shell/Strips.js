@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { useOnline } from '../../context/connectivity';
 import { useUser } from '../../context/session';
-import { useConfig } from '../../hooks/config';
-import { useOutage } from '../../hooks/outage';
+import { useConfig } from '../../hooks/server/config';
+import { useOutage } from '../../hooks/server/outage';
 import { space, tones } from '../../theme';
 import { Icon, Inline, Text } from '../ui';
 

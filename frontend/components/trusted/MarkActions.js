@@ -1,5 +1,5 @@
 import { useConfirm } from '../../context/feedback';
-import { useSetMark } from '../../hooks/marks';
+import { useSetMark } from '../../hooks/rides/marks';
 import { Row, RowGroup } from '../ui';
 import { SwitchRow } from '../ui/SwitchRow';
 

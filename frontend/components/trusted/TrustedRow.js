@@ -1,6 +1,6 @@
 import { countOf } from '@ride/common/text.js';
-import { useOpen } from '../../hooks/navigation';
-import { useRegion } from '../../hooks/region';
+import { useOpen } from '../../hooks/screen/navigation';
+import { useRegion } from '../../hooks/account/region';
 import { tones } from '../../theme';
 import { Avatar, Button, Icon, Inline, Row, Text } from '../ui';
 

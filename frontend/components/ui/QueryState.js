@@ -1,4 +1,4 @@
-import { recheckConnection } from '../../services/network';
+import { recheckConnection } from '../../services/server/network';
 import { EmptyState, Loading } from './EmptyState';
 
 const isRefusal = (error) => [403, 404].includes(error?.status);

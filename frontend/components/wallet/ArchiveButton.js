@@ -3,7 +3,7 @@ import { DOCUMENT_LABELS, canReplace } from '@ride/common/documents.js';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useToast } from '../../context/feedback';
-import { useArchiveDocument } from '../../hooks/documents';
+import { useArchiveDocument } from '../../hooks/wallet/documents';
 import { isOnlyCover } from '../../utils/documents';
 import { Banner, Button, ChoiceRow, Dialog } from '../ui';
 

@@ -1,6 +1,6 @@
 import path from 'node:path';
-import { isInMemory } from '../../config/database.js';
-import { outage } from '../../utils/errors.js';
+import { isInMemory } from '../../database/open.js';
+import { outage } from '../../errors.js';
 import { bucketStore } from './bucket.js';
 import { folderStore } from './folder.js';
 

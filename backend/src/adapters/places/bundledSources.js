@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { COUNTRY_NAMES } from '#common/countries.js';
 import { greatCircleKm } from '#common/geo.js';
-import { placeEntry } from '../../utils/placeEntry.js';
-import { spellContext } from '../../utils/placeWords.js';
+import { placeEntry } from './placeEntry.js';
+import { spellContext } from './placeWords.js';
 import { OTHER_COUNTRY_NAMES, OTHER_TOWN_NAMES } from './otherNames.js';
 
 const require = createRequire(import.meta.url);

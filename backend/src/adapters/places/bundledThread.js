@@ -1,7 +1,7 @@
 // Reads the bundled data sets and hands back a compact index, so the server's thread stays free.
 import { parentPort } from 'node:worker_threads';
 import KDBush from 'kdbush';
-import { spellingsIn } from '../../utils/placeWords.js';
+import { spellingsIn } from './placeWords.js';
 import { readAirports, readStations, readTowns, readZipCodes } from './bundledSources.js';
 import { surroundingsFinder } from './surroundings.js';
 

@@ -19,8 +19,8 @@ const CODE = [
   './bundledThread.js',
   './otherNames.js',
   './surroundings.js',
-  '../../utils/placeEntry.js',
-  '../../utils/placeWords.js',
+  './placeEntry.js',
+  './placeWords.js',
   '#common/countries.js',
   '#common/text.js',
 ];

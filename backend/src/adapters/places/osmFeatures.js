@@ -1,4 +1,4 @@
-import { firstNotBelow } from '../../utils/sorted.js';
+import { firstNotBelow } from './sorted.js';
 import { readBlocks } from './osmFile.js';
 
 const OUTLINE_SAMPLES = 4;

@@ -1,7 +1,7 @@
 import { open } from 'node:fs/promises';
 import { pipeline } from 'node:stream';
 import { OSMTransform } from 'osm-pbf-parser-node';
-import { StartupError } from '../../utils/errors.js';
+import { StartupError } from '../../errors.js';
 
 const CHUNK_BYTES = 256 * 1024;
 const OPEN_FAILURES = {

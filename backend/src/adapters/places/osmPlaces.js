@@ -1,6 +1,6 @@
 import { foldText } from '#common/text.js';
-import { placeEntry } from '../../utils/placeEntry.js';
-import { spellContext, spellOut } from '../../utils/placeWords.js';
+import { placeEntry } from './placeEntry.js';
+import { spellContext, spellOut } from './placeWords.js';
 
 const STREET_WEIGHTS = {
   trunk: 3,

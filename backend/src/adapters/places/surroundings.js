@@ -1,6 +1,6 @@
 import { around } from 'geokdbush';
 import { greatCircleKm } from '#common/geo.js';
-import { spellingsIn } from '../../utils/placeWords.js';
+import { spellingsIn } from './placeWords.js';
 
 const TOWNS_CONSIDERED = 150;
 const CONSIDERED_KM = 30;

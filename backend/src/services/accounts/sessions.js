@@ -2,9 +2,9 @@ import jwt from 'jsonwebtoken';
 import { sql } from 'kysely';
 import { later } from '#common/calendar.js';
 import { SESSION_LIFETIME_MS } from '#common/limits.js';
-import { batched } from '../../utils/batching.js';
-import { prepared } from '../../utils/prepared.js';
-import { insertRow } from '../../utils/rows.js';
+import { batched } from '../../database/batching.js';
+import { prepared } from '../../database/prepared.js';
+import { insertRow } from '../../database/rows.js';
 
 const MAX_CHECKED_TOKENS = 50_000;
 

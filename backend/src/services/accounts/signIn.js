@@ -3,12 +3,12 @@ import { isActive } from '#common/accounts.js';
 import { later } from '#common/calendar.js';
 import { CODE_DIGITS, CODE_LIFETIME_MS, CODE_TRIES, MINUTE_MS } from '#common/limits.js';
 import { presentUser } from '../../presenters/users.js';
-import { problem } from '../../utils/errors.js';
-import { randomDigits } from '../../utils/random.js';
-import { insertRow } from '../../utils/rows.js';
+import { problem } from '../../errors.js';
+import { randomDigits } from '../../adapters/random.js';
+import { insertRow } from '../../database/rows.js';
 import { deliverCode } from '../codes.js';
-import { openTrustRecord } from '../drivers/trust.js';
-import { applyProfileChanges } from './profile.js';
+import { openTrustRecord } from '../trust/records.js';
+import { applyProfileChanges } from '../profile/profile.js';
 import { openSession } from './sessions.js';
 import { auditUser, hasAdminBesides, lockAdmins, searchTextOf, updateUser } from './users.js';
 

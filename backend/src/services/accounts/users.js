@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { isActive, isAdmin, isVerified } from '#common/accounts.js';
 import { foldText } from '#common/text.js';
-import { notFound, problem } from '../../utils/errors.js';
-import { exists, updateRow } from '../../utils/rows.js';
+import { notFound, problem } from '../../errors.js';
+import { exists, updateRow } from '../../database/rows.js';
 import { writeAudit } from '../audit.js';
 
 export function requireActive(user) {

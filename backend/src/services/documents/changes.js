@@ -1,8 +1,8 @@
 import { canReplace, maskNumber, periodOf, statusAt } from '#common/documents.js';
 import { MAX_DOCUMENT_IMAGES } from '#common/limits.js';
 import { countOf } from '#common/text.js';
-import { invalidField, notYours, problem } from '../../utils/errors.js';
-import { getRow, insertRow } from '../../utils/rows.js';
+import { invalidField, notYours, problem } from '../../errors.js';
+import { getRow, insertRow } from '../../database/rows.js';
 import { lockActiveCaller } from '../accounts/users.js';
 import { writeAudit } from '../audit.js';
 import { refreshStanding } from '../drivers/standing.js';

@@ -1,6 +1,6 @@
 import { isRenewed } from '#common/cover.js';
 import { DOCUMENT_LABELS, EXPIRABLE_STATUSES, moveToZone, statusAt } from '#common/documents.js';
-import { pick, updateRow } from '../../utils/rows.js';
+import { pick, updateRow } from '../../database/rows.js';
 import { lockUser } from '../accounts/users.js';
 import { refreshStanding } from '../drivers/standing.js';
 import { notify } from '../notifications.js';

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { presentDocumentEvent } from '../../presenters/documents.js';
-import { prepared } from '../../utils/prepared.js';
-import { insertRow, updateRow } from '../../utils/rows.js';
+import { prepared } from '../../database/prepared.js';
+import { insertRow, updateRow } from '../../database/rows.js';
 
 const selectWallet = prepared(
   (db, { ownerId }) => sql`

@@ -2,9 +2,9 @@ import { isStaff } from '#common/accounts.js';
 import { coverAt, isRenewed, lastInRun } from '#common/cover.js';
 import { REQUIRED_TYPES } from '#common/documents.js';
 import { presentCover, presentDocument } from '../../presenters/documents.js';
-import { notYours } from '../../utils/errors.js';
-import { ceilingOf, pageOf } from '../../utils/paging.js';
-import { findRow, getRow } from '../../utils/rows.js';
+import { notYours } from '../../errors.js';
+import { ceilingOf, pageOf } from '../../database/paging.js';
+import { findRow, getRow } from '../../database/rows.js';
 import { documentEventsOf, documentsOf } from './records.js';
 
 const presentInWallet = (document, wallet, now, zone) => ({

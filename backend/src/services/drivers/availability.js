@@ -5,7 +5,7 @@ import { notify } from '../notifications.js';
 import { liveRides, liveRidesOf } from '../rides/records.js';
 import { cancelUnstarted, declineWaiting } from '../rides/transitions.js';
 import { transactEach } from '../unit.js';
-import { forgetIdlePosition } from './position.js';
+import { forgetIdlePosition } from '../offers/position.js';
 
 const OFFLINE_NOTICES = {
   cover_lapsed: 'Your licence or insurance is no longer current.',

@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import { coverAt } from '#common/cover.js';
 import { REQUIRED_TYPES } from '#common/documents.js';
 import { presentDriver, presentVehicleLook } from '../../presenters/drivers.js';
-import { notFound } from '../../utils/errors.js';
-import { findRow } from '../../utils/rows.js';
+import { notFound } from '../../errors.js';
+import { findRow } from '../../database/rows.js';
 import { documentsOf } from '../documents/records.js';
 import { driverColumns } from '../rides/records.js';
 

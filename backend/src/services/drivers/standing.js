@@ -1,12 +1,12 @@
 import { complianceOf, nextTurningPoint } from '#common/compliance.js';
 import { coverAt, lapsedTypes } from '#common/cover.js';
-import { updateRow } from '../../utils/rows.js';
+import { updateRow } from '../../database/rows.js';
 import { lockUser } from '../accounts/users.js';
 import { documentsOf } from '../documents/records.js';
-import { isMember } from '../fleets/records.js';
+import { isMember } from '../memberships/records.js';
 import { transactEach } from '../unit.js';
 import { stopDriving } from './availability.js';
-import { updateTrustRecord } from './trust.js';
+import { updateTrustRecord } from '../trust/records.js';
 
 async function refreshCompliance({ db, now }, driver, documents) {
   const memberships = await db

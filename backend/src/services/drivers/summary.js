@@ -1,7 +1,7 @@
 import { startOfPeriod } from '#common/calendar.js';
 import { averageRating } from '#common/trustScore.js';
-import { countRows, pick } from '../../utils/rows.js';
-import { readTrustRecord } from './trust.js';
+import { countRows, pick } from '../../database/rows.js';
+import { readTrustRecord } from '../trust/records.js';
 
 async function totalsFor({ db, user, now }, period) {
   const byCurrency = await db

@@ -1,8 +1,8 @@
 import { presentVehicle } from '../../presenters/drivers.js';
-import { notFound, notYours, problem } from '../../utils/errors.js';
-import { readPage } from '../../utils/paging.js';
-import { exists, insertRow, updateRow } from '../../utils/rows.js';
-import { findMembership, getOwnFleet } from '../fleets/records.js';
+import { notFound, notYours, problem } from '../../errors.js';
+import { readPage } from '../../database/paging.js';
+import { exists, insertRow, updateRow } from '../../database/rows.js';
+import { findMembership, getOwnFleet } from '../memberships/records.js';
 import { liveRides } from '../rides/records.js';
 
 /** Held until the commit, so that nobody retires a vehicle while a driver goes online in it. */

@@ -1,7 +1,7 @@
 import { presentFleet } from '../../presenters/fleets.js';
-import { readPage } from '../../utils/paging.js';
-import { insertRow } from '../../utils/rows.js';
-import { enableMode } from '../accounts/profile.js';
+import { readPage } from '../../database/paging.js';
+import { insertRow } from '../../database/rows.js';
+import { enableMode } from '../profile/profile.js';
 import { lockActiveCaller, requireVerified } from '../accounts/users.js';
 
 export const listFleets = async ({ db, user }, page) =>

@@ -1,16 +1,16 @@
 import { DRIVER_MODES } from '#common/accounts.js';
 import { DAY_MS, INVITE_LIFETIME_MS } from '#common/limits.js';
 import { inviteExpiry, presentMember, presentMembership } from '../../presenters/fleets.js';
-import { notFound, problem } from '../../utils/errors.js';
-import { randomText } from '../../utils/random.js';
-import { exists, findRow, insertRow, updateRow } from '../../utils/rows.js';
-import { enableMode } from '../accounts/profile.js';
+import { notFound, problem } from '../../errors.js';
+import { randomText } from '../../adapters/random.js';
+import { exists, findRow, insertRow, updateRow } from '../../database/rows.js';
+import { enableMode } from '../profile/profile.js';
 import { lockActiveCaller, requireVerified } from '../accounts/users.js';
 import { deliverCode } from '../codes.js';
 import { refreshStanding } from '../drivers/standing.js';
 import { notify } from '../notifications.js';
 import { membershipsOf } from './members.js';
-import { auditMember, findMembership, getOwnFleet, isMember } from './records.js';
+import { auditMember, findMembership, getOwnFleet, isMember } from '../memberships/records.js';
 
 // No 0, O, 1, I or L, which are mistaken for one another.
 const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';

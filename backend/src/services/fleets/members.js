@@ -1,12 +1,12 @@
 import { presentMember, presentMembership } from '../../presenters/fleets.js';
-import { notFound, problem } from '../../utils/errors.js';
-import { readPage } from '../../utils/paging.js';
-import { findRow, updateRow } from '../../utils/rows.js';
+import { notFound, problem } from '../../errors.js';
+import { readPage } from '../../database/paging.js';
+import { findRow, updateRow } from '../../database/rows.js';
 import { lockUser } from '../accounts/users.js';
 import { takeBackFleetVehicles } from '../drivers/availability.js';
 import { refreshStanding } from '../drivers/standing.js';
 import { notify } from '../notifications.js';
-import { auditMember, findMembership, getOwnFleet, isMember } from './records.js';
+import { auditMember, findMembership, getOwnFleet, isMember } from '../memberships/records.js';
 
 export const membershipsOf = ({ db }, driverId) =>
   db

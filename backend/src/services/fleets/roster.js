@@ -4,10 +4,10 @@ import { COMPLIANCE_STATES, expiringDocuments } from '#common/compliance.js';
 import { DAY_MS, EXPIRING_DAYS } from '#common/limits.js';
 import { presentDocumentDates } from '../../presenters/documents.js';
 import { presentMember } from '../../presenters/fleets.js';
-import { readPage } from '../../utils/paging.js';
-import { findRows, isAnyOf } from '../../utils/rows.js';
+import { readPage } from '../../database/paging.js';
+import { findRows, isAnyOf } from '../../database/rows.js';
 import { matchesWords } from '../accounts/users.js';
-import { getOwnFleet, isMember } from './records.js';
+import { getOwnFleet, isMember } from '../memberships/records.js';
 
 const SEARCHED_TEXT = sql`coalesce((select search_text from users where id = driver_id), contact)`;
 

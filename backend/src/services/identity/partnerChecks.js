@@ -1,6 +1,6 @@
 import { dateIn } from '#common/calendar.js';
-import { unlessClaimed } from '../../config/database.js';
-import { findRow, updateRow } from '../../utils/rows.js';
+import { unlessClaimed } from '../../database/open.js';
+import { findRow, updateRow } from '../../database/rows.js';
 import { lockUser } from '../accounts/users.js';
 import { transact } from '../unit.js';
 import { openSubmission, recordVerification } from './submissions.js';

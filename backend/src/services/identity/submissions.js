@@ -1,8 +1,8 @@
 import { canSubmitIdentity, isVerified } from '#common/accounts.js';
 import { presentVerificationEvent } from '../../presenters/documents.js';
-import { problem } from '../../utils/errors.js';
-import { insertRow, pick, updateRow } from '../../utils/rows.js';
-import { applyProfileChanges } from '../accounts/profile.js';
+import { problem } from '../../errors.js';
+import { insertRow, pick, updateRow } from '../../database/rows.js';
+import { applyProfileChanges } from '../profile/profile.js';
 import { lockActiveCaller, updateUser } from '../accounts/users.js';
 import { keepImage } from '../files.js';
 

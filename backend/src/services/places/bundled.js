@@ -2,8 +2,8 @@ import { once } from 'node:events';
 import { around } from 'geokdbush';
 import { KM_PER_DEGREE } from '#common/geo.js';
 import { bundledIndex } from '../../adapters/places/bundled.js';
-import { isJustAStart } from '../../utils/placeWords.js';
-import { firstNotBelow } from '../../utils/sorted.js';
+import { isJustAStart } from '../../adapters/places/placeWords.js';
+import { firstNotBelow } from '../../adapters/places/sorted.js';
 import { famePoints, nearnessPoints, WORD_POINTS } from './ranking.js';
 
 const SHORTLIST = 24;

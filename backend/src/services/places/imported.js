@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { EARTH_RADIUS_KM } from '#common/geo.js';
-import { prepared } from '../../utils/prepared.js';
+import { prepared } from '../../database/prepared.js';
 import { NOTABLE_WEIGHT, queriesFor } from './terms.js';
 
 const NEAREST_WITHIN_KM = 1;

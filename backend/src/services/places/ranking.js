@@ -1,5 +1,5 @@
 import { greatCircleKm } from '#common/geo.js';
-import { isJustAStart } from '../../utils/placeWords.js';
+import { isJustAStart } from '../../adapters/places/placeWords.js';
 
 /** Points for a typed word, by where it is found. A query scores the mean over its words. */
 export const WORD_POINTS = { name: 12, nameStart: 7, context: 10, contextStart: 6 };

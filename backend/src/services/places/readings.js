@@ -1,4 +1,4 @@
-import { typedWords } from '../../utils/placeWords.js';
+import { typedWords } from '../../adapters/places/placeWords.js';
 
 const MAX_WORDS = 16;
 const TRUSTED_LETTERS = 5;

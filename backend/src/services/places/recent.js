@@ -1,4 +1,4 @@
-import { Page } from '../../utils/paging.js';
+import { Page } from '../../database/paging.js';
 
 const RIDES_CONSIDERED = 30;
 const MAX_DESTINATIONS = 5;

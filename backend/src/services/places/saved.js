@@ -1,7 +1,7 @@
 import { MAX_SAVED_PLACES } from '#common/limits.js';
-import { notYours, problem } from '../../utils/errors.js';
-import { readPage } from '../../utils/paging.js';
-import { countRows, getRow, insertRow, pick, updateRow } from '../../utils/rows.js';
+import { notYours, problem } from '../../errors.js';
+import { readPage } from '../../database/paging.js';
+import { countRows, getRow, insertRow, pick, updateRow } from '../../database/rows.js';
 import { lockActiveCaller } from '../accounts/users.js';
 
 export const presentSavedPlace = (place) => ({

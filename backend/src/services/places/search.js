@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { greatCircleKm } from '#common/geo.js';
-import { Page } from '../../utils/paging.js';
-import { spellContext, spellOut } from '../../utils/placeWords.js';
-import { prepared } from '../../utils/prepared.js';
+import { Page } from '../../database/paging.js';
+import { spellContext, spellOut } from '../../adapters/places/placeWords.js';
+import { prepared } from '../../database/prepared.js';
 import { matchBundled, nearestBundled, notableBundled } from './bundled.js';
 import { matchImported, nearestImported, notableImported } from './imported.js';
 import { keepNamesakeInView, rank, takeDistinct } from './ranking.js';

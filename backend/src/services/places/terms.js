@@ -1,4 +1,4 @@
-import { isTelling, spellingsIn } from '../../utils/placeWords.js';
+import { isTelling, spellingsIn } from '../../adapters/places/placeWords.js';
 
 /*
  * What the index of imported places holds. A term is a letter and a text: `n` and the start of a

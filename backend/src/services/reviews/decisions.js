@@ -1,7 +1,7 @@
 import { shortenLegalName } from '#common/accounts.js';
 import { DOCUMENT_LABELS, statusAt } from '#common/documents.js';
-import { problem } from '../../utils/errors.js';
-import { findRow } from '../../utils/rows.js';
+import { problem } from '../../errors.js';
+import { findRow } from '../../database/rows.js';
 import { lockUser } from '../accounts/users.js';
 import { writeAudit } from '../audit.js';
 import { changeStatus } from '../documents/records.js';

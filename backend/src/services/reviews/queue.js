@@ -1,8 +1,8 @@
 import { presentDocument } from '../../presenters/documents.js';
 import { presentVehicle } from '../../presenters/drivers.js';
-import { notFound } from '../../utils/errors.js';
-import { readPage } from '../../utils/paging.js';
-import { findRow, pick } from '../../utils/rows.js';
+import { notFound } from '../../errors.js';
+import { readPage } from '../../database/paging.js';
+import { findRow, pick } from '../../database/rows.js';
 import { documentEventsOf } from '../documents/records.js';
 import { latestSubmission, openSubmission, verificationEventsOf } from '../identity/submissions.js';
 

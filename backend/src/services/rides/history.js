@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { LIVE_STATUSES } from '#common/rideSteps.js';
 import { presentRide } from '../../presenters/rides.js';
-import { ceilingOf, pageOf } from '../../utils/paging.js';
-import { prepared } from '../../utils/prepared.js';
+import { ceilingOf, pageOf } from '../../database/paging.js';
+import { prepared } from '../../database/prepared.js';
 import { liveRidesOf, readRide, requireParticipant, rideDetails } from './records.js';
 
 const STATUS_GROUPS = { completed: ['completed'], not_completed: ['cancelled', 'declined'] };

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { isMatched } from '#common/rideSteps.js';
 import { MESSAGE_FIELDS, presentMessage } from '../../presenters/rides.js';
-import { problem } from '../../utils/errors.js';
-import { pageOf } from '../../utils/paging.js';
-import { prepared } from '../../utils/prepared.js';
-import { pick } from '../../utils/rows.js';
+import { problem } from '../../errors.js';
+import { pageOf } from '../../database/paging.js';
+import { prepared } from '../../database/prepared.js';
+import { pick } from '../../database/rows.js';
 import { notify } from '../notifications.js';
 import { sidesOf, tellBoth } from './notices.js';
 import { lockRide, requireParticipant } from './records.js';

@@ -1,6 +1,6 @@
-import { problem } from '../../utils/errors.js';
-import { updateRow } from '../../utils/rows.js';
-import { updateTrustRecord } from '../drivers/trust.js';
+import { problem } from '../../errors.js';
+import { updateRow } from '../../database/rows.js';
+import { updateTrustRecord } from '../trust/records.js';
 import { showRide } from './history.js';
 import { lockRide } from './records.js';
 

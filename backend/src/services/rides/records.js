@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import { LIVE_STATUSES } from '#common/rideSteps.js';
 import { roleIn } from '../../presenters/rides.js';
-import { notFound, notYours } from '../../utils/errors.js';
-import { prepared } from '../../utils/prepared.js';
-import { exists } from '../../utils/rows.js';
-import { TALLIES } from '../drivers/trust.js';
+import { notFound, notYours } from '../../errors.js';
+import { prepared } from '../../database/prepared.js';
+import { exists } from '../../database/rows.js';
+import { TALLIES } from '../trust/records.js';
 
 /** Only live rides have a deadline, so its index stays small however long the history. */
 export const liveRides = ({ db }) => db.selectFrom('rides').where('deadlineAt', 'is not', null);

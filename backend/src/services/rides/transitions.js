@@ -7,10 +7,10 @@ import {
   isLive,
   RIDE_STEPS,
 } from '#common/rideSteps.js';
-import { prepared } from '../../utils/prepared.js';
-import { pick } from '../../utils/rows.js';
-import { forgetIdlePosition } from '../drivers/position.js';
-import { addToTally } from '../drivers/trust.js';
+import { prepared } from '../../database/prepared.js';
+import { pick } from '../../database/rows.js';
+import { forgetIdlePosition } from '../offers/position.js';
+import { addToTally } from '../trust/records.js';
 import { announce } from './notices.js';
 import { liveRidesOf, readForStep } from './records.js';
 

@@ -1,0 +1,77 @@
+import { presentUser } from '../../presenters/users.js';
+import { problem } from '../../errors.js';
+import { pick } from '../../database/rows.js';
+import { withdrawFromRides } from '../drivers/availability.js';
+import { refreshStanding } from '../drivers/standing.js';
+import { notify } from '../notifications.js';
+import {
+  auditUser,
+  lockAdmins,
+  lockUser,
+  refuseIfLastAdmin,
+  updateUser,
+} from '../accounts/users.js';
+
+const ROLE_NOTICES = {
+  none: 'You no longer have a staff role',
+  reviewer: 'You are now a reviewer',
+  admin: 'You are now an admin',
+};
+
+/** Moves one `field` of an account to a new value, with its audit entry and its notice. */
+async function changeAccount(unit, id, { action, field, changes, reason, unchanged, title }) {
+  await lockAdmins(unit);
+  const user = await lockUser(unit, id);
+  if (user.status === 'deletion_requested') throw problem('account_closing');
+  if (user[field] === changes[field]) throw problem('no_change', { message: unchanged });
+  await refuseIfLastAdmin(unit, user);
+
+  const changed = await updateUser(unit, user, changes);
+  await auditUser(unit, user, {
+    action,
+    reason,
+    before: pick(user, [field]),
+    after: pick(changed, [field]),
+  });
+  notify(unit, id, { kind: 'account', title, body: reason });
+  return changed;
+}
+
+export const changeRole = async (unit, { id, staffRole, reason }) =>
+  presentUser(
+    await changeAccount(unit, id, {
+      action: 'role_change',
+      field: 'staffRole',
+      changes: { staffRole },
+      reason,
+      unchanged: 'This person already has that role.',
+      title: ROLE_NOTICES[staffRole],
+    }),
+  );
+
+export async function suspendUser(unit, { id, reason }) {
+  const user = await changeAccount(unit, id, {
+    action: 'suspend',
+    field: 'status',
+    changes: { status: 'suspended', suspensionReason: reason },
+    reason,
+    unchanged: 'This account is already suspended.',
+    title: 'Your account is suspended',
+  });
+  await withdrawFromRides(unit, id);
+  await refreshStanding(unit, user);
+  return presentUser(user);
+}
+
+export async function reinstateUser(unit, { id, reason }) {
+  const user = await changeAccount(unit, id, {
+    action: 'reinstate',
+    field: 'status',
+    changes: { status: 'active', suspensionReason: null },
+    reason,
+    unchanged: 'This account is not suspended.',
+    title: 'Your account is active again',
+  });
+  await refreshStanding(unit, user);
+  return presentUser(user);
+}

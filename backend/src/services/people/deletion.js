@@ -1,0 +1,46 @@
+import { presentUser } from '../../presenters/users.js';
+import { readPage } from '../../database/paging.js';
+import { findRows, insertRow } from '../../database/rows.js';
+import { withdrawFromRides } from '../drivers/availability.js';
+import { leaveEveryFleet } from '../fleets/members.js';
+import { presenterFor } from './directory.js';
+import {
+  auditUser,
+  lockAdmins,
+  lockUser,
+  refuseIfLastAdmin,
+  updateUser,
+} from '../accounts/users.js';
+
+export async function requestDeletion(unit) {
+  await lockAdmins(unit);
+  const user = await lockUser(unit, unit.user.id);
+  if (user.status === 'deletion_requested') return presentUser(user);
+  await refuseIfLastAdmin(unit, user);
+
+  const status = 'deletion_requested';
+  const closing = await updateUser(unit, user, { status, deletionRequestedAt: unit.now });
+  await insertRow(unit.db, 'deletionRequests', { userId: user.id });
+  await auditUser(unit, user, {
+    action: 'deletion_request',
+    before: { status: user.status },
+    after: { status },
+  });
+  await withdrawFromRides(unit, user.id);
+  await leaveEveryFleet(unit, closing);
+  await unit.db.deleteFrom('reviewItems').where('ownerId', '=', user.id).execute();
+  return presentUser(closing);
+}
+
+/** Oldest first, which is soonest due. */
+export async function listDeletionRequests({ db, user }, page) {
+  const requests = await readPage(db.selectFrom('deletionRequests').selectAll(), page, {
+    order: 'asc',
+  });
+  const users = await findRows(
+    db,
+    'users',
+    requests.data.map(({ userId }) => userId),
+  );
+  return requests.map(({ userId }) => presenterFor(user)(users.get(userId)));
+}

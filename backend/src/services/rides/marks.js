@@ -1,0 +1,71 @@
+import { presentDriver } from '../../presenters/drivers.js';
+import { problem } from '../../errors.js';
+import { readPage } from '../../database/paging.js';
+import { exists, pick } from '../../database/rows.js';
+import { approachOf, bookableOffers } from '../offers/search.js';
+import { getVisibleDriver, visibleDrivers } from '../drivers/profile.js';
+
+const readMarked = (unit, mark, page) =>
+  readPage(
+    visibleDrivers(unit)
+      .select(['driverMarks.seq', 'driverMarks.createdAt'])
+      .where('mark', '=', mark),
+    page,
+    { by: 'driverMarks.seq' },
+  );
+
+const presentMarked = (row) => ({
+  ...pick(row, ['driverId', 'ridesTogether', 'createdAt']),
+  driver: presentDriver(row),
+});
+
+export const listBlockedDrivers = async (unit, page) =>
+  (await readMarked(unit, 'blocked', page)).map(presentMarked);
+
+/** With a pickup, each row also has the driver's `offer` if they can be booked from there now. */
+export async function listTrustedDrivers(unit, { pickup, ...page }) {
+  const trusted = await readMarked(unit, 'trusted', page);
+  const driverIds = trusted.data.map(({ driverId }) => driverId);
+  const offers = pickup ? await bookableOffers(unit, driverIds, pickup) : [];
+  return trusted.map((row) => {
+    const offer = offers.find(({ driverId }) => driverId === row.driverId);
+    return {
+      ...presentMarked(row),
+      offer: offer ? { id: offer.id, ...approachOf(offer, pickup) } : null,
+    };
+  });
+}
+
+async function markDriver({ db, user, now }, driverId, mark) {
+  await db
+    .insertInto('driverMarks')
+    .values({ passengerId: user.id, driverId, mark, createdAt: now })
+    .onConflict((conflict) => conflict.columns(['passengerId', 'driverId']).doUpdateSet({ mark }))
+    .execute();
+}
+
+export async function trustDriver(unit, { driverId }) {
+  const together = unit.db
+    .selectFrom('rides')
+    .where((eb) => eb.and({ passengerId: unit.user.id, driverId }))
+    .where('completedAt', 'is not', null);
+  if (!(await exists(together))) throw problem('no_ride_together');
+  await getVisibleDriver(unit, driverId);
+  await markDriver(unit, driverId, 'trusted');
+}
+
+export async function blockDriver(unit, { driverId }) {
+  if (driverId === unit.user.id)
+    throw problem('invalid_input', { message: 'You cannot block yourself.' });
+  await getVisibleDriver(unit, driverId);
+  await markDriver(unit, driverId, 'blocked');
+}
+
+export const unmarkDriver =
+  (mark) =>
+  async ({ db, user }, { driverId }) => {
+    await db
+      .deleteFrom('driverMarks')
+      .where((eb) => eb.and({ passengerId: user.id, driverId, mark }))
+      .execute();
+  };

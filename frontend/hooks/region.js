@@ -1,9 +1,0 @@
-import { regionOf } from '@ride/common/countries.js';
-import { useUser } from '../context/session';
-import { spellDistance } from '../utils/rides';
-
-/** The user's currency and units, and `distance(km)` in those units. */
-export function useRegion() {
-  const region = regionOf(useUser().countryCode);
-  return { ...region, distance: (km) => spellDistance(km, region.units) };
-}

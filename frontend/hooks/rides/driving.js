@@ -1,0 +1,47 @@
+import { api, ApiError } from '../../services/server/api';
+import { locate } from '../../services/location/location';
+import { setCached, useApiQuery, useWrite } from '../server/api';
+import { useVehicles } from '../wallet/vehicles';
+
+export const useMyOffer = (options) => useApiQuery('/me/offer', { keep: true, ...options });
+
+export const useDriverSummary = () => useApiQuery('/me/driver-summary', { keep: true });
+
+export const useTrustScore = () => useApiQuery('/me/trust-score', { keep: true });
+
+/** The vehicle on the driver's offer, or else the first that they can use. */
+export function useDrivenVehicle() {
+  const vehicleId = useMyOffer().data?.vehicleId;
+  const vehicles = useVehicles().data ?? [];
+  return vehicles.find(({ id }) => id === vehicleId) ?? vehicles[0];
+}
+
+const saveOffer = (changes) => api.put('/me/offer', changes);
+
+const offerWrite = {
+  onSuccess: (offer) => setCached('/me/offer', offer),
+  refreshes: ['/me/offer'],
+};
+
+/** For the vehicle or fares. Pass `online` as it stands. */
+export const useChangeOffer = () => useWrite(saveOffer, offerWrite);
+
+const LOCATION_PROBLEMS = {
+  denied:
+    'Location access is off, so you are still offline. Allow it, so that passengers can find you.',
+  silent:
+    'Your location could not be found, so you are still offline. Check that it is switched on.',
+};
+
+async function goOnline({ eligible, vehicleId }) {
+  // Someone who cannot go online is told why, without first being asked for their location.
+  const { point, problem } = eligible ? await locate() : {};
+  if (problem) throw new ApiError({ code: 'no_location', message: LOCATION_PROBLEMS[problem] });
+  return saveOffer({ online: true, vehicleId, location: point });
+}
+
+export const useSetOnline = () =>
+  useWrite(
+    ({ online, ...offer }) => (online ? goOnline(offer) : saveOffer({ online })),
+    offerWrite,
+  );

@@ -1,0 +1,49 @@
+import { mockPhone } from '../../test/phone';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { onPushTapped, registerForPush } from './push';
+
+test('the device’s own token is registered, with a channel on Android', async () => {
+  expect(await registerForPush()).toBe(true);
+  const [{ route, data }] = mockPhone.requests;
+  expect([route, JSON.parse(data)]).toEqual([
+    'POST /devices',
+    { token: 'device-token', platform: Platform.OS },
+  ]);
+  expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(
+    Platform.OS === 'android' ? 1 : 0,
+  );
+});
+
+test('the app carries on when permission is refused or there is no token to give', async () => {
+  Notifications.requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  expect(await registerForPush()).toBe(false);
+  Notifications.getDevicePushTokenAsync.mockRejectedValueOnce(new Error('Not in Expo Go'));
+  expect(await registerForPush()).toBe(false);
+  expect(mockPhone.requests).toEqual([]);
+});
+
+test('the push that opened the app is delivered once, then later taps', () => {
+  const response = (data) => ({
+    notification: {
+      request: {
+        content: { data: null },
+        trigger: Platform.OS === 'ios' ? { payload: data } : { remoteMessage: { data } },
+      },
+    },
+  });
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(
+    response({ kind: 'ride_update', rideId: 'r1' }),
+  );
+  const tapped = jest.fn();
+  onPushTapped(tapped);
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+  Notifications.addNotificationResponseReceivedListener.mock.calls[0][0](
+    response({ kind: 'identity_decision' }),
+  );
+
+  expect(tapped.mock.calls.flat()).toEqual([
+    { kind: 'ride_update', data: { rideId: 'r1' } },
+    { kind: 'identity_decision', data: {} },
+  ]);
+});

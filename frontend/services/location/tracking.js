@@ -1,0 +1,60 @@
+// Imported at the app's entry: the system can run the task below with no screen mounted.
+import { isRunningInExpoGo } from 'expo';
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+import { colors } from '../../theme';
+import { pointOf, pretendedPoint } from './location';
+import { createReporter, REPORT_EVERY_MS } from './trackingReports';
+
+const TASK = 'driver-position';
+const STALE_AFTER_MS = 30_000;
+
+// Started from the foreground with these options, updates carry on in the background under the
+// "while using the app" permission, so drivers are never asked for "always".
+const TASK_OPTIONS = {
+  accuracy: Location.Accuracy.High,
+  timeInterval: REPORT_EVERY_MS,
+  distanceInterval: 0,
+  activityType: Location.ActivityType.AutomotiveNavigation,
+  pausesUpdatesAutomatically: false,
+  showsBackgroundLocationIndicator: true,
+  foregroundService: {
+    notificationTitle: 'Sharing your position',
+    notificationBody: 'This stops when you are offline and have no ride.',
+    notificationColor: colors.ink,
+    killServiceOnDestroy: true,
+  },
+};
+
+let taskRunning;
+let taskChanges = Promise.resolve();
+
+async function applyTaskState(wanted) {
+  if (wanted === taskRunning || isRunningInExpoGo()) return;
+  if (wanted) await Location.startLocationUpdatesAsync(TASK, TASK_OPTIONS);
+  else if (await Location.hasStartedLocationUpdatesAsync(TASK)) {
+    await Location.stopLocationUpdatesAsync(TASK);
+  }
+  taskRunning = wanted;
+}
+
+const reporter = createReporter((active) => {
+  // When the system refuses, foreground reports carry on and the next beat tries again.
+  taskChanges = taskChanges.then(() => applyTaskState(active && !pretendedPoint())).catch(() => {});
+  return taskChanges;
+});
+
+TaskManager.defineTask(TASK, async ({ data }) => {
+  const fix = data?.locations?.at(-1);
+  if (!fix || Date.now() - fix.timestamp > STALE_AFTER_MS) return;
+  await reporter.report(pretendedPoint() ?? pointOf(fix));
+});
+
+export async function startTracking() {
+  const isNew = reporter.start();
+  // An "allow once" from an earlier launch has lapsed by now.
+  if (isNew && !pretendedPoint()) Location.requestForegroundPermissionsAsync().catch(() => {});
+  await taskChanges;
+}
+
+export const stopTracking = reporter.stop;

@@ -1,0 +1,10 @@
+import { io } from 'socket.io-client';
+import { serverAddress } from './address';
+import { readToken } from '../storage/token';
+
+/** The app's one socket. It only listens: every change goes through HTTP. */
+export const socket = io(serverAddress, {
+  autoConnect: false,
+  transports: ['websocket'],
+  auth: async (send) => send({ token: await readToken() }),
+});
