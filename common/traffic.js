@@ -1,0 +1,31 @@
+// What the app sends unasked. The benchmark's city follows the same rules.
+import { greatCircleKm } from './geo.js';
+import { SECOND_MS } from './limits.js';
+
+/** How often a working driver's phone takes a fix. */
+export const FIX_EVERY_MS = 5 * SECOND_MS;
+export const SEARCH_AGAIN_MS = 4 * SECOND_MS;
+export const QUEUE_POLL_MS = 15 * SECOND_MS;
+
+const RECHECK_MS = 15 * SECOND_MS;
+// A timer and the system both bring fixes, and neither is punctual.
+const MIN_REPORT_GAP_MS = FIX_EVERY_MS - SECOND_MS;
+// One report can be lost before the offer goes silent.
+const PARKED_REPORT_MS = 45 * SECOND_MS;
+// Offers show a position no more exactly than this.
+const NOTICEABLE_MOVE_KM = 0.1;
+
+/**
+ * Whether a fix, `{lat, lng, at}` with `at` in milliseconds, is worth sending. `lastSent` is the
+ * last one that the server took, if any.
+ */
+export function isWorthReporting(fix, { lastSent, onRide }) {
+  if (!lastSent) return true;
+  // The device's clock can be set back.
+  const gapMs = Math.abs(fix.at - lastSent.at);
+  const isNews = onRide || greatCircleKm(fix, lastSent) >= NOTICEABLE_MOVE_KM;
+  return gapMs >= (isNews ? MIN_REPORT_GAP_MS : PARKED_REPORT_MS);
+}
+
+/** How often to ask for what the socket would tell: never, while it is connected. */
+export const recheckInterval = (socketConnected) => !socketConnected && RECHECK_MS;
