@@ -8,7 +8,7 @@ import {
 } from './limits.js';
 
 /** Driver and passenger are matched: they can write to each other and the car is shown. */
-const MATCHED_STATUSES = ['accepted', 'arrived', 'in_progress'];
+export const MATCHED_STATUSES = ['accepted', 'arrived', 'in_progress'];
 export const LIVE_STATUSES = ['requested', ...MATCHED_STATUSES];
 
 const AWAITING_PICKUP = ['accepted', 'arrived'];
