@@ -1,0 +1,41 @@
+import { sql } from 'kysely';
+import { foldText } from '#common/text.js';
+
+const ACCOUNTS_PER_HASH = 5;
+
+/** Marks an item with each of `values`, which are stored only as keyed hashes. */
+export async function remember({ db, vault }, { id, ownerId }, subject, values) {
+  if (values.length === 0) return;
+  const hashes = values.map((value) => vault.hash(`${subject} ${value}`));
+  await db
+    .insertInto('itemHashes')
+    .values(hashes.map((hash) => ({ itemId: id, ownerId, subject, hash })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export const rememberNumber = (unit, document, number) =>
+  remember(unit, document, 'number', [`${document.type} ${foldText(number).replaceAll(' ', '')}`]);
+
+/** A name counts as the same with its words in another order, or divided another way. */
+export function rememberIdentity(unit, item, { legalName, dateOfBirth }) {
+  const words = foldText(legalName).split(' ');
+  const forms = [words, words.toSorted()].map((form) => `${dateOfBirth} ${form.join('')}`);
+  return remember(unit, item, 'identity', forms);
+}
+
+/** For each of the items, the other accounts that share a hash with it, and its `subject`. */
+export async function findDuplicates({ db }, itemIds) {
+  const { rows } = await sql`
+    select distinct on (mine.item_id, other.owner_id, mine.subject)
+      mine.item_id, mine.subject, other.item_id as review_id, other.owner_id,
+      (select display_name from users where id = other.owner_id),
+      (select status from users where id = other.owner_id)
+    from item_hashes mine, lateral (
+      select distinct on (owner_id) owner_id, item_id from item_hashes
+      where hash = mine.hash and owner_id <> mine.owner_id
+      order by owner_id limit ${ACCOUNTS_PER_HASH}) other
+    where mine.item_id = any(${itemIds}::uuid[])
+    order by mine.item_id, other.owner_id, mine.subject`.execute(db);
+  return rows;
+}
