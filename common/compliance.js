@@ -1,6 +1,6 @@
-import { shiftDate, startOfDate } from './calendar.js';
+import { shiftDate, spellDate, startOfDate } from './calendar.js';
 import { coverAt, lastInRun, seriesOf } from './cover.js';
-import { statusAt } from './documents.js';
+import { DOCUMENT_LABELS, statusAt } from './documents.js';
 import { EXPIRING_DAYS } from './limits.js';
 
 export const COMPLIANCE_STATES = ['compliant', 'expiring', 'non_compliant', 'suspended'];
@@ -56,4 +56,27 @@ export function nextTurningPoint(documents, now, zone) {
     .flatMap((document) => [document.startsAt, expiringFrom(document, zone), document.endsAt])
     .filter((instant) => instant > now);
   return ahead.length ? new Date(Math.min(...ahead)) : null;
+}
+
+const SUSPENSIONS = {
+  suspended_by_fleet: 'Suspended from this fleet',
+  suspended_by_admin: 'Account suspended by an admin',
+};
+
+const DOCUMENT_PROBLEMS = {
+  missing: 'missing',
+  needs_photos: 'needs photos',
+  pending: 'waiting for review',
+  not_started: 'not started yet',
+  rejected: 'rejected',
+  expired: 'expired',
+};
+
+/** Why a member has their compliance state, in a few words. */
+export function describeCause(cause) {
+  if (!cause) return 'Documents are current';
+  const { problem, type, expiryDate } = cause;
+  if (!type) return SUSPENSIONS[problem];
+  const fault = expiryDate ? `expires ${spellDate(expiryDate)}` : DOCUMENT_PROBLEMS[problem];
+  return `${DOCUMENT_LABELS[type]} ${fault}`;
 }

@@ -1,57 +1,63 @@
-import { isVerified } from './accounts.js';
-import { REQUIRED_TYPES } from './documents.js';
+import { daysBetween } from './calendar.js';
+import { endOf, isAnyCarPolicy, isPersonal } from './documents.js';
 
-const ofType = (documents, type) => documents.filter((document) => document.type === type);
+/** Whether a document, if approved and in date, counts for this driver in this vehicle. */
+export function bearsOn(document, driverId, vehicle) {
+  if (isPersonal(document) || isAnyCarPolicy(document)) return document.ownerId === driverId;
+  return (
+    Boolean(vehicle) &&
+    document.vehicleId === vehicle.id &&
+    (document.ownerId === driverId || document.ownerId === vehicle.ownerId)
+  );
+}
 
-/** The last of the approved documents that run on unbroken from `instant`, or null. */
-export function lastInRun(documents, instant) {
-  const approved = documents
-    .filter((document) => document.status === 'valid')
-    .sort((one, other) => one.startsAt - other.startsAt);
-  let last = null;
-  for (const document of approved) {
-    const reached = last?.endsAt ?? instant;
-    if (document.startsAt <= reached && document.endsAt > reached) last = document;
+// Two documents can have their midnights in different zones. If their dates are consecutive, the
+// later one starts as the earlier one ends.
+const hasHandedOver = (earlier, document, instant) =>
+  Boolean(earlier.approvedAt) &&
+  !earlier.revokedAt &&
+  endOf(earlier) <= instant &&
+  daysBetween(earlier.expiryDate, document.issueDate) <= 1;
+
+const countsAt = (document, series, instant) =>
+  document.status === 'valid' &&
+  endOf(document) > instant &&
+  (document.startsAt <= instant || series.some((one) => hasHandedOver(one, document, instant)));
+
+export const soonestFirst = (one, other) => Math.sign(endOf(one) - endOf(other)) || 0;
+
+/** Those of a series of like documents that count one after another, unbroken, from `instant`. */
+export function runFrom(series, instant) {
+  const counting = series.filter((document) => countsAt(document, series, instant));
+  const longest = counting.sort(soonestFirst).at(-1);
+  return longest ? [longest, ...runFrom(series, endOf(longest))] : [];
+}
+
+/**
+ * The policy: whether a driver is covered in a vehicle, or with `vehicle: null` by their own
+ * documents alone.
+ * - missing: the required types that do not hold
+ * - documents: those that count now, one for each type that holds
+ * - runs: for each type, that document and the renewals that follow it with no gap
+ * - limit: the document whose end ends the cover, or null when there is no cover
+ */
+export function coverOf({ driverId, vehicle, documents, requiredTypes, now }) {
+  const relevant = documents.filter((document) => bearsOn(document, driverId, vehicle));
+  const runs = {};
+  for (const type of requiredTypes) {
+    const series = relevant.filter((document) => document.type === type);
+    runs[type] = runFrom(series, now);
   }
-  return last;
+  const held = Object.values(runs).filter((run) => run.length);
+  const covered = held.length === requiredTypes.length;
+  return {
+    vehicle,
+    covered,
+    missing: requiredTypes.filter((type) => !runs[type].length),
+    documents: held.map(([current]) => current),
+    runs,
+    limit: covered ? held.map((run) => run.at(-1)).sort(soonestFirst)[0] : null,
+  };
 }
 
-/** Whether licence and insurance both hold at `now`, and the document whose end ends that. */
-export function coverAt(documents, now) {
-  const runs = REQUIRED_TYPES.map((type) => lastInRun(ofType(documents, type), now));
-  const missing = REQUIRED_TYPES.filter((type, index) => !runs[index]);
-  const limit = missing.length ? null : runs.sort((one, other) => one.endsAt - other.endsAt)[0];
-  return { covered: Boolean(limit), missing, limit };
-}
-
-const everCounted = ({ approvedAt, archivedAt, startsAt }, now) =>
-  Boolean(approvedAt) && startsAt <= (archivedAt ?? now);
-
-/** Required types that were covered once and are not now. */
-export const lapsedTypes = (documents, now) =>
-  coverAt(documents, now).missing.filter((type) =>
-    ofType(documents, type).some((document) => everCounted(document, now)),
-  );
-
-/** Documents that can stand in for one another: the same type, for the same vehicle. */
-export const seriesOf = (document, documents) =>
-  ofType(documents, document.type).filter((other) => other.vehicleId === document.vehicleId);
-
-/** Whether an approved renewal takes over from this document with no gap. */
-export function isRenewed(document, documents) {
-  // "Other" covers unrelated papers, so only one from the same issuer renews it.
-  const renewals = seriesOf(document, documents).filter(
-    (other) => document.type !== 'other' || other.issuer === document.issuer,
-  );
-  return Boolean(lastInRun(renewals, document.endsAt));
-}
-
-/** What going online needs, in the order that it is asked for. */
-export function onlineChecklist({ user, cover, hasVehicle }) {
-  return [
-    { item: 'identity', met: isVerified(user), message: 'Identity verification required' },
-    { item: 'licence', met: !cover.missing.includes('licence'), message: 'Licence required' },
-    { item: 'insurance', met: !cover.missing.includes('insurance'), message: 'Insurance required' },
-    { item: 'vehicle', met: hasVehicle, message: 'Vehicle required' },
-  ];
-}
+export * from './coverBefore.js';

@@ -28,3 +28,12 @@ export const documentSchema = form({
 });
 
 export const archiveSchema = form({ replacedById: id('Replacement'), confirm: flag('Confirm') });
+
+export const rideRecordsQuery = form({
+  from: calendarDate('The "from" date').required(),
+  to: calendarDate('The "to" date')
+    .required()
+    .test('in order', 'The "to" date cannot be before the "from" date.', (to, { parent }) =>
+      [parent.from, to].every(isCalendarDate) ? parent.from <= to : true,
+    ),
+});

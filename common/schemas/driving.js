@@ -1,16 +1,38 @@
 import { MAX_SEATS } from '../limits.js';
-import { amount, flag, form, id, line, point, pointFields, wholeNumber } from './fields.js';
+import {
+  amount,
+  flag,
+  form,
+  id,
+  line,
+  pageFields,
+  point,
+  pointFields,
+  reason,
+  rule,
+  wholeNumber,
+} from './fields.js';
+
+const plate = () =>
+  rule(line('Plate', 16), 'A plate needs a letter or digit.', (text) => /[\p{L}\p{N}]/u.test(text))
+    .transform((text) => text?.toUpperCase?.() ?? text)
+    .required();
 
 export const vehicleSchema = form({
   make: line('Make', 40).required(),
   model: line('Model', 40).required(),
   colour: line('Colour', 30).required(),
-  plate: line('Plate', 16)
-    .transform((plate) => plate?.toUpperCase?.() ?? plate)
-    .required(),
+  plate: plate(),
   seats: wholeNumber('Passenger seats', 1, MAX_SEATS).required(),
   fleetId: id('Fleet'),
 });
+
+export const vehiclesQuery = form({ ...pageFields, fleetId: id('Fleet') });
+export const coverQuery = form({ vehicleId: id('Vehicle') });
+export const plateQuery = form({ ...pageFields, q: plate() });
+
+/** With `driverId`, a repeat never catches the driver of the next shift. */
+export const setOfflineSchema = form({ reason: reason(), driverId: id('Driver') });
 
 const baseFare = () => amount('Base fare', { max: 1000 });
 const MAX_RATE = 100;
