@@ -1654,8 +1654,9 @@ components:
     Config:
       type: object
       additionalProperties: false
-      required: [mapTilesUrl, demo]
+      required: [mapTilesUrl, supportContact, demo]
       properties:
+        supportContact: { type: [string, 'null'], description: An e-mail address or E.164 number. }
         mapTilesUrl: { type: [string, 'null'] }
         demo:
           type: [object, 'null']

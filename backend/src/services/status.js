@@ -5,5 +5,6 @@ export async function checkHealth({ pool }) {
 
 export const showConfig = ({ settings }) => ({
   mapTilesUrl: settings.mapTilesUrl ?? null,
+  supportContact: settings.supportContact ?? null,
   demo: settings.demo ?? null,
 });

@@ -1,83 +1,10 @@
+import { PRIVACY_NOTICE } from '@ride/common/privacy.js';
 import { Row, RowGroup, Screen, Section } from '../../components/ui';
-
-const SECTIONS = {
-  'Our promises': [
-    {
-      icon: 'lock-outline',
-      title: 'Encrypted in transit',
-      subtitle: 'Your legal name, date of birth and photos are also encrypted where we store them.',
-    },
-    {
-      icon: 'hand-back-left-outline',
-      title: 'Never sold',
-      subtitle: 'Your data is used only to run this service.',
-    },
-    {
-      icon: 'database-outline',
-      title: 'Yours to take or delete',
-      subtitle: 'Download it, or ask for deletion, under Your data in your account.',
-    },
-  ],
-  'What is kept, and why': [
-    {
-      icon: 'account-outline',
-      title: 'Account',
-      subtitle:
-        'Your name, contact, country, time zone and push address, to sign you in and reach you. A driver whom you book sees your name. Nobody on a ride sees your contact.',
-    },
-    {
-      icon: 'card-account-details-outline',
-      title: 'Identity and documents',
-      subtitle:
-        'Your legal name, date of birth, photos and document dates, to check who drives. Only you and staff see the photos, which lose their location data. Of a document’s number we keep the last four characters.',
-    },
-    {
-      icon: 'map-marker-outline',
-      title: 'Location',
-      subtitle:
-        'Your saved places, pickups and drop-offs, to arrange rides. Of a driver’s positions we keep only the latest. Passengers nearby see it to about 100 m, and only the one on the ride sees it exactly.',
-    },
-    {
-      icon: 'car-outline',
-      title: 'Rides',
-      subtitle:
-        'Vehicles, fares, messages and ratings, for your history and a driver’s trust score. Staff can read rating comments.',
-    },
-    {
-      icon: 'account-group-outline',
-      title: 'Fleets',
-      subtitle:
-        'A fleet that you join sees your name and contact, and the type, status and dates of your documents.',
-    },
-    {
-      icon: 'history',
-      title: 'Audit trail',
-      subtitle:
-        'Decisions, suspensions and each time staff open your photos, to hold staff to account. After a deletion these stay under a bare id, with their reasons.',
-    },
-  ],
-  'Data credits': [
-    { title: 'GeoNames', subtitle: 'Towns and US ZIP codes. CC BY 4.0, geonames.org' },
-    { title: 'OurAirports', subtitle: 'Airports. Public domain, ourairports.com' },
-    {
-      title: 'David Wheatley, Trainline EU and its sources',
-      subtitle: 'UK railway stations. ODbL 1.0, github.com/davwheat/uk-railway-stations',
-    },
-    {
-      title: '© OpenStreetMap contributors',
-      subtitle: 'Streets, addresses and places. ODbL 1.0, openstreetmap.org/copyright',
-    },
-    {
-      title: 'Natural Earth',
-      subtitle: 'Coastlines. Public domain, naturalearthdata.com',
-    },
-  ],
-};
 
 export function PrivacyScreen() {
   return (
     <Screen>
-      {Object.entries(SECTIONS).map(([title, rows]) => (
+      {Object.entries(PRIVACY_NOTICE).map(([title, rows]) => (
         <Section key={title} title={title}>
           <RowGroup>
             {rows.map((row) => (

@@ -1,7 +1,7 @@
 import { Directory } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { saveJsonFile } from './jsonFile';
+import { saveFile } from './saveFile';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => {
@@ -29,8 +29,8 @@ jest.mock('expo-file-system', () => {
 });
 
 const { disk } = jest.requireMock('expo-file-system');
-const JSON_TEXT = '{"name": "Łukasz Żółć"}';
-const save = () => saveJsonFile('my-data.json', JSON_TEXT);
+const BYTES = new TextEncoder().encode('{"name": "Łukasz Żółć"}');
+const save = () => saveFile(BYTES, { name: 'my-data.json', mimeType: 'application/json' });
 
 beforeEach(() => disk.clear());
 
@@ -39,7 +39,7 @@ if (Platform.OS === 'ios') {
     let shared;
     shareAsync.mockImplementation(async (uri) => (shared = [uri, disk.get(uri)]));
     await save();
-    expect(shared).toEqual(['cache/my-data.json', JSON_TEXT]);
+    expect(shared).toEqual(['cache/my-data.json', BYTES]);
     expect(disk.size).toBe(0);
   });
 
@@ -55,7 +55,7 @@ if (Platform.OS === 'ios') {
     Directory.pickDirectoryAsync.mockResolvedValue({ createFile });
     expect(await save()).toBe(true);
     expect(createFile).toHaveBeenCalledWith('my-data.json', 'application/json');
-    expect(write).toHaveBeenCalledWith(JSON_TEXT);
+    expect(write).toHaveBeenCalledWith(BYTES);
     expect(disk.size).toBe(0);
   });
 
