@@ -32,7 +32,7 @@ export async function openParts(settings, overrides = {}) {
     fileStore: createFileStore(settings, vault),
     codeSender: createCodeSender(settings),
     pushSender: createQueuedPushSender(database, clock),
-    pushGateway: createPushGateway(settings),
+    pushGateway: createPushGateway(settings, clock),
     partner: createImagePartner(),
     ...overrides,
   };

@@ -9,3 +9,9 @@ export const PUSH_TOPICS = {
 
 export const wantsPush = (mutedTopics, kind) =>
   !mutedTopics.some((topic) => PUSH_TOPICS[topic].kinds.includes(kind));
+
+/** Android's notification channels. A request's sound is a file that is built into the app. */
+export const PUSH_CHANNELS = {
+  general: { id: 'default', name: 'Rides and documents' },
+  request: { id: 'ride_requests', name: 'Ride requests', sound: 'ride_request.wav' },
+};

@@ -2,22 +2,33 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { CODE_TRIES, CODES_PER_CONTACT } from '#common/limits.js';
+import { PRIVACY_NOTICE } from '#common/privacy.js';
 import { createCodeSender } from '../src/adapters/codeSender.js';
 import { postJson } from '../src/adapters/postJson.js';
-import { asLogged, SMTP_LOGIN, startMailServer, startSmsGateway } from './support/senders.js';
-import { assertHas, fieldOf, refused, useService } from './support/suite.js';
+import {
+  asLogged,
+  SMTP_LOGIN,
+  startMailServer,
+  startPushRelay,
+  startSmsGateway,
+} from './support/senders.js';
+import { assertHas, fieldOf, meet, refused, useService } from './support/suite.js';
 
 const mail = await startMailServer();
 const sms = await startSmsGateway();
+const relay = await startPushRelay();
 const login = Object.values(SMTP_LOGIN).map(encodeURIComponent).join(':');
 const smtpUrl = `smtp://${login}@${mail.host}?tls.rejectUnauthorized=false`;
 
 const { service, people, takeErrors } = await useService({
-  overrides: { codeSender: undefined },
+  overrides: { codeSender: undefined, pushSender: undefined },
   env: {
     SMTP_URL: smtpUrl,
     MAIL_FROM: 'Sample Rides <rides@example.com>',
     SMS_URL: `http://rides:p%40ss@${sms.host}/sms?account=7`,
+    PUSH_GATEWAY_URL: `http://${relay.host}/api/push`,
+    IOS_BUNDLE_ID: 'com.example.rides',
+    SUPPORT_CONTACT: " Help&O'Neill@Example.com ",
     PUBLIC_URL: 'https://rides.example.com',
   },
 });
@@ -50,6 +61,45 @@ test('a code goes by SMTP, after STARTTLS and a login', async () => {
 test('a code goes through the SMS gateway, signed with the login in its address', async () => {
   const { contact } = await people.signIn(newNumber());
   assertHas(lastTo(contact), { url: '/sms?account=7', auth: `Basic ${btoa('rides:p@ss')}` });
+});
+
+test('a ride request leaves through the push relay ringing, and lapses with its minute', async () => {
+  const { trip, driver, rider } = await meet(people);
+  const secondPhone = await people.signIn(driver.contact);
+  await driver.post('/devices', { token: 'iphone', platform: 'ios' });
+  await secondPhone.post('/devices', { token: 'pixel', platform: 'android' });
+  const ride = await people.ride(rider, driver, 'requested', trip);
+  service.clock.advance(15_000);
+  await service.runJob('pushes');
+
+  const sentTo = (token) => relay.received.find(({ tokens }) => tokens[0] === token);
+  assertHas(sentTo('iphone'), {
+    topic: 'com.example.rides',
+    push_type: 'alert',
+    priority: 'high',
+    sound: 'ride_request.wav',
+    interruption_level: 'time-sensitive',
+    expiration: Date.parse(ride.createdAt) / 1000 + 60,
+  });
+  assertHas(sentTo('pixel'), {
+    priority: 'high',
+    android: {
+      ttl: '45s',
+      notification: { channel_id: 'ride_requests', sound: 'ride_request.wav' },
+    },
+  });
+  assertHas(sentTo('pixel').data, { kind: 'ride_request', rideId: ride.id });
+});
+
+test('anyone can read the privacy notice, and how to reach support', async () => {
+  const reply = await fetch(`${service.url}/privacy`);
+  assert.equal(reply.headers.get('Content-Type'), 'text/html; charset=utf-8');
+  const page = await reply.text();
+  for (const { subtitle } of Object.values(PRIVACY_NOTICE).flat()) {
+    assert.ok(page.includes(subtitle), subtitle);
+  }
+  assert.match(page, /href="mailto:help%26o&#39;neill@example.com">help&amp;o&#39;neill@/);
+  assertHas(await people.stranger.get('/config'), { supportContact: "help&o'neill@example.com" });
 });
 
 test('in production, mail needs encryption, a trusted certificate and the right login', async () => {

@@ -40,6 +40,7 @@ jest.mock('expo-crypto', () => require('./crypto'));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   setNotificationChannelAsync: jest.fn(async () => {}),
+  setNotificationHandler: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   getDevicePushTokenAsync: jest.fn(async () => ({ data: 'device-token' })),
   unregisterForNotificationsAsync: jest.fn(async () => {}),

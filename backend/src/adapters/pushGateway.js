@@ -1,3 +1,6 @@
+import { later } from '#common/calendar.js';
+import { ANSWER_WINDOW_MS, SECOND_MS } from '#common/limits.js';
+import { PUSH_CHANNELS } from '#common/notifications.js';
 import { postJson } from './postJson.js';
 import { SendFailure } from './sendFailure.js';
 
@@ -32,8 +35,31 @@ function readFailures(body, pushes) {
   });
 }
 
+// A request rings, and Apple and Google drop it once it can no longer be answered.
+const isRequest = ({ data }) => data.kind === 'ride_request';
+const lapsesAt = ({ createdAt }) => later(createdAt, ANSWER_WINDOW_MS);
+const wholeSeconds = (ms) => Math.max(0, Math.floor(ms / SECOND_MS));
+
+function appleAlert(push) {
+  if (!isRequest(push)) return { sound: 'default' };
+  return {
+    sound: PUSH_CHANNELS.request.sound,
+    interruption_level: 'time-sensitive',
+    expiration: wholeSeconds(lapsesAt(push)),
+  };
+}
+
+function androidAlert(push, now) {
+  const { general, request } = PUSH_CHANNELS;
+  if (!isRequest(push)) return { notification: { channel_id: general.id } };
+  return {
+    notification: { channel_id: request.id, sound: request.sound },
+    ttl: `${wholeSeconds(lapsesAt(push) - now)}s`,
+  };
+}
+
 /** Hands queued pushes to the operator's own Gorush server, or is null when there is none. */
-export function createPushGateway({ pushGatewayUrl, iosBundleId }) {
+export function createPushGateway({ pushGatewayUrl, iosBundleId }, clock) {
   if (!pushGatewayUrl) return null;
   const relay = {
     name: 'The push relay',
@@ -42,18 +68,18 @@ export function createPushGateway({ pushGatewayUrl, iosBundleId }) {
     askFirst: true,
   };
 
-  // To Android, a `topic` would mean a broadcast.
-  const toNotification = ({ seq, token, platform, title, body, data }) => ({
-    notif_id: String(seq),
-    tokens: [token],
-    platform: PLATFORMS[platform],
+  const toNotification = (push) => ({
+    notif_id: String(push.seq),
+    tokens: [push.token],
+    platform: PLATFORMS[push.platform],
     priority: 'high',
-    title,
-    message: body,
-    data,
-    ...(platform === 'ios'
-      ? { topic: iosBundleId, push_type: 'alert', sound: 'default' }
-      : { android: { notification: { channel_id: 'default' } } }),
+    title: push.title,
+    message: push.body,
+    data: push.data,
+    // To Android, a `topic` would mean a broadcast.
+    ...(push.platform === 'ios'
+      ? { topic: iosBundleId, push_type: 'alert', ...appleAlert(push) }
+      : { android: androidAlert(push, clock.now()) }),
   });
 
   return {

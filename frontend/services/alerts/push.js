@@ -1,17 +1,42 @@
+import { PUSH_CHANNELS } from '@ride/common/notifications.js';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { api } from '../server/api';
+import { socket } from '../server/socket';
+
+const RINGING_BUZZ_MS = [0, 600, 300, 600, 300, 600];
+
+async function createChannels() {
+  const { general, request } = PUSH_CHANNELS;
+  const importance = Notifications.AndroidImportance.HIGH;
+  await Notifications.setNotificationChannelAsync(general.id, { name: general.name, importance });
+  await Notifications.setNotificationChannelAsync(request.id, {
+    name: request.name,
+    importance,
+    sound: request.sound,
+    vibrationPattern: RINGING_BUZZ_MS,
+  });
+}
+
+/** With the app open, the socket brings the same news, so a push shows only while that is down. */
+export const handleForegroundPushes = () =>
+  Notifications.setNotificationHandler({
+    async handleNotification() {
+      const show = !socket.connected;
+      return {
+        shouldShowBanner: show,
+        shouldShowList: show,
+        shouldPlaySound: show,
+        shouldSetBadge: false,
+      };
+    },
+  });
 
 /** Resolves to whether this phone will get pushes. The inbox works either way. */
 export async function registerForPush() {
   try {
-    if (Platform.OS === 'android') {
-      // Android asks for permission only once a channel exists.
-      await Notifications.setNotificationChannelAsync('default', {
-        name: 'Rides and documents',
-        importance: Notifications.AndroidImportance.HIGH,
-      });
-    }
+    // Android asks for permission only once a channel exists.
+    if (Platform.OS === 'android') await createChannels();
     const { granted } = await Notifications.requestPermissionsAsync();
     if (!granted) return false;
     const { data: token } = await Notifications.getDevicePushTokenAsync();

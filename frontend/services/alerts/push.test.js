@@ -1,18 +1,33 @@
 import { mockPhone } from '../../test/phone';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { onPushTapped, registerForPush } from './push';
+import { socket } from '../server/socket';
+import { handleForegroundPushes, onPushTapped, registerForPush } from './push';
 
-test('the device’s own token is registered, with a channel on Android', async () => {
+test('the device’s own token is registered, and requests ring on their own Android channel', async () => {
   expect(await registerForPush()).toBe(true);
   const [{ route, data }] = mockPhone.requests;
   expect([route, JSON.parse(data)]).toEqual([
     'POST /devices',
     { token: 'device-token', platform: Platform.OS },
   ]);
-  expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(
-    Platform.OS === 'android' ? 1 : 0,
+  const channels = Notifications.setNotificationChannelAsync.mock.calls;
+  expect(Object.fromEntries(channels.map(([id, { sound }]) => [id, sound ?? null]))).toEqual(
+    Platform.OS === 'android' ? { default: null, ride_requests: 'ride_request.wav' } : {},
   );
+});
+
+test.each([
+  [true, false],
+  [false, true],
+])('with the app open and the socket up: %s, a push shows and sounds: %s', async (up, shown) => {
+  handleForegroundPushes();
+  socket.connected = up;
+  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+  expect(await handleNotification()).toMatchObject({
+    shouldShowBanner: shown,
+    shouldPlaySound: shown,
+  });
 });
 
 test('the app carries on when permission is refused or there is no token to give', async () => {
