@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useLayoutEffect } from 'react';
 import { locate, pretendToBeAt } from '../../services/location/location';
 import { useConfig } from '../server/config';
@@ -12,16 +12,20 @@ export function useDemoLocation() {
   return point;
 }
 
-/** Where the phone is: `point`, or a `problem`, or neither while it is being found. */
+/**
+ * Where the phone is: `point` and whether it is `approximate`, or a `problem`, or neither while it
+ * is being found. `relocate` is for a tap, and may ask for permission again.
+ */
 export function useHere() {
-  const { data, refetch } = useQuery({
-    queryKey: ['here', useDemoLocation()],
-    queryFn: locate,
+  const queryClient = useQueryClient();
+  const queryKey = ['here', useDemoLocation()];
+  const { data } = useQuery({
+    queryKey,
+    queryFn: () => locate({ unprompted: true }),
     networkMode: 'always',
-    // Asking again by itself after a refusal would bring the permission prompt back.
-    staleTime: 'static',
+    staleTime: RELOCATE_MS,
     gcTime: RELOCATE_MS,
-    refetchInterval: ({ state }) => (state.data?.point ? RELOCATE_MS : false),
+    refetchInterval: RELOCATE_MS,
   });
-  return { ...data, relocate: async () => (await refetch()).data };
+  return { ...data, relocate: async () => queryClient.setQueryData(queryKey, await locate()) };
 }

@@ -2,6 +2,10 @@ import { LOCATION_TIMEOUT_MS } from '@ride/common/limits.js';
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
 
+// Approximate location is good to a kilometre at best. A precise one is well within this.
+const ROUGH_METRES = 500;
+const SILENT = { problem: 'silent' };
+
 let pretended = null;
 
 /** For the demo: `locate` and tracking use this point, and no permission, until given null. */
@@ -11,7 +15,9 @@ export function pretendToBeAt(point) {
 
 export const pretendedPoint = () => pretended;
 
-export const pointOf = ({ coords }) => ({ lat: coords.latitude, lng: coords.longitude });
+const pointOf = ({ coords }) => ({ lat: coords.latitude, lng: coords.longitude });
+const isRough = ({ coords }) => coords.accuracy > ROUGH_METRES;
+const isMissingFix = ({ lat, lng }) => lat === 0 && lng === 0;
 
 /** Settles with `fallback` if `work` fails or is still silent after `limitMs`. */
 function within(limitMs, work, fallback) {
@@ -22,22 +28,51 @@ function within(limitMs, work, fallback) {
 }
 
 // Without `maximumAge`, a browser answers with any old position that it has kept.
-const freshPoint = async (options) =>
-  pointOf(await Location.getCurrentPositionAsync({ maximumAge: 0, ...options }));
+const freshFix = (options) => Location.getCurrentPositionAsync({ maximumAge: 0, ...options });
 
-async function askAndLocate() {
-  const { status } = await Location.requestForegroundPermissionsAsync();
-  if (status !== 'granted') return { problem: 'denied' };
-  return { point: await freshPoint({ accuracy: Location.Accuracy.Balanced }) };
+let hasAsked = false;
+
+const allowsOnlyApproximate = ({ ios, android }) =>
+  ios?.accuracy === 'reduced' || android?.accuracy === 'coarse';
+
+async function findPermission({ mayAsk, precise }) {
+  const held = await Location.getForegroundPermissionsAsync();
+  const isEnough = held.status === 'granted' && !(precise && allowsOnlyApproximate(held));
+  return isEnough || !mayAsk ? held : Location.requestForegroundPermissionsAsync();
 }
 
-/** Asks for permission, then resolves `{point}` or `{problem: 'denied' | 'silent'}`. */
-export async function locate() {
-  if (pretended) return { point: pretended };
-  return within(LOCATION_TIMEOUT_MS, askAndLocate(), { problem: 'silent' });
+async function findPoint(permission, { mayAsk, precise }) {
+  if (permission.status !== 'granted') return { problem: 'denied' };
+  const fix = await freshFix({
+    accuracy: precise ? Location.Accuracy.High : Location.Accuracy.Balanced,
+    mayShowUserSettingsDialog: mayAsk,
+  });
+  if (isMissingFix(pointOf(fix))) return SILENT;
+  const approximate = allowsOnlyApproximate(permission) || isRough(fix);
+  return precise && approximate ? { problem: 'approximate' } : { point: pointOf(fix), approximate };
 }
 
-/** Where the device is now, or null. For repeated use: a phone shows no dialog. */
+/**
+ * Resolves `{point, approximate}` or `{problem: 'denied' | 'silent' | 'approximate'}`.
+ * - precise: refuses an approximate location, which is no use for a driver
+ * - unprompted: nobody tapped for this, so only the first such call may show a dialog
+ */
+export async function locate({ precise = false, unprompted = false } = {}) {
+  if (pretended) return { point: pretended, approximate: false };
+  const wanted = { precise, mayAsk: !(unprompted && hasAsked) };
+  hasAsked = true;
+  const asking = findPermission(wanted);
+  // A phone's dialog must be answered, so the time limit waits for it. A browser's can be ignored.
+  if (Platform.OS !== 'web') await Promise.allSettled([asking]);
+  const finding = asking.then((permission) => findPoint(permission, wanted));
+  return within(LOCATION_TIMEOUT_MS, finding, SILENT);
+}
+
+/** The point of a fix that is good enough to show a passenger, or null. */
+export const reportablePointOf = (fix) =>
+  isRough(fix) || isMissingFix(pointOf(fix)) ? null : pointOf(fix);
+
+/** Where a driver is now, or null. For repeated use: a phone shows no dialog. */
 export async function samplePosition(limitMs) {
   if (pretended) return pretended;
   const options = {
@@ -45,7 +80,7 @@ export async function samplePosition(limitMs) {
     mayShowUserSettingsDialog: false,
     timeout: limitMs,
   };
-  return within(limitMs, freshPoint(options), null);
+  return within(limitMs, freshFix(options).then(reportablePointOf), null);
 }
 
 /** A page cannot open the browser's settings, so a screen must say where they are instead. */
@@ -53,9 +88,9 @@ export const canOpenLocationSettings = Platform.OS !== 'web';
 
 export async function openLocationSettings() {
   if (!canOpenLocationSettings) return;
-  const { granted } = await Location.getForegroundPermissionsAsync();
-  // With permission given, what is missing is the phone's own location switch.
-  if (granted && Platform.OS === 'android') {
+  const permission = await Location.getForegroundPermissionsAsync();
+  // With full permission given, what is missing is the phone's own location switch.
+  if (permission.granted && !allowsOnlyApproximate(permission) && Platform.OS === 'android') {
     await Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
   } else {
     await Linking.openSettings();

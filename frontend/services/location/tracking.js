@@ -3,7 +3,7 @@ import { isRunningInExpoGo } from 'expo';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { colors } from '../../theme';
-import { pointOf, pretendedPoint } from './location';
+import { pretendedPoint, reportablePointOf } from './location';
 import { createReporter, REPORT_EVERY_MS } from './trackingReports';
 
 const TASK = 'driver-position';
@@ -47,7 +47,10 @@ const reporter = createReporter((active) => {
 TaskManager.defineTask(TASK, async ({ data }) => {
   const fix = data?.locations?.at(-1);
   if (!fix || Date.now() - fix.timestamp > STALE_AFTER_MS) return;
-  await reporter.report(pretendedPoint() ?? pointOf(fix));
+  const point = pretendedPoint() ?? reportablePointOf(fix);
+  // Not awaited. Android runs each fix as a job that lasts until this returns, and from Android 16
+  // that time comes out of a quota. The foreground service keeps the request going.
+  if (point) reporter.report(point);
 });
 
 export async function startTracking() {
