@@ -56,6 +56,9 @@ const privacyManifests = {
   })),
 };
 
+// App Store Connect demands a sentence for each permission that any library's code could ask for.
+const neverUsed = (what) => `This app never uses ${what}. A library inside it has that ability.`;
+
 // expo-task-manager asks for background fetch, which the app never uses.
 const withoutBackgroundFetch = (config) =>
   withInfoPlist(config, (mod) => {
@@ -80,6 +83,8 @@ module.exports = {
     // HTTPS and the encryption of stored records both come from the system.
     config: { usesNonExemptEncryption: false },
     privacyManifests,
+    // Lets a ride request through a driver's Focus mode.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
     package: setting('ANDROID_PACKAGE') ?? SAMPLE_ID,
@@ -109,12 +114,27 @@ module.exports = {
   plugins: [
     // Changes to a native file are applied from the last plugin to the first.
     withoutBackgroundFetch,
+    // An app built for iOS 27 is stopped at launch unless it uses the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-font',
     '@react-native-community/datetimepicker',
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: INK }],
     [
       'expo-notifications',
-      { icon: './assets/notification.png', color: INK, defaultChannel: 'default' },
+      {
+        icon: './assets/notification.png',
+        color: INK,
+        defaultChannel: 'default',
+        sounds: ['./assets/ride_request.wav'],
+      },
+    ],
+    [
+      'expo-audio',
+      {
+        microphonePermission: neverUsed('the microphone'),
+        recordAudioAndroid: false,
+        enableBackgroundPlayback: false,
+      },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
@@ -122,7 +142,7 @@ module.exports = {
       {
         cameraPermission: 'The camera takes photos of your documents and your selfie for review.',
         photosPermission: 'You can choose photos of your documents from your library.',
-        microphonePermission: false,
+        microphonePermission: neverUsed('the microphone'),
       },
     ],
     [
@@ -133,7 +153,7 @@ module.exports = {
         locationAlwaysAndWhenInUsePermission:
           'While you are online as a driver, passengers see where you are even when the app is in the background.',
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: neverUsed('motion and fitness data'),
         isIosBackgroundLocationEnabled: true,
         // A foreground service keeps reporting with only the while-using permission.
         isAndroidBackgroundLocationEnabled: false,

@@ -1,4 +1,7 @@
 import { spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { PUSH_CHANNELS } from '@ride/common/notifications.js';
 
 const STORE_BUILD = {
   API_URL: 'https://rides.example.com',
@@ -37,13 +40,29 @@ test('ids and build numbers come from the settings', () => {
   });
 });
 
-test('iOS asks only for what the app uses, each in our own sentence', () => {
+test('iOS starts through the scene life cycle', () => {
+  const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toEqual([
+    expect.objectContaining({ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }),
+  ]);
+});
+
+test('a ride request may be time-sensitive, and the sound that its push names is in the app', () => {
+  expect(ios.entitlements['com.apple.developer.usernotifications.time-sensitive']).toBe(true);
+  const [, { sounds }] = config.plugins.find((plugin) => plugin?.[0] === 'expo-notifications');
+  expect(sounds).toEqual([`./assets/${PUSH_CHANNELS.request.sound}`]);
+  expect(existsSync(path.join(__dirname, sounds[0]))).toBe(true);
+});
+
+test('iOS has our own sentence for each permission that its libraries can ask for', () => {
   const sentences = Object.entries(ios.infoPlist).filter(([key]) => /UsageDescription$/.test(key));
   expect(Object.fromEntries(sentences)).toEqual({
     NSCameraUsageDescription: expect.stringContaining('documents'),
     NSPhotoLibraryUsageDescription: expect.stringContaining('documents'),
     NSLocationWhenInUseUsageDescription: expect.stringContaining('pickup'),
     NSLocationAlwaysAndWhenInUseUsageDescription: expect.stringContaining('driver'),
+    NSMotionUsageDescription: expect.stringContaining('never uses'),
+    NSMicrophoneUsageDescription: expect.stringContaining('never uses'),
   });
   expect(ios.infoPlist.UIBackgroundModes).toEqual(['location']);
 });
@@ -58,6 +77,7 @@ test('Android asks only for what the app uses, with no backups and no plain HTTP
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_LOCATION',
     'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
     'READ_EXTERNAL_STORAGE',
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',

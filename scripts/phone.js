@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
-import { become, EXPO_ENV, inRoot } from './lib/processes.js';
+import { become, inRoot } from './lib/processes.js';
 import { installPackages } from './lib/setUp.js';
 
 const expoFlags = process.argv.slice(2);
@@ -14,7 +14,8 @@ const expoCli = createRequire(inRoot('frontend', 'package.json')).resolve('expo/
 // Expo shares this terminal, for its QR code and its keys.
 const expo = spawn(process.execPath, [expoCli, 'start', ...expoFlags], {
   cwd: inRoot('frontend'),
-  env: { ...process.env, ...EXPO_ENV, API_PORT: readSettings(process.env).port },
+  // Not forced offline: Expo Go on an iPhone opens only a project whose owner is signed in to Expo.
+  env: { ...process.env, EXPO_NO_TELEMETRY: '1', API_PORT: readSettings(process.env).port },
   stdio: 'inherit',
 });
 
