@@ -1,12 +1,11 @@
-import { linkPrefixes, waitingLink } from '../services/otherApps/links';
+import { linkSource } from '../services/otherApps/links';
 import { screens } from './screens';
 
 const pathsOf = (list) => Object.fromEntries(list.map(({ name, path }) => [name, path]));
 
 /** A screen's link opens its tab if the mode has one. Otherwise it opens above the tabs. */
 export const linkingFor = (tabs) => ({
-  prefixes: linkPrefixes(),
-  getInitialURL: waitingLink,
+  ...linkSource(),
   config: {
     initialRouteName: 'Tabs',
     screens: {

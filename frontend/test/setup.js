@@ -1,6 +1,13 @@
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
+jest.mock('@react-native-async-storage/async-storage', () => {
+  const disk = require('@react-native-async-storage/async-storage/jest/async-storage-mock');
+  // Android writes a row of any size, and then cannot read back one of over 2 MB.
+  async function getItem(name) {
+    const text = await disk.getItem(name);
+    if (text?.length > 2 * 1024 * 1024) throw new Error('Row too big to fit into CursorWindow');
+    return text;
+  }
+  return { ...disk, getItem };
+});
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );

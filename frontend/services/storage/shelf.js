@@ -31,17 +31,8 @@ async function loadKey() {
   return created;
 }
 
-async function openShelf() {
-  const key = await loadKey();
-  // Version 0.1 stored plain text.
-  for (const [name, stored] of await AsyncStorage.multiGet(await storedNames())) {
-    if (!stored.startsWith(SEALED)) await AsyncStorage.setItem(name, await seal(stored, key));
-  }
-  return key;
-}
-
 let openKey;
-const keyInUse = async () => (openKey ??= await openShelf());
+const keyInUse = async () => (openKey ??= await loadKey());
 
 // Encrypting takes time, so without turns an earlier write could land after a later one.
 let lastTurn = Promise.resolve();

@@ -17,12 +17,6 @@ async function openShelf() {
   if (sessionStorage.getItem(OWNER) === owner) return;
   empty(sessionStorage);
   sessionStorage.setItem(OWNER, owner);
-
-  // Version 0.1 kept everything in lasting storage.
-  for (const name of namesIn(localStorage).filter((name) => !LASTING.includes(name))) {
-    sessionStorage.setItem(name, localStorage.getItem(name));
-    localStorage.removeItem(name);
-  }
 }
 
 const using = (method) => async (name, text) => {
