@@ -30,7 +30,7 @@ info:
     (position, messages, completing).
 
     ## Repeats
-    A route that answers 201 honours `Idempotency-Key` for a day: the same request gets the first
+    Every signed-in write honours `Idempotency-Key` for a day: the same request gets the first
     result, and a different request with that key gets 409. Repeating a ride step that has just
     succeeded returns the ride unchanged.
 
@@ -128,6 +128,13 @@ paths:
     post:
       tags: [Account]
       summary: End this session, its sockets and its pushes
+      responses:
+        '200': { $ref: '#/components/responses/Done' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/sign-out-others:
+    post:
+      tags: [Account]
+      summary: End the caller's other sessions
       responses:
         '200': { $ref: '#/components/responses/Done' }
         default: { $ref: '#/components/responses/Error' }
@@ -258,7 +265,10 @@ paths:
   /me/cover:
     get:
       tags: [Wallet]
-      summary: Whether licence and insurance hold now, and until when
+      summary: Whether the required documents hold now in a vehicle, and until when
+      description: By default the vehicle is the offer's, or else the best that the caller may drive.
+      parameters:
+        - { name: vehicleId, in: query, schema: { $ref: '#/components/schemas/Id' } }
       responses:
         '200': { $ref: '#/components/responses/Cover' }
         default: { $ref: '#/components/responses/Error' }
@@ -283,13 +293,16 @@ paths:
           application/json:
             schema:
               type: object
-              required: [type, issuer, number, issueDate, expiryDate]
+              required: [type, issuer, number, issueDate]
               properties:
                 type: { $ref: '#/components/schemas/DocumentType' }
                 issuer: { type: string, maxLength: 120 }
                 number: { type: string, maxLength: 60 }
                 issueDate: { type: string, format: date }
-                expiryDate: { type: string, format: date }
+                expiryDate:
+                  description: Optional only for a registration, a background check or an other.
+                  type: string
+                  format: date
                 vehicleId: { $ref: '#/components/schemas/Id' }
       responses:
         '201': { $ref: '#/components/responses/DocumentDetail' }
@@ -299,6 +312,26 @@ paths:
     get:
       tags: [Wallet]
       summary: A document with its history, for its owner or staff
+      responses:
+        '200': { $ref: '#/components/responses/DocumentDetail' }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      tags: [Wallet]
+      summary: Correct the details of a document that has no photos yet
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [type, issuer, number, issueDate]
+              properties:
+                type: { $ref: '#/components/schemas/DocumentType' }
+                issuer: { type: string, maxLength: 120 }
+                number: { type: string, maxLength: 60 }
+                issueDate: { type: string, format: date }
+                expiryDate: { type: string, format: date }
+                vehicleId: { $ref: '#/components/schemas/Id' }
       responses:
         '200': { $ref: '#/components/responses/DocumentDetail' }
         default: { $ref: '#/components/responses/Error' }
@@ -355,6 +388,7 @@ paths:
       tags: [Driving]
       summary: The caller's vehicles and those of their fleets
       parameters:
+        - { name: fleetId, in: query, schema: { $ref: '#/components/schemas/Id' } }
         - { $ref: '#/components/parameters/Cursor' }
         - { $ref: '#/components/parameters/Limit' }
       responses:
@@ -383,6 +417,12 @@ paths:
         default: { $ref: '#/components/responses/Error' }
   /vehicles/{id}:
     parameters: [{ $ref: '#/components/parameters/PathId' }]
+    get:
+      tags: [Driving]
+      summary: A vehicle that the caller owns or may drive
+      responses:
+        '200': { $ref: '#/components/responses/Vehicle' }
+        default: { $ref: '#/components/responses/Error' }
     delete:
       tags: [Driving]
       summary: Retire a vehicle that is not in use
@@ -484,6 +524,7 @@ paths:
               type: object
               required: [label, location]
               properties:
+                position: { type: integer, description: Puts a deleted place back where it was. }
                 label: { type: string, maxLength: 40 }
                 location: { $ref: '#/components/schemas/Point' }
                 addressText: { type: string, maxLength: 200 }
@@ -528,6 +569,10 @@ paths:
           required: true
           schema: { $ref: '#/components/schemas/PointText' }
         - { name: seats, in: query, schema: { type: integer, minimum: 1, maximum: 16 } }
+        - name: sort
+          in: query
+          description: '`cheapest` and `score` compare up to the nearest 500 in range.'
+          schema: { enum: [nearest, cheapest, score], default: nearest }
       responses:
         '200': { $ref: '#/components/responses/OfferList' }
         default: { $ref: '#/components/responses/Error' }
@@ -670,7 +715,9 @@ paths:
             schema:
               type: object
               required: [text]
-              properties: { text: { type: string, maxLength: 500 } }
+              properties:
+                text: { type: string, maxLength: 500 }
+                clientId: { description: Becomes the message's id., type: string, format: uuid }
       responses:
         '201': { $ref: '#/components/responses/Message' }
         default: { $ref: '#/components/responses/Error' }
@@ -716,6 +763,77 @@ paths:
     delete:
       tags: [Rides]
       summary: Stop trusting a driver
+      responses:
+        '200': { $ref: '#/components/responses/Done' }
+        default: { $ref: '#/components/responses/Error' }
+  /rides/{id}/portrait:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    get:
+      tags: [Rides]
+      summary: The driver's portrait, for the passenger from acceptance to the end
+      responses:
+        '200': { $ref: '#/components/responses/Image' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/portrait:
+    put:
+      tags: [Rides]
+      summary: Show passengers a small copy of the approved selfie, or stop
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { type: object, required: [show], properties: { show: { type: boolean } } }
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Error' }
+  /rides/{id}/reports:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    get:
+      tags: [Rides]
+      summary: The caller's own reports on a ride
+      responses:
+        '200': { $ref: '#/components/responses/ReportList' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [Rides]
+      summary: Report a ride within 30 days, once for each kind
+      description: A lost item needs a ride that started, and reopens its messages for 24 hours.
+      parameters: [{ $ref: '#/components/parameters/Key' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [kind, text]
+              properties:
+                kind: { $ref: '#/components/schemas/ReportKind' }
+                text: { type: string, maxLength: 500 }
+      responses:
+        '201': { $ref: '#/components/responses/Report' }
+        default: { $ref: '#/components/responses/Error' }
+  /blocked-passengers:
+    get:
+      tags: [Rides]
+      summary: Blocked passengers
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200': { $ref: '#/components/responses/BlockedPassengerList' }
+        default: { $ref: '#/components/responses/Error' }
+  /blocked-passengers/{passengerId}:
+    parameters:
+      - { name: passengerId, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+    put:
+      tags: [Rides]
+      summary: Block someone who has sent the caller a request
+      responses:
+        '200': { $ref: '#/components/responses/Done' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      tags: [Rides]
+      summary: Unblock a passenger
       responses:
         '200': { $ref: '#/components/responses/Done' }
         default: { $ref: '#/components/responses/Error' }
@@ -789,6 +907,14 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/Done' }
         default: { $ref: '#/components/responses/Error' }
+  /fleet-invites/preview:
+    get:
+      tags: [Fleets]
+      summary: The fleet that an invite is for
+      parameters: [{ name: inviteCode, in: query, required: true, schema: { type: string } }]
+      responses:
+        '200': { $ref: '#/components/responses/InvitePreview' }
+        default: { $ref: '#/components/responses/Error' }
   /fleet-invites/accept:
     post:
       tags: [Fleets]
@@ -848,6 +974,17 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/Member' }
         default: { $ref: '#/components/responses/Error' }
+  /fleets/{id}/members/{driverId}/remove:
+    parameters:
+      - { $ref: '#/components/parameters/PathId' }
+      - { $ref: '#/components/parameters/PathDriverId' }
+    put:
+      tags: [Fleets]
+      summary: Remove a member
+      requestBody: { $ref: '#/components/requestBodies/Reason' }
+      responses:
+        '200': { $ref: '#/components/responses/Member' }
+        default: { $ref: '#/components/responses/Error' }
   /me/fleets:
     get:
       tags: [Fleets]
@@ -902,6 +1039,100 @@ paths:
                 reason: { $ref: '#/components/schemas/Reason' }
       responses:
         '200': { $ref: '#/components/responses/Decision' }
+        default: { $ref: '#/components/responses/Error' }
+  /reviews/{id}/revoke:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    put:
+      tags: [Staff]
+      summary: Revoke the approval of a document or an identity
+      description: Once only. Anything else is 409, and the caller's own record is 403.
+      requestBody: { $ref: '#/components/requestBodies/Reason' }
+      responses:
+        '200': { $ref: '#/components/responses/Decision' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/decisions:
+    get:
+      tags: [Staff]
+      summary: The caller's decisions and revocations, newest first
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200': { $ref: '#/components/responses/PastDecisionList' }
+        default: { $ref: '#/components/responses/Error' }
+  /users/{id}/documents:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    get:
+      tags: [Staff]
+      summary: A person's documents, newest first
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200': { $ref: '#/components/responses/DocumentList' }
+        default: { $ref: '#/components/responses/Error' }
+  /users/{id}/vehicles:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    get:
+      tags: [Staff]
+      summary: The vehicles that a person owns or has removed
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200': { $ref: '#/components/responses/StoredVehicleList' }
+        default: { $ref: '#/components/responses/Error' }
+  /users/{id}/verifications:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    get:
+      tags: [Staff]
+      summary: A person's identity submissions, newest first
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200': { $ref: '#/components/responses/SubmissionList' }
+        default: { $ref: '#/components/responses/Error' }
+  /plates:
+    get:
+      tags: [Admin]
+      summary: Every record of a plate, and who is driving in each
+      parameters:
+        - { name: q, in: query, required: true, schema: { type: string, maxLength: 16 } }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200': { $ref: '#/components/responses/PlateRecordList' }
+        default: { $ref: '#/components/responses/Error' }
+  /vehicles/{id}/set-offline:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    put:
+      tags: [Driving]
+      summary: Set offline whoever holds this vehicle's plate
+      description: For an admin, or the operator of a fleet's vehicle. A ride goes on. With `driverId`, nobody else is affected.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [reason]
+              properties:
+                reason: { $ref: '#/components/schemas/Reason' }
+                driverId: { $ref: '#/components/schemas/Id' }
+      responses:
+        '200': { $ref: '#/components/responses/Done' }
+        default: { $ref: '#/components/responses/Error' }
+  /ride-records:
+    get:
+      tags: [Admin]
+      summary: The rides requested in a period, with the papers that covered each
+      description: The dates are in the caller's zone, and both are included. The export is audited.
+      parameters:
+        - { name: from, in: query, required: true, schema: { type: string, format: date } }
+        - { name: to, in: query, required: true, schema: { type: string, format: date } }
+      responses:
+        '200': { $ref: '#/components/responses/RideRecords' }
         default: { $ref: '#/components/responses/Error' }
   /deletion-requests:
     get:
@@ -988,15 +1219,53 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/User' }
         default: { $ref: '#/components/responses/Error' }
+  /users/{id}/rides:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    get:
+      tags: [Admin]
+      summary: A person's rides, newest first. Each look is audited
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200': { $ref: '#/components/responses/UserRideList' }
+        default: { $ref: '#/components/responses/Error' }
+  /reports:
+    get:
+      tags: [Admin]
+      summary: Open reports, safety first and then oldest, except on the caller's own rides
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200': { $ref: '#/components/responses/OpenReportList' }
+        default: { $ref: '#/components/responses/Error' }
+  /reports/{id}:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    get:
+      tags: [Admin]
+      summary: A report with its ride and messages. Each look is audited
+      responses:
+        '200': { $ref: '#/components/responses/ReportDetail' }
+        default: { $ref: '#/components/responses/Error' }
+  /reports/{id}/close:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    put:
+      tags: [Admin]
+      summary: Close a report, with a reason that the reporter reads
+      requestBody: { $ref: '#/components/requestBodies/Reason' }
+      responses:
+        '200': { $ref: '#/components/responses/Report' }
+        default: { $ref: '#/components/responses/Error' }
   /audit-entries:
     get:
       tags: [Admin]
       summary: The audit log, newest first
       description: The subject is the person whom the target belongs to.
       parameters:
-        - { name: actorId, in: query, schema: { $ref: '#/components/schemas/Id' } }
-        - { name: targetId, in: query, schema: { $ref: '#/components/schemas/Id' } }
-        - { name: subjectId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: actorId, in: query, schema: { $ref: '#/components/schemas/IdOrShortId' } }
+        - { name: targetId, in: query, schema: { $ref: '#/components/schemas/IdOrShortId' } }
+        - { name: subjectId, in: query, schema: { $ref: '#/components/schemas/IdOrShortId' } }
         - { name: action, in: query, schema: { $ref: '#/components/schemas/AuditAction' } }
         - { $ref: '#/components/parameters/Cursor' }
         - { $ref: '#/components/parameters/Limit' }
@@ -1179,6 +1448,53 @@ components:
     Image:
       description: The image, upright and with no metadata.
       content: { image/jpeg: {}, image/png: {} }
+    RideRecords:
+      description: UTF-8 with a byte-order mark, a header and a row for each ride.
+      content: { text/csv: {} }
+    PastDecisionList:
+      description: A page of decisions.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/PastDecision' } }
+    SubmissionList:
+      description: A page of identity submissions.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/Submission' } }
+    StoredVehicleList:
+      description: A page of vehicles.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/Vehicle' } }
+    PlateRecordList:
+      description: A page of records of a plate.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/PlateRecord' } }
     VehicleList:
       description: A page of vehicle rows.
       content:
@@ -1189,7 +1505,7 @@ components:
             required: [next, data]
             properties:
               next: { type: [string, 'null'] }
-              data: { type: array, items: { $ref: '#/components/schemas/Vehicle' } }
+              data: { type: array, items: { $ref: '#/components/schemas/UsableVehicle' } }
     Vehicle:
       description: The vehicle.
       content:
@@ -1198,7 +1514,7 @@ components:
             type: object
             additionalProperties: false
             required: [data]
-            properties: { data: { $ref: '#/components/schemas/Vehicle' } }
+            properties: { data: { $ref: '#/components/schemas/UsableVehicle' } }
     OwnOffer:
       description: The own offer.
       content:
@@ -1359,6 +1675,77 @@ components:
             properties:
               next: { type: [string, 'null'] }
               data: { type: array, items: { $ref: '#/components/schemas/BlockedDriver' } }
+    BlockedPassengerList:
+      description: A page of blocked passengers.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/BlockedPassenger' } }
+    Report:
+      description: The report.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/Report' } }
+    ReportList:
+      description: The reports.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/Report' } }
+    OpenReportList:
+      description: A page of open reports.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/OpenReport' } }
+    ReportDetail:
+      description: The report, its ride and the messages.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/ReportDetail' } }
+    UserRideList:
+      description: A page of rides.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [next, data]
+            properties:
+              next: { type: [string, 'null'] }
+              data: { type: array, items: { $ref: '#/components/schemas/UserRide' } }
+    InvitePreview:
+      description: The fleet that invites.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/InvitePreview' } }
     FleetList:
       description: A page of fleet rows.
       content:
@@ -1571,9 +1958,20 @@ components:
     Platform: { enum: [ios, android, web] }
     VerificationStatus: { enum: [none, pending, in_review, approved, rejected] }
     DocumentType:
-      enum: [licence, insurance, vehicle_registration, background_check, other]
+      enum:
+        [
+          licence,
+          hire_licence,
+          insurance,
+          vehicle_licence,
+          vehicle_inspection,
+          vehicle_registration,
+          background_check,
+          other,
+        ]
     DocumentStatus: { enum: [pending, valid, rejected, expired, archived] }
-    ChecklistItem: { enum: [identity, licence, insurance, vehicle] }
+    ChecklistItem:
+      oneOf: [{ enum: [identity, vehicle] }, { $ref: '#/components/schemas/DocumentType' }]
     RideStatus:
       enum: [requested, accepted, arrived, in_progress, completed, cancelled, declined]
     RatingTag:
@@ -1608,6 +2006,9 @@ components:
           sign_up,
           profile_change,
           file_view,
+          revoke,
+          set_offline,
+          ride_records_export,
         ]
     PointFields:
       type: object
@@ -1636,11 +2037,15 @@ components:
         name: { type: string }
         addressText: { type: string }
         kind: { enum: [saved, town, airport, station, postcode, street, address, place] }
+        countryCode: { type: [string, 'null'] }
+        partial: { type: boolean, description: Typed words were left out to find it. }
+        notFound: { type: [string, 'null'], description: 'The words left out, as typed.' }
     SavedPlace:
       type: object
       additionalProperties: false
       required: [id, userId, label, addressText, location]
       properties:
+        position: { type: integer, description: The list is in this order. }
         id: { $ref: '#/components/schemas/Id' }
         userId: { $ref: '#/components/schemas/Id' }
         label: { type: string }
@@ -1654,8 +2059,9 @@ components:
     Config:
       type: object
       additionalProperties: false
-      required: [mapTilesUrl, supportContact, demo]
+      required: [mapTilesUrl, supportContact, requiredDocuments, demo]
       properties:
+        requiredDocuments: { type: array, items: { $ref: '#/components/schemas/DocumentType' } }
         supportContact: { type: [string, 'null'], description: An e-mail address or E.164 number. }
         mapTilesUrl: { type: [string, 'null'] }
         demo:
@@ -1708,6 +2114,8 @@ components:
         verificationStatus: { $ref: '#/components/schemas/VerificationStatus' }
         deletionRequestedAt: { type: [string, 'null'], format: date-time }
         deletionDueDate: { type: [string, 'null'], format: date }
+        showsPortrait: { type: boolean }
+        portraitAsked: { description: They have chosen either way., type: boolean }
         erasedAt: { type: [string, 'null'], format: date-time }
         createdAt: { $ref: '#/components/schemas/Instant' }
     User:
@@ -1731,6 +2139,8 @@ components:
       unevaluatedProperties: false
       required: [trustScore, ridesCompleted, ratingAverage]
       properties:
+        wasSuspended: { description: It was suspended when it asked for deletion., type: boolean }
+        hasOpenSafetyReport: { type: boolean }
         trustScore: { type: integer }
         ridesCompleted: { type: integer }
         ratingAverage: { type: [number, 'null'] }
@@ -1751,6 +2161,7 @@ components:
               ride_request,
               ride_update,
               ride_message,
+              report_closed,
               document_reminder,
               document_expired,
               identity_decision,
@@ -1771,6 +2182,8 @@ components:
             documentId: { $ref: '#/components/schemas/Id' }
             fleetId: { $ref: '#/components/schemas/Id' }
             memberId: { $ref: '#/components/schemas/Id' }
+            rosterId: { description: 'The fleet, for its operator.', type: string, format: uuid }
+            reportId: { $ref: '#/components/schemas/Id' }
     Count:
       type: object
       additionalProperties: false
@@ -1795,6 +2208,11 @@ components:
         countryCode: { type: [string, 'null'] }
         idImageKey: { type: [string, 'null'], format: uuid }
         selfieKey: { type: [string, 'null'], format: uuid }
+        approvedAt: { type: [string, 'null'], format: date-time }
+        revokedAt: { type: [string, 'null'], format: date-time }
+        reason:
+          description: In /me/verification, the reason for its decision or revocation.
+          type: [string, 'null']
         createdAt: { $ref: '#/components/schemas/Instant' }
     VerificationEvent:
       type: object
@@ -1803,7 +2221,7 @@ components:
       properties:
         id: { $ref: '#/components/schemas/Id' }
         userId: { $ref: '#/components/schemas/Id' }
-        kind: { enum: [submitted, partner_result, decision] }
+        kind: { enum: [submitted, partner_result, decision, revocation] }
         status: { $ref: '#/components/schemas/VerificationStatus' }
         reason: { type: [string, 'null'] }
         actorId: { type: [string, 'null'], format: uuid }
@@ -1826,10 +2244,17 @@ components:
         type: { $ref: '#/components/schemas/DocumentType' }
         status: { $ref: '#/components/schemas/DocumentStatus' }
         issueDate: { type: string, format: date }
-        expiryDate: { type: string, format: date }
+        expiryDate: { type: [string, 'null'], format: date }
         daysLeft:
           description: "In the owner's zone: 0 on the last day, then negative."
-          type: integer
+          type: [integer, 'null']
+        ownerId: { $ref: '#/components/schemas/Id' }
+        vehicleId: { type: [string, 'null'], format: uuid }
+        startsAt: { $ref: '#/components/schemas/Instant' }
+        endsAt: { type: [string, 'null'], format: date-time }
+        approvedAt: { type: [string, 'null'], format: date-time }
+        revokedAt: { type: [string, 'null'], format: date-time }
+        hasPhotos: { type: boolean }
     DocumentFields:
       $ref: '#/components/schemas/DocumentDates'
       required:
@@ -1845,14 +2270,11 @@ components:
           createdAt,
         ]
       properties:
-        ownerId: { $ref: '#/components/schemas/Id' }
-        vehicleId: { type: [string, 'null'], format: uuid }
+        vehicle: { $ref: '#/components/schemas/NamedVehicle' }
         issuer: { type: [string, 'null'] }
         numberMasked: { type: [string, 'null'] }
         fileKeys: { type: array, items: { $ref: '#/components/schemas/Id' } }
         replacedById: { type: [string, 'null'], format: uuid }
-        startsAt: { $ref: '#/components/schemas/Instant' }
-        endsAt: { $ref: '#/components/schemas/Instant' }
         createdAt: { $ref: '#/components/schemas/Instant' }
     StoredDocument:
       $ref: '#/components/schemas/DocumentFields'
@@ -1883,6 +2305,7 @@ components:
         fromStatus:
           oneOf: [{ $ref: '#/components/schemas/DocumentStatus' }, { type: 'null' }]
         toStatus: { $ref: '#/components/schemas/DocumentStatus' }
+        revoked: { description: Staff revoked the approval., type: boolean }
         reason: { type: [string, 'null'] }
         actorId: { type: [string, 'null'], format: uuid }
         createdAt: { $ref: '#/components/schemas/Instant' }
@@ -1892,7 +2315,19 @@ components:
       required: [covered, missing, coveredUntil, endsAt, daysLeft, limitedBy]
       properties:
         covered: { type: boolean }
-        missing: { type: array, items: { enum: [licence, insurance] } }
+        missing: { type: array, items: { $ref: '#/components/schemas/DocumentType' } }
+        vehicleId:
+          { description: The vehicle that was judged., type: [string, 'null'], format: uuid }
+        documents:
+          description: The papers that count now.
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [id, type]
+            properties:
+              id: { $ref: '#/components/schemas/Id' }
+              type: { $ref: '#/components/schemas/DocumentType' }
         coveredUntil: { type: [string, 'null'], format: date }
         endsAt: { type: [string, 'null'], format: date-time }
         daysLeft: { type: [integer, 'null'] }
@@ -1910,6 +2345,32 @@ components:
       properties:
         name: { type: string }
         result: { enum: [matches, differs, unreadable] }
+        typed: { description: What was looked for. Not in lists., type: string }
+        read: { description: What was read in its place. Not in lists., type: string }
+    Duplicate:
+      type: object
+      additionalProperties: false
+      required: [subject, reviewId, owner]
+      properties:
+        subject:
+          description: What is shared. `identity` is the legal name with the birth date.
+          enum: [identity, number, photo]
+        reviewId: { $ref: '#/components/schemas/Id' }
+        owner:
+          type: object
+          additionalProperties: false
+          required: [id, displayName, status]
+          properties:
+            id: { $ref: '#/components/schemas/Id' }
+            displayName: { type: [string, 'null'] }
+            status: { enum: [active, suspended, deletion_requested] }
+    ReviewRevocation:
+      type: [object, 'null']
+      additionalProperties: false
+      required: [reason, createdAt]
+      properties:
+        reason: { type: string }
+        createdAt: { $ref: '#/components/schemas/Instant' }
     ReviewFields:
       type: object
       required: [id, kind, checks, createdAt, own]
@@ -1919,11 +2380,24 @@ components:
         checks: { type: array, items: { $ref: '#/components/schemas/Check' } }
         createdAt: { $ref: '#/components/schemas/Instant' }
         own: { description: 'The caller owns it, so cannot decide it.', type: boolean }
+        checksState:
+          description: '`failed`: the checks could not run. `skipped`: the photos were never read.'
+          enum: [waiting, done, failed, skipped]
+        duplicates: { type: array, items: { $ref: '#/components/schemas/Duplicate' } }
     Review:
       $ref: '#/components/schemas/ReviewFields'
       unevaluatedProperties: false
       required: [documentType, owner]
       properties:
+        decision:
+          description: Only in the list of the caller's decisions.
+          type: object
+          additionalProperties: false
+          required: [id, outcome, revoked]
+          properties:
+            id: { $ref: '#/components/schemas/Id' }
+            outcome: { enum: [approved, rejected] }
+            revoked: { type: boolean }
         documentType:
           oneOf: [{ $ref: '#/components/schemas/DocumentType' }, { type: 'null' }]
         owner:
@@ -1939,6 +2413,20 @@ components:
       required: [open, status, fileKeys, owner, events]
       properties:
         open: { type: boolean }
+        revocable: { type: boolean }
+        revocation: { $ref: '#/components/schemas/ReviewRevocation' }
+        anyCar: { description: A policy that would cover its holder in any car., type: boolean }
+        publicName:
+          description: The name that passengers see once this identity is approved.
+          type: [string, 'null']
+        earlier:
+          description: The identity that was last approved before this submission.
+          type: [object, 'null']
+          additionalProperties: false
+          required: [submission, revocation]
+          properties:
+            submission: { $ref: '#/components/schemas/Submission' }
+            revocation: { $ref: '#/components/schemas/ReviewRevocation' }
         status: { type: string }
         fileKeys: { type: array, items: { $ref: '#/components/schemas/Id' } }
         submission: { $ref: '#/components/schemas/Submission' }
@@ -1965,7 +2453,7 @@ components:
       required: [id, status, nextId]
       properties:
         id: { $ref: '#/components/schemas/Id' }
-        status: { enum: [approved, valid, rejected] }
+        status: { enum: [approved, valid, rejected, expired, archived] }
         nextId:
           description: The oldest item that the caller may decide.
           type: [string, 'null']
@@ -1979,11 +2467,78 @@ components:
         colour: { type: string }
         seats: { type: integer }
     VehicleLook: { $ref: '#/components/schemas/VehicleFields', unevaluatedProperties: false }
-    Vehicle:
-      $ref: '#/components/schemas/VehicleFields'
+    NamedVehicle:
+      oneOf:
+        - { type: 'null' }
+        - $ref: '#/components/schemas/VehicleFields'
+          unevaluatedProperties: false
+          required: [id, plate, removed]
+          properties:
+            id: { $ref: '#/components/schemas/Id' }
+            plate: { type: [string, 'null'] }
+            removed: { type: boolean }
+    FleetBar:
+      description: A fleet's suspension or removal, which bars the caller from its plates.
+      type: [object, 'null']
+      additionalProperties: false
+      required: [fleetName, status, reason]
+      properties:
+        fleetName: { type: string }
+        status: { enum: [suspended, removed, left] }
+        reason: { type: [string, 'null'] }
+    PlateHolder:
+      description: Who is online or on a ride in it. Only for an admin or the fleet's operator.
+      type: [object, 'null']
+      additionalProperties: false
+      required: [driverId, name, onRide]
+      properties:
+        driverId: { $ref: '#/components/schemas/Id' }
+        name: { type: [string, 'null'] }
+        onRide: { type: boolean }
+    PastDecision:
+      type: object
+      additionalProperties: false
+      required: [id, entryId, kind, documentType, action, status, reason, owner, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        entryId: { $ref: '#/components/schemas/Id' }
+        kind: { enum: [identity, document] }
+        documentType:
+          oneOf: [{ $ref: '#/components/schemas/DocumentType' }, { type: 'null' }]
+        action: { enum: [decision, revoke] }
+        status: { type: string }
+        reason: { type: string }
+        owner:
+          type: object
+          additionalProperties: false
+          required: [id, displayName]
+          properties:
+            id: { $ref: '#/components/schemas/Id' }
+            displayName: { type: [string, 'null'] }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+    Vehicle: { $ref: '#/components/schemas/VehicleRecord', unevaluatedProperties: false }
+    UsableVehicle:
+      $ref: '#/components/schemas/VehicleRecord'
       unevaluatedProperties: false
+      properties:
+        documents:
+          description: The owner's unarchived papers that name it.
+          type: array
+          items: { $ref: '#/components/schemas/DocumentDates', unevaluatedProperties: false }
+        barredBy: { $ref: '#/components/schemas/FleetBar' }
+        holder: { $ref: '#/components/schemas/PlateHolder' }
+    PlateRecord:
+      $ref: '#/components/schemas/VehicleRecord'
+      unevaluatedProperties: false
+      required: [ownerName, holder]
+      properties:
+        ownerName: { type: [string, 'null'] }
+        holder: { $ref: '#/components/schemas/PlateHolder' }
+    VehicleRecord:
+      $ref: '#/components/schemas/VehicleFields'
       required: [id, ownerId, plate, fleetId, fleetName]
       properties:
+        removed: { type: boolean }
         id: { $ref: '#/components/schemas/Id' }
         ownerId: { $ref: '#/components/schemas/Id' }
         plate: { type: [string, 'null'] }
@@ -2020,6 +2575,7 @@ components:
         updatedAt: { type: [string, 'null'], format: date-time }
         cover: { $ref: '#/components/schemas/Cover' }
         eligible: { type: boolean }
+        barredBy: { $ref: '#/components/schemas/FleetBar' }
         silent:
           description: Online, but hidden for want of a recent position.
           type: boolean
@@ -2038,6 +2594,7 @@ components:
       additionalProperties: false
       required: [tracking]
       properties:
+        onRide: { description: 'A passenger is watching, so report every fix.', type: boolean }
         tracking:
           description: 'False when offline with no ride: stop reporting.'
           type: boolean
@@ -2050,6 +2607,8 @@ components:
         verified: { type: boolean }
         covered: { type: boolean }
         trustScore: { type: integer, minimum: 0, maximum: 100 }
+        ridesCompleted: { type: integer }
+        gone: { description: On a ride. The profile can no longer be opened., type: boolean }
         ratingAverage: { type: [number, 'null'] }
         ratingCount: { type: integer }
     Driver: { $ref: '#/components/schemas/DriverFields', unevaluatedProperties: false }
@@ -2064,14 +2623,13 @@ components:
         trusted: { type: boolean }
         blocked: { type: boolean }
         memberSince: { $ref: '#/components/schemas/Instant' }
-        checks:
-          type: object
-          additionalProperties: false
-          required: [identity, licence, insurance]
-          properties:
-            identity: { type: boolean }
-            licence: { type: boolean }
-            insurance: { type: boolean }
+        checks: { $ref: '#/components/schemas/Claim' }
+    Claim:
+      description: Whether the identity and each required type hold now, for that vehicle.
+      type: object
+      required: [identity, licence, insurance]
+      propertyNames: { $ref: '#/components/schemas/ChecklistItem' }
+      additionalProperties: { type: boolean }
     ApproachFields:
       type: object
       required: [id, pickupKm, etaMinutes, location]
@@ -2089,6 +2647,7 @@ components:
         driver: { $ref: '#/components/schemas/Driver' }
         trusted: { type: boolean }
         vehicle: { $ref: '#/components/schemas/VehicleLook' }
+        checked: { type: array, items: { $ref: '#/components/schemas/DocumentType' } }
         fareEstimate: { $ref: '#/components/schemas/Money' }
         currency: { $ref: '#/components/schemas/Currency' }
     MarkFields:
@@ -2210,6 +2769,21 @@ components:
         note: { type: [string, 'null'] }
         endNote: { type: [string, 'null'] }
         pinRequired: { type: boolean }
+        checks:
+          description: Null once the ride has ended.
+          oneOf: [{ $ref: '#/components/schemas/Claim' }, { type: 'null' }]
+        blocked: { description: The caller blocks the other person., type: boolean }
+        emergencyNumber: { description: Where the pickup is., type: string }
+        messagesOpen: { type: boolean }
+        messagesReopenedUntil: { type: [string, 'null'], format: date-time }
+        checked:
+          description: Required papers that hold for this car, or that did when an ended ride was accepted.
+          type: array
+          items: { $ref: '#/components/schemas/DocumentType' }
+        lapsed:
+          description: Required papers that no longer hold, during the ride.
+          type: array
+          items: { $ref: '#/components/schemas/DocumentType' }
         arrivedAt: { type: [string, 'null'], format: date-time }
         createdAt: { $ref: '#/components/schemas/Instant' }
         updatedAt: { $ref: '#/components/schemas/Instant' }
@@ -2220,6 +2794,7 @@ components:
           properties:
             id: { $ref: '#/components/schemas/Id' }
             displayName: { type: string }
+            gone: { type: boolean }
         vehicle:
           $ref: '#/components/schemas/VehicleFields'
           unevaluatedProperties: false
@@ -2268,7 +2843,7 @@ components:
             pin: { type: [string, 'null'] }
             rating: { type: [integer, 'null'], minimum: 1, maximum: 5 }
             ratingTags: { type: array, items: { $ref: '#/components/schemas/RatingTag' } }
-            blocked: { type: boolean }
+            hasPortrait: { type: boolean }
             ratingComment: { description: Only in an export., type: [string, 'null'] }
     RidePosition:
       type: object
@@ -2308,6 +2883,115 @@ components:
         operatorId: { $ref: '#/components/schemas/Id' }
         name: { type: string }
         createdAt: { $ref: '#/components/schemas/Instant' }
+    IdOrShortId:
+      type: string
+      description: An id, or its first 8 characters.
+      pattern: ^[0-9a-f]{8}[0-9a-f-]*$
+    BlockedPassenger:
+      type: object
+      additionalProperties: false
+      required: [passengerId, passenger, createdAt]
+      properties:
+        passengerId: { $ref: '#/components/schemas/Id' }
+        passenger: { $ref: '#/components/schemas/Participant' }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+    ParticipantFields:
+      type: object
+      required: [id, displayName]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        displayName: { type: string }
+    Participant: { $ref: '#/components/schemas/ParticipantFields', unevaluatedProperties: false }
+    ReportKind: { enum: [safety, lost_item, fare, other] }
+    ReportFields:
+      type: object
+      required: [id, rideId, kind, text, status, reason, createdAt, closedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        rideId: { $ref: '#/components/schemas/Id' }
+        kind: { $ref: '#/components/schemas/ReportKind' }
+        text: { description: Null once either participant is erased., type: [string, 'null'] }
+        status: { enum: [open, closed] }
+        reason: { description: What staff answered., type: [string, 'null'] }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+        closedAt: { type: [string, 'null'], format: date-time }
+    Report: { $ref: '#/components/schemas/ReportFields', unevaluatedProperties: false }
+    StaffReportFields:
+      $ref: '#/components/schemas/ReportFields'
+      required: [reporter]
+      properties:
+        reporter:
+          $ref: '#/components/schemas/ParticipantFields'
+          unevaluatedProperties: false
+          required: [role]
+          properties: { role: { enum: [passenger, driver] } }
+    OpenReport: { $ref: '#/components/schemas/StaffReportFields', unevaluatedProperties: false }
+    TripFields:
+      type: object
+      required: [id, status, pickup, dropoff, fareEstimate, currency, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        status: { $ref: '#/components/schemas/RideStatus' }
+        pickup: { $ref: '#/components/schemas/RidePlace' }
+        dropoff: { $ref: '#/components/schemas/RidePlace' }
+        fareEstimate: { $ref: '#/components/schemas/Money' }
+        currency: { $ref: '#/components/schemas/Currency' }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+    UserRide:
+      $ref: '#/components/schemas/TripFields'
+      unevaluatedProperties: false
+      required: [role, plate]
+      properties:
+        role: { enum: [passenger, driver] }
+        plate: { type: [string, 'null'] }
+    ReportDetail:
+      $ref: '#/components/schemas/StaffReportFields'
+      unevaluatedProperties: false
+      required: [ride, messages]
+      properties:
+        ride:
+          $ref: '#/components/schemas/TripFields'
+          unevaluatedProperties: false
+          required: [distanceKm, note, endNote, vehicle, events, passenger, driver]
+          properties:
+            distanceKm: { type: number }
+            note: { type: [string, 'null'] }
+            endNote: { type: [string, 'null'] }
+            vehicle: { $ref: '#/components/schemas/RideFields/properties/vehicle' }
+            events: { $ref: '#/components/schemas/RideFields/properties/events' }
+            passenger: { $ref: '#/components/schemas/Participant' }
+            driver: { $ref: '#/components/schemas/Participant' }
+        messages:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [id, rideId, senderId, text, createdAt, withheld]
+            properties:
+              id: { $ref: '#/components/schemas/Id' }
+              rideId: { $ref: '#/components/schemas/Id' }
+              senderId: { $ref: '#/components/schemas/Id' }
+              text: { type: string }
+              createdAt: { $ref: '#/components/schemas/Instant' }
+              withheld:
+                { description: 'The sender is blocked, so it was not delivered.', type: boolean }
+    InvitePreview:
+      type: object
+      additionalProperties: false
+      required: [fleetId, fleetName, expiresAt]
+      properties:
+        fleetId: { $ref: '#/components/schemas/Id' }
+        fleetName: { type: string }
+        expiresAt: { $ref: '#/components/schemas/Instant' }
+    FleetCar:
+      type: [object, 'null']
+      additionalProperties: false
+      required: [id, make, model, plate]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        make: { type: string }
+        model: { type: string }
+        plate: { type: [string, 'null'] }
     MembershipFields:
       type: object
       required:
@@ -2326,7 +3010,7 @@ components:
         id: { $ref: '#/components/schemas/Id' }
         fleetId: { $ref: '#/components/schemas/Id' }
         driverId: { type: [string, 'null'], format: uuid }
-        status: { enum: [invited, active, suspended] }
+        status: { enum: [invited, revoked, active, suspended, left, removed] }
         compliance: { oneOf: [{ $ref: '#/components/schemas/Compliance' }, { type: 'null' }] }
         suspensionReason: { type: [string, 'null'] }
         invitedAt: { $ref: '#/components/schemas/Instant' }
@@ -2341,6 +3025,7 @@ components:
                 [
                   missing,
                   pending,
+                  needs_photos,
                   not_started,
                   rejected,
                   expired,
@@ -2348,6 +3033,13 @@ components:
                   suspended_by_fleet,
                   suspended_by_admin,
                 ]
+            type: { $ref: '#/components/schemas/DocumentType' }
+            expiryDate: { type: string, format: date }
+        nextExpiry:
+          type: [object, 'null']
+          additionalProperties: false
+          required: [type, expiryDate]
+          properties:
             type: { $ref: '#/components/schemas/DocumentType' }
             expiryDate: { type: string, format: date }
     Membership:
@@ -2362,6 +3054,7 @@ components:
         contact: { type: string }
         displayName: { type: [string, 'null'] }
         inviteCode: { type: [string, 'null'] }
+        legalName: { description: Null unless the identity is approved., type: [string, 'null'] }
         expiresAt: { type: [string, 'null'], format: date-time }
     Member: { $ref: '#/components/schemas/MemberFields', unevaluatedProperties: false }
     Invite:
@@ -2380,7 +3073,21 @@ components:
       properties:
         documents:
           type: array
-          items: { $ref: '#/components/schemas/DocumentDates', unevaluatedProperties: false }
+          items:
+            $ref: '#/components/schemas/DocumentDates'
+            unevaluatedProperties: false
+            properties:
+              hasPhotos: { type: boolean }
+              plate: { description: Only of this fleet's vehicles., type: [string, 'null'] }
+        onlineIn: { $ref: '#/components/schemas/FleetCar' }
+        nextExpiry:
+          type: [object, 'null']
+          additionalProperties: false
+          required: [type, expiryDate, daysLeft]
+          properties:
+            type: { $ref: '#/components/schemas/DocumentType' }
+            expiryDate: { type: string, format: date }
+            daysLeft: { type: integer }
     FleetCompliance:
       type: object
       additionalProperties: false
@@ -2402,7 +3109,10 @@ components:
             unevaluatedProperties: false
             required: [driverId, displayName]
             properties:
-              driverId: { $ref: '#/components/schemas/Id' }
+              driverId:
+                { description: Null for the fleet's own., type: [string, 'null'], format: uuid }
+              legalName: { type: [string, 'null'] }
+              vehicle: { $ref: '#/components/schemas/FleetCar' }
               displayName: { type: [string, 'null'] }
     AuditState:
       description: States, ids and field names, never personal values.
@@ -2415,13 +3125,18 @@ components:
         fleetId: { $ref: '#/components/schemas/Id' }
         replacedById: { $ref: '#/components/schemas/Id' }
         erased: { type: boolean }
+        online: { type: boolean }
+        vehicleId: { $ref: '#/components/schemas/Id' }
+        from: { type: string, format: date }
+        to: { type: string, format: date }
+        inviteId: { $ref: '#/components/schemas/Id' }
     AuditFields:
       type: object
       required: [action, targetType, targetId, reason, before, after, createdAt]
       properties:
         action: { $ref: '#/components/schemas/AuditAction' }
         targetType:
-          enum: [user, verification, document, file, fleet_invite, fleet_member]
+          enum: [user, verification, document, file, fleet_invite, fleet_member, report]
         targetId: { $ref: '#/components/schemas/Id' }
         reason: { type: [string, 'null'] }
         before: { $ref: '#/components/schemas/AuditState' }
@@ -2437,6 +3152,8 @@ components:
         actorName: { type: [string, 'null'] }
         subjectId: { type: [string, 'null'], format: uuid }
         subjectName: { type: [string, 'null'] }
+        fleetId: { type: [string, 'null'], format: uuid }
+        fleetName: { type: [string, 'null'] }
     Export:
       type: object
       additionalProperties: false
@@ -2479,6 +3196,15 @@ components:
         fleets: { type: array, items: { $ref: '#/components/schemas/Fleet' } }
         memberships: { type: array, items: { $ref: '#/components/schemas/Membership' } }
         notifications: { type: array, items: { $ref: '#/components/schemas/Notification' } }
+        summary: { $ref: '#/components/schemas/DriverSummary' }
+        portrait: { description: A JPEG in base64., type: [string, 'null'] }
+        reports: { type: array, items: { $ref: '#/components/schemas/Report' } }
+        blockedPassengers: { type: array, items: { type: object } }
+        invitesSent: { type: array, items: { type: object } }
+        invitesReceived: { type: array, items: { $ref: '#/components/schemas/Membership' } }
+        reminders: { type: array, items: { type: object } }
+        checks: { type: array, items: { type: object } }
+        sessions: { type: array, items: { type: object } }
         driverMarks:
           type: array
           items:

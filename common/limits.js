@@ -35,6 +35,7 @@ export const EXPIRING_DAYS = 30;
 // Offers
 export const OFFER_RADIUS_KM = 10;
 export const MAX_OFFERS = 20;
+export const OFFERS_COMPARED = 500;
 export const MAX_SEATS = 16;
 export const OFFER_SILENCE_MS = 120 * SECOND_MS;
 export const OFFLINE_SILENCE_MS = 30 * MINUTE_MS;
@@ -42,6 +43,8 @@ export const LOCATION_TIMEOUT_MS = 8 * SECOND_MS;
 
 // Rides
 export const MIN_TRIP_KM = 0.02;
+export const LONG_TRIP_KM = 100;
+export const MAX_TRIP_KM = 500;
 export const ANSWER_WINDOW_MS = 60 * SECOND_MS;
 export const STALLED_RIDE_MS = 2 * HOUR_MS;
 export const LONGEST_RIDE_MS = 12 * HOUR_MS;
@@ -49,8 +52,27 @@ export const PIN_DIGITS = 4;
 export const PIN_TRIES = 5;
 export const NO_SHOW_WAIT_MS = 5 * MINUTE_MS;
 export const NO_SHOW_RADIUS_KM = 0.3;
+export const NO_SHOW_POSITION_AGE_MS = 120 * SECOND_MS;
+export const REPORT_WINDOW_MS = 30 * DAY_MS;
+export const LOST_ITEM_MESSAGES_MS = 24 * HOUR_MS;
 
 // Fleets
 export const INVITE_LIFETIME_MS = 7 * DAY_MS;
 export const INVITE_GUESSES = { count: 10, windowMs: 15 * MINUTE_MS };
 export const INVITES_PER_OPERATOR = { count: 200, windowMs: HOUR_MS };
+
+// What one account may use
+export const REQUESTS_AT_ONCE = { running: 20, waiting: 100 };
+export const REQUEST_WAIT_MS = 5 * SECOND_MS;
+export const DOCUMENTS_PER_DAY = 40;
+export const DOCUMENTS_PER_DAY_PER_FLEET_VEHICLE = 5;
+export const IDENTITY_SUBMISSIONS_PER_DAY = 5;
+export const DROPPED_REQUESTS_PER_DRIVER = { count: 5, windowMs: 10 * MINUTE_MS };
+export const DROPPED_REQUESTS_IN_ALL = { count: 30, windowMs: 10 * MINUTE_MS };
+export const MESSAGES_PER_MINUTE = 30;
+export const EXPORTS_PER_HOUR = 10;
+export const MAX_OWN_VEHICLES = 20;
+export const MAX_FLEET_VEHICLES = 2000;
+export const MAX_FLEETS = 10;
+export const MAX_SESSIONS = 20;
+export const MAX_SOCKETS = 20;

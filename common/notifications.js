@@ -1,6 +1,6 @@
 /** What a user can silence. A silenced topic still reaches the inbox. */
 export const PUSH_TOPICS = {
-  rides: { label: 'Ride updates', kinds: ['ride_request', 'ride_update'] },
+  rides: { label: 'Ride updates', kinds: ['ride_request', 'ride_update', 'report_closed'] },
   messages: { label: 'Ride messages', kinds: ['ride_message'] },
   reminders: { label: 'Expiry reminders', kinds: ['document_reminder', 'document_expired'] },
   reviews: { label: 'Review decisions', kinds: ['identity_decision', 'document_decision'] },

@@ -28,6 +28,7 @@ const CATALOGUE = {
 
   signed_out: [401, 'Sign in to continue.'],
   wrong_code: [401, 'That code is wrong or has expired. Check it, or ask for a new one.'],
+  older_code: [401, 'That code is from an earlier message. Use the newest one.'],
 
   https_required: [403, 'This service is only available over HTTPS.'],
   suspended: [403, 'Your account is suspended, so you cannot do this.'],
@@ -52,6 +53,7 @@ const CATALOGUE = {
   idempotency_key_reused: [409, 'This Idempotency-Key was already used for a different request.'],
   last_admin: [409, 'This is the last active admin. Make someone else an admin first.'],
   no_change: [409, 'That is already so.'],
+  limit_reached: [409, 'You have as many of these as an account can hold.'],
   account_closing: [409, 'This person has asked for their account to be deleted.'],
   deletion_not_requested: [409, 'This person has not asked for deletion.'],
   ride_under_way: [409, 'This person is on a ride. Try again once it has finished.'],
@@ -62,6 +64,11 @@ const CATALOGUE = {
   document_expired: [409, 'This document is past its expiry date.'],
   images_locked: [409, 'Images can only be added while a document is waiting for review.'],
   already_archived: [409, 'This document is already archived.'],
+  details_locked: [409, 'A document cannot be changed once it has been sent for review.'],
+  not_revocable: [409, 'Only an approval can be revoked, and only once.'],
+  plate_repeated: [409, 'You already have a vehicle with this plate.'],
+  plate_in_use: [409, 'Another driver is online or on a ride in a vehicle with this plate.'],
+  vehicle_locked: [409, 'You cannot change vehicle during a ride.'],
   saved_places_full: [409, `You can save at most ${MAX_SAVED_PLACES} places. Delete one first.`],
   vehicle_in_use: [409, 'A driver is online or on a ride with this vehicle.'],
   offer_unavailable: [409, 'This driver is no longer available. Choose another.'],
@@ -74,6 +81,12 @@ const CATALOGUE = {
   ride_not_completed: [409, 'Only a completed ride can be rated.'],
   already_rated: [409, 'You have already rated this ride.'],
   no_ride_together: [409, 'You can trust a driver after completing a ride with them.'],
+  driver_blocked: [409, 'You have blocked this driver. Unblock them first.'],
+  cannot_report: [409, 'This ride cannot be reported.'],
+  already_reported: [409, 'You have already sent this kind of report about this ride.'],
+  report_closed: [409, 'This report has already been closed.'],
+  open_safety_report: [409, 'A safety report on one of their rides is still open. Close it first.'],
+  invite_unavailable: [409, 'This fleet cannot take new drivers at the moment.'],
   already_member: [409, 'This driver is already in the fleet.'],
   invite_used: [409, 'This invite has already been used.'],
   invite_expired: [409, 'This invite has expired. Ask the fleet for a new one.'],
@@ -87,6 +100,7 @@ const CATALOGUE = {
   unsupported_body: [415, 'The request body must be JSON.'],
 
   rate_limited: [429, 'Too many attempts.'],
+  too_busy: [429, 'Too many requests at once.'],
 
   internal: [500, 'Something went wrong on our side. Try again.'],
   code_not_sent: [503, 'The code could not be sent. Try again in a moment.'],
@@ -94,6 +108,7 @@ const CATALOGUE = {
     503,
     'The service cannot reach its records just now. Try again in a moment.',
   ],
+  map_busy: [503, 'The map is busy. Try again in a moment.'],
   storage_unavailable: [503, 'Photos cannot be stored or opened just now. Try again in a moment.'],
 };
 

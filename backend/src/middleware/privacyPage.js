@@ -1,5 +1,6 @@
 import escape from 'escape-html';
 import { isEmail } from '#common/contact.js';
+import { mailLink, phoneLink } from '#common/contactLinks.js';
 import { DELETION_DUE_MONTHS } from '#common/limits.js';
 import { PRIVACY_NOTICE } from '#common/privacy.js';
 import { countOf } from '#common/text.js';
@@ -20,9 +21,7 @@ const section = (title, html) => `<section><h2>${escape(title)}</h2>${html}</sec
 const entry = ({ title, subtitle }) => `<h3>${escape(title)}</h3><p>${escape(subtitle)}</p>`;
 
 function supportLink(contact) {
-  const address = isEmail(contact)
-    ? `mailto:${contact.split('@').map(encodeURIComponent).join('@')}`
-    : `tel:${contact}`;
+  const address = isEmail(contact) ? mailLink(contact) : phoneLink(contact);
   return `<a href="${escape(address)}">${escape(contact)}</a>`;
 }
 

@@ -6,5 +6,6 @@ export async function checkHealth({ pool }) {
 export const showConfig = ({ settings }) => ({
   mapTilesUrl: settings.mapTilesUrl ?? null,
   supportContact: settings.supportContact ?? null,
+  requiredDocuments: settings.requiredDocuments,
   demo: settings.demo ?? null,
 });

@@ -14,6 +14,9 @@ export const PHOTO = await sharp({
   .jpeg()
   .toBuffer();
 
+// A plate is online with one driver at a time.
+const unusedPlate = () => `T${randomUUID().slice(0, 7).toUpperCase()}`;
+
 /** Sets people up through the API, as a phone would. Each is a client with `id` and `contact`. */
 export function createPeople(service) {
   const stranger = createClient(service);
@@ -89,7 +92,7 @@ export function createPeople(service) {
       make: 'Toyota',
       model: 'Prius',
       colour: 'Silver',
-      plate: 'AB12 CDE',
+      plate: unusedPlate(),
       seats: 4,
       ...fields,
     });

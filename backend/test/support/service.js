@@ -88,9 +88,13 @@ export async function startService({
   };
   // An override of `undefined` brings the real adapter back.
   const given = Object.fromEntries(Object.entries(adapters).filter(([, adapter]) => adapter));
-  const start = (port) =>
-    startServer({ ...settings, port }, { overrides: given, scheduled, extraRoutes });
-  let server = await start(settings.port);
+  const start = (changes) =>
+    startServer(readSettings({ ...variables, ...changes }), {
+      overrides: given,
+      scheduled,
+      extraRoutes,
+    });
+  let server = await start();
 
   return {
     url: server.url,
@@ -110,10 +114,10 @@ export async function startService({
     runJob: (name) => server.parts.jobs.run(name),
     sql: async (text, values) => (await server.parts.pool.query(text, values)).rows,
     /** Data survives this on PostgreSQL, or with `onDisk`. */
-    async restart(whileStopped) {
+    async restart(whileStopped, changedEnv) {
       await server.close();
       await whileStopped?.();
-      server = await start(Number(new URL(server.url).port));
+      server = await start({ ...changedEnv, PORT: new URL(server.url).port });
     },
     async stop() {
       await server.close();

@@ -1,10 +1,11 @@
 // Imported at the app's entry: the system can run the task below with no screen mounted.
+import { FIX_EVERY_MS } from '@ride/common/traffic.js';
 import { isRunningInExpoGo } from 'expo';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { colors } from '../../theme';
 import { pretendedPoint, reportablePointOf } from './location';
-import { createReporter, REPORT_EVERY_MS } from './trackingReports';
+import { createReporter } from './trackingReports';
 
 const TASK = 'driver-position';
 const STALE_AFTER_MS = 30_000;
@@ -13,7 +14,7 @@ const STALE_AFTER_MS = 30_000;
 // "while using the app" permission, so drivers are never asked for "always".
 const TASK_OPTIONS = {
   accuracy: Location.Accuracy.High,
-  timeInterval: REPORT_EVERY_MS,
+  timeInterval: FIX_EVERY_MS,
   distanceInterval: 0,
   activityType: Location.ActivityType.AutomotiveNavigation,
   pausesUpdatesAutomatically: false,
@@ -53,8 +54,8 @@ TaskManager.defineTask(TASK, async ({ data }) => {
   if (point) reporter.report(point);
 });
 
-export async function startTracking() {
-  const isNew = reporter.start();
+export async function startTracking(options) {
+  const isNew = reporter.start(options);
   // An "allow once" from an earlier launch has lapsed by now.
   if (isNew && !pretendedPoint()) Location.requestForegroundPermissionsAsync().catch(() => {});
   await taskChanges;

@@ -1,6 +1,7 @@
 jest.mock('expo', () => ({ isRunningInExpoGo: jest.fn(() => false) }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('../server/api', () => ({ api: { put: jest.fn(async () => ({ tracking: true })) } }));
+jest.mock('../server/queryClient', () => ({ queryClient: { invalidateQueries: jest.fn() } }));
 jest.mock('expo-location', () => {
   let started = false;
   return {
@@ -18,9 +19,12 @@ jest.mock('expo-location', () => {
   };
 });
 
+const ON_RIDE = { onRide: true };
+
 let Location, put, startTracking, stopTracking, runTask;
 
 const pass = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
+const reported = () => put.mock.calls.map(([, point]) => point);
 const inBackground = () => Location.hasStartedLocationUpdatesAsync();
 const deliverFix = (ageMs = 0) =>
   runTask({
@@ -41,10 +45,10 @@ beforeEach(() => {
 
 afterEach(() => stopTracking());
 
-test('a standing car is reported every 5 seconds until stopped', async () => {
-  await Promise.all([startTracking(), startTracking()]);
+test('a car on a ride is reported every 5 seconds until stopped', async () => {
+  await Promise.all([startTracking(ON_RIDE), startTracking(ON_RIDE)]);
   await pass(20);
-  expect(put.mock.calls).toEqual(Array(5).fill(['/me/position', { lat: 51.5, lng: 0 }]));
+  expect(reported()).toEqual(Array(5).fill({ lat: 51.5, lng: 0 }));
   expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(1);
   await stopTracking();
   await pass(20);
@@ -52,10 +56,38 @@ test('a standing car is reported every 5 seconds until stopped', async () => {
   expect([put.mock.calls.length, await inBackground()]).toEqual([5, false]);
 });
 
+test('a parked car reports rarely, until its driver accepts a ride', async () => {
+  await startTracking();
+  await pass(100);
+  expect(put).toHaveBeenCalledTimes(3);
+  await startTracking(ON_RIDE);
+  await pass(10);
+  expect(put).toHaveBeenCalledTimes(6);
+});
+
+test('the offer is read again when it goes silent and when it comes back', async () => {
+  const { invalidateQueries } = require('../server/queryClient').queryClient;
+  await startTracking();
+  await pass(1);
+  invalidateQueries.mockClear();
+  put.mockRejectedValue({});
+  await pass(200);
+  expect(invalidateQueries.mock.calls).toEqual([[{ queryKey: ['me', 'offer'] }]]);
+  put.mockResolvedValue({ tracking: true });
+  await pass(200);
+  expect(invalidateQueries).toHaveBeenCalledTimes(2);
+});
+
+test('a slow server does not keep the system’s job running', async () => {
+  put.mockReturnValue(new Promise(() => {}));
+  await deliverFix();
+  expect(put).toHaveBeenCalledTimes(1);
+});
+
 test('the last of a quick run of calls wins', async () => {
-  await Promise.all([startTracking(), stopTracking(), startTracking()]);
+  await Promise.all([startTracking(ON_RIDE), stopTracking(), startTracking(ON_RIDE)]);
   expect(await inBackground()).toBe(true);
-  await Promise.all([stopTracking(), startTracking(), stopTracking()]);
+  await Promise.all([stopTracking(), startTracking(ON_RIDE), stopTracking()]);
   put.mockClear();
   await pass(20);
   expect([put.mock.calls.length, await inBackground()]).toEqual([0, false]);
@@ -68,7 +100,7 @@ test('with no screen, the task reports fresh fixes only, and not too often', asy
   await deliverFix();
   await pass(1);
   await deliverFix();
-  expect(put.mock.calls).toEqual([['/me/position', { lat: 52, lng: 1 }]]);
+  expect(reported()).toEqual([{ lat: 52, lng: 1 }]);
 });
 
 test('a task left from an earlier launch ends when the server says so', async () => {
@@ -85,7 +117,7 @@ test.each([
   [undefined, 3],
 ])('failing with status %s, %i reports are made in 10 seconds', async (status, reports) => {
   put.mockRejectedValue({ status });
-  await startTracking();
+  await startTracking(ON_RIDE);
   await pass(10);
   expect(put).toHaveBeenCalledTimes(reports);
 });
@@ -94,28 +126,28 @@ test("a late 'stop' for an earlier run leaves the new one going", async () => {
   put.mockImplementationOnce(
     () => new Promise((resolve) => setTimeout(resolve, 3000, { tracking: false })),
   );
-  await startTracking();
+  await startTracking(ON_RIDE);
   await pass(1);
   await stopTracking();
-  await startTracking();
+  await startTracking(ON_RIDE);
   await pass(10);
   expect([put.mock.calls.length, await inBackground()]).toEqual([4, true]);
 });
 
 test('reports pause while location is lost', async () => {
-  await startTracking();
+  await startTracking(ON_RIDE);
   await pass(1);
   Location.getCurrentPositionAsync.mockRejectedValue(new Error('Location is switched off'));
   await pass(60);
   expect(put).toHaveBeenCalledTimes(1);
   Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 50, longitude: 2 } });
   await pass(5);
-  expect(put).toHaveBeenLastCalledWith('/me/position', { lat: 50, lng: 2 });
+  expect(reported().at(-1)).toEqual({ lat: 50, lng: 2 });
 });
 
 test('when background updates are refused, it reports from the foreground and tries again', async () => {
   Location.startLocationUpdatesAsync.mockRejectedValueOnce(new Error('Not allowed'));
-  await startTracking();
+  await startTracking(ON_RIDE);
   await pass(1);
   expect([put.mock.calls.length, await inBackground()]).toEqual([1, false]);
   await pass(5);
@@ -124,16 +156,16 @@ test('when background updates are refused, it reports from the foreground and tr
 
 test('Expo Go reports from the foreground', async () => {
   require('expo').isRunningInExpoGo.mockReturnValue(true);
-  await startTracking();
+  await startTracking(ON_RIDE);
   await pass(5);
   expect([put.mock.calls.length, await inBackground()]).toEqual([2, false]);
 });
 
 test('a pretended position is reported without touching the device', async () => {
   require('./location').pretendToBeAt({ lat: 1, lng: 2 });
-  await startTracking();
+  await startTracking(ON_RIDE);
   await pass(1);
-  expect(put).toHaveBeenCalledWith('/me/position', { lat: 1, lng: 2 });
+  expect(put).toHaveBeenCalledWith('/me/position', { lat: 1, lng: 2 }, { bestEffort: true });
   expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
   expect(await inBackground()).toBe(false);
 });

@@ -1,5 +1,6 @@
+import { mailLink, phoneLink } from '@ride/common/contactLinks.js';
 import { Linking, Platform, Share } from 'react-native';
-import { appleMapsLink, geoLink, phoneLink } from './handoffLinks';
+import { appleMapsLink, geoLink } from './handoffLinks';
 
 /** Resolves 'shared' or 'dismissed'. Android does not tell them apart, and says 'shared'. */
 export async function shareText(text) {
@@ -14,6 +15,7 @@ const open = (link) =>
     () => false,
   );
 
+export const writeEmail = (address) => open(mailLink(address));
 export const dial = (number) => open(phoneLink(number));
 
 export const openInMaps = (place) =>

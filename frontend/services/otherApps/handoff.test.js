@@ -1,5 +1,5 @@
 import { Linking, Platform, Share } from 'react-native';
-import { dial, openInMaps, shareText } from './handoff';
+import { dial, openInMaps, shareText, writeEmail } from './handoff';
 
 const openURL = jest.spyOn(Linking, 'openURL');
 
@@ -20,6 +20,18 @@ test('dials, and says when the device cannot', async () => {
   expect(openURL).toHaveBeenLastCalledWith('tel:999');
   openURL.mockRejectedValue(new Error('No dialler'));
   expect(await dial('999')).toBe(false);
+});
+
+test('an e-mail address stays text in its link, and a phone with no mail app says so', async () => {
+  expect(await writeEmail('help?bcc=x@example.com')).toBe(true);
+  expect(openURL).toHaveBeenLastCalledWith('mailto:help%3Fbcc%3Dx@example.com');
+  openURL.mockRejectedValue(new Error('No mail app'));
+  expect(await writeEmail('help@example.com')).toBe(false);
+});
+
+test('a share sheet that cannot open is a failure, not a share', async () => {
+  jest.spyOn(Share, 'share').mockRejectedValue(new Error('Failed to open share dialog'));
+  await expect(shareText('My trip')).rejects.toThrow('share dialog');
 });
 
 test.each([

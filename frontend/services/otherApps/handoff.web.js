@@ -1,4 +1,5 @@
-import { geoLink, phoneLink } from './handoffLinks';
+import { mailLink, phoneLink } from '@ride/common/contactLinks.js';
+import { geoLink } from './handoffLinks';
 
 /** Resolves 'shared', 'copied' or 'dismissed'. Rejects if the browser allows none of them. */
 export async function shareText(text) {
@@ -20,5 +21,6 @@ async function open(link) {
   return true;
 }
 
+export const writeEmail = (address) => open(mailLink(address));
 export const dial = (number) => open(phoneLink(number));
 export const openInMaps = (place) => open(geoLink(place));

@@ -7,8 +7,6 @@ const encodeLabel = (text) =>
 // Very small numbers would otherwise be written with an exponent.
 const coordinates = ({ lat, lng }) => `${lat.toFixed(6)},${lng.toFixed(6)}`;
 
-export const phoneLink = (number) => `tel:${String(number).replace(/[^\d+]/g, '')}`;
-
 export function geoLink(place) {
   const label = place.addressText ? `(${encodeLabel(place.addressText)})` : '';
   return `geo:${coordinates(place)}?q=${coordinates(place)}${label}`;
