@@ -13,6 +13,10 @@ export const AUDIT_ACTIONS = [
   'fleet_invite_revoke',
   'fleet_join',
   'fleet_leave',
+  'fleet_remove',
+  'report_view',
+  'report_close',
+  'rides_view',
   'deletion_request',
   'erasure',
   'sign_up',
@@ -29,14 +33,46 @@ export const isAdmin = (user) => isActive(user) && user.staffRole === 'admin';
 
 export const canSubmitIdentity = (user) => ['none', 'rejected'].includes(user.verificationStatus);
 
-/** The name that passengers see: first name and last initial. */
+const TITLE =
+  /^(mr|mrs|ms|miss|mx|dr|dra|doctor|prof|professor|rev|revd|sir|dame|lord|herr|frau|mme|mlle|sra|srta|sig|dott|(dipl|dr)\.?-ing|(ing|mag|med|mgr|sr|fr)\.)\.?$/i;
+const SUFFIX = /^(jr|jnr|sr|snr|ii|iii|iv|esq|phd|mbe|obe|cbe)\.?$/i;
+
+/** The words of a name, or of one side of its comma, without titles before or suffixes after. */
+function namesIn(part) {
+  const words = part.split(' ').filter((word) => /\p{L}/u.test(word));
+  while (words.length > 1 && TITLE.test(words[0])) words.shift();
+  while (words.length > 2 && SUFFIX.test(words.at(-1))) words.pop();
+  return words;
+}
+
+// Two capitals are more often initials, as in "TJ Smith".
+const isInCapitals = (word) => word.length > 2 && /\p{Lu}{2}/u.test(word) && !/\p{Ll}/u.test(word);
+
+/** Documents put the surname first, and mark it with a comma or by capitals. */
+function splitName(legalName) {
+  const [words, ...afterCommas] = legalName
+    .split(',')
+    .map(namesIn)
+    .filter((part) => part.length);
+  const givenNames = afterCommas.find(([word]) => !SUFFIX.test(word) && !TITLE.test(word));
+  if (givenNames) return [givenNames[0], words.findLast((word) => !SUFFIX.test(word)) ?? words[0]];
+
+  const given = words.findIndex((word) => /\p{Ll}/u.test(word));
+  if (given > 0 && isInCapitals(words[given - 1]) && !/\p{Lu}{2}/u.test(words.at(-1))) {
+    return [words[given], words[given - 1]];
+  }
+  return [words[0], words.slice(1).at(-1)];
+}
+
+const capitalise = (word) =>
+  word.replace(
+    /(\p{L})(\p{L}+)/gu,
+    (_run, first, rest) => first + rest.replace(/İ/g, 'i').toLowerCase(),
+  );
+
+/** The name that passengers see: the given name and the surname's initial, with no title. */
 export function shortenLegalName(legalName) {
-  const [first, ...rest] = legalName.split(' ');
-  const initial = rest
-    .join(' ')
-    .replace(/,? (jr|sr|ii|iii|iv)\.?$/i, '')
-    .split(' ')
-    .at(-1)
-    .match(/\p{L}/u);
-  return initial ? `${first} ${initial[0].toUpperCase()}.` : first;
+  const [given, surname] = splitName(legalName);
+  const shown = isInCapitals(given) ? capitalise(given) : given;
+  return surname ? `${shown} ${surname.match(/\p{L}/u)[0].toUpperCase()}.` : shown;
 }

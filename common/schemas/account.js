@@ -1,12 +1,23 @@
 import { MODES } from '../accounts.js';
+import { CODE_DIGITS } from '../limits.js';
 import { PUSH_TOPICS } from '../notifications.js';
-import { choice, code, contact, countryCode, form, line, listOf, timeZone } from './fields.js';
+import {
+  choice,
+  contact,
+  countryCode,
+  deviceZone,
+  digits,
+  form,
+  line,
+  listOf,
+  timeZone,
+} from './fields.js';
 
 export const contactSchema = form({ contact: contact(), countryCode: countryCode() });
 
 export const signInSchema = contactSchema.shape({
-  code: code('Code').required(),
-  timeZone: timeZone(),
+  code: digits('Code', CODE_DIGITS).required(),
+  timeZone: deviceZone(),
 });
 
 const displayName = () => line('Name', 80);

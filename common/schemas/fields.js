@@ -10,7 +10,7 @@ import {
   MAX_TEXT_LENGTH,
   MIN_REASON_LENGTH,
 } from '../limits.js';
-import { cleanLine, cleanParagraphs, compactCode } from '../text.js';
+import { cleanLine, cleanParagraphs, compactCode, plainLine } from '../text.js';
 
 export const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 
@@ -75,7 +75,15 @@ export const paragraph = (label) => upTo(text(label, cleanParagraphs), MAX_TEXT_
 
 export const code = (label) => upTo(text(label, compactCode), 40);
 
-const keyword = (label) => text(label, (value) => cleanLine(value.normalize('NFKC')).toLowerCase());
+/** A code of exactly `count` digits, so that a slip is refused before it can use up a try. */
+export const digits = (label, count) =>
+  rule(
+    text(label, compactCode),
+    `${label} must be ${count} digits.`,
+    (value) => value.length === count && /^\d+$/.test(value),
+  );
+
+const keyword = (label) => text(label, (value) => plainLine(value).toLowerCase());
 
 export const choice = (label, options) => keyword(label).oneOf(options);
 
@@ -96,19 +104,26 @@ export function wholeNumber(label, min, max) {
     .number()
     .label(label)
     .typeError(message)
-    .transform((value, typed) => (typed === '' ? undefined : Array.isArray(typed) ? NaN : value));
+    .transform((value, typed) => {
+      if (typeof typed !== 'string') return Array.isArray(typed) ? NaN : value;
+      return plainLine(typed) ? Number(plainLine(typed)) : undefined;
+    });
   return rule(number, message, (value) => Number.isInteger(value) && value >= min && value <= max);
 }
 
 export const calendarDate = (label) =>
   rule(
-    text(label, cleanLine),
+    text(label, plainLine),
     `${label} must be a real date, written as YYYY-MM-DD.`,
     isCalendarDate,
   );
 
 export const timeZone = () =>
   rule(line('Time zone', 64), 'Time zone must be a name such as Europe/London.', isTimeZone);
+
+/** The zone that a device reports. One that it cannot name, such as Etc/Unknown, is left out. */
+export const deviceZone = () =>
+  text('Time zone', (name) => (isTimeZone(name.trim()) ? name.trim() : ''));
 
 export const countryCode = () =>
   rule(
@@ -127,10 +142,12 @@ export const contact = () =>
     ).required(),
   );
 
+const ARABIC_DECIMAL_MARK = '\u066b';
+
 /** A decimal string. Takes a decimal comma and a currency sign, but "1 50" is not read as 150. */
 export function amount(label, { decimals = 2, max }) {
   const clean = (typed) =>
-    cleanLine(typed.normalize('NFKC').replace(/[£$€]/g, ' '))
+    cleanLine(plainLine(typed).replace(/[£$€]/g, ' ').replace(ARABIC_DECIMAL_MARK, '.'))
       .replace(/ (?=\d{3}\b)| (?=[.,])|([.,]) /g, '$1')
       .replace(',', '.')
       .replace(/^\./, '0.')
