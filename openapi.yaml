@@ -43,6 +43,7 @@ info:
     | `ride:changed` | Ride, as that user would get it |
     | `ride:position` | RidePosition |
     | `ride:message` | Message |
+    | `score:changed` | ScoreChange, to a driver who was rated |
     | `notification` | Notification |
 servers: [{ url: /api }]
 security: [{ session: [] }]
@@ -1232,7 +1233,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
   /reports:
     get:
-      tags: [Admin]
+      tags: [Staff]
       summary: Open reports, safety first and then oldest, except on the caller's own rides
       parameters:
         - { $ref: '#/components/parameters/Cursor' }
@@ -1243,7 +1244,7 @@ paths:
   /reports/{id}:
     parameters: [{ $ref: '#/components/parameters/PathId' }]
     get:
-      tags: [Admin]
+      tags: [Staff]
       summary: A report with its ride and messages. Each look is audited
       responses:
         '200': { $ref: '#/components/responses/ReportDetail' }
@@ -1251,7 +1252,7 @@ paths:
   /reports/{id}/close:
     parameters: [{ $ref: '#/components/parameters/PathId' }]
     put:
-      tags: [Admin]
+      tags: [Staff]
       summary: Close a report, with a reason that the reporter reads
       requestBody: { $ref: '#/components/requestBodies/Reason' }
       responses:
@@ -2647,7 +2648,7 @@ components:
         driver: { $ref: '#/components/schemas/Driver' }
         trusted: { type: boolean }
         vehicle: { $ref: '#/components/schemas/VehicleLook' }
-        checked: { type: array, items: { $ref: '#/components/schemas/DocumentType' } }
+        checks: { $ref: '#/components/schemas/Claim' }
         fareEstimate: { $ref: '#/components/schemas/Money' }
         currency: { $ref: '#/components/schemas/Currency' }
     MarkFields:
@@ -2776,14 +2777,6 @@ components:
         emergencyNumber: { description: Where the pickup is., type: string }
         messagesOpen: { type: boolean }
         messagesReopenedUntil: { type: [string, 'null'], format: date-time }
-        checked:
-          description: Required papers that hold for this car, or that did when an ended ride was accepted.
-          type: array
-          items: { $ref: '#/components/schemas/DocumentType' }
-        lapsed:
-          description: Required papers that no longer hold, during the ride.
-          type: array
-          items: { $ref: '#/components/schemas/DocumentType' }
         arrivedAt: { type: [string, 'null'], format: date-time }
         createdAt: { $ref: '#/components/schemas/Instant' }
         updatedAt: { $ref: '#/components/schemas/Instant' }
@@ -2883,6 +2876,11 @@ components:
         operatorId: { $ref: '#/components/schemas/Id' }
         name: { type: string }
         createdAt: { $ref: '#/components/schemas/Instant' }
+    ScoreChange:
+      type: object
+      additionalProperties: false
+      required: [driverId]
+      properties: { driverId: { $ref: '#/components/schemas/Id' } }
     IdOrShortId:
       type: string
       description: An id, or its first 8 characters.
