@@ -1,3 +1,4 @@
+import { blurPoint, pointParam } from '@ride/common/geo.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -18,6 +19,7 @@ import { useTripPlanner } from '../../hooks/rides/trip';
 import { canOpenLocationSettings, openLocationSettings } from '../../services/location/location';
 import { colors, radius, shadows, space } from '../../theme';
 import { overviewOf } from '../../utils/overviews';
+import { toTripEnd } from '../../utils/places';
 
 const SHORTCUTS_SHOWN = 2;
 
@@ -50,7 +52,7 @@ export function HomeScreen() {
   const recent = useRecentDestinations().data?.slice(0, SHORTCUTS_SHOWN) ?? [];
   const available = useTrustedDrivers(pickup, useIsFocused()).items.filter(({ offer }) => offer);
   const [recentred, setRecentred] = useState(0);
-  const goTo = (dropoff) => begin({ dropoff });
+  const goTo = (place) => begin({ dropoff: toTripEnd(place) });
 
   async function recentre() {
     const { point } = await here.relocate();
@@ -73,7 +75,7 @@ export function HomeScreen() {
         pickup: chosenPickup,
         cars: available.map(({ offer }) => ({ id: offer.id, ...offer.location })),
         frame: pickup ? [pickup] : overviewOf(countryCode),
-        frameKey: `${recentred} ${Boolean(pickup)} ${chosenPickup?.lat}`,
+        frameKey: `${recentred} ${pickup && pointParam(blurPoint(pickup))}`,
       }}
       top={ride && <RideCard ride={ride} style={shadows.floating} />}
       corner={

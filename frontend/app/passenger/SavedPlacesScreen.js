@@ -17,9 +17,11 @@ import {
   useSavedPlaces,
   useSavePlace,
 } from '../../hooks/places/places';
+import { useOpen } from '../../hooks/screen/navigation';
 import { iconOfLabel } from '../../utils/places';
 
-export function SavedPlacesScreen({ navigation }) {
+export function SavedPlacesScreen() {
+  const open = useOpen();
   const toast = useToast();
   const query = useSavedPlaces();
   const [renaming, setRenaming] = useState(null);
@@ -29,13 +31,13 @@ export function SavedPlacesScreen({ navigation }) {
   const add = {
     label: 'Add a place',
     icon: 'plus',
-    onPress: () => navigation.navigate('AddPlace'),
+    onPress: () => open('AddPlace'),
   };
   const stopRenaming = () => setRenaming(null);
 
   const removeWithUndo = (place) =>
     remove.run(place.id, () =>
-      toast.undo({ message: `${place.label} deleted`, onUndo: () => save.run(place) }),
+      toast.undo({ message: `${place.label} deleted`, onUndo: () => save.attempt(place) }),
     );
 
   const placeRow = (place) => (
@@ -69,7 +71,7 @@ export function SavedPlacesScreen({ navigation }) {
   );
 
   return (
-    <Screen onRefresh={query.refetch} footer={query.data?.length > 0 && <Button {...add} />}>
+    <Screen footer={query.data?.length > 0 && <Button {...add} />}>
       <QueryState query={query}>
         {(places) =>
           places.length ? (

@@ -1,18 +1,25 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { PlaceList, PlaceResults } from '../../components/places/PlaceResults';
+import { PlaceList, PlaceResults, SetOnMapRow } from '../../components/places/PlaceResults';
 import { SavedPills } from '../../components/places/SavedPills';
 import { TripFields } from '../../components/places/TripFields';
 import { Row, Screen, Section } from '../../components/ui';
 import { usePlaceSearch, useRecentDestinations } from '../../hooks/places/places';
-import { useTripPlanner } from '../../hooks/rides/trip';
+import { usePlannedTrip } from '../../hooks/rides/trip';
+import { useOpen } from '../../hooks/screen/navigation';
+import { describePickup, lineOf, pinParams, toTripEnd } from '../../utils/places';
 
 export function TripSearchScreen({ navigation, route }) {
   const end = route.params?.end === 'pickup' ? 'pickup' : 'dropoff';
-  const planner = useTripPlanner();
-  const { here, pickup, chosenPickup, dropoff } = planner;
+  const open = useOpen();
+  const trip = usePlannedTrip();
+  const { here, pickup, fixedPickup, dropoff } = trip;
   const recent = useRecentDestinations().data ?? [];
-  const [typed, setTyped] = useState('');
+  // What was typed outlasts a look at the pin picker, and goes once a place is chosen.
+  const question = `${end} ${trip[end]?.chosenAt}`;
+  const [answer, setAnswer] = useState({});
+  const typed = answer.question === question ? answer.text : '';
+  const setTyped = (text) => setAnswer({ question, text });
   const near = pickup ?? dropoff ?? recent[0];
   const { query, best } = usePlaceSearch(typed, near);
 
@@ -23,23 +30,20 @@ export function TripSearchScreen({ navigation, route }) {
 
   function carryOn(missing) {
     edit(missing ?? end);
-    if (!missing) navigation.navigate('Offers', undefined, { pop: true });
+    if (!missing) open('Offers');
   }
 
-  const choose = (place) => carryOn(planner.choose(end, place));
-
-  function pin() {
-    setTyped('');
-    navigation.navigate('Pin', { end });
-  }
+  const pin = (place) => open('Pin', pinParams(end, place));
+  const choose = (place) =>
+    place.partial ? pin(place) : carryOn(trip.choose(end, toTripEnd(place)));
 
   return (
     <Screen white>
       <TripFields
         active={end}
         shown={{
-          pickup: chosenPickup?.addressText ?? (here.point && 'Current location'),
-          dropoff: dropoff?.addressText,
+          pickup: describePickup(fixedPickup, here),
+          dropoff: dropoff && lineOf(dropoff),
         }}
         typed={typed}
         onType={setTyped}
@@ -47,7 +51,7 @@ export function TripSearchScreen({ navigation, route }) {
         onActivate={edit}
       />
       {typed.trim() ? (
-        <PlaceResults query={query} near={near} onChoose={choose} onPin={pin} />
+        <PlaceResults query={query} near={near} onChoose={choose} onPin={() => pin()} />
       ) : (
         <>
           <SavedPills onChoose={choose} />
@@ -56,10 +60,10 @@ export function TripSearchScreen({ navigation, route }) {
               <Row
                 icon="crosshairs-gps"
                 title="Use my current location"
-                onPress={() => carryOn(planner.followPhone())}
+                onPress={() => carryOn(trip.followPhone())}
               />
             )}
-            <Row icon="map-marker-radius-outline" title="Set on the map" onPress={pin} />
+            <SetOnMapRow onPress={() => pin()} />
           </View>
           {recent.length > 0 && (
             <Section title="Recent">

@@ -47,19 +47,21 @@ export function Bearings({ Anchor, scene, view, area }) {
   );
 }
 
-/** The scale bar and the data credit, just above whatever covers the foot of the map. */
-export function MapFoot({ view, area, units, credit }) {
+/** The data credit, and a scale bar if there are no streets, just above the sheet. */
+export function MapFoot({ view, area, scene: { units, isBare } }) {
   const scale = scaleOf(view, units);
   return (
-    <View style={[styles.foot, { bottom: area.bottom + space.sm }]}>
-      <View>
-        <Text variant="meta" allowFontScaling={false} style={styles.scaleText}>
-          {scale.text}
-        </Text>
-        <View style={[styles.bar, { width: scale.width }]} />
-      </View>
+    <View style={[styles.foot, { bottom: area.bottom + space.xs }]}>
+      {isBare && (
+        <View>
+          <Text variant="meta" allowFontScaling={false} style={styles.scaleText}>
+            {scale.text}
+          </Text>
+          <View style={[styles.bar, { width: scale.width }]} />
+        </View>
+      )}
       <Text variant="meta" allowFontScaling={false} style={styles.credit}>
-        {credit}
+        {isBare ? '© OpenStreetMap, GeoNames, Natural Earth' : '© OpenStreetMap contributors'}
       </Text>
     </View>
   );
@@ -94,8 +96,10 @@ const styles = StyleSheet.create({
   bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.body },
   credit: {
     flexShrink: 1,
-    fontSize: 9,
-    lineHeight: 11,
+    paddingHorizontal: space.xs,
+    fontSize: 10,
+    lineHeight: 13,
+    color: colors.body,
     borderRadius: radius.tag,
     backgroundColor: `${mapColors.land}CC`,
   },

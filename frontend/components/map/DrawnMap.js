@@ -1,12 +1,16 @@
+import { project } from '@ride/common/mercator.js';
 import { createContext, use, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, shadows, size, space } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { Bearings, MapFoot } from './Bearings';
-import { clampZoom, middleOf, project, shift, toScreen } from './camera';
+import { clampZoom, middleOf, shift, toScreen } from './camera';
 import { centredOn, mapColors, ROUTE_WIDTH } from './mapStyle';
 import { Marks } from './Marks';
+import { StreetTiles } from './StreetTiles';
+
+export const ZOOM_BUTTONS_WIDTH = size.touch;
 
 const GRID_STEP = 64;
 const ZOOM_BUTTONS = [
@@ -56,8 +60,19 @@ function Route({ from, to }) {
   return <View style={[styles.route, styles.noTouches, line, { transform }]} />;
 }
 
-/** A map made of plain views, for an Android build with no maps key. */
-export function DrawnMap({ area, target, onSettle, scene }) {
+/** The middle of the fingers on the screen, and how far apart the first two are. */
+function handOf({ nativeEvent: { touches } }) {
+  const [one, other = one] = touches;
+  return {
+    fingers: touches.length,
+    x: (one.pageX + other.pageX) / 2,
+    y: (one.pageY + other.pageY) / 2,
+    spread: Math.hypot(one.pageX - other.pageX, one.pageY - other.pageY) || 1,
+  };
+}
+
+/** A map made of plain views and the server's tiles, for Android with no maps key. */
+export function DrawnMap({ area, target, tilesUrl, onGrab, onSettle, onBare, scene }) {
   const [moved, setMoved] = useState(null);
   const view = moved?.from === target ? moved.view : target;
   const show = (next) => setMoved({ from: target, view: next });
@@ -74,14 +89,24 @@ export function DrawnMap({ area, target, onSettle, scene }) {
   }
 
   const grip = useRef(null);
-  const takeGrip = ({ nativeEvent: { pageX, pageY } }) => {
-    grip.current = { pageX, pageY, view };
-  };
-  const draggedTo = ({ nativeEvent: { pageX, pageY } }) =>
-    shift(grip.current.view, grip.current.pageX - pageX, grip.current.pageY - pageY);
-  const release = () => {
-    if (view !== grip.current.view) moveTo(view);
-  };
+  function takeGrip(event) {
+    grip.current = { ...grip.current, hand: handOf(event), view };
+  }
+  function drag(event) {
+    const now = handOf(event);
+    if (now.fingers !== grip.current.hand.fingers) return takeGrip(event);
+    const { hand, view: from } = grip.current;
+    const zoom = clampZoom(from.zoom + Math.log2(now.spread / hand.spread));
+    grip.current.dragged = true;
+    onGrab();
+    show(shift({ ...from, zoom }, hand.x - now.x, hand.y - now.y));
+  }
+  function release() {
+    if (grip.current.dragged) moveTo(view);
+    grip.current = null;
+  }
+  const aboveCorner = area.height - area.bottom - (area.corner?.height ?? 0) - space.sm;
+  const zoomTop = Math.min(middleOf(area).y + size.touch, aboveCorner) - 2 * size.touch;
 
   return (
     <>
@@ -91,24 +116,26 @@ export function DrawnMap({ area, target, onSettle, scene }) {
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}
         onResponderGrant={takeGrip}
-        onResponderMove={(event) => show(draggedTo(event))}
+        onResponderMove={drag}
         onResponderRelease={release}
         onResponderTerminate={release}
       >
-        <Grid view={view} area={area} />
+        {scene.isBare && <Grid view={view} area={area} />}
+        <StreetTiles tilesUrl={tilesUrl} view={view} area={area} onBare={onBare} />
         {scene.pickup && scene.dropoff && (
           <Route from={place(scene.pickup)} to={place(scene.dropoff)} />
         )}
         <Placement value={place}>
-          <Bearings Anchor={Anchor} scene={scene} view={view} area={area} />
+          {scene.isBare && <Bearings Anchor={Anchor} scene={scene} view={view} area={area} />}
           <Marks Anchor={Anchor} scene={scene} />
         </Placement>
       </View>
-      <View style={[styles.zoom, { top: middleOf(area).y - size.touch }]}>
+      <View style={[styles.zoom, { top: zoomTop }]}>
         {ZOOM_BUTTONS.map(({ label, icon, by }) => (
           <Touchable
             key={label}
             label={label}
+            repeatable
             style={styles.zoomButton}
             onPress={() => moveTo({ ...view, zoom: clampZoom(view.zoom + by) })}
           >
@@ -116,7 +143,7 @@ export function DrawnMap({ area, target, onSettle, scene }) {
           </Touchable>
         ))}
       </View>
-      <MapFoot view={view} area={area} units={scene.units} credit="© OpenStreetMap, GeoNames" />
+      <MapFoot view={view} area={area} scene={scene} />
     </>
   );
 }

@@ -19,10 +19,7 @@ import { Marks } from './Marks';
 
 // Leaflet stacks markers by their height on the screen plus an offset.
 const LAYER_OFFSET = 100_000;
-const CREDITS = {
-  tiles: '© OpenStreetMap contributors',
-  land: '© OpenStreetMap, GeoNames, Natural Earth',
-};
+const FOLLOW_SECONDS = 1;
 
 const LeafletMap = createContext(null);
 
@@ -63,7 +60,7 @@ function Route({ from, to }) {
   return null;
 }
 
-function useLeaflet(tilesUrl) {
+function useLeaflet({ tilesUrl, isBare, onBare }) {
   const [map, setMap] = useState(null);
   const attach = useCallback((container) => {
     const created = createMap(container, {
@@ -85,14 +82,21 @@ function useLeaflet(tilesUrl) {
 
   useEffect(() => {
     if (!map) return undefined;
-    const ground = (tilesUrl ? tileLayer(tilesUrl) : createLandLayer(map)).addTo(map);
-    return () => ground.remove();
-  }, [map, tilesUrl]);
+    const land = createLandLayer(map, isBare).addTo(map);
+    return () => land.remove();
+  }, [map, isBare]);
+
+  useEffect(() => {
+    if (!map) return undefined;
+    const streets = tileLayer(tilesUrl, { zIndex: 2, updateWhenIdle: false }).addTo(map);
+    streets.on('load', () => onBare(!streets.getContainer().querySelector('.leaflet-tile-loaded')));
+    return () => streets.off('load').remove();
+  }, [map, tilesUrl, onBare]);
   return { map, attach };
 }
 
-export function MapSurface({ area, target, onSettle, tilesUrl, scene }) {
-  const { map, attach } = useLeaflet(tilesUrl);
+export function MapSurface({ area, target, tilesUrl, onGrab, onSettle, onBare, scene }) {
+  const { map, attach } = useLeaflet({ tilesUrl, isBare: scene.isBare, onBare });
   const touched = useRef(false);
   const [view, setView] = useState(null);
   // Leaflet's centre is that of the whole map, covered or not.
@@ -103,17 +107,20 @@ export function MapSurface({ area, target, onSettle, tilesUrl, scene }) {
     setView(settled);
     onSettle(settled, touched.current);
   });
+  const start = useEffectEvent(() => touched.current && onGrab());
   useEffect(() => {
-    const listener = () => settle();
-    map?.on('moveend', listener);
-    return () => map?.off('moveend', listener);
+    const listeners = { movestart: () => start(), moveend: () => settle() };
+    map?.on(listeners);
+    return () => map?.off(listeners);
   }, [map]);
 
   const moveTo = useEffectEvent((next) => {
     touched.current = false;
     map.invalidateSize({ pan: false });
+    const centre = shift(next, 0, below);
+    if (next.gently && view) map.flyTo(centre, next.zoom, { duration: FOLLOW_SECONDS });
     // Leaflet drops a move that is asked for during its zoom animation, so it animates none.
-    map.setView(shift(next, 0, below), next.zoom, { zoom: { animate: false } });
+    else map.setView(centre, next.zoom, { zoom: { animate: false } });
   });
   useEffect(() => {
     if (!map) return undefined;
@@ -130,6 +137,8 @@ export function MapSurface({ area, target, onSettle, tilesUrl, scene }) {
   const noteTouch = () => {
     touched.current = true;
   };
+  // The map may follow the car between a finger's landing and its first move.
+  const noteDrag = ({ buttons }) => buttons && noteTouch();
 
   return (
     <>
@@ -139,20 +148,16 @@ export function MapSurface({ area, target, onSettle, tilesUrl, scene }) {
         aria-label="Map"
         style={styles.map}
         onPointerDownCapture={noteTouch}
+        onPointerMoveCapture={noteDrag}
         onWheelCapture={noteTouch}
         onKeyDownCapture={noteTouch}
       />
       {view && (
         <LeafletMap value={map}>
           {scene.pickup && scene.dropoff && <Route from={scene.pickup} to={scene.dropoff} />}
-          {!tilesUrl && <Bearings Anchor={Anchor} scene={scene} view={view} area={area} />}
+          {scene.isBare && <Bearings Anchor={Anchor} scene={scene} view={view} area={area} />}
           <Marks Anchor={Anchor} scene={scene} />
-          <MapFoot
-            view={view}
-            area={area}
-            units={scene.units}
-            credit={tilesUrl ? CREDITS.tiles : CREDITS.land}
-          />
+          <MapFoot view={view} area={area} scene={scene} />
         </LeafletMap>
       )}
     </>
@@ -171,4 +176,4 @@ const styles = {
   },
 };
 
-export const showsStreets = (tilesUrl) => Boolean(tilesUrl);
+export const controlsWidth = () => 0;

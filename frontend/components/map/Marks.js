@@ -1,17 +1,19 @@
 // Each mark is drawn in a box whose centre is the place that it marks.
+import { createContext, use, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, shadows, size, space } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { LAYERS } from './mapStyle';
+import { LAYERS, PIN_BOX } from './mapStyle';
 import { useGlide } from './useGlide';
 
-export const PIN_BOX = { width: 36, height: 84 };
 const ME_BOX = { width: 40, height: 40 };
 const CAR_BOX = { width: size.touch, height: size.touch };
 const FARE_CAR_BOX = { width: 96, height: 88 };
 const PIN_NAMES = { pickup: 'Pickup', dropoff: 'Drop-off' };
+
+const OnCarMove = createContext(null);
 
 const carName = (car) => (car.label ? `Car, ${car.label}` : 'Car');
 
@@ -28,7 +30,13 @@ export function Pin({ tone }) {
 
 export function Car({ Anchor, car, onPress }) {
   const point = useGlide(car);
-  const { label, selected = false } = car;
+  const { label, labelSide, selected = false } = car;
+  const onMove = use(OnCarMove);
+  const tellOfMove = useEffectEvent(() => onMove?.());
+  useEffect(() => {
+    tellOfMove();
+  }, [car.lat, car.lng]);
+
   const press = onPress && (() => onPress(car.id));
   const Target = press ? Touchable : View;
   const behaviour = press
@@ -40,7 +48,7 @@ export function Car({ Anchor, car, onPress }) {
       box={label ? FARE_CAR_BOX : CAR_BOX}
       layer={selected ? LAYERS.selectedCar : LAYERS.car}
       name={carName(car)}
-      look={`${label} ${selected}`}
+      look={`${label} ${labelSide} ${selected}`}
       onPress={press}
     >
       <Target
@@ -51,8 +59,8 @@ export function Car({ Anchor, car, onPress }) {
         <View style={[styles.disc, selected && styles.selectedDisc]}>
           <Icon name="car" size={selected ? 20 : 16} color="onInk" />
         </View>
-        {label ? (
-          <View style={styles.fareSlot}>
+        {labelSide ? (
+          <View style={[styles.fareSlot, styles[labelSide]]}>
             <View style={[styles.fare, selected && styles.selectedFare]}>
               <Text
                 variant="meta"
@@ -94,7 +102,7 @@ export function Marks({ Anchor, scene }) {
       {scene.cars.map((car) => (
         <Car key={car.id} Anchor={Anchor} car={car} onPress={scene.onCarPress} />
       ))}
-      {scene.movingMark?.(Anchor)}
+      <OnCarMove value={scene.onCarMove}>{scene.movingMark?.(Anchor)}</OnCarMove>
     </>
   );
 }
@@ -128,12 +136,13 @@ const styles = StyleSheet.create({
   selectedDisc: { ...circle(40), borderWidth: 3 },
   fareSlot: {
     position: 'absolute',
-    bottom: CAR_BOX.height - 2,
     left: (CAR_BOX.width - FARE_CAR_BOX.width) / 2,
     width: FARE_CAR_BOX.width,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  above: { bottom: CAR_BOX.height - 2 },
+  below: { top: CAR_BOX.height - 2 },
   fare: {
     paddingHorizontal: space.sm,
     paddingVertical: 3,

@@ -37,7 +37,7 @@ function Anchor({ point, box, layer, name, look = '', onPress, children }) {
 }
 
 /** Apple's or Google's map. With `mapPadding`, its regions describe the uncovered part. */
-export function PlatformMap({ area, target, onSettle, scene }) {
+export function PlatformMap({ area, target, onGrab, onSettle, scene }) {
   const map = useRef(null);
   const touched = useRef(false);
   // Android crashes on padding, and ignores moves, until its map is ready.
@@ -55,6 +55,10 @@ export function PlatformMap({ area, target, onSettle, scene }) {
   const noteTouch = () => {
     touched.current = true;
   };
+  const noteDrag = () => {
+    noteTouch();
+    onGrab();
+  };
   const settle = (region, details) =>
     onSettle(fromRegion(region, area), details?.isGesture || touched.current);
 
@@ -66,7 +70,7 @@ export function PlatformMap({ area, target, onSettle, scene }) {
       mapPadding={ready ? { top: area.top, bottom: area.bottom, left: 0, right: 0 } : undefined}
       onMapReady={() => setReady(true)}
       onTouchStart={noteTouch}
-      onPanDrag={noteTouch}
+      onPanDrag={noteDrag}
       onRegionChangeComplete={settle}
       userInterfaceStyle="light"
       rotateEnabled={false}

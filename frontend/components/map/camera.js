@@ -1,14 +1,15 @@
-// Web Mercator arithmetic. An `area` is the map's size in points with the `top` and `bottom` that
-// overlays cover. A `view` is `{lat, lng, zoom}`: the place at the middle of the uncovered part.
+// An `area` is the map's size in points, with what overlays cover of its `top`, `bottom` and `right`,
+// and the size of any buttons in its lower right `corner`. A `view` is `{lat, lng, zoom}`: the place
+// midway between the top and bottom overlays.
 import { EARTH_RADIUS_KM, KM_PER_MILE } from '@ride/common/geo.js';
+import { project, TILE_SIZE, unproject, worldSize } from '@ride/common/mercator.js';
 
-export const ZOOMS = { min: 2, district: 13, street: 15.5, max: 18 };
-export const WORLD_AT_ZOOM_0 = 256;
+export const ZOOMS = { min: 2, district: 13, street: 16, door: 17, max: 18 };
 
 const OVERVIEW = { lat: 50, lng: 0, zoom: 4 };
-const MAX_LATITUDE = 85;
-const FRAME_MARGIN = 50;
-const MIN_OPEN_HEIGHT = 120;
+// A pin or a fare stands above the point that it marks.
+const MARGINS = { top: 50, side: 44, bottom: 26 };
+export const MIN_OPEN_HEIGHT = 120;
 const SCALE_BAR_MAX = 96;
 const SCALE_UNITS = {
   km: { large: 'km', small: 'm', largeKm: 1, smallPerLarge: 1000 },
@@ -17,31 +18,13 @@ const SCALE_UNITS = {
 
 const RADIANS = Math.PI / 180;
 const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
-const worldSize = (zoom) => WORLD_AT_ZOOM_0 * 2 ** zoom;
 
 export const clampZoom = (zoom) => clamp(zoom, ZOOMS.min, ZOOMS.max);
 
-export function project({ lat, lng }, zoom) {
-  const north = Math.asinh(Math.tan(clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS));
-  return {
-    x: worldSize(zoom) * (0.5 + lng / 360),
-    y: worldSize(zoom) * (0.5 - north / (2 * Math.PI)),
-  };
-}
-
-function unproject({ x, y }, zoom) {
-  const north = (0.5 - y / worldSize(zoom)) * 2 * Math.PI;
-  const turns = x / worldSize(zoom);
-  return {
-    lat: Math.atan(Math.sinh(north)) / RADIANS,
-    lng: (turns - Math.floor(turns) - 0.5) * 360,
-  };
-}
-
 /** Overlays that leave almost nothing, as with a keyboard open, are taken to cover less. */
-export function areaOf({ width, height }, { top = 0, bottom = 0 } = {}) {
+export function areaOf({ width, height }, { top = 0, bottom = 0, right = 0, corner } = {}) {
   const share = clamp((height - MIN_OPEN_HEIGHT) / (top + bottom || 1), 0, 1);
-  return { width, height, top: top * share, bottom: bottom * share };
+  return { width, height, top: top * share, bottom: bottom * share, right, corner };
 }
 
 const openHeight = (area) => area.height - area.top - area.bottom;
@@ -63,21 +46,69 @@ export function toScreen(point, view, area) {
   return { x: middle.x + at.x - centre.x, y: middle.y + at.y - centre.y };
 }
 
-/** The closest view, up to `closest`, with all the points clear of edges and overlays. */
-export function fitView(points, area, closest = ZOOMS.street) {
-  if (points.length === 0) return OVERVIEW;
+/** The closest view, up to `closest`, that has the points within a box of the screen. */
+function fitInto({ left, top, right, bottom }, points, area, closest) {
   const projected = points.map((point) => project(point, 0));
   const fit = (axis, room) => {
     const values = projected.map((point) => point[axis]);
     const [low, high] = [Math.min(...values), Math.max(...values)];
-    const usable = Math.max(room - 2 * FRAME_MARGIN, room / 3);
-    return { middle: (low + high) / 2, zoom: Math.log2(usable / (high - low)) };
+    return { middle: (low + high) / 2, zoom: room > 0 ? Math.log2(room / (high - low)) : 0 };
   };
-  const [across, down] = [fit('x', area.width), fit('y', openHeight(area))];
-  return {
+  const [across, down] = [fit('x', right - left), fit('y', bottom - top)];
+  const centred = {
     ...unproject({ x: across.middle, y: down.middle }, 0),
     zoom: clampZoom(Math.min(across.zoom, down.zoom, closest)),
   };
+  const middle = middleOf(area);
+  return shift(centred, middle.x - (left + right) / 2, middle.y - (top + bottom) / 2);
+}
+
+/** The closest view, up to `closest`, with all the points clear of edges, overlays and buttons. */
+export function fitView(points, area, closest = ZOOMS.street) {
+  if (points.length === 0) return OVERVIEW;
+  const { width = 0, height = 0 } = area.corner ?? {};
+  const open = {
+    left: MARGINS.side,
+    top: area.top + MARGINS.top,
+    right: area.width - area.right - MARGINS.side,
+    bottom: area.height - area.bottom - MARGINS.bottom,
+  };
+  const beside = { ...open, right: Math.min(open.right, area.width - width - MARGINS.side / 2) };
+  const above = { ...open, bottom: open.bottom - height };
+
+  const middle = middleOf(area);
+  if (points.length === 1 && (middle.x <= beside.right || middle.y <= above.bottom)) {
+    return { lat: points[0].lat, lng: points[0].lng, zoom: closest };
+  }
+  const [one, other] = [above, beside].map((box) => fitInto(box, points, area, closest));
+  return one.zoom >= other.zoom ? one : other;
+}
+
+/** The tiles that cover the map, each as `{z, x, y}` and its `box` on the screen. */
+export function tilesIn(view, area) {
+  const z = Math.round(view.zoom);
+  const side = TILE_SIZE * 2 ** (view.zoom - z);
+  const [centre, middle] = [project(view, view.zoom), middleOf(area)];
+  const spans = (axis, length) => {
+    const origin = centre[axis] - middle[axis];
+    const first = Math.max(0, Math.floor(origin / side));
+    const end = Math.min(2 ** z, Math.ceil((origin + length) / side));
+    // Whole points, or hairlines would show between the tiles.
+    const edge = (index) => Math.round(index * side - origin);
+    return Array.from({ length: end - first }, (_, step) => first + step).map((index) => [
+      index,
+      edge(index),
+      edge(index + 1) - edge(index),
+    ]);
+  };
+  return spans('y', area.height).flatMap(([y, top, height]) =>
+    spans('x', area.width).map(([x, left, width]) => ({
+      z,
+      x,
+      y,
+      box: { left, top, width, height },
+    })),
+  );
 }
 
 export const kmPerPoint = ({ lat, zoom }) =>
@@ -100,7 +131,7 @@ export function toRegion(view, area) {
 export const fromRegion = ({ latitude, longitude, longitudeDelta }, area) => ({
   lat: latitude,
   lng: longitude,
-  zoom: Math.log2((360 * area.width) / (WORLD_AT_ZOOM_0 * Math.abs(longitudeDelta))),
+  zoom: Math.log2((360 * area.width) / (TILE_SIZE * Math.abs(longitudeDelta))),
 });
 
 /** The longest round distance that fits the scale bar, and its width. */

@@ -1,4 +1,5 @@
 import { toScreen } from './camera';
+import { PIN_BOX } from './mapStyle';
 
 export const LABEL_BOX = { width: 150, height: 52 };
 
@@ -6,6 +7,8 @@ const MAX_LABELS = 14;
 const LETTER_WIDTH = 7;
 const MARK_BOX = { width: 44, height: 60 };
 const SCALE_BAR_HEIGHT = 28;
+const FARE_BOX = { width: 72, height: 24 };
+const FARE_OFFSETS = { above: -32, below: 32 };
 
 const overlap = (a, b) =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
@@ -20,6 +23,19 @@ function crosses([from, to], box) {
   };
   const offLine = Math.abs(across * (box.y - from.y) - down * (box.x - from.x));
   return overlap(box, span) && offLine < (span.width * box.height + span.height * box.width) / 2;
+}
+
+/** The side of a car, 'above' or 'below', on which its fare touches no pin, if there is one. */
+export function fareSideOf(car, pins, view, area) {
+  const { x, y } = toScreen(car, view, area);
+  const heads = pins.map((pin) => {
+    const foot = toScreen(pin, view, area);
+    const height = PIN_BOX.height / 2;
+    return { x: foot.x, y: foot.y - height / 2, width: PIN_BOX.width, height };
+  });
+  return Object.keys(FARE_OFFSETS).find(
+    (side) => !heads.some((head) => overlap(head, { x, y: y + FARE_OFFSETS[side], ...FARE_BOX })),
+  );
 }
 
 /** The labels that fit in view clear of the marks, of the route and of each other. Earlier ones win. */

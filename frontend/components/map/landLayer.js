@@ -1,5 +1,6 @@
+import { project, TILE_SIZE as TILE } from '@ride/common/mercator.js';
 import { bounds, GridLayer, point, PolyUtil } from 'leaflet';
-import { kmPerPoint, project, WORLD_AT_ZOOM_0 as TILE } from './camera';
+import { kmPerPoint } from './camera';
 import { mapColors } from './mapStyle';
 
 // The coastline can be a kilometre or two out. So land is widened by that much, and the sea fades
@@ -98,15 +99,15 @@ function drawGrid(context) {
   }
 }
 
-/** Land, sea and a grid, for a web map that has no tile server. */
-export function createLandLayer(map) {
+/** Land and sea, behind the street tiles. With no streets, a grid shows that the map is moving. */
+export function createLandLayer(map, hasGrid) {
   const Layer = GridLayer.extend({
     createTile(coords) {
       const canvas = document.createElement('canvas');
       canvas.width = canvas.height = Math.round(TILE * devicePixelRatio);
       const context = canvas.getContext('2d');
       context.scale(canvas.width / TILE, canvas.width / TILE);
-      drawGrid(context);
+      if (hasGrid) drawGrid(context);
       if (coords.z >= SEA_FADES.to) return canvas;
 
       const { lat } = map.unproject(coords.multiplyBy(TILE), coords.z);
@@ -114,7 +115,7 @@ export function createLandLayer(map) {
         if (!rings || !canvas.isConnected) return;
         context.clearRect(0, 0, TILE, TILE);
         drawSea(context, rings, coords, lat);
-        drawGrid(context);
+        if (hasGrid) drawGrid(context);
       });
       return canvas;
     },

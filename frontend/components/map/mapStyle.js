@@ -1,11 +1,14 @@
-import { colors, tones } from '../../theme';
+import { GROUND_COLORS } from '@ride/common/mapColors.js';
+import { colors } from '../../theme';
 
-export const mapColors = { land: colors.hairline, water: tones.waiting.fill, grid: colors.card };
+export const mapColors = { ...GROUND_COLORS, grid: colors.card };
+
+export const PIN_BOX = { width: 36, height: 84 };
 
 export const ROUTE_WIDTH = 4;
 
 /** Marks in stacking order. */
-export const LAYERS = { rings: 0, label: 1, me: 2, car: 3, pin: 4, selectedCar: 5 };
+export const LAYERS = { rings: 0, label: 1, me: 2, car: 3, selectedCar: 4, pin: 5 };
 
 export const centredOn = ({ x, y }, { width, height }) => ({
   position: 'absolute',

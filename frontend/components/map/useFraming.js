@@ -1,31 +1,60 @@
-import { useState } from 'react';
-import { fitView } from './camera';
+import { useRef, useState } from 'react';
+import { fitView, toScreen } from './camera';
+
+// A followed car drifts this far across the screen before the map moves after it.
+const SLACK = 20;
 
 const pointNow = (point) => (typeof point === 'function' ? point() : point);
 
 /**
  * Decides where the map should look. `target` changes identity only when the map should move.
- * Call `keep(view)` when the user has moved it, so that a change of overlays does not undo that.
+ * - `grab()`, then `keep(view)`: the user has begun to move the map, and has left it there
+ * - `follow()`: a point of the frame has moved
  */
 export function useFraming({ frame, frameKey, area, holdsPin, closest }) {
   const subject = `${frameKey} ${frame.length > 0}`;
   const size = `${area.width} ${area.height}`;
-  const cover = `${area.top} ${area.bottom}`;
+  const cover = JSON.stringify([area.top, area.bottom, area.corner]);
+  const points = () => frame.map(pointNow).filter(Boolean);
   const framed = () => ({
     subject,
     size,
     cover,
-    target: fitView(frame.map(pointNow), area, closest),
+    closest,
+    target: fitView(points(), area, closest),
     chosen: null,
   });
   const [state, setState] = useState(framed);
+  const held = useRef(false);
 
-  if (subject !== state.subject) setState(framed());
+  // A wider view may bring streets back into sight, so only backing out is automatic.
+  const isTooClose = closest < state.closest && !state.chosen;
+  if (subject !== state.subject || isTooClose) setState(framed());
   else if (size !== state.size || cover !== state.cover) {
     // A pin that the user has placed stays put even through a resize.
     const stays = state.chosen && (holdsPin || size === state.size);
     setState(stays ? { ...state, size, cover, target: { ...state.chosen } } : framed());
   }
 
-  return { target: state.target, keep: (chosen) => setState((last) => ({ ...last, chosen })) };
+  function follow() {
+    if (held.current || state.chosen) return;
+    const target = { ...fitView(points(), area, closest), gently: true };
+    const hasDrifted = (point) => {
+      const [now, then] = [state.target, target].map((view) => toScreen(point, view, area));
+      return Math.hypot(now.x - then.x, now.y - then.y) > SLACK;
+    };
+    if (points().some(hasDrifted)) setState({ ...state, target });
+  }
+
+  return {
+    target: state.target,
+    follow,
+    grab() {
+      held.current = true;
+    },
+    keep(chosen) {
+      held.current = false;
+      setState((last) => ({ ...last, chosen }));
+    },
+  };
 }

@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { useConfig } from '../../hooks/server/config';
-import { useMapLabels } from '../../hooks/places/places';
 import { useRegion } from '../../hooks/account/region';
+import { useMapLabels, useTilesUrl } from '../../hooks/places/places';
 import { RideMap } from '../map/RideMap';
 
 /** The map, with the place names, units and tiles that this user and server have. */
@@ -11,8 +10,8 @@ export function LabelledMap(props) {
     <RideMap
       labels={useMapLabels(view)}
       units={useRegion().units}
-      tilesUrl={useConfig().mapTilesUrl}
-      onViewChange={setView}
+      tilesUrl={useTilesUrl()}
+      onBareView={setView}
       {...props}
     />
   );

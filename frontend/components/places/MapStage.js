@@ -1,37 +1,64 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, column, radius, shadows, space } from '../../theme';
-import { Stack, useBottomInset } from '../ui';
+import { colors, column, radius, shadows, size, space } from '../../theme';
+import { MIN_OPEN_HEIGHT } from '../map/camera';
+import { IconButton, Stack, useBottomInset } from '../ui';
 import { LabelledMap } from './LabelledMap';
 
 // On a short phone, or with large text, the sheet needs the room more than the map does.
 const CRAMPED_HEIGHT = 700;
 const CRAMPED_EXTRA = 0.12;
+const CREDIT_HEIGHT = 22;
 
 /**
  * A full map under a fixed sheet, which scrolls beyond `share` of the height.
- * `top` floats over the map, and `corner` just above the sheet.
+ * `top` floats over the map, and `corner` just above the sheet. Once the user has moved a map that
+ * shows a trip, a button there brings it back.
  */
 export function MapStage({ map, top, corner, header, footer, share = 0.62, fixed, children }) {
   const inset = useBottomInset();
-  const { height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const percent = 100 * (share + (height / fontScale < CRAMPED_HEIGHT ? CRAMPED_EXTRA : 0));
   const [covered, setCovered] = useState({ top: 0, bottom: 0 });
+  const [resumed, setResumed] = useState(0);
+  const frameKey = `${map.frameKey} ${resumed}`;
+  const [pannedFrom, setPannedFrom] = useState(null);
+  if (pannedFrom && pannedFrom !== frameKey) setPannedFrom(null);
+
   // A screen that is hidden behind another measures nothing, and should keep its framing.
   const measure =
-    (edge) =>
+    (part, read = ({ height }) => height) =>
     ({ nativeEvent: { layout } }) =>
-      layout.width > 0 && setCovered((edges) => ({ ...edges, [edge]: layout.height }));
+      layout.width > 0 && setCovered((parts) => ({ ...parts, [part]: read(layout) }));
+  const margin = space.gutter + Math.max(0, width - size.column) / 2;
+  const measureCorner = measure('corner', (buttons) => ({
+    width: buttons.width + margin,
+    height: buttons.height + CREDIT_HEIGHT,
+  }));
 
   return (
     <View style={styles.stage}>
-      <LabelledMap {...map} inset={covered} />
+      <LabelledMap
+        {...map}
+        frameKey={frameKey}
+        inset={{ ...covered, corner: corner ? covered.corner : undefined }}
+        onPan={() => setPannedFrom(frameKey)}
+      />
       <View style={styles.top} onLayout={measure('top')}>
         {top && <View style={styles.floating}>{top}</View>}
       </View>
-      <Stack gap={space.sm} align="flex-end" style={styles.corner}>
-        {corner}
-      </Stack>
+      <View style={styles.corner}>
+        {pannedFrom && map.dropoff && (
+          <IconButton
+            icon="crosshairs-gps"
+            variant="floating"
+            color="link"
+            label={map.movingMark ? 'Follow the car' : 'Show the whole trip'}
+            onPress={() => setResumed(resumed + 1)}
+          />
+        )}
+        {corner && <View onLayout={measureCorner}>{corner}</View>}
+      </View>
       <View
         style={[
           styles.sheet,
@@ -64,15 +91,19 @@ const styles = StyleSheet.create({
   corner: {
     ...column,
     flex: 1,
+    minHeight: MIN_OPEN_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
     justifyContent: 'flex-end',
-    padding: space.gutter,
-    // Clear of the map's credit line.
-    paddingBottom: space.xl,
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingBottom: CREDIT_HEIGHT,
     pointerEvents: 'box-none',
   },
   sheet: {
     ...column,
     ...shadows.floating,
+    flexShrink: 1,
     paddingTop: space.sheet,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

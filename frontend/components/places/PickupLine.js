@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, size, space } from '../../theme';
+import { colors, radius, size, space, tones } from '../../theme';
+import { describePickup } from '../../utils/places';
 import { Icon, Inline, Stack, Text, Touchable } from '../ui';
 import { Dot } from './RouteDots';
 import { END_PROMPTS } from './TripFields';
@@ -28,20 +29,26 @@ export function PickupLine({ planner: { here, chosenPickup, begin } }) {
     );
   }
 
-  const pickup =
-    chosenPickup?.addressText ?? (here.point ? 'Current location' : 'Finding your location…');
+  const pickup = describePickup(chosenPickup, here) ?? 'Finding your location…';
   return (
-    <Touchable label={`Pickup: ${pickup}`} onPress={search} style={styles.line}>
-      <Dot end="pickup" />
-      <Inline grow>
-        <Text variant="label" numberOfLines={1} style={styles.words}>
-          {pickup}
+    <Stack gap={6}>
+      <Touchable label={`Pickup: ${pickup}`} onPress={search} style={styles.line}>
+        <Dot end="pickup" />
+        <Inline grow>
+          <Text variant="label" numberOfLines={1} style={styles.words}>
+            {pickup}
+          </Text>
+          <Text variant="label" color="link">
+            Change
+          </Text>
+        </Inline>
+      </Touchable>
+      {here.approximate && !chosenPickup && (
+        <Text variant="meta" color={tones.warning.text}>
+          Your phone gives only a rough location. Change the pickup so that your driver finds you.
         </Text>
-        <Text variant="label" color="link">
-          Change
-        </Text>
-      </Inline>
-    </Touchable>
+      )}
+    </Stack>
   );
 }
 

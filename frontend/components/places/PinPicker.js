@@ -1,17 +1,43 @@
 import { useState } from 'react';
 import { useUser } from '../../context/session';
+import { useFirst } from '../../hooks/places/first';
 import { usePlaceAt } from '../../hooks/places/places';
+import { space } from '../../theme';
 import { overviewOf } from '../../utils/overviews';
-import { Button, Row, Text } from '../ui';
+import { describePlace } from '../../utils/places';
+import { Banner, Button, IconCircle, Inline, Stack, Text } from '../ui';
 import { MapStage } from './MapStage';
 
-/** A pin that stays put while the map moves under it. It starts on `start`, if there is one. */
-export function PinPicker({ start, tone, confirmLabel, onChoose }) {
+const HOW = 'Drag the map to move the pin.';
+
+/** Always two lines: a sheet that changed height would move the map under the finger. */
+const Spot = ({ title, subtitle }) => (
+  <Inline gap={space.md} aria-live="polite">
+    <IconCircle name="map-marker" />
+    <Stack grow gap={2}>
+      <Text variant="row" numberOfLines={1}>
+        {title}
+      </Text>
+      <Text variant="meta" numberOfLines={1}>
+        {subtitle || 'Under the pin'}
+      </Text>
+    </Stack>
+  </Inline>
+);
+
+/**
+ * A pin that stays put while the map moves under it. It starts on `start`, if there is one.
+ * `notFound` is what search could not find there.
+ */
+export function PinPicker({ start: offered, notFound, tone, confirmLabel, onChoose }) {
   const { countryCode } = useUser();
+  // The phone may move on, but the pin stays where it is shown.
+  const start = useFirst(offered);
   const [moved, setMoved] = useState(null);
   const { place, ready } = usePlaceAt(moved ?? start);
   // A place that was chosen by name keeps that name until the pin leaves it.
   const pinned = !moved && start?.addressText ? start : place;
+  const waiting = { title: pinned ? 'Finding the address…' : 'No spot chosen yet' };
 
   return (
     <MapStage
@@ -30,13 +56,12 @@ export function PinPicker({ start, tone, confirmLabel, onChoose }) {
         />
       }
     >
-      <Text color="muted">Drag the map to move the pin.</Text>
-      <Row
-        icon="map-marker"
-        title={
-          (ready && pinned?.addressText) || (pinned ? 'Finding the address…' : 'No spot chosen yet')
-        }
-      />
+      {notFound ? (
+        <Banner tone="warning" message={`“${notFound}” was not found. ${HOW}`} />
+      ) : (
+        <Text color="muted">{HOW}</Text>
+      )}
+      <Spot {...(ready && pinned ? describePlace(pinned) : waiting)} />
     </MapStage>
   );
 }

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../theme';
+import { lineOf } from '../../utils/places';
 import { Inline, Stack, Text } from '../ui';
 
 export const END_LABELS = { pickup: 'Pickup', dropoff: 'Drop-off' };
@@ -23,7 +24,7 @@ export function RouteDots({ trip, lines = 1 }) {
             numberOfLines={lines || undefined}
             style={[styles.address, end === 'pickup' && styles.spaced]}
           >
-            {trip[end].addressText}
+            {lineOf(trip[end])}
           </Text>
         </Inline>
       ))}

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useOpen } from '../../hooks/screen/navigation';
 import { useSavedPlaces } from '../../hooks/places/places';
 import { space } from '../../theme';
-import { iconOfLabel, toPlace } from '../../utils/places';
+import { iconOfLabel } from '../../utils/places';
 import { Pill } from '../ui';
 
 export function SavedPills({ onChoose }) {
@@ -22,7 +22,7 @@ export function SavedPills({ onChoose }) {
           label={place.label}
           icon={iconOfLabel(place.label)}
           style={styles.saved}
-          onPress={() => onChoose(toPlace(place))}
+          onPress={() => onChoose(place)}
         />
       ))}
       <Pill label="Save a place" icon="plus" onPress={() => open('AddPlace')} />

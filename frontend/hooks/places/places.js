@@ -1,13 +1,16 @@
 import { blurPoint, pointParam } from '@ride/common/geo.js';
+import { isFar } from '@ride/common/places.js';
 import { keepPreviousData } from '@tanstack/react-query';
+import { apiAddress } from '../../services/server/address';
 import { api } from '../../services/server/api';
-import { placeAt, toPlace } from '../../utils/places';
+import { placeAt } from '../../utils/places';
 import { useApiQuery, useWholeList, useWrite } from '../server/api';
+import { useConfig } from '../server/config';
 import { useSettled } from '../screen/time';
 
 const refreshes = ['/saved-places', '/places'];
 
-/** `best` is the first match, once it is for what has been typed. */
+/** `best` is the first match for what has been typed, if it is safe to take without a look. */
 export function usePlaceSearch(typed, near) {
   const q = useSettled(typed.trim(), 150);
   const query = useApiQuery('/places', {
@@ -16,18 +19,29 @@ export function usePlaceSearch(typed, near) {
     placeholderData: keepPreviousData,
   });
   const current = q === typed.trim() && !query.isPlaceholderData;
-  return { query, best: current && query.data?.[0] && toPlace(query.data[0]) };
+  const [first] = (current && query.data) || [];
+  const isSafe = first && !first.partial && !(near && isFar(near, first));
+  return { query, best: isSafe ? first : undefined };
+}
+
+/** Whether the server is known to have no street addresses around a point. */
+export function useLacksAddresses(near) {
+  const params = { near: near ? pointParam(blurPoint(near)) : undefined };
+  return useApiQuery('/places/coverage', { params }).data?.addresses === false;
 }
 
 /** A point as a place, named after what is nearest. `ready` once that has been looked up. */
-export function usePlaceAt(point) {
+export function usePlaceAt(point, { approximate } = {}) {
   const query = useApiQuery('/places', {
     params: { near: point && pointParam(point) },
     enabled: Boolean(point),
+    placeholderData: keepPreviousData,
     staleTime: 'static',
   });
-  return { place: point && placeAt(point, query.data), ready: !query.isLoading };
+  return { place: point && placeAt(point, query.data, approximate), ready: !query.isFetching };
 }
+
+export const useTilesUrl = () => useConfig().mapTilesUrl ?? `${apiAddress}/tiles/{z}/{x}/{y}.png`;
 
 /** Names for a map that has no streets. The view is rounded, so that small moves share a reply. */
 export function useMapLabels(view) {
@@ -46,7 +60,7 @@ export const useRecentDestinations = () => useApiQuery('/places/recent', { keep:
 export const useSavedPlaces = () => useWholeList('/saved-places', { keep: true });
 
 export const useSavePlace = () =>
-  useWrite((place, options) => api.post('/saved-places', place, options), { refreshes });
+  useWrite((place) => api.post('/saved-places', place), { refreshes });
 
 export const useRenamePlace = (id) =>
   useWrite(({ label }) => api.patch(`/saved-places/${id}`, { label }), { refreshes });
