@@ -48,7 +48,7 @@ export function useReturnToCapture() {
 export const useStoredImage = (fileKey) =>
   useQuery({
     queryKey: ['files', fileKey],
-    queryFn: () => fetchImage(fileKey),
+    queryFn: () => fetchImage(`/files/${encodeURIComponent(fileKey)}`),
     // An image never changes, and every fetch by staff is an audit entry.
     staleTime: 'static',
     gcTime: 60_000,

@@ -59,8 +59,8 @@ export const choosePhotos = ({ limit = 1 } = {}) =>
 export const recoverPhotos = () => photosFrom(ImagePicker.getPendingResultAsync());
 
 /** A stored image as a data URI, so that it lives in memory only and has no address to share. */
-export async function fetchImage(fileKey) {
-  const blob = await api.blob(`/files/${encodeURIComponent(fileKey)}`);
+export async function fetchImage(path) {
+  const blob = await api.blob(path);
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
     reader.onload = () => resolve(reader.result);
