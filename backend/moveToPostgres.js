@@ -18,7 +18,7 @@ async function move(settings) {
   const opened = [];
   try {
     opened.push(await openDatabase({ dataDir: settings.dataDir }, logger));
-    opened.push(await openDatabase(settings, logger));
+    opened.push(await openDatabase(settings, logger, { patient: true }));
     const count = await copyDatabase(...opened);
     console.log(`Copied ${count} rows to PostgreSQL. Keep using the same key and files.`);
   } finally {

@@ -6,7 +6,8 @@ import { problem } from '../errors.js';
 // No image is read twice, so the cache would only hold memory.
 sharp.cache(false);
 
-// The largest pictures take 300 MB each, and rides need the other cores.
+// Pictures far larger than a phone's usual ones take up to 300 MB each to decode.
+const HUGE_PIXELS = 25_000_000;
 const oneAtATime = pLimit(1);
 
 const MAX_PIXELS = MAX_IMAGE_MEGAPIXELS * 1_000_000;
@@ -21,6 +22,11 @@ const FORMATS = [
   { format: 'png', signature: Buffer.from('89504e47', 'hex'), options: {} },
 ];
 
+async function encode(picture) {
+  const { width, height } = await picture.metadata();
+  return width * height > HUGE_PIXELS ? oneAtATime(() => picture.toBuffer()) : picture.toBuffer();
+}
+
 /** An upload, judged by its content and re-encoded upright with no metadata. */
 export async function cleanImage(upload) {
   const match = FORMATS.find(({ signature }) =>
@@ -32,7 +38,7 @@ export async function cleanImage(upload) {
     .autoOrient()
     .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
     .toFormat(match.format, match.options);
-  const bytes = await oneAtATime(() => picture.toBuffer()).catch((error) => {
+  const bytes = await encode(picture).catch((error) => {
     throw problem(error.message.includes('pixel limit') ? 'too_many_pixels' : 'broken_image');
   });
   return { bytes, contentType: `image/${match.format}` };

@@ -9,44 +9,61 @@ const PARSERS = { [pg.types.builtins.INT8]: Number, [pg.types.builtins.DATE]: St
 
 export const isInMemory = ({ databaseUrl }) => Boolean(databaseUrl?.startsWith('memory:'));
 
-async function openServerPool(connectionString, logger) {
+// A database that has frozen closes no connections, so only a time limit can notice it.
+const PATIENCE_MS = 8000;
+
+function serverPool(connectionString, logger, { patient }) {
   const getTypeParser = (oid, format) => PARSERS[oid] ?? pg.types.getTypeParser(oid, format);
   const pool = new pg.Pool({
     connectionString,
-    connectionTimeoutMillis: 10_000,
+    connectionTimeoutMillis: PATIENCE_MS,
+    query_timeout: patient ? 0 : PATIENCE_MS,
+    // Only in this mode does pg close a connection whose query has timed out.
+    pipeline: true,
     // Finds out when the database's machine has vanished without closing the connection.
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     // A new connection would have to plan every hot query again.
     idleTimeoutMillis: 0,
-    // Lets a transaction send a statement without waiting for the last one's result.
-    pipeline: true,
     types: { getTypeParser },
   });
   // Without listeners, a database restart would take this process down with it.
   const report = (err) => logger.error({ err }, 'A database connection was lost');
-  pool.on('error', () => {}).on('connect', (client) => client.on('error', report));
-  await pool.query('select 1').catch((error) => {
-    throw new StartupError(`Cannot open DATABASE_URL: ${error.message || error.code}`);
-  });
-  return pool;
+  return pool.on('error', () => {}).on('connect', (client) => client.on('error', report));
+}
+
+async function openServer({ databaseUrl }, logger, options) {
+  const migrator = serverPool(databaseUrl, logger, { patient: true });
+  try {
+    await migrator.query('select 1').catch((error) => {
+      throw new StartupError(`Cannot open DATABASE_URL: ${error.message || error.code}`);
+    });
+    await migrate(migrator);
+  } finally {
+    await migrator.end();
+  }
+  return serverPool(databaseUrl, logger, options);
 }
 
 async function openEmbedded(settings) {
   const { openEmbeddedPool } = await import('./embeddedPool.js');
-  return openEmbeddedPool(isInMemory(settings) ? undefined : settings.dataDir, PARSERS);
-}
-
-/** A migrated database: `db` builds queries, and `pool` runs the hot prepared statements. */
-export async function openDatabase(settings, logger) {
-  const embedded = !settings.databaseUrl || isInMemory(settings);
-  const pool = await (embedded
-    ? openEmbedded(settings)
-    : openServerPool(settings.databaseUrl, logger));
+  const pool = await openEmbeddedPool(isInMemory(settings) ? undefined : settings.dataDir, PARSERS);
   await migrate(pool).catch(async (error) => {
     await pool.end();
     throw error;
   });
+  return pool;
+}
+
+/**
+ * A migrated database: `db` builds queries, and `pool` runs the hot prepared statements.
+ * `patient` lifts the time limit on a query, for commands that load a lot of data.
+ */
+export async function openDatabase(settings, logger, { patient = false } = {}) {
+  const embedded = !settings.databaseUrl || isInMemory(settings);
+  const pool = await (embedded
+    ? openEmbedded(settings)
+    : openServer(settings, logger, { patient }));
   return { db: queryBuilderOn(pool), pool, embedded, close: () => pool.end() };
 }
 

@@ -25,3 +25,15 @@ export async function readPage(query, { cursor, limit }, { by = 'seq', order = '
     .execute();
   return pageOf(rows, limit);
 }
+
+const BATCH_ROWS = 500;
+
+/** Every row of such a query, oldest first, a batch at a time. No connection is held in between. */
+export async function* inBatches(query, { by } = {}) {
+  let cursor;
+  do {
+    const page = await readPage(query, { cursor, limit: BATCH_ROWS }, { by, order: 'asc' });
+    if (page.data.length) yield page.data;
+    cursor = page.next;
+  } while (cursor);
+}

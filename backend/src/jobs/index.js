@@ -1,4 +1,6 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Cron } from 'croner';
+import pLimit from 'p-limit';
 import { expireDocuments } from '../services/documents/expiry.js';
 import { sendReminders } from '../services/documents/reminders.js';
 import { dropSilentDrivers } from '../services/drivers/availability.js';
@@ -14,7 +16,9 @@ const EVERY_SECOND = '* * * * * *';
 const EVERY_MINUTE = '* * * * *';
 const EVERY_QUARTER_HOUR = '*/15 * * * *';
 
-// `catchUp` jobs finish before the server listens; the rest start in the background.
+const CATCH_UP_MS = 3000;
+
+// `catchUp` jobs get a head start before the server listens. The rest start with it.
 const JOBS = {
   expiry: { schedule: EVERY_QUARTER_HOUR, catchUp: true, work: expireDocuments },
   reminders: { schedule: EVERY_QUARTER_HOUR, catchUp: true, work: sendReminders },
@@ -31,13 +35,14 @@ const JOBS = {
 
 export function createJobs(parts) {
   const stopping = new AbortController();
-  const latestRuns = new Map();
+  const turns = new Map(Object.keys(JOBS).map((name) => [name, pLimit(1)]));
   const failures = new Map();
   let timers = [];
 
   async function attempt(name) {
+    if (stopping.signal.aborted) return;
     try {
-      await JOBS[name].work(parts, stopping.signal);
+      await JOBS[name].work({ ...parts, stopping: stopping.signal }, stopping.signal);
       failures.delete(name);
     } catch (err) {
       // In an outage, a job that runs every second would flood the log with one message.
@@ -48,18 +53,16 @@ export function createJobs(parts) {
   }
 
   /** Runs a job once any earlier run of it has finished. A failure is logged, not thrown. */
-  function run(name) {
-    const previous = latestRuns.get(name) ?? Promise.resolve();
-    const next = previous.then(() => stopping.signal.aborted || attempt(name));
-    latestRuns.set(name, next);
-    return next;
+  const run = (name) => turns.get(name)(attempt, name);
+
+  async function runCatchUpJobs() {
+    for (const [name, job] of Object.entries(JOBS)) if (job.catchUp) await run(name);
   }
 
   return {
     run,
-    async catchUp() {
-      for (const [name, job] of Object.entries(JOBS)) if (job.catchUp) await run(name);
-    },
+    /** No answer depends on these jobs, so a long backlog carries on behind a listening server. */
+    catchUp: () => Promise.race([runCatchUpJobs(), sleep(CATCH_UP_MS, null, { ref: false })]),
     start() {
       for (const [name, job] of Object.entries(JOBS)) if (!job.catchUp) run(name);
       timers = Object.entries(JOBS)
@@ -69,7 +72,8 @@ export function createJobs(parts) {
     async stop() {
       stopping.abort();
       for (const timer of timers) timer.stop();
-      await Promise.all(latestRuns.values());
+      // These runs do nothing, but each waits for the one under way.
+      await Promise.all(Object.keys(JOBS).map(run));
     },
   };
 }

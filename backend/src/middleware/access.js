@@ -1,6 +1,7 @@
+import ipaddr from 'ipaddr.js';
 import { isActive, isAdmin, isStaff } from '#common/accounts.js';
 import { UUID } from '#common/schemas/fields.js';
-import { findSession } from '../services/accounts/sessions.js';
+import { findCaller, readToken } from '../services/accounts/sessions.js';
 import { requireActive } from '../services/accounts/users.js';
 import { hasJustTaken, hasRideInProgress, readRide } from '../services/rides/records.js';
 import { withoutTransaction } from '../services/unit.js';
@@ -27,12 +28,24 @@ const CHECKS = {
   },
 };
 
-/** The caller, read afresh so that a suspension or role change bites on the next request. */
-export async function admit(parts, req, access) {
-  if (access === 'public') return null;
+/** One home has a whole /64 of IPv6 addresses, so those count as one network. */
+export function networkOf({ ip = '' }) {
+  if (!ip.includes(':') || !ipaddr.isValid(ip)) return ip;
+  const parsed = ipaddr.process(ip);
+  return parsed.kind() === 'ipv6' ? parsed.parts.slice(0, 4).join(':') : parsed.toString();
+}
+
+export function claimsOf(req, parts) {
   const token = /^bearer +(\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
-  const user = await findSession(parts, token);
+  const claims = readToken(parts, token);
+  if (!claims) throw problem('signed_out');
+  return claims;
+}
+
+/** The caller, read afresh so that a suspension or role change holds from the next request. */
+export async function admit(parts, claims, access, params) {
+  const user = await findCaller(parts, claims);
   if (!user) throw problem('signed_out');
-  await CHECKS[access](parts, user, req.params);
+  await CHECKS[access](parts, user, params);
   return user;
 }

@@ -19,11 +19,13 @@ function asApiError(error) {
 
 export const answerUnknownRoute = (req, res, next) => next(notFound('route'));
 
+// eslint-disable-next-line no-unused-vars -- Express knows an error handler by its four parameters.
 export const answerError = (logger) => (error, req, res, next) => {
-  if (res.headersSent) return next(error);
   const { status, code, message, details, cause } = asApiError(error);
   // The route's pattern, not its address, which can hold what someone searched for.
   if (cause) logger.error({ err: cause, route: req.route?.path }, 'A request failed');
+  // Only a cut connection can tell the caller that a streamed reply is incomplete.
+  if (res.headersSent) return res.destroy();
   if (details.retryAfterSeconds) res.set('Retry-After', details.retryAfterSeconds);
   res.status(status).json({ error: { code, message, ...details } });
 };

@@ -14,7 +14,7 @@ const parseJson = promisify(
   }),
 );
 
-export async function readJson(req, res) {
+async function readJson(req, res) {
   await parseJson(req, res);
   const sentSomethingElse = req.body === undefined && Number(req.headers['content-length']) > 0;
   if (sentSomethingElse) throw problem('unsupported_body');
@@ -22,7 +22,7 @@ export async function readJson(req, res) {
 }
 
 /** Every parameter in a path is an id. */
-export function readIds(params) {
+function readIds(params) {
   const ids = {};
   for (const [name, value] of Object.entries(params)) {
     if (!UUID.test(value)) throw problem('malformed_id');
@@ -31,7 +31,8 @@ export function readIds(params) {
   return ids;
 }
 
-function check(schema, values, { clock }, user) {
+function validate(schema, values, { clock }, user) {
+  if (typeof schema === 'function') return schema(values);
   const context = {
     get today() {
       return dateIn(clock.now(), user.timeZone);
@@ -47,13 +48,11 @@ function check(schema, values, { clock }, user) {
   }
 }
 
-// Most reads and ride steps send nothing, and yup is slow to find that out.
-const resultsForNothing = new WeakMap();
-
-/** `schema` is a yup schema, or a plain function where yup is too slow. Copy the result to change it. */
-export function validate(schema, values, parts, user) {
-  if (typeof schema === 'function') return schema(values);
-  if (Object.keys(values).length) return check(schema, values, parts, user);
-  if (!resultsForNothing.has(schema)) resultsForNothing.set(schema, check(schema, {}, parts, user));
-  return resultsForNothing.get(schema);
+/** The checked query or body, with the path's ids. A multipart body must have been read already. */
+export async function readInput(route, req, res, parts, user) {
+  const ids = readIds(req.params);
+  if (route.query) return { ...validate(route.query, req.query, parts, user), ...ids };
+  if (!route.body) return ids;
+  if (!route.images) await readJson(req, res);
+  return { ...validate(route.body, req.body ?? {}, parts, user), ...ids };
 }

@@ -1,14 +1,16 @@
 import { promisify } from 'node:util';
 import multer from 'multer';
 import pLimit from 'p-limit';
-import { MAX_IMAGE_BYTES } from '#common/limits.js';
+import { MAX_IMAGE_BYTES, MINUTE_MS } from '#common/limits.js';
 import { cleanImage } from '../adapters/images.js';
 import { createSpool } from '../adapters/spool.js';
 import { discardLooseFiles, storeLooseImage } from '../services/files.js';
+import { inLane, PHOTOS } from '../services/lanes.js';
 import { ApiError, invalidField, problem } from '../errors.js';
 
-// Images in memory at once: one being re-encoded while another is stored.
+// Two images are in memory at once, and never both from one account.
 const inTurn = pLimit(2);
+const STORING = { what: 'uploads', running: 1, waiting: PHOTOS.running, waitMs: MINUTE_MS };
 
 const receiver = multer({
   limits: { fileSize: MAX_IMAGE_BYTES, fields: 20, fieldSize: 4096, fieldNestingDepth: 0 },
@@ -87,7 +89,7 @@ export function imageUpload(expected) {
       await parse(req, res).catch((error) => {
         throw explain(error, expected);
       });
-      return await work(storeImages);
+      return await work(() => inLane(STORING, user.id, storeImages));
     } finally {
       await Promise.all([req.spool.close(), stored.length && discardLooseFiles(parts, stored)]);
     }

@@ -1,46 +1,64 @@
-import { admit } from '../middleware/access.js';
-import { readIds, readJson, validate } from '../middleware/input.js';
-import { onlyOnce } from '../services/idempotency.js';
-import { transact, withoutTransaction } from '../services/unit.js';
 import { Page } from '../database/paging.js';
+import { admit, claimsOf, networkOf } from '../middleware/access.js';
+import { readInput } from '../middleware/input.js';
+import { isRepeat, onlyOnce, readRequestKey } from '../services/idempotency.js';
+import { inLane } from '../services/lanes.js';
+import { countAttempts, requireRoom } from '../services/limits.js';
+import { transact, withoutTransaction } from '../services/unit.js';
 
-async function readInput(route, req, res, parts, user, storeImages) {
-  const ids = readIds(req.params);
-  if (route.query) return { ...validate(route.query, req.query, parts, user), ...ids };
-
-  if (route.body && !route.images) await readJson(req, res);
-  const body = route.body && validate(route.body, req.body ?? {}, parts, user);
-  return { ...body, ...(await storeImages?.()), ...ids };
-}
-
-async function handle(route, req, res, parts, user, storeImages) {
-  const input = await readInput(route, req, res, parts, user, storeImages);
-  const refund =
-    route.limit && (await route.limit(parts.rateLimits, { ...input, user, address: req.ip }));
-
-  const key = route.creates && req.headers['idempotency-key'];
-  const work = (unit) =>
-    key
-      ? onlyOnce(unit, { key, path: route.path, input }, () => route.handler(unit, input))
-      : route.handler(unit, input);
-  try {
-    return await (route.transaction ? transact : withoutTransaction)(parts, user, work);
-  } catch (error) {
-    if (error.status === 503) await refund?.();
+/** Counts `work` as an attempt, unless it repeats one that succeeded or fails for our own reasons. */
+async function asAttempt(unit, route, { input, key }, work) {
+  const limits = route.limits.filter(({ attemptsBy }) => attemptsBy);
+  if (!limits.length || (key && (await isRepeat(unit, key)))) return work();
+  const takeBack = await countAttempts(unit, limits, input);
+  return work().catch(async (error) => {
+    if (error.status === 503) await takeBack();
     throw error;
-  }
+  });
 }
 
-const serve = (route, parts) => async (req, res) => {
-  const user = await admit(parts, req, route.access);
-  const run = (storeImages) => handle(route, req, res, parts, user, storeImages);
-  const result = await (route.images ? route.images(req, res, parts, user, run) : run());
+// Only a signed-in change has its reply stored. Any other handler can read `unit.idempotencyKey`.
+function runHandler(parts, user, route, { input, key }) {
+  const run = route.transaction ? transact : withoutTransaction;
+  return run(parts, user, (unit) => {
+    async function work() {
+      await requireRoom(unit, route.limits, input);
+      return route.handler(unit, input);
+    }
+    return key ? onlyOnce(unit, { key, input }, work) : work();
+  });
+}
+
+async function answer(parts, user, route, req, res) {
+  async function handle(storeImages) {
+    const input = await readInput(route, req, res, parts, user);
+    const idempotencyKey = readRequestKey(parts, req.get('Idempotency-Key'), route, input);
+    const key = user && route.transaction && idempotencyKey;
+    if (route.limit) await route.limit(parts.rateLimits, { ...input, user, address: req.ip });
+    const caller = { ...parts, user, now: parts.clock.now(), network: !user && networkOf(req) };
+    return asAttempt(caller, route, { input, key }, async () =>
+      runHandler({ ...parts, idempotencyKey }, user, route, {
+        input: { ...input, ...(await storeImages?.()) },
+        key,
+      }),
+    );
+  }
+  const result = await (route.images ? route.images(req, res, parts, user, handle) : handle());
 
   if (route.send) return route.send(res, result);
-  // Not res.json, which parses its own headers back and copies the body.
-  res.statusCode = route.creates ? 201 : 200;
-  res.setHeader('Content-Type', 'application/json; charset=utf-8');
-  res.end(JSON.stringify(result instanceof Page ? result : { data: result ?? null }));
+  res.status(route.creates ? 201 : 200);
+  res.json(result instanceof Page ? result : { data: result ?? null });
+}
+
+// The token alone names the caller, so a request that waits or is refused never reaches the database.
+const serve = (route, parts) => (req, res) => {
+  if (route.access === 'public') {
+    return inLane(route.lane, networkOf(req), () => answer(parts, null, route, req, res));
+  }
+  const claims = claimsOf(req, parts);
+  return inLane(route.lane, claims.caller, async () =>
+    answer(parts, await admit(parts, claims, route.access, req.params), route, req, res),
+  );
 };
 
 export function mountRoutes(app, routes, parts) {

@@ -1,18 +1,31 @@
+import { pipeline } from 'node:stream/promises';
+import { MINUTE_MS } from '#common/limits.js';
+import { EXPORTS } from '../services/accounts/allowances.js';
+import { PHOTOS, PUBLIC_REQUESTS, REQUESTS } from '../services/lanes.js';
+
+function usualLane({ access, images }) {
+  if (access === 'public') return PUBLIC_REQUESTS;
+  return images ? PHOTOS : REQUESTS;
+}
+
 /**
  * Declares a route. Its handler is a service: `(unit, input) => data`. Options:
  * - access: public, signedIn, active, activeOrOnRide, activeOrFinishing, staff or admin
+ * - lane: how many such requests one caller can have under way (services/lanes.js)
+ * - limits: how many the caller can make (services/accounts/allowances.js)
  * - query, body: schemas whose results join the path's ids as `input`
  * - images: an imageUpload, for a multipart body
- * - limit: a rate limit, counted before the transaction and given back after a 503
- * - creates: answers 201 and honours Idempotency-Key
- * - transaction: whether the handler runs in one
- * - send: writes a reply that is not JSON
+ * - creates: answers 201
+ * - transaction: whether the handler runs in one, and so honours Idempotency-Key
+ * - send: writes a reply that is not the usual JSON
  */
 const declare = (method, defaults) => (path, options, handler) => ({
   method,
   path,
+  lane: usualLane(options),
   ...defaults,
   ...options,
+  limits: options.limits?.flat() ?? [],
   handler,
 });
 
@@ -23,3 +36,18 @@ export const post = declare('post', WRITE);
 export const put = declare('put', WRITE);
 export const patch = declare('patch', WRITE);
 export const remove = declare('delete', WRITE);
+
+/** The options of a route that reads a whole history. */
+export const EXPORT = { lane: { what: 'exports', running: 1, waiting: 0 }, limits: [EXPORTS] };
+
+/** A `send` for a handler that yields text, which is asked for only as fast as the caller reads. */
+export const streamAs = (type, fileName) => async (res, chunks) => {
+  // Until the first chunk is ready, a failure can still be an ordinary error reply.
+  const { value: first = '' } = await chunks.next();
+  if (fileName) res.attachment(fileName);
+  // A caller who stops reading is cut off, so as not to hold their lane for ever.
+  res.type(type).setTimeout(MINUTE_MS).write(first);
+  await pipeline(chunks, res).catch((error) => {
+    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+  });
+};

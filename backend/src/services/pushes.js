@@ -1,17 +1,21 @@
 import { sql } from 'kysely';
+import { later } from '#common/calendar.js';
+import { ANSWER_WINDOW_MS } from '#common/limits.js';
 import { problem } from '../errors.js';
 import { exists } from '../database/rows.js';
 
-/** A phone belongs to whoever registered it last, and loses what was queued for anyone else. */
+/**
+ * A session has one device. A phone belongs to whoever registered it last, and loses what was
+ * queued for anyone else.
+ */
 export async function registerDevice({ db, user, now }, { token, platform }) {
-  // Held until the commit, in case the phone is signing out at this moment.
-  const session = db.selectFrom('sessions').where('id', '=', user.sessionId).forKeyShare();
+  // Held until the commit, in case the phone is signing out or registering again at this moment.
+  const session = db.selectFrom('sessions').where('id', '=', user.sessionId).forNoKeyUpdate();
   if (!(await exists(session))) throw problem('signed_out');
-  await db
-    .deleteFrom('devices')
-    .where('token', '=', token)
-    .where('userId', '!=', user.id)
-    .execute();
+  await sql`
+    delete from devices
+    where (token = ${token} and user_id <> ${user.id})
+      or (token <> ${token} and session_id = ${user.sessionId})`.execute(db);
   const registration = { platform, userId: user.id, sessionId: user.sessionId };
   await db
     .insertInto('devices')
@@ -20,14 +24,24 @@ export async function registerDevice({ db, user, now }, { token, platform }) {
     .execute();
 }
 
+/** A phone must not ring for a request that has been withdrawn, answered or missed. */
+const dropStaleRequests = ({ db, clock }) =>
+  sql`
+    delete from push_queue
+    where urgent and not taken and (
+      created_at <= ${later(clock.now(), -ANSWER_WINDOW_MS)}
+      or (select status from rides where id = (data ->> 'rideId')::uuid) <> 'requested')`.execute(
+    db,
+  );
+
 async function takeBatch({ db, pushGateway }) {
   const { rows } = await sql`
     update push_queue set taken = true from devices
     where devices.id = device_id and seq = any(array(
       select seq from push_queue where not taken
-      order by seq limit ${pushGateway.batchSize} for update skip locked))
+      order by urgent desc, seq limit ${pushGateway.batchSize} for update skip locked))
     returning push_queue.*, token, platform`.execute(db);
-  return rows.sort((one, other) => one.seq - other.seq);
+  return rows.sort((one, other) => other.urgent - one.urgent || one.seq - other.seq);
 }
 
 async function actOnFailures({ db, logger }, failures) {
@@ -63,6 +77,7 @@ async function sendBatch(parts, batch) {
 /** Drains the queue. No push goes twice, and one that is missed is still in its owner's inbox. */
 export async function deliverPushes(parts, stopping) {
   while (parts.pushGateway && !stopping.aborted) {
+    await dropStaleRequests(parts);
     const batch = await takeBatch(parts);
     if (!batch.length || !(await sendBatch(parts, batch))) return;
   }

@@ -1,5 +1,8 @@
+import { REQUESTS_AT_ONCE } from '#common/limits.js';
 import { ApiError } from '../errors.js';
+import { isDatabaseOutage } from '../database/outages.js';
 import { inTransaction } from '../database/transaction.js';
+import { inLane } from './lanes.js';
 
 /*
  * A service takes a unit of work: the server's parts, plus `user` (null for the server itself)
@@ -9,6 +12,9 @@ import { inTransaction } from '../database/transaction.js';
 
 const DEADLOCK_DETECTED = '40P01';
 const TRIES = 3;
+
+// An account's changes queue for the lock on its row. Queuing here, they hold no connections.
+const CHANGES = { what: 'changes', running: 2, waiting: 2 * REQUESTS_AT_ONCE.running };
 
 export const withoutTransaction = (parts, user, work) =>
   work({ ...parts, user, now: parts.clock.now() });
@@ -25,15 +31,12 @@ async function runEach(effects, logger) {
 
 async function attempt(parts, user, work) {
   const afterCommit = [];
-  const result = await inTransaction(parts.pool, (transaction) =>
-    work({
-      ...parts,
-      ...transaction,
-      user,
-      now: parts.clock.now(),
-      afterCommit: (effect) => afterCommit.push(effect),
-    }),
-  );
+  const unit = { ...parts, user, afterCommit: (effect) => afterCommit.push(effect) };
+  const commit = () =>
+    inTransaction(parts.pool, (transaction) =>
+      work({ ...unit, ...transaction, now: parts.clock.now() }),
+    );
+  const result = await (user ? inLane(CHANGES, user.id, commit) : commit());
   await runEach(afterCommit, parts.logger);
   if (result instanceof ApiError) throw result;
   return result;
@@ -49,9 +52,16 @@ export const transact = (parts, user, work, triesLeft = TRIES) =>
     return transact(parts, user, work, triesLeft - 1);
   });
 
-/** One transaction of the server's own per item, so that one failure holds up no others. */
-export const transactEach = (parts, items, work) =>
-  runEach(
-    items.map((item) => () => transact(parts, null, (unit) => work(unit, item))),
-    parts.logger,
-  );
+/**
+ * For jobs: one transaction of the server's own per item, so that a faulty item holds up no others.
+ * An outage or a shutdown leaves the rest to the next run.
+ */
+export async function transactEach(parts, items, work) {
+  for (const item of items) {
+    if (parts.stopping?.aborted) return;
+    await transact(parts, null, (unit) => work(unit, item)).catch((err) => {
+      if (isDatabaseOutage(err)) throw err;
+      parts.logger.error({ err }, 'An item of a job failed');
+    });
+  }
+}

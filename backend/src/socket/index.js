@@ -1,6 +1,8 @@
 import { Server } from 'socket.io';
+import { MAX_SOCKETS } from '#common/limits.js';
 import { arrivedSafely } from '../middleware/security.js';
-import { findSession } from '../services/accounts/sessions.js';
+import { findCaller, readToken } from '../services/accounts/sessions.js';
+import { inLane, REQUESTS } from '../services/lanes.js';
 import { problem } from '../errors.js';
 import { createRelay } from './relay.js';
 
@@ -37,15 +39,21 @@ export function createLiveChannel(parts) {
 
   io.use(async (socket, next) => {
     try {
-      const user = await findSession(parts, socket.handshake.auth.token);
-      socket.data.rooms = user && [`user:${user.id}`, `session:${user.sessionId}`];
-      next(user ? undefined : new Error('Sign in to continue.'));
+      const claims = readToken(parts, socket.handshake.auth.token);
+      socket.data.user =
+        claims && (await inLane(REQUESTS, claims.caller, () => findCaller(parts, claims)));
+      next(socket.data.user ? undefined : problem('signed_out'));
     } catch (error) {
-      onError(error);
+      if (error.code !== 'too_busy') onError(error);
       drop(socket);
     }
   });
-  io.on('connection', (socket) => socket.join(socket.data.rooms));
+  io.on('connection', (socket) => {
+    const { id, sessionId } = socket.data.user;
+    socket.join([`user:${id}`, `session:${sessionId}`]);
+    const [oldest, ...others] = io.sockets.adapter.rooms.get(`user:${id}`);
+    if (others.length >= MAX_SOCKETS) io.sockets.sockets.get(oldest).disconnect(true);
+  });
 
   return {
     attach: (httpServer) => io.attach(httpServer),

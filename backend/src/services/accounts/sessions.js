@@ -1,65 +1,60 @@
 import jwt from 'jsonwebtoken';
-import { sql } from 'kysely';
 import { later } from '#common/calendar.js';
-import { SESSION_LIFETIME_MS } from '#common/limits.js';
-import { batched } from '../../database/batching.js';
+import { MAX_SESSIONS, SESSION_LIFETIME_MS } from '#common/limits.js';
 import { prepared } from '../../database/prepared.js';
 import { insertRow } from '../../database/rows.js';
 
-const MAX_CHECKED_TOKENS = 50_000;
+const sessionsWith = ({ db }, column, id) => db.selectFrom('sessions').where(column, '=', id);
 
-// Written so that one plan suits a list of any length.
-const selectCallers = prepared(
-  (db, { sessionIds, now }) => sql`
-    select caller.* from unnest((select ${sessionIds}::uuid[])) wanted, lateral (
-      select u.id, u.status, u.staff_role, u.time_zone, s.id as session_id
-      from sessions s join users u on u.id = s.user_id
-      where s.id = wanted and s.expires_at > ${now} offset 0) caller`,
-);
-
-/** The token only names a session row, so deleting the row revokes it. */
-export async function openSession({ db, now, vault }, userId) {
-  const session = await insertRow(db, 'sessions', {
-    userId,
-    expiresAt: later(now, SESSION_LIFETIME_MS),
-  });
-  return jwt.sign({ sid: session.id }, vault.tokenKey, { noTimestamp: true });
+/** Their push devices go with them, and their sockets close. */
+async function end(unit, sessions) {
+  const ended = await unit.db
+    .deleteFrom('sessions')
+    .where('id', 'in', sessions.select('id'))
+    .returning('id')
+    .execute();
+  for (const { id } of ended) unit.afterCommit(() => unit.live.endSession(id));
 }
 
-function sessionIdIn(token, vault) {
+/** The token only names a session row, so deleting the row revokes it. The oldest makes room. */
+export async function openSession(unit, userId) {
+  const newestFirst = sessionsWith(unit, 'userId', userId)
+    .orderBy('expiresAt', 'desc')
+    .orderBy('seq', 'desc');
+  await end(unit, newestFirst.offset(MAX_SESSIONS - 1));
+  const session = await insertRow(unit.db, 'sessions', {
+    userId,
+    expiresAt: later(unit.now, SESSION_LIFETIME_MS),
+  });
+  return jwt.sign({ sid: session.id, sub: userId }, unit.vault.tokenKey, { noTimestamp: true });
+}
+
+/** What a token of ours says, or null. One from 0.2.0 names no user, so its session is the caller. */
+export function readToken({ vault }, token) {
   try {
-    return jwt.verify(token, vault.tokenKey, { algorithms: ['HS256'] }).sid;
+    const { sid, sub = sid } = jwt.verify(token, vault.tokenKey, { algorithms: ['HS256'] });
+    return { sessionId: sid, caller: sub };
   } catch {
     return null;
   }
 }
 
-const readCaller = batched(async (unit, sessionIds) => {
-  const callers = await selectCallers(unit, { sessionIds, now: unit.now });
-  return new Map(callers.map((caller) => [caller.sessionId, caller]));
-});
+const selectCaller = prepared((db, { sessionId, now }) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['users.id', 'status', 'staffRole', 'timeZone', 'sessions.id as sessionId'])
+    .where('sessions.id', '=', sessionId)
+    .where('expiresAt', '>', now),
+);
 
-// A token's signature is checked once, and its session every time.
-const checkedByVault = new WeakMap();
+/** An open session's user, with only what guards need, or undefined. */
+export const findCaller = async (parts, { sessionId }) =>
+  (await selectCaller(parts, { sessionId, now: parts.clock.now() }))[0];
 
-/** The token's user, with only what guards need, or undefined. */
-export async function findSession(parts, token) {
-  if (!checkedByVault.has(parts.vault)) checkedByVault.set(parts.vault, new Map());
-  const sessionIds = checkedByVault.get(parts.vault);
-  const sessionId = sessionIds.get(token) ?? sessionIdIn(token, parts.vault);
-  if (!sessionId) return undefined;
-  if (sessionIds.size >= MAX_CHECKED_TOKENS) sessionIds.clear();
-  sessionIds.set(token, sessionId);
-  return readCaller(parts, sessionId);
-}
-
-export async function endSessions(unit, column, id) {
-  const ended = await unit.db
-    .deleteFrom('sessions')
-    .where(column, '=', id)
-    .returning('id')
-    .execute();
-  for (const session of ended) unit.afterCommit(() => unit.live.endSession(session.id));
-}
+export const endSessions = (unit, column, id) => end(unit, sessionsWith(unit, column, id));
 
 export const signOut = (unit) => endSessions(unit, 'id', unit.user.sessionId);
+
+export const signOutOthers = (unit) =>
+  end(unit, sessionsWith(unit, 'userId', unit.user.id).where('id', '!=', unit.user.sessionId));

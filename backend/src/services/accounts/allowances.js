@@ -1,0 +1,150 @@
+// What one caller may use. Routes list these as their `limits`, and ../limits.js enforces them.
+import {
+  CODES_PER_ADDRESS_WINDOW_MS,
+  CODES_PER_CONTACT,
+  CODES_PER_CONTACT_AND_ADDRESS,
+  DAY_MS,
+  DOCUMENTS_PER_DAY,
+  DOCUMENTS_PER_DAY_PER_FLEET_VEHICLE,
+  DROPPED_REQUESTS_IN_ALL,
+  DROPPED_REQUESTS_PER_DRIVER,
+  EXPORTS_PER_HOUR,
+  HOUR_MS,
+  IDENTITY_SUBMISSIONS_PER_DAY,
+  INVITE_GUESSES,
+  INVITES_PER_OPERATOR,
+  MAX_FLEET_VEHICLES,
+  MAX_FLEETS,
+  MAX_OWN_VEHICLES,
+  MESSAGES_PER_MINUTE,
+  MINUTE_MS,
+} from '#common/limits.js';
+import { countRows } from '../../database/rows.js';
+
+const byAccount = ({ user }) => user.id;
+
+const ownRows = (table, column) => (unit) =>
+  unit.db.selectFrom(table).where(column, '=', unit.user.id);
+
+// In this order, so that one network cannot use up a contact's whole hourly allowance.
+export const SIGN_IN_CODES = [
+  {
+    what: 'codes from this network',
+    count: ({ settings }) => settings.signInsPerIp,
+    windowMs: CODES_PER_ADDRESS_WINDOW_MS,
+    attemptsBy: ({ network }) => network,
+  },
+  {
+    what: 'codes',
+    ...CODES_PER_CONTACT_AND_ADDRESS,
+    attemptsBy: ({ network }, { contact }) => `${contact} ${network}`,
+  },
+  { what: 'codes', ...CODES_PER_CONTACT, attemptsBy: (unit, { contact }) => contact },
+];
+
+const heldVehicles = (unit) => ownRows('vehicles', 'ownerId')(unit).where('retiredAt', 'is', null);
+
+export const VEHICLES = [
+  {
+    what: 'vehicles',
+    count: MAX_OWN_VEHICLES,
+    when: ({ fleetId }) => !fleetId,
+    rows: (unit) => heldVehicles(unit).where('fleetId', 'is', null),
+  },
+  {
+    what: 'vehicles in this fleet',
+    count: MAX_FLEET_VEHICLES,
+    when: ({ fleetId }) => Boolean(fleetId),
+    rows: (unit, { fleetId }) => heldVehicles(unit).where('fleetId', '=', fleetId),
+  },
+];
+
+async function documentsPerDay(unit) {
+  const fleetVehicles = heldVehicles(unit)
+    .innerJoin('users', 'users.id', 'ownerId')
+    .where('fleetId', 'is not', null)
+    .where('verificationStatus', '=', 'approved');
+  return DOCUMENTS_PER_DAY + DOCUMENTS_PER_DAY_PER_FLEET_VEHICLE * (await countRows(fleetVehicles));
+}
+
+export const NEW_DOCUMENTS = {
+  what: 'new documents',
+  count: documentsPerDay,
+  windowMs: DAY_MS,
+  rows: ownRows('documents', 'ownerId'),
+};
+
+export const UPLOADS = {
+  what: 'uploads',
+  count: documentsPerDay,
+  windowMs: DAY_MS,
+  attemptsBy: byAccount,
+};
+
+export const IDENTITY_SUBMISSIONS = {
+  what: 'identity submissions',
+  count: IDENTITY_SUBMISSIONS_PER_DAY,
+  windowMs: DAY_MS,
+  rows: ownRows('verifications', 'userId'),
+};
+
+const cancelledByPassenger = (eb) =>
+  eb.exists(
+    eb
+      .selectFrom('rideEvents')
+      .select('seq')
+      .whereRef('rideId', '=', 'rides.id')
+      .where((event) => event.and({ step: 'cancel', actor: 'passenger' })),
+  );
+
+const droppedRequests = (unit) =>
+  ownRows(
+    'rides',
+    'passengerId',
+  )(unit)
+    .where('status', 'in', ['cancelled', 'declined'])
+    .where((eb) => eb('status', '=', 'declined').or(cancelledByPassenger(eb)));
+
+export const RIDE_REQUESTS = [
+  {
+    what: 'cancelled or declined requests',
+    ...DROPPED_REQUESTS_IN_ALL,
+    rows: droppedRequests,
+    datedBy: 'updatedAt',
+  },
+  {
+    what: 'cancelled or declined requests to this driver',
+    ...DROPPED_REQUESTS_PER_DRIVER,
+    rows: (unit, { offerId }) =>
+      droppedRequests(unit).where(
+        'driverId',
+        '=',
+        unit.db.selectFrom('rideOffers').select('driverId').where('id', '=', offerId),
+      ),
+    datedBy: 'updatedAt',
+  },
+];
+
+export const MESSAGES = {
+  what: 'messages',
+  count: MESSAGES_PER_MINUTE,
+  windowMs: MINUTE_MS,
+  rows: ownRows('rideMessages', 'senderId'),
+};
+
+export const EXPORTS = {
+  what: 'exports',
+  count: EXPORTS_PER_HOUR,
+  windowMs: HOUR_MS,
+  attemptsBy: byAccount,
+};
+
+export const FLEETS = { what: 'fleets', count: MAX_FLEETS, rows: ownRows('fleets', 'operatorId') };
+
+export const INVITES = { what: 'invites', ...INVITES_PER_OPERATOR, attemptsBy: byAccount };
+
+export const INVITE_CODES = {
+  what: 'invite codes tried',
+  ...INVITE_GUESSES,
+  attemptsBy: byAccount,
+};
