@@ -1,6 +1,7 @@
 import cors from 'cors';
 import express from 'express';
 import { answerError, answerUnknownRoute } from './src/middleware/errors.js';
+import { privacyPage } from './src/middleware/privacyPage.js';
 import { apiHeaders, requireHttps } from './src/middleware/security.js';
 import { webApp } from './src/middleware/webApp.js';
 import { apiRoutes } from './src/routes/index.js';
@@ -16,6 +17,7 @@ export function buildApp(parts, { extraRoutes, servesWeb }) {
   app.use(apiHeaders(parts));
   mountRoutes(app, [...apiRoutes, ...extraRoutes], parts);
   app.use('/api', answerUnknownRoute);
+  app.get('/privacy', privacyPage(settings, { servesWeb }));
   if (servesWeb) app.use(webApp(settings));
   app.use(answerUnknownRoute);
   app.use(answerError(parts.logger));

@@ -15,6 +15,9 @@ const PARKED_REPORT_MS = 45 * SECOND_MS;
 // Offers show a position no more exactly than this.
 const NOTICEABLE_MOVE_KM = 0.1;
 
+/** A phone with no fix can give exactly 0,0. */
+export const isMissingFix = ({ lat, lng }) => lat === 0 && lng === 0;
+
 /**
  * Whether a fix, `{lat, lng, at}` with `at` in milliseconds, is worth sending. `lastSent` is the
  * last one that the server took, if any.

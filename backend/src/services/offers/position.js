@@ -1,34 +1,47 @@
 import { sql } from 'kysely';
+import { isMissingFix } from '#common/traffic.js';
 import { prepared } from '../../database/prepared.js';
+import { MATCHED } from '../liveRides.js';
 
-// The ride that an offer's driver is driving now. A driver joins live_rides only on accepting.
 const CURRENT_RIDE = sql`
-  from live_rides l join rides r on r.id = l.ride_id
-  where l.user_id = ride_offers.driver_id and r.driver_id = l.user_id`;
+  from rides where rides.driver_id = ride_offers.driver_id and status in ${MATCHED}`;
 
-// One statement, because every working driver sends this every few seconds.
+const IS_TRACKED = sql`(online or exists (select ${CURRENT_RIDE}))`;
+
+const RIDE = sql`(select json_build_object('id', id, 'passengerId', passenger_id) ${CURRENT_RIDE})`;
+
+// The next report replaces this one, so its commit does not wait for the disk.
 const moveDriver = prepared(
   (db, { driverId, lat, lng, now }) => sql`
     update ride_offers set lat = ${lat}, lng = ${lng}, position_at = ${now}
-    where driver_id = ${driverId} and (online or exists (select ${CURRENT_RIDE}))
-    returning (select json_build_object('id', r.id, 'passengerId', r.passenger_id) ${CURRENT_RIDE}) as ride`,
+    where driver_id = ${driverId} and ${IS_TRACKED}
+    returning ${RIDE} as ride, set_config('synchronous_commit', 'off', true)`,
+);
+
+const leaveDriver = prepared(
+  (db, { driverId }) => sql`
+    select ${RIDE} as ride from ride_offers where driver_id = ${driverId} and ${IS_TRACKED}`,
 );
 
 /** Keeps only the latest position, and only while the driver is online or on a ride. */
 export async function reportPosition(unit, { lat, lng }) {
   const { user, now, live } = unit;
-  const [offer] = await moveDriver(unit, { driverId: user.id, lat, lng, now });
-  if (offer?.ride) {
+  const isFix = !isMissingFix({ lat, lng });
+  const [offer] = await (isFix ? moveDriver : leaveDriver)(unit, {
+    driverId: user.id,
+    lat,
+    lng,
+    now,
+  });
+  if (isFix && offer?.ride) {
     for (const userId of [offer.ride.passengerId, user.id]) {
       live.tell(userId, 'ride:position', { rideId: offer.ride.id, lat, lng, at: now });
     }
   }
-  return { tracking: Boolean(offer) };
+  return { tracking: Boolean(offer), onRide: Boolean(offer?.ride) };
 }
 
 export const forgetIdlePosition = ({ db }, driverId) =>
   sql`
     update ride_offers set lat = null, lng = null, position_at = null
-    where driver_id = ${driverId} and not online and not exists (select ${CURRENT_RIDE})`.execute(
-    db,
-  );
+    where driver_id = ${driverId} and not ${IS_TRACKED}`.execute(db);
