@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { afterEach, test } from 'node:test';
+import { ANSWER_WINDOW_MS, HOUR_MS } from '#common/limits.js';
 import { deliverPushes, registerDevice } from '../src/services/pushes.js';
 import { transact } from '../src/services/unit.js';
 import { asLogged, startPushRelay } from './support/senders.js';
-import { assertHas, fieldOf, useService } from './support/suite.js';
+import { assertHas, fieldOf, meet, step, useService } from './support/suite.js';
 
 const relay = await startPushRelay();
 afterEach(() => void Object.assign(relay, { errors: {}, answer: null }));
@@ -22,9 +23,12 @@ async function deliver() {
 /** As a process of its own would: with no regard for this one's jobs. */
 const deliverElsewhere = () => deliverPushes(service.parts, new AbortController().signal);
 
+/** Someone who is signed in on each of these phones. Gives their last session. */
 async function personWith(phones) {
-  const person = await people.passenger();
+  let person = await people.passenger();
   for (const [token, platform] of Object.entries(phones)) {
+    service.clock.advance(HOUR_MS);
+    person = await people.signIn(person.contact);
     await person.post('/devices', { token, platform });
   }
   return person;
@@ -60,6 +64,35 @@ test('a backlog waits out a relay that is down, then drains in order', async () 
   assert.equal(logged.filter(({ message }) => /stay queued/.test(message)).length, 3);
   assert.doesNotMatch(asLogged(logged), /backlog|Hello/);
   assert.deepEqual(fieldOf(await deliver(), 'title'), titles);
+});
+
+test('a session has one device, however many it registers', async () => {
+  const person = await people.passenger();
+  const register = (token) => person.post('/devices', { token, platform: 'ios' });
+  await Promise.all(Array.from({ length: 50 }, (_, at) => register(`old-${at}`)));
+  await register('latest');
+  await queue(person);
+  assert.deepEqual(fieldOf(await deliver(), 'tokens'), [['latest']]);
+});
+
+test('a ride request goes ahead of a backlog, and not at all once withdrawn or missed', async () => {
+  const talkative = await personWith({ talkative: 'ios' });
+  const { driver, rider, trip } = await meet(people);
+  await driver.post('/devices', { token: 'dashboard', platform: 'android' });
+  const request = () => people.ride(rider, driver, 'requested', trip);
+  const kindsSent = async () => (await deliver()).map(({ data }) => data.kind);
+
+  await queue(talkative, 150);
+  const ride = await request();
+  assert.equal((await kindsSent()).lastIndexOf('ride_request'), 0);
+  await step(driver, ride, 'decline');
+
+  await step(rider, await request(), 'cancel');
+  assert.deepEqual(await kindsSent(), ['ride_update']);
+
+  await request();
+  service.clock.advance(ANSWER_WINDOW_MS);
+  assert.deepEqual(await kindsSent(), []);
 });
 
 test('servers that share a database send each push once', async () => {

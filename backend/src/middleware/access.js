@@ -3,7 +3,8 @@ import { isActive, isAdmin, isStaff } from '#common/accounts.js';
 import { UUID } from '#common/schemas/fields.js';
 import { findCaller, readToken } from '../services/accounts/sessions.js';
 import { requireActive } from '../services/accounts/users.js';
-import { hasJustTaken, hasRideInProgress, readRide } from '../services/rides/records.js';
+import { hasRideInProgress } from '../services/liveRides.js';
+import { hasJustTaken, readRide } from '../services/rides/records.js';
 import { withoutTransaction } from '../services/unit.js';
 import { problem } from '../errors.js';
 

@@ -52,6 +52,7 @@ const EVENT_SCHEMAS = {
   'ride:changed': 'Ride',
   'ride:position': 'RidePosition',
   'ride:message': 'Message',
+  'score:changed': 'ScoreChange',
   notification: 'Notification',
 };
 
