@@ -10,18 +10,19 @@ import { requestDeletion } from '../services/people/deletion.js';
 import { exportMyData } from '../services/people/export.js';
 import { addMode, changeProfile, showMe } from '../services/profile/profile.js';
 import { signOut } from '../services/accounts/sessions.js';
-import { limitCodes, sendCode, signIn } from '../services/accounts/signIn.js';
+import { SIGN_IN_CODES } from '../services/accounts/allowances.js';
+import { sendCode, signIn } from '../services/accounts/signIn.js';
 import { countUnread, listNotifications, markInboxRead } from '../services/notifications.js';
 import { registerDevice } from '../services/pushes.js';
 import { checkHealth, showConfig } from '../services/status.js';
-import { get, patch, post, put } from './route.js';
+import { EXPORT, get, patch, post, put } from './route.js';
 
 export const accountRoutes = [
   get('/health', { access: 'public' }, checkHealth),
   get('/config', { access: 'public' }, showConfig),
   post(
     '/auth/code',
-    { access: 'public', body: contactSchema, limit: limitCodes, transaction: false },
+    { access: 'public', body: contactSchema, limits: [SIGN_IN_CODES], transaction: false },
     sendCode,
   ),
   post('/auth/verify', { access: 'public', body: signInSchema }, signIn),
@@ -30,7 +31,7 @@ export const accountRoutes = [
   patch('/me', { body: profileChangeSchema }, changeProfile),
   post('/me/modes', { body: modeSchema }, addMode),
   post('/me/deletion-request', { access: 'signedIn' }, requestDeletion),
-  get('/me/export', {}, exportMyData),
+  get('/me/export', EXPORT, exportMyData),
   post('/devices', { body: deviceSchema }, registerDevice),
   get('/notifications', { query: pageQuery }, listNotifications),
   get('/notifications/unread', {}, countUnread),

@@ -1,5 +1,6 @@
 import { offerSchema, positionSchema, vehicleSchema } from '#common/schemas/driving.js';
 import { pageQuery } from '#common/schemas/fields.js';
+import { VEHICLES } from '../services/accounts/allowances.js';
 import { saveOffer, showMyOffer } from '../services/drivers/offer.js';
 import { searchOffers } from '../services/offers/search.js';
 import { reportPosition } from '../services/offers/position.js';
@@ -23,6 +24,6 @@ export const drivingRoutes = [
   get('/me/trust-score', {}, showMyTrustScore),
   get('/drivers/:id', {}, showDriver),
   get('/vehicles', { query: pageQuery }, listVehicles),
-  post('/vehicles', { body: vehicleSchema, creates: true }, addVehicle),
+  post('/vehicles', { body: vehicleSchema, creates: true, limits: [VEHICLES] }, addVehicle),
   remove('/vehicles/:id', {}, retireVehicle),
 ];
