@@ -1,4 +1,5 @@
 import { mockPhone } from './test/phone';
+import { onlineManager } from '@tanstack/react-query';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import * as Linking from 'expo-linking';
@@ -7,7 +8,7 @@ import { BackHandler } from 'react-native';
 import { App } from './App';
 import { deviceTimeZone } from './services/server/clock';
 import { deviceStore } from './services/storage/deviceStore';
-import { forgetLink } from './services/otherApps/links';
+import { watchConnection } from './services/server/network';
 import { queryClient } from './services/server/queryClient';
 import { forgetToken, saveToken } from './services/storage/token';
 
@@ -22,7 +23,7 @@ jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }))
 jest.mock('expo-linking', () => ({
   createURL: () => 'verifiedride://',
   getInitialURL: async () => null,
-  addEventListener: jest.fn(),
+  addEventListener: jest.fn(() => ({ remove() {} })),
 }));
 jest.mock('socket.io-client', () => ({
   io: () => Object.assign(new (require('node:events'))(), { connect() {}, disconnect() {} }),
@@ -53,7 +54,8 @@ const LICENCE = {
   events: [{ toStatus: 'valid', reason: 'Clear and current.', createdAt: '2020-01-02T00:00:00Z' }],
 };
 
-const [[, receiveLink]] = Linking.addEventListener.mock.calls;
+const receiveLink = (event) => Linking.addEventListener.mock.lastCall[1](event);
+const stored = async () => String(await deviceStore.getItem('cache'));
 const launch = () => render(<App />);
 
 async function fire(finding, event, ...details) {
@@ -73,9 +75,9 @@ beforeEach(async () => {
   // Lets the last test's cache finish saving before it is wiped.
   await jest.advanceTimersByTimeAsync(1000);
   queryClient.clear();
-  forgetLink();
   await deviceStore.clear();
   await saveToken('token');
+  onlineManager.setOnline(true);
   Object.assign(mockPhone.replies, {
     'POST /auth/verify': { data: { token: 'fresh-token', user: USER } },
     'GET /me': { data: USER },
@@ -96,6 +98,25 @@ test('a link that arrives before sign-in opens afterwards', async () => {
 
   expect(await screen.findByText('Clear and current.')).toBeOnTheScreen();
   expect(mockPhone.keychain.get('session-token')).toBe('fresh-token');
+});
+
+test('a cold start with no network shows the wallet and a document', async () => {
+  launch();
+  await waitFor(async () => expect(await stored()).toContain('Clear and current.'));
+  screen.unmount();
+  queryClient.clear();
+
+  for (const route of Object.keys(mockPhone.replies)) {
+    mockPhone.replies[route] = { failure: 'ERR_NETWORK' };
+  }
+  global.fetch = () => Promise.reject(new TypeError('Network request failed'));
+  const stopWatching = watchConnection((online) => onlineManager.setOnline(online));
+  launch();
+  await press('Wallet');
+  expect(await screen.findByText(/^Offline/)).toBeOnTheScreen();
+  await fire(screen.findByText(/Sample Authority/), 'press');
+  expect(await screen.findByText('Clear and current.')).toBeOnTheScreen();
+  stopWatching();
 });
 
 test('a push that opened the app leads to its document', async () => {
@@ -136,7 +157,6 @@ test('the back button closes a sheet', async () => {
 test('Accounts: sign-out with no signal still leaves no token, record, photo or push', async () => {
   mockPhone.files.add('file:///cache/ImageManipulator/draft.jpeg');
   mockPhone.replies['POST /auth/sign-out'] = { failure: 'ERR_NETWORK' };
-  const stored = async () => String(await deviceStore.getItem('cache'));
   launch();
   await waitFor(async () => expect(await stored()).toContain('Sample Authority'));
   const keyOfRecords = mockPhone.keychain.get('storage-key');
