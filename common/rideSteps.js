@@ -2,6 +2,7 @@ import { greatCircleKm } from './geo.js';
 import {
   ANSWER_WINDOW_MS,
   LONGEST_RIDE_MS,
+  NO_SHOW_POSITION_AGE_MS,
   NO_SHOW_RADIUS_KM,
   NO_SHOW_WAIT_MS,
   STALLED_RIDE_MS,
@@ -74,21 +75,26 @@ export const REASON_LABELS = {
   driver_offline: 'The driver went offline',
   stalled: 'Nothing happened for two hours',
   wrong_pins: 'Too many wrong PINs',
-  cover_lapsed: "The driver's licence or insurance is no longer current",
+  cover_lapsed: "The driver's documents are no longer current",
   vehicle_unavailable: 'The vehicle is no longer available',
   account_unavailable: 'One of the accounts is no longer available',
   left_open: 'Closed after twelve hours',
 };
 
+const FREE_REASONS = ['no_show', 'felt_unsafe'];
+
 export const countsAgainstDriver = ({ step, actor, reason }) =>
-  step === 'cancel' && actor === 'driver' && reason !== 'no_show';
+  step === 'cancel' && actor === 'driver' && !FREE_REASONS.includes(reason);
 
 /** Why a no-show cannot be claimed yet, or null when it can. */
 export function noShowObstacle({ status, arrivedAt, pickup, driverPosition }, now) {
   if (status !== 'arrived' || now - new Date(arrivedAt) < NO_SHOW_WAIT_MS) {
     return 'You can report a no-show 5 minutes after arriving.';
   }
-  if (!driverPosition || greatCircleKm(driverPosition, pickup) > NO_SHOW_RADIUS_KM) {
+  if (!driverPosition || now - new Date(driverPosition.at) > NO_SHOW_POSITION_AGE_MS) {
+    return 'A no-show needs your position from the last 2 minutes. Check that location is on.';
+  }
+  if (greatCircleKm(driverPosition, pickup) > NO_SHOW_RADIUS_KM) {
     return 'You need to be within 300 m of the pickup to report a no-show.';
   }
   return null;

@@ -3,6 +3,8 @@ import { choice, code, form, line, pageFields } from './fields.js';
 
 export const fleetSchema = form({ name: line('Fleet name', 80).required() });
 
+export const INVITE_CODE_LENGTH = 10;
+
 export const inviteCodeSchema = form({ inviteCode: code('Invite code').required() });
 
 export const rosterQuery = form({

@@ -1,11 +1,13 @@
 import { greatCircleKm } from '../geo.js';
-import { MIN_TRIP_KM } from '../limits.js';
+import { MAX_SEATS, MAX_TRIP_KM, MIN_TRIP_KM, PIN_DIGITS } from '../limits.js';
 import { MAX_STARS, RATING_TAGS } from '../rating.js';
+import { REPORT_KINDS } from '../reports.js';
 import {
   addressText,
   amount,
   choice,
   code,
+  digits,
   flag,
   form,
   id,
@@ -14,13 +16,36 @@ import {
   paragraph,
   point,
   pointText,
-  rule,
+  pointTextMessage,
   wholeNumber,
 } from './fields.js';
 
 export const SAME_PLACE_MESSAGE = 'The pickup and the drop-off are the same place.';
 
 export const isSamePlace = (pickup, dropoff) => greatCircleKm(pickup, dropoff) < MIN_TRIP_KM;
+
+/** Why nobody can book this trip, or null. */
+export function tripProblem(pickup, dropoff) {
+  if (isSamePlace(pickup, dropoff)) return SAME_PLACE_MESSAGE;
+  return greatCircleKm(pickup, dropoff) > MAX_TRIP_KM
+    ? `A trip can be at most ${MAX_TRIP_KM} km in a straight line. Check the pickup and the drop-off.`
+    : null;
+}
+
+const endOfTrip = (field) =>
+  field.test('trip', (dropoff, { parent, createError }) => {
+    const message = dropoff && parent.pickup && tripProblem(parent.pickup, dropoff);
+    return !message || createError({ message });
+  });
+
+const requiredPoint = (name) => pointText(name).required(pointTextMessage(name));
+
+export const offersQuery = form({
+  pickup: requiredPoint('pickup'),
+  dropoff: endOfTrip(requiredPoint('dropoff')),
+  seats: wholeNumber('Seats', 1, MAX_SEATS).default(1),
+  sort: choice('Sort', ['nearest', 'cheapest', 'score']).default('nearest'),
+});
 
 const place = (label) => point(label, { addressText: addressText() }).required();
 
@@ -29,20 +54,29 @@ export const noteSchema = form({ note: paragraph('Note') });
 export const bookingSchema = noteSchema.shape({
   offerId: id('Offer').required(),
   pickup: place('Pickup'),
-  dropoff: rule(
-    place('Drop-off'),
-    SAME_PLACE_MESSAGE,
-    (dropoff, { parent }) => !parent.pickup || !isSamePlace(parent.pickup, dropoff),
-  ),
+  dropoff: endOfTrip(place('Drop-off')),
   expectedFare: amount('Expected fare', { max: 10_000_000 }).required(),
   expectedCurrency: code('Expected currency'),
   requirePin: flag('Require PIN'),
 });
 
 /** `reason` is a reason code, or the person's own words. */
-export const stepSchema = noteSchema.shape({ pin: code('PIN'), reason: paragraph('Reason') });
+export const stepSchema = noteSchema.shape({
+  pin: digits('PIN', PIN_DIGITS),
+  reason: paragraph('Reason'),
+});
 
-export const messageSchema = form({ text: paragraph('Message').required() });
+export const messageSchema = form({
+  text: paragraph('Message').required(),
+  clientId: id('Client id'),
+});
+
+export const reportSchema = form({
+  kind: choice('Kind', Object.keys(REPORT_KINDS)).required(),
+  text: paragraph('Description').required('Say what happened.'),
+});
+
+export const portraitSchema = form({ show: flag('Show').required() });
 
 export const ratingSchema = form({
   rating: wholeNumber('Rating', 1, MAX_STARS).required(),

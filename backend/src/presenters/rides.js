@@ -1,19 +1,66 @@
+import { later } from '#common/calendar.js';
+import { regionOf, regionOfCurrency } from '#common/countries.js';
 import { blurPoint, greatCircleKm, roundKm } from '#common/geo.js';
+import { LOST_ITEM_MESSAGES_MS } from '#common/limits.js';
 import { isLive, isMatched } from '#common/rideSteps.js';
 import { pick } from '../database/rows.js';
 import { presentDriver, presentVehicleLook } from './drivers.js';
 
 const ERASED_PLACE = { lat: null, lng: null, addressText: 'Address removed' };
 
-const isHidden = (status, ride) => status === 'deletion_requested' && !isLive(ride);
+const isClosing = (status) => status === 'deletion_requested';
 
-export const passengerNameOf = (ride) =>
-  isHidden(ride.passengerStatus, ride) ? 'Former passenger' : (ride.passengerName ?? 'Passenger');
+export const passengerNameOf = ({ passengerStatus, passengerName }) =>
+  isClosing(passengerStatus) ? 'Former passenger' : (passengerName ?? 'Passenger');
 
-export const driverNameOf = (ride) =>
-  isHidden(ride.driverStatus, ride) ? 'Former driver' : ride.publicName;
+export const driverNameOf = ({ driverStatus, publicName }) =>
+  isClosing(driverStatus) ? 'Former driver' : (publicName ?? 'Driver');
+
+/** The names of closing accounts too: for staff, and for two people who are still in one car. */
+export const trueNamesOf = ({ passengerName, publicName }) => ({
+  passenger: passengerNameOf({ passengerName }),
+  driver: driverNameOf({ publicName }),
+});
 
 export const roleIn = (ride, userId) => (userId === ride.passengerId ? 'passenger' : 'driver');
+
+const accountStatusOf = (ride, role) => ride[`${role}Status`];
+
+const blocksTheOther = (ride, role) =>
+  role === 'passenger' ? ride.mark === 'blocked' : ride.passengerBlocked;
+
+/** Until when a lost item has reopened messages for this person, or null. */
+export function reopenedUntil(ride, userId, now) {
+  const role = roleIn(ride, userId);
+  const latest = ride.lostItems?.findLast(
+    ({ reporterId }) => reporterId === userId || !blocksTheOther(ride, role),
+  );
+  if (!latest || isClosing(accountStatusOf(ride, role))) return null;
+  const until = later(new Date(latest.createdAt), LOST_ITEM_MESSAGES_MS);
+  return until > now ? until : null;
+}
+
+export const canSendMessages = (ride, userId, now) =>
+  isMatched(ride) ||
+  (accountStatusOf(ride, roleIn(ride, userId)) === 'active' &&
+    reopenedUntil(ride, userId, now) !== null);
+
+/** The ride as this role knows it. To the passenger, "Felt unsafe" is another reason, with no note. */
+export function asKnownTo(role, ride) {
+  const latest = ride.events.at(-1);
+  if (role === 'driver' || latest.reason !== 'felt_unsafe') return ride;
+  return { ...ride, endNote: null, events: ride.events.with(-1, { ...latest, reason: 'other' }) };
+}
+
+export const presentEvents = ({ events }) =>
+  events.map((event) => ({ ...event, createdAt: new Date(event.createdAt) }));
+
+/** What every view of a ride holds. */
+export const presentTrip = (ride) => ({
+  ...pick(ride, ['id', 'status', 'fareEstimate', 'currency', 'createdAt']),
+  pickup: ride.pickup ?? ERASED_PLACE,
+  dropoff: ride.dropoff ?? ERASED_PLACE,
+});
 
 const driverPositionOf = ({ lat, lng, positionAt }) =>
   lat === null ? null : { lat, lng, at: positionAt };
@@ -24,45 +71,54 @@ function pickupKmOf(ride) {
   return roundKm(greatCircleKm(blurPoint(ride), ride.pickup));
 }
 
+const regionOfRide = ({ countryCode, currency }) =>
+  countryCode ? regionOf(countryCode) : regionOfCurrency(currency);
+
+export const hasPortrait = (ride) => isMatched(ride) && Boolean(ride.showsPortrait);
+
 const passengerExtras = (ride) => ({
   ...pick(ride, ['pin', 'rating', 'ratingTags']),
-  blocked: ride.mark === 'blocked',
+  hasPortrait: hasPortrait(ride),
 });
 
 /** A row of `rideDetails`, as one of its two participants may see it. */
-export function presentRide(ride, viewerId) {
-  const role = roleIn(ride, viewerId);
-  const events = ride.events.map((event) => ({ ...event, createdAt: new Date(event.createdAt) }));
+export function presentRide(stored, viewerId, now) {
+  const role = roleIn(stored, viewerId);
+  const ride = asKnownTo(role, stored);
+  const events = presentEvents(ride);
   const reached = (status) => events.find((event) => event.status === status)?.createdAt ?? null;
+  const names = isLive(ride)
+    ? trueNamesOf(ride)
+    : { passenger: passengerNameOf(ride), driver: driverNameOf(ride) };
   const showsPlate =
-    role === 'driver' || (reached('accepted') && !isHidden(ride.driverStatus, ride));
+    role === 'driver' || (reached('accepted') && (isLive(ride) || !isClosing(ride.driverStatus)));
 
   return {
-    ...pick(ride, [
-      'id',
-      'status',
-      'passengerId',
-      'driverId',
-      'fareEstimate',
-      'currency',
-      'note',
-      'endNote',
-      'deadlineAt',
-      'createdAt',
-      'updatedAt',
-    ]),
+    ...presentTrip(ride),
+    ...pick(ride, ['passengerId', 'driverId', 'note', 'endNote', 'deadlineAt', 'updatedAt']),
     role,
-    passenger: { id: ride.passengerId, displayName: passengerNameOf(ride) },
-    driver: { ...presentDriver(ride), displayName: driverNameOf(ride) },
-    trusted: ride.mark === 'trusted',
+    passenger: {
+      id: ride.passengerId,
+      displayName: names.passenger,
+      gone: isClosing(ride.passengerStatus),
+    },
+    driver: {
+      ...presentDriver(ride),
+      displayName: names.driver,
+      gone: isClosing(ride.driverStatus) || ride.verificationStatus !== 'approved',
+    },
+    // If trust vanished from the driver's past rides, they could tell that they were blocked.
+    trusted: role === 'driver' ? ride.trustedAtBooking : ride.mark === 'trusted',
+    blocked: blocksTheOther(ride, role),
     vehicle: { ...presentVehicleLook(ride), plate: showsPlate ? ride.plate : null },
-    pickup: ride.pickup ?? ERASED_PLACE,
-    dropoff: ride.dropoff ?? ERASED_PLACE,
     distanceKm: roundKm(ride.distanceKm),
     pickupKm: pickupKmOf(ride),
     driverPosition: isMatched(ride) ? driverPositionOf(ride) : null,
     pinRequired: ride.pin !== null,
     arrivedAt: reached('arrived'),
+    emergencyNumber: regionOfRide(ride).emergencyNumber,
+    messagesOpen: canSendMessages(ride, viewerId, now),
+    messagesReopenedUntil: reopenedUntil(ride, viewerId, now),
     events,
     ...(role === 'passenger' && passengerExtras(ride)),
   };

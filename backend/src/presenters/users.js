@@ -32,4 +32,6 @@ export const presentUser = (user) => ({
   ...presentUserToStaff(user),
   authId: user.contact,
   mutedTopics: user.mutedTopics,
+  showsPortrait: Boolean(user.showsPortrait),
+  portraitAsked: user.showsPortrait !== null,
 });

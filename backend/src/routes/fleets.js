@@ -1,14 +1,9 @@
 import { contactSchema } from '#common/schemas/account.js';
 import { pageQuery, reasonSchema } from '#common/schemas/fields.js';
 import { fleetSchema, inviteCodeSchema, rosterQuery } from '#common/schemas/fleets.js';
+import { FLEETS, INVITE_CODES, INVITES } from '../services/accounts/allowances.js';
 import { createFleet, listFleets } from '../services/fleets/fleets.js';
-import {
-  acceptInvite,
-  inviteDriver,
-  limitGuesses,
-  limitInvites,
-  revokeInvite,
-} from '../services/fleets/invites.js';
+import { acceptInvite, inviteDriver, revokeInvite } from '../services/fleets/invites.js';
 import {
   leaveFleet,
   listMyMemberships,
@@ -20,16 +15,16 @@ import { get, post, put, remove } from './route.js';
 
 export const fleetRoutes = [
   get('/fleets', { query: pageQuery }, listFleets),
-  post('/fleets', { body: fleetSchema, creates: true }, createFleet),
+  post('/fleets', { body: fleetSchema, creates: true, limits: [FLEETS] }, createFleet),
   post(
     '/fleets/:id/invites',
-    { body: contactSchema, limit: limitInvites, creates: true },
+    { body: contactSchema, limits: [INVITES], creates: true },
     inviteDriver,
   ),
   remove('/fleets/:id/invites/:inviteId', {}, revokeInvite),
   post(
     '/fleet-invites/accept',
-    { body: inviteCodeSchema, limit: limitGuesses, creates: true },
+    { body: inviteCodeSchema, limits: [INVITE_CODES], creates: true },
     acceptInvite,
   ),
   get('/fleets/:id/roster', { query: rosterQuery }, listRoster),

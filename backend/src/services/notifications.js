@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { wantsPush } from '#common/notifications.js';
 import { readPage } from '../database/paging.js';
 import { prepared } from '../database/prepared.js';
@@ -8,26 +9,53 @@ const FIELDS = ['id', 'kind', 'title', 'body', 'data', 'readAt', 'createdAt'];
 
 export const presentNotification = (notification) => pick(notification, FIELDS);
 
-const insertNotification = prepared((db, given) =>
-  db
-    .insertInto('notifications')
-    .values(pick(given, [...FIELDS, 'userId', 'aboutUserId']))
-    .returning(
-      db.selectFrom('users').select('mutedTopics').where('id', '=', given.userId).as('muted'),
-    ),
+const insertNotifications = prepared(
+  (db, { notifications, now }) => sql`
+    insert into notifications (id, user_id, about_user_id, kind, title, body, data, created_at)
+    select *, ${now}::timestamptz from json_to_recordset(${notifications}) as given (
+      id uuid, "userId" uuid, "aboutUserId" uuid, kind text, title text, body text, data jsonb)
+    returning user_id, (select muted_topics from users where id = user_id)`,
 );
 
-/** Keeps a notification in the inbox, then shows it live and pushes it once that is committed. */
-export function notify(unit, userId, { kind, title, body, data = {}, aboutUserId }) {
-  const shown = { id: randomUUID(), kind, title, body, data, readAt: null, createdAt: unit.now };
-  const stored = unit.sendAhead(insertNotification(unit, { ...shown, userId, aboutUserId }));
-  unit.afterCommit(async () => {
-    unit.live.tell(userId, 'notification', shown);
-    const [{ muted }] = await stored;
-    if (!wantsPush(muted, kind)) return;
-    await unit.pushSender.send(userId, title, body, { ...data, kind, notificationId: shown.id });
+/** Keeps each in its user's inbox, then shows it live and pushes it once that is committed. */
+export async function notifyAll(unit, notices) {
+  if (!notices.length) return;
+  const { now, live, pushSender } = unit;
+  const notifications = notices.map((notice) => ({
+    id: randomUUID(),
+    data: {},
+    ...notice,
+    readAt: null,
+    createdAt: now,
+  }));
+  const readers = await insertNotifications(unit, {
+    notifications: JSON.stringify(notifications),
+    now,
   });
+  const muted = new Map(readers.map(({ userId, mutedTopics }) => [userId, mutedTopics]));
+
+  for (const notification of notifications) {
+    const { id, userId, kind, title, body, data } = notification;
+    unit.afterCommit(async () => {
+      live.tell(userId, 'notification', presentNotification(notification));
+      if (!wantsPush(muted.get(userId), kind)) return;
+      await pushSender.send(userId, title, body, { ...data, kind, notificationId: id });
+    });
+  }
 }
+
+/** `aboutUserId` is whoever the text names or quotes, so that it can be removed when they leave. */
+export const notify = (unit, userId, notice) => notifyAll(unit, [{ ...notice, userId }]);
+
+/** Takes a person's name and words out of everyone's inbox, and out of the pushes still queued. */
+export const removeMentionsOf = ({ db }, userId) =>
+  sql`
+    with mentions as (
+      update notifications
+      set title = 'Details removed', body = 'The other person has closed their account.'
+      where about_user_id = ${userId} returning id)
+    delete from push_queue where (data ->> 'notificationId')::uuid in (select id from mentions)
+  `.execute(db);
 
 const inbox = ({ db, user }) => db.selectFrom('notifications').where('userId', '=', user.id);
 

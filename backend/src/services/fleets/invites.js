@@ -16,9 +16,6 @@ import { auditMember, findMembership, getOwnFleet, isMember } from '../membershi
 const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 const CODE_LENGTH = 10;
 
-export const limitInvites = (rateLimits, { user }) => rateLimits.invitesSent(user.id);
-export const limitGuesses = (rateLimits, { user }) => rateLimits.inviteGuesses(user.id);
-
 function invitation({ publicUrl }, fleet, code) {
   const link = publicUrl ? `, or open ${new URL(`/join/${code}`, publicUrl)}` : '';
   const text = `${fleet.name} invites you to drive with them on Driver Verification Ride. Enter the code ${code} in the app within ${INVITE_LIFETIME_MS / DAY_MS} days${link}`;
@@ -119,7 +116,7 @@ export async function acceptInvite(unit, { inviteCode }) {
   await refreshStanding(unit, driver);
 
   const fleet = await findRow(db, 'fleets', invite.fleetId);
-  notify(unit, fleet.operatorId, {
+  await notify(unit, fleet.operatorId, {
     kind: 'fleet',
     title: `${driver.displayName ?? 'A driver'} joined your fleet`,
     body: 'They are now on your roster.',

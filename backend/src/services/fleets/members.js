@@ -50,7 +50,7 @@ const operatorStep =
   async (unit, { id, driverId, reason }) => {
     const fleet = await getOwnFleet(unit, id);
     const member = await moveMember(unit, { fleetId: id, driverId }, { action, status, reason });
-    notify(unit, driverId, {
+    await notify(unit, driverId, {
       kind: 'fleet',
       title: `${fleet.name} has ${verb} you`,
       body: reason,

@@ -1,8 +1,20 @@
 import { notYours } from '../../errors.js';
-import { getRow } from '../../database/rows.js';
+import { getRow, isAnyOf } from '../../database/rows.js';
 import { writeAudit } from '../audit.js';
 
-export const isMember = (eb) => eb('fleetMembers.status', 'in', ['active', 'suspended']);
+export const MEMBER_STATUSES = ['active', 'suspended'];
+
+export const isMember = (eb) => eb('fleetMembers.status', 'in', MEMBER_STATUSES);
+
+/** The suspensions and removals that hold against these drivers, whether or not they have left. */
+export const fleetBars = ({ db }, driverIds) =>
+  db
+    .selectFrom('fleetMembers')
+    .innerJoin('fleets', 'fleets.id', 'fleetMembers.fleetId')
+    .select(['fleetMembers.driverId', 'fleetMembers.fleetId', 'fleets.name as fleetName'])
+    .select(['fleetMembers.status', 'fleetMembers.suspensionReason as reason'])
+    .where(isAnyOf('fleetMembers.driverId', driverIds))
+    .where('fleetMembers.suspensionReason', 'is not', null);
 
 export const findMembership = ({ db }, fleetId, driverId) =>
   db
@@ -19,13 +31,17 @@ export async function getOwnFleet({ db, user }, id) {
 }
 
 /** Records a roster row's move from one status to another. */
-export const auditMember = (unit, { action, reason, from }, { id, fleetId, driverId, status }) =>
+export const auditMember = (
+  unit,
+  { action, reason, from, inviteeId },
+  { id, fleetId, driverId, status },
+) =>
   writeAudit(unit, {
     action,
     reason,
     targetType: driverId ? 'fleet_member' : 'fleet_invite',
     targetId: driverId ?? id,
-    subjectId: driverId,
+    subjectId: driverId ?? inviteeId,
     before: from && { status: from, fleetId },
-    after: { status, fleetId },
+    after: { status, fleetId, ...([status, from].includes('invited') && { inviteId: id }) },
   });

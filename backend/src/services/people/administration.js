@@ -33,7 +33,7 @@ async function changeAccount(unit, id, { action, field, changes, reason, unchang
     before: pick(user, [field]),
     after: pick(changed, [field]),
   });
-  notify(unit, id, { kind: 'account', title, body: reason });
+  await notify(unit, id, { kind: 'account', title, body: reason });
   return changed;
 }
 

@@ -3,12 +3,15 @@ import { sql } from 'kysely';
 import { estimateFare, formatMoney, sameAmount } from '#common/fare.js';
 import { greatCircleKm } from '#common/geo.js';
 import { PIN_DIGITS } from '#common/limits.js';
+import { isMatched } from '#common/rideSteps.js';
 import { presentRide } from '../../presenters/rides.js';
 import { notFound, problem } from '../../errors.js';
 import { prepared } from '../../database/prepared.js';
+import { countryAt } from '../../adapters/places/country.js';
 import { randomDigits } from '../../adapters/random.js';
 import { pick } from '../../database/rows.js';
 import { requireActive } from '../accounts/users.js';
+import { LIVE } from '../liveRides.js';
 import { bookableOffers } from '../offers/search.js';
 import { announce } from './notices.js';
 import { readRide } from './records.js';
@@ -28,15 +31,23 @@ const lockBothSides = prepared(
     order by users.id for no key update of users`,
 );
 
-const selectLiveRide = prepared((db, { userId }) =>
-  db.selectFrom('liveRides').select('rideId').where('userId', '=', userId),
+const selectLiveRides = prepared(
+  (db, { userId }) => sql`
+    select id, status, driver_id from rides where passenger_id = ${userId} and status in ${LIVE}
+    union all
+    select id, status, driver_id from rides where driver_id = ${userId} and status in ${LIVE}`,
 );
 
-const BOOKED =
-  `id passengerId driverId vehicleId pickup dropoff distanceKm fareEstimate currency note
-  pin status deadlineAt createdAt updatedAt`.split(/\s+/);
-
-const insertRide = withEvent((db, ride) => db.insertInto('rides').values(pick(ride, BOOKED)));
+const insertRide = withEvent((db, ride) =>
+  db.insertInto('rides').values({
+    ...pick(ride, ['id', 'passengerId', 'driverId', 'vehicleId', 'note', 'pin']),
+    ...pick(ride, ['pickup', 'dropoff', 'countryCode', 'distanceKm', 'fareEstimate', 'currency']),
+    ...pick(ride, ['status', 'deadlineAt', 'createdAt', 'updatedAt']),
+    trustedAtBooking: sql`exists (
+      select from driver_marks
+      where passenger_id = ${ride.passengerId} and driver_id = ${ride.driverId} and mark = 'trusted')`,
+  }),
+);
 
 function confirmFare(offer, distanceKm, { expectedFare, expectedCurrency = offer.currency }) {
   const fare = { fareEstimate: estimateFare(offer, distanceKm), currency: offer.currency };
@@ -52,11 +63,10 @@ export async function bookRide(unit, booking) {
   if (!locked.length) throw notFound('offer');
   const { driverId } = locked[0];
   requireActive(locked.find(({ id }) => id === user.id));
-  const [[live], [offer]] = await Promise.all([
-    selectLiveRide(unit, { userId: user.id }),
-    bookableOffers(unit, [driverId], booking.pickup),
-  ]);
-  if (live) throw problem('already_on_ride', live);
+  const ownRides = await selectLiveRides(unit, { userId: user.id });
+  const underWay = ownRides.find((ride) => ride.driverId !== user.id || isMatched(ride));
+  if (underWay) throw problem('already_on_ride', { rideId: underWay.id });
+  const [offer] = await bookableOffers(unit, [driverId], booking.pickup);
   if (!offer) throw problem('offer_unavailable');
 
   const distanceKm = greatCircleKm(booking.pickup, booking.dropoff);
@@ -67,20 +77,20 @@ export async function bookRide(unit, booking) {
     vehicleId: offer.vehicleId,
     pickup: withAddress(booking.pickup),
     dropoff: withAddress(booking.dropoff),
+    countryCode: await countryAt(booking.pickup),
     distanceKm,
     ...confirmFare(offer, distanceKm, booking),
-    note: booking.note,
+    note: booking.note ?? null,
     pin: booking.requirePin ? randomDigits(PIN_DIGITS) : null,
     status: 'requested',
     deadlineAt: deadlineFor('requested', now),
     createdAt: now,
     updatedAt: now,
   };
-  unit.sendAhead(insertRide(unit, { ...booked, step: 'request', actor: 'passenger' }));
-  const details = unit.sendAhead(readRide(unit, booked.id));
+  await insertRide(unit, { ...booked, step: 'request', actor: 'passenger', reason: null });
   // A driver who books as a passenger can no longer answer their own requests.
-  await declineWaiting(unit, user.id, 'driver_busy');
-  const ride = await details;
-  announce(unit, ride);
-  return presentRide(ride, user.id);
+  if (ownRides.length) await declineWaiting(unit, user.id, 'driver_busy');
+  const ride = await readRide(unit, booked.id);
+  await announce(unit, ride);
+  return presentRide(ride, user.id, now);
 }

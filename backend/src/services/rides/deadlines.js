@@ -1,6 +1,6 @@
 import { DEADLINES } from '#common/rideSteps.js';
 import { transactEach } from '../unit.js';
-import { liveRides, lockRide } from './records.js';
+import { lockRide } from './records.js';
 import { applyStep } from './transitions.js';
 
 /** Applies a locked ride's deadline if it has passed, and returns the ride as it then is. */
@@ -11,7 +11,8 @@ export async function enforceDeadline(unit, ride) {
 }
 
 export async function enforceDeadlines(parts) {
-  const overdue = await liveRides(parts)
+  const overdue = await parts.db
+    .selectFrom('rides')
     .select('id')
     .where('deadlineAt', '<=', parts.clock.now())
     .execute();

@@ -3,13 +3,14 @@ import { LIVE_STATUSES } from '#common/rideSteps.js';
 import { presentRide } from '../../presenters/rides.js';
 import { ceilingOf, pageOf } from '../../database/paging.js';
 import { prepared } from '../../database/prepared.js';
-import { liveRidesOf, readRide, requireParticipant, rideDetails } from './records.js';
+import { liveRidesOf } from '../liveRides.js';
+import { readRide, requireParticipant, rideDetails } from './records.js';
 
 const STATUS_GROUPS = { completed: ['completed'], not_completed: ['cancelled', 'declined'] };
 const STATUSES = [...LIVE_STATUSES, ...Object.values(STATUS_GROUPS).flat()];
 
 export const showRide = async (unit, { id }) =>
-  presentRide(requireParticipant(await readRide(unit, id), unit.user), unit.user.id);
+  presentRide(requireParticipant(await readRide(unit, id), unit.user), unit.user.id, unit.now);
 
 /** The newest of `ridesOf` in each role, straight from that role's index, with their details. */
 const newestOf = (ridesOf) =>
@@ -42,5 +43,5 @@ export async function listRides(unit, { role, live, status, cursor, limit }) {
     rows: limit + 1,
     now,
   });
-  return pageOf(rides, limit).map((ride) => presentRide(ride, user.id));
+  return pageOf(rides, limit).map((ride) => presentRide(ride, user.id, now));
 }

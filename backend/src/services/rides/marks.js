@@ -1,9 +1,11 @@
+import { sql } from 'kysely';
 import { presentDriver } from '../../presenters/drivers.js';
 import { problem } from '../../errors.js';
 import { readPage } from '../../database/paging.js';
 import { exists, pick } from '../../database/rows.js';
 import { approachOf, bookableOffers } from '../offers/search.js';
-import { getVisibleDriver, visibleDrivers } from '../drivers/profile.js';
+import { ridesBetween } from './records.js';
+import { getVisibleDriver, visibleDrivers } from './visibleDrivers.js';
 
 const readMarked = (unit, mark, page) =>
   readPage(
@@ -36,29 +38,34 @@ export async function listTrustedDrivers(unit, { pickup, ...page }) {
   });
 }
 
-async function markDriver({ db, user, now }, driverId, mark) {
-  await db
-    .insertInto('driverMarks')
-    .values({ passengerId: user.id, driverId, mark, createdAt: now })
-    .onConflict((conflict) => conflict.columns(['passengerId', 'driverId']).doUpdateSet({ mark }))
-    .execute();
-}
+const insertMark = ({ db, user, now }, driverId, mark) =>
+  db.insertInto('driverMarks').values({ passengerId: user.id, driverId, mark, createdAt: now });
 
 export async function trustDriver(unit, { driverId }) {
-  const together = unit.db
-    .selectFrom('rides')
-    .where((eb) => eb.and({ passengerId: unit.user.id, driverId }))
-    .where('completedAt', 'is not', null);
-  if (!(await exists(together))) throw problem('no_ride_together');
-  await getVisibleDriver(unit, driverId);
-  await markDriver(unit, driverId, 'trusted');
+  const together = ridesBetween(unit, { passengerId: unit.user.id, driverId });
+  if (!(await exists(together.where('completedAt', 'is not', null))))
+    throw problem('no_ride_together');
+  const { mark } = await getVisibleDriver(unit, driverId);
+  if (mark === 'blocked') throw problem('driver_blocked');
+  await insertMark(unit, driverId, 'trusted')
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
 export async function blockDriver(unit, { driverId }) {
   if (driverId === unit.user.id)
     throw problem('invalid_input', { message: 'You cannot block yourself.' });
-  await getVisibleDriver(unit, driverId);
-  await markDriver(unit, driverId, 'blocked');
+  // A driver whose profile is hidden today may be back tomorrow.
+  const together = ridesBetween(unit, { passengerId: unit.user.id, driverId });
+  if (!(await exists(together))) await getVisibleDriver(unit, driverId);
+  await insertMark(unit, driverId, 'blocked')
+    .onConflict((conflict) =>
+      conflict
+        .columns(['passengerId', 'driverId'])
+        .doUpdateSet({ mark: 'blocked', createdAt: unit.now, seq: sql`default` })
+        .where('driverMarks.mark', '=', 'trusted'),
+    )
+    .execute();
 }
 
 export const unmarkDriver =

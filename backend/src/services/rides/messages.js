@@ -1,16 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { isMatched } from '#common/rideSteps.js';
-import { MESSAGE_FIELDS, presentMessage } from '../../presenters/rides.js';
+import {
+  canSendMessages,
+  MESSAGE_FIELDS,
+  presentMessage,
+  reopenedUntil,
+} from '../../presenters/rides.js';
 import { problem } from '../../errors.js';
 import { pageOf } from '../../database/paging.js';
 import { prepared } from '../../database/prepared.js';
-import { pick } from '../../database/rows.js';
+import { findRow, pick } from '../../database/rows.js';
 import { notify } from '../notifications.js';
-import { sidesOf, tellBoth } from './notices.js';
+import { sidesOf } from './notices.js';
 import { lockRide, requireParticipant } from './records.js';
 
 // A ride with no messages still gives one row, which says who may read them.
-const selectMessages = prepared((db, { id, after, rows }) =>
+const selectMessages = prepared((db, { id, userId, after, rows }) =>
   db
     .selectFrom('rides')
     .leftJoinLateral(
@@ -18,6 +23,7 @@ const selectMessages = prepared((db, { id, after, rows }) =>
         .selectFrom('rideMessages')
         .select([...MESSAGE_FIELDS, 'seq'])
         .where('rideId', '=', id)
+        .where((eb) => eb.or({ withheld: false, senderId: userId }))
         .where('seq', '>', after)
         .orderBy('seq')
         .limit(rows)
@@ -31,25 +37,42 @@ const selectMessages = prepared((db, { id, after, rows }) =>
 );
 
 export async function listMessages(unit, { id, cursor = 0, limit }) {
-  const rows = await selectMessages(unit, { id, after: cursor, rows: limit + 1 });
-  requireParticipant(rows[0], unit.user);
+  const { user } = unit;
+  const rows = await selectMessages(unit, { id, userId: user.id, after: cursor, rows: limit + 1 });
+  requireParticipant(rows[0], user);
   return pageOf(rows[0].id ? rows : [], limit).map(presentMessage);
 }
 
 const insertMessage = prepared((db, message) =>
-  db.insertInto('rideMessages').values(pick(message, MESSAGE_FIELDS)),
+  db
+    .insertInto('rideMessages')
+    .values(pick(message, [...MESSAGE_FIELDS, 'withheld']))
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id'),
 );
 
-export async function sendMessage(unit, { id, text }) {
-  const { user, now } = unit;
-  const ride = await lockRide(unit, id);
-  if (!isMatched(ride)) throw problem('messages_closed');
+async function sentEarlier({ db }, message) {
+  const earlier = await findRow(db, 'rideMessages', message.id);
+  if (['rideId', 'senderId', 'text'].every((name) => earlier[name] === message[name]))
+    return presentMessage(earlier);
+  throw problem('idempotency_key_reused', { message: 'Another message has this clientId.' });
+}
 
-  const message = { id: randomUUID(), rideId: id, senderId: user.id, text, createdAt: now };
-  unit.sendAhead(insertMessage(unit, message));
-  tellBoth(unit, ride, 'ride:message', () => message);
+export async function sendMessage(unit, { id, text, clientId = randomUUID() }) {
+  const { user, now, live } = unit;
+  const ride = await lockRide(unit, id);
+  if (!canSendMessages(ride, user.id, now)) throw problem('messages_closed');
+
   const reader = sidesOf(ride).find(({ userId }) => userId !== user.id);
-  notify(unit, reader.userId, {
+  const withheld = !isMatched(ride) && !reopenedUntil(ride, reader.userId, now);
+  const message = { id: clientId, rideId: id, senderId: user.id, text, createdAt: now };
+  const [inserted] = await insertMessage(unit, { ...message, withheld });
+  if (!inserted) return sentEarlier(unit, message);
+
+  unit.afterCommit(() => live.tell(user.id, 'ride:message', message));
+  if (withheld) return message;
+  unit.afterCommit(() => live.tell(reader.userId, 'ride:message', message));
+  await notify(unit, reader.userId, {
     kind: 'ride_message',
     title: `Message from ${reader.otherName}`,
     body: text,

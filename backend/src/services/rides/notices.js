@@ -1,7 +1,9 @@
 import { formatMoney } from '#common/fare.js';
 import { REASON_LABELS } from '#common/rideSteps.js';
-import { driverNameOf, passengerNameOf, presentRide } from '../../presenters/rides.js';
-import { notify } from '../notifications.js';
+import { asKnownTo, driverNameOf, passengerNameOf, presentRide } from '../../presenters/rides.js';
+import { liveRidesOf, MATCHED } from '../liveRides.js';
+import { notifyAll } from '../notifications.js';
+import { readRide } from './records.js';
 
 const fareOf = (ride) => formatMoney(ride.fareEstimate, ride.currency);
 const carOf = (ride) => `${ride.colour} ${ride.make} ${ride.model}, ${ride.plate}`;
@@ -22,7 +24,7 @@ const NOTICES = {
     passenger: (name, ride) => ['Your ride has started', `Heading to ${ride.dropoff.addressText}`],
   },
   completed: {
-    passenger: (name, ride) => ['Ride completed', `Pay ${fareOf(ride)} directly to ${name}`],
+    passenger: (name, ride) => ['Ride completed', `Pay ${fareOf(ride)} to ${name}`],
     driver: (name, ride) => ['Ride completed', `Collect ${fareOf(ride)} from ${name}`],
   },
   declined: {
@@ -63,28 +65,33 @@ export const sidesOf = (ride) => [
   },
 ];
 
-/** Once committed, and first to the side that is waiting to hear. */
-export const tellBoth = (unit, { passengerId, driverId }, event, payloadFor) =>
+/** Sends people their copies of the ride, once it is committed. */
+export const sendRide = (unit, ride, userIds = [ride.passengerId, ride.driverId]) =>
   unit.afterCommit(() => {
-    const ids = unit.user?.id === passengerId ? [driverId, passengerId] : [passengerId, driverId];
-    for (const userId of ids) unit.live.tell(userId, event, payloadFor(userId));
+    for (const id of userIds) unit.live.tell(id, 'ride:changed', presentRide(ride, id, unit.now));
   });
 
-/** Sends both sides the ride, and tells whoever did not take its latest step. */
-export function announce(unit, ride) {
+/** Sends the ride that a driver is on again, because something that it shows has changed. */
+export async function showCurrentRide(unit, driverId) {
+  const current = await liveRidesOf(unit, 'driverId', driverId)
+    .select('id')
+    .where('status', 'in', MATCHED)
+    .executeTakeFirst();
+  if (current) sendRide(unit, await readRide(unit, current.id));
+}
+
+function noticeTo({ role, userId, otherId, otherName }, ride) {
   const event = ride.events.at(-1);
-  tellBoth(unit, ride, 'ride:changed', (userId) => presentRide(ride, userId));
-  for (const { role, userId, otherId, otherName } of sidesOf(ride)) {
-    const notice = role !== event.actor && NOTICES[ride.status][role]?.(otherName, ride, event);
-    if (!notice) continue;
-    const [title, body] = notice;
-    const kind = ride.status === 'requested' ? 'ride_request' : 'ride_update';
-    notify(unit, userId, {
-      kind,
-      title,
-      body,
-      data: { rideId: ride.id },
-      aboutUserId: otherId,
-    });
-  }
+  const notice = role !== event.actor && NOTICES[ride.status][role]?.(otherName, ride, event);
+  if (!notice) return null;
+  const [title, body] = notice;
+  const kind = ride.status === 'requested' ? 'ride_request' : 'ride_update';
+  return { userId, kind, title, body, data: { rideId: ride.id }, aboutUserId: otherId };
+}
+
+/** Sends both sides the ride, and tells whoever did not take its latest step. */
+export async function announce(unit, ride) {
+  sendRide(unit, ride);
+  const notices = sidesOf(ride).map((side) => noticeTo(side, asKnownTo(side.role, ride)));
+  await notifyAll(unit, notices.filter(Boolean));
 }

@@ -1,7 +1,9 @@
+import { isLowRating } from '#common/rating.js';
 import { problem } from '../../errors.js';
-import { updateRow } from '../../database/rows.js';
+import { pick, updateRow } from '../../database/rows.js';
 import { updateTrustRecord } from '../trust/records.js';
 import { showRide } from './history.js';
+import { unmarkDriver } from './marks.js';
 import { lockRide } from './records.js';
 
 export async function rateRide(unit, { id, rating, tags = [], comment }) {
@@ -10,7 +12,7 @@ export async function rateRide(unit, { id, rating, tags = [], comment }) {
   if (ride.status !== 'completed') throw problem('ride_not_completed');
   if (ride.rating !== null) throw problem('already_rated');
 
-  // updatedAt stays, and nothing is announced: the driver is not told which ride was rated.
+  // updatedAt stays, and the ride is not sent again: the driver is not told which ride was rated.
   await updateRow(unit.db, 'rides', id, { rating, ratingTags: tags, ratingComment: comment });
   await updateTrustRecord(unit, ride.driverId, ({ ratingCount, ratingSum, tagTotals }) => ({
     ratingCount: ratingCount + 1,
@@ -20,5 +22,7 @@ export async function rateRide(unit, { id, rating, tags = [], comment }) {
       ...Object.fromEntries(tags.map((tag) => [tag, (tagTotals[tag] ?? 0) + 1])),
     },
   }));
+  if (isLowRating(rating)) await unmarkDriver('trusted')(unit, ride);
+  unit.afterCommit(() => unit.live.tell(ride.driverId, 'score:changed', pick(ride, ['driverId'])));
   return showRide(unit, { id });
 }

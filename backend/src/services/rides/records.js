@@ -1,29 +1,17 @@
 import { sql } from 'kysely';
-import { LIVE_STATUSES } from '#common/rideSteps.js';
 import { roleIn } from '../../presenters/rides.js';
 import { notFound, notYours } from '../../errors.js';
 import { prepared } from '../../database/prepared.js';
-import { exists } from '../../database/rows.js';
+import { LIVE } from '../liveRides.js';
 import { TALLIES } from '../trust/records.js';
 
-/** Only live rides have a deadline, so its index stays small however long the history. */
-export const liveRides = ({ db }) => db.selectFrom('rides').where('deadlineAt', 'is not', null);
+export { hasRideInProgress, liveRides, liveRidesOf } from '../liveRides.js';
 
-// Written out, as a prepared query can use a partial index only if its text meets the condition.
-const LIVE = sql`(${sql.join(LIVE_STATUSES.map(sql.lit))})`;
+export const isRideOf = (userId) => (eb) =>
+  eb.or({ 'rides.passengerId': userId, 'rides.driverId': userId });
 
-/** `column` is the person's role: passengerId or driverId. */
-export const liveRidesOf = ({ db }, column, userId) =>
-  db.selectFrom('rides').where(column, '=', userId).where('status', 'in', LIVE);
-
-export const hasRideInProgress = ({ db }, userId) =>
-  exists(
-    db
-      .selectFrom('liveRides')
-      .innerJoin('rides', 'rides.id', 'rideId')
-      .where('userId', '=', userId)
-      .where('status', '=', 'in_progress'),
-  );
+export const ridesBetween = ({ db }, { passengerId, driverId }) =>
+  db.selectFrom('rides').where((eb) => eb.and({ passengerId, driverId }));
 
 /** What presentDriver needs, from `driver`, `trustScores` and `rideOffers`. */
 export const driverColumns = (now) => [
@@ -31,6 +19,7 @@ export const driverColumns = (now) => [
   'score',
   'ratingSum',
   'ratingCount',
+  'ridesCompleted',
   sql`driver.verification_status = 'approved' and driver.status = 'active'`.as('verified'),
   sql`coalesce(covered_until > ${now}, false)`.as('covered'),
 ];
@@ -38,7 +27,8 @@ export const driverColumns = (now) => [
 const RIDE_COLUMNS = sql`
   rides.id, rides.seq, passenger_id, rides.driver_id, pickup, dropoff, distance_km, rides.status,
   fare_estimate, rides.currency, note, end_note, pin, wrong_pins, rating, rating_tags,
-  rating_comment, deadline_at, rides.created_at, rides.updated_at`;
+  rating_comment, trusted_at_booking, rides.country_code, deadline_at,
+  rides.created_at, rides.updated_at`;
 
 const EVENTS = sql`(
   select json_agg(json_build_object(
@@ -47,6 +37,14 @@ const EVENTS = sql`(
 
 const MARK = sql`(
   select mark from driver_marks where passenger_id = rides.passenger_id and driver_id = rides.driver_id)`;
+
+const PASSENGER_BLOCKED = sql`coalesce((
+  select true from passenger_blocks
+  where passenger_id = rides.passenger_id and driver_id = rides.driver_id), false)`;
+
+const LOST_ITEMS = sql`(
+  select json_agg(json_build_object('reporterId', reporter_id, 'createdAt', created_at) order by seq)
+  from ride_reports where ride_id = rides.id and kind = 'lost_item')`;
 
 /** Rides with everything that presentRide needs. */
 export const rideDetails = ({ db, now }) =>
@@ -60,8 +58,10 @@ export const rideDetails = ({ db, now }) =>
     .select(RIDE_COLUMNS)
     .select(['passenger.displayName as passengerName', 'passenger.status as passengerStatus'])
     .select([...driverColumns(now), 'driver.status as driverStatus'])
+    .select(['driver.verificationStatus', 'driver.showsPortrait'])
     .select(['make', 'model', 'colour', 'seats', 'plate', 'lat', 'lng', 'positionAt'])
-    .select([EVENTS.as('events'), MARK.as('mark')]);
+    .select([EVENTS.as('events'), LOST_ITEMS.as('lostItems')])
+    .select([MARK.as('mark'), PASSENGER_BLOCKED.as('passengerBlocked')]);
 
 const selectRide = prepared((db, { id, now }) =>
   rideDetails({ db, now }).where('rides.id', '=', id),
@@ -69,7 +69,7 @@ const selectRide = prepared((db, { id, now }) =>
 
 export const readRide = async (unit, id) => (await selectRide(unit, { id, now: unit.now }))[0];
 
-const hasAboard = (ride, user) => [ride.passengerId, ride.driverId].includes(user.id);
+export const hasAboard = (ride, user) => [ride.passengerId, ride.driverId].includes(user.id);
 
 export function requireParticipant(ride, user) {
   if (!ride) throw notFound('ride');
@@ -113,7 +113,7 @@ export const readForStep = async (unit, id) =>
  * The caller must be one of them, or the server.
  */
 export async function lockRide(unit, id) {
-  unit.sendAhead(lockParticipants(unit, { id, userId: unit.user?.id }));
+  await lockParticipants(unit, { id, userId: unit.user?.id ?? null });
   const ride = await readForStep(unit, id);
   return unit.user ? requireParticipant(ride, unit.user) : ride;
 }

@@ -6,8 +6,10 @@ import { invalidField, problem } from '../../errors.js';
 import { updateRow } from '../../database/rows.js';
 import { lockUser } from '../accounts/users.js';
 import { refreshStanding } from '../drivers/standing.js';
+import { addBlock } from './blocks.js';
 import { enforceDeadline } from './deadlines.js';
 import { hasJustTaken, lockRide, readForStep } from './records.js';
+import { reportFeelingUnsafe } from './reporting.js';
 import { applyStep, declineWaiting } from './transitions.js';
 
 const STATUS_PHRASES = {
@@ -42,7 +44,8 @@ function readCancellation(unit, ride, actor, { reason, note }) {
   if (!Object.hasOwn(CANCEL_REASONS[actor], code)) {
     return { reason: 'other', note: [reason, note].filter(Boolean).join('\n') };
   }
-  const obstacle = code === 'no_show' && noShowObstacle(presentRide(ride, unit.user.id), unit.now);
+  const obstacle =
+    code === 'no_show' && noShowObstacle(presentRide(ride, unit.user.id, unit.now), unit.now);
   if (obstacle) throw problem('no_show_too_soon', { message: obstacle });
   return { reason: code, note };
 }
@@ -61,7 +64,7 @@ async function countWrongPin(unit, ride) {
 // Refusals are returned rather than thrown where a deadline or a wrong PIN has to be kept.
 export const takeStep = (step) => async (unit, input) => {
   const ride = await catchUp(unit, await lockRide(unit, input.id));
-  if (hasJustTaken(step, ride, unit.user)) return presentRide(ride, unit.user.id);
+  if (hasJustTaken(step, ride, unit.user)) return presentRide(ride, unit.user.id, unit.now);
   const actor = roleIn(ride, unit.user.id);
   if (!canTakeStep(step, actor, ride.status)) return illegalStep(step, actor, ride);
 
@@ -69,8 +72,12 @@ export const takeStep = (step) => async (unit, input) => {
     if (!input.pin) throw invalidField('pin', 'Ask the passenger for their PIN.');
     if (input.pin !== ride.pin) return countWrongPin(unit, ride);
   }
-  const cancellation = step === 'cancel' && readCancellation(unit, ride, actor, input);
+  const cancellation = step === 'cancel' ? readCancellation(unit, ride, actor, input) : {};
   const moved = await applyStep(unit, ride, { step, actor, ...cancellation });
   if (step === 'accept' && ride.hasRivals) await declineWaiting(unit, ride.driverId, 'driver_busy');
-  return presentRide(moved, unit.user.id);
+  if (cancellation.reason === 'felt_unsafe') {
+    await addBlock(unit, ride);
+    await reportFeelingUnsafe(unit, moved);
+  }
+  return presentRide(moved, unit.user.id, unit.now);
 };

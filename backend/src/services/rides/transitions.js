@@ -9,10 +9,11 @@ import {
 } from '#common/rideSteps.js';
 import { prepared } from '../../database/prepared.js';
 import { pick } from '../../database/rows.js';
+import { liveRidesOf } from '../liveRides.js';
 import { forgetIdlePosition } from '../offers/position.js';
 import { addToTally } from '../trust/records.js';
 import { announce } from './notices.js';
-import { liveRidesOf, readForStep } from './records.js';
+import { readForStep } from './records.js';
 
 export const deadlineFor = (status, now) =>
   DEADLINES[status] ? later(now, DEADLINES[status].afterMs) : null;
@@ -59,13 +60,13 @@ export async function applyStep(unit, ride, { step, actor, reason = null, note =
     endNote: note,
     updatedAt: now,
   };
-  unit.sendAhead(changeStatus(unit, { ...changes, ...event, id: ride.id, from: ride.status }));
+  await changeStatus(unit, { ...changes, ...event, id: ride.id, from: ride.status });
 
   const tally = tallyFor(event);
-  const scored = tally && addToTally(unit, ride, tally);
+  const scored = tally && (await addToTally(unit, ride, tally));
   const moved = { ...ride, ...changes, ...scored, events: [...ride.events, event] };
   if (!isLive(moved) && !ride.driverOnline) await forgetIdlePosition(unit, ride.driverId);
-  announce(unit, moved);
+  await announce(unit, moved);
   return moved;
 }
 

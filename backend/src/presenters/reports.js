@@ -1,0 +1,31 @@
+import { roundKm } from '#common/geo.js';
+import { pick } from '../database/rows.js';
+import { presentVehicleLook } from './drivers.js';
+import { presentEvents, presentTrip, roleIn, trueNamesOf } from './rides.js';
+
+export const presentReport = (report) => ({
+  ...pick(report, ['id', 'rideId', 'kind', 'text', 'reason', 'createdAt', 'closedAt']),
+  status: report.closedAt ? 'closed' : 'open',
+});
+
+export function presentReportToStaff(report, ride) {
+  const role = roleIn(ride, report.reporterId);
+  return {
+    ...presentReport(report),
+    reporter: { id: report.reporterId, displayName: trueNamesOf(ride)[role], role },
+  };
+}
+
+/** A row of `rideDetails` as the staff on a report see it: no PIN, position, rating or block. */
+export function presentReportedRide(ride) {
+  const names = trueNamesOf(ride);
+  return {
+    ...presentTrip(ride),
+    ...pick(ride, ['note', 'endNote']),
+    distanceKm: roundKm(ride.distanceKm),
+    vehicle: { ...presentVehicleLook(ride), plate: ride.plate },
+    passenger: { id: ride.passengerId, displayName: names.passenger },
+    driver: { id: ride.driverId, displayName: names.driver },
+    events: presentEvents(ride),
+  };
+}

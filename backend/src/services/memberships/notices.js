@@ -1,0 +1,20 @@
+import { findRow } from '../../database/rows.js';
+import { notify } from '../notifications.js';
+
+const nameOf = ({ status, publicName, displayName }) =>
+  (status !== 'deletion_requested' && (publicName ?? displayName)) || 'A driver';
+
+/** `news` follows the driver's name in the title. */
+export async function tellOperator(unit, { member, driver }, news, body) {
+  const fleet = await findRow(unit.db, 'fleets', member.fleetId);
+  await notify(unit, fleet.operatorId, {
+    kind: 'fleet',
+    title: `${nameOf(driver)} ${news}`,
+    body,
+    data: { memberId: member.id, rosterId: fleet.id },
+    aboutUserId: driver.id,
+  });
+}
+
+export const tellOperatorOfFault = (unit, { member, driver }) =>
+  tellOperator(unit, { member, driver }, 'is no longer compliant', 'The roster says why.');
