@@ -42,6 +42,20 @@ test("field case: the passenger sees a driver's cancellation at once, and can bo
   assert.equal(ofOutsider.events.length, 1);
 });
 
+test('a position of 0,0 moves no car, and positions leave other commits waiting for the disk', async (t) => {
+  const { driver, rider, ride, trip } = await meet(people, 'accepted');
+  const { heard } = await listenAs(t, service, rider.token);
+  service.clock.advance(1000);
+  const nowhere = { lat: 0, lng: 0 };
+  assert.deepEqual(await driver.put('/me/position', nowhere), { tracking: true, onRide: true });
+  assert.deepEqual(await rider.put('/me/position', nowhere), { tracking: false, onRide: false });
+  assert.deepEqual((await reread(rider, ride)).driverPosition, ride.driverPosition);
+
+  await driver.put('/me/position', { ...trip.pickup, lng: 0 });
+  assertHas(await heard('ride:position'), { lat: trip.pickup.lat, lng: 0 });
+  assert.deepEqual(await service.sql('show synchronous_commit'), [{ synchronous_commit: 'on' }]);
+});
+
 test('field case: after a restart a ride is in its true state, and due work has been done', async () => {
   const riding = await meet(people, 'in_progress');
   const waiting = await meet(people, 'requested');
@@ -57,15 +71,17 @@ test('field case: after a restart a ride is in its true state, and due work has 
   assertHas((await step(driver, ride, 'complete')).data, { status: 'completed' });
 });
 
-test('the embedded database syncs to disk, and finds stale tables after a restart', async () => {
-  await service.sql('create table churn as select generate_series(1, 5000) as n');
-  await service.sql('vacuum analyze churn');
-  await service.sql('update churn set n = n + 1');
-  await service.restart();
-  await service.runJob('vacuum');
-  const [{ done, fsync }] = await service.sql(`
+// A PostgreSQL server looks after both itself, so there is nothing to test on one.
+if (service.parts.database.embedded) {
+  test('the embedded database syncs to disk, and finds stale tables after a restart', async () => {
+    await service.sql('create table churn as select generate_series(1, 5000) as n');
+    await service.sql('vacuum analyze churn');
+    await service.sql('update churn set n = n + 1');
+    await service.restart();
+    await service.runJob('vacuum');
+    const [{ done, fsync }] = await service.sql(`
     select relpages = pg_relation_size(oid) / 8192 as done, current_setting('fsync') as fsync
     from pg_class where relname = 'churn'`);
-  // A PostgreSQL server looks after both itself.
-  if (service.parts.database.embedded) assert.deepEqual([done, fsync], [true, 'on']);
-});
+    assert.deepEqual([done, fsync], [true, 'on']);
+  });
+}

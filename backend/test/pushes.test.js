@@ -27,6 +27,7 @@ const deliverElsewhere = () => deliverPushes(service.parts, new AbortController(
 async function personWith(phones) {
   let person = await people.passenger();
   for (const [token, platform] of Object.entries(phones)) {
+    // A contact gets only a few codes an hour.
     service.clock.advance(HOUR_MS);
     person = await people.signIn(person.contact);
     await person.post('/devices', { token, platform });

@@ -1,5 +1,5 @@
 // Stores a small world in this version's formats, for stored.test.js to open in every later one.
-// Run it once for each release: node backend/test/stored/record.js
+// It never replaces a release's files. Run it once for each: node backend/test/stored/record.js
 import { execFileSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
@@ -106,7 +106,7 @@ async function record(kind, databaseUrl) {
     const archive = execFileSync('tar', ['-c', '.'], { cwd: service.dataDir, maxBuffer: 2 ** 28 });
     const params = { [constants.BROTLI_PARAM_QUALITY]: 9, [constants.BROTLI_PARAM_LGWIN]: 24 };
     const file = new URL(`${version}-${kind}.tar.br`, import.meta.url);
-    writeFileSync(file, brotliCompressSync(archive, { params }));
+    writeFileSync(file, brotliCompressSync(archive, { params }), { flag: 'wx' });
   });
   await service.stop();
 }
