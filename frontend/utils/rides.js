@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@ride/common/limits.js';
 import { REASON_LABELS } from '@ride/common/rideSteps.js';
 import { formatClock } from './dates';
 
-const STATUS_CHIPS = {
+export const STATUS_CHIPS = {
   requested: { label: 'Requested', icon: 'timer-sand', tone: 'waiting' },
   accepted: { label: 'Accepted', icon: 'car-arrow-right', tone: 'good' },
   arrived: { label: 'At the pickup', icon: 'map-marker-check', tone: 'good' },

@@ -1,7 +1,4 @@
-import { DOCUMENT_LABELS } from '@ride/common/documents.js';
 import { formatMoney, ratePerUnit } from '@ride/common/fare.js';
-import { EXPIRING_DAYS } from '@ride/common/limits.js';
-import { expiryPhrase } from '@ride/common/reminders.js';
 import { countOf } from '@ride/common/text.js';
 import { useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -10,7 +7,7 @@ import { RequestCard } from '../../components/driving/RequestCard';
 import { RideCard } from '../../components/ride/RideCard';
 import { Banner, Card, QueryState, Row, RowGroup, Screen, Section } from '../../components/ui';
 import { refresh } from '../../hooks/server/api';
-import { useWallet } from '../../hooks/wallet/documents';
+import { CoverWarning } from '../../components/wallet/CoverWarning';
 import { useDrivenVehicle, useDriverSummary, useMyOffer } from '../../hooks/rides/driving';
 import { useOpen } from '../../hooks/screen/navigation';
 import { useRegion } from '../../hooks/account/region';
@@ -20,30 +17,10 @@ import {
   useCurrentRide,
   useLiveRides,
 } from '../../hooks/rides/rides';
-import { hasRenewal } from '../../utils/documents';
 import { describeCar } from '../../utils/rides';
 
 // Roughly what the header and the tab bar take from the window.
 const BARS_HEIGHT = 180;
-
-function LapseWarning({ cover: { covered, daysLeft, limitedBy } }) {
-  const open = useOpen();
-  const { wallet } = useWallet();
-  if (!covered || daysLeft > EXPIRING_DAYS) return null;
-  const ending = wallet.find(({ id }) => id === limitedBy.id);
-  return (
-    <Banner
-      tone="warning"
-      title={`${DOCUMENT_LABELS[limitedBy.type]} ${expiryPhrase(daysLeft)}`}
-      message={
-        ending && hasRenewal(ending, wallet)
-          ? 'Your renewal does not count yet.'
-          : 'Add the renewal now, and you will stay online.'
-      }
-      onPress={() => open('Document', { documentId: limitedBy.id })}
-    />
-  );
-}
 
 function Requests({ scroller }) {
   const query = useLiveRides({ refetchInterval: RECHECK_MS });
@@ -145,7 +122,7 @@ export function DriveScreen() {
               </Section>
             )}
             {offer.online && !ride && <Requests scroller={scroller} />}
-            <LapseWarning cover={offer.cover} />
+            <CoverWarning vehicleId={offer.vehicleId} />
             <OfferRows offer={offer} />
           </>
         )}
