@@ -16,3 +16,20 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+// Like the real player, this one throws if it is used after its release.
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(async () => {}),
+  createAudioPlayer: jest.fn(() => {
+    const change = (state) => () => {
+      if (player.released) throw new Error('The player has been released');
+      Object.assign(player, state);
+    };
+    const player = {
+      play: change({ playing: true }),
+      pause: change({ playing: false }),
+      remove: change({}),
+      release: change({ released: true }),
+    };
+    return player;
+  }),
+}));
