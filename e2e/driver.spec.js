@@ -82,6 +82,29 @@ test('without location a driver cannot go online, and a lapsing document is flag
   expect((await dana.get('/me/offer')).online).toBe(false);
 });
 
+test('Drive says why a car cannot be used: a plate in use, or a fleet’s suspension', async ({
+  people,
+  openPhone,
+}) => {
+  const operator = await people.operator();
+  const car = await people.addVehicle(operator, { fleetId: operator.fleet.id });
+  const dana = await verifiedDriver(people, ['licence', 'insurance']);
+  const colleague = await people.driver({ online: false });
+  for (const member of [dana, colleague]) await people.join(operator, member);
+  await colleague.put('/me/offer', { online: true, vehicleId: car.id, location: LAND_END });
+  await dana.put('/me/offer', { online: false, vehicleId: car.id, baseFare: '2', farePerKm: '1' });
+
+  const phone = await openPhone(dana, { mode: 'driver', location: LAND_END });
+  await expect(phone.button(/^Vehicles/)).toContainText(new RegExp(`${car.plate}.*Covered today`));
+  await onlineSwitch(phone).click();
+  await expect(phone.button(/another driver/i)).toBeVisible();
+
+  const reason = 'Missed the safety briefing.';
+  await operator.put(`/fleets/${operator.fleet.id}/members/${dana.id}/suspend`, { reason });
+  await expect(phone.button(`Sample Cars has suspended you ${reason}`).first()).toBeVisible();
+  await phone.seesNo('Vehicle required');
+});
+
 test.describe('with the clock moved', () => {
   test.use({ ownService: {} });
 

@@ -1,8 +1,16 @@
 import { ANSWER_WINDOW_MS, NO_SHOW_WAIT_MS } from '#common/limits.js';
 import { expect, test } from './support/fixtures.js';
-import { moveTo, offerCards, searchForRide, seesHeading, TOWNS, tripIn } from './support/rides.js';
-
-const driving = (location) => ({ mode: 'driver', location });
+import {
+  driving,
+  meet,
+  moveTo,
+  requestFrom,
+  offerCards,
+  searchForRide,
+  seesHeading,
+  TOWNS,
+  tripIn,
+} from './support/rides.js';
 
 test('a passenger and a driver go from "where to?" to arrived, side by side', async ({
   people,
@@ -37,11 +45,11 @@ test('a passenger and a driver go from "where to?" to arrived, side by side', as
   await passenger.button(/^Book for/).dblclick();
   await seesHeading(passenger, 'Waiting for Dana S.');
   await expect(passenger.getByRole('timer')).toBeVisible();
-  await passenger.seesNo('AB12 CDE');
+  await passenger.seesNo(dana.vehicle.plate);
   const [ride, ...others] = await pat.get('/rides');
   expect(others).toEqual([]);
 
-  const request = driver.getByRole('group', { name: 'Request from Pat Sample' });
+  const request = requestFrom(driver, 'Pat Sample');
   await expect(request).toContainText(`£${ride.fareEstimate}`);
   await expect(request).toContainText('<b>Red coat</b>');
   await expect(request).toContainText(/Pickup 0\.\d mi away/);
@@ -49,8 +57,8 @@ test('a passenger and a driver go from "where to?" to arrived, side by side', as
   await driver.press('Accept');
   await seesHeading(driver, 'Drive to the pickup');
   await seesHeading(passenger, 'Dana S. is on the way');
-  await passenger.sees('AB12 CDE');
-  await passenger.sees('Verified, licensed and insured today');
+  await passenger.sees(dana.vehicle.plate);
+  await passenger.sees('Checked and current for this car: identity, licence and insurance');
   await passenger.sees(/^Live, \d+ s ago/);
   await passenger.expectAccessible();
 
@@ -61,7 +69,7 @@ test('a passenger and a driver go from "where to?" to arrived, side by side', as
 
   await passenger.press('Message your driver');
   await passenger.press('Coming now');
-  await driver.button(/^Coming now/).click();
+  await driver.press('1 new message Coming now');
   await driver.fillIn({ Message: 'By the tram stop' });
   await driver.press('Send');
   await expect(driver.field('Message')).toHaveValue('');
@@ -74,6 +82,9 @@ test('a passenger and a driver go from "where to?" to arrived, side by side', as
   await driver.sees(/^Waiting 0:\d\d/);
   const pin = await passenger.getByTestId('start-pin').innerText();
   await driver.press('Start ride');
+  await driver.fillIn({ PIN: '12' });
+  await driver.answer('Start ride');
+  await driver.sees(/^PIN .*4 digits/);
   await driver.fillIn({ PIN: pin === '0000' ? '1111' : '0000' });
   await driver.answer('Start ride');
   await driver.sees('That PIN is wrong. 4 attempts left.');
@@ -86,7 +97,7 @@ test('a passenger and a driver go from "where to?" to arrived, side by side', as
   await passenger.press('Share trip');
   await passenger.sees('Trip details copied');
   expect(await passenger.evaluate(() => navigator.clipboard.readText())).toContain(
-    'Silver Toyota Prius, AB12 CDE',
+    `Silver Toyota Prius, ${dana.vehicle.plate}`,
   );
   await passenger.answer('Close');
 
@@ -98,6 +109,19 @@ test('a passenger and a driver go from "where to?" to arrived, side by side', as
   await expect(passenger.button('Rate this ride')).toBeVisible();
   await passenger.sees('Dana S. ended the ride');
   await passenger.expectAccessible();
+  await seesHeading(passenger, `Pay £${ride.fareEstimate} to Dana`);
+  await seesHeading(driver, `Collect £${ride.fareEstimate}`);
+  for (const phone of [passenger, driver]) await phone.seesNo(/\b(paid|collected)\b/i);
+
+  await passenger.press('Share trip summary');
+  await expect
+    .poll(() => passenger.evaluate(() => navigator.clipboard.readText()))
+    .toMatch(
+      new RegExp(
+        `^Ride on .+From: .+To: Manchester.+ mi .+£${ride.fareEstimate}.+Dana S.+${dana.vehicle.plate}$`,
+        's',
+      ),
+    );
   await driver.press('Back to driving');
   await expect(driver.button(/Earned today/)).toContainText(`£${ride.fareEstimate}`);
 });
@@ -137,7 +161,11 @@ test('Progress: after a decline, and after the driver cancels, the next driver i
   await passenger.sees(/Problem with the vehicle/);
   await passenger.expectAccessible();
 
-  await passenger.press(/^Book Cy S\. for/);
+  await passenger.press('See all drivers');
+  await passenger.choose(/Cy S\./);
+  await passenger.press('Choose Cy S.');
+  await expect(passenger.field('Note for the driver (optional)')).toHaveValue('Two bags');
+  await passenger.press(/^Book for/);
   await seesHeading(passenger, 'Waiting for Cy S.');
   await passenger.press('Cancel request');
   await passenger.sees('You cancelled');
@@ -176,8 +204,15 @@ test('Progress: an app that was closed or lost signal reopens on the ride, in it
   const passenger = await openPhone(pat, { location: town.pickup });
   await seesHeading(passenger, 'Dana S. is on the way');
 
+  await dana.post(`/rides/${id}/messages`, { text: 'Nearly there' });
+  await passenger.sees('1 new message');
+
   await passenger.context().setOffline(true);
   await passenger.sees('Offline');
+  await passenger.press('Messages');
+  await expect(passenger.button('Send')).toBeDisabled();
+  await passenger.sees('Nearly there');
+  await passenger.goBack();
   await expect(passenger.button('Cancel ride')).toBeDisabled();
   await dana.put(`/rides/${id}/arrive`);
   await passenger.context().setOffline(false);
@@ -191,21 +226,68 @@ test('Progress: an app that was closed or lost signal reopens on the ride, in it
   await passenger.sees('How was your ride?');
 });
 
-test('a passenger cancels with a reason, which the driver reads', async ({ people, openPhone }) => {
-  const town = TOWNS.york;
-  const dana = await people.driver({ location: town.pickup });
-  const pat = await people.passenger();
-  await people.ride(pat, dana, 'accepted', tripIn(town));
+test('a cancellation carries the note that is on show, and no other', async ({
+  people,
+  openPhone,
+}) => {
+  const { town, dana, pat } = await meet(people, 'accepted');
   const driver = await openPhone(dana, driving(town.pickup));
   const passenger = await openPhone(pat);
+  async function cancel(finalReason) {
+    await passenger.press('Cancel ride');
+    await passenger.choose('Another reason');
+    await passenger.fillIn({ 'What happened? (optional)': 'A friend is collecting me' });
+    await passenger.choose(finalReason);
+    await passenger.answer('Cancel ride');
+    await passenger.sees('You cancelled');
+  }
 
   await seesHeading(driver, 'Drive to the pickup');
-  await passenger.press('Cancel ride');
-  await passenger.choose('Another reason');
-  await passenger.fillIn({ 'What happened? (optional)': 'A friend is collecting me' });
-  await passenger.answer('Cancel ride');
+  await cancel('Another reason');
   await driver.sees('Pat Sample cancelled');
   await driver.sees(/A friend is collecting me/);
+
+  const { id } = await people.ride(pat, dana, 'accepted', tripIn(town));
+  await passenger.goto(`/rides/${id}`);
+  await cancel('Plans changed');
+  expect((await dana.get(`/rides/${id}`)).endNote).toBeNull();
+});
+
+test('with no WebSockets, messages arrive, a failed one waits for a retry, and totals follow', async ({
+  people,
+  openPhone,
+}) => {
+  const { town, dana, pat, ride } = await meet(people, 'in_progress');
+  const messages = `/rides/${ride.id}/messages`;
+  const driver = await openPhone(dana, { ...driving(town.pickup), path: '/api/health' });
+  await driver.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  await driver.goto('/');
+  await seesHeading(driver, 'Drive to the drop-off');
+
+  await pat.post(messages, { text: 'Left at the lights' });
+  await driver.press('1 new message Left at the lights');
+  await driver.route(`**/api${messages}`, (route) => route.abort());
+  await driver.fillIn({ Message: 'Will do' });
+  await driver.press('Send');
+  await driver.sees('Sending…');
+  await driver.fillIn({ Message: 'Half typed' });
+  await expect(driver.button('Retry')).toBeVisible();
+  await expect(driver.field('Message')).toHaveValue('Half typed');
+  await driver.unroute(`**/api${messages}`);
+  await driver.press('Retry');
+  await driver.sees(/^Sent \d\d:\d\d/);
+  await expect(driver.text('Will do')).toHaveCount(1);
+  expect((await pat.get(messages)).map(({ text }) => text)).toEqual([
+    'Left at the lights',
+    'Will do',
+  ]);
+
+  await driver.press('Back');
+  await driver.answer('Leave');
+  await driver.seesNo('1 new message');
+  await driver.press('Back');
+  await pat.put(`/rides/${ride.id}/complete`);
+  await expect(driver.button(/Earned today/)).toContainText(`£${ride.fareEstimate}`);
 });
 
 test.describe('as time passes', () => {

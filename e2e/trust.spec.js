@@ -1,7 +1,15 @@
 import { expect, test } from './support/fixtures.js';
-import { offerCards, searchForRide, seesHeading, TOWNS, tripIn } from './support/rides.js';
-
-const switchNamed = (phone, name) => phone.getByRole('switch', { name });
+import {
+  driving,
+  meet,
+  offerCards,
+  requestFrom,
+  searchForRide,
+  seesHeading,
+  switchNamed,
+  TOWNS,
+  tripIn,
+} from './support/rides.js';
 
 test('a passenger rates and trusts a driver, finds them first although another is nearer, and books again', async ({
   people,
@@ -21,11 +29,15 @@ test('a passenger rates and trusts a driver, finds them first although another i
   await passenger.getByRole('checkbox', { name: 'Late' }).click();
   await passenger.choose('5 stars');
   await passenger.getByRole('checkbox', { name: 'Friendly' }).click();
-  await passenger.fillIn({ 'Comment (optional)': 'Lovely drive' });
+  await passenger.fillIn({ 'Comment (optional)': 'Lovely drive.\nThank you.' });
   await switchNamed(passenger, 'Trust this driver').click();
   await passenger.expectAccessible();
+  await passenger.press('Not now');
+  expect(await pat.get('/trusted-drivers')).toMatchObject([{ driverId: fay.id }]);
+  await passenger.press('Rate this ride');
+  await expect(passenger.field('Comment (optional)')).toHaveValue('Lovely drive.\nThank you.');
   await passenger.press('Submit rating');
-  await passenger.sees('Your rating');
+  await passenger.sees(/^Your rating/);
   expect(await pat.get(`/rides/${id}`)).toMatchObject({
     rating: 5,
     ratingTags: ['friendly'],
@@ -36,16 +48,16 @@ test('a passenger rates and trusts a driver, finds them first although another i
   await passenger.sees('Available, 1.9 mi away');
   await searchForRide(passenger, town);
   await expect(offerCards(passenger)).toHaveText([/Fay S\..*5\.0 \(1\).*Trusted/, /Ned S\./]);
+  await passenger.sees('Drivers you trust come first');
 
   await passenger.goto(`/rides/${id}`);
   await passenger.press('Book again');
   await passenger.press(/^Book for/);
   await seesHeading(passenger, 'Waiting for Fay S.');
 
-  const driver = await openPhone(fay, { mode: 'driver', location: town.north(3) });
-  await expect(driver.getByRole('group', { name: 'Request from Pat Sample' })).toContainText(
-    'Trusts you',
-  );
+  const driver = await openPhone(fay, driving(town.north(3)));
+  await expect(requestFrom(driver, 'Pat Sample')).toContainText('Trusts you');
+  await driver.press('Decline');
   await driver.openTab('Rides');
   await driver.sees('Trusted by 1 passenger');
   await driver.sees('Friendly 1');
@@ -73,38 +85,64 @@ test('the trusted list books, removes with undo, and says when cover has gone', 
   await expect(phone.getByRole('dialog', { name: 'Confirm your ride' })).toContainText('Dana S.');
 
   await dana.put(`/documents/${dana.insurance.id}/archive`, { confirm: true });
-  await phone.press(/^Book for/);
-  await phone.sees('This driver is no longer available. Choose another.');
+  await phone.sees('Dana S. is no longer available');
+  await expect(phone.button(/^Book for/)).toHaveCount(0);
   await phone.goto('/trusted');
-  await phone.sees('Licence or insurance not current');
+  await phone.sees('Documents not current');
   await expect(phone.button('Book Dana S.')).toHaveCount(0);
 });
 
-test('a low rating can block the driver, and the block can be lifted', async ({
+test('a low rating ends trust, and a block shows in the sheet until it is lifted', async ({
   people,
   openPhone,
 }) => {
-  const town = TOWNS.dundee;
-  const dana = await people.driver({ location: town.pickup });
-  const pat = await people.passenger();
-  const { id } = await people.ride(pat, dana, 'completed', tripIn(town));
+  const { town, dana, pat } = await meet(people, 'completed');
+  await people.ride(pat, dana, 'completed', tripIn(town));
+  await pat.put(`/trusted-drivers/${dana.id}`);
   const offered = () => people.offersFor(pat, town.pickup, town.dropoff);
   const phone = await openPhone(pat, { path: '/rides' });
+  const unrated = phone.button(/Not rated yet/);
+  const block = switchNamed(phone, 'Don’t show me this driver again');
 
-  await phone.getByRole('button', { name: /Dana S\./ }).click();
-  await phone.press('Not now');
-  await phone.press('Rate this ride');
+  await expect(unrated).toHaveCount(2);
+  await unrated.first().click();
   await phone.choose('1 star');
-  await switchNamed(phone, 'Don’t show me this driver again').click();
+  await phone.sees('This rating takes Dana S. off your trusted drivers.');
   await phone.press('Submit rating');
-  await phone.sees('Your rating');
-  expect((await pat.get(`/rides/${id}`)).rating).toBe(1);
+  await phone.sees(/^Your rating/);
+  expect(await pat.get('/trusted-drivers')).toEqual([]);
+
+  await phone.goBack();
+  await expect(unrated).toHaveCount(1);
+  await unrated.click();
+  await phone.choose('2 stars');
+  await block.click();
+  await phone.choose('5 stars');
+  await expect(block).toBeChecked();
+  await expect(switchNamed(phone, 'Trust this driver')).toHaveCount(0);
   expect(await offered()).toEqual([]);
 
   await phone.goto('/blocked');
   await phone.press('Unblock Dana S.');
   await phone.sees('No blocked drivers');
   expect(await offered()).toHaveLength(1);
+});
+
+test('a driver who has asked for deletion can be rated, and leads to no dead end', async ({
+  people,
+  openPhone,
+}) => {
+  const { dana, pat, ride } = await meet(people, 'completed');
+  await dana.post('/me/deletion-request');
+  const phone = await openPhone(pat, { path: `/rides/${ride.id}` });
+  await phone.choose('4 stars');
+  await expect(phone.getByRole('switch')).toHaveCount(0);
+  await phone.press('Submit rating');
+  await phone.sees(/^Your rating/);
+  await expect(phone.button(/^Profile of/)).toHaveCount(0);
+  await phone.press('Book again');
+  await phone.sees('No drivers nearby');
+  await phone.seesNo('is not available');
 });
 
 test('acceptance check 9: a new driver sees a score of 70 with each factor listed', async ({

@@ -27,6 +27,34 @@ export const TOWNS = {
 
 export const tripIn = ({ pickup, dropoff }) => ({ pickup, dropoff });
 
+let townsFounded = 0;
+
+/** A town that no other test uses, for one that needs no place search. They lie in a grid. */
+export function newTown() {
+  const number = townsFounded++;
+  return town(51.9 + 0.2 * (number % 5), -1.3 + 0.3 * Math.floor(number / 5));
+}
+
+/** Options for `openPhone`. */
+export const driving = (location) => ({ mode: 'driver', location });
+
+/** Dana and Pat in a town of their own, with a ride driven as far as `status`, if one is given. */
+export async function meet(people, status, { town = newTown(), driver } = {}) {
+  const dana = await people.driver({ location: town.pickup, ...driver });
+  const pat = await people.passenger();
+  const ride = status && (await people.ride(pat, dana, status, tripIn(town)));
+  return { town, dana, pat, ride };
+}
+
+/** Puts a pill named "Gym" on Home, which leads to the offers for this drop-off. */
+export const saveGym = (person, { addressText, ...location }) =>
+  person.post('/saved-places', { label: 'Gym', location, addressText });
+
+export const switchNamed = (phone, name) => phone.getByRole('switch', { name });
+
+export const requestFrom = (phone, name) =>
+  phone.getByRole('group', { name: `Request from ${name}` });
+
 export const offerCards = (phone) =>
   phone.getByRole('radiogroup', { name: 'Drivers' }).getByRole('radio');
 

@@ -25,7 +25,10 @@ export function describeProgress(ride, now) {
     passenger: {
       requested: [`Waiting for ${name}`, 'They have a minute to answer.'],
       accepted: [`${name} is on the way`, `${estimate} to the pickup`],
-      arrived: [`${name} has arrived`, `${waited}. Check the plate.`],
+      arrived: [
+        `${name} has arrived`,
+        `${waited}. Check the ${ride.hasPortrait ? 'face and ' : ''}plate.`,
+      ],
       in_progress: ['On your way', `${estimate} to the drop-off`],
     },
     driver: {

@@ -2,7 +2,7 @@ import { formatMoney } from '@ride/common/fare.js';
 import { KM_PER_MILE } from '@ride/common/geo.js';
 import { MINUTE_MS } from '@ride/common/limits.js';
 import { REASON_LABELS } from '@ride/common/rideSteps.js';
-import { formatClock } from './dates';
+import { formatClock, formatMoment } from './dates';
 
 export const STATUS_CHIPS = {
   requested: { label: 'Requested', icon: 'timer-sand', tone: 'waiting' },
@@ -36,7 +36,7 @@ export function statusChipOf(ride) {
 }
 
 export function describeRideEvent(ride, { step, status, actor, reason, createdAt }) {
-  const who = actor === ride.role ? 'You' : otherPartyOf(ride).displayName;
+  const who = actor === ride.role ? 'You' : ride[actor]?.displayName;
   const byServer = {
     decline: 'Request closed',
     cancel: 'Cancelled automatically',
@@ -65,6 +65,16 @@ export function describeRideEvent(ride, { step, status, actor, reason, createdAt
 
 export const fareOf = ({ fareEstimate, currency }) => formatMoney(fareEstimate, currency);
 
+export const awaitsRating = (ride) =>
+  ride.role === 'passenger' && ride.status === 'completed' && !ride.rating;
+
+/** "Pay £8.33 to Alan". No money moves through the app, so nothing says that it has been paid. */
+export function spellPaymentDue(ride) {
+  if (ride.role === 'driver') return `Collect ${fareOf(ride)}`;
+  const { gone, displayName } = ride.driver;
+  return `Pay ${fareOf(ride)} to ${gone ? 'your driver' : displayName.split(' ')[0]}`;
+}
+
 /** A driver who has changed country can have earned in two currencies. */
 export const spellEarnings = ({ earnings }, currency) =>
   earnings.map((total) => formatMoney(total.amount, total.currency)).join(' + ') ||
@@ -86,5 +96,24 @@ export function spellTimer(ms) {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
-export const spellRating = ({ ratingAverage, ratingCount }) =>
-  ratingCount ? `${ratingAverage.toFixed(1)} (${ratingCount})` : 'New driver';
+const NEW_DRIVER_RIDES = 5;
+
+export const spellUnrated = ({ ridesCompleted }) =>
+  ridesCompleted < NEW_DRIVER_RIDES ? 'New driver' : 'No ratings yet';
+
+export const spellRating = (driver) =>
+  driver.ratingCount
+    ? `${driver.ratingAverage.toFixed(1)} (${driver.ratingCount})`
+    : spellUnrated(driver);
+
+/** A completed ride in plain words, for an expense claim or a driver's books. */
+export const summariseTrip = (ride, units) =>
+  [
+    `Ride on ${formatMoment(ride.createdAt)}`,
+    `From: ${ride.pickup.addressText}`,
+    `To: ${ride.dropoff.addressText}`,
+    `Distance: ${spellDistance(ride.distanceKm, units)} in a straight line`,
+    `Fare: ${fareOf(ride)}, payable directly to the driver`,
+    `Driver: ${ride.driver.displayName}`,
+    `Car: ${[describeCar(ride.vehicle), ride.vehicle.plate].filter(Boolean).join(', ')}`,
+  ].join('\n');

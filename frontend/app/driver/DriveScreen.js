@@ -1,67 +1,46 @@
 import { formatMoney, ratePerUnit } from '@ride/common/fare.js';
 import { countOf } from '@ride/common/text.js';
-import { useRef } from 'react';
-import { useWindowDimensions, View } from 'react-native';
 import { OnlineCard } from '../../components/driving/OnlineCard';
-import { RequestCard } from '../../components/driving/RequestCard';
+import { PortraitQuestion } from '../../components/portrait/PortraitChoice';
+import { RingSwitch } from '../../components/requests/RingSwitch';
 import { RideCard } from '../../components/ride/RideCard';
-import { Banner, Card, QueryState, Row, RowGroup, Screen, Section } from '../../components/ui';
-import { refresh } from '../../hooks/server/api';
-import { CoverWarning } from '../../components/wallet/CoverWarning';
-import { useDrivenVehicle, useDriverSummary, useMyOffer } from '../../hooks/rides/driving';
-import { useOpen } from '../../hooks/screen/navigation';
-import { useRegion } from '../../hooks/account/region';
 import {
-  isWaitingRequest,
-  RECHECK_MS,
-  useCurrentRide,
-  useLiveRides,
-} from '../../hooks/rides/rides';
+  Banner,
+  Chip,
+  Inline,
+  QueryState,
+  Row,
+  RowGroup,
+  Screen,
+  Section,
+} from '../../components/ui';
+import { CoverWarning } from '../../components/wallet/CoverWarning';
+import { useRegion } from '../../hooks/account/region';
+import { useDrivenVehicle, useDriverSummary, useMyOffer } from '../../hooks/rides/driving';
+import { useCurrentRide } from '../../hooks/rides/rides';
+import { useOpen } from '../../hooks/screen/navigation';
 import { describeCar } from '../../utils/rides';
 
-// Roughly what the header and the tab bar take from the window.
-const BARS_HEIGHT = 180;
+const COVERED = { tone: 'good', icon: 'shield-check', label: 'Covered today' };
+const UNCOVERED = { tone: 'bad', icon: 'shield-alert', label: 'Not covered' };
 
-function Requests({ scroller }) {
-  const query = useLiveRides({ refetchInterval: RECHECK_MS });
-  const room = useWindowDimensions().height - BARS_HEIGHT;
-  // Oldest first: it runs out soonest, and a new one never moves a button under a thumb.
-  const requests = query.data?.filter(isWaitingRequest).reverse() ?? [];
-
-  // A request runs out in a minute, so its buttons must not arrive below the fold.
-  function reveal({ nativeEvent: { layout } }) {
-    const toEnd = layout.y + layout.height - room;
-    const y = requests.length > 1 ? Math.min(layout.y, toEnd) : toEnd;
-    if (y > 0) scroller.current?.scrollTo({ y });
-  }
-
-  return (
-    <View onLayout={reveal}>
-      <Section title="Requests">
-        <QueryState query={query}>
-          {() =>
-            requests.length ? (
-              requests.map((ride) => <RequestCard key={ride.id} ride={ride} />)
-            ) : (
-              <Card large>
-                <Row
-                  icon="radar"
-                  title="Waiting for requests"
-                  subtitle="A new one shows here, and you have a minute to answer."
-                />
-              </Card>
-            )
-          }
-        </QueryState>
-      </Section>
-    </View>
-  );
-}
+const Waiting = () => (
+  <Section title="Requests">
+    <RowGroup>
+      <Row
+        icon="radar"
+        title="Waiting for requests"
+        subtitle="One opens over any screen, and you have a minute to answer."
+      />
+      <RingSwitch />
+    </RowGroup>
+  </Section>
+);
 
 const describeStanding = ({ trustScore, trustedByCount }) =>
   `${trustScore} of 100${trustedByCount ? `, trusted by ${countOf(trustedByCount, 'passenger')}` : ''}`;
 
-function OfferRows({ offer: { baseFare, farePerKm, currency } }) {
+function OfferRows({ offer: { baseFare, farePerKm, currency, cover } }) {
   const open = useOpen();
   const { units } = useRegion();
   const vehicle = useDrivenVehicle();
@@ -78,7 +57,13 @@ function OfferRows({ offer: { baseFare, farePerKm, currency } }) {
           title="Vehicles"
           subtitle={vehicle ? `${describeCar(vehicle)}, ${vehicle.plate}` : 'None yet'}
           onPress={() => open('Vehicles')}
-        />
+        >
+          {vehicle && (
+            <Inline>
+              <Chip {...(cover.covered ? COVERED : UNCOVERED)} />
+            </Inline>
+          )}
+        </Row>
         <Row
           icon="cash"
           title="Fares"
@@ -98,17 +83,14 @@ function OfferRows({ offer: { baseFare, farePerKm, currency } }) {
 
 export function DriveScreen() {
   const ride = useCurrentRide();
-  const query = useMyOffer({
-    refetchInterval: ({ state }) => Boolean(state.data?.online) && RECHECK_MS,
-  });
-  const scroller = useRef(null);
+  const query = useMyOffer();
 
   return (
-    <Screen scrollRef={scroller} onRefresh={refresh}>
+    <Screen>
       <QueryState query={query}>
         {(offer) => (
           <>
-            <OnlineCard offer={offer} />
+            <OnlineCard key={offer.cover.vehicleId} offer={offer} />
             {offer.silent && (
               <Banner
                 tone="bad"
@@ -121,8 +103,13 @@ export function DriveScreen() {
                 <RideCard large selected ride={ride} />
               </Section>
             )}
-            {offer.online && !ride && <Requests scroller={scroller} />}
-            <CoverWarning vehicleId={offer.vehicleId} />
+            {offer.online && !ride && (
+              <>
+                <PortraitQuestion />
+                <Waiting />
+              </>
+            )}
+            <CoverWarning vehicleId={offer.cover.vehicleId} />
             <OfferRows offer={offer} />
           </>
         )}

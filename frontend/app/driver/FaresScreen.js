@@ -78,5 +78,7 @@ function FaresForm({ offer }) {
 }
 
 export const FaresScreen = () => (
-  <QueryState query={useMyOffer()}>{(offer) => <FaresForm offer={offer} />}</QueryState>
+  <QueryState query={useMyOffer()}>
+    {(offer) => <FaresForm key={offer.currency} offer={offer} />}
+  </QueryState>
 );

@@ -1,3 +1,4 @@
+import { PERSONAL_TYPES } from '@ride/common/documents.js';
 import { countOf } from '@ride/common/text.js';
 import { MarkActions } from '../../components/trusted/MarkActions';
 import {
@@ -16,18 +17,25 @@ import {
 } from '../../components/ui';
 import { useDriver } from '../../hooks/rides/offers';
 import { space } from '../../theme';
+import { labelOfCheck } from '../../utils/claim';
 import { formatDay } from '../../utils/dates';
-import { describeCar } from '../../utils/rides';
+import { describeCar, spellUnrated } from '../../utils/rides';
 
-const CHECKS = {
-  identity: [
-    'Identity approved',
-    'Identity not verified',
-    'A reviewer compared their ID and selfie.',
-  ],
-  licence: ['Licence current', 'Licence not current', 'Reviewed, and in date today.'],
-  insurance: ['Insurance current', 'Insurance not current', 'Reviewed, and in date today.'],
-};
+function CheckRow({ name, passed }) {
+  const label = labelOfCheck(name);
+  const [state, how] =
+    name === 'identity'
+      ? ['approved', 'A reviewer compared their ID and selfie.']
+      : [
+          'current',
+          `Reviewed, and in date today${PERSONAL_TYPES.includes(name) ? '' : ' for this car'}.`,
+        ];
+  return passed ? (
+    <Row icon="check" tone="good" title={`${label} ${state}`} subtitle={how} />
+  ) : (
+    <Row icon="close" tone="bad" title={`${label} not ${state}`} />
+  );
+}
 
 function Hero({ driver }) {
   const cleared = driver.verified && driver.covered;
@@ -55,8 +63,8 @@ function Hero({ driver }) {
       <Inline>
         <StatTile value={driver.trustScore} label="Trust score" icon="shield-check" />
         <StatTile
-          value={driver.ratingCount ? driver.ratingAverage.toFixed(1) : 'New'}
-          label={driver.ratingCount ? countOf(driver.ratingCount, 'rating') : 'New driver'}
+          value={driver.ratingCount ? driver.ratingAverage.toFixed(1) : '–'}
+          label={driver.ratingCount ? countOf(driver.ratingCount, 'rating') : spellUnrated(driver)}
           icon="star"
         />
         <StatTile
@@ -72,20 +80,16 @@ function Hero({ driver }) {
 export function DriverScreen({ route }) {
   const query = useDriver(route.params.driverId);
   return (
-    <Screen onRefresh={query.refetch}>
+    <Screen>
       <QueryState query={query}>
         {(driver) => (
           <>
             <Hero driver={driver} />
             <Section title="What was checked">
               <RowGroup>
-                {Object.entries(CHECKS).map(([name, [passed, failed, how]]) =>
-                  driver.checks[name] ? (
-                    <Row key={name} icon="check" tone="good" title={passed} subtitle={how} />
-                  ) : (
-                    <Row key={name} icon="close" tone="bad" title={failed} />
-                  ),
-                )}
+                {Object.entries(driver.checks).map(([name, passed]) => (
+                  <CheckRow key={name} name={name} passed={passed} />
+                ))}
               </RowGroup>
             </Section>
             {driver.vehicle && (

@@ -1,22 +1,25 @@
-import { pointParam } from '@ride/common/geo.js';
-import { isSamePlace, SAME_PLACE_MESSAGE } from '@ride/common/schemas/rides.js';
+import { tripProblem } from '@ride/common/schemas/rides.js';
+import { useState } from 'react';
 import { TripOffers } from '../../components/offers/TripOffers';
 import { EmptyState, Loading, Screen } from '../../components/ui';
-import { useStoredTrip } from '../../hooks/rides/trip';
-import { toPlace } from '../../utils/places';
+import { usePlannedTrip } from '../../hooks/rides/trip';
 
 export function OffersScreen({ navigation }) {
-  const [{ pickup, dropoff, driver }, , loaded] = useStoredTrip();
-  if (!loaded) return <Loading />;
+  const { pickup, dropoff, driver, note, tripKey, loading } = usePlannedTrip();
+  const [typedNote, setTypedNote] = useState();
+  if (loading) return <Loading />;
 
-  const planned = pickup && dropoff;
-  if (!planned || isSamePlace(pickup, dropoff)) {
+  const problem =
+    pickup && dropoff
+      ? tripProblem(pickup, dropoff)
+      : 'Choose a pickup and a destination to see drivers.';
+  if (problem) {
     return (
       <Screen>
         <EmptyState
           icon="map-marker-question-outline"
           title="Where to?"
-          hint={planned ? SAME_PLACE_MESSAGE : 'Choose a pickup and a destination to see drivers.'}
+          hint={problem}
           action={{
             label: 'Choose a destination',
             onPress: () => navigation.popTo('TripSearch', { end: 'dropoff' }),
@@ -27,9 +30,11 @@ export function OffersScreen({ navigation }) {
   }
   return (
     <TripOffers
-      key={`${pointParam(pickup)} ${pointParam(dropoff)}`}
-      trip={{ pickup: toPlace(pickup), dropoff: toPlace(dropoff) }}
+      key={tripKey}
+      trip={{ pickup, dropoff }}
       wanted={driver}
+      note={typedNote ?? note ?? ''}
+      onNote={setTypedNote}
     />
   );
 }

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { BookButton, TrustedRow } from '../../components/trusted/TrustedRow';
 import { Card, IconButton, Screen } from '../../components/ui';
 import { PagedList } from '../../components/ui/PagedList';
@@ -11,12 +10,12 @@ export function TrustedScreen() {
   const toast = useToast();
   const { pickup, begin } = useTripPlanner();
   const query = useTrustedDrivers(pickup, useIsFocused());
-  const setMark = useSetMark();
+  const setMark = useSetMark('passenger');
 
-  function removeWithUndo({ id: driverId, displayName }) {
-    const trust = (on, onDone) => setMark.run({ driverId, mark: 'trusted', on }, onDone);
-    trust(false, () =>
-      toast.undo({ message: `${displayName} removed`, onUndo: () => trust(true) }),
+  function removeWithUndo({ id: personId, displayName }) {
+    const trust = (on) => ({ personId, mark: 'trusted', on });
+    setMark.run(trust(false), () =>
+      toast.undo({ message: `${displayName} removed`, onUndo: () => setMark.attempt(trust(true)) }),
     );
   }
 
@@ -40,7 +39,6 @@ export function TrustedScreen() {
                   onPress={() => removeWithUndo(row.driver)}
                 />
               }
-              style={styles.row}
             />
             {row.offer && (
               <BookButton
@@ -60,6 +58,3 @@ export function TrustedScreen() {
     </Screen>
   );
 }
-
-// The card has its own padding.
-const styles = StyleSheet.create({ row: { marginVertical: -10 } });

@@ -1,82 +1,96 @@
 import { isMatched } from '@ride/common/rideSteps.js';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Composer } from '../../components/ride/Composer';
+import { StyleSheet } from 'react-native';
+import { Bubble, UnsentBubble } from '../../components/messages/Bubble';
+import { Composer } from '../../components/messages/Composer';
 import { EmptyState, QueryState, Screen, Text } from '../../components/ui';
 import { useUser } from '../../context/session';
-import { useMessages, useRide } from '../../hooks/rides/rides';
-import { colors, radius, space } from '../../theme';
-import { formatClock } from '../../utils/dates';
+import { useMessages, useOutbox, useUnreadMessages } from '../../hooks/rides/messages';
+import { useRide } from '../../hooks/rides/rides';
+import { space } from '../../theme';
+import { formatClock, formatMoment } from '../../utils/dates';
 import { otherPartyOf } from '../../utils/rides';
 
-function Bubble({ message }) {
-  const mine = message.senderId === useUser().id;
+function DeliveredBubble({ message: { senderId, text, createdAt } }) {
+  const mine = senderId === useUser().id;
+  const time = formatClock(createdAt);
+  return <Bubble mine={mine} text={text} caption={mine ? `Sent ${time}` : time} />;
+}
+
+function Footer({ ride, onSend }) {
+  if (!ride.messagesOpen) {
+    return (
+      <Text color="muted" center>
+        Messages are open from acceptance until the ride ends. Reporting a lost item reopens them.
+      </Text>
+    );
+  }
   return (
-    <View style={[styles.bubble, mine && styles.mine]}>
-      <Text color={mine ? 'onInk' : 'ink'} selectable>
-        {message.text}
-      </Text>
-      <Text variant="meta" color={mine ? 'onInkMuted' : 'muted'}>
-        {formatClock(message.createdAt)}
-      </Text>
-    </View>
+    <>
+      {!isMatched(ride) && (
+        <Text variant="meta" center>
+          {`Open for a lost item until ${formatMoment(ride.messagesReopenedUntil)}`}
+        </Text>
+      )}
+      <Composer ride={ride} onSend={onSend} />
+    </>
   );
 }
 
-export function MessagesScreen({ navigation, route }) {
-  const ride = useRide(route.params.rideId).data;
-  const query = useMessages(route.params.rideId);
+function Conversation({ ride }) {
+  const navigation = useNavigation();
+  const query = useMessages(ride);
+  const { unsent, send, retry, discard } = useOutbox(ride.id, query.data);
   const scroller = useRef(null);
-  const title = ride && otherPartyOf(ride).displayName;
-  const count = query.data?.length;
+  const title = otherPartyOf(ride).displayName;
+  const count = (query.data?.length ?? 0) + unsent.length;
+  const failures = unsent.filter(({ sending }) => !sending).length;
+  useUnreadMessages(ride, { reading: useIsFocused() && isMatched(ride) });
 
-  useEffect(() => {
-    if (title) navigation.setOptions({ title });
-  }, [navigation, title]);
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   useEffect(() => {
     // A frame later, once the new bubble has been laid out.
     const frame = requestAnimationFrame(() => scroller.current?.scrollToEnd());
     return () => cancelAnimationFrame(frame);
-  }, [count]);
+  }, [count, failures]);
 
-  const closed = (
-    <Text color="muted" center>
-      Messages are open from acceptance until the ride ends.
-    </Text>
-  );
   return (
     <Screen
       scrollRef={scroller}
       style={styles.thread}
-      footer={ride && (isMatched(ride) ? <Composer ride={ride} /> : closed)}
+      footer={<Footer ride={ride} onSend={send} />}
     >
       <QueryState query={query}>
         {(messages) =>
-          messages.length ? (
-            messages.map((message) => <Bubble key={message.id} message={message} />)
+          count ? (
+            messages.map((message) => <DeliveredBubble key={message.id} message={message} />)
           ) : (
             <EmptyState
               icon="message-outline"
               title="No messages yet"
-              hint="Only the two of you can read these, and your contact details stay private."
+              hint="Your contact details stay private. Our staff read messages only if the ride is reported."
             />
           )
         }
       </QueryState>
+      {unsent.map((message) => (
+        <UnsentBubble
+          key={message.id}
+          message={message}
+          onRetry={ride.messagesOpen && (() => retry(message))}
+          onDiscard={() => discard(message)}
+        />
+      ))}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  thread: { justifyContent: 'flex-end', gap: space.sm },
-  bubble: {
-    alignSelf: 'flex-start',
-    maxWidth: '82%',
-    paddingHorizontal: space.card,
-    paddingVertical: space.sm,
-    borderRadius: radius.card,
-    backgroundColor: colors.card,
-  },
-  mine: { alignSelf: 'flex-end', backgroundColor: colors.ink },
-});
+export const MessagesScreen = ({ route }) => (
+  <QueryState query={useRide(route.params.rideId)}>
+    {(ride) => <Conversation ride={ride} />}
+  </QueryState>
+);
+
+const styles = StyleSheet.create({ thread: { justifyContent: 'flex-end', gap: space.sm } });

@@ -8,13 +8,7 @@ export function RideScreen({ route }) {
   const query = useRide(route.params.rideId);
   return (
     <QueryState query={query}>
-      {(ride) =>
-        isLive(ride) ? (
-          <LiveRide ride={ride} />
-        ) : (
-          <EndedRide ride={ride} onRefresh={query.refetch} />
-        )
-      }
+      {(ride) => (isLive(ride) ? <LiveRide ride={ride} /> : <EndedRide ride={ride} />)}
     </QueryState>
   );
 }

@@ -34,6 +34,21 @@ function Today({ currency }) {
   );
 }
 
+function FleetBar({ bar: { fleetName, status, reason } }) {
+  const open = useOpen();
+  const title =
+    status === 'removed' ? `${fleetName} has removed you` : `${fleetName} has suspended you`;
+  return (
+    <Banner
+      tone="bad"
+      icon="account-lock"
+      title={title}
+      message={reason}
+      onPress={() => open('MyFleets')}
+    />
+  );
+}
+
 /** The switch for a driver who may go online, and the checklist for one who may not yet. */
 export function OnlineCard({ offer }) {
   const open = useOpen();
@@ -47,17 +62,17 @@ export function OnlineCard({ offer }) {
   function switchTo(online) {
     setRefusal(null);
     if (online && eligible && !offer.farePerKm) return open('Fares');
-    setOnline.attempt({ online, eligible, vehicleId: vehicle?.id }).catch(setRefusal);
+    setOnline
+      .attempt({ online, eligible, vehicleId: offer.cover.vehicleId ?? undefined })
+      .catch(setRefusal);
   }
 
+  const remedies = {
+    no_location: canOpenLocationSettings ? openLocationSettings : undefined,
+    plate_in_use: () => open('Vehicles'),
+  };
   const refusalBanner = refusal && isStillTrue && (
-    <Banner
-      tone="bad"
-      message={refusal.message}
-      onPress={
-        refusal.code === 'no_location' && canOpenLocationSettings ? openLocationSettings : undefined
-      }
-    />
+    <Banner tone="bad" message={refusal.message} onPress={remedies[refusal.code]} />
   );
   const resting = offer.farePerKm
     ? 'Go online to receive requests.'
@@ -71,9 +86,10 @@ export function OnlineCard({ offer }) {
           heading
         >{`Hello, ${user.displayName?.split(' ')[0] ?? 'driver'}`}</Text>
         {!offer.eligible && (
-          <Text color="muted">Passengers ride only with drivers who have all four of these.</Text>
+          <Text color="muted">{`To take rides${vehicle ? ` in ${vehicle.plate}` : ''}, you need all of these.`}</Text>
         )}
       </Stack>
+      {offer.barredBy && <FleetBar bar={offer.barredBy} />}
       {eligible ? (
         <>
           <SwitchRow

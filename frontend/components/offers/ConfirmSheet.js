@@ -1,33 +1,44 @@
-import { greatCircleKm } from '@ride/common/geo.js';
+import { greatCircleKm, travelMinutes } from '@ride/common/geo.js';
+import { LONG_TRIP_KM } from '@ride/common/limits.js';
 import { noteSchema } from '@ride/common/schemas/rides.js';
-import { useState } from 'react';
-import { useApiForm } from '../../hooks/forms/forms';
-import { useBook, useBookingChoices } from '../../hooks/rides/offers';
+import { useConfirm } from '../../context/feedback';
 import { useRegion } from '../../hooks/account/region';
-import { fareOf } from '../../utils/rides';
+import { useApiForm } from '../../hooks/forms/forms';
+import { useBooking } from '../../hooks/rides/booking';
+import { useBookingChoices } from '../../hooks/rides/offers';
+import { fareOf, spellMinutes } from '../../utils/rides';
 import { RouteDots } from '../places/RouteDots';
-import { Sheet, SubmitBar, Text, TextField } from '../ui';
+import { Sheet, Text, TextField } from '../ui';
 import { SwitchRow } from '../ui/SwitchRow';
-import { OfferCard } from './OfferCard';
+import { BookButton, Quote } from './Quote';
 
-/** The fare here never moves by itself: only a refusal that names the new one changes it. */
-export function ConfirmSheet({ offer, trip, onBooked, onClose }) {
+/** The last look before booking `first`. `onNote` is told what is typed, so that it outlasts the sheet. */
+export function ConfirmSheet({ first, offers, trip, note, onNote, onBooked, onClose }) {
+  const confirm = useConfirm();
   const { distance } = useRegion();
-  const [quote, setQuote] = useState(offer);
   const [{ requirePin }, choose] = useBookingChoices();
-  const book = useBook();
+  const booking = useBooking({ first, offers, onBooked });
+  const km = greatCircleKm(trip.pickup, trip.dropoff);
+  const fare = fareOf(booking.quote);
 
-  const attempt = ({ note }) =>
-    book.attempt({ quote, ...trip, note, requirePin }).catch((error) => {
-      const { code, fareEstimate, currency } = error;
-      if (code === 'fare_changed') setQuote({ ...quote, fareEstimate, currency });
-      throw error;
+  const meansTheDistance = () =>
+    km <= LONG_TRIP_KM ||
+    confirm({
+      title: `Travel ${distance(km)}?`,
+      message: `${trip.dropoff.addressText} is a long way from the pickup. The fare is ${fare}.`,
+      icon: 'map-marker-distance',
+      confirmLabel: 'Yes, book',
+      cancelLabel: 'Go back',
     });
+
   const form = useApiForm({
     schema: noteSchema,
-    write: { ...book, attempt },
-    defaultValues: { note: '' },
-    onDone: onBooked,
+    write: {
+      disabled: booking.disabled || booking.taken,
+      attempt: async (typed) =>
+        (await meansTheDistance()) && booking.attempt({ ...trip, ...typed, requirePin }),
+    },
+    defaultValues: { note },
   });
 
   return (
@@ -35,18 +46,19 @@ export function ConfirmSheet({ offer, trip, onBooked, onClose }) {
       visible
       title="Confirm your ride"
       onClose={onClose}
-      footer={<SubmitBar form={form} label={`Book for ${fareOf(quote)}`} />}
+      footer={<BookButton booking={booking} label={`Book for ${fare}`} onPress={form.submit} />}
     >
-      <OfferCard offer={quote} />
+      <Quote booking={booking} />
       <RouteDots trip={trip} lines={2} />
       <Text variant="meta">
-        {`${distance(greatCircleKm(trip.pickup, trip.dropoff))} in a straight line. The fare is fixed when you book, and you pay the driver directly.`}
+        {`${distance(km)} in a straight line, about ${spellMinutes(travelMinutes(km))}. The fare is fixed when you book, and you pay the driver directly.`}
       </Text>
       <TextField
         form={form}
         name="note"
         label="Note for the driver (optional)"
         placeholder="By the main entrance"
+        onChanged={onNote}
       />
       <SwitchRow
         icon="lock-outline"

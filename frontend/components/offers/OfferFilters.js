@@ -19,7 +19,9 @@ function Filter({ title, icon, options, value, onChange }) {
   return (
     <>
       <Pill
+        menu
         icon={icon}
+        selected={value !== options[0].value}
         label={label}
         accessibilityLabel={`${title}: ${label}`}
         onPress={() => setOpen(true)}

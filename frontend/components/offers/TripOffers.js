@@ -1,46 +1,39 @@
 import { isActive } from '@ride/common/accounts.js';
-import { OFFER_RADIUS_KM } from '@ride/common/limits.js';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useOnline } from '../../context/connectivity';
 import { useUser } from '../../context/session';
 import { useBookingChoices, useOffers } from '../../hooks/rides/offers';
-import { useRegion } from '../../hooks/account/region';
 import { useCurrentRide } from '../../hooks/rides/rides';
-import { shadows, space } from '../../theme';
-import { sortOffers } from '../../utils/offers';
+import { useFinishTrip } from '../../hooks/rides/trip';
+import { useOpen } from '../../hooks/screen/navigation';
+import { shadows } from '../../theme';
 import { fareOf } from '../../utils/rides';
 import { MapStage } from '../places/MapStage';
 import { RouteDots } from '../places/RouteDots';
-import { Banner, Button, Card, EmptyState, Icon, Inline, QueryState, Stack, Text } from '../ui';
+import { Banner, Button, Card, Icon, Inline, QueryState, Stack } from '../ui';
 import { ConfirmSheet } from './ConfirmSheet';
-import { OfferCard } from './OfferCard';
+import { NoDrivers } from './NoDrivers';
 import { OfferFilters } from './OfferFilters';
-
-function NoDrivers({ seats, onAnySeats }) {
-  const { distance } = useRegion();
-  const who = seats > 1 ? `No car with ${seats} seats` : 'No driver';
-  return (
-    <EmptyState
-      icon="radar"
-      title="No drivers nearby"
-      hint={`${who} is free within ${distance(OFFER_RADIUS_KM)} of the pickup. Still looking: any who come online will show here.`}
-      action={seats > 1 && { label: 'Show any seats', variant: 'secondary', onPress: onAnySeats }}
-    />
-  );
-}
+import { OfferList } from './OfferList';
 
 /** The offers for one trip. `wanted` is a driver whom the passenger asked for by name. */
-export function TripOffers({ trip, wanted }) {
+export function TripOffers({ trip, wanted, note, onNote }) {
+  const open = useOpen();
   const navigation = useNavigation();
+  const finishTrip = useFinishTrip();
   const user = useUser();
   const canBook = useOnline() && isActive(user);
   const focused = useIsFocused();
   const currentRide = useCurrentRide();
   const [choices, choose] = useBookingChoices();
   const query = useOffers(trip, focused);
-  const offers = sortOffers(query.data ?? [], choices.order);
-  const [pickedId, setPickedId] = useState(null);
+  const offers = query.data ?? [];
+  // A pick belongs to one order and seat count, so a change of either starts again from the top.
+  const [pick, setPick] = useState({});
+  const listKey = `${choices.order} ${choices.seats}`;
+  const pickedId = pick[listKey];
+  const setPickedId = (id) => setPick({ [listKey]: id });
   const [confirming, setConfirming] = useState(null);
   const [looked, setLooked] = useState(false);
 
@@ -51,30 +44,26 @@ export function TripOffers({ trip, wanted }) {
     if (canBook && !currentRide) setConfirming(wantedOffer);
   }
   // Held, so that a refresh which reorders the list never changes the driver under a thumb.
-  if (selected && selected.id !== pickedId) setPickedId(selected.id);
+  if (selected && selected.id !== pickedId && !query.isPlaceholderData) setPickedId(selected.id);
 
-  function reorder(changes) {
-    choose(changes);
-    setPickedId(null);
-  }
-
-  function openRide({ id }) {
+  function openRide(rideId) {
     setConfirming(null);
     navigation.reset({
       index: 1,
-      routes: [navigation.getState().routes[0], { name: 'Ride', params: { rideId: id } }],
+      routes: [navigation.getState().routes[0], { name: 'Ride', params: { rideId } }],
     });
+    finishTrip();
   }
 
   const footer = currentRide ? (
-    <Button label="Go to your current ride" onPress={() => openRide(currentRide)} />
+    <Button label="Go to your current ride" onPress={() => openRide(currentRide.id)} />
   ) : (
     selected && (
       <Inline align="stretch">
         <Button
           variant="secondary"
           label="Profile"
-          onPress={() => navigation.navigate('Driver', { driverId: selected.driver.id })}
+          onPress={() => open('Driver', { driverId: selected.driver.id })}
         />
         <Button
           grow
@@ -107,7 +96,7 @@ export function TripOffers({ trip, wanted }) {
         top={
           <Card
             label="Change the trip"
-            onPress={() => navigation.navigate('TripSearch', { end: 'dropoff' }, { pop: true })}
+            onPress={() => open('TripSearch', { end: 'dropoff' })}
             style={[shadows.floating, { paddingVertical: 10 }]}
           >
             <Inline>
@@ -118,7 +107,7 @@ export function TripOffers({ trip, wanted }) {
             </Inline>
           </Card>
         }
-        header={<OfferFilters choices={choices} onChange={reorder} />}
+        header={<OfferFilters choices={choices} onChange={choose} />}
         footer={footer}
       >
         {wanted && looked && !wantedOffer && (
@@ -137,31 +126,24 @@ export function TripOffers({ trip, wanted }) {
         <QueryState query={query}>
           {() =>
             offers.length ? (
-              <>
-                <Stack role="radiogroup" aria-label="Drivers" gap={space.sm}>
-                  {offers.map((offer) => (
-                    <OfferCard
-                      key={offer.id}
-                      offer={offer}
-                      selected={offer === selected}
-                      onPress={() => setPickedId(offer.id)}
-                    />
-                  ))}
-                </Stack>
-                <Text variant="meta" center>
-                  Every driver here is verified, licensed and insured today. Arrival times are
-                  estimates.
-                </Text>
-              </>
+              <OfferList
+                offers={offers}
+                order={choices.order}
+                selected={selected}
+                onSelect={setPickedId}
+              />
             ) : (
-              <NoDrivers seats={choices.seats} onAnySeats={() => reorder({ seats: 1 })} />
+              <NoDrivers />
             )
           }
         </QueryState>
       </MapStage>
       {confirming && focused && (
         <ConfirmSheet
-          offer={confirming}
+          first={confirming}
+          offers={offers}
+          note={note}
+          onNote={onNote}
           trip={trip}
           onBooked={openRide}
           onClose={() => setConfirming(null)}

@@ -1,5 +1,6 @@
 import { CANCEL_REASONS, countsAgainstDriver, noShowObstacle } from '@ride/common/rideSteps.js';
 import { stepSchema } from '@ride/common/schemas/rides.js';
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useApiForm } from '../../hooks/forms/forms';
@@ -8,11 +9,17 @@ import { completing } from '../../hooks/forms/saving';
 import { useNow } from '../../hooks/screen/time';
 import { Button, ChoiceRow, FormError, Inline, Sheet, SubmitButton, Text, TextField } from '../ui';
 
-function costOf(role, reason) {
+// The reasons that take a note, and who reads it.
+const NOTE_READERS = {
+  other: 'The other person can read this.',
+  felt_unsafe: 'Only our staff read this, as a safety report.',
+};
+
+function consequenceOf(role, reason) {
   if (role === 'passenger') return 'Cancelling is free. Your driver is told at once.';
-  return countsAgainstDriver({ step: 'cancel', actor: role, reason })
-    ? 'Cancelling a ride that you accepted lowers your trust score.'
-    : 'A no-show does not affect your trust score.';
+  if (countsAgainstDriver({ step: 'cancel', actor: role, reason }))
+    return 'Cancelling lowers your trust score, unless you felt unsafe or the passenger did not show up.';
+  return 'This does not affect your trust score.';
 }
 
 export function CancelSheet({ ride, onClose }) {
@@ -25,6 +32,14 @@ export function CancelSheet({ ride, onClose }) {
     onDone: onClose,
   });
   const reason = useWatch({ control: form.control, name: 'reason' });
+  const notesByReason = useRef({});
+
+  // Each reason keeps its own note, so one that is out of sight is never sent to anyone.
+  function choose(code) {
+    notesByReason.current[reason] = form.getValues('note');
+    form.setValue('note', notesByReason.current[code] ?? '');
+    form.setValue('reason', code);
+  }
 
   return (
     <Sheet
@@ -47,25 +62,28 @@ export function CancelSheet({ ride, onClose }) {
         </>
       }
     >
-      <Text>{costOf(ride.role, reason)}</Text>
+      <Text>{consequenceOf(ride.role, reason)}</Text>
       <View role="radiogroup" aria-label="Reason">
         {Object.entries(CANCEL_REASONS[ride.role]).map(([code, label]) => (
           <ChoiceRow
             key={code}
             title={label}
             {...(code === 'no_show' && { subtitle: noShowHint, disabled: Boolean(noShowHint) })}
+            {...(code === 'felt_unsafe' && {
+              subtitle: 'Blocks this passenger. They see only that you cancelled.',
+            })}
             selected={code === reason}
-            onPress={() => form.setValue('reason', code)}
+            onPress={() => choose(code)}
           />
         ))}
       </View>
-      {reason === 'other' && (
+      {reason in NOTE_READERS && (
         <TextField
           form={form}
           autoFocus
           name="note"
           label="What happened? (optional)"
-          hint="The other person can read this."
+          hint={NOTE_READERS[reason]}
         />
       )}
     </Sheet>

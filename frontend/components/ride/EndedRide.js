@@ -1,8 +1,11 @@
+import { isActive } from '@ride/common/accounts.js';
 import { MINUTE_MS } from '@ride/common/limits.js';
+import { isLowRating } from '@ride/common/rating.js';
 import { StyleSheet, View } from 'react-native';
+import { useUser } from '../../context/session';
 import { useOpen } from '../../hooks/screen/navigation';
 import { useRegion } from '../../hooks/account/region';
-import { useCurrentRide, useMessages } from '../../hooks/rides/rides';
+import { useMessages } from '../../hooks/rides/messages';
 import { useNow } from '../../hooks/screen/time';
 import { useRepeatTrip } from '../../hooks/rides/trip';
 import { colors, radius } from '../../theme';
@@ -12,45 +15,32 @@ import {
   endedJustNow,
   fareOf,
   lastEventOf,
+  spellPaymentDue,
   statusChipOf,
   wasLetDown,
 } from '../../utils/rides';
 import { LabelledMap } from '../places/LabelledMap';
 import { RouteDots } from '../places/RouteDots';
-import {
-  Banner,
-  Button,
-  Card,
-  Chip,
-  IconButton,
-  Inline,
-  Screen,
-  Section,
-  Stack,
-  Text,
-} from '../ui';
+import { OwnReports } from '../reports/OwnReports';
+import { Banner, Button, Card, Chip, IconButton, Inline, Screen, Section, Text } from '../ui';
 import { NextDriver } from './NextDriver';
 import { CarLine, OtherParty } from './OtherParty';
 import { RatingCard } from './RatingCard';
+import { RideHelp } from './RideHelp';
 import { RideTimeline } from './RideTimeline';
 
-function FareBar({ ride }) {
+/** The fare. While it is `due`, this says who is to hand it over. */
+function FareBar({ ride, due }) {
   const { distance } = useRegion();
-  const payment =
-    ride.role === 'passenger' ? 'Paid directly to the driver' : 'Collected from the passenger';
+  const payee = ride.role === 'passenger' ? 'the driver' : 'you';
   return (
     <Card style={styles.fare}>
-      <Inline>
-        <Stack grow gap={2}>
-          <Text variant="row" color="onInk">{`Fare for ${distance(ride.distanceKm)}`}</Text>
-          <Text variant="meta" color="onInkMuted">
-            {payment}
-          </Text>
-        </Stack>
-        <Text variant="hero" color="onInk">
-          {fareOf(ride)}
-        </Text>
-      </Inline>
+      <Text variant="hero" color="onInk" heading>
+        {due ? spellPaymentDue(ride) : `Fare ${fareOf(ride)}`}
+      </Text>
+      <Text variant="meta" color="onInkMuted">
+        {`For ${distance(ride.distanceKm)}, payable directly to ${payee}. The app takes no payment.`}
+      </Text>
     </Card>
   );
 }
@@ -77,24 +67,31 @@ function RouteCard({ ride }) {
   );
 }
 
-export function EndedRide({ ride, onRefresh }) {
+export function EndedRide({ ride }) {
   const open = useOpen();
   const repeatTrip = useRepeatTrip();
-  const currentRide = useCurrentRide();
-  const hasMessages = useMessages(ride.id).data?.length > 0;
+  const hasMessages = useMessages(ride).data?.length > 0;
+  const openMessages = () => open('Messages', { rideId: ride.id });
+  const canRepeat = isActive(useUser()) && ride.pickup.lat !== null;
   const isFresh = endedJustNow(ride, useNow(MINUTE_MS));
   const isPassenger = ride.role === 'passenger';
   const completed = ride.status === 'completed';
-  const needsDriver = isFresh && wasLetDown(ride) && (currentRide?.id ?? ride.id) === ride.id;
+  const needsDriver = canRepeat && isFresh && wasLetDown(ride);
 
-  const bookAgain = () => repeatTrip(ride, completed && !ride.blocked ? ride.driver : undefined);
+  function bookAgain() {
+    const { pickup, dropoff, driver } = ride;
+    const sameDriver =
+      completed && !ride.blocked && !driver.gone && !(ride.rating && isLowRating(ride.rating));
+    repeatTrip({ pickup, dropoff }, sameDriver ? driver : undefined);
+  }
+
   const footer = isPassenger
-    ? !needsDriver && <Button icon="repeat" label="Book again" onPress={bookAgain} />
+    ? canRepeat && !needsDriver && <Button icon="repeat" label="Book again" onPress={bookAgain} />
     : isFresh && <Button label="Back to driving" onPress={() => open('Drive')} />;
 
   return (
-    <Screen footer={footer} onRefresh={onRefresh}>
-      {!completed && <Outcome ride={ride} />}
+    <Screen footer={footer}>
+      {completed ? <FareBar ride={ride} due={isFresh} /> : <Outcome ride={ride} />}
       {needsDriver && <NextDriver ride={ride} />}
       <Card>
         <Inline justify="space-between">
@@ -105,18 +102,22 @@ export function EndedRide({ ride, onRefresh }) {
           ride={ride}
           action={
             hasMessages && (
-              <IconButton
-                icon="message-outline"
-                label="Messages"
-                onPress={() => open('Messages', { rideId: ride.id })}
-              />
+              <IconButton icon="message-outline" label="Messages" onPress={openMessages} />
             )
           }
         />
         <CarLine vehicle={ride.vehicle} />
       </Card>
-      {completed && <FareBar ride={ride} />}
+      {ride.messagesOpen && (
+        <Banner
+          icon="bag-personal-outline"
+          message="Messages are open again for a lost item."
+          onPress={openMessages}
+        />
+      )}
       {completed && isPassenger && <RatingCard ride={ride} />}
+      <OwnReports rideId={ride.id} />
+      <RideHelp ride={ride} />
       <Section title="Route">
         <RouteCard ride={ride} />
       </Section>
@@ -130,7 +131,7 @@ export function EndedRide({ ride, onRefresh }) {
 }
 
 const styles = StyleSheet.create({
-  fare: { backgroundColor: colors.ink, borderColor: colors.ink },
+  fare: { gap: 2, backgroundColor: colors.ink, borderColor: colors.ink },
   // A picture of the route: a finger on it should scroll the page.
   map: { height: 170, borderRadius: radius.inset, overflow: 'hidden', pointerEvents: 'none' },
 });

@@ -1,14 +1,17 @@
 import { canTakeStep, isMatched } from '@ride/common/rideSteps.js';
+import { countOf } from '@ride/common/text.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useConfirm } from '../../context/feedback';
 import { useOpen } from '../../hooks/screen/navigation';
 import { useRegion } from '../../hooks/account/region';
-import { useMessages, useRideStep } from '../../hooks/rides/rides';
-import { colors, radius, space, tones } from '../../theme';
-import { fareOf, otherPartyOf } from '../../utils/rides';
+import { useUnreadMessages } from '../../hooks/rides/messages';
+import { useRideStep } from '../../hooks/rides/rides';
+import { colors, radius, space } from '../../theme';
+import { fareOf } from '../../utils/rides';
+import { Claim } from '../offers/Claim';
 import { RouteDots } from '../places/RouteDots';
-import { Banner, Button, Divider, Icon, IconButton, Inline, Section, Stack, Text } from '../ui';
+import { Banner, Button, Divider, IconButton, Inline, Section, Stack, Text } from '../ui';
 import { CancelSheet } from './CancelSheet';
 import { CarLine, OtherParty } from './OtherParty';
 import { RideTimeline } from './RideTimeline';
@@ -25,15 +28,6 @@ const StartPin = ({ pin }) => (
     </Stack>
     <Text variant="hero" color="onInk" testID="start-pin" style={styles.digits}>
       {pin}
-    </Text>
-  </Inline>
-);
-
-const CoveredLine = () => (
-  <Inline gap={6}>
-    <Icon name="shield-check" size={16} color={tones.good.text} />
-    <Text variant="meta" color={tones.good.text} style={styles.covered}>
-      Verified, licensed and insured today
     </Text>
   </Inline>
 );
@@ -76,13 +70,20 @@ function WayOut({ ride }) {
 export function LiveDetails({ ride }) {
   const open = useOpen();
   const { distance } = useRegion();
-  const other = otherPartyOf(ride);
-  const latest = useMessages(ride.id).data?.at(-1);
+  const unread = useUnreadMessages(ride);
   const isPassenger = ride.role === 'passenger';
   const openMessages = () => open('Messages', { rideId: ride.id });
 
   return (
     <>
+      {unread.length > 0 && (
+        <Banner
+          icon="message-text"
+          title={countOf(unread.length, 'new message')}
+          message={unread.at(-1).text}
+          onPress={openMessages}
+        />
+      )}
       {ride.pin && ['accepted', 'arrived'].includes(ride.status) && <StartPin pin={ride.pin} />}
       <OtherParty
         ride={ride}
@@ -92,11 +93,8 @@ export function LiveDetails({ ride }) {
           )
         }
       />
-      {isPassenger && ride.driver.verified && ride.driver.covered && <CoveredLine />}
+      {isPassenger && ride.checks && <Claim checks={ride.checks} />}
       {isPassenger && <CarLine vehicle={ride.vehicle} />}
-      {latest?.senderId === other.id && (
-        <Banner icon="message-text" message={latest.text} onPress={openMessages} />
-      )}
       {ride.note && !isPassenger && (
         <Banner tone="neutral" icon="note-text-outline" message={ride.note} />
       )}
@@ -104,7 +102,7 @@ export function LiveDetails({ ride }) {
       <Inline justify="space-between">
         <Stack grow gap={0}>
           <Text variant="section">{fareOf(ride)}</Text>
-          <Text variant="meta">{`${distance(ride.distanceKm)} · ${isPassenger ? 'pay the driver' : 'paid to you'} directly`}</Text>
+          <Text variant="meta">{`${distance(ride.distanceKm)} · ${isPassenger ? 'pay the driver' : 'collect'} at the end`}</Text>
         </Stack>
         <WayOut ride={ride} />
       </Inline>
@@ -125,5 +123,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.ink,
   },
   digits: { letterSpacing: 4 },
-  covered: { flex: 1, fontWeight: '700' },
 });

@@ -40,7 +40,6 @@ const Headline = ({ ride }) => (
 export function LiveRide({ ride }) {
   const toast = useToast();
   const [showingSafety, setShowingSafety] = useState(false);
-  const [recentred, setRecentred] = useState(0);
   const { pickup, dropoff, hasPosition } = ride;
   const car = hasPosition && (() => driverPositionNow(ride.id));
   const showSafety = () => setShowingSafety(true);
@@ -59,23 +58,17 @@ export function LiveRide({ ride }) {
           dropoff,
           movingMark: (Anchor) => <DriverMarker Anchor={Anchor} rideId={ride.id} />,
           frame: ride.status === 'accepted' && car ? [pickup, car] : [pickup, dropoff, car],
-          frameKey: `${ride.status} ${hasPosition} ${recentred}`,
+          frameKey: `${ride.status} ${hasPosition}`,
         }}
         corner={
-          <Inline>
-            {isMatched(ride) && (
+          isMatched(ride) && (
+            <Inline>
               <MapButton icon="shield-outline" label="Safety" onPress={showSafety} />
-            )}
-            {ride.role === 'driver' && isMatched(ride) && (
-              <MapButton icon="navigation-variant" label="Navigate" onPress={navigate} />
-            )}
-            <IconButton
-              icon="crosshairs-gps"
-              variant="floating"
-              label="Show the whole route"
-              onPress={() => setRecentred(recentred + 1)}
-            />
-          </Inline>
+              {ride.role === 'driver' && (
+                <MapButton icon="navigation-variant" label="Navigate" onPress={navigate} />
+              )}
+            </Inline>
+          )
         }
         header={<Headline ride={ride} />}
         footer={<NextStep ride={ride} onSafety={showSafety} />}

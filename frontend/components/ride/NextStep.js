@@ -6,7 +6,6 @@ import { useRegion } from '../../hooks/account/region';
 import { driverPositionNow, useRideStep } from '../../hooks/rides/rides';
 import { nextStopOf } from '../../utils/progress';
 import { Button } from '../ui';
-import { AnswerButtons } from './AnswerButtons';
 import { PinDialog } from './PinDialog';
 
 // Further than this from the stop, a tap is more likely a slip than an arrival.
@@ -76,5 +75,6 @@ function PassengerStep({ ride, onSafety }) {
 /** The one obvious thing to do now. */
 export function NextStep({ ride, onSafety }) {
   if (ride.role === 'passenger') return <PassengerStep ride={ride} onSafety={onSafety} />;
-  return ride.status === 'requested' ? <AnswerButtons ride={ride} /> : <DriverStep ride={ride} />;
+  // A driver answers a request in `IncomingRequests`, which covers this screen.
+  return ride.status !== 'requested' && <DriverStep ride={ride} />;
 }

@@ -3,46 +3,70 @@ import { useOpen } from '../../hooks/screen/navigation';
 import { colors, radius, space } from '../../theme';
 import { describeCar } from '../../utils/rides';
 import { DriverFigures, DriverName } from '../offers/DriverBadges';
+import { Portrait } from '../portrait/Portrait';
 import { Avatar, Inline, Stack, Tag, Text, Touchable } from '../ui';
 
-const TrustsYouTag = () => <Tag icon="heart" tone="done" label="Trusts you" />;
+const PassengerLine = ({ ride: { passenger, trusted } }) => (
+  <Inline grow gap={space.md}>
+    <Avatar name={passenger.displayName} />
+    <Stack grow gap={3} align="flex-start">
+      <Text variant="row" numberOfLines={2}>
+        {passenger.displayName}
+      </Text>
+      {trusted ? (
+        <Tag icon="heart" tone="done" label="Trusts you" />
+      ) : (
+        <Text variant="meta">Passenger</Text>
+      )}
+    </Stack>
+  </Inline>
+);
 
-/** The other person on a ride. A driver's row opens their profile. `action` sits beside it. */
-export function OtherParty({ ride, action }) {
+function DriverLine({ ride }) {
   const open = useOpen();
-  const { driver, passenger } = ride;
-
-  if (ride.role === 'driver') {
-    return (
-      <Inline gap={space.md}>
-        <Avatar name={passenger.displayName} />
-        <Stack grow gap={3} align="flex-start">
-          <Text variant="row" numberOfLines={2}>
-            {passenger.displayName}
-          </Text>
-          {ride.trusted ? <TrustsYouTag /> : <Text variant="meta">Passenger</Text>}
-        </Stack>
-        {action}
-      </Inline>
-    );
-  }
-  return (
-    <Inline>
-      <Touchable
-        label={`Profile of ${driver.displayName}`}
-        onPress={() => open('Driver', { driverId: driver.id })}
-        style={styles.driver}
-      >
-        <Avatar name={driver.displayName} />
-        <Stack grow gap={3}>
-          <DriverName driver={driver} />
+  const { driver, hasPortrait } = ride;
+  const words = (
+    <>
+      {!hasPortrait && <Avatar name={driver.displayName} />}
+      <Stack grow gap={3}>
+        <DriverName driver={driver} />
+        {driver.gone ? (
+          <Text variant="meta">No longer taking rides</Text>
+        ) : (
           <DriverFigures driver={driver} />
-        </Stack>
-      </Touchable>
-      {action}
+        )}
+      </Stack>
+    </>
+  );
+  return (
+    <Inline grow gap={space.md}>
+      {hasPortrait && (
+        <Portrait ride={ride}>
+          <CarLine vehicle={ride.vehicle} />
+        </Portrait>
+      )}
+      {driver.gone ? (
+        words
+      ) : (
+        <Touchable
+          label={`Profile of ${driver.displayName}`}
+          onPress={() => open('Driver', { driverId: driver.id })}
+          style={styles.driver}
+        >
+          {words}
+        </Touchable>
+      )}
     </Inline>
   );
 }
+
+/** The other person on a ride. A driver's row opens their profile. `action` sits beside it. */
+export const OtherParty = ({ ride, action }) => (
+  <Inline>
+    {ride.role === 'driver' ? <PassengerLine ride={ride} /> : <DriverLine ride={ride} />}
+    {action}
+  </Inline>
+);
 
 /** What to look for at the kerb. */
 export const CarLine = ({ vehicle }) => (

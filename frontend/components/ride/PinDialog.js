@@ -6,10 +6,12 @@ import { useRideStep } from '../../hooks/rides/rides';
 import { completing } from '../../hooks/forms/saving';
 import { Dialog, FormError, TextField } from '../ui';
 
+const pinSchema = stepSchema.shape({ pin: stepSchema.fields.pin.required() });
+
 export function PinDialog({ ride, onClose }) {
   const write = completing(useRideStep(ride.id), ({ pin }) => ({ pin, step: 'start' }));
   const form = useApiForm({
-    schema: stepSchema,
+    schema: pinSchema,
     write,
     defaultValues: { pin: '' },
     onDone: onClose,

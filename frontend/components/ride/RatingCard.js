@@ -1,6 +1,8 @@
+import { isActive } from '@ride/common/accounts.js';
 import { RATING_TAGS } from '@ride/common/rating.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
+import { useUser } from '../../context/session';
 import { useStored } from '../../hooks/screen/stored';
 import { serverNow } from '../../services/server/clock';
 import { endedJustNow } from '../../utils/rides';
@@ -10,6 +12,7 @@ import { Stars } from './Stars';
 
 /** The passenger's rating of a completed ride. The sheet opens by itself once, and then on request. */
 export function RatingCard({ ride }) {
+  const user = useUser();
   const focused = useIsFocused();
   const [askedAbout, setAskedAbout, loaded] = useStored('askedToRate', null);
   const [requested, setRequested] = useState(false);
@@ -37,6 +40,7 @@ export function RatingCard({ ride }) {
       </Card>
     );
   }
+  if (!isActive(user)) return null;
   return (
     <>
       <Button
@@ -45,7 +49,7 @@ export function RatingCard({ ride }) {
         label="Rate this ride"
         onPress={() => setRequested(true)}
       />
-      {focused && (requested || due) && <RatingSheet ride={ride} onClose={close} />}
+      <RatingSheet ride={ride} visible={focused && (requested || due)} onClose={close} />
     </>
   );
 }

@@ -1,14 +1,17 @@
 import { isLowRating, RATING_TAGS, tagsFor } from '@ride/common/rating.js';
-import { flag } from '@ride/common/schemas/fields.js';
 import { ratingSchema } from '@ride/common/schemas/rides.js';
 import { useWatch } from 'react-hook-form';
 import { useToast } from '../../context/feedback';
 import { useApiForm } from '../../hooks/forms/forms';
-import { useRateRide } from '../../hooks/rides/marks';
+import { useRateRide, useRideMarks } from '../../hooks/rides/marks';
 import { space } from '../../theme';
-import { fareOf } from '../../utils/rides';
+import { serverNow } from '../../services/server/clock';
+import { formatMoment } from '../../utils/dates';
+import { endedJustNow, spellPaymentDue } from '../../utils/rides';
+import { TrustSwitch } from '../trusted/MarkActions';
 import {
   Avatar,
+  Banner,
   Button,
   FormError,
   Inline,
@@ -22,23 +25,52 @@ import {
 import { SwitchRow } from '../ui/SwitchRow';
 import { StarPicker } from './Stars';
 
-const sheetSchema = ratingSchema.shape({ trust: flag('Trust'), block: flag('Block') });
-
 const WORDS = ['Tap a star', 'Bad', 'Poor', 'OK', 'Good', 'Excellent'];
 
-export function RatingSheet({ ride, onClose }) {
+/** Trust and block are saved as they are switched, whether or not a rating follows. */
+function Marks({ ride, marks: { set, disabled }, low }) {
+  const { driver, trusted, blocked } = ride;
+  if (driver.gone) return null;
+  if (!low && !blocked)
+    return (
+      <TrustSwitch value={trusted} disabled={disabled} onChange={(on) => set('trusted', on)} />
+    );
+  return (
+    <>
+      {trusted && !blocked && (
+        <Banner
+          tone="warning"
+          icon="heart-remove-outline"
+          message={`This rating takes ${driver.displayName} off your trusted drivers.`}
+        />
+      )}
+      <SwitchRow
+        icon="account-cancel-outline"
+        title="Don’t show me this driver again"
+        subtitle={blocked ? 'You have blocked them. They are not told.' : 'They are not told.'}
+        value={blocked}
+        disabled={disabled}
+        onChange={(on) => set('blocked', on)}
+      />
+    </>
+  );
+}
+
+/** Stays mounted while closed, so that "Not now" loses nothing. */
+export function RatingSheet({ ride, visible, onClose }) {
   const toast = useToast();
+  const marks = useRideMarks(ride);
   const name = ride.driver.displayName;
   const form = useApiForm({
-    schema: sheetSchema,
-    write: useRateRide(ride),
-    defaultValues: { rating: 0, tags: [], comment: '', trust: ride.trusted, block: false },
-    onDone(rated, { trust }) {
-      toast.show({ title: 'Thanks for rating', body: trust && `${name} will lead your offers.` });
+    schema: ratingSchema,
+    write: useRateRide(ride.id),
+    defaultValues: { rating: 0, tags: [], comment: '' },
+    onDone() {
+      toast.show({ title: 'Thanks for rating' });
       onClose();
     },
   });
-  const { rating, tags, trust, block } = useWatch({ control: form.control });
+  const { rating, tags } = useWatch({ control: form.control });
   const set = form.setValue;
 
   // Whatever no longer suits the stars is dropped, so nothing hidden is sent.
@@ -48,13 +80,6 @@ export function RatingSheet({ ride, onClose }) {
       'tags',
       tags.filter((tag) => tagsFor(stars).includes(tag)),
     );
-    if (isLowRating(stars)) set('trust', ride.trusted && !block);
-    else set('block', false);
-  }
-
-  function setBlock(on) {
-    set('block', on);
-    set('trust', ride.trusted && !on);
   }
 
   const toggleTag = (tag) =>
@@ -62,7 +87,7 @@ export function RatingSheet({ ride, onClose }) {
 
   return (
     <Sheet
-      visible
+      visible={visible}
       title="How was your ride?"
       onClose={onClose}
       footer={
@@ -78,8 +103,10 @@ export function RatingSheet({ ride, onClose }) {
       <Inline gap={space.md}>
         <Avatar name={name} />
         <Stack grow gap={2}>
-          <Text variant="row">{name}</Text>
-          <Text variant="meta">{`${fareOf(ride)}, paid directly to your driver`}</Text>
+          <Text variant="section">
+            {endedJustNow(ride, serverNow()) ? spellPaymentDue(ride) : name}
+          </Text>
+          <Text variant="meta">{formatMoment(ride.createdAt)}</Text>
         </Stack>
       </Inline>
       <Stack gap={2}>
@@ -100,28 +127,14 @@ export function RatingSheet({ ride, onClose }) {
           ))}
         </Inline>
       )}
-      {rating > 0 && isLowRating(rating) ? (
-        <SwitchRow
-          icon="account-cancel-outline"
-          title="Don’t show me this driver again"
-          value={block}
-          onChange={setBlock}
-        />
-      ) : (
-        <SwitchRow
-          icon="heart-outline"
-          title="Trust this driver"
-          subtitle="They will lead your offers."
-          value={trust}
-          onChange={(on) => set('trust', on)}
-        />
-      )}
+      <Marks ride={ride} marks={marks} low={rating > 0 && isLowRating(rating)} />
       {rating > 0 && (
         <TextField
           form={form}
           name="comment"
           label="Comment (optional)"
-          hint="Only our staff read comments. The driver does not."
+          multiline
+          hint="Only our staff read comments. The driver sees their average and tag totals, so they may be able to work out your rating."
         />
       )}
     </Sheet>

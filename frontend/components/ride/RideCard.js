@@ -1,9 +1,9 @@
 import { useOpen } from '../../hooks/screen/navigation';
 import { space } from '../../theme';
 import { formatMoment } from '../../utils/dates';
-import { fareOf, otherPartyOf, statusChipOf } from '../../utils/rides';
+import { awaitsRating, fareOf, otherPartyOf, statusChipOf } from '../../utils/rides';
 import { RouteDots } from '../places/RouteDots';
-import { Avatar, Card, Chip, Inline, Stack, Text } from '../ui';
+import { Avatar, Card, Chip, Inline, Stack, Tag, Text } from '../ui';
 
 /** A ride in a list or floating over the map. It opens the ride. */
 export function RideCard({ ride, ...look }) {
@@ -32,6 +32,11 @@ export function RideCard({ ride, ...look }) {
           {fareOf(ride)}
         </Text>
       </Inline>
+      {awaitsRating(ride) && (
+        <Inline>
+          <Tag icon="star-outline" tone="warning" label="Not rated yet" />
+        </Inline>
+      )}
     </Card>
   );
 }

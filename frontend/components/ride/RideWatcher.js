@@ -1,35 +1,68 @@
-import { isLive, isMatched } from '@ride/common/rideSteps.js';
 import { DRIVER_MODES } from '@ride/common/accounts.js';
+import { isLive, isMatched } from '@ride/common/rideSteps.js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useUser } from '../../context/session';
-import { refresh, setCached } from '../../hooks/server/api';
-import { useMyOffer } from '../../hooks/rides/driving';
 import { useDemoLocation } from '../../hooks/places/here';
-import { isWaitingRequest, showRide, useCurrentRide, useLiveRides } from '../../hooks/rides/rides';
+import { useMyOffer } from '../../hooks/rides/driving';
+import { refreshMessages } from '../../hooks/rides/messages';
+import {
+  isWaitingRequest,
+  liveRidesNow,
+  showRide,
+  useCurrentRide,
+  useLiveRides,
+} from '../../hooks/rides/rides';
+import { useOpen } from '../../hooks/screen/navigation';
+import { refresh, setCached } from '../../hooks/server/api';
 import { useSocketEvent } from '../../hooks/server/socket';
-import { buzzForRequest, buzzForStep } from '../../services/alerts/haptics';
+import { keepScreenAwake } from '../../services/alerts/awake';
+import { buzzForStep } from '../../services/alerts/haptics';
 import { startTracking, stopTracking } from '../../services/location/tracking';
 import { lastEventOf } from '../../utils/rides';
 
-/** Brings the passenger back to a ride that has ended, to rate it or to find another driver. */
-const callsPassengerBack = (ride) =>
-  ride.role === 'passenger' && !isLive(ride) && lastEventOf(ride).actor !== 'passenger';
+// What the end of a ride changes for each role, besides the ride.
+const CHANGED_BY_ENDING = {
+  driver: ['/me/driver-summary', '/me/trust-score', '/me/offer'],
+  passenger: ['/trusted-drivers', '/drivers'],
+};
 
 function useRideEvents(openRide) {
+  const navigation = useNavigation();
+  const isInView = ({ id }) => navigation.getState()?.routes.at(-1).params?.rideId === id;
+
   useSocketEvent('ride:changed', (ride) => {
+    const before = liveRidesNow().find(({ id }) => id === ride.id);
     showRide(ride);
-    refresh('/rides');
-    if (isWaitingRequest(ride)) buzzForRequest();
-    else if (lastEventOf(ride).actor !== ride.role) buzzForStep();
-    if (callsPassengerBack(ride)) openRide(ride.id);
+    const isNewStep = before && before.status !== ride.status;
+    if (!isNewStep || lastEventOf(ride).actor === ride.role) return;
+    buzzForStep();
+    // The passenger now has a fare to pay, or needs another driver.
+    if (ride.role === 'passenger' && !isLive(ride) && !isInView(ride)) openRide(ride.id);
   });
   useSocketEvent('ride:position', ({ rideId, ...driverPosition }) =>
     setCached(`/rides/${rideId}`, (ride) =>
       ride && isMatched(ride) ? { ...ride, driverPosition } : ride,
     ),
   );
-  useSocketEvent('ride:message', ({ rideId }) => refresh(`/rides/${rideId}/messages`));
+  useSocketEvent('ride:message', ({ rideId }) => refreshMessages(rideId));
+}
+
+/** Acts on acceptances and endings, whether a reply, the socket or asking brought the news. */
+function useRideOutcomes(openRide) {
+  const rides = useLiveRides({ live: true }).data;
+  const earlier = useRef(rides);
+
+  const compare = useEffectEvent((before) => {
+    const ride = rides?.find(({ id }) => id === before.id);
+    if (isWaitingRequest(before)) {
+      if (ride && isMatched(ride)) openRide(ride.id);
+    } else if (!ride) refresh(...CHANGED_BY_ENDING[before.role]);
+  });
+  useEffect(() => {
+    earlier.current?.forEach((before) => compare(before));
+    earlier.current = rides;
+  }, [rides]);
 }
 
 /** An app that was closed mid-ride reopens on that ride, unless a link asked for something else. */
@@ -53,24 +86,34 @@ function useReopenRide(openRide) {
   }, [settled]);
 }
 
-function useDriverTracking() {
+/** While a driver works their position flows. The screen stays on for that, and for any ride. */
+function useDeviceAtWork() {
   useDemoLocation();
   const drives = useUser().modes.some((mode) => DRIVER_MODES.includes(mode));
-  const online = useMyOffer({ enabled: drives }).data?.online;
-  const working = useCurrentRide()?.role === 'driver' || Boolean(online);
+  const offer = useMyOffer({ enabled: drives, live: (latest) => Boolean(latest?.online) }).data;
+  const ride = useCurrentRide();
+  const onRide = ride?.role === 'driver';
+  const working = onRide || Boolean(offer?.online);
+  const awake = working || Boolean(ride);
+
   useEffect(() => {
-    if (!working) return;
-    startTracking();
-    return () => void stopTracking();
+    if (working) startTracking({ onRide });
+  }, [working, onRide]);
+  useEffect(() => {
+    if (working) return () => void stopTracking();
   }, [working]);
+  useEffect(() => {
+    if (awake) return keepScreenAwake();
+  }, [awake]);
 }
 
-/** Keeps rides live and the driver's position flowing, whichever screen is open. Draws nothing. */
+/** Keeps rides live, whichever screen is open. Draws nothing. */
 export function RideWatcher() {
-  const navigation = useNavigation();
-  const openRide = (rideId) => navigation.navigate('Ride', { rideId }, { pop: true });
+  const open = useOpen();
+  const openRide = (rideId) => open('Ride', { rideId });
   useRideEvents(openRide);
+  useRideOutcomes(openRide);
   useReopenRide(openRide);
-  useDriverTracking();
+  useDeviceAtWork();
   return null;
 }

@@ -1,26 +1,30 @@
-import { regionOfCurrency } from '@ride/common/countries.js';
 import { useToast } from '../../context/feedback';
 import { useDriverPosition } from '../../hooks/rides/rides';
+import { useShareTrip } from '../../hooks/rides/sharing';
+import { useOpen } from '../../hooks/screen/navigation';
+import { dial } from '../../services/otherApps/handoff';
 import { serverNow } from '../../services/server/clock';
-import { dial, shareText } from '../../services/otherApps/handoff';
 import { describeTrip } from '../../utils/progress';
-import { Button, Card, Sheet, Text } from '../ui';
+import { SupportRow } from '../account/SupportRow';
+import { OwnReports } from '../reports/OwnReports';
+import { Button, Card, Row, RowGroup, Sheet, Text } from '../ui';
 
 export function SafetySheet({ ride, onClose }) {
+  const open = useOpen();
   const toast = useToast();
-  const { emergencyNumber } = regionOfCurrency(ride.currency);
+  const share = useShareTrip();
+  const { emergencyNumber } = ride;
   const driverPosition = useDriverPosition(ride.id);
   const trip = describeTrip({ ...ride, driverPosition }, serverNow());
-
-  const share = () =>
-    shareText(trip).then((outcome) => {
-      if (outcome === 'copied')
-        toast.show({ title: 'Trip details copied', body: 'Paste them into any message.' });
-    }, toast.error);
 
   async function call() {
     if (!(await dial(emergencyNumber)))
       toast.show({ title: `Dial ${emergencyNumber} from any phone`, tone: 'bad' });
+  }
+
+  function report() {
+    onClose();
+    open('RideReport', { rideId: ride.id });
   }
 
   return (
@@ -29,23 +33,26 @@ export function SafetySheet({ ride, onClose }) {
       title="Safety"
       onClose={onClose}
       footer={
-        <>
-          <Button icon="share-variant-outline" label="Share trip" onPress={share} />
-          <Button
-            icon="phone"
-            variant="destructive"
-            label={`Emergency: call ${emergencyNumber}`}
-            onPress={call}
-          />
-        </>
+        <Button
+          icon="phone"
+          variant="destructive"
+          label={`Emergency: call ${emergencyNumber}`}
+          onPress={call}
+        />
       }
     >
-      <Text>Send this to someone you know, or read it out if you call for help.</Text>
+      <RowGroup outlined>
+        <Row icon="share-variant-outline" title="Share trip" onPress={() => share(trip)} />
+        <Row icon="flag-outline" title="Report a problem" onPress={report} />
+      </RowGroup>
       <Card outlined>
+        <Text variant="meta">This is what you share. Read it out if you call for help.</Text>
         <Text variant="label" selectable>
           {trip}
         </Text>
       </Card>
+      <SupportRow outlined />
+      <OwnReports rideId={ride.id} outlined />
     </Sheet>
   );
 }

@@ -1,45 +1,35 @@
-import { useConfirm } from '../../context/feedback';
+import { isActive } from '@ride/common/accounts.js';
+import { useUser } from '../../context/session';
 import { useSetMark } from '../../hooks/rides/marks';
-import { Row, RowGroup } from '../ui';
+import { RowGroup } from '../ui';
 import { SwitchRow } from '../ui/SwitchRow';
+import { BlockRow } from './BlockRow';
+
+export const TrustSwitch = (props) => (
+  <SwitchRow
+    icon="heart-outline"
+    title="Trust this driver"
+    subtitle="Drivers you trust lead your offers."
+    {...props}
+  />
+);
 
 /** Trusting and blocking, for a driver's profile. */
 export function MarkActions({ driver }) {
-  const confirm = useConfirm();
-  const setMark = useSetMark();
-  const set = (mark, on) => setMark.run({ driverId: driver.id, mark, on });
-
-  async function block() {
-    const agreed = await confirm({
-      title: `Block ${driver.displayName}?`,
-      message:
-        'They will not be offered to you again, and they are not told. You can undo this under Account.',
-      confirmLabel: 'Block',
-      icon: 'account-cancel-outline',
-      destructive: true,
-    });
-    if (agreed) set('blocked', true);
-  }
-
+  const { run, disabled } = useSetMark('passenger');
+  const setter = (mark) => (on) => run({ personId: driver.id, mark, on });
+  if (!isActive(useUser())) return null;
   return (
     <RowGroup>
       {driver.ridesTogether > 0 && !driver.blocked && (
-        <SwitchRow
-          icon="heart-outline"
-          title="Trust this driver"
-          subtitle="Trusted drivers lead your offers."
-          value={driver.trusted}
-          disabled={setMark.disabled}
-          onChange={(on) => set('trusted', on)}
-        />
+        <TrustSwitch value={driver.trusted} disabled={disabled} onChange={setter('trusted')} />
       )}
-      <Row
-        icon="account-cancel-outline"
-        tone={driver.blocked ? 'neutral' : 'bad'}
-        title={driver.blocked ? 'Unblock this driver' : 'Block this driver'}
-        right={null}
-        disabled={setMark.disabled}
-        onPress={driver.blocked ? () => set('blocked', false) : block}
+      <BlockRow
+        whom="driver"
+        name={driver.displayName}
+        blocked={driver.blocked}
+        disabled={disabled}
+        onChange={setter('blocked')}
       />
     </RowGroup>
   );

@@ -6,8 +6,7 @@ import { Avatar, Button, Icon, Inline, Row, Text } from '../ui';
 
 function availabilityOf({ driver, offer }, pickup, distance) {
   if (!driver.verified) return { tone: 'bad', icon: 'alert-circle', words: 'No longer verified' };
-  if (!driver.covered)
-    return { tone: 'bad', icon: 'alert-circle', words: 'Licence or insurance not current' };
+  if (!driver.covered) return { tone: 'bad', icon: 'alert-circle', words: 'Documents not current' };
   if (!offer) {
     const words = pickup ? 'Not available near you now' : 'Set a pickup to see if they are near';
     return { tone: 'neutral', icon: 'clock-outline', words };

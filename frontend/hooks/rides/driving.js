@@ -9,11 +9,10 @@ export const useDriverSummary = () => useApiQuery('/me/driver-summary', { keep: 
 
 export const useTrustScore = () => useApiQuery('/me/trust-score', { keep: true });
 
-/** The vehicle on the driver's offer, or else the first that they can use. */
+/** The vehicle that the driver's cover is judged in: the one they chose, or else their best. */
 export function useDrivenVehicle() {
-  const vehicleId = useMyOffer().data?.vehicleId;
-  const vehicles = useVehicles().data ?? [];
-  return vehicles.find(({ id }) => id === vehicleId) ?? vehicles[0];
+  const vehicleId = useMyOffer().data?.cover.vehicleId;
+  return useVehicles().data?.find(({ id }) => id === vehicleId);
 }
 
 const saveOffer = (changes) => api.put('/me/offer', changes);
@@ -29,13 +28,15 @@ export const useChangeOffer = () => useWrite(saveOffer, offerWrite);
 const LOCATION_PROBLEMS = {
   denied:
     'Location access is off, so you are still offline. Allow it, so that passengers can find you.',
+  approximate:
+    'Only your approximate location is shared, so you are still offline. Turn on precise location.',
   silent:
     'Your location could not be found, so you are still offline. Check that it is switched on.',
 };
 
 async function goOnline({ eligible, vehicleId }) {
   // Someone who cannot go online is told why, without first being asked for their location.
-  const { point, problem } = eligible ? await locate() : {};
+  const { point, problem } = eligible ? await locate({ precise: true }) : {};
   if (problem) throw new ApiError({ code: 'no_location', message: LOCATION_PROBLEMS[problem] });
   return saveOffer({ online: true, vehicleId, location: point });
 }

@@ -1,34 +1,50 @@
 import { blurPoint, pointParam } from '@ride/common/geo.js';
+import { SEARCH_AGAIN_MS } from '@ride/common/traffic.js';
 import { keepPreviousData } from '@tanstack/react-query';
 import { api } from '../../services/server/api';
-import { usePagedQuery, useWrite } from '../server/api';
-import { LOOK_AGAIN_MS } from './offers';
+import { otherPartyOf } from '../../utils/rides';
+import { setCached, usePagedQuery, useWrite } from '../server/api';
+import { showRide } from './rides';
 
-const refreshes = ['/trusted-drivers', '/blocked-drivers', '/drivers', '/offers', '/rides'];
+// Where each role keeps its marks on the other.
+const LISTS = {
+  passenger: { trusted: '/trusted-drivers', blocked: '/blocked-drivers' },
+  driver: { blocked: '/blocked-passengers' },
+};
+
+const pathsShowing = (role) => [...Object.values(LISTS[role]), '/drivers', '/offers', '/rides'];
 
 /** With a pickup, each row says whether that driver can be booked from there now. */
 export const useTrustedDrivers = (pickup, watching) =>
-  usePagedQuery('/trusted-drivers', {
+  usePagedQuery(LISTS.passenger.trusted, {
     params: { pickup: pickup ? pointParam(blurPoint(pickup)) : undefined },
     placeholderData: keepPreviousData,
-    refetchInterval: watching && 2 * LOOK_AGAIN_MS,
+    refetchInterval: watching && 2 * SEARCH_AGAIN_MS,
   });
 
-export const useBlockedDrivers = () => usePagedQuery('/blocked-drivers', { keep: true });
+export const useBlockedBy = (role) => usePagedQuery(LISTS[role].blocked, { keep: true });
 
-/** `mark` is 'trusted' or 'blocked'. */
-const setMark = ({ driverId, mark, on }) =>
-  api[on ? 'put' : 'delete'](`/${mark}-drivers/${driverId}`);
+/** For a user in `role`. Takes `{personId, mark, on}`, where `mark` is 'trusted' or 'blocked'. */
+export const useSetMark = (role, onSuccess) =>
+  useWrite(
+    ({ personId, mark, on }) => api[on ? 'put' : 'delete'](`${LISTS[role][mark]}/${personId}`),
+    { refreshes: pathsShowing(role), onSuccess },
+  );
 
-export const useSetMark = () => useWrite(setMark, { refreshes });
-
-export function useRateRide(ride) {
-  async function rate({ trust, block, ...rating }, options) {
-    const { driverId } = ride;
-    // Marks first: they are safe to repeat, and the rating is what closes the sheet.
-    if (block) await setMark({ driverId, mark: 'blocked', on: true });
-    else if (trust !== ride.trusted) await setMark({ driverId, mark: 'trusted', on: trust });
-    return api.post(`/rides/${ride.id}/rating`, rating, options);
-  }
-  return useWrite(rate, { refreshes });
+/** `set(mark, on)` marks the other person on a ride. */
+export function useRideMarks(ride) {
+  const write = useSetMark(ride.role, (_reply, { mark, on }) =>
+    setCached(`/rides/${ride.id}`, (known) => ({ ...known, [mark]: on })),
+  );
+  return {
+    disabled: write.disabled,
+    set: (mark, on) => write.run({ personId: otherPartyOf(ride).id, mark, on }),
+  };
 }
+
+// A low rating also ends trust.
+export const useRateRide = (rideId) =>
+  useWrite((rating) => api.post(`/rides/${rideId}/rating`, rating), {
+    refreshes: pathsShowing('passenger'),
+    onSuccess: showRide,
+  });

@@ -1,18 +1,10 @@
 import { isLive } from '@ride/common/rideSteps.js';
-import { api } from '../../services/server/api';
 import { buzzForStep } from '../../services/alerts/haptics';
+import { api } from '../../services/server/api';
 import { queryClient } from '../../services/server/queryClient';
-import {
-  keyOf,
-  setCached,
-  useApiQuery,
-  usePagedQuery,
-  useWholeList,
-  useWrite,
-} from '../server/api';
+import { keyOf, refresh, useApiQuery, usePagedQuery, useWrite } from '../server/api';
 
-/** The socket brings changes at once. Asking as well covers a network that blocks it. */
-export const RECHECK_MS = 15_000;
+const LIVE = { live: true };
 
 const withoutPosition = ({ driverPosition, ...ride }) => ({
   ...ride,
@@ -20,12 +12,14 @@ const withoutPosition = ({ driverPosition, ...ride }) => ({
 });
 const onlyPosition = (ride) => ride.driverPosition;
 
+const knownRide = (id) => queryClient.getQueryData(keyOf(`/rides/${id}`));
+
 /** A ride without the driver's position, so that it stays the same object while the car moves. */
 export const useRide = (id) =>
   useApiQuery(`/rides/${id}`, {
     keep: true,
     select: withoutPosition,
-    refetchInterval: ({ state }) => Boolean(state.data) && isLive(state.data) && RECHECK_MS,
+    live: (ride) => Boolean(ride) && isLive(ride),
   });
 
 /** The position that `useRide` leaves out. Whatever calls this re-renders with every update. */
@@ -33,11 +27,12 @@ export const useDriverPosition = (rideId) =>
   useApiQuery(`/rides/${rideId}`, { keep: true, enabled: false, select: onlyPosition }).data;
 
 /** The same position at this moment, for a tap or a move of the map. */
-export const driverPositionNow = (rideId) =>
-  queryClient.getQueryData(keyOf(`/rides/${rideId}`))?.driverPosition;
+export const driverPositionNow = (rideId) => knownRide(rideId)?.driverPosition;
 
 export const useLiveRides = (options) =>
-  useApiQuery('/rides', { params: { live: true }, keep: true, ...options });
+  useApiQuery('/rides', { params: LIVE, keep: true, ...options });
+
+export const liveRidesNow = () => queryClient.getQueryData(keyOf('/rides', LIVE)) ?? [];
 
 export const isWaitingRequest = ({ role, status }) => role === 'driver' && status === 'requested';
 
@@ -46,25 +41,27 @@ export const useCurrentRide = () => useLiveRides().data?.find((ride) => !isWaiti
 
 export const useRideHistory = (params) => usePagedQuery('/rides', { params, keep: true });
 
-/** Shows a ride at once, unless a later step of it has already arrived. */
-export const showRide = (ride) =>
-  setCached(`/rides/${ride.id}`, (known) =>
-    known?.events.length > ride.events.length ? known : ride,
-  );
+function overwrite(queryKey, data) {
+  queryClient.setQueryData(queryKey, data);
+  // A reply that is still on its way may be older than this, and must not replace it.
+  queryClient.invalidateQueries({ queryKey, exact: true, fetchStatus: 'fetching' });
+}
+
+/** Shows a ride everywhere at once, unless a later step of it has already arrived. */
+export function showRide(ride) {
+  if (knownRide(ride.id)?.events.length > ride.events.length) return;
+  const others = liveRidesNow().filter(({ id }) => id !== ride.id);
+  overwrite(keyOf(`/rides/${ride.id}`), ride);
+  overwrite(keyOf('/rides', LIVE), isLive(ride) ? [ride, ...others] : others);
+  queryClient.invalidateQueries({ queryKey: keyOf('/rides', { role: ride.role }) });
+}
 
 /** Takes `{step}` with any of `pin`, `reason` and `note`. */
 export const useRideStep = (rideId) =>
   useWrite(({ step, ...details }) => api.put(`/rides/${rideId}/${step}`, details), {
-    refreshes: ['/rides', '/me'],
     onSuccess(ride) {
       showRide(ride);
       buzzForStep();
     },
-  });
-
-export const useMessages = (rideId) => useWholeList(`/rides/${rideId}/messages`);
-
-export const useSendMessage = (rideId) =>
-  useWrite((message, options) => api.post(`/rides/${rideId}/messages`, message, options), {
-    refreshes: [`/rides/${rideId}/messages`],
+    onError: () => void refresh('/rides'),
   });

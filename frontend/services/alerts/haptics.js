@@ -1,13 +1,22 @@
 import * as Haptics from 'expo-haptics';
-import { Platform } from 'react-native';
+import { Platform, Vibration } from 'react-native';
+
+const PULSE_MS = 600;
+const PULSE_EVERY_MS = 1500;
 
 // A browser logs an error if a page vibrates before it has been touched.
 const mayBuzz = () => Platform.OS !== 'web' || navigator.userActivation?.hasBeenActive;
 
-async function buzz(type) {
+export async function buzzForStep() {
+  if (!mayBuzz()) return;
   // A device with no motor has nothing to tell the user.
-  if (mayBuzz()) await Haptics.notificationAsync(type).catch(() => {});
+  await Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(() => {});
 }
 
-export const buzzForRequest = () => buzz(Haptics.NotificationFeedbackType.Warning);
-export const buzzForStep = () => buzz(Haptics.NotificationFeedbackType.Success);
+/** Vibrates like a call. Returns a way to stop. */
+export function startVibrating() {
+  const pulse = () => mayBuzz() && Vibration.vibrate(PULSE_MS);
+  pulse();
+  const timer = setInterval(pulse, PULSE_EVERY_MS);
+  return () => clearInterval(timer);
+}

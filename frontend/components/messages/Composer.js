@@ -1,40 +1,40 @@
 import { messageSchema } from '@ride/common/schemas/rides.js';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useOnline } from '../../context/connectivity';
 import { useApiForm } from '../../hooks/forms/forms';
-import { useSendMessage } from '../../hooks/rides/rides';
+import { useLeaveGuard } from '../../hooks/forms/leaveGuard';
 import { space } from '../../theme';
-import { FormError, IconButton, Pill, TextField } from '../ui';
+import { IconButton, Pill, TextField } from '../ui';
 
-const PRESETS = {
+const QUICK_REPLIES = {
   passenger: ['I am at the pickup', 'Coming now', 'Two minutes, please', 'Where are you?'],
   driver: ['On my way', 'I am here', 'Stuck in traffic', 'Where are you?'],
 };
 
-export function Composer({ ride }) {
-  const send = useSendMessage(ride.id);
+/** Hands each message to `onSend(text)`, and is at once ready for the next. */
+export function Composer({ ride, onSend }) {
+  const disabled = !useOnline();
   const form = useApiForm({
     schema: messageSchema,
-    write: send,
+    write: { disabled, attempt: async ({ text }) => onSend(text) },
     defaultValues: { text: '' },
     onDone: () => form.reset(),
   });
+  useLeaveGuard(form.formState.isDirty);
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.presets}
-      >
-        {PRESETS[ride.role].map((text) => (
-          <Pill
-            key={text}
-            label={text}
-            disabled={send.disabled}
-            onPress={() => send.run({ text })}
-          />
-        ))}
-      </ScrollView>
+      {['accepted', 'arrived'].includes(ride.status) && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.replies}
+        >
+          {QUICK_REPLIES[ride.role].map((text) => (
+            <Pill key={text} label={text} disabled={disabled} onPress={() => onSend(text)} />
+          ))}
+        </ScrollView>
+      )}
       <TextField
         form={form}
         name="text"
@@ -49,18 +49,17 @@ export function Composer({ ride }) {
             icon="send"
             variant="primary"
             label="Send"
-            disabled={send.disabled}
+            disabled={disabled}
             onPress={form.submit}
             style={styles.send}
           />
         }
       />
-      <FormError form={form} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  presets: { gap: space.sm },
+  replies: { gap: space.sm },
   send: { marginRight: -space.sm },
 });

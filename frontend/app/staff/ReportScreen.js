@@ -1,0 +1,49 @@
+import { ReasonButton } from '../../components/account/ReasonButton';
+import { ReportCard } from '../../components/reports/ReportCard';
+import { ReportedRide } from '../../components/reports/ReportedRide';
+import { QueryState, Screen, Text } from '../../components/ui';
+import { useToast } from '../../context/feedback';
+import { useCloseReport, useReport } from '../../hooks/rides/reports';
+import { useOpen } from '../../hooks/screen/navigation';
+
+function AnswerButton({ report }) {
+  const open = useOpen();
+  const toast = useToast();
+  function leave() {
+    toast.show({ title: 'Report closed' });
+    open('Reports');
+  }
+  return (
+    <ReasonButton
+      label="Answer and close"
+      question={{
+        icon: 'reply',
+        title: 'Close this report?',
+        message: `${report.reporter.displayName} reads your answer. The other person does not.`,
+        confirmLabel: 'Close report',
+      }}
+      reasonField={{ label: 'Answer' }}
+      write={useCloseReport(report.id)}
+      onDone={leave}
+    />
+  );
+}
+
+export function ReportScreen({ route }) {
+  const query = useReport(route.params.reportId);
+  return (
+    <Screen footer={query.data?.status === 'open' && <AnswerButton report={query.data} />}>
+      <QueryState query={query}>
+        {(report) => (
+          <>
+            <ReportCard report={report} />
+            <ReportedRide ride={report.ride} messages={report.messages} />
+            <Text variant="meta" center>
+              The audit log records that you opened this report.
+            </Text>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import { useOwnReports } from '../../hooks/rides/reports';
+import { Banner, Section } from '../ui';
+import { ReportCard } from './ReportCard';
+
+/** What the user has reported about a ride, with staff's answers. Most rides have nothing. */
+export function OwnReports({ rideId, outlined }) {
+  const { data: reports, isLoadingError, refetch } = useOwnReports(rideId);
+  if (isLoadingError) {
+    const message = 'Your reports did not load. Tap to try again.';
+    return <Banner tone="warning" message={message} onPress={refetch} />;
+  }
+  if (!reports?.length) return null;
+  return (
+    <Section title="Your reports">
+      {reports.map((report) => (
+        <ReportCard key={report.id} report={report} outlined={outlined} />
+      ))}
+    </Section>
+  );
+}

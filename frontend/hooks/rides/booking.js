@@ -1,0 +1,62 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { api } from '../../services/server/api';
+import { toPlace } from '../../utils/places';
+import { refresh, useWrite } from '../server/api';
+import { showRide, useCurrentRide } from './rides';
+
+const book = ({ quote, pickup, dropoff, note, requirePin }) =>
+  api.post('/rides', {
+    offerId: quote.id,
+    expectedFare: quote.fareEstimate,
+    expectedCurrency: quote.currency,
+    pickup: toPlace(pickup),
+    dropoff: toPlace(dropoff),
+    note,
+    requirePin,
+  });
+
+/**
+ * Booking one driver out of `offers`, starting with `first`. The `quote` never changes by itself:
+ * only a refusal that names a new fare moves it, and only `takeNext` changes its driver.
+ * `attempt` takes `{pickup, dropoff, note, requirePin}`, and a failure shows as `refusal`.
+ */
+export function useBooking({ first, offers, onBooked }) {
+  const [quote, setQuote] = useState(first);
+  const [refusal, setRefusal] = useState(null);
+  const write = useWrite(book, {
+    refreshes: ['/places/recent'],
+    onSuccess: showRide,
+    onError(error) {
+      const { code, fareEstimate, currency } = error;
+      if (code === 'fare_changed') setQuote({ ...quote, fareEstimate, currency });
+      setRefusal(error);
+      refresh('/rides', '/offers');
+    },
+  });
+
+  // The ride itself is the proof of a booking, since the reply can be lost.
+  const ride = useCurrentRide();
+  const bookedId = write.input && ride?.id;
+  const finish = useEffectEvent(onBooked);
+  useEffect(() => {
+    if (bookedId) finish(bookedId);
+  }, [bookedId]);
+
+  const taken = !write.pending && !offers.some(({ id }) => id === quote.id);
+  const next = taken ? offers[0] : undefined;
+  return {
+    ...write,
+    quote,
+    refusal,
+    taken,
+    next,
+    takeNext() {
+      setRefusal(null);
+      setQuote(next);
+    },
+    async attempt(details) {
+      setRefusal(null);
+      await write.attempt({ ...details, quote }).catch(() => {});
+    },
+  };
+}
