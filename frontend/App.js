@@ -1,12 +1,16 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { StatusBar } from 'expo-status-bar';
+import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FeedbackProvider, Notices } from './components/shell/Feedback';
 import { KeyboardFrame } from './components/shell/Frame';
-import { useGlyphsSettled } from './components/ui';
+import { Icon, TapShield, useGlyphsSettled } from './components/ui';
 import { SessionProvider } from './context/session';
 import { Gate } from './navigation/Gate';
 import { persistOptions, queryClient } from './services/server/queryClient';
+import { paperTheme } from './theme/libraries';
+
+const paperSettings = { icon: Icon };
 
 export function App() {
   const glyphsSettled = useGlyphsSettled();
@@ -16,10 +20,13 @@ export function App() {
         <SessionProvider>
           <FeedbackProvider>
             <StatusBar style="dark" />
-            <KeyboardFrame>
-              {glyphsSettled && <Gate />}
-              <Notices />
-            </KeyboardFrame>
+            <PaperProvider theme={paperTheme} settings={paperSettings}>
+              <KeyboardFrame>
+                {glyphsSettled && <Gate />}
+                <Notices />
+              </KeyboardFrame>
+              <TapShield />
+            </PaperProvider>
           </FeedbackProvider>
         </SessionProvider>
       </PersistQueryClientProvider>

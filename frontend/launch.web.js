@@ -1,5 +1,3 @@
-// Starts the download of the signed-in app for someone who will need it.
-import './navigation/laterCode';
 import { followDevice } from './services/server/queryClient';
 
 // The page has just come from the server, so checking the connection can wait for the first screen.

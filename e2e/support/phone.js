@@ -19,6 +19,20 @@ function findOverflow() {
     .map((element) => element.ariaLabel ?? element.textContent);
 }
 
+/** Runs in the page. Waits out the tap guard, more closely than Playwright's own retries would. */
+async function untilUnguarded(control) {
+  const { document, performance } = globalThis;
+  function isGuarded() {
+    const { x, y, width, height } = control.getBoundingClientRect();
+    const onTop = document.elementFromPoint(x + width / 2, y + height / 2);
+    return control.ariaDisabled || onTop?.dataset.testid === 'tap-shield';
+  }
+  const deadline = performance.now() + 1000;
+  while (control.isConnected && isGuarded() && performance.now() < deadline) {
+    await new Promise((resolve) => setTimeout(resolve, 20));
+  }
+}
+
 /** Adds short ways to use a page as a person would. Only what is on show is ever found. */
 export function asPhone(page) {
   const shown = (locator) => locator.filter({ visible: true });
@@ -28,16 +42,18 @@ export function asPhone(page) {
     button: (name) => named('button', name),
     field: (label) => shown(page.getByLabel(label, { exact: true })),
     text: (words) => shown(page.getByText(words)),
-    press: (name) => named('button', name).click(),
+    async tapOn(control, options) {
+      await control.evaluate(untilUnguarded);
+      await control.click(options);
+    },
+    press: (name) => phone.tapOn(named('button', name)),
     /** Presses a button in the sheet or dialog that is on top. */
     answer: (name) =>
-      named(
-        'button',
-        name,
-        page.getByRole('dialog').or(page.getByRole('alertdialog')).last(),
-      ).click(),
-    choose: (name) => named('radio', name).click(),
-    openTab: (name) => named('tab', name).click(),
+      phone.tapOn(
+        named('button', name, page.getByRole('dialog').or(page.getByRole('alertdialog')).last()),
+      ),
+    choose: (name) => phone.tapOn(named('radio', name)),
+    openTab: (name) => phone.tapOn(named('tab', name)),
     sees: (words) => expect(phone.text(words).first()).toBeVisible(),
     seesNo: (words) => expect(phone.text(words)).toHaveCount(0),
 

@@ -9,7 +9,7 @@ import { queryClient } from '../services/server/queryClient';
 import { forgetToken, readToken, saveToken } from '../services/storage/token';
 
 const USER_KEY = ['me', 'profile'];
-const SIGN_OUT_TIMEOUT_MS = 4000;
+const ONE_QUICK_TRY = { bestEffort: true, timeout: 4000 };
 
 const SessionContext = createContext(null);
 const UserContext = createContext(null);
@@ -27,7 +27,7 @@ async function leave(endedByServer) {
   stopPush();
   if (!endedByServer) {
     // With no signal the phone still signs out, and the session runs out by itself.
-    await api.post('/auth/sign-out', undefined, { timeout: SIGN_OUT_TIMEOUT_MS }).catch(() => {});
+    await api.post('/auth/sign-out', undefined, ONE_QUICK_TRY).catch(() => {});
     forgetLink();
   }
   await Promise.allSettled([forgetToken(), clearRecords()]);

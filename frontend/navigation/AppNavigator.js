@@ -1,14 +1,19 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import Constants from 'expo-constants';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { Header } from '../components/shell/Header';
 import { AccountStrip } from '../components/shell/Strips';
+import { noteUncovered } from '../components/ui';
 import { useMode } from '../context/mode';
 import { linkingFor } from './linking';
 import { ModeTabs } from './ModeTabs';
+import { ScreenHost } from './ScreenHost';
 import { overlays, screens } from './screens';
 import { navigationTheme } from './theme';
+
+const RESTART_MS = 5000;
 
 const Stack = createNativeStackNavigator();
 
@@ -19,6 +24,17 @@ const documentTitle = {
 const StackHeader = ({ navigation, options }) => (
   <Header title={options.title} onBack={navigation.goBack} />
 );
+
+const hostScreen = ({ children }) => <ScreenHost>{children}</ScreenHost>;
+
+/** Takes the place of an overlay that crashed, which has no room of its own for a button. */
+function RestartSoon({ resetErrorBoundary }) {
+  useEffect(() => {
+    const timer = setTimeout(resetErrorBoundary, RESTART_MS);
+    return () => clearTimeout(timer);
+  }, [resetErrorBoundary]);
+  return null;
+}
 
 // Another ride or document is another screen, rather than new params for the one that is open.
 const idFromPath = (path) => {
@@ -35,10 +51,11 @@ export function AppNavigator() {
       theme={navigationTheme}
       linking={linking}
       documentTitle={documentTitle}
+      onStateChange={noteUncovered}
       onReady={() => setReady(true)}
     >
       <AccountStrip />
-      <Stack.Navigator screenOptions={{ header: StackHeader }}>
+      <Stack.Navigator screenLayout={hostScreen} screenOptions={{ header: StackHeader }}>
         <Stack.Screen name="Tabs" component={ModeTabs} options={{ headerShown: false }} />
         {screens.map(({ name, component, title, path, options }) => (
           <Stack.Screen
@@ -50,7 +67,12 @@ export function AppNavigator() {
           />
         ))}
       </Stack.Navigator>
-      {ready && overlays.map((Overlay, index) => <Overlay key={index} />)}
+      {ready &&
+        overlays.map((Overlay, index) => (
+          <ErrorBoundary key={index} FallbackComponent={RestartSoon}>
+            <Overlay />
+          </ErrorBoundary>
+        ))}
     </NavigationContainer>
   );
 }

@@ -1,35 +1,48 @@
 import { useIsRestoring } from '@tanstack/react-query';
+import { Suspense, lazy, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { SignInScreen } from '../app/auth/SignInScreen';
 import { Stage } from '../components/shell/Stage';
-import { Loading, QueryState } from '../components/ui';
+import { Crashed, Loading, QueryState } from '../components/ui';
 import { useSession, useUserQuery } from '../context/session';
-import { useLaterCode } from './laterCode';
 
-function SignedIn({ later }) {
+// A browser downloads all of it at once, so that no screen is missing when the connection drops.
+const lazySignedInApp = () => lazy(() => import('./SignedInApp'));
+
+function SignedIn() {
   const user = useUserQuery();
-  const awaited = [later, user].find((query) => !query.data);
-  if (awaited) {
+  const [SignedInApp, setSignedInApp] = useState(lazySignedInApp);
+  if (!user.data) {
     return (
       <Stage>
-        <QueryState query={awaited} />
+        <QueryState query={user} />
       </Stage>
     );
   }
-  return <later.data.SignedInApp user={user.data} />;
+  return (
+    <ErrorBoundary
+      fallbackRender={({ resetErrorBoundary }) => <Crashed onRetry={resetErrorBoundary} />}
+      // React remembers a failed download, so another try needs another lazy component.
+      onReset={() => setSignedInApp(lazySignedInApp)}
+    >
+      <Suspense fallback={<Loading />}>
+        <SignedInApp user={user.data} />
+      </Suspense>
+    </ErrorBoundary>
+  );
 }
 
 /** Sign-in sits outside the navigator, so a link that opened the app is still there afterwards. */
 export function Gate() {
   const { phase } = useSession();
   const restoring = useIsRestoring();
-  const later = useLaterCode(phase === 'signed_in');
   // Reading the device's storage is over before a spinner could be seen.
   if (restoring || phase === 'starting') return null;
   if (phase === 'leaving') return <Loading />;
-  if (phase === 'signed_in') return <SignedIn later={later} />;
+  if (phase === 'signed_in') return <SignedIn />;
   return (
     <Stage>
-      <SignInScreen later={later} />
+      <SignInScreen />
     </Stage>
   );
 }

@@ -4,11 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Bell } from '../components/shell/Bell';
 import { Header } from '../components/shell/Header';
 import { ModeSwitcher } from '../components/shell/ModeSwitcher';
-import { Icon } from '../components/ui';
+import { Icon, noteTap } from '../components/ui';
 import { useMode } from '../context/mode';
 import { InTabContext } from '../context/tabs';
 import { colors, column, space } from '../theme';
 import { HiddenUnlessFocused } from './HiddenUnlessFocused';
+import { ScreenHost } from './ScreenHost';
 import { screensNamed } from './screens';
 
 const BAR_HEIGHT = 60;
@@ -26,7 +27,9 @@ const TabHeader = ({ options }) => (
 
 const TabScreen = ({ children }) => (
   <InTabContext value>
-    <HiddenUnlessFocused fill>{children}</HiddenUnlessFocused>
+    <HiddenUnlessFocused fill>
+      <ScreenHost>{children}</ScreenHost>
+    </HiddenUnlessFocused>
   </InTabContext>
 );
 
@@ -37,6 +40,7 @@ export function ModeTabs() {
     <Tabs.Navigator
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenLayout={({ children }) => <TabScreen>{children}</TabScreen>}
+      screenListeners={{ tabPress: () => noteTap() }}
       screenOptions={{
         header: TabHeader,
         tabBarActiveTintColor: colors.ink,

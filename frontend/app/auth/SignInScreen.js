@@ -1,22 +1,12 @@
 import { useState } from 'react';
+import { CodeStep } from '../../components/auth/CodeStep';
 import { ContactStep } from '../../components/auth/ContactStep';
-import { QueryState } from '../../components/ui';
 
-/** `later` is a query for the code behind the first screen, which holds the second step. */
-export function SignInScreen({ later }) {
-  const [typed, setTyped] = useState();
-  const [codeSent, setCodeSent] = useState(false);
-
-  function askForCode(sentTo) {
-    setTyped(sentTo);
-    setCodeSent(true);
-    if (!later.data) later.refetch();
-  }
-
-  if (!codeSent) return <ContactStep earlier={typed} onSent={askForCode} />;
-  return (
-    <QueryState query={later}>
-      {({ CodeStep }) => <CodeStep typed={typed} onBack={() => setCodeSent(false)} />}
-    </QueryState>
+export function SignInScreen() {
+  const [{ typed, codeSent }, setStep] = useState({});
+  return codeSent ? (
+    <CodeStep typed={typed} onBack={() => setStep({ typed })} />
+  ) : (
+    <ContactStep earlier={typed} onSent={(sentTo) => setStep({ typed: sentTo, codeSent: true })} />
   );
 }

@@ -1,24 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Badge } from 'react-native-paper';
 import { useUnreadCount } from '../../hooks/account/notifications';
-import { colors, radius, space } from '../../theme';
-import { IconButton, Text } from '../ui';
+import { useOpen } from '../../hooks/screen/navigation';
+import { IconButton } from '../ui';
 
 export function Bell() {
-  const navigation = useNavigation();
+  const open = useOpen();
   const unread = useUnreadCount();
   return (
     <IconButton
       icon="bell-outline"
       label={unread ? `Inbox, ${unread} unread` : 'Inbox'}
-      onPress={() => navigation.navigate('Inbox')}
+      onPress={() => open('Inbox')}
     >
       {unread > 0 && (
-        <View style={styles.badge}>
-          <Text variant="meta" color="onInk" center allowFontScaling={false} style={styles.count}>
-            {unread > 9 ? '9+' : unread}
-          </Text>
-        </View>
+        <Badge size={18} allowFontScaling={false} style={styles.badge}>
+          {unread > 9 ? '9+' : unread}
+        </Badge>
       )}
     </IconButton>
   );
@@ -29,10 +27,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: -2,
     right: -2,
-    minWidth: 18,
-    paddingHorizontal: space.xs,
-    borderRadius: radius.pill,
-    backgroundColor: colors.danger,
+    fontSize: 11,
+    lineHeight: 18,
+    fontWeight: '700',
   },
-  count: { fontSize: 11, lineHeight: 18, fontWeight: '700' },
 });

@@ -3,16 +3,17 @@ import { use, useEffect, useEffectEvent } from 'react';
 import { useOnline } from '../../context/connectivity';
 import { useToast } from '../../context/feedback';
 import { useTimeZoneSync } from '../../hooks/account/account';
-import { refresh } from '../../hooks/server/api';
 import { useOpenNotification } from '../../hooks/account/notifications';
-import { useSocketConnection, useSocketEvent } from '../../hooks/server/socket';
+import { useNews } from '../../hooks/server/news';
+import { useSocketConnection } from '../../hooks/server/socket';
 import { onPushTapped, registerForPush } from '../../services/alerts/push';
 
-// The screens on which each kind of news is plain to see already.
-const SHOWN_ON = { ride_update: ['Ride'], ride_message: ['Ride', 'Messages'] };
+// The screen on which each kind of news is plain to see already. A request rings on any screen.
+const SHOWN_ON = { ride_update: 'Ride', ride_message: 'Messages' };
 
 const isInView = ({ kind, data }, route) =>
-  SHOWN_ON[kind]?.includes(route?.name) && route.params?.rideId === data?.rideId;
+  kind === 'ride_request' ||
+  (SHOWN_ON[kind] === route.name && route.params?.rideId === data?.rideId);
 
 /** Everything that listens while someone is signed in. Draws nothing. */
 export function LiveUpdates() {
@@ -25,12 +26,11 @@ export function LiveUpdates() {
   useSocketConnection();
   useTimeZoneSync();
 
-  useSocketEvent('notification', (notification) => {
+  useNews((notification) => {
     const { title, body } = notification;
     if (!isInView(notification, navigator.getCurrentRoute())) {
       toast.show({ title, body, tone: 'waiting', onPress: () => openNotification(notification) });
     }
-    refresh();
   });
 
   useEffect(() => {

@@ -1,32 +1,55 @@
+import { useMutation } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { column, radius } from '../../theme';
+import { Button, IconButton, Inline, Text } from '../ui';
 import { useSlot } from './Feedback';
 
 const UNDO_MS = 6000;
 // Clear of the tab bar and of a pinned button.
 const LIFT = 76;
 
+/** Once Undo is pressed the bar stays until that has worked, or is given up. */
+function Bar({ message, onUndo, onClose }) {
+  const undo = useMutation({ mutationFn: () => onUndo() });
+  return (
+    <Snackbar
+      // Paper reads the duration only as the bar appears.
+      key={undo.isIdle}
+      visible
+      duration={undo.isIdle ? UNDO_MS : Infinity}
+      onDismiss={onClose}
+      wrapperStyle={styles.lifted}
+      contentStyle={styles.content}
+      style={styles.snackbar}
+    >
+      <Inline gap={0}>
+        <Text color="onInk" style={styles.message}>
+          {undo.isError ? `Not undone yet. ${undo.error.message}` : message}
+        </Text>
+        <Button
+          small
+          label={undo.isError ? 'Try again' : 'Undo'}
+          loading={undo.isPending}
+          onPress={() => undo.mutate(undefined, { onSuccess: onClose })}
+        />
+        {undo.isError && (
+          <IconButton icon="close" variant="primary" label="Hide" onPress={onClose} />
+        )}
+      </Inline>
+    </Snackbar>
+  );
+}
+
 /** Goes after the overlay host, so that it shows above sheets and dialogs. */
 export function UndoBar() {
   const { id, props, close } = useSlot('snackbar');
-  if (!id) return null;
-  return (
-    <Snackbar
-      key={id}
-      visible
-      duration={UNDO_MS}
-      onDismiss={close}
-      action={{ label: 'Undo', onPress: () => props.onUndo() }}
-      wrapperStyle={styles.lifted}
-      style={styles.snackbar}
-    >
-      {props.message}
-    </Snackbar>
-  );
+  return id ? <Bar key={id} {...props} onClose={close} /> : null;
 }
 
 const styles = StyleSheet.create({
   lifted: { ...column, bottom: LIFT },
   snackbar: { borderRadius: radius.small },
+  content: { marginVertical: 2, marginRight: 2 },
+  message: { flex: 1, paddingVertical: 12 },
 });

@@ -1,4 +1,4 @@
-// CSS does this off the main thread, and keeps Animated out of the first download.
+// CSS does this off the main thread.
 import { StyleSheet, View } from 'react-native';
 import { motion } from '../../theme';
 

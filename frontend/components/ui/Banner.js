@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, size, space, tones } from '../../theme';
 import { Icon } from './Icon';
 import { Stack } from './layout';
+import { useShiftsControls } from './tapGuard';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -15,6 +16,7 @@ const ICONS = {
 /** A tinted notice within a screen. With `onPress` it leads to the fix. */
 export function Banner({ tone = 'waiting', icon, title, message, onPress, style }) {
   const { fill, text } = tones[tone];
+  useShiftsControls();
   const Frame = onPress ? Touchable : View;
   return (
     <Frame

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../theme';
 import { Button } from './Button';
@@ -6,10 +7,22 @@ import { Inline, Stack } from './layout';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
-/** A question with two equal answers. For a plain yes or no, `useConfirm` is shorter. */
-export function Dialog({ visible, title, message, icon, destructive, children, ...answers }) {
-  const { confirmLabel, cancelLabel = 'Cancel', onConfirm, onCancel, disabled, write } = answers;
-  if (!visible) return null;
+/**
+ * A question with two equal answers. For a plain yes or no, `useConfirm` is shorter.
+ * - title: names the action. If it changes while the question is open, because what lies beneath
+ *   has changed, the question keeps the words, fields and action that it was opened with
+ * - message, icon, children: shown with the title
+ * - confirmLabel, onConfirm, cancelLabel, onCancel: the two answers
+ * - destructive: draws it in red
+ * - write, disabled: as on the confirming Button
+ */
+export const Dialog = ({ visible, ...props }) => (visible ? <OpenDialog {...props} /> : null);
+
+function OpenDialog({ write, ...latest }) {
+  const [first] = useState(latest);
+  const asked = latest.title === first.title ? latest : first;
+  const { title, message, icon, destructive, disabled, children } = asked;
+  const { confirmLabel, cancelLabel = 'Cancel', onConfirm, onCancel } = asked;
   return (
     <Overlay
       role="alertdialog"

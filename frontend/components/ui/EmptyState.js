@@ -1,11 +1,12 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { forgetUnshown } from '../../services/server/queryClient';
 import { colors, space } from '../../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** `action` holds a Button's props. */
-export function EmptyState({ icon, title, hint, action }) {
+/** Fills the room when there is nothing to show. `action` holds a Button's props. */
+export function EmptyState({ icon, title, hint, action, children }) {
   return (
     <View style={styles.centre}>
       <Icon name={icon} size={56} color="faint" />
@@ -17,8 +18,28 @@ export function EmptyState({ icon, title, hint, action }) {
           {hint}
         </Text>
       )}
-      {action && <Button style={styles.action} {...action} />}
+      {action && <Button style={[styles.action, styles.wide]} {...action} />}
+      {children}
     </View>
+  );
+}
+
+/** Stands in for a part that could not be drawn. `wayOut` holds a second Button's props. */
+export function Crashed({ onRetry, wayOut }) {
+  function retry() {
+    // A stored reply may be what broke it.
+    forgetUnshown();
+    onRetry();
+  }
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      title="This could not be shown"
+      hint="Your rides and documents are safe. Check your connection and try again."
+      action={{ label: 'Try again', onPress: retry }}
+    >
+      {wayOut ? <Button variant="secondary" style={styles.wide} {...wayOut} /> : null}
+    </EmptyState>
   );
 }
 
@@ -39,5 +60,6 @@ const styles = StyleSheet.create({
     padding: space.xl,
   },
   hint: { maxWidth: 300 },
-  action: { marginTop: space.md, paddingHorizontal: space.xxl },
+  action: { marginTop: space.md },
+  wide: { paddingHorizontal: space.xxl },
 });

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { Button } from './Button';
 import { EmptyState, Loading } from './EmptyState';
@@ -8,10 +8,15 @@ import { useBottomInset, usePullToRefresh } from './Screen';
 
 const Gap = () => <View style={styles.gap} />;
 
-/** The rows of a `usePagedQuery`, with every state handled. Goes in `<Screen scroll={false}>`. */
+/**
+ * A long list with every state handled. Goes in `<Screen scroll={false}>`.
+ * - query: a `usePagedQuery`, whose rows are drawn by `renderItem(item, index)`
+ * - empty: an EmptyState's props, for when there are no rows
+ * - header: scrolls above the rows, and shows even when there are none
+ */
 export function PagedList({ query, renderItem, empty, header, ...list }) {
   const inset = useBottomInset();
-  const pull = usePullToRefresh(query.refetch);
+  const pull = usePullToRefresh();
 
   function loadMore() {
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
@@ -41,14 +46,18 @@ export function PagedList({ query, renderItem, empty, header, ...list }) {
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ padding: space.gutter, paddingBottom: space.xl + inset }}
-            {...pull}
+            refreshControl={pull}
             {...list}
           />
         ) : (
-          <>
+          <ScrollView
+            refreshControl={pull}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.empty}
+          >
             {header && <View style={styles.loneHeader}>{header}</View>}
             <EmptyState {...empty} />
-          </>
+          </ScrollView>
         )
       }
     </QueryState>
@@ -58,5 +67,6 @@ export function PagedList({ query, renderItem, empty, header, ...list }) {
 const styles = StyleSheet.create({
   gap: { height: space.sm },
   header: { marginBottom: space.md },
+  empty: { flexGrow: 1 },
   loneHeader: { padding: space.gutter },
 });

@@ -1,6 +1,7 @@
 import { useContext, useState } from 'react';
 import { Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRefreshScreen } from '../../context/screenQueries';
 import { InTabContext } from '../../context/tabs';
 import { colors, column, space } from '../../theme';
 import { Stack } from './layout';
@@ -11,21 +12,28 @@ export function useBottomInset() {
   return useContext(InTabContext) ? 0 : bottom;
 }
 
-/** Props for pull-to-refresh that spin only for a pull, not for every background refetch. */
-export function usePullToRefresh(refetch) {
+/** A `refreshControl` that refetches this screen. It spins only for a pull, not for any refetch. */
+export function usePullToRefresh() {
+  const refreshScreen = useRefreshScreen();
   const [refreshing, setRefreshing] = useState(false);
   async function onRefresh() {
     setRefreshing(true);
-    await refetch();
+    await refreshScreen();
     setRefreshing(false);
   }
-  return { refreshing, onRefresh };
+  return <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />;
 }
 
-/** A scrolling, centred column over an optional pinned `footer`. */
-export function Screen({ footer, scroll = true, white, onRefresh, scrollRef, children, style }) {
+/**
+ * A scrolling, centred column that refreshes when pulled.
+ * - footer: actions pinned beneath it
+ * - scroll: false when the content scrolls by itself, as a list does
+ * - white: a form, which has a white ground and is not pulled
+ * - scrollRef: a ref to the scroll view
+ */
+export function Screen({ footer, scroll = true, white, scrollRef, children, style }) {
   const inset = useBottomInset();
-  const pull = usePullToRefresh(onRefresh);
+  const pull = usePullToRefresh();
   const end = { paddingBottom: space.xl + (footer ? 0 : inset) };
   return (
     <View style={[styles.fill, { backgroundColor: white ? colors.card : colors.canvas }]}>
@@ -35,7 +43,7 @@ export function Screen({ footer, scroll = true, white, onRefresh, scrollRef, chi
           // Lets a keyboard scroll a page that holds no controls.
           tabIndex={Platform.OS === 'web' ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
-          refreshControl={onRefresh && <RefreshControl {...pull} />}
+          refreshControl={white ? undefined : pull}
           contentContainerStyle={[styles.content, end, style]}
         >
           {children}

@@ -1,19 +1,28 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { colors } from '../../theme';
 import { onSpace } from './keys';
+import { useTapGuard } from './tapGuard';
 
-/** Anything that can be tapped: a button to assistive technology, and dimmed while pressed. */
-export function Touchable({ label, role = 'button', onPress, style, ...props }) {
+/**
+ * Anything that can be tapped: dimmed while pressed, and guarded against stray taps.
+ * - label: what a screen reader calls it, if its own text will not do
+ * - meaning: what it acts on, such as a ride's id, when that can change under the same label.
+ *   Such a control is guarded even when the person's own tap brought it up
+ * - repeatable: for a control that is meant to be tapped quickly again, such as zoom
+ */
+export function Touchable({ label, meaning, repeatable, role = 'button', onPress, ...props }) {
+  const { disabled, style } = props;
   // Handlers often take an optional argument, which the press event must not fill.
   const press = () => onPress?.();
+  const guard = useTapGuard(press, { label, meaning, repeatable, disabled });
   return (
     <Pressable
       role={role}
       aria-label={label}
-      onPress={press}
-      style={({ pressed }) => [styles.focusRing, style, pressed && styles.pressed]}
-      {...(role !== 'button' && !props.disabled && onSpace(press))}
+      {...(role !== 'button' && !disabled && onSpace(press))}
       {...props}
+      {...guard}
+      style={({ pressed }) => [styles.focusRing, style, pressed && styles.pressed]}
     />
   );
 }

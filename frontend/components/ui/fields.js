@@ -1,5 +1,7 @@
+import { isActive } from '@ride/common/accounts.js';
 import { MIN_REASON_LENGTH } from '@ride/common/limits.js';
 import { Controller, useFormState } from 'react-hook-form';
+import { useUser } from '../../context/session';
 import { COUNTRY_OPTIONS } from '../../utils/countryOptions';
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -72,9 +74,15 @@ export const SubmitButton = ({ form, ...props }) => (
 );
 
 /** The pinned end of a form. A failure shows here, where it cannot be scrolled out of sight. */
-export const SubmitBar = (props) => (
-  <>
-    <FormError form={props.form} />
-    <SubmitButton {...props} />
-  </>
-);
+export function SubmitBar(props) {
+  const user = useUser();
+  const { disabled, pending } = props.form.write;
+  const locked = disabled && !pending && user && !isActive(user);
+  return (
+    <>
+      {locked && <Banner tone="neutral" message="Your account cannot make changes now." />}
+      <FormError form={props.form} />
+      <SubmitButton {...props} />
+    </>
+  );
+}

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useCallback } from 'react';
 import { useMode } from '../../context/mode';
-import { refresh } from '../server/api';
 
-/** `open(name, params)` shows any screen: as its tab if the mode has one, else on the stack. */
+/**
+ * `open(name, params)` shows any screen: as its tab if the mode has one, else on the stack. It goes
+ * back to one that is already open, since without `pop` React Navigation would move that screen to
+ * the top, and a native stack cannot be reordered.
+ */
 export function useOpen() {
   const navigation = useNavigation();
   const { tabs } = useMode();
@@ -11,13 +14,10 @@ export function useOpen() {
     (name, params) =>
       tabs.includes(name)
         ? navigation.navigate('Tabs', { screen: name, params }, { pop: true })
-        : navigation.navigate(name, params),
+        : navigation.navigate(name, params, { pop: true }),
     [navigation, tabs],
   );
 }
 
-/** A screen stays mounted behind others, so coming back to it would not otherwise refetch. */
-export function useRefreshOnFocus(path) {
-  const navigation = useNavigation();
-  useEffect(() => navigation.addListener('focus', () => refresh(path)), [navigation, path]);
-}
+/** Does nothing: `ScreenHost` refreshes every screen. It goes once its callers have. */
+export function useRefreshOnFocus() {}

@@ -1,9 +1,12 @@
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { useMemo, useRef } from 'react';
-import { useOnline } from '../../context/connectivity';
+import { isActive } from '@ride/common/accounts.js';
+import { recheckInterval } from '@ride/common/traffic.js';
+import { hashKey, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useOnline, useSocketDown } from '../../context/connectivity';
 import { useToast } from '../../context/feedback';
+import { useListOnScreen } from '../../context/screenQueries';
+import { useUser } from '../../context/session';
 import { api } from '../../services/server/api';
-import { newId } from '../../services/server/ids';
 import { queryClient } from '../../services/server/queryClient';
 
 const segmentsOf = (path) => path.split('/').filter(Boolean);
@@ -22,16 +25,31 @@ export const refresh = (...paths) =>
 export const setCached = (path, data, params) =>
   queryClient.setQueryData(keyOf(path, params), data);
 
-/** `keep` stores the reply on the phone for use offline. Never set it for staff data. */
-const keeping = (keep) => keep && { meta: { keep }, gcTime: Infinity };
-
-export const useApiQuery = (path, { params, keep, ...options } = {}) =>
-  useQuery({
-    queryKey: keyOf(path, params),
-    queryFn: () => api.get(path, params),
-    ...keeping(keep),
+/**
+ * Every query is refetched when its screen comes into view or is pulled. Beside TanStack's options:
+ * - keep: stores the reply on the phone for use offline. Never set it for staff data
+ * - live: true, or a test of the data, for what the socket announces. Polled while that is down
+ */
+function useQueryOptions({ keep, live, ...options }) {
+  const socketDown = useSocketDown();
+  useListOnScreen(hashKey(options.queryKey));
+  const isLive = (data) => live === true || (data !== undefined && Boolean(live(data)));
+  const refetchInterval = ({ state }) => isLive(state.data) && recheckInterval(!socketDown);
+  return {
+    ...(keep && { meta: { keep }, gcTime: Infinity }),
+    ...(live && { refetchInterval }),
     ...options,
-  });
+  };
+}
+
+export const useApiQuery = (path, { params, ...options } = {}) =>
+  useQuery(
+    useQueryOptions({
+      queryKey: keyOf(path, params),
+      queryFn: () => api.get(path, params),
+      ...options,
+    }),
+  );
 
 /** The whole of a list that stays short, such as one person's documents. */
 export const useWholeList = (path, options) =>
@@ -42,50 +60,52 @@ export const useWholeList = (path, options) =>
   });
 
 /** A paged list, with the rows of every page so far in `items`. */
-export function usePagedQuery(path, { params, keep, ...options } = {}) {
-  const query = useInfiniteQuery({
-    queryKey: [...keyOf(path, params), 'pages'],
-    queryFn: ({ pageParam }) => api.page(path, { ...params, cursor: pageParam ?? undefined }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.next,
-    ...keeping(keep),
-    ...options,
-  });
+export function usePagedQuery(path, { params, ...options } = {}) {
+  const query = useInfiniteQuery(
+    useQueryOptions({
+      queryKey: [...keyOf(path, params), 'pages'],
+      queryFn: ({ pageParam }) => api.page(path, { ...params, cursor: pageParam ?? undefined }),
+      initialPageParam: null,
+      getNextPageParam: (page) => page.next,
+      ...options,
+    }),
+  );
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.data) ?? [], [query.data]);
   return { ...query, items };
 }
 
+/** Whether a change could be made now: the server answers, and the account is free to act. */
+export function useCanWrite({ whileInactive } = {}) {
+  const user = useUser();
+  return useOnline() && Boolean(whileInactive || !user || isActive(user));
+}
+
 /**
- * A change on the server. `send(input, {idempotencyKey})` gets the same key until that input has
- * succeeded, so a double tap or a retry takes effect once. `run` shows a failure as a toast, and
- * `attempt` throws it to the caller.
+ * A change on the server, made by `send(input)`. `run(input, onDone)` shows a failure as a toast,
+ * and `attempt(input)` throws it. Both keep the `send` of their own render, so an answer does what
+ * its question asked. Beside TanStack's options:
+ * - refreshes: the paths that it puts out of date
+ * - whileInactive: a suspended or closing account may make it too
  */
-export function useWrite(send, { refreshes = [], onSuccess, onError } = {}) {
-  const online = useOnline();
+export function useWrite(send, { refreshes = [], whileInactive, ...options } = {}) {
+  const allowed = useCanWrite({ whileInactive });
   const toast = useToast();
-  const unfinished = useRef(null);
 
   const mutation = useMutation({
-    async mutationFn(input) {
-      const fingerprint = JSON.stringify([input]);
-      if (unfinished.current?.fingerprint !== fingerprint) {
-        unfinished.current = { fingerprint, idempotencyKey: newId() };
-      }
-      const result = await send(input, { idempotencyKey: unfinished.current.idempotencyKey });
-      unfinished.current = null;
-      return result;
-    },
-    onSuccess,
-    onError,
-    // Also after a failure: a refusal often means that the screen was out of date.
+    ...options,
+    mutationFn: (intent) => intent.send(intent.input),
+    onSuccess: (result, { input }) => options.onSuccess?.(result, input),
+    onError: (error, { input }) => options.onError?.(error, input),
+    // Also after a failure: the write may have arrived, or the screen was out of date.
     onSettled: () => refreshes.forEach((path) => refresh(path)),
   });
+  const attempt = (input) => mutation.mutateAsync({ send, input });
 
   return {
-    attempt: mutation.mutateAsync,
-    run: (input, onDone) => mutation.mutateAsync(input).then(onDone, toast.error),
-    input: mutation.variables,
+    attempt,
+    run: (input, onDone) => attempt(input).then(onDone, toast.error),
+    input: mutation.variables?.input,
     pending: mutation.isPending,
-    disabled: !online || mutation.isPending,
+    disabled: !allowed || mutation.isPending,
   };
 }

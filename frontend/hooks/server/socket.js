@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useOnline } from '../../context/connectivity';
+import { setSocketDown, useOnline } from '../../context/connectivity';
 import { socket } from '../../services/server/socket';
 import { refresh } from './api';
 
@@ -18,14 +18,18 @@ export function useSocketEvent(name, handler) {
 export function useSocketConnection() {
   const online = useOnline();
 
-  // Events sent before this connection are gone for good, so ask for the true state.
-  useSocketEvent('connect', () => refresh());
+  useSocketEvent('connect', () => {
+    setSocketDown(false);
+    // Events sent before this connection are gone for good, so ask for the true state.
+    refresh();
+  });
 
   useEffect(() => {
     if (!online) return;
     let timer;
-    // The client retries a lost connection by itself, but not one that the server ended.
     const rejoin = () => {
+      setSocketDown(true);
+      // The client retries a lost connection by itself, but not one that the server ended.
       if (socket.active) return;
       refresh('/me');
       timer = setTimeout(() => socket.connect(), REJOIN_DELAY_MS);

@@ -1,36 +1,18 @@
 import { MAX_PAGE_SIZE } from '@ride/common/limits.js';
+import { create } from 'axios';
 import { apiAddress } from './address';
+import { toApiError } from './apiError';
 import { noteServerTime } from './clock';
-import { createHttpClient } from './http';
 import { recheckConnection } from './network';
+import { writeOnce, writeWithKey } from './writeOnce';
 import { readToken } from '../storage/token';
+
+export { ApiError } from './apiError';
 
 const TIMEOUT_MS = 15_000;
 const TRANSFER_TIMEOUT_MS = 180_000;
 
-const FAILURES = {
-  timeout: 'The server took too long to answer. Try again.',
-  unreachable: 'The server could not be reached. Check your connection and try again.',
-  unexpected: 'Something went wrong on our side. Try again.',
-};
-
-/** Every failed call becomes one of these. `status` is undefined when no reply came. */
-export class ApiError extends Error {
-  constructor({ message, ...details }, status) {
-    super(message);
-    Object.assign(this, details, { status });
-  }
-}
-
-function toApiError({ response, code }) {
-  const stated = response?.data?.error;
-  if (stated?.message) return new ApiError(stated, response.status);
-  const timedOut = code === 'ECONNABORTED';
-  const failure = response ? 'unexpected' : timedOut ? 'timeout' : 'unreachable';
-  return new ApiError({ code: failure, message: FAILURES[failure] }, response?.status);
-}
-
-let client;
+const client = create({ baseURL: apiAddress });
 const sessionEndListeners = new Set();
 
 /** Calls back when the server stops accepting the stored token. Returns a way to stop. */
@@ -43,7 +25,6 @@ async function send(method, url, { idempotencyKey, onProgress, ...request } = {}
   const token = await readToken();
   const isUpload = request.data instanceof FormData;
   try {
-    client ??= await createHttpClient({ baseURL: apiAddress });
     const response = await client.request({
       method,
       url,
@@ -71,8 +52,21 @@ async function send(method, url, { idempotencyKey, onProgress, ...request } = {}
   }
 }
 
-const writer = (method) => async (path, data, options) =>
-  (await send(method, path, { data, ...options })).data ?? null;
+/**
+ * A write takes effect once, however often its reply is lost. Options:
+ * - bestEffort: one try with no key, for what nobody asked for, such as a position report
+ * - idempotencyKey: the caller's own, for an intent that outlives the app or overlaps others
+ * - onProgress: told the share of an upload that has been sent
+ */
+function writer(method) {
+  return async (path, data, { bestEffort, idempotencyKey, ...options } = {}) => {
+    const sendWith = async (key) =>
+      (await send(method, path, { data, idempotencyKey: key, ...options })).data ?? null;
+    if (bestEffort) return sendWith(undefined);
+    if (idempotencyKey) return writeWithKey(idempotencyKey, sendWith);
+    return writeOnce({ method, path }, sendWith);
+  };
+}
 
 async function all(path, cursor) {
   const { data, next } = await send('get', path, { params: { limit: MAX_PAGE_SIZE, cursor } });

@@ -1,4 +1,4 @@
-import { SESSION_LIFETIME_MS } from '@ride/common/limits.js';
+import { SECOND_MS, SESSION_LIFETIME_MS } from '@ride/common/limits.js';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, focusManager, onlineManager } from '@tanstack/react-query';
 import Constants from 'expo-constants';
@@ -6,10 +6,15 @@ import { AppState } from 'react-native';
 import { deviceStore } from '../storage/deviceStore';
 import { watchConnection } from './network';
 
+// How often a read is quietly tried again. Any other failure shows its retry button.
+const QUIET_RETRIES = { unreachable: 1, too_busy: 3 };
+
 export const queryClient = new QueryClient({
   defaultOptions: {
-    // One quiet second try covers a dropped connection; anything else shows its retry button.
-    queries: { retry: (failures, error) => failures < 1 && error.code === 'unreachable' },
+    queries: {
+      retry: (failures, { code }) => failures < (QUIET_RETRIES[code] ?? 0),
+      retryDelay: (_failures, { retryAfterSeconds = 1 }) => retryAfterSeconds * SECOND_MS,
+    },
     // A write that waited for a connection could fire long after its owner gave up on it.
     mutations: { networkMode: 'always' },
   },
@@ -25,6 +30,12 @@ export const persistOptions = {
   },
   hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
 };
+
+/** Drops the replies that no screen is using, provided that they can be fetched again. */
+export function forgetUnshown() {
+  if (!onlineManager.isOnline()) return;
+  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+}
 
 /** Makes queries pause while offline, and refetch when the app or the connection comes back. */
 export function followDevice() {

@@ -1,0 +1,64 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+/** Longer than the gap in a double tap, and about what it takes to see a change and hold back. */
+export const GUARD_MS = 450;
+const RADIUS = 36;
+
+let tappedAt = -Infinity;
+let timer;
+let showAt = null;
+
+function keepUp() {
+  clearTimeout(timer);
+  if (showAt) timer = setTimeout(showAt, GUARD_MS, null);
+}
+
+/** Records that the person has just acted, and shields the `point` that they touched, if any. */
+export function noteTap(point = null) {
+  tappedAt = performance.now();
+  showAt?.(point);
+  keepUp();
+}
+
+/**
+ * Whether a change on screen is the prompt result of the person's own tap. They expect such a
+ * change, so only the spot under their finger needs guarding, and the shield stays up for it.
+ */
+export function absorbChange() {
+  const expected = performance.now() - tappedAt < GUARD_MS;
+  if (expected) keepUp();
+  return expected;
+}
+
+/** An unseen patch over the last tap, which takes a second tap from whatever is now beneath. */
+export function TapShield() {
+  const [point, setPoint] = useState(null);
+  // A browser aims its click as the finger lifts, so the patch must outlast a touch.
+  const [held, setHeld] = useState(null);
+  useEffect(() => {
+    showAt = setPoint;
+    return () => (showAt = null);
+  }, []);
+
+  const centre = point ?? held;
+  if (!centre) return null;
+  return (
+    <View style={styles.screen}>
+      <View
+        testID="tap-shield"
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={() => setHeld(centre)}
+        onResponderEnd={() => setHeld(null)}
+        onResponderTerminate={() => setHeld(null)}
+        onTouchEnd={(event) => event.preventDefault()}
+        style={[styles.patch, { left: centre.x - RADIUS, top: centre.y - RADIUS }]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+  patch: { position: 'absolute', width: 2 * RADIUS, height: 2 * RADIUS, userSelect: 'none' },
+});

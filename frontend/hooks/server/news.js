@@ -1,0 +1,52 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useSocketDown } from '../../context/connectivity';
+import { refresh, useApiQuery } from './api';
+import { useSocketEvent } from './socket';
+
+const PAPERS = ['/documents', '/vehicles', '/me', '/fleets'];
+
+/** What each kind of notification puts out of date. A ride's own events carry its changes. */
+const PATHS_BY_KIND = {
+  ride_request: [],
+  ride_update: [],
+  ride_message: [],
+  report_closed: ['/rides'],
+  offer: ['/me/offer', '/me/cover'],
+  identity_decision: ['/me', '/documents'],
+  document_decision: PAPERS,
+  document_expired: PAPERS,
+  document_reminder: ['/documents', '/fleets'],
+  fleet: ['/fleets', '/vehicles', '/me'],
+  account: ['/me'],
+};
+
+/** While the socket is down, finds new notifications by asking the inbox for its latest. */
+function usePolledNews(onNews) {
+  const down = useSocketDown();
+  const { data } = useApiQuery('/notifications', {
+    queryKey: ['notifications', 'latest', down],
+    params: { limit: 1 },
+    enabled: down,
+    live: true,
+    gcTime: 0,
+  });
+  const tell = useEffectEvent(onNews);
+  const known = useRef(data);
+  useEffect(() => {
+    const [before, latest] = [known.current, data?.[0]];
+    known.current = data;
+    if (!before || !latest || latest.id === before[0]?.id) return;
+    // Other news may have come between two polls, with no event to say what changed.
+    refresh();
+    tell(latest);
+  }, [data]);
+}
+
+/** Refreshes what each new notification concerns, and calls `onNews(notification)`. */
+export function useNews(onNews) {
+  usePolledNews(onNews);
+  useSocketEvent('notification', (notification) => {
+    refresh('/notifications', ...(PATHS_BY_KIND[notification.kind] ?? ['/']));
+    onNews(notification);
+  });
+}

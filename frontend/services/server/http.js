@@ -1,3 +1,0 @@
-import { create } from 'axios';
-
-export const createHttpClient = async (options) => create(options);

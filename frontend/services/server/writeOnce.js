@@ -1,0 +1,52 @@
+import { ApiError, asUnconfirmed, isUnanswered } from './apiError';
+import { newId } from './ids';
+
+const REPEAT_AFTER_MS = [250, 750];
+// By now the person has waited long enough, and may no longer want it.
+const REPEAT_WITHIN_MS = 20_000;
+
+const EARLIER_TRY_ARRIVED = {
+  code: 'earlier_try_arrived',
+  message:
+    'Your earlier try did go through, so this one was not saved. Check what is there before you send it again.',
+};
+
+/** The writes that the server may or may not have made, as `{method, path, key}`. */
+let doubts = [];
+
+/** Whether `next` may undo a doubtful write, after which the same request is a new intent. */
+const overtakes = (next, { method, path }) => method !== 'post' || next.path.startsWith(`${path}/`);
+
+async function repeatUntilAnswered(send, [delay, ...laterDelays], deadline) {
+  try {
+    return await send();
+  } catch (error) {
+    if (!isUnanswered(error)) throw error;
+    if (!delay || Date.now() > deadline) throw asUnconfirmed(error);
+    await new Promise((resolve) => setTimeout(resolve, delay));
+    return repeatUntilAnswered(send, laterDelays, deadline);
+  }
+}
+
+/** Asks again after a lost reply. The key makes the server give its first result, if it has one. */
+export const writeWithKey = (key, send) =>
+  repeatUntilAnswered(() => send(key), REPEAT_AFTER_MS, Date.now() + REPEAT_WITHIN_MS);
+
+/** Chooses the key for `send(key)`: a new one, unless this write's last try is still in doubt. */
+export async function writeOnce(write, send) {
+  const { method, path } = write;
+  const doubt = doubts.find((other) => other.method === method && other.path === path);
+  doubts = doubts.filter((other) => other !== doubt && !overtakes(write, other));
+  const key = doubt?.key ?? newId();
+  try {
+    return await writeWithKey(key, send);
+  } catch (error) {
+    if (error.code !== 'idempotency_key_reused') {
+      if (doubt || error.unsure || error.status >= 500) doubts.push({ method, path, key });
+      throw error;
+    }
+    // The doubtful try arrived, and this one differs. A second POST would make a near duplicate.
+    if (method === 'post') throw new ApiError(EARLIER_TRY_ARRIVED, error.status);
+    return writeOnce(write, send);
+  }
+}
