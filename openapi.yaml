@@ -2390,15 +2390,6 @@ components:
       unevaluatedProperties: false
       required: [documentType, owner]
       properties:
-        decision:
-          description: Only in the list of the caller's decisions.
-          type: object
-          additionalProperties: false
-          required: [id, outcome, revoked]
-          properties:
-            id: { $ref: '#/components/schemas/Id' }
-            outcome: { enum: [approved, rejected] }
-            revoked: { type: boolean }
         documentType:
           oneOf: [{ $ref: '#/components/schemas/DocumentType' }, { type: 'null' }]
         owner:

@@ -12,9 +12,10 @@ const VISITS = {
     Home: 'Available,',
     TripSearch: 'Flat 14b',
     Pin: 'Flat 14b',
-    Offers: 'Every driver here is verified',
+    Offers: 'for every driver and car here',
     Driver: 'Identity approved',
     Ride: 'Your rating',
+    RideReport: 'What is it about?',
     Messages: LONG.words,
     Rides: DRIVER_NAME,
     Trusted: 'Available,',
@@ -41,6 +42,7 @@ const VISITS = {
     AddVehicle: 'Passenger seats',
     Fares: '£7.64',
     TrustScore: 'Baseline',
+    BlockedPassengers: 'No blocked passengers',
     MyFleets: LONG.fleet,
   },
   operator: {
@@ -53,6 +55,8 @@ const VISITS = {
   admin: {
     Queue: LONG.passenger,
     Review: 'What they typed',
+    Reports: LONG.words,
+    Report: 'On my way',
     Users: 'Lee Leaver',
     User: LONG.words,
     Deletions: 'Lee Leaver',

@@ -33,7 +33,7 @@ export const MODE_DETAILS = {
     label: 'Staff',
     hint: 'Review identities and documents',
     icon: 'shield-account',
-    tabs: ['Queue', 'Users', 'Deletions', 'Audit', 'Account'],
+    tabs: ['Queue', 'Reports', 'Users', 'Deletions', 'Audit', 'Account'],
   },
 };
 

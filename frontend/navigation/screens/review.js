@@ -1,4 +1,6 @@
 import { QueueScreen } from '../../app/staff/QueueScreen';
+import { ReportScreen } from '../../app/staff/ReportScreen';
+import { ReportsScreen } from '../../app/staff/ReportsScreen';
 import { ReviewScreen } from '../../app/staff/ReviewScreen';
 
 export const screens = [
@@ -10,5 +12,7 @@ export const screens = [
     path: 'reviews',
     icon: 'clipboard-check',
   },
+  { name: 'Reports', component: ReportsScreen, title: 'Reports', path: 'reports', icon: 'flag' },
+  { name: 'Report', component: ReportScreen, title: 'Report', path: 'reports/:reportId' },
   { name: 'Review', component: ReviewScreen, title: 'Review', path: 'reviews/:reviewId' },
 ];

@@ -1,4 +1,5 @@
 import { AddVehicleScreen } from '../../app/driver/AddVehicleScreen';
+import { BlockedPassengersScreen } from '../../app/driver/BlockedPassengersScreen';
 import { DriveScreen } from '../../app/driver/DriveScreen';
 import { FaresScreen } from '../../app/driver/FaresScreen';
 import { TrustScoreScreen } from '../../app/driver/TrustScoreScreen';
@@ -13,8 +14,10 @@ import { SavedPlacesScreen } from '../../app/passenger/SavedPlacesScreen';
 import { TripSearchScreen } from '../../app/passenger/TripSearchScreen';
 import { TrustedScreen } from '../../app/passenger/TrustedScreen';
 import { MessagesScreen } from '../../app/shared/MessagesScreen';
+import { RideReportScreen } from '../../app/shared/RideReportScreen';
 import { RideScreen } from '../../app/shared/RideScreen';
 import { RidesScreen } from '../../app/shared/RidesScreen';
+import { IncomingRequests } from '../../components/requests/IncomingRequests';
 import { RideWatcher } from '../../components/ride/RideWatcher';
 
 export const screens = [
@@ -28,6 +31,18 @@ export const screens = [
   { name: 'Rides', component: RidesScreen, title: 'Rides', path: 'rides', icon: 'history' },
   { name: 'Trusted', component: TrustedScreen, title: 'Trusted', path: 'trusted', icon: 'heart' },
   { name: 'Blocked', component: BlockedScreen, title: 'Blocked drivers', path: 'blocked' },
+  {
+    name: 'BlockedPassengers',
+    component: BlockedPassengersScreen,
+    title: 'Blocked passengers',
+    path: 'blocked-passengers',
+  },
+  {
+    name: 'RideReport',
+    component: RideReportScreen,
+    title: 'Report a problem',
+    path: 'rides/:rideId/report',
+  },
   { name: 'SavedPlaces', component: SavedPlacesScreen, title: 'Saved places', path: 'places' },
   { name: 'AddPlace', component: AddPlaceScreen, title: 'Save a place', path: 'places/add' },
   { name: 'Drive', component: DriveScreen, title: 'Drive', path: 'drive', icon: 'steering' },
@@ -37,4 +52,4 @@ export const screens = [
   { name: 'TrustScore', component: TrustScoreScreen, title: 'Trust score', path: 'trust-score' },
 ];
 
-export const overlays = [RideWatcher];
+export const overlays = [RideWatcher, IncomingRequests];
