@@ -25,7 +25,7 @@ const storeReply = prepared((db, { userId, key, reply }) =>
 
 /** An Idempotency-Key as it is stored, tied to the route and its record, or undefined. */
 export function readRequestKey({ vault }, header, { method, path }, { id }) {
-  if (!header) return undefined;
+  if (!header || method === 'get') return undefined;
   if (header.length > MAX_KEY_LENGTH) {
     throw invalidField(
       'Idempotency-Key',

@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
 import { describe, test } from 'node:test';
 import { CODES_PER_CONTACT_AND_ADDRESS } from '#common/limits.js';
+import { isDatabaseOutage } from '../../src/database/outages.js';
+import { transact } from '../../src/services/unit.js';
 import { createClient, multipart } from '../support/client.js';
 import { PHOTO } from '../support/people.js';
 import { eventually, launch, signInTo } from '../support/processes.js';
@@ -134,3 +137,45 @@ describe('two servers on one PostgreSQL', { skip: withoutPostgres }, () => {
     });
   });
 });
+
+/** Stands in front of PostgreSQL. While `frozen`, it takes all that is sent and passes nothing on. */
+async function startFreezer(t, databaseUrl) {
+  const freezer = { frozen: false };
+  const proxy = createServer((near) => {
+    const far = connect(new URL(databaseUrl).port, '127.0.0.1');
+    for (const [from, to] of [
+      [near, far],
+      [far, near],
+    ]) {
+      from.on('data', (bytes) => freezer.frozen || to.write(bytes));
+      from.on('close', () => to.destroy()).on('error', () => {});
+    }
+  });
+  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+  t.after(() => proxy.close());
+  const { href } = Object.assign(new URL(databaseUrl), { port: proxy.address().port });
+  return Object.assign(freezer, { url: href });
+}
+
+test(
+  'a frozen PostgreSQL gives 503, and nothing half done is kept',
+  { skip: withoutPostgres, timeout: 60_000 },
+  async (t) => {
+    const freezer = await startFreezer(t, (await createScratchDatabase(postgres.url)).url);
+    const { service, people } = await startWorld(t, { env: { DATABASE_URL: freezer.url } });
+    const person = await people.passenger({ displayName: 'Kept' });
+
+    let replies;
+    const cutShort = transact(service.parts, null, async ({ db }) => {
+      await db.updateTable('users').set({ displayName: 'Lost' }).execute();
+      freezer.frozen = true;
+      // More than there are connections, so that some wait for one.
+      replies = Array.from({ length: 15 }, () => person.call('GET', '/me'));
+    });
+    await assert.rejects(cutShort, isDatabaseOutage);
+    for (const reply of replies) await refused(reply, 503, 'database_unavailable');
+
+    freezer.frozen = false;
+    assertHas(await eventually(() => person.get('/me')), { displayName: 'Kept' });
+  },
+);

@@ -11,7 +11,24 @@ export const reference = parse(
 const ajv = addFormats(new Ajv({ strictTypes: false, inlineRefs: false }));
 ajv.addKeyword('components').addSchema({ components: reference.components }, 'api');
 
-const FAILURE_STATUSES = [400, 401, 403, 404, 409, 413, 415, 429, 500, 503];
+const needsSession = ({ security }) => security?.length !== 0;
+const takesBody = ({ requestBody }) => Boolean(requestBody);
+const takesInput = ({ method, path, parameters }) =>
+  method !== 'GET' || path.includes('{') || Boolean(parameters);
+
+// The operations that can fail in each way. None may answer 500.
+const CAN_FAIL_WITH = {
+  400: takesInput,
+  401: (operation) => needsSession(operation) || operation.path === '/auth/verify',
+  403: needsSession,
+  404: (operation) =>
+    operation.path.includes('{') || (needsSession(operation) && takesInput(operation)),
+  409: (operation) => needsSession(operation) && operation.method !== 'GET',
+  413: takesBody,
+  415: takesBody,
+  429: () => true,
+  503: () => true,
+};
 
 /** Every operation in openapi.yaml, with its `method` and `path`. */
 export const operations = Object.entries(reference.paths).flatMap(
@@ -37,10 +54,11 @@ function assertMatches(pointer, value, what) {
 export function checkReply(method, path, { status, headers, body }) {
   const what = `The ${status} reply to ${method} ${path}`;
   const operation = operations.find((one) => one.method === method && one.pattern.test(path));
-  const pointer = FAILURE_STATUSES.includes(status)
+  const isKnownFailure = operation ? CAN_FAIL_WITH[status]?.(operation) : status === 404;
+  const pointer = isKnownFailure
     ? '#/components/responses/Error'
     : operation?.responses[status]?.$ref;
-  assert.ok(pointer, `${what} is not in openapi.yaml`);
+  assert.ok(pointer, `${what} is not in openapi.yaml: ${body.error?.message}`);
 
   const [type] = headers.get('content-type').split(';');
   const content = reference.components.responses[pointer.split('/').at(-1)].content[type];
