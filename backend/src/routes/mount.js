@@ -34,7 +34,6 @@ async function answer(parts, user, route, req, res) {
     const input = await readInput(route, req, res, parts, user);
     const idempotencyKey = readRequestKey(parts, req.get('Idempotency-Key'), route, input);
     const key = user && route.transaction && idempotencyKey;
-    if (route.limit) await route.limit(parts.rateLimits, { ...input, user, address: req.ip });
     const caller = { ...parts, user, now: parts.clock.now(), network: !user && networkOf(req) };
     return asAttempt(caller, route, { input, key }, async () =>
       runHandler({ ...parts, idempotencyKey }, user, route, {
