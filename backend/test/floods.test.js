@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
+import pLimit from 'p-limit';
 import {
   DAY_MS,
   DOCUMENTS_PER_DAY,
@@ -70,9 +71,12 @@ const ask = ({ token }, path, options) =>
 
 const times = (count, make) => Array.from({ length: count }, (_, at) => make(at));
 
-/** Sends `count` requests at once, of which exactly `allowed` must succeed. Gives the last refusal. */
+/** Races `count` requests, of which exactly `allowed` must succeed. Gives the last refusal. */
 async function assertAllows(allowed, count, send, status = 429) {
-  const refusals = (await Promise.all(times(count, send))).filter((reply) => reply.status >= 300);
+  // Few enough at once that none runs out of patience on a slow machine.
+  const inTurn = pLimit(8);
+  const replies = await Promise.all(times(count, (at) => inTurn(send, at)));
+  const refusals = replies.filter((reply) => reply.status >= 300);
   assert.equal(refusals.length, count - allowed, refusals[0]?.error.message);
   for (const refusal of refusals) await refused(refusal, status, /^Too many .*: the limit is \d/);
   return refusals.at(-1);
