@@ -57,7 +57,9 @@ export function OnlineCard({ offer }) {
   const setOnline = useSetOnline();
   const [refusal, setRefusal] = useState(null);
   const eligible = offer.eligible && isActive(user);
-  const isStillTrue = !offer.checklist.some(({ item, met }) => met && item === refusal?.item);
+  const isStillTrue =
+    offer.online !== setOnline.input?.online &&
+    !offer.checklist.some(({ item, met }) => met && item === refusal?.item);
 
   function switchTo(online) {
     setRefusal(null);
@@ -115,12 +117,7 @@ export function OnlineCard({ offer }) {
         <>
           <Checklist checklist={offer.checklist} />
           {refusalBanner}
-          <Button
-            label="Go online"
-            disabled={!isActive(user)}
-            write={setOnline}
-            onPress={() => switchTo(true)}
-          />
+          <Button label="Go online" write={setOnline} onPress={() => switchTo(true)} />
         </>
       )}
     </Card>

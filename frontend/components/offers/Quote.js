@@ -31,7 +31,7 @@ export function Quote({ booking: { quote, taken, next } }) {
 
 /** Another driver is never booked by the tap that was meant for the last: it takes a second. */
 export function BookButton({ booking, label, onPress }) {
-  const { taken, next, takeNext, refusal } = booking;
+  const { quote, taken, next, takeNext, refusal } = booking;
   if (taken) {
     return (
       next && (
@@ -45,7 +45,7 @@ export function BookButton({ booking, label, onPress }) {
   return (
     <>
       {refusal && <Banner tone="bad" message={refusal.message} />}
-      <Button label={label} write={booking} onPress={onPress} />
+      <Button label={label} meaning={quote.id} write={booking} onPress={onPress} />
     </>
   );
 }

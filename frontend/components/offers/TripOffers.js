@@ -1,12 +1,10 @@
-import { isActive } from '@ride/common/accounts.js';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useOnline } from '../../context/connectivity';
-import { useUser } from '../../context/session';
 import { useBookingChoices, useOffers } from '../../hooks/rides/offers';
 import { useCurrentRide } from '../../hooks/rides/rides';
 import { useFinishTrip } from '../../hooks/rides/trip';
 import { useOpen } from '../../hooks/screen/navigation';
+import { useCanWrite } from '../../hooks/server/api';
 import { shadows } from '../../theme';
 import { fareOf } from '../../utils/rides';
 import { MapStage } from '../places/MapStage';
@@ -22,8 +20,7 @@ export function TripOffers({ trip, wanted, note, onNote }) {
   const open = useOpen();
   const navigation = useNavigation();
   const finishTrip = useFinishTrip();
-  const user = useUser();
-  const canBook = useOnline() && isActive(user);
+  const canBook = useCanWrite();
   const focused = useIsFocused();
   const currentRide = useCurrentRide();
   const [choices, choose] = useBookingChoices();

@@ -1,6 +1,6 @@
-import { isActive } from '@ride/common/accounts.js';
 import { useUser } from '../../context/session';
 import { useShowPortrait } from '../../hooks/rides/portrait';
+import { space } from '../../theme';
 import { Button, Card, IconCircle, Inline, Stack, Text } from '../ui';
 import { SwitchRow } from '../ui/SwitchRow';
 
@@ -18,7 +18,7 @@ export function PortraitQuestion() {
   });
   return (
     <Card large>
-      <Inline gap={12}>
+      <Inline gap={space.md}>
         <IconCircle name="account-box-outline" tone="waiting" />
         <Stack grow>
           <Text variant="section" heading>
@@ -45,7 +45,7 @@ export function PortraitSwitch() {
       title="Show my photo"
       subtitle={verified ? WHO_SEES_IT : 'You can choose this once your identity is approved.'}
       value={user.showsPortrait}
-      disabled={write.disabled || !verified || !isActive(user)}
+      disabled={write.disabled || !verified}
       onChange={(show) => write.run(show)}
     />
   );

@@ -90,7 +90,7 @@ function useReopenRide(openRide) {
 function useDeviceAtWork() {
   useDemoLocation();
   const drives = useUser().modes.some((mode) => DRIVER_MODES.includes(mode));
-  const offer = useMyOffer({ enabled: drives, live: (latest) => Boolean(latest?.online) }).data;
+  const offer = useMyOffer({ enabled: drives, live: (latest) => latest.online }).data;
   const ride = useCurrentRide();
   const onRide = ride?.role === 'driver';
   const working = onRide || Boolean(offer?.online);

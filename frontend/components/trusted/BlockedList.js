@@ -1,5 +1,3 @@
-import { isActive } from '@ride/common/accounts.js';
-import { useUser } from '../../context/session';
 import { Avatar, Button, Row, RowGroup, Screen } from '../ui';
 import { PagedList } from '../ui/PagedList';
 import { useBlockedBy, useSetMark } from '../../hooks/rides/marks';
@@ -8,7 +6,6 @@ import { formatDay } from '../../utils/dates';
 /** The people whom the user has blocked in `role`. `hint` says how to block one. */
 export function BlockedList({ role, hint }) {
   const setMark = useSetMark(role);
-  const mayChange = isActive(useUser());
   const whom = role === 'passenger' ? 'driver' : 'passenger';
   return (
     <Screen scroll={false}>
@@ -27,7 +24,7 @@ export function BlockedList({ role, hint }) {
                   variant="grey"
                   label="Unblock"
                   accessibilityLabel={`Unblock ${person.displayName}`}
-                  disabled={setMark.disabled || !mayChange}
+                  disabled={setMark.disabled}
                   onPress={() => setMark.run({ personId: person.id, mark: 'blocked', on: false })}
                 />
               }

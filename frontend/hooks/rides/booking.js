@@ -1,19 +1,26 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { api } from '../../services/server/api';
+import { newId } from '../../services/server/ids';
 import { toPlace } from '../../utils/places';
 import { refresh, useWrite } from '../server/api';
 import { showRide, useCurrentRide } from './rides';
 
+// Each tap has its own key. The server allows one live ride, so a retry cannot book twice, while
+// a key kept from a ride that has since been declined would book nothing.
 const book = ({ quote, pickup, dropoff, note, requirePin }) =>
-  api.post('/rides', {
-    offerId: quote.id,
-    expectedFare: quote.fareEstimate,
-    expectedCurrency: quote.currency,
-    pickup: toPlace(pickup),
-    dropoff: toPlace(dropoff),
-    note,
-    requirePin,
-  });
+  api.post(
+    '/rides',
+    {
+      offerId: quote.id,
+      expectedFare: quote.fareEstimate,
+      expectedCurrency: quote.currency,
+      pickup: toPlace(pickup),
+      dropoff: toPlace(dropoff),
+      note,
+      requirePin,
+    },
+    { idempotencyKey: newId() },
+  );
 
 /**
  * Booking one driver out of `offers`, starting with `first`. The `quote` never changes by itself:

@@ -40,7 +40,7 @@ export function useOutbox(rideId, delivered = NONE) {
     unsent: waiting
       .filter((message) => message.rideId === rideId)
       .map((message) => {
-        const latest = tries.findLast(({ variables }) => variables?.id === message.id);
+        const latest = tries.findLast(({ variables }) => variables?.input.id === message.id);
         return { ...message, sending: latest?.status === 'pending', error: latest?.error };
       }),
     send(text) {

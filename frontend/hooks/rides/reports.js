@@ -7,6 +7,7 @@ export const useOwnReports = (rideId) => useWholeList(`/rides/${rideId}/reports`
 export function useReportRide(rideId) {
   const toast = useToast();
   return useWrite((report) => api.post(`/rides/${rideId}/reports`, report), {
+    whileInactive: true,
     refreshes: [`/rides/${rideId}`],
     onSuccess: () =>
       toast.show({ title: 'Report sent', body: 'We will answer on the ride and in your inbox.' }),

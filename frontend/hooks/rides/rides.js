@@ -19,7 +19,7 @@ export const useRide = (id) =>
   useApiQuery(`/rides/${id}`, {
     keep: true,
     select: withoutPosition,
-    live: (ride) => Boolean(ride) && isLive(ride),
+    live: isLive,
   });
 
 /** The position that `useRide` leaves out. Whatever calls this re-renders with every update. */
@@ -56,9 +56,23 @@ export function showRide(ride) {
   queryClient.invalidateQueries({ queryKey: keyOf('/rides', { role: ride.role }) });
 }
 
+async function takeStep(rideId, { step, ...details }) {
+  try {
+    return await api.put(`/rides/${rideId}/${step}`, details);
+  } catch (error) {
+    // With no reply, the ride itself says whether the step was taken.
+    const ride = error.unsure && (await api.get(`/rides/${rideId}`).catch(() => knownRide(rideId)));
+    const isOurs = (event) => event.step === step && event.actor === ride.role;
+    if (ride && ride.events.some(isOurs)) return ride;
+    throw error;
+  }
+}
+
 /** Takes `{step}` with any of `pin`, `reason` and `note`. */
 export const useRideStep = (rideId) =>
-  useWrite(({ step, ...details }) => api.put(`/rides/${rideId}/${step}`, details), {
+  useWrite((input) => takeStep(rideId, input), {
+    // The only ride left to such an account is one under way, which it may finish.
+    whileInactive: true,
     onSuccess(ride) {
       showRide(ride);
       buzzForStep();
