@@ -1,61 +1,86 @@
-import { shiftDate, spellDate, startOfDate } from './calendar.js';
-import { coverAt, lastInRun, seriesOf } from './cover.js';
-import { DOCUMENT_LABELS, statusAt } from './documents.js';
+import { dateIn, shiftDate, spellDate, startOfDate } from './calendar.js';
+import { runFrom, soonestFirst } from './cover.js';
+import { DOCUMENT_LABELS, endOf, statusAt } from './documents.js';
 import { EXPIRING_DAYS } from './limits.js';
+import {
+  bestCover,
+  endingDocuments,
+  endsSoon,
+  isStillNeeded,
+  openWallet,
+  papersFor,
+  whyMissing,
+} from './wallet.js';
 
 export const COMPLIANCE_STATES = ['compliant', 'expiring', 'non_compliant', 'suspended'];
 
-const expiringFrom = (document, zone) =>
-  startOfDate(shiftDate(document.expiryDate, { days: -EXPIRING_DAYS }), zone);
-
-/** Documents that end a run of cover within the warning period, soonest first. */
-export const expiringDocuments = (documents, now, zone) =>
-  documents
-    .filter((document) => lastInRun(seriesOf(document, documents), now) === document)
-    .filter((document) => expiringFrom(document, zone) <= now)
-    .sort((one, other) => one.endsAt - other.endsAt);
-
-const problemWith = (document, now) =>
-  ({ valid: 'not_started' })[statusAt(document, now)] ?? statusAt(document, now);
+function faultOf(wallet, { missing: [type], vehicle }) {
+  if (type) return { problem: whyMissing(wallet, vehicle, type).problem, type };
+  for (const document of wallet.documents) {
+    const problem = statusAt(document, wallet.now);
+    if (['expired', 'rejected'].includes(problem) && isStillNeeded(wallet, document))
+      return { problem, type: document.type };
+  }
+  return null;
+}
 
 /**
- * A fleet member's state, and its cause as `{problem, type?, expiryDate?}`.
- * `suspendedBy` is 'fleet', 'admin' or null; `documents` are oldest first.
+ * The state of a fleet member who is not suspended, its cause as `{problem, type, expiryDate?}`,
+ * and the next of their papers to expire.
  */
-export function complianceOf({ suspendedBy, documents, zone }, now) {
-  if (suspendedBy) return { state: 'suspended', cause: { problem: `suspended_by_${suspendedBy}` } };
+export function complianceOf(wallet, chosenVehicleId) {
+  const cover = bestCover(wallet, chosenVehicleId);
+  const [next] = [...endingDocuments(wallet), cover.limit].filter(Boolean).sort(soonestFirst);
+  const nextExpiry = next ? { type: next.type, expiryDate: next.expiryDate } : null;
 
-  const kept = documents.filter((document) => document.status !== 'archived');
-  const [uncoveredType] = coverAt(kept, now).missing;
-  if (uncoveredType) {
-    const newest = kept.findLast((document) => document.type === uncoveredType);
-    const problem = newest ? problemWith(newest, now) : 'missing';
-    return { state: 'non_compliant', cause: { problem, type: uncoveredType } };
-  }
+  const fault = faultOf(wallet, cover);
+  if (fault) return { state: 'non_compliant', cause: fault, nextExpiry };
+  if (next && endsSoon(wallet, next))
+    return { state: 'expiring', cause: { problem: 'expiring', ...nextExpiry }, nextExpiry };
+  return { state: 'compliant', cause: null, nextExpiry };
+}
 
-  const faulty = kept.find(
-    (document) =>
-      ['expired', 'rejected'].includes(statusAt(document, now)) &&
-      !lastInRun(seriesOf(document, kept), now),
+function hasCounted(document, since, now) {
+  const { approvedAt, archivedAt, revokedAt, startsAt } = document;
+  const stopped = Math.min(endOf(document), archivedAt ?? now, revokedAt ?? now);
+  return Boolean(approvedAt) && startsAt <= stopped && since <= stopped;
+}
+
+/**
+ * The required types that once held and now hold in none of the holder's vehicles. A fleet's
+ * paper held for them only from the wallet's `joinedAt`, a map by fleet, so joining costs nothing.
+ */
+export function lapsedTypes(wallet) {
+  const { holderId, joinedAt, now } = wallet;
+  const vehicles = [null, ...wallet.vehicles];
+  const holds = (type, vehicle) => runFrom(papersFor(wallet, vehicle, type), now).length > 0;
+  const hasHeld = (type, vehicle) =>
+    papersFor(wallet, vehicle, type).some((document) =>
+      hasCounted(document, document.ownerId === holderId ? 0 : joinedAt.get(vehicle.fleetId), now),
+    );
+  return wallet.requiredTypes.filter(
+    (type) =>
+      !vehicles.some((vehicle) => holds(type, vehicle)) &&
+      vehicles.some((vehicle) => hasHeld(type, vehicle)),
   );
-  if (faulty) {
-    const cause = { problem: problemWith(faulty, now), type: faulty.type };
-    return { state: 'non_compliant', cause };
-  }
-
-  const [expiring] = expiringDocuments(kept, now, zone);
-  if (!expiring) return { state: 'compliant', cause: null };
-  const { type, expiryDate } = expiring;
-  return { state: 'expiring', cause: { problem: 'expiring', type, expiryDate } };
 }
 
 /** The next instant at which time alone can change cover or compliance, or null. */
-export function nextTurningPoint(documents, now, zone) {
-  const ahead = documents
-    .filter((document) => document.status !== 'archived')
-    .flatMap((document) => [document.startsAt, expiringFrom(document, zone), document.endsAt])
-    .filter((instant) => instant > now);
-  return ahead.length ? new Date(Math.min(...ahead)) : null;
+export function nextTurningPoint({ documents, vehicles, now, zone }) {
+  const horizon = shiftDate(dateIn(now, zone), { days: EXPIRING_DAYS });
+  const laterExpiries = new Set();
+  let next = Infinity;
+  for (const document of documents.concat(...vehicles.map((vehicle) => vehicle.documents))) {
+    const { status, startsAt, expiryDate } = document;
+    if (status === 'archived') continue;
+    if (startsAt > now) next = Math.min(next, startsAt);
+    if (endOf(document) > now) next = Math.min(next, endOf(document));
+    if (expiryDate && expiryDate > horizon) laterExpiries.add(expiryDate);
+  }
+  const [firstPastHorizon] = [...laterExpiries].sort();
+  if (firstPastHorizon)
+    next = Math.min(next, startOfDate(shiftDate(firstPastHorizon, { days: -EXPIRING_DAYS }), zone));
+  return next === Infinity ? null : new Date(next);
 }
 
 const SUSPENSIONS = {
@@ -79,4 +104,9 @@ export function describeCause(cause) {
   if (!type) return SUSPENSIONS[problem];
   const fault = expiryDate ? `expires ${spellDate(expiryDate)}` : DOCUMENT_PROBLEMS[problem];
   return `${DOCUMENT_LABELS[type]} ${fault}`;
+}
+
+export function expiringDocuments(documents, now, zone) {
+  const wallet = openWallet({ documents, vehicles: [], now, zone });
+  return endingDocuments(wallet).filter((document) => endsSoon(wallet, document));
 }

@@ -1,5 +1,12 @@
+import { isVerified } from './accounts.js';
 import { daysBetween } from './calendar.js';
-import { endOf, isAnyCarPolicy, isPersonal } from './documents.js';
+import {
+  ALWAYS_REQUIRED,
+  DOCUMENT_LABELS,
+  endOf,
+  isAnyCarPolicy,
+  isPersonal,
+} from './documents.js';
 
 /** Whether a document, if approved and in date, counts for this driver in this vehicle. */
 export function bearsOn(document, driverId, vehicle) {
@@ -60,4 +67,20 @@ export function coverOf({ driverId, vehicle, documents, requiredTypes, now }) {
   };
 }
 
-export * from './coverBefore.js';
+/** What going online needs, in the order that it is asked for. */
+export function onlineChecklist({ user, cover, hasVehicle, whyNoVehicle = 'Vehicle required' }) {
+  const itemFor = (type) => ({
+    item: type,
+    met: !cover.missing.includes(type),
+    message: `${DOCUMENT_LABELS[type]} required`,
+  });
+  const extraTypes = Object.keys(cover.runs).filter((type) => !ALWAYS_REQUIRED.includes(type));
+  return [
+    { item: 'identity', met: isVerified(user), message: 'Identity verification required' },
+    ...ALWAYS_REQUIRED.map(itemFor),
+    { item: 'vehicle', met: hasVehicle, message: whyNoVehicle },
+    ...extraTypes.map(itemFor),
+  ];
+}
+
+export { coverAt, isRenewed, seriesOf } from './coverBefore.js';

@@ -98,26 +98,3 @@ export const canReplace = (replacement, document, now) =>
 /** For a document or an identity submission. One that is back in review is decided instead. */
 export const canRevoke = ({ approvedAt, revokedAt, status }) =>
   Boolean(approvedAt) && !revokedAt && status !== 'pending';
-
-/**
- * Periods after their owner changes zone. An approved document may end sooner but never later,
- * and starts sooner only to follow the document that it renews, so no gap opens between them.
- */
-export function moveToZone(documents, zone) {
-  const endOf = (document) => Math.min(document.endsAt, periodOf(document, zone).endsAt);
-  return documents.map((document) => {
-    if (document.status !== 'valid') return { ...document, ...periodOf(document, zone) };
-    const renewed = documents.filter(
-      (other) =>
-        other.status === 'valid' &&
-        other.type === document.type &&
-        other.startsAt < document.startsAt &&
-        other.endsAt >= document.startsAt,
-    );
-    return {
-      ...document,
-      startsAt: new Date(Math.min(document.startsAt, ...renewed.map(endOf))),
-      endsAt: new Date(endOf(document)),
-    };
-  });
-}

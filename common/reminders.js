@@ -1,17 +1,51 @@
+import { spellDate } from './calendar.js';
+import { daysLeft, nameOf, stateAt } from './documents.js';
 import { REMINDER_THRESHOLDS } from './limits.js';
+import { findVehicle, outlookOf } from './wallet.js';
 
-/**
- * The thresholds that are due and not yet recorded. One that had already passed when the
- * document was added is never due.
- */
-export const dueThresholds = ({ daysLeft, daysLeftWhenAdded, sent }) =>
+/** The thresholds that have been reached, but for any that had passed when the document was added. */
+export const dueThresholds = ({ daysLeft, daysLeftWhenAdded }) =>
   REMINDER_THRESHOLDS.filter(
-    (threshold) =>
-      daysLeft >= 0 &&
-      daysLeft <= threshold &&
-      threshold <= daysLeftWhenAdded &&
-      !sent.includes(threshold),
+    (threshold) => daysLeft <= threshold && threshold <= daysLeftWhenAdded,
   );
+
+/** Infinity when no threshold is left. */
+export const daysToNextThreshold = (daysLeft) =>
+  daysLeft - Math.max(...REMINDER_THRESHOLDS.filter((threshold) => threshold < daysLeft));
 
 export const expiryPhrase = (daysLeft) =>
   `expires ${['today', 'tomorrow'][daysLeft] ?? `in ${daysLeft} days`}`;
+
+const PLATES_NAMED = 3;
+
+function listPlates(vehicles) {
+  const named = vehicles
+    .slice(0, PLATES_NAMED)
+    .map(({ plate }) => plate)
+    .join(', ');
+  return vehicles.length > PLATES_NAMED
+    ? `${named} and ${vehicles.length - PLATES_NAMED} more`
+    : named;
+}
+
+const RENEWAL_ADVICE = {
+  pending: 'Its renewal is still waiting for review.',
+  needs_photos: 'Its renewal needs photos before it can be reviewed.',
+};
+
+/** The title and body of a reminder about one of a wallet's ending documents. */
+export function reminderText(wallet, document) {
+  const { now, zone } = wallet;
+  const { losing, renewal, gap } = outlookOf(wallet, document);
+  const name = nameOf(document, findVehicle(wallet, document.vehicleId));
+  const sentences = [
+    `It is valid until the end of ${spellDate(document.expiryDate)}.`,
+    !document.vehicleId && losing.length > 0 && `${listPlates(losing)} will then be without it.`,
+    renewal ? RENEWAL_ADVICE[stateAt(renewal, now)] : 'Add the renewal in time for review.',
+    gap && `There is a gap until the renewal starts on ${spellDate(renewal.issueDate)}.`,
+  ];
+  return {
+    title: `${name} ${expiryPhrase(daysLeft(document, now, zone))}`,
+    body: sentences.filter(Boolean).join(' '),
+  };
+}

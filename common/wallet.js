@@ -47,6 +47,9 @@ export const findVehicle = (wallet, id) => wallet.vehicles.find((one) => one.id 
 
 export const drivableVehicles = (wallet) => wallet.vehicles.filter(({ barredBy }) => !barredBy);
 
+export const findDrivable = (wallet, id) =>
+  drivableVehicles(wallet).find((one) => one.id === id) ?? null;
+
 export const coverIn = (wallet, vehicle) =>
   coverOf({
     driverId: wallet.holderId,
@@ -72,7 +75,7 @@ const anotherVehicleMayHelp = (wallet, { covered, missing, limit }) =>
 /** Cover in the chosen vehicle, unless it falls short or ends soon and another does better. */
 export function bestCover(wallet, chosenId) {
   const vehicles = drivableVehicles(wallet);
-  let best = coverIn(wallet, vehicles.find(({ id }) => id === chosenId) ?? vehicles[0] ?? null);
+  let best = coverIn(wallet, findDrivable(wallet, chosenId) ?? vehicles[0] ?? null);
   for (const vehicle of vehicles) {
     if (!anotherVehicleMayHelp(wallet, best)) break;
     const cover = coverIn(wallet, vehicle);

@@ -1,5 +1,5 @@
 import { isCalendarDate } from '../calendar.js';
-import { DOCUMENT_TYPES } from '../documents.js';
+import { DOCUMENT_TYPES, UNDATED_TYPES, VEHICLE_ONLY_TYPES } from '../documents.js';
 import { calendarDate, choice, flag, form, id, line, rule } from './fields.js';
 
 function expiryProblem(expiryDate, issueDate, today) {
@@ -19,12 +19,16 @@ export const documentSchema = form({
   ).required(),
   issueDate: calendarDate('Issue date').required(),
   expiryDate: calendarDate('Expiry date')
-    .required()
+    .when('type', ([type], date) => (UNDATED_TYPES.includes(type) ? date : date.required()))
     .test('in date', (expiryDate, { parent, options, createError }) => {
       const message = expiryProblem(expiryDate, parent.issueDate, options.context.today);
       return !message || createError({ message });
     }),
-  vehicleId: id('Vehicle'),
+  vehicleId: id('Vehicle').when('type', ([type], vehicle) =>
+    VEHICLE_ONLY_TYPES.includes(type)
+      ? vehicle.required('Choose the vehicle that this document is for.')
+      : vehicle,
+  ),
 });
 
 export const archiveSchema = form({ replacedById: id('Replacement'), confirm: flag('Confirm') });

@@ -1,4 +1,5 @@
 import { MAX_SEATS } from '../limits.js';
+import { plainDigits } from '../text.js';
 import {
   amount,
   flag,
@@ -15,7 +16,7 @@ import {
 
 const plate = () =>
   rule(line('Plate', 16), 'A plate needs a letter or digit.', (text) => /[\p{L}\p{N}]/u.test(text))
-    .transform((text) => text?.toUpperCase?.() ?? text)
+    .transform((text) => (typeof text === 'string' ? plainDigits(text).toUpperCase() : text))
     .required();
 
 export const vehicleSchema = form({

@@ -1,39 +1,45 @@
-import { daysLeft, statusAt } from '#common/documents.js';
+import { daysLeft, hasPhotos, statusAt } from '#common/documents.js';
 import { pick } from '../database/rows.js';
 
-/** All that a fleet operator sees: no images, issuer or number. */
+const DATES = ['issueDate', 'expiryDate', 'startsAt', 'endsAt', 'approvedAt', 'revokedAt'];
+
+/** All that a fleet and its members see of each other's papers: no images, issuer or number. */
 export const presentDocumentDates = (document, now, zone) => ({
-  ...pick(document, ['id', 'type', 'issueDate', 'expiryDate']),
+  ...pick(document, ['id', 'type', 'ownerId', 'vehicleId', ...DATES]),
   status: statusAt(document, now),
   daysLeft: daysLeft(document, now, zone),
+  hasPhotos: hasPhotos(document),
 });
 
 export const presentDocument = (document, now, zone) => ({
   ...presentDocumentDates(document, now, zone),
-  ...pick(document, [
-    'ownerId',
-    'vehicleId',
-    'issuer',
-    'numberMasked',
-    'fileKeys',
-    'replacedById',
-    'startsAt',
-    'endsAt',
-    'createdAt',
-  ]),
+  ...pick(document, ['issuer', 'numberMasked', 'fileKeys', 'replacedById', 'createdAt']),
 });
 
 export const presentDocumentEvent = (event) =>
-  pick(event, ['id', 'documentId', 'fromStatus', 'toStatus', 'reason', 'actorId', 'createdAt']);
+  pick(event, [
+    'id',
+    'documentId',
+    'fromStatus',
+    'toStatus',
+    'revoked',
+    'reason',
+    'actorId',
+    'createdAt',
+  ]);
 
 export const presentVerificationEvent = (event) =>
   pick(event, ['id', 'userId', 'kind', 'status', 'reason', 'actorId', 'partnerRef', 'createdAt']);
 
-export const presentCover = ({ covered, missing, limit }, now, zone) => ({
+const idAndType = ({ id, type }) => ({ id, type });
+
+export const presentCover = ({ vehicle, covered, missing, documents, limit }, now, zone) => ({
+  vehicleId: vehicle?.id ?? null,
   covered,
   missing,
+  documents: documents.map(idAndType),
   coveredUntil: limit?.expiryDate ?? null,
   endsAt: limit?.endsAt ?? null,
   daysLeft: limit && daysLeft(limit, now, zone),
-  limitedBy: limit && pick(limit, ['id', 'type']),
+  limitedBy: limit && idAndType(limit),
 });

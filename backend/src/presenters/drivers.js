@@ -1,3 +1,4 @@
+import { endOf } from '#common/documents.js';
 import { averageRating } from '#common/trustScore.js';
 import { pick } from '../database/rows.js';
 
@@ -10,6 +11,20 @@ export const presentDriver = (row) => ({
   trustScore: row.score,
   ratingAverage: averageRating(row),
   ratingCount: row.ratingCount,
+  ridesCompleted: row.ridesCompleted,
+});
+
+/** Each required type with the paper that counts, if any, from a row that has `coverColumns`. */
+export const papersCovering = ({ coverRuns, coverAsOf }) =>
+  Object.entries(coverRuns).map(([type, run]) => [
+    type,
+    run.find((paper) => endOf(paper) > coverAsOf),
+  ]);
+
+/** What was checked for the vehicle, as yes or no: never a number, a date or an image. */
+export const presentChecks = (row) => ({
+  identity: row.verified,
+  ...Object.fromEntries(papersCovering(row).map(([type, paper]) => [type, Boolean(paper)])),
 });
 
 /** A vehicle without its plate. */
@@ -20,8 +35,18 @@ export const presentVehicleLook = ({ make, model, colour, seats }) => ({
   seats,
 });
 
+/** A vehicle as a document names it, or null. */
+export const presentNamedVehicle = (vehicle) =>
+  vehicle
+    ? {
+        ...pick(vehicle, ['id', 'plate']),
+        ...presentVehicleLook(vehicle),
+        removed: Boolean(vehicle.retiredAt),
+      }
+    : null;
+
 export const presentVehicle = (vehicle) => ({
-  ...pick(vehicle, ['id', 'ownerId', 'fleetId', 'plate']),
-  ...presentVehicleLook(vehicle),
+  ...presentNamedVehicle(vehicle),
+  ...pick(vehicle, ['ownerId', 'fleetId']),
   fleetName: vehicle.fleetName ?? null,
 });

@@ -1,12 +1,22 @@
 import { MAX_DOCUMENT_IMAGES } from '#common/limits.js';
 import { archiveSchema, documentSchema } from '#common/schemas/documents.js';
+import { coverQuery } from '#common/schemas/driving.js';
 import { pageQuery } from '#common/schemas/fields.js';
 import { identitySchema } from '#common/schemas/identity.js';
 import { imageUpload } from '../middleware/uploads.js';
-import { addDocument, addImages, archiveDocument } from '../services/documents/changes.js';
-import { listDocuments, showCover, showDocument } from '../services/documents/wallet.js';
+import {
+  addDocument,
+  addImages,
+  archiveDocument,
+  correctDocument,
+} from '../services/documents/changes.js';
+import { listDocuments, showDocument } from '../services/documents/wallet.js';
+import { showCover } from '../services/drivers/offer.js';
+import { IDENTITY_SUBMISSIONS, NEW_DOCUMENTS, UPLOADS } from '../services/accounts/allowances.js';
 import { openFile } from '../services/files.js';
+import { PHOTOS } from '../services/lanes.js';
 import { showMyVerification, submitIdentity } from '../services/identity/submissions.js';
+import { coverRoutes } from './cover.js';
 import { get, post, put } from './route.js';
 
 const identityImages = imageUpload([
@@ -22,15 +32,26 @@ const sendImage = (res, { contentType, bytes }) => res.type(contentType).send(by
 export const walletRoutes = [
   post(
     '/verifications',
-    { body: identitySchema, images: identityImages, creates: true },
+    {
+      body: identitySchema,
+      images: identityImages,
+      creates: true,
+      limits: [UPLOADS, IDENTITY_SUBMISSIONS],
+    },
     submitIdentity,
   ),
   get('/me/verification', {}, showMyVerification),
-  get('/me/cover', {}, showCover),
+  get('/me/cover', { query: coverQuery }, showCover),
   get('/documents', { query: pageQuery }, listDocuments),
-  post('/documents', { body: documentSchema, creates: true }, addDocument),
+  post('/documents', { body: documentSchema, creates: true, limits: [NEW_DOCUMENTS] }, addDocument),
   get('/documents/:id', {}, showDocument),
-  post('/documents/:id/files', { images: documentImages, creates: true }, addImages),
+  put('/documents/:id', { body: documentSchema }, correctDocument),
+  post(
+    '/documents/:id/files',
+    { images: documentImages, creates: true, limits: [UPLOADS] },
+    addImages,
+  ),
   put('/documents/:id/archive', { body: archiveSchema }, archiveDocument),
-  get('/files/:key', { send: sendImage }, openFile),
+  get('/files/:key', { lane: PHOTOS, send: sendImage }, openFile),
+  ...coverRoutes,
 ];

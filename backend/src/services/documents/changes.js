@@ -1,14 +1,16 @@
-import { canReplace, maskNumber, periodOf, statusAt } from '#common/documents.js';
+import { canReplace, maskNumber, periodOf, stateAt, statusAt } from '#common/documents.js';
 import { MAX_DOCUMENT_IMAGES } from '#common/limits.js';
 import { countOf } from '#common/text.js';
 import { invalidField, notYours, problem } from '../../errors.js';
 import { getRow, insertRow } from '../../database/rows.js';
 import { lockActiveCaller } from '../accounts/users.js';
 import { writeAudit } from '../audit.js';
-import { refreshStanding } from '../drivers/standing.js';
-import { getOwnVehicle } from '../drivers/vehicles.js';
+import { rememberNumber } from '../checks/duplicates.js';
+import { queueChecks } from '../checks/records.js';
+import { refreshAfterChanges } from '../drivers/standing.js';
+import { getUsableVehicle } from '../drivers/vehicles.js';
 import { keepImage } from '../files.js';
-import { changeStatus, writeDocumentEvent } from './records.js';
+import { changeStatus, queueForReview, writeDocumentEvent } from './records.js';
 import { describeDocument } from './wallet.js';
 
 async function getOwnDocument({ db, user }, id) {
@@ -17,13 +19,21 @@ async function getOwnDocument({ db, user }, id) {
   return document;
 }
 
-export async function addDocument(unit, { number, ...fields }) {
+async function finishChange(unit, owner, document) {
+  const wallets = await refreshAfterChanges(unit, [owner], [document]);
+  return describeDocument(unit, document, wallets.get(owner.id));
+}
+
+async function columnsFrom(unit, owner, { number, expiryDate = null, vehicleId = null, ...typed }) {
+  if (vehicleId) await getUsableVehicle(unit, vehicleId);
+  const fields = { ...typed, expiryDate, vehicleId };
+  return { ...fields, ...periodOf(fields, owner.timeZone), numberMasked: maskNumber(number) };
+}
+
+export async function addDocument(unit, details) {
   const owner = await lockActiveCaller(unit);
-  if (fields.vehicleId) await getOwnVehicle(unit, fields.vehicleId);
   const document = await insertRow(unit.db, 'documents', {
-    ...fields,
-    ...periodOf(fields, owner.timeZone),
-    numberMasked: maskNumber(number),
+    ...(await columnsFrom(unit, owner, details)),
     ownerId: owner.id,
     status: 'pending',
     createdAt: unit.now,
@@ -33,33 +43,40 @@ export async function addDocument(unit, { number, ...fields }) {
     toStatus: 'pending',
     reason: 'added to the wallet',
   });
-  await refreshStanding(unit, owner);
-  return describeDocument(unit, document, owner);
+  await rememberNumber(unit, document, details.number);
+  return finishChange(unit, owner, document);
+}
+
+/** Only until it has photos, so that nothing changes under a reviewer's eyes. */
+export async function correctDocument(unit, { id, ...details }) {
+  const owner = await lockActiveCaller(unit);
+  const document = await getOwnDocument(unit, id);
+  if (stateAt(document, unit.now) !== 'needs_photos') throw problem('details_locked');
+  const columns = await columnsFrom(unit, owner, details);
+  const corrected = await changeStatus(unit, document, 'pending', 'details corrected', columns);
+  await rememberNumber(unit, corrected, details.number);
+  if (corrected.vehicleId !== document.vehicleId)
+    await refreshAfterChanges(unit, [owner], [document]);
+  return finishChange(unit, owner, corrected);
 }
 
 export async function addImages(unit, { id, files }) {
   const owner = await lockActiveCaller(unit);
   const document = await getOwnDocument(unit, id);
-  if (statusAt(document, unit.now) !== 'pending') throw problem('images_locked');
+  if (statusAt(document, unit.now) !== 'pending' || document.approvedAt)
+    throw problem('images_locked');
   if (document.fileKeys.length + files.length > MAX_DOCUMENT_IMAGES)
     throw problem('too_many_images');
 
   const fileKeys = [...document.fileKeys];
   for (const image of files) fileKeys.push(await keepImage(unit, image));
-  if (!document.fileKeys.length) {
-    await insertRow(unit.db, 'reviewItems', {
-      id,
-      kind: 'document',
-      ownerId: owner.id,
-      ready: true,
-      createdAt: unit.now,
-    });
-  }
+  if (!document.fileKeys.length) await queueForReview(unit, document);
+  await queueChecks(unit, { id, kind: 'document', ownerId: owner.id });
   const reason = `${countOf(files.length, 'photo')} sent for review`;
-  return describeDocument(
+  return finishChange(
     unit,
-    await changeStatus(unit, document, 'pending', reason, { fileKeys }),
     owner,
+    await changeStatus(unit, document, 'pending', reason, { fileKeys }),
   );
 }
 
@@ -89,6 +106,5 @@ export async function archiveDocument(unit, { id, replacedById, confirm }) {
     before: { status: document.status },
     after: { status: 'archived', replacedById },
   });
-  await refreshStanding(unit, owner);
-  return describeDocument(unit, archived, owner);
+  return finishChange(unit, owner, archived);
 }

@@ -1,70 +1,71 @@
-import { atHour, dateIn, shiftDate, spellDate } from '#common/calendar.js';
-import { isRenewed } from '#common/cover.js';
-import { daysLeft, DOCUMENT_LABELS } from '#common/documents.js';
-import { REMINDER_HOUR, REMINDER_THRESHOLDS } from '#common/limits.js';
-import { dueThresholds, expiryPhrase } from '#common/reminders.js';
-import { lockUser } from '../accounts/users.js';
-import { notify } from '../notifications.js';
-import { transactEach } from '../unit.js';
-import { documentsOf } from './records.js';
+import { atHour, dateIn, shiftDate } from '#common/calendar.js';
+import { daysLeft } from '#common/documents.js';
+import { REMINDER_HOUR } from '#common/limits.js';
+import { daysToNextThreshold, dueThresholds, reminderText } from '#common/reminders.js';
+import { endingDocuments } from '#common/wallet.js';
+import { visitInBatches } from '../cover/batches.js';
+import { saveReminderTimes } from '../cover/standings.js';
+import { readWallets } from '../cover/wallets.js';
+import { notifyAll } from '../notifications.js';
 
-/** The rows are committed before the push goes, so a retry never sends twice. */
-async function remindOf(unit, document, { timeZone }) {
-  const days = daysLeft(document, unit.now, timeZone);
-  const daysLeftWhenAdded = daysLeft(document, document.createdAt, timeZone);
-  const recorded = await unit.db
-    .selectFrom('remindersSent')
-    .select('threshold')
-    .where('documentId', '=', document.id)
-    .execute();
-  const sent = recorded.map(({ threshold }) => threshold);
-  const due = dueThresholds({ daysLeft: days, daysLeftWhenAdded, sent });
-  if (!due.length) return;
+/** The documents that a wallet may remind of now, and the next time at which it can have more. */
+function planOf(owner, wallet) {
+  const { now, zone } = wallet;
+  if (owner.status === 'deletion_requested') return { ending: [] };
+  const morningIn = (days) => atHour(shiftDate(dateIn(now, zone), { days }), REMINDER_HOUR, zone);
+  if (now < morningIn(0)) return { ending: [], dueAt: morningIn(0) };
 
-  await unit.db
-    .insertInto('remindersSent')
-    .values(due.map((threshold) => ({ documentId: document.id, threshold, sentAt: unit.now })))
-    .execute();
-  notify(unit, document.ownerId, {
-    kind: 'document_reminder',
-    title: `${DOCUMENT_LABELS[document.type]} ${expiryPhrase(days)}`,
-    body: `It is valid until the end of ${spellDate(document.expiryDate)}. Add the renewal in time for review.`,
-    data: { documentId: document.id },
-  });
+  const ending = endingDocuments(wallet);
+  const wait = Math.min(...ending.map((one) => daysToNextThreshold(daysLeft(one, now, zone))));
+  return { ending, dueAt: wait < Infinity ? morningIn(wait) : null };
 }
 
-/** Sends a locked owner what is due, and gives the next time at which something can be, or null. */
-async function remindOwner(unit, owner) {
-  if (owner.status === 'deletion_requested') return null;
-  const morningOf = (date) => atHour(date, REMINDER_HOUR, owner.timeZone);
-  const today = dateIn(unit.now, owner.timeZone);
-  if (unit.now < morningOf(today)) return morningOf(today);
+const thresholdRowsOf = (document, { now, zone }) =>
+  dueThresholds({
+    daysLeft: daysLeft(document, now, zone),
+    daysLeftWhenAdded: daysLeft(document, document.createdAt, zone),
+  }).map((threshold) => ({ documentId: document.id, threshold, sentAt: now }));
 
-  const wallet = await documentsOf(unit, owner.id);
-  const ending = wallet.filter((one) => one.status === 'valid' && !isRenewed(one, wallet));
-  for (const document of ending) await remindOf(unit, document, owner);
-  const [nextDay] = ending
-    .flatMap(({ expiryDate }) =>
-      REMINDER_THRESHOLDS.map((days) => shiftDate(expiryDate, { days: -days })),
-    )
-    .filter((date) => date > today)
-    .sort();
-  return nextDay ? morningOf(nextDay) : null;
+/** Gives the ids of the documents that gained a row. */
+async function recordThresholds({ db }, rows) {
+  if (!rows.length) return new Set();
+  const added = await db
+    .insertInto('remindersSent')
+    .values(rows)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('documentId')
+    .execute();
+  return new Set(added.map(({ documentId }) => documentId));
+}
+
+/** The rows are committed before the pushes go, so a retry never sends twice. */
+async function remindOwners(unit, owners) {
+  const wallets = await readWallets(unit, owners);
+  const walletOf = ({ ownerId }) => wallets.get(ownerId);
+  const plans = owners.map((owner) => ({ owner, ...planOf(owner, wallets.get(owner.id)) }));
+  const ending = plans.flatMap((plan) => plan.ending);
+  const dueIds = await recordThresholds(
+    unit,
+    ending.flatMap((document) => thresholdRowsOf(document, walletOf(document))),
+  );
+  const reminderOf = (document) => ({
+    userId: document.ownerId,
+    kind: 'document_reminder',
+    ...reminderText(walletOf(document), document),
+    data: { documentId: document.id },
+  });
+  await notifyAll(unit, ending.filter(({ id }) => dueIds.has(id)).map(reminderOf));
+  await saveReminderTimes(
+    unit,
+    plans.map(({ owner, dueAt }) => ({ ownerId: owner.id, dueAt })),
+  );
 }
 
 /** Visits only the wallets whose time has come. Any change to a wallet brings its time forward. */
-export async function sendReminders(parts) {
-  const due = await parts.db
-    .selectFrom('trustScores')
-    .select('driverId')
-    .where('remindAt', '<=', parts.clock.now())
-    .execute();
-  await transactEach(parts, due, async (unit, { driverId }) => {
-    const remindAt = await remindOwner(unit, await lockUser(unit, driverId));
-    await unit.db
-      .updateTable('trustScores')
-      .set({ remindAt })
-      .where('driverId', '=', driverId)
-      .execute();
-  });
+export function sendReminders(parts) {
+  const due = parts.db
+    .selectFrom('reminderTimes')
+    .select('ownerId as id')
+    .where('dueAt', '<=', parts.clock.now());
+  return visitInBatches(parts, due, remindOwners);
 }

@@ -1,54 +1,52 @@
 import { isStaff } from '#common/accounts.js';
-import { coverAt, isRenewed, lastInRun } from '#common/cover.js';
-import { REQUIRED_TYPES } from '#common/documents.js';
-import { presentCover, presentDocument } from '../../presenters/documents.js';
+import { endsCover, findVehicle, outlookOf } from '#common/wallet.js';
+import { presentDocument } from '../../presenters/documents.js';
+import { presentNamedVehicle } from '../../presenters/drivers.js';
 import { notYours } from '../../errors.js';
 import { ceilingOf, pageOf } from '../../database/paging.js';
-import { findRow, getRow } from '../../database/rows.js';
-import { documentEventsOf, documentsOf } from './records.js';
+import { findRow, findRows, getRow } from '../../database/rows.js';
+import { readWallet } from '../cover/wallets.js';
+import { documentEventsOf } from './records.js';
 
-const presentInWallet = (document, wallet, now, zone) => ({
-  ...presentDocument(document, now, zone),
-  renewed: document.status === 'valid' && isRenewed(document, wallet),
-});
-
-/** Whether this is the only licence or insurance that counts right now. */
-function endsCover(document, wallet, now) {
-  const sameType = wallet.filter(({ type }) => type === document.type);
-  const others = sameType.filter(({ id }) => id !== document.id);
-  return (
-    REQUIRED_TYPES.includes(document.type) &&
-    Boolean(lastInRun(sameType, now)) &&
-    !lastInRun(others, now)
-  );
+/** Gives a presenter for these documents, which may name vehicles that have left the wallet. */
+async function presenterOf({ db }, wallet, documents) {
+  const goneIds = documents
+    .map((one) => one.vehicleId)
+    .filter((id) => id && !findVehicle(wallet, id));
+  const gone = goneIds.length ? await findRows(db, 'vehicles', goneIds) : new Map();
+  return (document) => ({
+    ...presentDocument(document, wallet.now, wallet.zone),
+    vehicle: presentNamedVehicle(
+      findVehicle(wallet, document.vehicleId) ?? gone.get(document.vehicleId),
+    ),
+    renewed: document.status === 'valid' && outlookOf(wallet, document).superseded,
+  });
 }
 
-export async function describeDocument(unit, document, owner) {
-  const wallet = await documentsOf(unit, owner.id);
+export async function describeDocument(unit, document, wallet) {
   return {
-    ...presentInWallet(document, wallet, unit.now, owner.timeZone),
-    endsCover: endsCover(document, wallet, unit.now),
+    ...(await presenterOf(unit, wallet, [document]))(document),
+    endsCover: endsCover(wallet, document),
     events: await documentEventsOf(unit, document.id),
   };
 }
 
 /** Whether a document is renewed depends on the whole wallet, so the page is cut from that. */
-export async function listDocuments(unit, { cursor, limit }) {
-  const { user, now } = unit;
-  const wallet = await documentsOf(unit, user.id);
-  const newestFirst = wallet.filter(({ seq }) => seq < ceilingOf(cursor)).reverse();
-  return pageOf(newestFirst, limit).map((document) =>
-    presentInWallet(document, wallet, now, user.timeZone),
-  );
+async function readWalletPage(unit, owner, { cursor, limit }) {
+  const wallet = await readWallet(unit, owner);
+  const newestFirst = wallet.documents.filter(({ seq }) => seq < ceilingOf(cursor)).reverse();
+  const page = pageOf(newestFirst, limit);
+  return page.map(await presenterOf(unit, wallet, page.data));
 }
+
+export const listDocuments = (unit, page) => readWalletPage(unit, unit.user, page);
+
+export const listDocumentsOf = async (unit, { id, ...page }) =>
+  readWalletPage(unit, await getRow(unit.db, 'users', id, 'user'), page);
 
 export async function showDocument(unit, { id }) {
   const document = await getRow(unit.db, 'documents', id, 'document');
   if (document.ownerId !== unit.user.id && !isStaff(unit.user)) throw notYours('document');
-  return describeDocument(unit, document, await findRow(unit.db, 'users', document.ownerId));
-}
-
-export async function showCover(unit) {
-  const { user, now } = unit;
-  return presentCover(coverAt(await documentsOf(unit, user.id), now), now, user.timeZone);
+  const owner = await findRow(unit.db, 'users', document.ownerId);
+  return describeDocument(unit, document, await readWallet(unit, owner));
 }

@@ -1,19 +1,27 @@
 import { later } from '#common/calendar.js';
 import { MINUTE_MS, OFFLINE_SILENCE_MS } from '#common/limits.js';
 import { lockUser } from '../accounts/users.js';
+import { liveRidesOf } from '../liveRides.js';
 import { notify } from '../notifications.js';
-import { liveRides, liveRidesOf } from '../rides/records.js';
+import { forgetIdlePosition } from '../offers/position.js';
 import { cancelUnstarted, declineWaiting } from '../rides/transitions.js';
 import { transactEach } from '../unit.js';
-import { forgetIdlePosition } from '../offers/position.js';
 
 const OFFLINE_NOTICES = {
-  cover_lapsed: 'Your licence or insurance is no longer current.',
+  cover_lapsed: 'Your documents no longer cover you in this vehicle.',
+  identity_revoked: 'The approval of your identity was revoked.',
   vehicle_unavailable: 'You can no longer use that fleet vehicle.',
+  plate_taken: 'Another driver has gone online in a vehicle with your plate.',
   silent: `Your phone sent no position for ${OFFLINE_SILENCE_MS / MINUTE_MS} minutes.`,
 };
 
-/** Takes a locked driver offline, and tells them why if they did not choose it. */
+export const tellOffline = (unit, driverId, notice) =>
+  notify(unit, driverId, { kind: 'offer', title: 'You are offline', ...notice });
+
+/**
+ * Takes a locked driver offline, and tells them why if they did not choose it.
+ * Gives whether they were online.
+ */
 export async function setOffline(unit, driverId, cause) {
   const wasOnline = await unit.db
     .updateTable('rideOffers')
@@ -22,17 +30,18 @@ export async function setOffline(unit, driverId, cause) {
     .where('online', '=', true)
     .returning('id')
     .executeTakeFirst();
-  if (!wasOnline) return;
+  if (!wasOnline) return false;
   await declineWaiting(unit, driverId, 'driver_offline');
   await forgetIdlePosition(unit, driverId);
-  const body = OFFLINE_NOTICES[cause];
-  if (body) notify(unit, driverId, { kind: 'offer', title: 'You are offline', body });
+  if (OFFLINE_NOTICES[cause]) await tellOffline(unit, driverId, { body: OFFLINE_NOTICES[cause] });
+  return true;
 }
 
 /** Offline, and rides not yet started are cancelled at nobody's cost. One in progress finishes. */
-export async function stopDriving(unit, driverId, reason) {
-  await cancelUnstarted(unit, liveRidesOf(unit, 'driverId', driverId), reason);
-  await setOffline(unit, driverId, reason);
+export async function stopDriving(unit, driverId, cause) {
+  const toldToPassenger = cause === 'identity_revoked' ? 'account_unavailable' : cause;
+  await cancelUnstarted(unit, liveRidesOf(unit, 'driverId', driverId), toldToPassenger);
+  await setOffline(unit, driverId, cause);
 }
 
 /** For a locked account that is suspended or closing: the same, in both roles. */
@@ -41,23 +50,17 @@ export async function withdrawFromRides(unit, userId) {
   await cancelUnstarted(unit, liveRidesOf(unit, 'passengerId', userId), 'account_unavailable');
 }
 
-/** Ends a locked driver's use of a fleet's vehicles. Their own vehicle is left alone. */
-export async function takeBackFleetVehicles(unit, driverId, fleetId) {
-  const vehicles = unit.db
-    .selectFrom('vehicles')
-    .select('id')
-    .where('fleetId', '=', fleetId)
-    .where('ownerId', '!=', driverId);
-  const usesOne = (eb) => eb.and([eb('driverId', '=', driverId), eb('vehicleId', 'in', vehicles)]);
-  await cancelUnstarted(unit, liveRides(unit).where(usesOne), 'vehicle_unavailable');
-  const offer = await unit.db
+/** For a locked driver who may no longer use the vehicle on their offer. */
+export async function takeBackVehicle(unit, driverId) {
+  await stopDriving(unit, driverId, 'vehicle_unavailable');
+  await unit.db
     .updateTable('rideOffers')
     .set({ vehicleId: null })
-    .where(usesOne)
-    .returning('id')
-    .executeTakeFirst();
-  if (offer) await setOffline(unit, driverId, 'vehicle_unavailable');
+    .where('driverId', '=', driverId)
+    .execute();
 }
+
+export function takeBackFleetVehicles() {}
 
 const silentOffers = (db, now) =>
   db

@@ -1,13 +1,19 @@
 import { regionOf } from '#common/countries.js';
-import { coverAt, onlineChecklist } from '#common/cover.js';
-import { OFFER_SILENCE_MS } from '#common/limits.js';
+import { onlineChecklist } from '#common/cover.js';
+import { isMissingFix } from '#common/traffic.js';
+import { bestCover, coverIn, findVehicle } from '#common/wallet.js';
 import { presentCover } from '../../presenters/documents.js';
 import { invalidField, problem } from '../../errors.js';
-import { exists, findRow, pick } from '../../database/rows.js';
+import { findRow, pick } from '../../database/rows.js';
 import { lockActiveCaller } from '../accounts/users.js';
-import { documentsOf } from '../documents/records.js';
+import { presentBar, readWallet } from '../cover/wallets.js';
+import { liveRidesOf, MATCHED } from '../liveRides.js';
+import { fleetBars } from '../memberships/records.js';
+import { declineWaiting } from '../rides/transitions.js';
 import { setOffline } from './availability.js';
-import { requireUsableVehicle, usableVehicles } from './vehicles.js';
+import { isSilent, takePlate } from './plates.js';
+import { refreshStanding } from './standing.js';
+import { barred, describeBar, getVehicleIn } from './vehicles.js';
 
 const NO_OFFER = {
   id: null,
@@ -25,36 +31,69 @@ const NEEDED_ONLINE = {
   location: 'Your location is needed to go online.',
 };
 
-const findOffer = ({ db }, driverId) =>
-  db.selectFrom('rideOffers').selectAll().where('driverId', '=', driverId).executeTakeFirst();
+const readOffer = async ({ db, user }) =>
+  (await db
+    .selectFrom('rideOffers')
+    .selectAll()
+    .where('driverId', '=', user.id)
+    .executeTakeFirst()) ?? NO_OFFER;
 
 const locationOf = (offer) => (offer.lat === null ? null : pick(offer, ['lat', 'lng']));
+
+/** The caller's cover in the vehicle on their offer or, with none chosen, in their best. */
+async function coverOnOffer(unit, { vehicleId }) {
+  const wallet = await readWallet(unit, unit.user, vehicleId);
+  return vehicleId ? coverIn(wallet, findVehicle(wallet, vehicleId)) : bestCover(wallet);
+}
+
+async function coverInAsked(unit, vehicleId) {
+  const wallet = await readWallet(unit, unit.user, vehicleId);
+  return coverIn(wallet, await getVehicleIn(unit, wallet, vehicleId));
+}
+
+export async function showCover(unit, { vehicleId }) {
+  const cover = await (vehicleId
+    ? coverInAsked(unit, vehicleId)
+    : coverOnOffer(unit, await readOffer(unit)));
+  return presentCover(cover, unit.now, unit.user.timeZone);
+}
+
+/** The fleet's suspension or removal that has left the caller with no vehicle, or null. */
+async function barBehind(unit, { vehicle }) {
+  const bar = !vehicle && (await fleetBars(unit, [unit.user.id]).executeTakeFirst());
+  return bar ? presentBar(bar) : (vehicle?.barredBy ?? null);
+}
 
 export async function showMyOffer(unit) {
   const { db, now } = unit;
   const user = await findRow(db, 'users', unit.user.id);
-  const offer = (await findOffer(unit, user.id)) ?? NO_OFFER;
-  const cover = coverAt(await documentsOf(unit, user.id), now);
+  const offer = await readOffer(unit);
+  const cover = await coverOnOffer(unit, offer);
+  const barredBy = await barBehind(unit, cover);
   const checklist = onlineChecklist({
     user,
     cover,
-    hasVehicle: await exists(usableVehicles(unit)),
+    hasVehicle: Boolean(cover.vehicle) && !barredBy,
+    whyNoVehicle: barredBy ? describeBar(barredBy) : undefined,
   });
   const online = offer.online && cover.covered;
   return {
     ...pick(offer, ['id', 'vehicleId', 'baseFare', 'farePerKm', 'updatedAt']),
     driverId: user.id,
     online,
-    silent: online && now - offer.positionAt >= OFFER_SILENCE_MS,
+    silent: online && isSilent(offer, now),
     currency: online ? offer.currency : regionOf(user.countryCode).currency,
     location: locationOf(offer),
     cover: presentCover(cover, now, user.timeZone),
     checklist,
     eligible: checklist.every(({ met }) => met),
+    barredBy,
   };
 }
 
-function requireReady(user, cover, wanted) {
+async function requireReady(unit, user, cover, wanted) {
+  const bar = await barBehind(unit, cover);
+  if (bar) throw barred(bar);
   const checklist = onlineChecklist({ user, cover, hasVehicle: Boolean(wanted.vehicleId) });
   const unmet = checklist.find(({ met }) => !met);
   if (unmet) throw problem('not_eligible', pick(unmet, ['message', 'item']));
@@ -63,34 +102,55 @@ function requireReady(user, cover, wanted) {
   }
 }
 
+/** A request is for the vehicle that the passenger saw, so it does not follow the driver. */
+async function changeVehicle(unit, vehicleId) {
+  const driverId = unit.user.id;
+  const ride = await liveRidesOf(unit, 'driverId', driverId)
+    .select('vehicleId')
+    .where('status', 'in', MATCHED)
+    .executeTakeFirst();
+  if (ride && ride.vehicleId !== vehicleId) throw problem('vehicle_locked');
+  await declineWaiting(unit, driverId, 'vehicle_unavailable');
+}
+
 /** Fields that are left out keep their stored values. */
-export async function saveOffer(unit, input) {
+export async function saveOffer(unit, { online, location, ...input }) {
   const { db, now } = unit;
   const user = await lockActiveCaller(unit);
-  const stored = (await findOffer(unit, user.id)) ?? NO_OFFER;
-  const cover = coverAt(await documentsOf(unit, user.id), now);
+  const stored = await readOffer(unit);
   const wanted = {
     vehicleId: input.vehicleId ?? stored.vehicleId,
     baseFare: input.baseFare ?? stored.baseFare,
     farePerKm: input.farePerKm ?? stored.farePerKm,
   };
-  if (input.online)
-    requireReady(user, cover, { ...wanted, location: input.location ?? locationOf(stored) });
-  if (input.online || input.vehicleId) await requireUsableVehicle(unit, wanted.vehicleId);
+  const cover = await (input.vehicleId
+    ? coverInAsked(unit, input.vehicleId)
+    : coverOnOffer(unit, stored));
+  if (input.vehicleId && cover.vehicle.barredBy) throw barred(cover.vehicle.barredBy);
+  if (wanted.vehicleId !== stored.vehicleId) await changeVehicle(unit, wanted.vehicleId);
 
+  const fix = online && location && !isMissingFix(location) ? location : null;
   const changes = {
     ...wanted,
     currency: regionOf(user.countryCode).currency,
-    coveredUntil: cover.limit?.endsAt ?? null,
+    online,
     updatedAt: now,
-    ...(input.online && { online: true }),
-    ...(input.online && input.location && { ...input.location, positionAt: now }),
+    ...(fix && { ...fix, positionAt: now }),
   };
-  await db
-    .insertInto('rideOffers')
-    .values({ driverId: user.id, ...changes })
-    .onConflict((conflict) => conflict.column('driverId').doUpdateSet(changes))
-    .execute();
-  if (!input.online) await setOffline(unit, user.id);
+  const save = () =>
+    db
+      .insertInto('rideOffers')
+      .values({ driverId: user.id, ...changes })
+      .onConflict((conflict) => conflict.column('driverId').doUpdateSet(changes))
+      .execute();
+
+  if (online) {
+    await requireReady(unit, user, cover, { ...wanted, location: fix ?? locationOf(stored) });
+    await takePlate(unit, user, cover.vehicle, save);
+  } else {
+    await setOffline(unit, user.id);
+    await save();
+  }
+  await refreshStanding(unit, user);
   return showMyOffer(unit);
 }

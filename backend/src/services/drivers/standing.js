@@ -1,59 +1,173 @@
-import { complianceOf, nextTurningPoint } from '#common/compliance.js';
-import { coverAt, lapsedTypes } from '#common/cover.js';
-import { updateRow } from '../../database/rows.js';
-import { lockUser } from '../accounts/users.js';
-import { documentsOf } from '../documents/records.js';
+import { sql } from 'kysely';
+import { isVerified } from '#common/accounts.js';
+import { lapsedTypes } from '#common/compliance.js';
+import { tiedVehicleId } from '#common/documents.js';
+import { findDrivable, findVehicle } from '#common/wallet.js';
+import { prepared } from '../../database/prepared.js';
+import { isAnyOf } from '../../database/rows.js';
+import { lockUsers } from '../accounts/users.js';
+import { batchesOf, visitInBatches } from '../cover/batches.js';
+import { saveReminderTimes, saveStandings, standingOf } from '../cover/standings.js';
+import { readVehicle, readWallets } from '../cover/wallets.js';
+import { MATCHED } from '../liveRides.js';
+import { tellOperatorOfFault } from '../memberships/notices.js';
 import { isMember } from '../memberships/records.js';
-import { transactEach } from '../unit.js';
-import { stopDriving } from './availability.js';
-import { updateTrustRecord } from '../trust/records.js';
+import { showCurrentRide } from '../rides/notices.js';
+import { saveLapsedCounts } from '../trust/records.js';
+import { stopDriving, takeBackVehicle } from './availability.js';
 
-async function refreshCompliance({ db, now }, driver, documents) {
-  const memberships = await db
+const selectShifts = prepared(
+  (db, { ids }) => sql`
+    select driver.id, online, offer.vehicle_id as offer_vehicle_id,
+      (select vehicle_id from rides where driver_id = driver.id and status in ${MATCHED})
+        as ride_vehicle_id,
+      (select compliance from standings where driver_id = driver.id) as earlier_compliance
+    from unnest(${ids}::uuid[]) driver (id) left join ride_offers offer on driver_id = driver.id`,
+);
+
+/** A ride in progress goes on in its vehicle, even one that the driver may no longer use. */
+const vehicleInUse = (unit, wallet, { offerVehicleId, rideVehicleId }) =>
+  rideVehicleId
+    ? (findVehicle(wallet, rideVehicleId) ?? readVehicle(unit, rideVehicleId))
+    : findDrivable(wallet, offerVehicleId);
+
+/** Ends whatever part of a driver's shift their new standing does not allow. */
+async function enforce(unit, { driver, wallet, shift, standing }) {
+  const { online, offerVehicleId, rideVehicleId } = shift;
+  if (offerVehicleId && !findDrivable(wallet, offerVehicleId)) {
+    await takeBackVehicle(unit, driver.id);
+  } else if (online || rideVehicleId) {
+    if (!isVerified(driver)) await stopDriving(unit, driver.id, 'identity_revoked');
+    else if (standing.missing.length) await stopDriving(unit, driver.id, 'cover_lapsed');
+  }
+  if (rideVehicleId) await showCurrentRide(unit, driver.id);
+}
+
+const hasJustFallenShort = ({ shift, standing }) =>
+  standing.compliance === 'non_compliant' &&
+  ['compliant', 'expiring'].includes(shift.earlierCompliance);
+
+async function tellOperators(unit, fallen) {
+  if (!fallen.length) return;
+  const byDriver = new Map(fallen.map((one) => [one.driver.id, one]));
+  const members = await unit.db
     .selectFrom('fleetMembers')
     .selectAll()
-    .where('driverId', '=', driver.id)
-    .where(isMember)
+    .where(isAnyOf('driverId', [...byDriver.keys()]))
+    .where('status', '=', 'active')
     .execute();
-  for (const { id, status } of memberships) {
-    const suspendedBy =
-      (status === 'suspended' && 'fleet') || (driver.status === 'suspended' && 'admin');
-    const { state, cause } = complianceOf({ suspendedBy, documents, zone: driver.timeZone }, now);
-    await updateRow(db, 'fleetMembers', id, { compliance: state, complianceCause: cause });
+  for (const member of members) {
+    const { driver, standing } = byDriver.get(member.driverId);
+    await tellOperatorOfFault(unit, { member, driver, cause: standing.cause });
   }
 }
 
 /**
- * Brings everything that follows from a locked driver's documents up to date: the trust score,
- * the cover on their offer and their fleet compliance. The reminder job takes a fresh look.
+ * Brings everything that follows from locked drivers' papers, vehicles and fleets up to date:
+ * stored cover, compliance, the trust score and whether they may go on driving. The reminder job
+ * takes a fresh look. Gives their wallets, by id.
  */
-export async function refreshStanding(unit, driver) {
-  const { db, now } = unit;
-  const documents = await documentsOf(unit, driver.id);
-  await updateTrustRecord(unit, driver.id, () => ({
-    lapsedTypeCount: lapsedTypes(documents, now).length,
-    recheckAt: nextTurningPoint(documents, now, driver.timeZone),
-    remindAt: now,
-  }));
-  await refreshCompliance(unit, driver, documents);
+async function refreshStandings(unit, drivers) {
+  const ids = drivers.map(({ id }) => id);
+  const wallets = await readWallets(unit, drivers);
+  const shifts = new Map((await selectShifts(unit, { ids })).map((shift) => [shift.id, shift]));
+  const judged = [];
+  for (const driver of drivers) {
+    const [wallet, shift] = [wallets.get(driver.id), shifts.get(driver.id)];
+    const vehicle = await vehicleInUse(unit, wallet, shift);
+    judged.push({ driver, wallet, shift, standing: standingOf(driver, wallet, vehicle) });
+  }
 
-  const { covered, limit } = coverAt(documents, now);
-  await db
-    .updateTable('rideOffers')
-    .set({ coveredUntil: limit?.endsAt ?? null })
-    .where('driverId', '=', driver.id)
-    .execute();
-  if (!covered) await stopDriving(unit, driver.id, 'cover_lapsed');
+  const lapsedCountOf = ([id, wallet]) => [id, lapsedTypes(wallet).length];
+  await saveStandings(
+    unit,
+    judged.map(({ standing }) => standing),
+  );
+  await saveLapsedCounts(unit, new Map([...wallets].map(lapsedCountOf)));
+  await saveReminderTimes(
+    unit,
+    ids.map((ownerId) => ({ ownerId, dueAt: unit.now })),
+  );
+  await sql`
+    with offers as (update ride_offers o set covered_until = s.covered_until from standings s
+      where s.driver_id = o.driver_id and s.driver_id = any(${ids}::uuid[]))
+    update fleet_members m set
+      compliance = case status when 'active' then s.compliance when 'suspended' then status end,
+      compliance_cause = case status when 'active' then s.compliance_cause
+        when 'suspended' then '{"problem": "suspended_by_fleet"}' end
+    from standings s where s.driver_id = m.driver_id and s.driver_id = any(${ids}::uuid[])`.execute(
+    unit.db,
+  );
+  for (const one of judged) await enforce(unit, one);
+  await tellOperators(unit, judged.filter(hasJustFallenShort));
+  return wallets;
 }
 
-/** Refreshes the drivers for whom a document has just started, neared its end or ended. */
-export async function refreshDueStandings(parts) {
-  const due = await parts.db
-    .selectFrom('trustScores')
+/** The same for one locked driver. Gives their wallet. */
+export const refreshStanding = async (unit, driver) =>
+  (await refreshStandings(unit, [driver])).get(driver.id);
+
+/**
+ * Everyone else who may rely on these vehicles: their fleets' members, and a former member who is
+ * finishing a ride. Nobody can join meanwhile, since that needs the lock on the operator.
+ */
+export async function borrowersOf({ db }, vehicleIds) {
+  if (!vehicleIds.length) return [];
+  const vehicles = db
+    .selectFrom('vehicles')
     .select('driverId')
-    .where('recheckAt', '<=', parts.clock.now())
+    .where(isAnyOf('vehicles.id', vehicleIds))
+    .whereRef('driverId', '!=', 'ownerId');
+  const borrowers = await vehicles
+    .innerJoin('fleetMembers', 'fleetMembers.fleetId', 'vehicles.fleetId')
+    .where(isMember)
+    .union(vehicles.innerJoin('plateHolds', 'vehicleId', 'vehicles.id'))
     .execute();
-  await transactEach(parts, due, async (unit, { driverId }) =>
-    refreshStanding(unit, await lockUser(unit, driverId)),
+  return borrowers.map(({ driverId }) => driverId);
+}
+
+export async function lockAndRefresh(unit, driverIds) {
+  for (const ids of batchesOf(driverIds)) await refreshStandings(unit, await lockUsers(unit, ids));
+}
+
+/** Follows a change to locked owners' documents, as far as the drivers who borrow their vehicles. */
+export async function refreshAfterChanges(unit, owners, documents) {
+  const wallets = await refreshStandings(unit, owners);
+  const lentIds = documents.flatMap((document) => {
+    const vehicle = findVehicle(wallets.get(document.ownerId), tiedVehicleId(document));
+    return vehicle?.fleetId && vehicle.ownerId === document.ownerId ? vehicle.id : [];
+  });
+  await lockAndRefresh(unit, await borrowersOf(unit, lentIds));
+  return wallets;
+}
+
+const everyStanding = ({ db }) => db.selectFrom('standings').select('driverId as id');
+
+/** Refreshes the drivers for whom a document has just started, neared its end or ended. */
+export const refreshDueStandings = (parts) =>
+  visitInBatches(
+    parts,
+    everyStanding(parts).where('recheckAt', '<=', parts.clock.now()),
+    refreshStandings,
+  );
+
+/**
+ * Voids cover that was worked out for other required types. Drivers at work are judged again
+ * before this returns, and the rest by the job.
+ */
+export async function applyRequiredDocuments(parts) {
+  const isOutdated = sql`required_types <> ${parts.settings.requiredDocuments}::text[]`;
+  const isAtWork = sql`driver_id in (
+    select driver_id from ride_offers where online
+    union select driver_id from rides where status in ${MATCHED})`;
+  await parts.db
+    .updateTable('standings')
+    .set({ coveredUntil: null, recheckAt: parts.clock.now() })
+    .where(isOutdated)
+    .execute();
+  await visitInBatches(
+    parts,
+    everyStanding(parts).where(isOutdated).where(isAtWork),
+    refreshStandings,
   );
 }

@@ -1,41 +1,39 @@
-import { canSubmitIdentity, isVerified } from '#common/accounts.js';
+import { isVerified } from '#common/accounts.js';
 import { presentVerificationEvent } from '../../presenters/documents.js';
 import { problem } from '../../errors.js';
-import { insertRow, pick, updateRow } from '../../database/rows.js';
-import { applyProfileChanges } from '../profile/profile.js';
+import { readPage } from '../../database/paging.js';
+import { findRow, getRow, insertRow, pick, updateRow } from '../../database/rows.js';
 import { lockActiveCaller, updateUser } from '../accounts/users.js';
+import { queueChecks } from '../checks/records.js';
+import { latestSubmission, openSubmission, submissionsOf } from '../cover/identities.js';
 import { keepImage } from '../files.js';
+import { applyProfileChanges } from '../profile/profile.js';
 
-const NO_FIELDS = { legalName: null, dateOfBirth: null, countryCode: null };
+export { latestSubmission, openSubmission };
 
-/** A submission with its personal fields decrypted. */
-export const openSubmission = ({ vault }, submission) => ({
-  ...pick(submission, ['id', 'status', 'idImageKey', 'selfieKey', 'createdAt']),
-  ...(submission.sealedFields ? JSON.parse(vault.open(submission.sealedFields)) : NO_FIELDS),
-});
+const OPEN_STATUSES = ['pending', 'in_review'];
 
-export const latestSubmission = ({ db }, userId) =>
+const readEvents = ({ db }, userId) =>
   db
-    .selectFrom('verifications')
+    .selectFrom('verificationEvents')
     .selectAll()
     .where('userId', '=', userId)
-    .orderBy('seq', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+    .orderBy('seq')
+    .execute();
 
-export const verificationEventsOf = async ({ db }, userId) =>
-  (
-    await db
-      .selectFrom('verificationEvents')
-      .selectAll()
-      .where('userId', '=', userId)
-      .orderBy('seq')
-      .execute()
-  ).map(presentVerificationEvent);
+export const verificationEventsOf = async (unit, userId) =>
+  (await readEvents(unit, userId)).map(presentVerificationEvent);
 
-/** Moves a submission and its locked user to `event.status`, and records the event. */
-export async function recordVerification(unit, { user, submission, event, userChanges }) {
-  await updateRow(unit.db, 'verifications', submission.id, { status: event.status });
+/**
+ * Moves a submission to `event.status`, and records the event. Its locked user follows, but one
+ * who is approved stays so unless `userChanges` says otherwise.
+ */
+export async function recordVerification(
+  unit,
+  { user, submission, event, submissionChanges, userChanges },
+) {
+  const { status } = event;
+  await updateRow(unit.db, 'verifications', submission.id, { status, ...submissionChanges });
   await insertRow(unit.db, 'verificationEvents', {
     ...event,
     userId: user.id,
@@ -43,14 +41,15 @@ export async function recordVerification(unit, { user, submission, event, userCh
     actorId: unit.user?.id,
     createdAt: unit.now,
   });
-  return updateUser(unit, user, { verificationStatus: event.status, ...userChanges });
+  const verificationStatus = isVerified(user) ? user.verificationStatus : status;
+  return updateUser(unit, user, { verificationStatus, ...userChanges });
 }
 
 export async function submitIdentity(unit, { idImage, selfie, ...fields }) {
   const { db, now } = unit;
   const caller = await lockActiveCaller(unit);
-  if (!canSubmitIdentity(caller))
-    throw problem(isVerified(caller) ? 'already_verified' : 'verification_open');
+  const previous = await latestSubmission(unit, caller.id);
+  if (OPEN_STATUSES.includes(previous?.status)) throw problem('verification_open');
   const user = await applyProfileChanges(unit, caller, {
     countryCode: caller.countryCode ?? fields.countryCode,
   });
@@ -75,18 +74,28 @@ export async function submitIdentity(unit, { idImage, selfie, ...fields }) {
     ready: false,
     createdAt: now,
   });
-  unit.afterCommit(() => void unit.jobs.run('partner'));
+  await queueChecks(unit, { id: submission.id, kind: 'identity', ownerId: user.id });
   return pick(submission, ['id', 'status']);
 }
 
+const reasonIn = (event) => (event && !OPEN_STATUSES.includes(event.status) ? event.reason : null);
+
 export async function showMyVerification(unit) {
-  const submission = await latestSubmission(unit, unit.user.id);
-  const events = await verificationEventsOf(unit, unit.user.id);
-  const latest = events.at(-1);
+  const { id, identityId, verificationStatus } = await findRow(unit.db, 'users', unit.user.id);
+  const submission = await latestSubmission(unit, id);
+  const events = await readEvents(unit, id);
+  const latestOn = (wanted) => events.findLast(({ verificationId }) => verificationId === wanted);
   return {
-    status: latest?.status ?? 'none',
-    reason: latest?.kind === 'decision' ? latest.reason : null,
-    submission: submission ? openSubmission(unit, submission) : null,
-    events,
+    status: verificationStatus,
+    reason: reasonIn(identityId ? latestOn(identityId) : events.at(-1)),
+    submission: submission
+      ? { ...openSubmission(unit, submission), reason: reasonIn(latestOn(submission.id)) }
+      : null,
+    events: events.map(presentVerificationEvent),
   };
+}
+
+export async function listSubmissionsOf(unit, { id, ...page }) {
+  await getRow(unit.db, 'users', id, 'user');
+  return (await readPage(submissionsOf(unit, id), page)).map((row) => openSubmission(unit, row));
 }

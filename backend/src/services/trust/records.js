@@ -1,8 +1,7 @@
-import { lapsedTypes } from '#common/cover.js';
-import { BASELINE_SCORE, trustScoreOf } from '#common/trustScore.js';
+import { sql } from 'kysely';
+import { trustScoreOf } from '#common/trustScore.js';
 import { prepared } from '../../database/prepared.js';
-import { insertRow, pick } from '../../database/rows.js';
-import { documentsOf } from '../documents/records.js';
+import { insertRow, isAnyOf, pick } from '../../database/rows.js';
 
 const NO_TALLIES = {
   ridesAccepted: 0,
@@ -24,7 +23,7 @@ export const openTrustRecord = ({ db, now }, driverId) =>
   insertRow(db, 'trustScores', { driverId, ...scoreColumns(NO_TALLIES, now) });
 
 const SCORE = ['score', 'computedAt'];
-const COLUMNS = [...TALLIES, ...SCORE, 'tagTotals', 'recheckAt', 'remindAt'];
+const COLUMNS = [...TALLIES, ...SCORE, 'tagTotals'];
 
 const selectRecord = prepared((db, { driverId }) =>
   db.selectFrom('trustScores').select(COLUMNS).where('driverId', '=', driverId),
@@ -51,22 +50,43 @@ export async function updateTrustRecord(unit, driverId, changesTo) {
   await updateRecord(unit, { ...record, ...scoreColumns(record, unit.now) });
 }
 
-/** The same for a caller that has read the `TALLIES` already, with no wait. Gives what changed. */
-export function addToTally(unit, tallies, name) {
+/** The same for a caller that has read the `TALLIES` already. Gives what changed. */
+export async function addToTally(unit, tallies, name) {
   const counted = { ...pick(tallies, TALLIES), [name]: tallies[name] + 1 };
   const changes = { ...counted, ...scoreColumns(counted, unit.now) };
-  unit.sendAhead(updateTallies(unit, { ...changes, driverId: tallies.driverId }));
+  await updateTallies(unit, { ...changes, driverId: tallies.driverId });
   return changes;
 }
 
-export async function showMyTrustScore(unit) {
-  const { user, now } = unit;
-  const record = await readTrustRecord(unit, user.id);
-  const lapsedTypeCount = lapsedTypes(await documentsOf(unit, user.id), now).length;
-  return {
-    driverId: user.id,
-    baseline: BASELINE_SCORE,
-    ...trustScoreOf({ ...record, lapsedTypeCount }),
-    computedAt: record.computedAt,
-  };
+const selectTallies = prepared((db, { ids }) =>
+  db
+    .selectFrom('trustScores')
+    .select(['driverId', ...TALLIES])
+    .where(isAnyOf('driverId', ids)),
+);
+
+const updateLapsed = prepared(
+  (db, { ids, rows }) => sql`
+    update trust_scores set lapsed_type_count = "lapsedTypeCount", score = given.score,
+      factors = given.factors::jsonb, computed_at = "computedAt"
+    from json_to_recordset(${rows}::text::json) as given (
+      "driverId" uuid, "lapsedTypeCount" integer, score integer, factors text, "computedAt" timestamptz)
+    where driver_id = "driverId" and driver_id = any(${ids}::uuid[])`,
+);
+
+/** Takes each locked driver's number of lapsed types, by id, and scores again where it changed. */
+export async function saveLapsedCounts(unit, counts) {
+  const ids = [...counts.keys()];
+  const changed = (await selectTallies(unit, { ids })).flatMap(({ driverId, ...tallies }) => {
+    const lapsedTypeCount = counts.get(driverId);
+    if (lapsedTypeCount === tallies.lapsedTypeCount) return [];
+    return {
+      driverId,
+      lapsedTypeCount,
+      ...scoreColumns({ ...tallies, lapsedTypeCount }, unit.now),
+    };
+  });
+  if (changed.length) await updateLapsed(unit, { ids, rows: JSON.stringify(changed) });
 }
+
+export { showMyTrustScore } from '../drivers/trustScore.js';

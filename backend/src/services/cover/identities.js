@@ -1,0 +1,40 @@
+import { findRow, findRows, pick } from '../../database/rows.js';
+
+const NO_FIELDS = { legalName: null, dateOfBirth: null, countryCode: null };
+const PLAIN_FIELDS = [
+  'id',
+  'status',
+  'idImageKey',
+  'selfieKey',
+  'approvedAt',
+  'revokedAt',
+  'createdAt',
+];
+
+/** A submission with its personal fields decrypted. */
+export const openSubmission = ({ vault }, submission) => ({
+  ...pick(submission, PLAIN_FIELDS),
+  ...(submission.sealedFields ? JSON.parse(vault.open(submission.sealedFields)) : NO_FIELDS),
+});
+
+export const submissionsOf = ({ db }, userId) =>
+  db.selectFrom('verifications').selectAll().where('userId', '=', userId);
+
+const newestOf = (query) => query.orderBy('seq', 'desc').limit(1).executeTakeFirst();
+
+export const latestSubmission = (unit, userId) => newestOf(submissionsOf(unit, userId));
+
+/** The last submission to be approved, even if that has been revoked since. */
+export const lastApprovalOf = (unit, userId) =>
+  newestOf(submissionsOf(unit, userId).where('approvedAt', 'is not', null));
+
+/** The submission that counts, opened, or null. */
+export const approvedIdentityOf = async (unit, { identityId }) =>
+  identityId && openSubmission(unit, await findRow(unit.db, 'verifications', identityId));
+
+/** The legal name of each of these users who is verified, by their id. */
+export async function legalNamesOf(unit, users) {
+  const ids = [...users].map(({ identityId }) => identityId).filter(Boolean);
+  const approved = [...(await findRows(unit.db, 'verifications', ids)).values()];
+  return new Map(approved.map((row) => [row.userId, openSubmission(unit, row).legalName]));
+}

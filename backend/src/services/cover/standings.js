@@ -1,0 +1,81 @@
+import { sql } from 'kysely';
+import { complianceOf, nextTurningPoint } from '#common/compliance.js';
+import { coverIn } from '#common/wallet.js';
+import { prepared } from '../../database/prepared.js';
+import { pick } from '../../database/rows.js';
+import { papersCovering } from '../../presenters/drivers.js';
+
+const SUSPENDED = { state: 'suspended', cause: { problem: 'suspended_by_admin' } };
+
+/** A driver's row of `standings`, for the vehicle that they are using, and what that one lacks. */
+export function standingOf(driver, wallet, vehicle) {
+  const { runs, limit, missing } = coverIn(wallet, vehicle);
+  const { state, cause, nextExpiry } = {
+    ...complianceOf(wallet, vehicle?.id),
+    ...(driver.status === 'suspended' && SUSPENDED),
+  };
+  const brief = (type) => [type, runs[type].map((document) => pick(document, ['id', 'endsAt']))];
+  return {
+    driverId: driver.id,
+    vehicleId: vehicle?.id,
+    coveredUntil: limit?.endsAt,
+    runs: Object.fromEntries(wallet.requiredTypes.map(brief)),
+    compliance: state,
+    cause,
+    nextExpiry,
+    recheckAt: nextTurningPoint({ ...wallet, vehicles: wallet.vehicles.concat(vehicle ?? []) }),
+    missing,
+  };
+}
+
+const upsertStandings = prepared(
+  (db, { rows, requiredTypes }) => sql`
+    insert into standings (driver_id, vehicle_id, covered_until, runs, compliance, compliance_cause,
+      next_expiry, recheck_at, required_types)
+    select *, ${requiredTypes}::text[] from json_to_recordset(${rows}::text::json) as given (
+      "driverId" uuid, "vehicleId" uuid, "coveredUntil" timestamptz, runs json, compliance text,
+      cause jsonb, "nextExpiry" jsonb, "recheckAt" timestamptz)
+    on conflict (driver_id) do update set vehicle_id = excluded.vehicle_id,
+      covered_until = excluded.covered_until, runs = excluded.runs,
+      compliance = excluded.compliance, compliance_cause = excluded.compliance_cause,
+      next_expiry = excluded.next_expiry, recheck_at = excluded.recheck_at,
+      required_types = excluded.required_types`,
+);
+
+export const saveStandings = (unit, standings) =>
+  upsertStandings(unit, {
+    rows: JSON.stringify(standings),
+    requiredTypes: unit.settings.requiredDocuments,
+  });
+
+const upsertReminderTimes = prepared(
+  (db, { rows }) => sql`
+    insert into reminder_times (owner_id, due_at)
+    select * from json_to_recordset(${rows}::text::json) as given ("ownerId" uuid, "dueAt" timestamptz)
+    on conflict (owner_id) do update set due_at = excluded.due_at`,
+);
+
+/** Takes `{ownerId, dueAt}` for each wallet. With no `dueAt`, it has nothing left to remind of. */
+export const saveReminderTimes = (unit, times) =>
+  upsertReminderTimes(unit, { rows: JSON.stringify(times) });
+
+/** For a query that joins `standings`: what presentChecks and recordCover read. */
+export const coverColumns = (now) => [
+  sql`coalesce(standings.covered_until > ${now}, false)`.as('covered'),
+  'standings.runs as coverRuns',
+  sql`${now}::timestamptz`.as('coverAsOf'),
+];
+
+const insertRideCover = prepared(
+  (db, { rideId, driverId, documentIds }) => sql`
+    insert into ride_covers (ride_id, identity_id, document_ids)
+    select ${rideId}, identity_id, ${documentIds} from users where id = ${driverId}`,
+);
+
+/** Keeps, for good, which identity and papers cover a ride that is being accepted. */
+export const recordCover = (unit, ride) =>
+  insertRideCover(unit, {
+    rideId: ride.id,
+    driverId: ride.driverId,
+    documentIds: papersCovering(ride).map(([, paper]) => paper.id),
+  });

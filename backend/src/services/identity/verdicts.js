@@ -1,0 +1,58 @@
+import { shortenLegalName } from '#common/accounts.js';
+import { recheckPapers } from '../checks/records.js';
+import { lastApprovalOf, openSubmission } from '../cover/identities.js';
+import { returnToReview } from '../documents/verdicts.js';
+import { refreshStanding } from '../drivers/standing.js';
+import { notify } from '../notifications.js';
+import { withdrawPortrait } from '../profile/portrait.js';
+import { recordVerification } from './submissions.js';
+
+const announce = (unit, user, verb, reason) =>
+  notify(unit, user.id, { kind: 'identity_decision', title: `Identity ${verb}`, body: reason });
+
+/** Papers were approved for the earlier identity, and may not be this person's. */
+const castsDoubt = (unit, earlier, { dateOfBirth }) =>
+  earlier && (earlier.revokedAt || openSubmission(unit, earlier).dateOfBirth !== dateOfBirth);
+
+async function approve(unit, submission, user, event) {
+  const identity = openSubmission(unit, submission);
+  const earlier = await lastApprovalOf(unit, user.id);
+  const verified = await recordVerification(unit, {
+    user,
+    submission,
+    event,
+    submissionChanges: { approvedAt: unit.now },
+    userChanges: { identityId: submission.id, publicName: shortenLegalName(identity.legalName) },
+  });
+  await withdrawPortrait(unit, user.id);
+  if (castsDoubt(unit, earlier, identity)) await returnToReview(unit, verified);
+  await recheckPapers(unit, user.id, identity.legalName);
+}
+
+/** Gives the submission's new status. */
+export async function decideIdentity(unit, submission, user, { outcome, reason }) {
+  const event = { kind: 'decision', status: outcome, reason };
+  if (outcome === 'approved') await approve(unit, submission, user, event);
+  else await recordVerification(unit, { user, submission, event });
+  await unit.db.deleteFrom('reviewItems').where('id', '=', submission.id).execute();
+  await announce(unit, user, outcome, reason);
+  return outcome;
+}
+
+/** Only the latest approval counts, so revoking it revives none, and an older one changes little. */
+export async function revokeIdentity(unit, submission, user, { reason }) {
+  const status = 'rejected';
+  const counted = user.identityId === submission.id;
+  const changed = await recordVerification(unit, {
+    user,
+    submission,
+    event: { kind: 'revocation', status, reason },
+    submissionChanges: { revokedAt: unit.now },
+    userChanges: counted && { identityId: null, verificationStatus: status },
+  });
+  if (user.erasedAt) return status;
+  await withdrawPortrait(unit, user.id);
+  await refreshStanding(unit, changed);
+  await announce(unit, user, counted ? 'revoked' : 'from an earlier submission revoked', reason);
+  return status;
+}
