@@ -19,19 +19,19 @@ info:
     | 409 | Not possible in the present state |
     | 413 | Over 100 KB of JSON, or an image over 10 MB or 60 megapixels |
     | 415 | Not JSON, or an image that is not JPEG or PNG by content |
-    | 429 | Rate limited; see `Retry-After` |
+    | 429 | Past a limit (`rate_limited`), or too many requests at once (`too_busy`); see `Retry-After` |
     | 503 | Something that the server depends on is down; try again |
 
     Any route can answer 503 with `database_unavailable`, and one that stores or opens an image
     with `storage_unavailable`. `/auth/code` answers `code_not_sent` when its sender fails.
 
     An account that is suspended or has asked for deletion loses its staff rights and gets 403 on
-    writes, except for signing out, asking for deletion, and seeing through a ride in progress
-    (position, messages, completing).
+    writes, except for signing out, marking the inbox read, leaving a fleet, reporting a ride,
+    asking for deletion, and seeing through a ride in progress (position, messages, completing).
 
     ## Repeats
-    Every signed-in write honours `Idempotency-Key` for a day: the same request gets the first
-    result, and a different request with that key gets 409. Repeating a ride step that has just
+    Every signed-in write but a position honours `Idempotency-Key` for a day: the same request gets
+    the first result, and a different request with that key gets 409. Repeating a ride step that has just
     succeeded returns the ride unchanged.
 
     ## Socket.IO
@@ -61,7 +61,7 @@ paths:
   /health:
     get:
       tags: [Account]
-      summary: Answers once migrations and the start-up jobs are done
+      summary: Answers once migrations are done and the start-up jobs have had a few seconds
       security: []
       responses:
         '200': { $ref: '#/components/responses/Health' }

@@ -4,7 +4,6 @@ import { createFileStore } from './src/adapters/files/index.js';
 import { createImagePartner } from './src/adapters/partner/index.js';
 import { createPushGateway } from './src/adapters/pushGateway.js';
 import { createQueuedPushSender } from './src/adapters/pushSender.js';
-import { createRateLimits } from './src/adapters/rateLimits.js';
 import { openVault } from './src/adapters/vault.js';
 import { openDatabase } from './src/database/open.js';
 import { createLogger } from './src/adapters/logger.js';
@@ -28,7 +27,6 @@ export async function openParts(settings, overrides = {}) {
     db,
     pool,
     vault,
-    rateLimits: createRateLimits(pool, vault, settings),
     fileStore: createFileStore(settings, vault),
     codeSender: createCodeSender(settings),
     pushSender: createQueuedPushSender(database, clock),

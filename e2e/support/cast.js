@@ -56,6 +56,10 @@ export async function assembleCast({ people, service }) {
   await driver.post('/me/modes', { mode: 'owner_driver' });
   const unfinished = await addPapers(people, service, driver);
   const ride = await shareRide(people, passenger, driver);
+  const report = await passenger.post(`/rides/${ride.id}/reports`, {
+    kind: 'lost_item',
+    text: LONG.words,
+  });
   const blocked = await people.driver({ legalName: 'Blake Sample' });
   await passenger.put(`/blocked-drivers/${blocked.id}`);
 
@@ -63,7 +67,11 @@ export async function assembleCast({ people, service }) {
   await operator.post('/me/modes', { mode: 'fleet_operator' });
   await people.verify(operator);
   operator.fleet = await operator.post('/fleets', { name: LONG.fleet });
-  await people.addVehicle(operator, { ...CAR, plate: 'FL33 TAA', fleetId: operator.fleet.id });
+  const fleetCar = await people.addVehicle(operator, {
+    ...CAR,
+    plate: 'FL33 TAA',
+    fleetId: operator.fleet.id,
+  });
   await people.join(operator, driver);
   const { inviteCode } = await people.invite(operator, passenger);
 
@@ -78,6 +86,8 @@ export async function assembleCast({ people, service }) {
     userId: driver.id,
     documentId: unfinished.id,
     reviewId: review.id,
+    reportId: report.id,
+    vehicleId: fleetCar.id,
     code: inviteCode,
   };
   return { admin, passenger, driver, operator, params };
