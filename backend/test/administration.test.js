@@ -155,10 +155,12 @@ test('a change whose audit entry cannot be written does not happen', async () =>
   await service.sql(
     `alter table audit_entries add constraint out_of_order check (action <> 'suspend') not valid`,
   );
-  const reply = await admin.call('PUT', `/users/${person.id}/suspend`, { reason });
+  await assert.rejects(
+    admin.call('PUT', `/users/${person.id}/suspend`, { reason }),
+    /The 500 reply .*: Something went wrong on our side/,
+  );
   await service.sql('alter table audit_entries drop constraint out_of_order');
 
-  await refused(reply, 500, /^Something went wrong on our side/);
   assert.equal(service.loggedErrors.splice(0).length, 1);
   assertHas(await person.get('/me'), { status: 'active' });
   assert.deepEqual(await person.get('/notifications'), []);

@@ -57,7 +57,7 @@ export const rideRoutes = [
   post('/rides/:id/rating', { body: ratingSchema, creates: true }, rateRide),
   get('/rides/:id/reports', {}, listMyReports),
   post('/rides/:id/reports', { access: 'signedIn', body: reportSchema, creates: true }, reportRide),
-  get('/rides/:id/portrait', { send: sendImage }, openPortrait),
+  get('/rides/:id/portrait', { lane: PHOTOS, send: sendImage }, openPortrait),
   put('/me/portrait', { body: portraitSchema, lane: PHOTOS, transaction: false }, choosePortrait),
   get('/trusted-drivers', { query: trustedDriversQuery }, listTrustedDrivers),
   put('/trusted-drivers/:driverId', {}, trustDriver),
