@@ -1,12 +1,16 @@
-import { offerSchema, positionSchema, vehicleSchema } from '#common/schemas/driving.js';
-import { pageQuery } from '#common/schemas/fields.js';
+import {
+  offerSchema,
+  positionSchema,
+  vehicleSchema,
+  vehiclesQuery,
+} from '#common/schemas/driving.js';
 import { VEHICLES } from '../services/accounts/allowances.js';
 import { saveOffer, showMyOffer } from '../services/drivers/offer.js';
 import { searchOffers } from '../services/offers/search.js';
 import { reportPosition } from '../services/offers/position.js';
 import { showDriver } from '../services/drivers/profile.js';
 import { showDriverSummary } from '../services/drivers/summary.js';
-import { showMyTrustScore } from '../services/trust/records.js';
+import { showMyTrustScore } from '../services/drivers/trustScore.js';
 import { addVehicle, listVehicles, retireVehicle } from '../services/drivers/vehicles.js';
 import { offersQuery } from './offersQuery.js';
 import { get, post, put, remove } from './route.js';
@@ -23,7 +27,7 @@ export const drivingRoutes = [
   get('/me/driver-summary', {}, showDriverSummary),
   get('/me/trust-score', {}, showMyTrustScore),
   get('/drivers/:id', {}, showDriver),
-  get('/vehicles', { query: pageQuery }, listVehicles),
+  get('/vehicles', { query: vehiclesQuery }, listVehicles),
   post('/vehicles', { body: vehicleSchema, creates: true, limits: [VEHICLES] }, addVehicle),
   remove('/vehicles/:id', {}, retireVehicle),
 ];
