@@ -25,6 +25,7 @@ const ids = {
   fleets: owner.fleet.id,
   users: owner.id,
 };
+ids.reports = (await owner.post(`/rides/${ids.rides}/reports`, { kind: 'other', text: 'Late' })).id;
 const addressOf = (path) =>
   path.replace(/([\w-]+)\/:\w+/g, (match, kind) => `${kind}/${ids[kind] ?? driver.id}`);
 
@@ -53,7 +54,7 @@ const TABLE = [
   ['PATCH /me', WRITE, { displayName: 'Sam', timeZone: 'UTC', mutedTopics: ['rides'] }],
   ['POST /me/modes', WRITE, { mode: 'driver' }],
   ['POST /devices', WRITE, { token: 'phone', platform: 'ios' }],
-  ['PUT /notifications/read', WRITE],
+  ['PUT /notifications/read', READ],
   ['POST /verifications', WRITE, multipart({ ...identity, idImage: PHOTO, selfie: PHOTO })],
   ...each(READ, 'GET /me/verification', 'GET /me/cover', 'GET /documents'),
   ['POST /documents', WRITE, { type: 'other', issuer: 'A', number: '1', ...dates }],
@@ -106,13 +107,15 @@ const TABLE = [
   ...each(STAFF, 'GET /me/decisions', 'GET /users/:id/verifications'),
   ...each(STAFF, 'GET /users/:id/documents', 'GET /users/:id/vehicles'),
   ...each(ADMIN, 'GET /plates?q=AB12', 'GET /ride-records?from=2030-01-01&to=2030-12-31'),
+  ...each(STAFF, 'GET /reports', 'GET /reports/:id'),
+  ['PUT /reports/:id/close', STAFF, reason],
   ...each(ADMIN, 'GET /users', 'GET /audit-entries'),
   ['PUT /users/:id/role', ADMIN, { staffRole: 'admin', ...reason }],
   ['PUT /users/:id/suspend', ADMIN, reason],
   ['PUT /users/:id/reinstate', ADMIN, reason],
   ['PUT /users/:id/erase', ADMIN, reason],
   // Last, because they end what the callers can do.
-  ...each(READ, 'POST /me/deletion-request', 'POST /auth/sign-out'),
+  ...each(READ, 'POST /me/deletion-request', 'POST /auth/sign-out-others', 'POST /auth/sign-out'),
 ];
 
 const served = apiRoutes.map(({ method, path }) => `${method.toUpperCase()} ${path}`).sort();

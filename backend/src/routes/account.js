@@ -9,7 +9,8 @@ import { pageQuery } from '#common/schemas/fields.js';
 import { requestDeletion } from '../services/people/deletion.js';
 import { exportMyData } from '../services/people/export.js';
 import { addMode, changeProfile, showMe } from '../services/profile/profile.js';
-import { signOut } from '../services/accounts/sessions.js';
+import { signOutOthers } from '../services/accounts/sessions.js';
+import { signOut } from '../services/people/signOut.js';
 import { SIGN_IN_CODES } from '../services/accounts/allowances.js';
 import { sendCode, signIn } from '../services/accounts/signIn.js';
 import { countUnread, listNotifications, markInboxRead } from '../services/notifications.js';
@@ -27,6 +28,7 @@ export const accountRoutes = [
   ),
   post('/auth/verify', { access: 'public', body: signInSchema }, signIn),
   post('/auth/sign-out', { access: 'signedIn' }, signOut),
+  post('/auth/sign-out-others', { access: 'signedIn' }, signOutOthers),
   get('/me', {}, showMe),
   patch('/me', { body: profileChangeSchema }, changeProfile),
   post('/me/modes', { body: modeSchema }, addMode),
@@ -35,5 +37,5 @@ export const accountRoutes = [
   post('/devices', { body: deviceSchema }, registerDevice),
   get('/notifications', { query: pageQuery }, listNotifications),
   get('/notifications/unread', {}, countUnread),
-  put('/notifications/read', {}, markInboxRead),
+  put('/notifications/read', { access: 'signedIn' }, markInboxRead),
 ];

@@ -5,6 +5,7 @@ import { listDeletionRequests } from '../services/people/deletion.js';
 import { findUsers, listComments, showUser } from '../services/people/directory.js';
 import { eraseUser } from '../services/people/erasure.js';
 import { listAuditEntries } from '../services/audit.js';
+import { closeReport, listOpenReports, showReport } from '../services/reports/handling.js';
 import { decide } from '../services/reviews/decisions.js';
 import { listReviews, showReview } from '../services/reviews/queue.js';
 import { get, put } from './route.js';
@@ -13,6 +14,9 @@ export const staffRoutes = [
   get('/reviews', { access: 'staff', query: pageQuery }, listReviews),
   get('/reviews/:id', { access: 'staff' }, showReview),
   put('/reviews/:id/decide', { access: 'staff', body: decisionSchema }, decide),
+  get('/reports', { access: 'staff', query: pageQuery }, listOpenReports),
+  get('/reports/:id', { access: 'staff' }, showReport),
+  put('/reports/:id/close', { access: 'staff', body: reasonSchema }, closeReport),
   get('/deletion-requests', { access: 'staff', query: pageQuery }, listDeletionRequests),
   get('/users', { access: 'admin', query: usersQuery }, findUsers),
   get('/users/:id', { access: 'staff' }, showUser),
