@@ -7,7 +7,7 @@ export const FIX_EVERY_MS = 5 * SECOND_MS;
 export const SEARCH_AGAIN_MS = 4 * SECOND_MS;
 export const QUEUE_POLL_MS = 15 * SECOND_MS;
 
-const RECHECK_MS = 15 * SECOND_MS;
+const RECHECK_MS = 5 * SECOND_MS;
 // A timer and the system both bring fixes, and neither is punctual.
 const MIN_REPORT_GAP_MS = FIX_EVERY_MS - SECOND_MS;
 // One report can be lost before the offer goes silent.
