@@ -4,6 +4,7 @@ import path from 'node:path';
 import { buildApp } from './app.js';
 import { openParts } from './parts.js';
 import { createJobs } from './src/jobs/index.js';
+import { applyRequiredDocuments } from './src/services/drivers/standing.js';
 import { createLiveChannel } from './src/socket/index.js';
 import { prepareToDrain } from './src/http/drain.js';
 import { StartupError } from './src/errors.js';
@@ -19,7 +20,7 @@ async function listen(httpServer, { host, port }) {
 }
 
 /**
- * Migrates, catches up on due work, then listens.
+ * Migrates, gives due work a head start, then listens.
  * `prepare(parts)` runs just before that. With `scheduled: false` nothing runs on a timer, and
  * the caller runs `jobs` by name.
  */
@@ -46,6 +47,7 @@ export async function startServer(
   }
 
   try {
+    await applyRequiredDocuments(parts);
     await parts.jobs.catchUp();
     await prepare?.(parts);
     const url = await listen(httpServer, settings);
