@@ -1,16 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_PAGE_SIZE } from '#common/limits.js';
 import { expect, test } from './support/fixtures.js';
+import { giveReason } from './support/journeys.js';
 
 // Tests share a server, so each person needs a name that no other test has.
 const uniqueName = (first) => `${first} ${randomUUID().slice(0, 8)}`;
 
 const entries = (phone, name) => phone.getByRole('article', { name }).filter({ visible: true });
-
-async function giveReason(phone, verb, reason) {
-  await phone.fillIn({ Reason: reason });
-  await phone.answer(verb);
-}
 
 async function filterByPerson(phone, filter, name) {
   await phone.press(new RegExp(`^${filter}`));
@@ -43,6 +39,7 @@ test('check 7: an admin confirms a suspension, and its audit entry has before an
   await theirs.sees('Account suspended: Repeated abusive messages.');
   await theirs.press('Document wallet');
   await theirs.sees('No documents yet');
+  await expect(theirs.button('Add document')).toBeDisabled();
 
   await phone.press('Back');
   await phone.openTab('Audit');
@@ -112,6 +109,7 @@ test.describe('on a server of its own', () => {
       await people.passenger({ displayName: 'Lee Leaver' }),
       await people.admin(),
     ];
+    await people.invite(await people.operator(), person);
     await admin.put(`/users/${person.id}/suspend`, { reason: 'A complaint is being looked into.' });
     await person.post('/me/deletion-request');
 
@@ -129,6 +127,14 @@ test.describe('on a server of its own', () => {
     await phone.openTab('Audit');
     await expect(entries(phone, 'Erasure')).toContainText(`Erased ${person.id.slice(0, 8)}`);
     await phone.seesNo('Lee Leaver');
+
+    await phone.press('Target');
+    await phone.getByRole('dialog').getByLabel('Name, contact or id').fill(person.id.slice(0, 8));
+    await phone.choose(/^Erased account/);
+    await expect(entries(phone, 'Role change')).toHaveCount(0);
+    await phone.press('Action');
+    await phone.choose('Fleet invite');
+    await expect(entries(phone, 'Fleet invite')).toContainText('Fleet: Sample Cars');
   });
 
   test('the last admin stays, and the audit log pages and filters', async ({

@@ -49,6 +49,7 @@ test('a new driver is verified, covered, reminded and then lapses, with a review
 
     await driver.press('Add insurance');
     await fillInDocument(driver, service, {
+      vehicle: /^Any car I drive/,
       Issuer: 'Sample Mutual',
       'Expiry date': insuranceEnds,
       photos: [await scan('Insurance', insuranceEnds)],

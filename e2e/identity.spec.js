@@ -1,6 +1,6 @@
 import { PHOTO } from '../backend/test/support/people.js';
 import { expect, test } from './support/fixtures.js';
-import { sendIdentityPhotos } from './support/journeys.js';
+import { revoke, sendIdentityPhotos } from './support/journeys.js';
 
 test('check 6: a rejection needs a real reason, which the user then reads', async ({
   openPhone,
@@ -40,6 +40,32 @@ test('Identity: a resubmission with the fields unchanged goes through', async ({
   await sendIdentityPhotos(phone);
   await phone.sees('With a reviewer');
   await expect(phone.text(/^Submitted$/)).toHaveCount(2);
+});
+
+test('Identity: an approved driver submits again and stays verified, until staff revoke it', async ({
+  openPhone,
+  people,
+  service,
+}) => {
+  const driver = await people.driver({ online: false });
+  const phone = await openPhone(driver, { mode: 'driver', path: '/identity' });
+  await phone.press('Submit again');
+  await phone.fillIn({ 'Legal name': 'Dana Married' });
+  await sendIdentityPhotos(phone);
+  await phone.sees('Your new details are being checked');
+  await expect(phone.button('Submit again')).toHaveCount(0);
+
+  await service.runJob('partner');
+  const { submission } = await driver.get('/me/verification');
+  await people.decide(submission.id, 'rejected', 'The ID still has your old name.');
+  await phone.sees('Your earlier approval still stands.');
+  await phone.sees('You are verified');
+
+  const reviewer = await openPhone(await people.staff(), { path: `/users/${driver.id}` });
+  await reviewer.press(/^Dana Sample.*Approved/);
+  await revoke(reviewer, 'The passport was reported stolen.');
+  await phone.sees('Your approval was revoked');
+  await expect(phone.getByRole('alert')).toContainText('The passport was reported stolen.');
 });
 
 test('Identity: a name is shown as typed, and bad details keep the form', async ({

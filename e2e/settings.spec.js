@@ -96,8 +96,38 @@ test('a deletion request is confirmed first, and the data can still be downloade
   await phone.press('Download my data');
   const download = await downloading;
   expect(download.suggestedFilename()).toMatch(/^my-data-[\d-]{10}\.json$/);
-  expect(await json(await download.createReadStream())).toMatchObject({
+  expect((await json(await download.createReadStream())).data).toMatchObject({
     user: { displayName: 'Łukasz Żółć', status: 'deletion_requested' },
     documents: [{ issuer: 'Sample Authority' }],
+  });
+});
+
+test.describe(() => {
+  test.use({ ownService: { env: { SUPPORT_CONTACT: 'help@example.com' } } });
+
+  test('a suspended driver reaches support, clears the bell and signs out a lost phone', async ({
+    openPhone,
+    people,
+  }) => {
+    const driver = await people.driver({ online: false });
+    const lostPhone = await people.signIn(driver.contact);
+    await people.suspend(driver);
+    const phone = await openPhone(driver, { ...ACCOUNT, mode: 'driver' });
+    await expect(phone.button(/^Contact support.*help@example.com/)).toBeInViewport();
+
+    await phone.press(/^Inbox, \d+ unread/);
+    await phone.sees('Checked against the photos.');
+    await phone.press('Back');
+    await expect(phone.button('Inbox')).toBeVisible();
+
+    await phone.press('Vehicles');
+    await expect(phone.button('Add a vehicle')).toBeDisabled();
+    await phone.press('Back');
+
+    await phone.press('Sign out other devices');
+    await phone.answer('Sign out');
+    await phone.sees('Other devices are signed out');
+    expect((await lostPhone.call('GET', '/me')).status).toBe(401);
+    expect((await driver.get('/me')).status).toBe('suspended');
   });
 });

@@ -1,4 +1,5 @@
 import { spellDate } from '#common/calendar.js';
+import { PHOTO } from '../backend/test/support/people.js';
 import { expect, test } from './support/fixtures.js';
 import { fillInDocument } from './support/journeys.js';
 
@@ -31,7 +32,7 @@ test('check 11: an archived document moves to the archived section and still str
     .last()
     .click();
   await phone.press('Archive');
-  await phone.sees('This is your only valid insurance. You will be set offline');
+  await phone.sees('You will be set offline in any car that has no other insurance');
   await phone.expectAccessible();
   await phone.answer('Archive');
 
@@ -55,11 +56,13 @@ test('a renewal starts from the old document, keeps cover, and can replace it', 
   await expect(phone.button('Type: Insurance')).toBeVisible();
   await expect(phone.field('Issuer')).toHaveValue('Sample Authority');
   await fillInDocument(phone, service, {
+    vehicle: /^Toyota Prius/,
     Issuer: 'Second Mutual',
     'Expiry date': service.dateIn(200),
   });
   await phone.press('Send for review');
   await phone.sees(`Covered until ${spellDate(service.dateIn(12))}`);
+  await phone.sees('Its renewal is still waiting for review.');
 
   const renewal = (await driver.get('/documents')).find(({ issuer }) => issuer === 'Second Mutual');
   await people.decide(renewal.id);
@@ -74,22 +77,53 @@ test('a renewal starts from the old document, keeps cover, and can replace it', 
   expect((await driver.get(`/documents/${driver.insurance.id}`)).replacedById).toBe(renewal.id);
 });
 
-test('an owner-driver’s wallet shows each vehicle with its documents', async ({
+test('the wallet says which cars are covered, and a paper’s car is added in place', async ({
   openPhone,
   people,
   service,
 }) => {
   const owner = await people.passenger();
   await owner.post('/me/modes', { mode: 'owner_driver' });
-  const vehicle = await people.addVehicle(owner);
+  const { id: vehicleId } = await people.addVehicle(owner, { plate: 'KX21 TRV' });
+  await people.addDocument(owner);
+  await people.addDocument(owner, { type: 'insurance', vehicleId, days: 60 });
+  await people.addDocument(owner, { type: 'insurance', vehicleId, issueDate: service.dateIn(64) });
+  const day = (days) => spellDate(service.dateIn(days));
+
   const phone = await openPhone(owner, { ...WALLET, mode: 'owner_driver' });
-  await phone.press(/^Add a document for Toyota Prius/);
-  await fillInDocument(phone, service);
+  await expect(phone.button(/^Insurance for KX21 TRV/)).toContainText(
+    `There is a gap from ${day(61)} to ${day(63)}`,
+  );
+
+  await phone.press('Add document');
+  await phone.press(/^Type:/);
+  await phone.choose('Vehicle registration');
+  await phone.fillIn({ Issuer: 'DVLA', Number: '1234 5678', 'Issue date': '2020-01-01' });
+  await phone.givePhotos('Gallery', PHOTO);
+  await phone.press('Send for review');
+  await phone.sees('Choose which car this is for.');
+  await phone.sees('Expiry date is required.');
+  await phone.getByRole('switch', { name: 'No expiry date' }).click();
+
+  await phone.press(/^Vehicle:/);
+  await phone.choose('Add a vehicle');
+  await phone.fillIn({ Make: 'Kia', Model: 'Niro', Colour: 'Blue', Plate: 'kx21-trv' });
+  await phone.answer('Save vehicle');
+  await expect(phone.field('Plate')).toHaveAttribute('aria-invalid', 'true');
+  await phone.expectAccessible();
+  await phone.fillIn({ Plate: 'LM19 WOZ' });
+  await phone.answer('Save vehicle');
+  await expect(phone.button('Vehicle: Kia Niro, LM19 WOZ')).toBeVisible();
   await phone.press('Send for review');
 
-  const section = phone.getByRole('heading', { name: /Toyota Prius/ }).locator('../..');
-  await expect(section).toContainText('Vehicle registration: Sample Authority');
-  expect((await owner.get('/documents'))[0].vehicleId).toBe(vehicle.id);
+  await expect(phone.button(/^DVLA.*Kia Niro, LM19 WOZ.*No expiry/)).toBeVisible();
+  await expect(phone.button(/^Silver Toyota Prius/)).toContainText(`Covered until ${day(60)}`);
+  await phone.press(/^Blue Kia Niro.*Insurance required/);
+  await expect(phone.button(/^Insurance.*Not added yet for LM19 WOZ/)).toBeVisible();
+  expect((await owner.get('/documents'))[0]).toMatchObject({
+    expiryDate: null,
+    vehicle: { plate: 'LM19 WOZ' },
+  });
 });
 
 test('a photo zooms', async ({ openPhone, people }) => {

@@ -25,10 +25,18 @@ export async function sendIdentityPhotos(phone, idImage = PHOTO, selfie = PHOTO)
   await phone.press('Submit');
 }
 
-export async function fillInDocument(phone, service, { type, photos = [PHOTO], ...fields } = {}) {
+export async function fillInDocument(
+  phone,
+  service,
+  { type, vehicle, photos = [PHOTO], ...fields } = {},
+) {
   if (type) {
     await phone.press(/^Type:/);
     await phone.choose(type);
+  }
+  if (vehicle) {
+    await phone.press(/^Vehicle:/);
+    await phone.choose(vehicle);
   }
   await phone.fillIn({
     Issuer: 'Sample Authority',
@@ -43,6 +51,29 @@ export async function fillInDocument(phone, service, { type, photos = [PHOTO], .
 
 export async function decide(phone, verb, reason) {
   await phone.press(verb);
+  await giveReason(phone, /^Submit/, reason);
+}
+
+/** Answers the open dialog that asks for a reason. */
+export async function giveReason(phone, verb, reason) {
   await phone.fillIn({ Reason: reason });
-  await phone.answer(/^Submit/);
+  await phone.answer(verb);
+}
+
+export async function revoke(phone, reason) {
+  await phone.press(/^Revoke/);
+  await giveReason(phone, /^(Submit|Revoke)/, reason);
+}
+
+/** A button in the open question, for a sweep to tap. */
+export const answerButton = (phone, name) =>
+  phone.getByRole('alertdialog').getByRole('button', { name, exact: true });
+
+/** Sends the document form over a connection that loses its photos on the way. */
+export async function sendWithoutPhotos(phone) {
+  const uploads = '**/api/documents/*/files';
+  await phone.route(uploads, (route) => route.abort());
+  await phone.press('Send for review');
+  await expect(phone.button('Try again')).toBeEnabled();
+  await phone.unroute(uploads);
 }

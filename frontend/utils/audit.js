@@ -5,11 +5,18 @@ export const ACTION_LOOKS = {
   suspend: { label: 'Suspension', icon: 'account-lock-outline', tone: 'bad' },
   reinstate: { label: 'Reinstatement', icon: 'account-check-outline', tone: 'good' },
   decision: { label: 'Review decision', icon: 'gavel' },
+  revoke: { label: 'Approval revoked', icon: 'shield-remove', tone: 'bad' },
+  set_offline: { label: 'Set offline', icon: 'power' },
+  ride_records_export: { label: 'Ride records exported', icon: 'file-table-outline' },
   archive: { label: 'Document archived', icon: 'archive-outline' },
   fleet_invite: { label: 'Fleet invite', icon: 'email-outline' },
   fleet_invite_revoke: { label: 'Invite revoked', icon: 'email-remove-outline' },
   fleet_join: { label: 'Joined a fleet', icon: 'account-plus-outline' },
   fleet_leave: { label: 'Left a fleet', icon: 'account-minus-outline' },
+  fleet_remove: { label: 'Removed from a fleet', icon: 'account-remove-outline', tone: 'ended' },
+  report_view: { label: 'Report opened', icon: 'flag-outline' },
+  report_close: { label: 'Report closed', icon: 'flag-checkered' },
+  rides_view: { label: 'Rides opened', icon: 'history' },
   deletion_request: { label: 'Deletion request', icon: 'delete-clock-outline', tone: 'ended' },
   erasure: { label: 'Erasure', icon: 'account-off-outline', tone: 'ended' },
   sign_up: { label: 'Sign-up', icon: 'account-outline' },
@@ -24,6 +31,7 @@ const TARGET_KINDS = {
   file: 'File',
   fleet_member: 'Fleet member',
   fleet_invite: 'Invite',
+  report: 'Report',
 };
 
 const shortId = (id) => id.slice(0, 8);

@@ -1,5 +1,3 @@
-import { spellDate } from '@ride/common/calendar.js';
-import { DOCUMENT_LABELS } from '@ride/common/documents.js';
 import { formatContact } from './contact';
 
 export const COMPLIANCE_LOOKS = {
@@ -15,29 +13,11 @@ export const MEMBERSHIP_LOOKS = {
   lapsed: { label: 'Invite expired', icon: 'calendar-remove' },
 };
 
-const SUSPENSIONS = {
-  suspended_by_fleet: 'Suspended from this fleet',
-  suspended_by_admin: 'Account suspended by an admin',
-};
+export const NOT_VERIFIED = { label: 'Identity not verified', icon: 'shield-alert', tone: 'ended' };
 
-const DOCUMENT_PROBLEMS = {
-  missing: 'missing',
-  pending: 'waiting for review',
-  not_started: 'not started yet',
-  rejected: 'rejected',
-  expired: 'expired',
-};
-
-/** Why a member has their compliance state, in a few words. */
-export function describeCause(cause) {
-  if (!cause) return 'Documents are current';
-  const { problem, type, expiryDate } = cause;
-  if (!type) return SUSPENSIONS[problem];
-  const fault = expiryDate ? `expires ${spellDate(expiryDate)}` : DOCUMENT_PROBLEMS[problem];
-  return `${DOCUMENT_LABELS[type]} ${fault}`;
-}
-
-export const memberName = ({ displayName, contact }) => displayName ?? formatContact(contact);
+/** A display name is whatever its owner types, so the verified name comes first. */
+export const memberName = ({ legalName, displayName, contact }) =>
+  legalName ?? displayName ?? (contact ? formatContact(contact) : 'Unnamed driver');
 
 export const hasLapsed = (invite, now) => new Date(invite.expiresAt) <= now;
 

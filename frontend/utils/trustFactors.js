@@ -30,7 +30,7 @@ export const TRUST_FACTORS = {
     label: 'Documents',
     icon: 'file-document-outline',
     spell: (value) => `${value} lapsed`,
-    moves: 'A licence or insurance that has lapsed costs points until its renewal is approved.',
+    moves: 'A required document that has lapsed costs points until its renewal is approved.',
   },
   cancellations: {
     label: 'Cancellations',

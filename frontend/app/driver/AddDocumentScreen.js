@@ -1,21 +1,26 @@
 import { spellDate } from '@ride/common/calendar.js';
+import { findVehicle } from '@ride/common/wallet.js';
 import { QueryState, Screen } from '../../components/ui';
 import { DocumentForm } from '../../components/wallet/DocumentForm';
 import { useToast } from '../../context/feedback';
-import { useWallet } from '../../hooks/wallet/documents';
 import { useDraft } from '../../hooks/forms/drafts';
-import { useOpen } from '../../hooks/screen/navigation';
+import { useOpenListOf, useWallet } from '../../hooks/wallet/documents';
+import { findDocument } from '../../utils/wallet';
+
+const SENT = { title: 'Sent for review', body: 'We will notify you of the decision.' };
+// A reviewer can decide a document while its sender is still trying again.
+const ALREADY_DECIDED = { tone: 'waiting', title: 'This had arrived, and has been reviewed' };
 
 /** Starts blank, from a `type` and `vehicleId`, or from the document that it `renews`. */
 export function AddDocumentScreen({ route }) {
   const { renews, type = '', vehicleId = '' } = route.params ?? {};
-  const open = useOpen();
+  const openListOf = useOpenListOf();
   const toast = useToast();
   const { query, wallet } = useWallet();
   const draft = useDraft(`document.${renews ?? type + vehicleId}`);
-  const earlier = wallet.find(({ id }) => id === renews);
+  const current = findDocument(wallet, renews);
 
-  if (renews && !query.data) {
+  if ((renews || vehicleId) && !query.data) {
     return (
       <Screen white>
         <QueryState query={query} />
@@ -24,23 +29,24 @@ export function AddDocumentScreen({ route }) {
   }
   if (!draft) return null;
 
-  function finish() {
-    toast.show({ title: 'Sent for review', body: 'We will notify you of the decision.' });
-    open('Wallet');
+  function finish(document) {
+    toast.show(document.status === 'pending' ? SENT : ALREADY_DECIDED);
+    openListOf(document);
   }
 
+  const lastDay = current?.status === 'valid' && current.expiryDate;
   return (
     <DocumentForm
       key={draft.name}
       draft={draft}
-      preset={
-        earlier
-          ? { type: earlier.type, issuer: earlier.issuer, vehicleId: earlier.vehicleId ?? '' }
-          : { type, vehicleId }
-      }
+      preset={{
+        type: current?.type ?? type,
+        issuer: current?.issuer ?? '',
+        vehicleId: findVehicle(wallet, current?.vehicleId ?? vehicleId)?.id ?? '',
+      }}
       notice={
-        earlier?.status === 'valid' &&
-        `Your current one keeps counting until the end of ${spellDate(earlier.expiryDate)}, whatever happens to this one.`
+        lastDay &&
+        `Your current one keeps counting until the end of ${spellDate(lastDay)}, whatever happens to this one.`
       }
       onDone={finish}
     />

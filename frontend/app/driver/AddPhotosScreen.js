@@ -1,8 +1,9 @@
-import { DOCUMENT_LABELS } from '@ride/common/documents.js';
+import { nameOf } from '@ride/common/documents.js';
+import { countOf } from '@ride/common/text.js';
 import { object } from 'yup';
 import { PhotoField, photosRule } from '../../components/photos/PhotoField';
 import { UploadBar } from '../../components/photos/UploadBar';
-import { QueryState, Row, RowGroup, Screen } from '../../components/ui';
+import { Banner, QueryState, Row, RowGroup, Screen } from '../../components/ui';
 import { useToast } from '../../context/feedback';
 import { useAddPhotos, useDocument } from '../../hooks/wallet/documents';
 import { useDraft, useDraftForm } from '../../hooks/forms/drafts';
@@ -14,7 +15,7 @@ function PhotosForm({ draft, document, onDone }) {
   const form = useDraftForm(draft, {
     schema,
     defaultValues: { photos: [] },
-    write: useAddPhotos(document),
+    write: useAddPhotos(document.id, draft),
     onDone,
   });
   return (
@@ -22,10 +23,15 @@ function PhotosForm({ draft, document, onDone }) {
       <RowGroup outlined>
         <Row
           icon={DOCUMENT_ICONS[document.type]}
-          title={DOCUMENT_LABELS[document.type]}
+          title={nameOf(document, document.vehicle)}
           subtitle={`${document.issuer} · ${document.numberMasked}`}
         />
       </RowGroup>
+      {document.fileKeys.length > 0 && (
+        <Banner
+          message={`It already has ${countOf(document.fileKeys.length, 'photo')}. New ones are added, and none is taken away.`}
+        />
+      )}
       <PhotoField form={form} />
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { vehicleSchema } from '@ride/common/schemas/driving.js';
-import { Screen, SubmitBar, TextField } from '../../components/ui';
+import { Screen, SubmitBar } from '../../components/ui';
+import { BLANK_VEHICLE, VehicleFields } from '../../components/vehicles/VehicleFields';
 import { useScreenForm } from '../../hooks/forms/saving';
 import { useAddVehicle } from '../../hooks/wallet/vehicles';
 
@@ -7,35 +8,11 @@ export function AddVehicleScreen({ route }) {
   const form = useScreenForm({
     schema: vehicleSchema,
     write: useAddVehicle(),
-    defaultValues: {
-      make: '',
-      model: '',
-      colour: '',
-      plate: '',
-      seats: '4',
-      fleetId: route.params?.fleetId,
-    },
+    defaultValues: { ...BLANK_VEHICLE, fleetId: route.params?.fleetId },
   });
   return (
     <Screen white footer={<SubmitBar form={form} label="Save vehicle" />}>
-      <TextField form={form} name="make" label="Make" placeholder="Toyota" autoCapitalize="words" />
-      <TextField
-        form={form}
-        name="model"
-        label="Model"
-        placeholder="Prius"
-        autoCapitalize="words"
-      />
-      <TextField form={form} name="colour" label="Colour" placeholder="Silver" />
-      <TextField
-        form={form}
-        name="plate"
-        label="Plate"
-        hint="A passenger sees it only once their ride is accepted."
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
-      <TextField form={form} name="seats" label="Passenger seats" inputMode="numeric" />
+      <VehicleFields form={form} />
     </Screen>
   );
 }

@@ -16,10 +16,10 @@ import { DocumentHeading } from '../../components/wallet/DocumentHeading';
 import { DocumentRow } from '../../components/wallet/DocumentRow';
 import { useOnline } from '../../context/connectivity';
 import { useUser } from '../../context/session';
-import { refresh } from '../../hooks/server/api';
-import { useDocument, useOwnVehicles, useWallet } from '../../hooks/wallet/documents';
+import { useDocument, useOpenListOf, useWallet } from '../../hooks/wallet/documents';
 import { useOpen } from '../../hooks/screen/navigation';
 import { describeDocumentEvent } from '../../utils/documents';
+import { findDocument } from '../../utils/wallet';
 
 function followUpTo({ id, state, status }) {
   if (state === 'needs_photos') {
@@ -34,12 +34,11 @@ export function DocumentScreen({ route }) {
   const user = useUser();
   const online = useOnline();
   const open = useOpen();
-  const vehicles = useOwnVehicles();
+  const openListOf = useOpenListOf();
   const detail = useDocument(documentId);
   // The wallet has all but the history, so a document never opened before still shows offline.
-  const { query, wallet, now } = useWallet();
-  const find = (wanted) => wallet.find(({ id }) => id === wanted);
-  const document = find(documentId);
+  const { query, wallet } = useWallet();
+  const document = query.data && findDocument(wallet, documentId);
 
   if (!document) {
     return (
@@ -51,16 +50,11 @@ export function DocumentScreen({ route }) {
     );
   }
 
-  const replacement = find(document.replacedById);
+  const replacement = findDocument(wallet, document.replacedById);
   const followUp = followUpTo(document);
   const actions = isActive(user) && document.status !== 'archived' && (
     <Inline align="stretch">
-      <ArchiveButton
-        document={document}
-        wallet={wallet}
-        now={now}
-        onArchived={() => open('Wallet')}
-      />
+      <ArchiveButton document={document} wallet={wallet} onArchived={() => openListOf(document)} />
       {followUp && (
         <Button
           grow
@@ -74,13 +68,10 @@ export function DocumentScreen({ route }) {
   );
 
   return (
-    <Screen onRefresh={() => refresh('/documents')} footer={actions}>
+    <Screen footer={actions}>
       <DocumentHeading document={document} wallet={wallet} events={detail.data?.events} />
       {document.fileKeys.length > 0 && <StoredImages fileKeys={document.fileKeys} />}
-      <DocumentFacts
-        document={document}
-        vehicle={vehicles.find(({ id }) => id === document.vehicleId)}
-      />
+      <DocumentFacts document={document} />
       {replacement && (
         <Section title="Replaced by">
           <RowGroup>

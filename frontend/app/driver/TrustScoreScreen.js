@@ -32,7 +32,7 @@ const ScoreCard = ({ score, baseline }) => (
 export function TrustScoreScreen() {
   const query = useTrustScore();
   return (
-    <Screen onRefresh={query.refetch}>
+    <Screen>
       <QueryState query={query}>
         {(trust) => (
           <>

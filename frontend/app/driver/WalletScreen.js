@@ -1,51 +1,77 @@
-import { DRIVER_MODES, canSubmitIdentity, isActive } from '@ride/common/accounts.js';
-import {
-  Banner,
-  Button,
-  EmptyState,
-  QueryState,
-  Row,
-  RowGroup,
-  Screen,
-  Section,
-} from '../../components/ui';
+import { DRIVER_MODES, isActive } from '@ride/common/accounts.js';
+import { coverIn } from '@ride/common/wallet.js';
+import { Banner, Button, EmptyState, QueryState, Screen } from '../../components/ui';
+import { VehicleRow } from '../../components/vehicles/VehicleRow';
 import { CoverCard } from '../../components/wallet/CoverCard';
-import { DocumentRow } from '../../components/wallet/DocumentRow';
-import { useOnline } from '../../context/connectivity';
+import { DocumentSections } from '../../components/wallet/DocumentSections';
+import { EndsNext } from '../../components/wallet/EndsNext';
+import { FoldedSection } from '../../components/wallet/FoldedSection';
 import { useMode } from '../../context/mode';
 import { useUser } from '../../context/session';
-import { useOwnVehicles, useWallet } from '../../hooks/wallet/documents';
 import { useOpen } from '../../hooks/screen/navigation';
-import { describeVehicle, walletSections } from '../../utils/documents';
+import { useCanWrite } from '../../hooks/server/api';
+import { useWallet } from '../../hooks/wallet/documents';
+import { useIdentityState } from '../../hooks/wallet/identity';
+import { isBeingChecked } from '../../utils/identity';
+import { isOwn } from '../../utils/wallet';
+
+function IdentityNotice() {
+  const open = useOpen();
+  const state = useIdentityState();
+  if (state === 'approved') return null;
+  return (
+    <Banner
+      icon="card-account-details-outline"
+      title={isBeingChecked(state) ? 'Your identity is being checked' : 'Verify your identity'}
+      message="You need its approval to go online."
+      onPress={() => open('Identity')}
+    />
+  );
+}
+
+/** The holder's own cars come first, then those of a fleet that they could drive today. */
+function Cars({ wallet }) {
+  const open = useOpen();
+  const own = wallet.vehicles.filter((vehicle) => isOwn(wallet, vehicle));
+  const covered = wallet.vehicles.filter((vehicle) => coverIn(wallet, vehicle).covered);
+  return (
+    <FoldedSection
+      title="Your cars"
+      items={[...new Set([...own, ...covered, ...wallet.vehicles])]}
+      first={4}
+      renderRow={(vehicle) => (
+        <VehicleRow
+          key={vehicle.id}
+          wallet={wallet}
+          vehicle={vehicle}
+          onPress={() => open('Vehicle', { vehicleId: vehicle.id })}
+        />
+      )}
+    />
+  );
+}
 
 export function WalletScreen() {
   const user = useUser();
   const { mode } = useMode();
   const open = useOpen();
-  const { query, wallet, now } = useWallet();
-  const vehicles = useOwnVehicles();
-  const canAdd = useOnline() && isActive(user);
+  const canWrite = useCanWrite();
+  const { query, wallet } = useWallet();
 
   const add = (params) => open('AddDocument', params);
-  const addButton = { label: 'Add document', icon: 'plus', disabled: !canAdd, onPress: add };
-  const sections = walletSections(wallet, mode === 'owner_driver' ? vehicles : []);
-  const needsIdentity = DRIVER_MODES.includes(mode) && isActive(user) && canSubmitIdentity(user);
+  const addButton = { label: 'Add document', icon: 'plus', disabled: !canWrite, onPress: add };
+  const isEmpty = !wallet.documents.length;
+  // An operator keeps papers for others to drive on, and needs no cover of their own.
+  const showsCover = mode !== 'fleet_operator';
 
   return (
-    <Screen onRefresh={query.refetch} footer={wallet.length > 0 && <Button {...addButton} />}>
+    <Screen footer={!isEmpty && <Button {...addButton} />}>
       <QueryState query={query}>
         {() => (
           <>
-            {wallet.length > 0 && <CoverCard wallet={wallet} now={now} onAdd={canAdd && add} />}
-            {needsIdentity && (
-              <Banner
-                icon="card-account-details-outline"
-                title="Verify your identity"
-                message="You need this to go online."
-                onPress={() => open('Identity')}
-              />
-            )}
-            {!wallet.length && (
+            {showsCover && !isEmpty && <CoverCard wallet={wallet} onAdd={canWrite && add} />}
+            {DRIVER_MODES.includes(mode) && isActive(user) && <IdentityNotice />}
+            {isEmpty && (
               <EmptyState
                 icon="wallet-outline"
                 title="No documents yet"
@@ -53,29 +79,9 @@ export function WalletScreen() {
                 action={addButton}
               />
             )}
-            {sections.map(({ key, title, byType, vehicle, documents }) => (
-              <Section key={key} title={title}>
-                <RowGroup>
-                  {documents.map((document) => (
-                    <DocumentRow
-                      key={document.id}
-                      document={document}
-                      showType={!byType}
-                      onPress={() => open('Document', { documentId: document.id })}
-                    />
-                  ))}
-                  {vehicle && (
-                    <Row
-                      icon="plus"
-                      title="Add a document for this vehicle"
-                      label={`Add a document for ${describeVehicle(vehicle)}`}
-                      disabled={!canAdd}
-                      onPress={() => add({ type: 'vehicle_registration', vehicleId: vehicle.id })}
-                    />
-                  )}
-                </RowGroup>
-              </Section>
-            ))}
+            {showsCover && <Cars wallet={wallet} />}
+            <EndsNext wallet={wallet} />
+            <DocumentSections documents={wallet.documents} />
           </>
         )}
       </QueryState>

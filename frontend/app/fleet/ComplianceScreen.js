@@ -1,6 +1,6 @@
 import { spellDate } from '@ride/common/calendar.js';
 import { COMPLIANCE_STATES } from '@ride/common/compliance.js';
-import { DOCUMENT_LABELS } from '@ride/common/documents.js';
+import { DOCUMENT_LABELS, nameOf } from '@ride/common/documents.js';
 import { EXPIRING_DAYS } from '@ride/common/limits.js';
 import { PersonCard } from '../../components/account/PersonCard';
 import { WithFleet } from '../../components/fleet/WithFleet';
@@ -19,8 +19,13 @@ import { PagedList } from '../../components/ui/PagedList';
 import { useCompliance } from '../../hooks/fleets/fleets';
 import { useOpen } from '../../hooks/screen/navigation';
 import { space } from '../../theme';
-import { DOCUMENT_ICONS, DOCUMENT_STATES, spellDaysLeft } from '../../utils/documents';
-import { COMPLIANCE_LOOKS } from '../../utils/fleets';
+import {
+  DOCUMENT_ICONS,
+  DOCUMENT_STATES,
+  describeVehicle,
+  spellDaysLeft,
+} from '../../utils/documents';
+import { COMPLIANCE_LOOKS, NOT_VERIFIED, memberName } from '../../utils/fleets';
 
 const TILE_ROWS = [COMPLIANCE_STATES.slice(0, 2), COMPLIANCE_STATES.slice(2)];
 
@@ -55,12 +60,31 @@ function Counts({ fleet, counts }) {
   );
 }
 
+/** A member's document, or one of the fleet's own, which opens so that it can be renewed. */
+function ExpiringDocument({ document }) {
+  const open = useOpen();
+  const { id, type, driverId, legalName, vehicle, expiryDate, daysLeft } = document;
+  const subject = driverId ? nameOf(document, vehicle) : DOCUMENT_LABELS[type];
+  return (
+    <PersonCard
+      icon={DOCUMENT_ICONS[type]}
+      name={driverId ? memberName(document) : describeVehicle(vehicle)}
+      detail={`${subject} expires ${spellDate(expiryDate)}`}
+      chips={[
+        { ...DOCUMENT_STATES.expiring, label: spellDaysLeft(daysLeft) },
+        driverId && !legalName && NOT_VERIFIED,
+      ]}
+      onPress={driverId ? undefined : () => open('Document', { documentId: id })}
+    />
+  );
+}
+
 function Compliance({ fleet }) {
   const query = useCompliance(fleet.id);
   const { counts, expiring } = query.data ?? {};
   if (!expiring?.length) {
     return (
-      <Screen onRefresh={query.refetch}>
+      <Screen>
         <QueryState query={query}>
           {() => (
             <>
@@ -82,14 +106,7 @@ function Compliance({ fleet }) {
             <Section title={`Expiring within ${EXPIRING_DAYS} days`} />
           </Stack>
         }
-        renderItem={({ displayName, type, expiryDate, daysLeft }) => (
-          <PersonCard
-            icon={DOCUMENT_ICONS[type]}
-            name={displayName ?? 'Unnamed driver'}
-            detail={`${DOCUMENT_LABELS[type]} expires ${spellDate(expiryDate)}`}
-            chips={[{ ...DOCUMENT_STATES.expiring, label: spellDaysLeft(daysLeft) }]}
-          />
-        )}
+        renderItem={(document) => <ExpiringDocument document={document} />}
       />
     </Screen>
   );

@@ -1,11 +1,25 @@
-import { VehicleList } from '../../components/driving/VehicleList';
 import { WithFleet } from '../../components/fleet/WithFleet';
-import { Text } from '../../components/ui';
+import { VehicleList } from '../../components/vehicles/VehicleList';
+import { VehicleRow } from '../../components/vehicles/VehicleRow';
+import { useOpen } from '../../hooks/screen/navigation';
+import { asLent } from '../../utils/wallet';
 
-const FleetVehicles = ({ fleet }) => (
-  <VehicleList fleetId={fleet.id}>
-    <Text>{`Any active driver of ${fleet.name} can go online in these.`}</Text>
-  </VehicleList>
-);
+function FleetVehicles({ fleet }) {
+  const open = useOpen();
+  return (
+    <VehicleList
+      fleetId={fleet.id}
+      lead={`A vehicle’s documents cover every driver of ${fleet.name} who goes online in it.`}
+      emptyHint="Add the cars that you lend to your drivers, then their insurance and other documents."
+      renderRow={(vehicle, wallet) => (
+        <VehicleRow
+          wallet={asLent(wallet, vehicle)}
+          vehicle={vehicle}
+          onPress={() => open('Vehicle', { vehicleId: vehicle.id })}
+        />
+      )}
+    />
+  );
+}
 
 export const FleetVehiclesScreen = () => <WithFleet screen={FleetVehicles} />;

@@ -1,14 +1,35 @@
 import { DRIVER_MODES } from '@ride/common/accounts.js';
 import { inviteCodeSchema } from '@ride/common/schemas/fleets.js';
-import { Banner, Screen, SubmitBar, TextField } from '../../components/ui';
+import { useWatch } from 'react-hook-form';
+import { Banner, Row, RowGroup, Screen, SubmitBar, Text, TextField } from '../../components/ui';
 import { useToast } from '../../context/feedback';
 import { useMode } from '../../context/mode';
 import { useUser } from '../../context/session';
-import { useJoinFleet } from '../../hooks/fleets/fleets';
+import { useInvitePreview, useJoinFleet } from '../../hooks/fleets/fleets';
 import { useApiForm } from '../../hooks/forms/forms';
 import { formatContact } from '../../utils/contact';
 
-/** A link fills the code in, but never joins by itself: joining shares records with the fleet. */
+function Inviter({ preview: { data, error, isFetching, refetch } }) {
+  if (isFetching) return <Text color="muted">Looking up the invite…</Text>;
+  if (error) {
+    const isRefusal = error.status < 500 && error.status !== 429;
+    return <Banner tone="bad" message={error.message} onPress={isRefusal ? undefined : refetch} />;
+  }
+  return (
+    data && (
+      <RowGroup outlined>
+        <Row
+          icon="account-group-outline"
+          tone="ink"
+          title={data.fleetName}
+          subtitle="invites you to drive with them"
+        />
+      </RowGroup>
+    )
+  );
+}
+
+/** Joining shares records with the fleet, so it waits until the fleet has been named. */
 export function JoinFleetScreen({ navigation, route }) {
   const { authId } = useUser();
   const { mode, modes, setMode } = useMode();
@@ -23,9 +44,12 @@ export function JoinFleetScreen({ navigation, route }) {
       navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: 'MyFleets' }] });
     },
   });
+  const preview = useInvitePreview(useWatch({ control: form.control, name: 'inviteCode' }));
+  // A code of the wrong length is not looked up, and sending it says what is wrong.
+  const unnamed = preview.isEnabled && !preview.data;
 
   return (
-    <Screen white footer={<SubmitBar form={form} label="Join fleet" />}>
+    <Screen white footer={<SubmitBar form={form} label="Join fleet" disabled={unnamed} />}>
       <TextField
         form={form}
         name="inviteCode"
@@ -35,13 +59,14 @@ export function JoinFleetScreen({ navigation, route }) {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={unnamed ? undefined : form.submit}
       />
+      <Inviter preview={preview} />
       <Banner
         tone="neutral"
         icon="eye-outline"
         title="What the fleet will see"
-        message="Your name and contact, and the type, status and dates of your documents. Never their photos or numbers. You can leave at any time."
+        message="Your verified name and contact, the type, status and dates of your documents, and which of its cars you are online in. Never your documents’ photos or numbers. You can leave at any time."
       />
     </Screen>
   );

@@ -1,19 +1,20 @@
-import { canSubmitIdentity, isActive } from '@ride/common/accounts.js';
+import { canSubmitIdentity } from '@ride/common/accounts.js';
 import { MembershipCard } from '../../components/fleet/MembershipCard';
 import { Banner, Button, EmptyState, QueryState, Screen } from '../../components/ui';
 import { useUser } from '../../context/session';
 import { useMemberships } from '../../hooks/fleets/fleets';
 import { useOpen } from '../../hooks/screen/navigation';
+import { useCanWrite } from '../../hooks/server/api';
 
 export function MyFleetsScreen() {
   const user = useUser();
   const open = useOpen();
+  const canWrite = useCanWrite();
   const query = useMemberships();
   return (
     <Screen
-      onRefresh={query.refetch}
       footer={
-        <Button label="Join a fleet" disabled={!isActive(user)} onPress={() => open('JoinFleet')} />
+        <Button label="Join a fleet" disabled={!canWrite} onPress={() => open('JoinFleet')} />
       }
     >
       {query.data?.length > 0 && canSubmitIdentity(user) && (

@@ -1,4 +1,3 @@
-import { isActive } from '@ride/common/accounts.js';
 import { COMPLIANCE_STATES } from '@ride/common/compliance.js';
 import { MINUTE_MS } from '@ride/common/limits.js';
 import { useState } from 'react';
@@ -9,9 +8,10 @@ import { RosterCard } from '../../components/fleet/RosterCard';
 import { WithFleet } from '../../components/fleet/WithFleet';
 import { Button, IconButton, OptionSheet, Pill, Screen } from '../../components/ui';
 import { PagedList } from '../../components/ui/PagedList';
-import { useUser } from '../../context/session';
 import { useRoster } from '../../hooks/fleets/fleets';
+import { useOpen } from '../../hooks/screen/navigation';
 import { useNow } from '../../hooks/screen/time';
+import { useCanWrite } from '../../hooks/server/api';
 import { COMPLIANCE_LOOKS } from '../../utils/fleets';
 
 const STATES = [
@@ -27,7 +27,8 @@ const NO_MATCH = {
 
 function Roster({ fleet, navigation, route }) {
   const compliance = COMPLIANCE_STATES.find((state) => state === route.params?.compliance);
-  const user = useUser();
+  const open = useOpen();
+  const canWrite = useCanWrite();
   const now = useNow(MINUTE_MS);
   const [filtering, setFiltering] = useState(false);
   const [typed, setTyped] = useState('');
@@ -50,8 +51,8 @@ function Roster({ fleet, navigation, route }) {
         <Button
           icon="account-plus-outline"
           label="Invite a driver"
-          disabled={!isActive(user)}
-          onPress={() => navigation.navigate('InviteDriver')}
+          disabled={!canWrite}
+          onPress={() => open('InviteDriver')}
         />
       }
     >
@@ -92,7 +93,7 @@ function Roster({ fleet, navigation, route }) {
         (opened.status === 'invited' ? (
           <InviteSheet invite={opened} fleet={fleet} now={now} onClose={close} />
         ) : (
-          <MemberSheet member={opened} onClose={close} />
+          <MemberSheet member={opened} now={now} onClose={close} />
         ))}
     </Screen>
   );

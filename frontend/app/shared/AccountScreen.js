@@ -1,11 +1,15 @@
-import { DRIVER_MODES } from '@ride/common/accounts.js';
+import { DRIVER_MODES, isActive, isAdmin } from '@ride/common/accounts.js';
 import { ProfileHero } from '../../components/account/ProfileHero';
-import { Banner, Button, Chip, Row, RowGroup, Screen, Section } from '../../components/ui';
-import { useConfirm } from '../../context/feedback';
+import { SignOutButtons } from '../../components/account/SignOutButtons';
+import { SupportRow } from '../../components/account/SupportRow';
+import { PortraitSwitch } from '../../components/portrait/PortraitChoice';
+import { RingSwitch } from '../../components/requests/RingSwitch';
+import { Banner, Chip, Row, RowGroup, Screen, Section } from '../../components/ui';
 import { useMode } from '../../context/mode';
-import { useSession, useUser } from '../../context/session';
-import { refresh } from '../../hooks/server/api';
-import { useOpen, useRefreshOnFocus } from '../../hooks/screen/navigation';
+import { useUser } from '../../context/session';
+import { useOpen } from '../../hooks/screen/navigation';
+import { useIdentityState } from '../../hooks/wallet/identity';
+import { ADMIN_TOOLS } from '../../utils/accounts';
 import { IDENTITY_STATES } from '../../utils/identity';
 
 const GROUPS = [
@@ -18,7 +22,7 @@ const GROUPS = [
   },
   {
     title: 'Riding',
-    modes: ['passenger'],
+    isFor: (mode) => mode === 'passenger',
     rows: [
       { screen: 'SavedPlaces', icon: 'map-marker-outline', title: 'Saved places' },
       { screen: 'Trusted', icon: 'heart-outline', title: 'Trusted drivers' },
@@ -27,14 +31,17 @@ const GROUPS = [
   },
   {
     title: 'Driving',
-    modes: DRIVER_MODES,
+    isFor: (mode) => DRIVER_MODES.includes(mode),
     rows: [
       { screen: 'Vehicles', icon: 'car-outline', title: 'Vehicles' },
       { screen: 'Fares', icon: 'cash', title: 'Fares' },
       { screen: 'TrustScore', icon: 'shield-star-outline', title: 'Trust score' },
       { screen: 'MyFleets', icon: 'account-group-outline', title: 'Fleets' },
+      { screen: 'BlockedPassengers', icon: 'account-cancel-outline', title: 'Blocked passengers' },
     ],
+    switches: [<PortraitSwitch key="portrait" />, <RingSwitch key="ring" />],
   },
+  { title: 'Admin', isFor: (mode, user) => mode === 'staff' && isAdmin(user), rows: ADMIN_TOOLS },
   {
     title: 'Settings',
     rows: [
@@ -49,28 +56,12 @@ const GROUPS = [
 export function AccountScreen() {
   const user = useUser();
   const { mode } = useMode();
-  const { signOut } = useSession();
   const open = useOpen();
-  const confirm = useConfirm();
-  useRefreshOnFocus('/me/profile');
-
-  const groups = GROUPS.filter(({ modes }) => !modes || modes.includes(mode));
-  const badges = { Identity: <Chip {...IDENTITY_STATES[user.verificationStatus]} /> };
-
-  async function askToSignOut() {
-    const agreed = await confirm({
-      title: 'Sign out?',
-      message:
-        'Saved records and drafts are removed from this device. Your account keeps the rest.',
-      icon: 'logout',
-      confirmLabel: 'Sign out',
-      destructive: true,
-    });
-    if (agreed) signOut();
-  }
+  const groups = GROUPS.filter(({ isFor }) => !isFor || isFor(mode, user));
+  const badges = { Identity: <Chip {...IDENTITY_STATES[useIdentityState()]} /> };
 
   return (
-    <Screen onRefresh={() => refresh('/me')}>
+    <Screen>
       {user.status === 'suspended' && (
         <Banner
           tone="bad"
@@ -79,17 +70,20 @@ export function AccountScreen() {
           message={user.suspensionReason}
         />
       )}
+      {!isActive(user) && <SupportRow />}
       <ProfileHero user={user} mode={mode} />
-      {groups.map(({ title, rows }) => (
+      {groups.map(({ title, rows, switches }) => (
         <Section key={title} title={title}>
           <RowGroup>
             {rows.map(({ screen, ...row }) => (
               <Row key={screen} {...row} right={badges[screen]} onPress={() => open(screen)} />
             ))}
+            {switches}
           </RowGroup>
         </Section>
       ))}
-      <Button variant="destructive" icon="logout" label="Sign out" onPress={askToSignOut} />
+      {isActive(user) && <SupportRow />}
+      <SignOutButtons />
     </Screen>
   );
 }

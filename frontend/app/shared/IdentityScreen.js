@@ -13,10 +13,9 @@ import {
 } from '../../components/ui';
 import { useMode } from '../../context/mode';
 import { useUser } from '../../context/session';
-import { refresh } from '../../hooks/server/api';
 import { useVerification } from '../../hooks/wallet/identity';
 import { useOpen } from '../../hooks/screen/navigation';
-import { describeIdentityEvent } from '../../utils/identity';
+import { describeIdentityEvent, isBeingChecked } from '../../utils/identity';
 
 const NEEDS = [
   {
@@ -51,6 +50,7 @@ function NextStep({ status }) {
 export function IdentityScreen() {
   const user = useUser();
   const { mode } = useMode();
+  const open = useOpen();
   const query = useVerification();
   const status = query.data?.status;
   const hasNextStep =
@@ -59,11 +59,22 @@ export function IdentityScreen() {
     (canSubmitIdentity({ verificationStatus: status }) || DRIVER_MODES.includes(mode));
 
   return (
-    <Screen onRefresh={() => refresh('/me')} footer={hasNextStep && <NextStep status={status} />}>
+    <Screen footer={hasNextStep && <NextStep status={status} />}>
       <QueryState query={query}>
-        {({ reason, submission, events }) => (
+        {({ submission, events }) => (
           <>
-            <IdentityStatus status={status} reason={reason} />
+            <IdentityStatus verification={query.data} />
+            {status === 'approved' && isActive(user) && !isBeingChecked(submission.status) && (
+              <RowGroup>
+                <Row
+                  icon="autorenew"
+                  title="Submit again"
+                  subtitle="For a new name or a new ID. You stay verified meanwhile."
+                  label="Submit again"
+                  onPress={() => open('VerifyIdentity')}
+                />
+              </RowGroup>
+            )}
             {status === 'none' && (
               <Section title="What you need">
                 <RowGroup>

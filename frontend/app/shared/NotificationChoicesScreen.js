@@ -1,4 +1,3 @@
-import { isActive } from '@ride/common/accounts.js';
 import { PUSH_TOPICS } from '@ride/common/notifications.js';
 import { RowGroup, Screen, Text } from '../../components/ui';
 import { SwitchRow } from '../../components/ui/SwitchRow';
@@ -6,7 +5,7 @@ import { useUser } from '../../context/session';
 import { useSaveProfile } from '../../hooks/account/account';
 
 const LOOKS = {
-  rides: { icon: 'car-outline', subtitle: 'Requests, arrivals and cancellations' },
+  rides: { icon: 'car-outline', subtitle: 'Requests, arrivals, cancellations and reports' },
   messages: { icon: 'message-text-outline', subtitle: 'From your driver or passenger' },
   reminders: { icon: 'calendar-clock', subtitle: 'Before and when a document expires' },
   reviews: { icon: 'gavel', subtitle: 'On your identity and documents' },
@@ -34,7 +33,7 @@ export function NotificationChoicesScreen() {
             title={label}
             {...LOOKS[topic]}
             value={!mutedTopics.includes(topic)}
-            disabled={save.disabled || !isActive(user)}
+            disabled={save.disabled}
             onChange={(wanted) => choose(topic, wanted)}
           />
         ))}

@@ -1,4 +1,4 @@
-import { isActive } from '@ride/common/accounts.js';
+import { DRIVER_MODES } from '@ride/common/accounts.js';
 import { profileSchema } from '@ride/common/schemas/account.js';
 import { useFormState } from 'react-hook-form';
 import { CountryField, Fact, RowGroup, Screen, SubmitBar, TextField } from '../../components/ui';
@@ -23,12 +23,10 @@ export function ProfileScreen() {
   });
   const { isDirty } = useFormState({ control: form.control });
   useLeaveGuard(isDirty);
+  const drives = user.modes.some((mode) => DRIVER_MODES.includes(mode));
 
   return (
-    <Screen
-      white
-      footer={<SubmitBar form={form} label="Save" disabled={!isDirty || !isActive(user)} />}
-    >
+    <Screen white footer={<SubmitBar form={form} label="Save" disabled={!isDirty} />}>
       <TextField
         form={form}
         name="displayName"
@@ -39,7 +37,10 @@ export function ProfileScreen() {
         autoCorrect={false}
         onSubmitEditing={form.submit}
       />
-      <CountryField form={form} hint="Sets your currency and units of distance." />
+      <CountryField
+        form={form}
+        hint={`Sets your currency and units of distance.${drives ? ' Changing it sets you offline, and a new currency clears your fares.' : ''}`}
+      />
       <RowGroup outlined>
         <Fact label="Signed in as" value={formatContact(user.authId)} />
         {user.publicName && <Fact label="Passengers see" value={user.publicName} />}

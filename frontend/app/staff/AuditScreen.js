@@ -6,7 +6,6 @@ import { PersonPicker } from '../../components/admin/PersonPicker';
 import { OptionSheet, Pill, Screen } from '../../components/ui';
 import { PagedList } from '../../components/ui/PagedList';
 import { useAuditEntries } from '../../hooks/staff/admin';
-import { useRefreshOnFocus } from '../../hooks/screen/navigation';
 import { accountName } from '../../utils/accounts';
 import { ACTION_LOOKS } from '../../utils/audit';
 
@@ -26,11 +25,10 @@ export function AuditScreen() {
   const [choosing, setChoosing] = useState();
   const entries = useAuditEntries({
     actorId: chosen.actor?.id,
-    // A person as the target includes their identity, documents and files.
+    // A person as the target includes their identity, documents, files and invites.
     subjectId: chosen.target?.id,
     action: chosen.action,
   });
-  useRefreshOnFocus('/audit-entries');
 
   const picker = choosing && {
     title: FILTERS[choosing].title,

@@ -5,7 +5,7 @@ import { Banner, Screen } from '../../components/ui';
 import { PagedList } from '../../components/ui/PagedList';
 import { useUser } from '../../context/session';
 import { useDeletionRequests } from '../../hooks/staff/admin';
-import { useRefreshOnFocus } from '../../hooks/screen/navigation';
+import { useOpen } from '../../hooks/screen/navigation';
 import { useToday } from '../../hooks/screen/time';
 import { accountName } from '../../utils/accounts';
 import { spellDaysLeft } from '../../utils/documents';
@@ -26,11 +26,11 @@ function dueChip(days) {
   return { label: spellDaysLeft(days), icon: 'clock-outline', tone };
 }
 
-export function DeletionsScreen({ navigation }) {
+export function DeletionsScreen() {
+  const open = useOpen();
   const viewer = useUser();
   const today = useToday();
   const requests = useDeletionRequests();
-  useRefreshOnFocus('/deletion-requests');
   return (
     <Screen scroll={false}>
       <PagedList
@@ -47,7 +47,7 @@ export function DeletionsScreen({ navigation }) {
               dueChip(daysBetween(today, account.deletionDueDate)),
               account.suspensionReason && WAS_SUSPENDED,
             ]}
-            onPress={() => navigation.navigate('User', { userId: account.id })}
+            onPress={() => open('User', { userId: account.id })}
           />
         )}
       />

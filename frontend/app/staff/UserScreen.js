@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AccountActions } from '../../components/admin/AccountActions';
 import { AccountFacts, AccountNotices } from '../../components/admin/AccountFacts';
 import { DrivingRecord } from '../../components/admin/DrivingRecord';
+import { HeldRecords } from '../../components/admin/HeldRecords';
 import { roleChipOf } from '../../components/admin/UserCard';
 import {
   Avatar,
@@ -11,13 +12,15 @@ import {
   IconCircle,
   Inline,
   QueryState,
+  Row,
+  RowGroup,
   Screen,
   Stack,
   Text,
 } from '../../components/ui';
 import { useUser } from '../../context/session';
 import { useAccount } from '../../hooks/staff/admin';
-import { refresh } from '../../hooks/server/api';
+import { useOpen } from '../../hooks/screen/navigation';
 import { space } from '../../theme';
 import { accountName, accountStateOf } from '../../utils/accounts';
 
@@ -51,19 +54,28 @@ function Heading({ account }) {
 export function UserScreen({ route }) {
   const { userId } = route.params;
   const viewer = useUser();
+  const open = useOpen();
   const query = useAccount(userId);
   const canAct = isAdmin(viewer) && query.data && !query.data.erasedAt;
   return (
-    <Screen
-      onRefresh={() => refresh(`/users/${userId}`)}
-      footer={canAct && <AccountActions account={query.data} />}
-    >
+    <Screen footer={canAct && <AccountActions account={query.data} />}>
       <QueryState query={query}>
         {(account) => (
           <>
             <Heading account={account} />
             <AccountNotices account={account} />
             <AccountFacts account={account} />
+            <HeldRecords userId={userId} />
+            {isAdmin(viewer) && (
+              <RowGroup>
+                <Row
+                  icon="history"
+                  title="Their rides"
+                  subtitle="Opening them goes in the audit log."
+                  onPress={() => open('UserRides', { userId })}
+                />
+              </RowGroup>
+            )}
             {drives(account) && <DrivingRecord account={account} own={account.id === viewer.id} />}
           </>
         )}

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { ListControls } from '../../components/account/ListControls';
 import { UserCard } from '../../components/admin/UserCard';
-import { Screen } from '../../components/ui';
+import { Pill, Screen } from '../../components/ui';
 import { PagedList } from '../../components/ui/PagedList';
 import { useUserSearch } from '../../hooks/staff/admin';
-import { useRefreshOnFocus } from '../../hooks/screen/navigation';
+import { useOpen } from '../../hooks/screen/navigation';
+import { ADMIN_TOOLS } from '../../utils/accounts';
 
 const NO_MATCH = {
   icon: 'account-search-outline',
@@ -12,21 +13,22 @@ const NO_MATCH = {
   hint: 'Try part of a name, an e-mail address or a phone number.',
 };
 
-export function UsersScreen({ navigation }) {
+export function UsersScreen() {
+  const open = useOpen();
   const [typed, setTyped] = useState('');
   const found = useUserSearch(typed);
-  useRefreshOnFocus('/users');
   return (
     <Screen scroll={false}>
-      <ListControls search={{ label: 'Name, contact or id', value: typed, onChange: setTyped }} />
+      <ListControls search={{ label: 'Name, contact or id', value: typed, onChange: setTyped }}>
+        {ADMIN_TOOLS.map(({ screen, icon, title }) => (
+          <Pill key={screen} icon={icon} label={title} onPress={() => open(screen)} />
+        ))}
+      </ListControls>
       <PagedList
         query={found}
         empty={NO_MATCH}
         renderItem={(account) => (
-          <UserCard
-            account={account}
-            onPress={() => navigation.navigate('User', { userId: account.id })}
-          />
+          <UserCard account={account} onPress={() => open('User', { userId: account.id })} />
         )}
       />
     </Screen>

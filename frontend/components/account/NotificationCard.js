@@ -6,6 +6,7 @@ const LOOKS = {
   ride_request: { name: 'car-clock' },
   ride_update: { name: 'car' },
   ride_message: { name: 'message-text-outline' },
+  report_closed: { name: 'flag-checkered' },
   document_reminder: { name: 'calendar-clock', tone: 'warning' },
   document_expired: { name: 'calendar-remove', tone: 'bad' },
   document_decision: { name: 'file-document-outline' },

@@ -5,10 +5,11 @@ import { Button, Dialog, FormError, ReasonField } from '../ui';
 
 /**
  * A button for a step that needs a reason and a confirmation. `question` holds a Dialog's props,
- * and `children(form)` any more fields. A reason is kept if the dialog is closed unanswered.
+ * `button` any more of the Button's, and `children(form)` any more fields. A reason is kept if the
+ * dialog is closed unanswered.
  */
 export function ReasonButton({ label, question, write, onDone, children, ...options }) {
-  const { schema = reasonSchema, defaultValues, reasonField } = options;
+  const { schema = reasonSchema, defaultValues, reasonField, button } = options;
   const [asking, setAsking] = useState(false);
   const form = useApiForm({
     schema,
@@ -16,6 +17,7 @@ export function ReasonButton({ label, question, write, onDone, children, ...opti
     write,
     onDone(result) {
       setAsking(false);
+      form.reset();
       onDone(result);
     },
   });
@@ -31,7 +33,8 @@ export function ReasonButton({ label, question, write, onDone, children, ...opti
         variant={question.destructive ? 'destructive' : 'secondary'}
         icon={question.icon}
         label={label}
-        disabled={write.disabled}
+        {...button}
+        disabled={write.disabled || button?.disabled}
         onPress={ask}
       />
       <Dialog

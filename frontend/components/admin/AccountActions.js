@@ -76,11 +76,12 @@ const STEPS_BY_STATUS = {
 };
 
 function StepButton({ account, step }) {
-  const { done, title, question, ...button } = STEPS[step];
+  const { done, title, question, ...options } = STEPS[step];
   const toast = useToast();
   return (
     <ReasonButton
-      {...button}
+      {...options}
+      button={{ disabled: step === 'erase' && account.hasOpenSafetyReport }}
       question={{ ...question, title: title(accountName(account)) }}
       defaultValues={{ staffRole: account.staffRole }}
       write={useAccountStep(account.id, step)}

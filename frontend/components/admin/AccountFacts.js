@@ -19,6 +19,13 @@ export function AccountNotices({ account }) {
           message={`They asked on ${formatDay(deletionRequestedAt)}.${suspensionReason ? '' : ' The account was not suspended.'}`}
         />
       )}
+      {deletionRequestedAt && account.hasOpenSafetyReport && (
+        <Banner
+          tone="bad"
+          title="A safety report on one of their rides is open"
+          message="The account can be erased once that report is closed."
+        />
+      )}
       {suspensionReason && (
         <Banner
           tone="warning"

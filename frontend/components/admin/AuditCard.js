@@ -19,7 +19,7 @@ const State = ({ label, state }) => (
 );
 
 export function AuditCard({ entry }) {
-  const { action, reason, before, after, createdAt } = entry;
+  const { action, reason, fleetName, before, after, createdAt } = entry;
   const { label, icon, tone } = ACTION_LOOKS[action];
   return (
     <Card role="article" aria-label={label}>
@@ -33,6 +33,7 @@ export function AuditCard({ entry }) {
       <Stack gap={2}>
         <Line label="Actor">{actorOf(entry)}</Line>
         <Line label="Target">{targetOf(entry)}</Line>
+        {fleetName && <Line label="Fleet">{fleetName}</Line>}
         {reason && <Line label="Reason">{reason}</Line>}
       </Stack>
       {(before || after) && (

@@ -1,7 +1,8 @@
 import { MAX_STARS, RATING_TAGS } from '@ride/common/rating.js';
-import { useRatingComments } from '../../hooks/staff/admin';
+import { useRecordsOf } from '../../hooks/staff/admin';
 import { formatDay } from '../../utils/dates';
-import { Button, Card, Icon, Inline, QueryState, Section, StatTile, Tag, Text } from '../ui';
+import { Card, Icon, Inline, Section, StatTile, Tag, Text } from '../ui';
+import { PagedSection } from './PagedSection';
 
 function Comment({ rating, tags, comment, completedAt }) {
   return (
@@ -27,7 +28,7 @@ function Comment({ rating, tags, comment, completedAt }) {
 
 /** `own` is for staff who also drive: the server keeps their passengers' comments from them. */
 export function DrivingRecord({ account, own }) {
-  const comments = useRatingComments(account.id);
+  const comments = useRecordsOf(account.id, 'comments');
   const none = own ? 'You cannot read the comments about you.' : 'No passenger has left a comment.';
   return (
     <>
@@ -40,27 +41,9 @@ export function DrivingRecord({ account, own }) {
           </Inline>
         </Card>
       </Section>
-      <Section title="Rating comments">
-        <QueryState query={comments}>
-          {() =>
-            comments.items.length ? (
-              comments.items.map((comment) => <Comment key={comment.id} {...comment} />)
-            ) : (
-              <Card>
-                <Text color="muted">{none}</Text>
-              </Card>
-            )
-          }
-        </QueryState>
-        {comments.hasNextPage && (
-          <Button
-            variant="plain"
-            label="Show more"
-            loading={comments.isFetchingNextPage}
-            onPress={comments.fetchNextPage}
-          />
-        )}
-      </Section>
+      <PagedSection title="Rating comments" query={comments} none={none}>
+        {(items) => items.map((comment) => <Comment key={comment.id} {...comment} />)}
+      </PagedSection>
     </>
   );
 }

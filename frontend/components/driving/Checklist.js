@@ -1,63 +1,68 @@
+import { DOCUMENT_LABELS } from '@ride/common/documents.js';
+import { findVehicle } from '@ride/common/wallet.js';
 import { View } from 'react-native';
-import { useUser } from '../../context/session';
-import { useWallet } from '../../hooks/wallet/documents';
+import { useMyOffer } from '../../hooks/rides/driving';
 import { useOpen } from '../../hooks/screen/navigation';
-import { DOCUMENT_STATES } from '../../utils/documents';
-import { IDENTITY_STATES } from '../../utils/identity';
+import { useCanWrite } from '../../hooks/server/api';
+import { useWallet } from '../../hooks/wallet/documents';
+import { useIdentityState } from '../../hooks/wallet/identity';
+import { IDENTITY_STATES, isBeingChecked } from '../../utils/identity';
 import { Row } from '../ui';
+import { ShortfallRow, UnmetRow } from '../wallet/ShortfallRow';
 
-const IN_HAND = ['needs_photos', 'pending', 'upcoming'];
-
-function documentStep(type, title, wallet) {
-  const latest = wallet.find(
-    (document) => document.type === type && document.status !== 'archived',
+function UnmetIdentity() {
+  const open = useOpen();
+  const state = useIdentityState();
+  return (
+    <UnmetRow
+      title="Identity"
+      subtitle={IDENTITY_STATES[state].label}
+      waiting={isBeingChecked(state)}
+      onPress={() => open('Identity')}
+    />
   );
-  const state = DOCUMENT_STATES[latest?.state];
-  return {
-    title,
-    done: 'Valid',
-    state: state ? state.label : 'Not added yet',
-    waiting: ['pending', 'upcoming'].includes(latest?.state),
-    screen: IN_HAND.includes(latest?.state)
-      ? ['Document', { documentId: latest.id }]
-      : ['AddDocument', { type }],
-  };
 }
+
+function UnmetVehicle() {
+  const open = useOpen();
+  const canWrite = useCanWrite();
+  const barredBy = useMyOffer().data?.barredBy;
+  return (
+    <UnmetRow
+      title="Vehicle"
+      subtitle={barredBy ? `You cannot use those of ${barredBy.fleetName}` : 'Not added yet'}
+      onPress={canWrite ? () => open('AddVehicle') : undefined}
+    />
+  );
+}
+
+function UnmetDocument({ type }) {
+  const { wallet } = useWallet();
+  const vehicle = findVehicle(wallet, useMyOffer().data?.cover.vehicleId);
+  return <ShortfallRow wallet={wallet} vehicle={vehicle} type={type} />;
+}
+
+const ITEMS = {
+  identity: { title: 'Identity', done: 'Approved', Unmet: UnmetIdentity },
+  vehicle: { title: 'Vehicle', done: 'Added', Unmet: UnmetVehicle },
+};
+
+const documentItem = (type) => ({
+  title: DOCUMENT_LABELS[type],
+  done: 'Valid',
+  Unmet: UnmetDocument,
+});
 
 /** What going online needs. Each unmet row leads to where it is put right. */
-export function Checklist({ checklist }) {
-  const open = useOpen();
-  const { verificationStatus } = useUser();
-  const { wallet } = useWallet();
-  const steps = {
-    identity: {
-      title: 'Identity',
-      done: 'Approved',
-      state: IDENTITY_STATES[verificationStatus].label,
-      waiting: ['pending', 'in_review'].includes(verificationStatus),
-      screen: ['Identity'],
-    },
-    licence: documentStep('licence', 'Licence', wallet),
-    insurance: documentStep('insurance', 'Insurance', wallet),
-    vehicle: { title: 'Vehicle', done: 'Added', state: 'Not added yet', screen: ['AddVehicle'] },
-  };
-
-  return (
-    <View>
-      {checklist.map(({ item, met }) => {
-        const { title, done, state, waiting, screen } = steps[item];
-        if (met) return <Row key={item} icon="check" tone="good" title={title} subtitle={done} />;
-        return (
-          <Row
-            key={item}
-            icon={waiting ? 'timer-sand' : 'plus'}
-            tone={waiting ? 'waiting' : 'neutral'}
-            title={title}
-            subtitle={state}
-            onPress={() => open(...screen)}
-          />
-        );
-      })}
-    </View>
-  );
-}
+export const Checklist = ({ checklist }) => (
+  <View>
+    {checklist.map(({ item, met }) => {
+      const { title, done, Unmet } = ITEMS[item] ?? documentItem(item);
+      return met ? (
+        <Row key={item} icon="check" tone="good" title={title} subtitle={done} />
+      ) : (
+        <Unmet key={item} type={item} />
+      );
+    })}
+  </View>
+);

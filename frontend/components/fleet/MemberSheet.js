@@ -1,71 +1,51 @@
-import { DOCUMENT_LABELS } from '@ride/common/documents.js';
-import { StyleSheet } from 'react-native';
-import { useToast } from '../../context/feedback';
-import { useCompliance, useMemberStep } from '../../hooks/fleets/fleets';
-import { space } from '../../theme';
+import { describeCause } from '@ride/common/compliance.js';
+import { useCompliance } from '../../hooks/fleets/fleets';
+import { useOpen } from '../../hooks/screen/navigation';
 import { formatContact } from '../../utils/contact';
 import { formatDay } from '../../utils/dates';
-import { DOCUMENT_ICONS, DOCUMENT_STATES, spellExpiry } from '../../utils/documents';
-import { COMPLIANCE_LOOKS, describeCause, memberName } from '../../utils/fleets';
-import { ReasonButton } from '../account/ReasonButton';
-import { Banner, Chip, Fact, Inline, Row, RowGroup, Section, Sheet, Text } from '../ui';
+import { describeVehicle, documentAt } from '../../utils/documents';
+import { COMPLIANCE_LOOKS, NOT_VERIFIED, memberName } from '../../utils/fleets';
+import { Banner, Fact, Row, RowGroup, Section, Sheet, Text } from '../ui';
+import { DocumentRow } from '../wallet/DocumentRow';
+import { MemberActions } from './MemberActions';
 
-const STEPS = {
-  active: {
-    step: 'suspend',
-    verb: 'Suspend',
-    done: 'suspended',
-    icon: 'account-lock-outline',
-    destructive: true,
-    message: 'They cannot use your vehicles until you reinstate them.',
-  },
-  suspended: {
-    step: 'reinstate',
-    verb: 'Reinstate',
-    done: 'reinstated',
-    icon: 'account-check-outline',
-    message: 'They can use your vehicles again.',
-  },
-};
-
-function StepButton({ member, onDone }) {
-  const { step, verb, done, ...question } = STEPS[member.status];
-  const toast = useToast();
-  const name = memberName(member);
-  return (
-    <ReasonButton
-      label={step === 'suspend' ? 'Suspend from fleet' : verb}
-      question={{ ...question, title: `${verb} ${name}?`, confirmLabel: verb }}
-      write={useMemberStep(member, step)}
-      onDone={() => {
-        toast.show({ title: `${name} is ${done}` });
-        onDone();
-      }}
-    />
-  );
-}
-
-function DatedDocument({ document, expiring }) {
-  const { type, status } = document;
-  return (
-    <Row icon={DOCUMENT_ICONS[type]} title={DOCUMENT_LABELS[type]} subtitle={spellExpiry(document)}>
-      <Inline style={styles.status}>
-        <Chip {...DOCUMENT_STATES[expiring ? 'expiring' : status]} />
-      </Inline>
-    </Row>
-  );
-}
-
-export function MemberSheet({ member, onClose }) {
-  const { compliance, complianceCause, suspensionReason, documents } = member;
-  const { label, icon, tone } = COMPLIANCE_LOOKS[compliance];
+function MemberDocuments({ member, now }) {
   const expiring = useCompliance(member.fleetId).data?.expiring ?? [];
+  if (!member.documents.length) {
+    return <Text color="muted">None yet. Ask them to add their licence to their wallet.</Text>;
+  }
+  return (
+    <RowGroup outlined>
+      {member.documents.map(({ plate, ...document }) => (
+        <DocumentRow
+          key={document.id}
+          document={{
+            ...documentAt(document, now),
+            ...(expiring.some(({ id }) => id === document.id) && { state: 'expiring' }),
+            vehicle: plate && { plate },
+          }}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+export function MemberSheet({ member, now, onClose }) {
+  const { compliance, complianceCause, suspensionReason, legalName, onlineIn } = member;
+  const { label, icon, tone } = COMPLIANCE_LOOKS[compliance];
+  const open = useOpen();
+
+  function openVehicle() {
+    onClose();
+    open('Vehicle', { vehicleId: onlineIn.id });
+  }
+
   return (
     <Sheet
       visible
       title={memberName(member)}
       onClose={onClose}
-      footer={<StepButton member={member} onDone={onClose} />}
+      footer={<MemberActions member={member} onDone={onClose} />}
     >
       <Banner
         tone={tone}
@@ -73,29 +53,30 @@ export function MemberSheet({ member, onClose }) {
         title={label}
         message={suspensionReason ?? describeCause(complianceCause)}
       />
+      {!legalName && (
+        <Banner
+          tone={NOT_VERIFIED.tone}
+          icon={NOT_VERIFIED.icon}
+          title={NOT_VERIFIED.label}
+          message="Nobody has checked this name, and they cannot go online."
+        />
+      )}
       <RowGroup outlined>
+        {onlineIn && (
+          <Row
+            icon="access-point"
+            tone="waiting"
+            title="Online now"
+            subtitle={describeVehicle(onlineIn)}
+            onPress={openVehicle}
+          />
+        )}
         <Fact label="Contact" value={formatContact(member.contact)} />
         <Fact label="Joined" value={formatDay(member.joinedAt)} />
       </RowGroup>
       <Section title="Documents">
-        {documents.length ? (
-          <RowGroup outlined>
-            {documents.map((document) => (
-              <DatedDocument
-                key={document.id}
-                document={document}
-                expiring={expiring.some(({ id }) => id === document.id)}
-              />
-            ))}
-          </RowGroup>
-        ) : (
-          <Text color="muted">
-            None yet. Ask them to add a licence and insurance to their wallet.
-          </Text>
-        )}
+        <MemberDocuments member={member} now={now} />
       </Section>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ status: { marginTop: space.xs } });

@@ -1,7 +1,8 @@
+import { describeCause } from '@ride/common/compliance.js';
 import { useConfirm, useToast } from '../../context/feedback';
 import { useLeaveFleet } from '../../hooks/fleets/fleets';
 import { formatDay } from '../../utils/dates';
-import { COMPLIANCE_LOOKS, describeCause } from '../../utils/fleets';
+import { COMPLIANCE_LOOKS } from '../../utils/fleets';
 import { Banner, Button, Card, Row } from '../ui';
 
 const WALLET_CAN_MEND = ['expiring', 'non_compliant'];

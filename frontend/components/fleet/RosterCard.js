@@ -1,29 +1,47 @@
+import { spellDate } from '@ride/common/calendar.js';
+import { describeCause } from '@ride/common/compliance.js';
 import { formatDay } from '../../utils/dates';
+import { typeInWords } from '../../utils/documents';
 import {
   COMPLIANCE_LOOKS,
   MEMBERSHIP_LOOKS,
-  describeCause,
+  NOT_VERIFIED,
   hasLapsed,
   memberName,
 } from '../../utils/fleets';
 import { PersonCard } from '../account/PersonCard';
 
-const chipsOfMember = ({ status, compliance }) =>
-  [COMPLIANCE_LOOKS[compliance], MEMBERSHIP_LOOKS[status]].filter(Boolean);
+function lookOfMember({ status, compliance, complianceCause, legalName, nextExpiry, onlineIn }) {
+  // An expiring member's cause already is their next expiry.
+  const next =
+    nextExpiry &&
+    compliance !== 'expiring' &&
+    `Next expiry: ${typeInWords(nextExpiry.type)}, ${spellDate(nextExpiry.expiryDate)}`;
+  return {
+    detail: [describeCause(complianceCause), next].filter(Boolean).join('\n'),
+    chips: [
+      COMPLIANCE_LOOKS[compliance],
+      MEMBERSHIP_LOOKS[status],
+      !legalName && NOT_VERIFIED,
+      onlineIn && { label: `Online in ${onlineIn.plate}`, icon: 'access-point', tone: 'waiting' },
+    ],
+  };
+}
 
-function lookOf(row, now) {
-  if (row.status !== 'invited') {
-    return { detail: describeCause(row.complianceCause), chips: chipsOfMember(row) };
-  }
-  const lapsed = hasLapsed(row, now);
+function lookOfInvite(invite, now) {
+  const lapsed = hasLapsed(invite, now);
   return {
     icon: 'account-clock-outline',
-    detail: `Code ${lapsed ? 'ran out on' : 'works until'} ${formatDay(row.expiresAt)}`,
+    detail: `Code ${lapsed ? 'ran out on' : 'works until'} ${formatDay(invite.expiresAt)}`,
     chips: [MEMBERSHIP_LOOKS[lapsed ? 'lapsed' : 'invited']],
   };
 }
 
 /** A member, or an invite that is still open. */
 export const RosterCard = ({ row, now, onPress }) => (
-  <PersonCard name={memberName(row)} {...lookOf(row, now)} onPress={onPress} />
+  <PersonCard
+    name={memberName(row)}
+    {...(row.status === 'invited' ? lookOfInvite(row, now) : lookOfMember(row))}
+    onPress={onPress}
+  />
 );

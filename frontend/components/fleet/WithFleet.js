@@ -1,8 +1,8 @@
-import { canSubmitIdentity, isVerified } from '@ride/common/accounts.js';
+import { canSubmitIdentity, isActive, isVerified } from '@ride/common/accounts.js';
 import { StyleSheet, View } from 'react-native';
 import { useUser } from '../../context/session';
 import { useOwnFleets } from '../../hooks/fleets/fleets';
-import { useOpen, useRefreshOnFocus } from '../../hooks/screen/navigation';
+import { useOpen } from '../../hooks/screen/navigation';
 import { colors, column, space } from '../../theme';
 import { EmptyState, QueryState, Screen, Select } from '../ui';
 
@@ -28,14 +28,16 @@ function firstStepFor(user) {
 
 function FirstStep() {
   const open = useOpen();
-  const { label, screen, ...words } = firstStepFor(useUser());
-  return <EmptyState {...words} action={{ label, onPress: () => open(screen) }} />;
+  const user = useUser();
+  const { label, screen, ...words } = firstStepFor(user);
+  return (
+    <EmptyState {...words} action={isActive(user) && { label, onPress: () => open(screen) }} />
+  );
 }
 
 /** Draws `screen` with the operator's `fleet`, or else the next step towards having one. */
 export function WithFleet({ screen: FleetScreen, ...props }) {
   const { query, fleets, fleet, choose } = useOwnFleets();
-  useRefreshOnFocus('/fleets');
   if (!fleet) {
     return (
       <Screen>

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
-import { IDENTITY_STATES } from '../../utils/identity';
+import { IDENTITY_STATES, isBeingChecked, standingOf } from '../../utils/identity';
 import { Banner, Card, Chip, IconCircle, Text } from '../ui';
 
 const WORDS = {
@@ -24,29 +24,58 @@ const WORDS = {
     title: 'We could not verify you',
     body: 'Read the reason below, then submit again.',
   },
+  revoked: {
+    title: 'Your approval was revoked',
+    body: 'You cannot drive until a new submission is approved. Your documents are then reviewed again.',
+  },
 };
 
-export function IdentityStatus({ status, reason }) {
-  const state = IDENTITY_STATES[status];
-  const decided = ['approved', 'rejected'].includes(status);
+/** What became of details sent by someone who is still approved under their earlier ones. */
+function Resubmission({ status, reason }) {
+  if (isBeingChecked(status)) {
+    return (
+      <Banner
+        icon="account-search"
+        title="Your new details are being checked"
+        message="You stay verified meanwhile, under your earlier ones."
+      />
+    );
+  }
   return (
-    <Card large style={styles.hero}>
-      <IconCircle name={state.icon} tone={state.tone} size={88} />
-      <Text variant="hero" heading center>
-        {WORDS[status].title}
-      </Text>
-      <Chip {...state} />
-      <Text center>{WORDS[status].body}</Text>
-      {decided && (
-        <Banner
-          tone={state.tone}
-          icon="comment-text-outline"
-          title="The reviewer’s reason"
-          message={reason}
-          style={styles.reason}
-        />
-      )}
-    </Card>
+    status === 'rejected' && (
+      <Banner
+        tone="bad"
+        title="Your new details were rejected"
+        message={`${reason}\nYour earlier approval still stands.`}
+      />
+    )
+  );
+}
+
+export function IdentityStatus({ verification }) {
+  const { state, reason } = standingOf(verification);
+  const look = IDENTITY_STATES[state];
+  return (
+    <>
+      {state === 'approved' && <Resubmission {...verification.submission} />}
+      <Card large style={styles.hero}>
+        <IconCircle name={look.icon} tone={look.tone} size={88} />
+        <Text variant="hero" heading center>
+          {WORDS[state].title}
+        </Text>
+        <Chip {...look} />
+        <Text center>{WORDS[state].body}</Text>
+        {reason && (
+          <Banner
+            tone={look.tone}
+            icon="comment-text-outline"
+            title="The reviewer’s reason"
+            message={reason}
+            style={styles.reason}
+          />
+        )}
+      </Card>
+    </>
   );
 }
 

@@ -1,19 +1,33 @@
-import { spellDate } from '@ride/common/calendar.js';
-import { DOCUMENT_LABELS, canReplace } from '@ride/common/documents.js';
+import { canReplace, isPersonal, tiedVehicleId } from '@ride/common/documents.js';
+import { endsCover } from '@ride/common/wallet.js';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useToast } from '../../context/feedback';
 import { useArchiveDocument } from '../../hooks/wallet/documents';
-import { isOnlyCover } from '../../utils/documents';
+import { describeScope, spellExpiry, typeInWords } from '../../utils/documents';
 import { Banner, Button, ChoiceRow, Dialog } from '../ui';
 
-export function ArchiveButton({ document, wallet, now, onArchived }) {
+const areForDifferentCars = (one, other) =>
+  Boolean(one.vehicleId && other.vehicleId) && one.vehicleId !== other.vehicleId;
+
+function warnOfLoss(document) {
+  const name = typeInWords(document.type);
+  if (tiedVehicleId(document)) {
+    return `This is the only valid ${name} for ${document.vehicle.plate}. Whoever relies on it will be set offline.`;
+  }
+  return isPersonal(document)
+    ? `This is your only valid ${name}. You will be set offline, and cannot drive until another one counts.`
+    : `You will be set offline in any car that has no other ${name}, and cannot drive it until one counts.`;
+}
+
+export function ArchiveButton({ document, wallet, onArchived }) {
   const toast = useToast();
   const archive = useArchiveDocument(document.id);
   const [asking, setAsking] = useState(false);
   const [replacedById, setReplacedById] = useState(null);
-  const replacements = wallet.filter((other) => canReplace(other, document, now));
-  const name = DOCUMENT_LABELS[document.type].toLowerCase();
+  const replacements = wallet.documents.filter(
+    (other) => canReplace(other, document, wallet.now) && !areForDifferentCars(other, document),
+  );
 
   const confirm = () =>
     archive.run(replacedById, () => {
@@ -43,21 +57,18 @@ export function ArchiveButton({ document, wallet, now, onArchived }) {
         onConfirm={confirm}
         onCancel={() => setAsking(false)}
       >
-        {isOnlyCover(document, wallet, now) && (
-          <Banner
-            tone="warning"
-            message={`This is your only valid ${name}. You will be set offline, and cannot drive until another one counts.`}
-          />
-        )}
+        {endsCover(wallet, document) && <Banner tone="warning" message={warnOfLoss(document)} />}
         {replacements.length > 0 && (
           <View role="radiogroup" aria-label="Replacement">
-            {replacements.map(({ id, issuer, numberMasked, expiryDate }) => (
+            {replacements.map((other) => (
               <ChoiceRow
-                key={id}
-                title={`Replace with ${issuer}`}
-                subtitle={`${numberMasked} · Expires ${spellDate(expiryDate)}`}
-                selected={id === replacedById}
-                onPress={() => setReplacedById(id)}
+                key={other.id}
+                title={`Replace with ${other.issuer}`}
+                subtitle={[describeScope(other), other.numberMasked, spellExpiry(other)]
+                  .filter(Boolean)
+                  .join(' · ')}
+                selected={other.id === replacedById}
+                onPress={() => setReplacedById(other.id)}
               />
             ))}
             <ChoiceRow

@@ -1,70 +1,46 @@
-import { spellDate } from '@ride/common/calendar.js';
-import { coverAt } from '@ride/common/cover.js';
-import { DOCUMENT_LABELS } from '@ride/common/documents.js';
-import { EXPIRING_DAYS } from '@ride/common/limits.js';
+import { bestCover, endsSoon, outlookOf } from '@ride/common/wallet.js';
 import { StyleSheet } from 'react-native';
+import { useMyOffer } from '../../hooks/rides/driving';
 import { colors, space } from '../../theme';
-import { spellDaysLeft } from '../../utils/documents';
+import { describeVehicle, spellDaysLeft, typeInWords } from '../../utils/documents';
+import { isOwn, summariseCover } from '../../utils/wallet';
 import { Button, Card, IconCircle, Inline, Stack, Text } from '../ui';
 
-const nameOf = (type) => DOCUMENT_LABELS[type].toLowerCase();
-
-// Why a type does not count yet although one is in the wallet, most hopeful first.
-const ON_ITS_WAY = {
-  upcoming: (document) => `starts on ${spellDate(document.issueDate)}`,
-  pending: () => 'is waiting for review',
-  needs_photos: () => 'needs its photos',
-};
-
-function onItsWay(wallet, type) {
-  const [document] = Object.keys(ON_ITS_WAY).flatMap((state) =>
-    wallet.filter((other) => other.type === type && other.state === state),
-  );
-  return document && `Your ${nameOf(type)} ${ON_ITS_WAY[document.state](document)}.`;
-}
-
-function covered(limit, wallet) {
-  const soon = limit.daysLeft <= EXPIRING_DAYS;
-  const renewal = onItsWay(
-    wallet.filter(({ endsAt }) => endsAt > limit.endsAt),
-    limit.type,
-  );
+function whileCovered(wallet, limit) {
+  const name = typeInWords(limit.type);
+  const own = isOwn(wallet, limit);
+  const isDue = own && endsSoon(wallet, limit) && !outlookOf(wallet, limit).renewal;
   return {
-    icon: soon ? 'shield-alert' : 'shield-check',
-    tone: soon ? 'warning' : 'good',
-    title: `Covered until ${spellDate(limit.expiryDate)}`,
-    lines: [`${spellDaysLeft(limit.daysLeft)} on your ${nameOf(limit.type)}.`],
-    actions:
-      soon && !renewal
-        ? [{ label: `Renew ${nameOf(limit.type)}`, params: { renews: limit.id } }]
-        : [],
+    lines: [`${spellDaysLeft(limit.daysLeft)} on ${own ? 'your' : 'the fleet’s'} ${name}.`],
+    actions: isDue ? [{ label: `Renew ${name}`, params: { renews: limit.id } }] : [],
   };
 }
 
-const notCovered = (missing, wallet) => ({
-  icon: 'shield-off',
-  tone: 'bad',
-  title: 'Not covered',
-  lines: missing.map((type) => onItsWay(wallet, type) ?? `${DOCUMENT_LABELS[type]} required.`),
-  actions: missing
-    .filter((type) => !onItsWay(wallet, type))
-    .map((type) => ({ label: `Add ${nameOf(type)}`, params: { type } })),
+const whileUncovered = (shortfalls) => ({
+  lines: shortfalls.map(({ sentence }) => sentence),
+  actions: shortfalls
+    .filter(({ onItsWay }) => !onItsWay)
+    .map(({ type }) => ({ label: `Add ${typeInWords(type)}`, params: { type } })),
 });
 
-/** Whether licence and insurance both hold, until when, and the way to put it right. */
-export function CoverCard({ wallet, now, onAdd }) {
-  const { limit, missing } = coverAt(wallet, now);
-  const { icon, tone, title, lines, actions } = limit
-    ? covered(limit, wallet)
-    : notCovered(missing, wallet);
+/** Whether the holder is covered in their best car, until when, and the way to put it right. */
+export function CoverCard({ wallet, onAdd }) {
+  const cover = bestCover(wallet, useMyOffer().data?.vehicleId);
+  const { label, icon, tone, shortfalls } = summariseCover(wallet, cover);
+  const { lines, actions } = cover.limit
+    ? whileCovered(wallet, cover.limit)
+    : whileUncovered(shortfalls);
   return (
     <Card large style={styles.card}>
       <Inline gap={space.card}>
         <IconCircle name={icon} tone={tone} size={48} />
         <Stack grow gap={2}>
           <Text variant="section" color="onInk" heading>
-            {title}
+            {label}
           </Text>
+          {wallet.vehicles.length > 1 && cover.vehicle && (
+            <Text variant="label" color="onInk">{`In the ${describeVehicle(cover.vehicle)}`}</Text>
+          )}
           {lines.map((line) => (
             <Text key={line} color="onInkMuted">
               {line}
@@ -73,15 +49,15 @@ export function CoverCard({ wallet, now, onAdd }) {
         </Stack>
       </Inline>
       {onAdd && actions.length > 0 && (
-        <Inline align="stretch">
-          {actions.map(({ label, params }) => (
+        <Inline wrap align="stretch">
+          {actions.map((action) => (
             <Button
-              key={label}
+              key={action.label}
               small
-              grow
               variant="secondary"
-              label={label}
-              onPress={() => onAdd(params)}
+              label={action.label}
+              onPress={() => onAdd(action.params)}
+              style={styles.action}
             />
           ))}
         </Inline>
@@ -92,4 +68,5 @@ export function CoverCard({ wallet, now, onAdd }) {
 
 const styles = StyleSheet.create({
   card: { gap: space.gutter, borderColor: colors.ink, backgroundColor: colors.ink },
+  action: { flexGrow: 1, maxWidth: '100%' },
 });

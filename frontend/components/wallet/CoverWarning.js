@@ -1,20 +1,28 @@
-import { DOCUMENT_LABELS } from '@ride/common/documents.js';
-import { EXPIRING_DAYS } from '@ride/common/limits.js';
+import { nameOf } from '@ride/common/documents.js';
 import { expiryPhrase } from '@ride/common/reminders.js';
-import { useMyOffer } from '../../hooks/rides/driving';
+import { coverIn, endsSoon, findVehicle } from '@ride/common/wallet.js';
 import { useOpen } from '../../hooks/screen/navigation';
+import { useWallet } from '../../hooks/wallet/documents';
+import { adviseOnRenewal, isOwn } from '../../utils/wallet';
 import { Banner } from '../ui';
 
-/** Draws nothing unless cover is about to end. */
-export function CoverWarning() {
+/** Draws nothing unless cover in this vehicle is about to end. */
+export function CoverWarning({ vehicleId }) {
   const open = useOpen();
-  const { covered, daysLeft, limitedBy } = useMyOffer().data?.cover ?? {};
-  if (!covered || daysLeft > EXPIRING_DAYS) return null;
+  const { wallet } = useWallet();
+  const vehicle = findVehicle(wallet, vehicleId);
+  const { limit } = coverIn(wallet, vehicle);
+  if (!limit || !endsSoon(wallet, limit)) return null;
+
+  const own = isOwn(wallet, limit);
   return (
     <Banner
       tone="warning"
-      title={`${DOCUMENT_LABELS[limitedBy.type]} ${expiryPhrase(daysLeft)}`}
-      onPress={() => open('Document', { documentId: limitedBy.id })}
+      title={`${nameOf(limit, vehicle)} ${expiryPhrase(limit.daysLeft)}`}
+      message={own ? adviseOnRenewal(wallet, limit) : `Ask ${vehicle.fleetName} about its renewal.`}
+      onPress={() =>
+        own ? open('Document', { documentId: limit.id }) : open('Vehicle', { vehicleId })
+      }
     />
   );
 }

@@ -1,15 +1,17 @@
 import { spellDate } from '@ride/common/calendar.js';
-import { describeVehicle } from '../../utils/documents';
+import { describeScope } from '../../utils/documents';
 import { Fact, RowGroup } from '../ui';
 
-export function DocumentFacts({ document, vehicle }) {
+export function DocumentFacts({ document, vehicle = document.vehicle }) {
+  const { issuer, numberMasked, issueDate, expiryDate } = document;
+  const scope = describeScope({ ...document, vehicle });
   return (
     <RowGroup>
-      <Fact label="Issuer" value={document.issuer} />
-      <Fact label="Number" value={document.numberMasked} />
-      <Fact label="Issue date" value={spellDate(document.issueDate)} />
-      <Fact label="Expiry date" value={spellDate(document.expiryDate)} />
-      {vehicle && <Fact label="Vehicle" value={describeVehicle(vehicle)} />}
+      {scope && <Fact label="Vehicle" value={scope} />}
+      <Fact label="Issuer" value={issuer} />
+      <Fact label="Number" value={numberMasked} />
+      <Fact label="Issue date" value={spellDate(issueDate)} />
+      <Fact label="Expiry date" value={expiryDate ? spellDate(expiryDate) : 'No expiry'} />
     </RowGroup>
   );
 }

@@ -1,55 +1,102 @@
 import { shiftDate } from '@ride/common/calendar.js';
-import { DOCUMENT_LABELS, DOCUMENT_TYPES } from '@ride/common/documents.js';
-import { documentSchema } from '@ride/common/schemas/documents.js';
+import { DOCUMENT_LABELS, DOCUMENT_TYPES, UNDATED_TYPES } from '@ride/common/documents.js';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useAddDocument, useOwnVehicles } from '../../hooks/wallet/documents';
 import { useDraftForm } from '../../hooks/forms/drafts';
 import { useToday } from '../../hooks/screen/time';
-import { DOCUMENT_ICONS, describeVehicle } from '../../utils/documents';
+import { useAddDocument } from '../../hooks/wallet/documents';
+import { sendAsNew } from '../../services/server/documents';
+import {
+  BLANK_DOCUMENT,
+  NO_VEHICLE,
+  asksForExpiry,
+  asksForVehicle,
+  documentFormSchema,
+} from '../../utils/documentForm';
+import { DOCUMENT_ICONS } from '../../utils/documents';
 import { PhotoField, photosRule } from '../photos/PhotoField';
 import { UploadBar } from '../photos/UploadBar';
-import { Banner, Button, Inline, Screen, SelectField, Text, TextField } from '../ui';
+import { Banner, Bound, Button, Inline, Screen, Select, Text, TextField } from '../ui';
 import { DateField } from '../ui/DateField';
+import { SwitchRow } from '../ui/SwitchRow';
+import { EarlierVersionDialog } from './EarlierVersionDialog';
+import { VehicleChoice } from './VehicleChoice';
 
-const schema = documentSchema.shape({ photos: photosRule });
+const schema = documentFormSchema.shape({ photos: photosRule });
+
+const GUIDES = {
+  licence: { issuer: 'The licensing authority' },
+  hire_licence: { what: 'Your private-hire or taxi badge', issuer: 'The council or authority' },
+  insurance: { issuer: 'The insurance company' },
+  vehicle_licence: {
+    what: 'The car’s private-hire or taxi licence',
+    issuer: 'The council or authority',
+  },
+  vehicle_inspection: { what: 'An MOT or roadworthiness test', issuer: 'The test centre' },
+  vehicle_registration: { issuer: 'The registration authority' },
+  background_check: { issuer: 'Who ran the check' },
+};
 
 const TYPES = DOCUMENT_TYPES.map((type) => ({
   value: type,
   label: DOCUMENT_LABELS[type],
+  hint: GUIDES[type]?.what,
   icon: DOCUMENT_ICONS[type],
 }));
 
-const ISSUER_EXAMPLES = {
-  licence: 'The licensing authority',
-  insurance: 'The insurance company',
-  vehicle_registration: 'The registration authority',
-  background_check: 'Who ran the check',
-};
+const TypeField = ({ form }) => (
+  <Bound form={form} name="type">
+    {({ value, onChange }, error) => (
+      <Select
+        label="Type"
+        options={TYPES}
+        value={value}
+        error={error}
+        onChange={(type) => {
+          // "Not for a vehicle" must not turn into "Any car I drive".
+          if (type !== value && form.getValues('vehicleId') === NO_VEHICLE) {
+            form.setValue('vehicleId', '');
+          }
+          form.clearErrors(['vehicleId', 'expiryDate']);
+          onChange(type);
+        }}
+      />
+    )}
+  </Bound>
+);
 
-const PERSONAL_TYPES = ['licence', 'background_check'];
-
-const BLANK = {
-  type: '',
-  issuer: '',
-  number: '',
-  issueDate: '',
-  expiryDate: '',
-  vehicleId: '',
-  photos: [],
-};
+const NoExpirySwitch = ({ form }) => (
+  <Bound form={form} name="noExpiry">
+    {({ value, onChange }) => (
+      <SwitchRow
+        title="No expiry date"
+        value={value}
+        onChange={(noExpiry) => {
+          form.clearErrors('expiryDate');
+          onChange(noExpiry);
+        }}
+      />
+    )}
+  </Bound>
+);
 
 export function DocumentForm({ draft, preset, notice, onDone }) {
   const today = useToday();
-  const vehicles = useOwnVehicles();
+  const [earlier, setEarlier] = useState();
   const form = useDraftForm(draft, {
     schema,
     context: { today },
-    defaultValues: { ...BLANK, ...preset },
-    write: useAddDocument(draft),
+    defaultValues: { ...BLANK_DOCUMENT, ...preset },
+    write: useAddDocument(draft, { onError: (error) => setEarlier(error.earlier) }),
     onDone,
   });
-  const [type, vehicleId] = useWatch({ control: form.control, name: ['type', 'vehicleId'] });
-  const asksForVehicle = vehicles.length > 0 && (vehicleId || !PERSONAL_TYPES.includes(type));
+  const [type, noExpiry] = useWatch({ control: form.control, name: ['type', 'noExpiry'] });
+
+  async function sendAnyway(replaces) {
+    setEarlier(undefined);
+    await sendAsNew(draft, replaces);
+    form.submit();
+  }
 
   return (
     <Screen white footer={<UploadBar form={form} label="Send for review" />}>
@@ -60,23 +107,13 @@ export function DocumentForm({ draft, preset, notice, onDone }) {
           <Button small variant="grey" label="Start again" onPress={form.startAgain} />
         </Inline>
       )}
-      <SelectField form={form} name="type" label="Type" options={TYPES} />
-      {asksForVehicle ? (
-        <SelectField
-          form={form}
-          name="vehicleId"
-          label="Vehicle"
-          options={[
-            { value: '', label: 'Not for one vehicle' },
-            ...vehicles.map((vehicle) => ({ value: vehicle.id, label: describeVehicle(vehicle) })),
-          ]}
-        />
-      ) : null}
+      <TypeField form={form} />
+      {asksForVehicle(type) && <VehicleChoice form={form} type={type} />}
       <TextField
         form={form}
         name="issuer"
         label="Issuer"
-        placeholder={ISSUER_EXAMPLES[type]}
+        placeholder={GUIDES[type]?.issuer}
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="next"
@@ -92,13 +129,23 @@ export function DocumentForm({ draft, preset, notice, onDone }) {
         autoCorrect={false}
       />
       <DateField form={form} name="issueDate" label="Issue date" />
-      <DateField
-        form={form}
-        name="expiryDate"
-        label="Expiry date"
-        startAt={shiftDate(today, { years: 1 })}
-      />
+      {UNDATED_TYPES.includes(type) && <NoExpirySwitch form={form} />}
+      {asksForExpiry(type, noExpiry) && (
+        <DateField
+          form={form}
+          name="expiryDate"
+          label="Expiry date"
+          startAt={shiftDate(today, { years: 1 })}
+        />
+      )}
       <PhotoField form={form} />
+      {earlier && (
+        <EarlierVersionDialog
+          earlier={earlier}
+          onSend={sendAnyway}
+          onCancel={() => setEarlier(undefined)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,23 +1,35 @@
 import { spellDate } from '@ride/common/calendar.js';
 import { DOCUMENT_LABELS } from '@ride/common/documents.js';
+import { outlookOf } from '@ride/common/wallet.js';
 import { space } from '../../theme';
-import { DOCUMENT_ICONS, DOCUMENT_STATES, hasRenewal } from '../../utils/documents';
+import { DOCUMENT_ICONS, DOCUMENT_STATES } from '../../utils/documents';
+import { adviseOnRenewal } from '../../utils/wallet';
 import { Banner, Card, IconCircle, Inline, Stack, Text } from '../ui';
 import { DocumentStatus } from './DocumentRow';
 
+const UNUSED = {
+  tone: 'neutral',
+  message: 'You no longer have this vehicle, so this counts for nothing and sends no reminders.',
+};
+
 function adviceOn(document, wallet, events = []) {
-  const { state, issueDate } = document;
-  const needsRenewal = !hasRenewal(document, wallet);
-  const rejection = events.find(({ toStatus }) => toStatus === 'rejected');
+  const { state, status, issueDate } = document;
+  const { unused, superseded, renewal } = outlookOf(wallet, document);
+  const refusal = events.findLast(({ toStatus, revoked }) => revoked || toStatus === 'rejected');
+  if (unused && status === 'valid') return UNUSED;
+  if (['valid', 'expiring'].includes(state)) {
+    const message = adviseOnRenewal(wallet, document);
+    return message ? { tone: 'warning', message } : null;
+  }
   return {
     needs_photos: { message: 'The details are saved. Add the photos to send it for review.' },
     pending: { message: 'A reviewer will check it. We will notify you of the decision.' },
-    upcoming: { message: `Approved. It counts from ${spellDate(issueDate)}.` },
-    expiring: needsRenewal && {
-      message: 'Add the renewal now, so that it is approved before this one ends.',
+    not_started: { message: `Approved. It counts from ${spellDate(issueDate)}.` },
+    expired: !(unused || superseded || renewal) && {
+      message: 'This no longer counts. Add its renewal.',
     },
-    expired: needsRenewal && { message: 'This no longer counts. Add its renewal.' },
-    rejected: rejection && { title: 'The reviewer’s reason', message: rejection.reason },
+    rejected: refusal && { title: 'The reviewer’s reason', message: refusal.reason },
+    revoked: refusal && { title: 'Why its approval was revoked', message: refusal.reason },
   }[state];
 }
 

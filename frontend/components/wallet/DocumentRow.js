@@ -1,14 +1,22 @@
 import { DOCUMENT_LABELS, EXPIRABLE_STATUSES } from '@ride/common/documents.js';
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
-import { DOCUMENT_ICONS, DOCUMENT_STATES, spellDaysLeft, spellExpiry } from '../../utils/documents';
+import {
+  DOCUMENT_ICONS,
+  DOCUMENT_STATES,
+  describeScope,
+  spellDaysLeft,
+  spellExpiry,
+} from '../../utils/documents';
 import { Chip, Inline, Row, Text } from '../ui';
+
+const joined = (separator, ...parts) => parts.filter(Boolean).join(separator);
 
 export function DocumentStatus({ document }) {
   return (
     <Inline wrap style={styles.status}>
       <Chip {...DOCUMENT_STATES[document.state]} />
-      {EXPIRABLE_STATUSES.includes(document.status) && (
+      {document.daysLeft !== null && EXPIRABLE_STATUSES.includes(document.status) && (
         <Text variant="meta" color="body" style={styles.days}>
           {spellDaysLeft(document.daysLeft)}
         </Text>
@@ -17,14 +25,18 @@ export function DocumentStatus({ document }) {
   );
 }
 
-/** `showType` is for a list that is not already headed by the type. */
+/**
+ * `showType` is for a list that is not already headed by the type. Between a fleet and its members
+ * a document has no issuer or number, so its type is all the title there is.
+ */
 export function DocumentRow({ document, showType, onPress }) {
   const { type, issuer, numberMasked } = document;
+  const dated = joined(' · ', numberMasked, spellExpiry(document));
   return (
     <Row
       icon={DOCUMENT_ICONS[type]}
-      title={showType ? `${DOCUMENT_LABELS[type]}: ${issuer}` : issuer}
-      subtitle={`${numberMasked} · ${spellExpiry(document)}`}
+      title={joined(': ', (showType || !issuer) && DOCUMENT_LABELS[type], issuer)}
+      subtitle={joined('\n', describeScope(document), dated)}
       onPress={onPress}
     >
       <DocumentStatus document={document} />

@@ -24,8 +24,15 @@ export function useDemoSignIn() {
   );
 }
 
+export const useSignOutOthers = () =>
+  useWrite(() => api.post('/auth/sign-out-others'), { whileInactive: true });
+
+// A new country sets a driver offline, and may clear their fares.
 export const useSaveProfile = () =>
-  useWrite((changes) => api.patch('/me', changes), { onSuccess: setUser });
+  useWrite((changes) => api.patch('/me', changes), {
+    onSuccess: setUser,
+    refreshes: ['/me/offer'],
+  });
 
 export const useAddMode = () =>
   useWrite((mode) => api.post('/me/modes', { mode }), { onSuccess: setUser });
@@ -41,7 +48,7 @@ export function useTimeZoneSync() {
   useEffect(() => {
     if (!due || told.current === timeZone) return;
     told.current = timeZone;
-    api.patch('/me', { timeZone }).then(
+    api.patch('/me', { timeZone }, { bestEffort: true }).then(
       () => refresh(),
       () => (told.current = null),
     );

@@ -1,5 +1,6 @@
 import { api } from '../../services/server/api';
 import { destinationOf } from '../../utils/notifications';
+import { useChosenFleetId } from '../fleets/fleets';
 import { useApiQuery, usePagedQuery, useWrite } from '../server/api';
 import { useOpen } from '../screen/navigation';
 
@@ -9,9 +10,17 @@ export const useUnreadCount = () =>
   useApiQuery('/notifications/unread', { keep: true }).data?.count ?? 0;
 
 export const useMarkRead = () =>
-  useWrite(() => api.put('/notifications/read'), { refreshes: ['/notifications'] });
+  useWrite(() => api.put('/notifications/read', undefined, { bestEffort: true }), {
+    refreshes: ['/notifications'],
+    whileInactive: true,
+  });
 
 export function useOpenNotification() {
   const open = useOpen();
-  return (notification) => open(...(destinationOf(notification) ?? ['Inbox']));
+  const [, chooseFleet] = useChosenFleetId();
+  return (notification) => {
+    // An operator with several fleets must land on the roster that the notice is about.
+    if (notification.data?.rosterId) chooseFleet(notification.data.rosterId);
+    open(...(destinationOf(notification) ?? ['Inbox']));
+  };
 }

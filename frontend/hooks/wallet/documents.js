@@ -1,45 +1,68 @@
+import { ALWAYS_REQUIRED } from '@ride/common/documents.js';
 import { MINUTE_MS } from '@ride/common/limits.js';
+import { useMemo } from 'react';
+import { useMode } from '../../context/mode';
 import { useUser } from '../../context/session';
-import { archiveDocument, recordFor } from '../../services/server/documents';
-import { walletAt } from '../../utils/documents';
-import { useApiQuery, useWholeList, useWrite } from '../server/api';
+import { api } from '../../services/server/api';
+import { archiveDocument, sendDocument, sendPhotos } from '../../services/server/documents';
+import { detailsOf } from '../../utils/documentForm';
+import { walletAt } from '../../utils/wallet';
+import { useOpen } from '../screen/navigation';
 import { useNow } from '../screen/time';
+import { useApiQuery, useWholeList, useWrite } from '../server/api';
+import { useConfig } from '../server/config';
 import { useUpload } from '../server/uploads';
 import { useVehicles } from './vehicles';
 
-// Cover, the online switch and the trust score all follow from documents.
-const refreshes = ['/documents', '/me'];
+// Cover, the online switch, the trust score and a fleet's compliance all follow from documents.
+const refreshes = ['/documents', '/me', '/fleets'];
 
-export const useDocuments = () => useWholeList('/documents', { keep: true });
-
+/** The user's `wallet`, for the rules in common/wallet.js. It is whole once `query` has data. */
 export function useWallet() {
-  const query = useDocuments();
-  const { timeZone } = useUser();
-  const now = new Date(useNow(MINUTE_MS));
-  return { query, now, wallet: walletAt(query.data ?? [], now, timeZone) };
+  const { id: holderId, timeZone: zone } = useUser();
+  const { requiredDocuments: requiredTypes = ALWAYS_REQUIRED } = useConfig();
+  const documents = useWholeList('/documents', { keep: true });
+  const vehicles = useVehicles();
+  const now = useNow(MINUTE_MS);
+  const wallet = useMemo(
+    () =>
+      walletAt({
+        holderId,
+        zone,
+        requiredTypes,
+        now: new Date(now),
+        documents: documents.data ?? [],
+        vehicles: vehicles.data ?? [],
+      }),
+    [holderId, zone, requiredTypes, now, documents.data, vehicles.data],
+  );
+  return { wallet, query: documents.data ? vehicles : documents };
 }
 
 export const useDocument = (id) => useApiQuery(`/documents/${id}`, { keep: true });
 
-/** The vehicles that a document can name: the user's own, not their fleet's. */
-export function useOwnVehicles() {
-  const { id } = useUser();
-  const { data = [] } = useVehicles();
-  return data.filter(({ ownerId }) => ownerId === id);
+/** Opens the list that a document is kept in: for a fleet operator, that is its vehicle's page. */
+export function useOpenListOf() {
+  const open = useOpen();
+  const { mode } = useMode();
+  return ({ vehicle }) =>
+    mode === 'fleet_operator' && vehicle && !vehicle.removed
+      ? open('Vehicle', { vehicleId: vehicle.id })
+      : open('Wallet');
 }
 
-const sendPhotos = (document, files, upload) =>
-  document.fileKeys.length ? document : upload(`/documents/${document.id}/files`, { files });
+export const useAddDocument = (draft, options) =>
+  useUpload((values, upload) => sendDocument(detailsOf(values), draft, upload), {
+    refreshes,
+    ...options,
+  });
 
-export const useAddDocument = (draft) =>
+export const useAddPhotos = (id, draft) =>
   useUpload(
-    async ({ photos, ...details }, upload) =>
-      sendPhotos(await recordFor(details, draft), photos, upload),
+    async ({ photos }, upload) =>
+      sendPhotos(await api.get(`/documents/${id}`), photos, draft, upload),
     { refreshes },
   );
-
-export const useAddPhotos = (document) =>
-  useUpload(({ photos }, upload) => sendPhotos(document, photos, upload), { refreshes });
 
 export const useArchiveDocument = (id) =>
   useWrite((replacedById) => archiveDocument(id, replacedById), { refreshes });

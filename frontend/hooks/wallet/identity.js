@@ -1,3 +1,5 @@
+import { useUser } from '../../context/session';
+import { standingOf } from '../../utils/identity';
 import { useApiQuery } from '../server/api';
 import { useUpload } from '../server/uploads';
 
@@ -7,8 +9,15 @@ export const useVerification = () =>
   useApiQuery('/me/verification', {
     keep: true,
     // The end of the automatic checks sends no notification.
-    refetchInterval: ({ state }) => state.data?.status === 'pending' && PARTNER_POLL_MS,
+    refetchInterval: ({ state }) => state.data?.submission?.status === 'pending' && PARTNER_POLL_MS,
   });
+
+/** The user's verification status, with 'revoked' told apart from 'rejected'. */
+export function useIdentityState() {
+  const { verificationStatus } = useUser();
+  const { data } = useVerification();
+  return data?.status === verificationStatus ? standingOf(data).state : verificationStatus;
+}
 
 export const useSubmitIdentity = (options) =>
   useUpload((values, upload) => upload('/verifications', values), {

@@ -1,0 +1,130 @@
+import { spellDate } from '@ride/common/calendar.js';
+import { DOCUMENT_LABELS } from '@ride/common/documents.js';
+import { countOf } from '@ride/common/text.js';
+import { coverIn, findVehicle } from '@ride/common/wallet.js';
+import {
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  IconCircle,
+  Inline,
+  QueryState,
+  Row,
+  RowGroup,
+  Screen,
+  Section,
+  Stack,
+  Text,
+} from '../../components/ui';
+import { PlateHolder } from '../../components/vehicles/PlateHolder';
+import { RemoveVehicleButton } from '../../components/vehicles/RemoveVehicleButton';
+import { DocumentRow } from '../../components/wallet/DocumentRow';
+import { DocumentSections } from '../../components/wallet/DocumentSections';
+import { FoldedSection } from '../../components/wallet/FoldedSection';
+import { ShortfallRow } from '../../components/wallet/ShortfallRow';
+import { useMode } from '../../context/mode';
+import { useOpen } from '../../hooks/screen/navigation';
+import { useCanWrite } from '../../hooks/server/api';
+import { useWallet } from '../../hooks/wallet/documents';
+import { space } from '../../theme';
+import { describeCar } from '../../utils/rides';
+import { asLent, describeBar, isOwn, summariseVehicle } from '../../utils/wallet';
+
+const GONE = {
+  icon: 'car-off',
+  title: 'Not one of your vehicles',
+  hint: 'It has been removed, or belongs to a fleet that you do not drive for.',
+};
+
+function Heading({ wallet, vehicle }) {
+  const { plate, seats, fleetName, barredBy } = vehicle;
+  const { label, icon, tone } = summariseVehicle(wallet, vehicle);
+  return (
+    <Card>
+      <Inline gap={space.card}>
+        <IconCircle name="car-side" size={56} />
+        <Stack grow gap={2}>
+          <Text variant="header" heading>
+            {plate}
+          </Text>
+          <Text>{describeCar(vehicle)}</Text>
+          <Text variant="meta">
+            {[countOf(seats, 'seat'), fleetName].filter(Boolean).join(' · ')}
+          </Text>
+        </Stack>
+      </Inline>
+      {barredBy ? (
+        <Banner tone="bad" icon="car-off" title={describeBar(barredBy)} message={barredBy.reason} />
+      ) : (
+        <Banner tone={tone} icon={icon} title={label} />
+      )}
+    </Card>
+  );
+}
+
+function Requirements({ wallet, vehicle }) {
+  return (
+    <RowGroup>
+      {Object.entries(coverIn(wallet, vehicle).runs).map(([type, run]) => {
+        const last = run.at(-1);
+        if (!last) return <ShortfallRow key={type} wallet={wallet} vehicle={vehicle} type={type} />;
+        const until = last.expiryDate ? `Until ${spellDate(last.expiryDate)}` : 'No expiry';
+        return (
+          <Row
+            key={type}
+            icon="check"
+            tone="good"
+            title={DOCUMENT_LABELS[type]}
+            subtitle={isOwn(wallet, last) ? until : `${until} (the fleet’s)`}
+          />
+        );
+      })}
+    </RowGroup>
+  );
+}
+
+/** A driver sees their own cover in the vehicle. Its operator sees what it gives any member. */
+export function VehicleScreen({ navigation, route }) {
+  const { vehicleId } = route.params;
+  const open = useOpen();
+  const canWrite = useCanWrite();
+  const { mode } = useMode();
+  const { query, wallet } = useWallet();
+  const vehicle = findVehicle(wallet, vehicleId);
+
+  if (!vehicle || !query.data) {
+    return (
+      <Screen>
+        <QueryState query={query}>{() => <EmptyState {...GONE} />}</QueryState>
+      </Screen>
+    );
+  }
+
+  const own = isOwn(wallet, vehicle);
+  const lends = own && Boolean(vehicle.fleetId) && mode === 'fleet_operator';
+  const judged = lends ? asLent(wallet, vehicle) : wallet;
+  const add = () => open('AddDocument', { vehicleId });
+
+  return (
+    <Screen footer={<Button label="Add document" icon="plus" disabled={!canWrite} onPress={add} />}>
+      <Heading wallet={judged} vehicle={vehicle} />
+      {lends && (
+        <Card>
+          <PlateHolder vehicle={vehicle} />
+        </Card>
+      )}
+      <Section title={lends ? 'What its drivers need for it' : 'What you need to drive it'}>
+        <Requirements wallet={judged} vehicle={vehicle} />
+      </Section>
+      <FoldedSection
+        title="The fleet’s documents"
+        items={own ? [] : vehicle.documents}
+        first={10}
+        renderRow={(document) => <DocumentRow key={document.id} document={document} />}
+      />
+      <DocumentSections documents={wallet.byVehicle.get(vehicleId) ?? []} />
+      {own && <RemoveVehicleButton vehicle={vehicle} onRemoved={navigation.goBack} />}
+    </Screen>
+  );
+}

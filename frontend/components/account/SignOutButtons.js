@@ -1,0 +1,47 @@
+import { useConfirm, useToast } from '../../context/feedback';
+import { useSession } from '../../context/session';
+import { useSignOutOthers } from '../../hooks/account/account';
+import { space } from '../../theme';
+import { Button, Stack } from '../ui';
+
+const QUESTION = { icon: 'logout', confirmLabel: 'Sign out', destructive: true };
+
+export function SignOutButtons() {
+  const { signOut } = useSession();
+  const signOutOthers = useSignOutOthers();
+  const confirm = useConfirm();
+  const toast = useToast();
+
+  async function askAboutOthers() {
+    const agreed = await confirm({
+      ...QUESTION,
+      title: 'Sign out other devices?',
+      message: 'Every other phone and browser loses access at once. You stay signed in here.',
+    });
+    if (!agreed) return;
+    signOutOthers.run(undefined, () => toast.show({ title: 'Other devices are signed out' }));
+  }
+
+  async function askAboutThisOne() {
+    const agreed = await confirm({
+      ...QUESTION,
+      title: 'Sign out?',
+      message:
+        'Saved records and drafts are removed from this device, and a driver is set offline. Your account keeps the rest.',
+    });
+    if (agreed) signOut();
+  }
+
+  return (
+    <Stack gap={space.sm}>
+      <Button
+        variant="secondary"
+        icon="cellphone-remove"
+        label="Sign out other devices"
+        write={signOutOthers}
+        onPress={askAboutOthers}
+      />
+      <Button variant="destructive" icon="logout" label="Sign out" onPress={askAboutThisOne} />
+    </Stack>
+  );
+}

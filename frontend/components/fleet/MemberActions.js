@@ -1,0 +1,60 @@
+import { useToast } from '../../context/feedback';
+import { useMemberStep } from '../../hooks/fleets/fleets';
+import { memberName } from '../../utils/fleets';
+import { ReasonButton } from '../account/ReasonButton';
+import { Inline } from '../ui';
+
+const STEPS = {
+  suspend: {
+    label: 'Suspend from fleet',
+    verb: 'Suspend',
+    done: 'suspended',
+    icon: 'account-lock-outline',
+    destructive: true,
+    message: 'They cannot use your vehicles until you reinstate them.',
+  },
+  reinstate: {
+    label: 'Reinstate',
+    verb: 'Reinstate',
+    done: 'reinstated',
+    icon: 'account-check-outline',
+    message: 'They can use your vehicles again.',
+  },
+  remove: {
+    label: 'Remove from fleet',
+    verb: 'Remove',
+    done: 'removed',
+    icon: 'account-remove-outline',
+    destructive: true,
+    message: 'They leave the roster and lose your vehicles. Coming back takes a new invite.',
+  },
+};
+
+const STEPS_BY_STATUS = { active: ['remove', 'suspend'], suspended: ['remove', 'reinstate'] };
+
+function StepButton({ member, step, onDone }) {
+  const { label, verb, done, ...question } = STEPS[step];
+  const toast = useToast();
+  const name = memberName(member);
+  return (
+    <ReasonButton
+      label={verb}
+      button={{ grow: true, variant: 'secondary', accessibilityLabel: label }}
+      question={{ ...question, title: `${verb} ${name}?`, confirmLabel: verb }}
+      write={useMemberStep(member, step)}
+      onDone={() => {
+        toast.show({ title: `${name} is ${done}` });
+        onDone();
+      }}
+    />
+  );
+}
+
+/** Each step has a form of its own, so a reason typed for one is never sent with another. */
+export const MemberActions = ({ member, onDone }) => (
+  <Inline align="stretch">
+    {STEPS_BY_STATUS[member.status].map((step) => (
+      <StepButton key={step} member={member} step={step} onDone={onDone} />
+    ))}
+  </Inline>
+);

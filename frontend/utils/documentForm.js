@@ -1,0 +1,42 @@
+import { PERSONAL_TYPES, UNDATED_TYPES } from '@ride/common/documents.js';
+import { documentSchema } from '@ride/common/schemas/documents.js';
+import { boolean, mixed, string } from 'yup';
+
+/** The answer "no one vehicle". A blank is no answer, so "any car" is never a default. */
+export const NO_VEHICLE = 'none';
+
+export const BLANK_DOCUMENT = {
+  type: '',
+  vehicleId: '',
+  issuer: '',
+  number: '',
+  issueDate: '',
+  expiryDate: '',
+  noExpiry: false,
+  photos: [],
+};
+
+export const asksForVehicle = (type) => Boolean(type) && !PERSONAL_TYPES.includes(type);
+
+export const asksForExpiry = (type, noExpiry) => !(noExpiry && UNDATED_TYPES.includes(type));
+
+/** The server's rules, but with no vehicle and no expiry each said outright. */
+export const documentFormSchema = documentSchema.shape({
+  noExpiry: boolean(),
+  vehicleId: string().when('type', ([type], field) =>
+    asksForVehicle(type) ? field.required('Choose which car this is for.') : field,
+  ),
+  expiryDate: mixed().when(['type', 'noExpiry'], ([type, noExpiry], field) =>
+    asksForExpiry(type, noExpiry) ? documentSchema.fields.expiryDate.required() : field,
+  ),
+});
+
+/** What is sent for the form's values. An answer whose field is no longer shown is left out. */
+export function detailsOf({ vehicleId, expiryDate, noExpiry, ...values }) {
+  const { type } = values;
+  return {
+    ...values,
+    ...(asksForVehicle(type) && vehicleId !== NO_VEHICLE && { vehicleId }),
+    ...(asksForExpiry(type, noExpiry) && { expiryDate }),
+  };
+}
