@@ -67,7 +67,7 @@ export async function assembleCast({ people, service }) {
   await operator.post('/me/modes', { mode: 'fleet_operator' });
   await people.verify(operator);
   operator.fleet = await operator.post('/fleets', { name: LONG.fleet });
-  const fleetCar = await people.addVehicle(operator, {
+  await people.addVehicle(operator, {
     ...CAR,
     plate: 'FL33 TAA',
     fleetId: operator.fleet.id,
@@ -85,9 +85,9 @@ export async function assembleCast({ people, service }) {
     driverId: driver.id,
     userId: driver.id,
     documentId: unfinished.id,
+    vehicleId: driver.vehicle.id,
     reviewId: review.id,
     reportId: report.id,
-    vehicleId: fleetCar.id,
     code: inviteCode,
   };
   return { admin, passenger, driver, operator, params };

@@ -1,6 +1,7 @@
 import { AddDocumentScreen } from '../../app/driver/AddDocumentScreen';
 import { AddPhotosScreen } from '../../app/driver/AddPhotosScreen';
 import { DocumentScreen } from '../../app/driver/DocumentScreen';
+import { VehicleScreen } from '../../app/driver/VehicleScreen';
 import { WalletScreen } from '../../app/driver/WalletScreen';
 import { IdentityScreen } from '../../app/shared/IdentityScreen';
 import { VerifyIdentityScreen } from '../../app/shared/VerifyIdentityScreen';
@@ -17,6 +18,7 @@ export const screens = [
   },
   { name: 'Wallet', component: WalletScreen, title: 'Wallet', path: 'wallet', icon: 'wallet' },
   { name: 'AddDocument', component: AddDocumentScreen, title: 'Add document', path: 'wallet/add' },
+  { name: 'Vehicle', component: VehicleScreen, title: 'Vehicle', path: 'vehicles/:vehicleId' },
   { name: 'Document', component: DocumentScreen, title: 'Document', path: 'documents/:documentId' },
   {
     name: 'AddPhotos',
