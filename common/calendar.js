@@ -9,25 +9,35 @@ export const isTimeZone = (name) => IANAZone.isValidZone(name);
 export const isCalendarDate = (text) =>
   /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && utcDay(text).isValid;
 
-// Looking a zone up is slow, and every document in a list asks for the same minute.
-const latestDates = new Map();
+const ANSWERS_KEPT = 5000;
 
-export function dateIn(instant, zone) {
-  const minute = Math.floor(instant / MINUTE_MS);
-  if (latestDates.get(zone)?.minute !== minute) {
-    latestDates.set(zone, { minute, date: localTime(instant, zone).toISODate() });
-  }
-  return latestDates.get(zone).date;
+/** Looking a zone up is slow, and the documents in a list or a job ask the same few questions. */
+function remembered(work) {
+  const answers = new Map();
+  return (...question) => {
+    const key = question.join(' ');
+    if (answers.size >= ANSWERS_KEPT) answers.clear();
+    if (!answers.has(key)) answers.set(key, work(...question));
+    return answers.get(key);
+  };
 }
+
+const dateAtMinute = remembered((minute, zone) =>
+  localTime(new Date(minute * MINUTE_MS), zone).toISODate(),
+);
+const timeAtHour = remembered((date, hour, zone) =>
+  DateTime.fromISO(date, { zone }).set({ hour }).toMillis(),
+);
+
+export const dateIn = (instant, zone) => dateAtMinute(Math.floor(instant / MINUTE_MS), zone);
 
 export const shiftDate = (date, duration) => utcDay(date).plus(duration).toISODate();
 
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
-export const startOfDate = (date, zone) => DateTime.fromISO(date, { zone }).toJSDate();
+export const atHour = (date, hour, zone) => new Date(timeAtHour(date, hour, zone));
 
-export const atHour = (date, hour, zone) =>
-  DateTime.fromISO(date, { zone }).set({ hour }).toJSDate();
+export const startOfDate = (date, zone) => atHour(date, 0, zone);
 
 export const endOfDate = (date, zone) => startOfDate(shiftDate(date, { days: 1 }), zone);
 

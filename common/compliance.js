@@ -68,13 +68,14 @@ export function lapsedTypes(wallet) {
 /** The next instant at which time alone can change cover or compliance, or null. */
 export function nextTurningPoint({ documents, vehicles, now, zone }) {
   const horizon = shiftDate(dateIn(now, zone), { days: EXPIRING_DAYS });
+  const time = now.getTime();
   const laterExpiries = new Set();
   let next = Infinity;
   for (const document of documents.concat(...vehicles.map((vehicle) => vehicle.documents))) {
     const { status, startsAt, expiryDate } = document;
     if (status === 'archived') continue;
-    if (startsAt > now) next = Math.min(next, startsAt);
-    if (endOf(document) > now) next = Math.min(next, endOf(document));
+    const edge = startsAt.getTime() > time ? startsAt.getTime() : endOf(document);
+    if (edge > time) next = Math.min(next, edge);
     if (expiryDate && expiryDate > horizon) laterExpiries.add(expiryDate);
   }
   const [firstPastHorizon] = [...laterExpiries].sort();

@@ -82,5 +82,3 @@ export function onlineChecklist({ user, cover, hasVehicle, whyNoVehicle = 'Vehic
     ...extraTypes.map(itemFor),
   ];
 }
-
-export { coverAt, isRenewed, seriesOf } from './coverBefore.js';

@@ -13,7 +13,6 @@ export const DOCUMENT_LABELS = {
 
 export const DOCUMENT_TYPES = Object.keys(DOCUMENT_LABELS);
 export const ALWAYS_REQUIRED = ['licence', 'insurance'];
-export const REQUIRED_TYPES = ALWAYS_REQUIRED;
 
 /** About the person, so they count in any vehicle. */
 export const PERSONAL_TYPES = ['licence', 'hire_licence', 'background_check'];

@@ -71,12 +71,13 @@ function withBar(vehicle, bars, { holderId, documents, now }) {
   return { ...vehicle, barredBy: presentBar(bar) };
 }
 
-const activeMemberships = ({ db }, ids) =>
+export const activeMemberships = ({ db }, ids) =>
   db
     .selectFrom('fleetMembers')
-    .select(['driverId', 'fleetId', 'joinedAt'])
+    .select(['id', 'driverId', 'fleetId', 'joinedAt'])
     .where(isAnyOf('driverId', ids))
-    .where('status', '=', 'active');
+    .where('status', '=', 'active')
+    .execute();
 
 /**
  * The wallet of each of these users, by id, with `joinedAt` for each of their fleets.
@@ -91,7 +92,7 @@ export async function readWallets(unit, holders, vehicleId) {
   const inFleets = vehicles.filter(({ fleetId }) => fleetId);
   const lentIds = inFleets.filter(({ ownerId }) => !ids.includes(ownerId)).map(({ id }) => id);
   const lent = lentIds.length ? await selectLent(unit, { ids: lentIds }) : [];
-  const memberships = inFleets.length ? await activeMemberships(unit, ids).execute() : [];
+  const memberships = inFleets.length ? await activeMemberships(unit, ids) : [];
   const hasTwins = vehicles.some(({ twinFleetIds }) => twinFleetIds.length);
   const bars = hasTwins ? await fleetBars(unit, ids).execute() : [];
 

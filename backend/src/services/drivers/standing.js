@@ -8,8 +8,8 @@ import { isAnyOf } from '../../database/rows.js';
 import { lockUsers } from '../accounts/users.js';
 import { batchesOf, visitInBatches } from '../cover/batches.js';
 import { saveReminderTimes, saveStandings, standingOf } from '../cover/standings.js';
-import { readVehicle, readWallets } from '../cover/wallets.js';
-import { MATCHED } from '../liveRides.js';
+import { activeMemberships, readVehicle, readWallets } from '../cover/wallets.js';
+import { liveRides, MATCHED } from '../liveRides.js';
 import { tellOperatorOfFault } from '../memberships/notices.js';
 import { isMember } from '../memberships/records.js';
 import { showCurrentRide } from '../rides/notices.js';
@@ -47,19 +47,11 @@ const hasJustFallenShort = ({ shift, standing }) =>
   standing.compliance === 'non_compliant' &&
   ['compliant', 'expiring'].includes(shift.earlierCompliance);
 
-async function tellOperators(unit, fallen) {
-  if (!fallen.length) return;
-  const byDriver = new Map(fallen.map((one) => [one.driver.id, one]));
-  const members = await unit.db
-    .selectFrom('fleetMembers')
-    .selectAll()
-    .where(isAnyOf('driverId', [...byDriver.keys()]))
-    .where('status', '=', 'active')
-    .execute();
-  for (const member of members) {
-    const { driver, standing } = byDriver.get(member.driverId);
-    await tellOperatorOfFault(unit, { member, driver, cause: standing.cause });
-  }
+async function tellOperators(unit, drivers) {
+  if (!drivers.length) return;
+  const byId = new Map(drivers.map((driver) => [driver.id, driver]));
+  for (const member of await activeMemberships(unit, [...byId.keys()]))
+    await tellOperatorOfFault(unit, { member, driver: byId.get(member.driverId) });
 }
 
 /**
@@ -99,7 +91,10 @@ async function refreshStandings(unit, drivers) {
     unit.db,
   );
   for (const one of judged) await enforce(unit, one);
-  await tellOperators(unit, judged.filter(hasJustFallenShort));
+  await tellOperators(
+    unit,
+    judged.filter(hasJustFallenShort).map(({ driver }) => driver),
+  );
   return wallets;
 }
 
@@ -141,33 +136,31 @@ export async function refreshAfterChanges(unit, owners, documents) {
   return wallets;
 }
 
-const everyStanding = ({ db }) => db.selectFrom('standings').select('driverId as id');
-
-/** Refreshes the drivers for whom a document has just started, neared its end or ended. */
-export const refreshDueStandings = (parts) =>
-  visitInBatches(
-    parts,
-    everyStanding(parts).where('recheckAt', '<=', parts.clock.now()),
-    refreshStandings,
-  );
+const dueStandings = ({ db, clock }) =>
+  db.selectFrom('standings').select('driverId as id').where('recheckAt', '<=', clock.now());
 
 /**
- * Voids cover that was worked out for other required types. Drivers at work are judged again
- * before this returns, and the rest by the job.
+ * Refreshes the drivers for whom a document has just started, neared its end or ended.
+ * Those who are online go first, since they may be hidden from searches until then.
+ */
+export async function refreshDueStandings(parts) {
+  const isOnline = sql`(select online from ride_offers where driver_id = standings.driver_id)`;
+  await visitInBatches(parts, dueStandings(parts).where(isOnline), refreshStandings);
+  await visitInBatches(parts, dueStandings(parts), refreshStandings);
+}
+
+/**
+ * Voids cover that was worked out for other required types, for the job to work out again.
+ * Drivers with a live ride cannot wait for it, as their next step would cancel the ride.
  */
 export async function applyRequiredDocuments(parts) {
-  const isOutdated = sql`required_types <> ${parts.settings.requiredDocuments}::text[]`;
-  const isAtWork = sql`driver_id in (
-    select driver_id from ride_offers where online
-    union select driver_id from rides where status in ${MATCHED})`;
   await parts.db
     .updateTable('standings')
     .set({ coveredUntil: null, recheckAt: parts.clock.now() })
-    .where(isOutdated)
+    .where(sql`required_types <> ${parts.settings.requiredDocuments}::text[]`)
     .execute();
-  await visitInBatches(
-    parts,
-    everyStanding(parts).where(isOutdated).where(isAtWork),
-    refreshStandings,
-  );
+  const withRides = dueStandings(parts)
+    .where('coveredUntil', 'is', null)
+    .where('driverId', 'in', liveRides(parts).select('driverId'));
+  await visitInBatches(parts, withRides, refreshStandings);
 }
