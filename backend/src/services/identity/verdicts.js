@@ -5,18 +5,25 @@ import { returnToReview } from '../documents/verdicts.js';
 import { refreshStanding } from '../drivers/standing.js';
 import { notify } from '../notifications.js';
 import { withdrawPortrait } from '../profile/portrait.js';
-import { recordVerification } from './submissions.js';
+import { recordVerification, verificationEventsOf } from './submissions.js';
 
 const announce = (unit, user, verb, reason) =>
   notify(unit, user.id, { kind: 'identity_decision', title: `Identity ${verb}`, body: reason });
 
-/** Papers were approved for the earlier identity, and may not be this person's. */
-const castsDoubt = (unit, earlier, { dateOfBirth }) =>
-  earlier && (earlier.revokedAt || openSubmission(unit, earlier).dateOfBirth !== dateOfBirth);
+/** Whether the papers that were approved for an earlier identity may not be this person's. */
+async function castsDoubt(unit, userId, { dateOfBirth }) {
+  const earlier = await lastApprovalOf(unit, userId);
+  if (!earlier) return false;
+  const events = await verificationEventsOf(unit, userId);
+  const last = events.findLast(
+    ({ kind, status }) => kind === 'revocation' || status === 'approved',
+  );
+  return last.kind === 'revocation' || openSubmission(unit, earlier).dateOfBirth !== dateOfBirth;
+}
 
 async function approve(unit, submission, user, event) {
   const identity = openSubmission(unit, submission);
-  const earlier = await lastApprovalOf(unit, user.id);
+  const doubtful = await castsDoubt(unit, user.id, identity);
   const verified = await recordVerification(unit, {
     user,
     submission,
@@ -25,7 +32,7 @@ async function approve(unit, submission, user, event) {
     userChanges: { identityId: submission.id, publicName: shortenLegalName(identity.legalName) },
   });
   await withdrawPortrait(unit, user.id);
-  if (castsDoubt(unit, earlier, identity)) await returnToReview(unit, verified);
+  if (doubtful) await returnToReview(unit, verified);
   await recheckPapers(unit, user.id, identity.legalName);
 }
 
