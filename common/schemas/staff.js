@@ -1,5 +1,6 @@
 import { AUDIT_ACTIONS, OUTCOMES, STAFF_ROLES } from '../accounts.js';
-import { choice, form, id, line, pageFields, reasonSchema } from './fields.js';
+import { choice, form, line, pageFields, reasonSchema } from './fields.js';
+import { idOrShortId } from './ids.js';
 
 export const decisionSchema = reasonSchema.shape({
   outcome: choice('Outcome', OUTCOMES).required(),
@@ -11,8 +12,8 @@ export const usersQuery = form({ ...pageFields, q: line('Search', 254) });
 
 export const auditQuery = form({
   ...pageFields,
-  actorId: id('Actor'),
-  targetId: id('Target'),
-  subjectId: id('Subject'),
+  actorId: idOrShortId('Actor'),
+  targetId: idOrShortId('Target'),
+  subjectId: idOrShortId('Subject'),
   action: choice('Action', AUDIT_ACTIONS),
 });
