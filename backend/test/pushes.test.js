@@ -21,7 +21,7 @@ async function deliver() {
 }
 
 /** As a process of its own would: with no regard for this one's jobs. */
-const deliverElsewhere = () => deliverPushes(service.parts, new AbortController().signal);
+const deliverElsewhere = () => deliverPushes(service.parts);
 
 /** Someone who is signed in on each of these phones. Gives their last session. */
 async function personWith(phones) {
@@ -118,7 +118,7 @@ test('a batch whose server died while sending it is not sent by the next one', a
   await new Promise((taken) => {
     const neverReturns = () => new Promise(taken);
     const pushGateway = { ...service.parts.pushGateway, deliver: neverReturns };
-    deliverPushes({ ...service.parts, pushGateway }, new AbortController().signal);
+    deliverPushes({ ...service.parts, pushGateway });
   });
   assert.deepEqual(await deliver(), []);
 });

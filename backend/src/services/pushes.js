@@ -75,8 +75,8 @@ async function sendBatch(parts, batch) {
 }
 
 /** Drains the queue. No push goes twice, and one that is missed is still in its owner's inbox. */
-export async function deliverPushes(parts, stopping) {
-  while (parts.pushGateway && !stopping.aborted) {
+export async function deliverPushes(parts) {
+  while (parts.pushGateway && !parts.stopping?.aborted) {
     await dropStaleRequests(parts);
     const batch = await takeBatch(parts);
     if (!batch.length || !(await sendBatch(parts, batch))) return;

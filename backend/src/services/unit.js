@@ -6,8 +6,8 @@ import { inLane } from './lanes.js';
 
 /*
  * A service takes a unit of work: the server's parts, plus `user` (null for the server itself)
- * and `now`. In a transaction, `db` is that transaction, and the unit has its `connection`,
- * `sendAhead` and `afterCommit`.
+ * and `now`. In a transaction, `db` is that transaction, and the unit has its `connection`
+ * and `afterCommit`. A job's parts have `stopping`, a signal that the server is shutting down.
  */
 
 const DEADLOCK_DETECTED = '40P01';
