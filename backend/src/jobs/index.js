@@ -20,9 +20,9 @@ const CATCH_UP_MS = 3000;
 
 // `catchUp` jobs get a head start before the server listens. The rest start with it.
 const JOBS = {
+  standings: { schedule: EVERY_SECOND, catchUp: true, work: refreshDueStandings },
   expiry: { schedule: EVERY_QUARTER_HOUR, catchUp: true, work: expireDocuments },
   reminders: { schedule: EVERY_QUARTER_HOUR, catchUp: true, work: sendReminders },
-  standings: { schedule: EVERY_SECOND, catchUp: true, work: refreshDueStandings },
   deadlines: { schedule: EVERY_SECOND, catchUp: true, work: enforceDeadlines },
   silence: { schedule: EVERY_MINUTE, catchUp: true, work: dropSilentDrivers },
   places: { work: prepareBundledPlaces },

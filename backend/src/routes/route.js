@@ -14,6 +14,7 @@ function usualLane({ access, images }) {
  * - lane: how many such requests one caller can have under way (services/lanes.js)
  * - limits: how many the caller can make (services/accounts/allowances.js)
  * - query, body: schemas whose results join the path's ids as `input`
+ * - params: reads a path whose parameters are not ids
  * - images: an imageUpload, for a multipart body
  * - creates: answers 201
  * - transaction: whether the handler runs in one, and so honours Idempotency-Key
