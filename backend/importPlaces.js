@@ -7,7 +7,7 @@ import { createLogger } from './src/adapters/logger.js';
 import { importExtract } from './src/services/places/import.js';
 import { StartupError } from './src/errors.js';
 
-const STEPS = ['Checking the file', 'Finding streets and buildings', 'Saving places'];
+const STEPS = ['Checking the file', 'Finding streets and buildings', 'Saving places and the map'];
 const KINDS = {
   street: 'stretches of street',
   address: 'addresses',
@@ -32,7 +32,7 @@ async function openForImport(settings) {
   if (isInMemory(settings)) {
     throw new StartupError('DATABASE_URL is memory:, so an import would be lost. Unset it.');
   }
-  return openDatabase(settings, createLogger(settings)).catch((error) => {
+  return openDatabase(settings, createLogger(settings), { patient: true }).catch((error) => {
     if (error.cause?.code !== 'ELOCKED') throw error;
     throw new StartupError(
       `The embedded database in ${settings.dataDir} is in use, probably by a running server. ` +
@@ -60,6 +60,7 @@ async function run(names) {
         ([kind, noun]) => `${(stored[kind] ?? 0).toLocaleString('en-GB')} ${noun}`,
       );
       console.log(`Done. Search now holds ${counts.join(', ')}.`);
+      console.log(`The map now holds ${stored.shape.toLocaleString('en-GB')} shapes and names.`);
       if (unplaced) console.log(`Left out, as the file gives no position for them: ${unplaced}.`);
     }
   } finally {

@@ -4,8 +4,12 @@ import fc from 'fast-check';
 import { greatCircleKm, pointParam } from '#common/geo.js';
 import { createPeople } from './support/people.js';
 import { startService } from './support/service.js';
+import { assertHas, fieldOf, meet, north } from './support/suite.js';
 
 const LONDON = { lat: 51.5074, lng: -0.1278 };
+const BERLIN = { lat: 52.52, lng: 13.4 };
+const NEW_YORK = { lat: 40.73, lng: -73.99 };
+const LEEDS = { lat: 53.8, lng: -1.55 };
 const CHICAGO = { lat: 41.8781, lng: -87.6298 };
 
 let service, people, pat;
@@ -28,6 +32,9 @@ describe('the first result, with nothing imported', () => {
     'Heathrow Terminal 5 Station': ['heathrow terminal 5', 'heathrow t5'],
     'John F Kennedy International Airport': ['JFK', 'jfk airport', 'kennedy new york'],
     'London, England': ['london', 'lon', 'london uk', '10 Downing Street, London SW1A 2AA'],
+    'London Paddington Station': ['padington', 'paddingotn', 'padding ton', 'baddington station'],
+    'La Guardia Airport': ['LaGuardia Airport'],
+    'Seven Sisters Station': ['7 sisters station', 'sevensisters station'],
     'Manchester, England': ['manchester'],
     'Edinburgh, Scotland': ['edinburgh', 'edinbrugh'],
     'Łódź, ': ['lodz', 'ŁÓDŹ', 'Łódź'.normalize('NFD')],
@@ -57,16 +64,81 @@ describe('the first result, with nothing imported', () => {
 
 test('a result has a kind, a position and an address that starts with its name', async () => {
   const [station] = await search('victoria');
-  assert.deepEqual(Object.keys(station), ['name', 'addressText', 'lat', 'lng', 'kind']);
-  assert.equal(station.kind, 'station');
+  assert.deepEqual(Object.keys(station), [
+    'name',
+    'addressText',
+    'lat',
+    'lng',
+    'kind',
+    'countryCode',
+    'partial',
+    'notFound',
+  ]);
+  assertHas(station, { kind: 'station', countryCode: 'GB', partial: false, notFound: null });
   assert.ok(greatCircleKm(station, { lat: 51.4952, lng: -0.1441 }) < 0.3);
   const results = await search('s');
   assert.equal(results.length, 10);
   for (const { name, addressText } of results) assert.ok(addressText.startsWith(name));
 });
 
+test('an address that is not on the map gives its town, and says what was not found', async () => {
+  const cases = [
+    ['Friedrichstraße 43, 10117 Berlin', BERLIN, 'Berlin', 'Friedrichstraße 43 10117'],
+    ['14 Harrogate Road, Leeds', LEEDS, 'Leeds', '14 Harrogate Road'],
+    ['14 Harrogate Road Leeds', LONDON, 'Leeds', '14 Harrogate Road'],
+    ['Leeds, 14 Harrogate Road', null, 'Leeds', '14 Harrogate Road'],
+  ];
+  for (const [q, near, name, notFound] of cases) {
+    const results = await search(q, near);
+    assert.equal(results.length, 1, q);
+    assertHas(results[0], { name, notFound, partial: true }, q);
+  }
+});
+
+test('a name that is not on the map is not passed off as a distant one like it', async () => {
+  assert.deepEqual(await search('Alexanderplatz', BERLIN), []);
+  assert.deepEqual(await search('Wall Street', NEW_YORK), []);
+  assert.deepEqual(await search('14 Harrogate Road', LEEDS), []);
+  assert.deepEqual(await pat.get('/places/coverage'), { addresses: false });
+});
+
+test('pasted coordinates give that very point', async () => {
+  const pasted = [
+    '51.5,-0.12',
+    '(51.50, −0.120)',
+    '51,5 -0,12',
+    '51.5° N, 0.12° W',
+    `51°30'00.0"N 0°07'12.0"W`,
+    'geo:51.5,-0.12',
+    'https://maps.example.com/@51.5,-0.12,17z',
+  ];
+  for (const q of pasted) {
+    const [first] = await search(q, BERLIN);
+    assertHas(first, { lat: 51.5, lng: -0.12, countryCode: 'GB', partial: false }, q);
+  }
+  for (const q of ['91.5, 0.12', '12 14']) assert.deepEqual(await search(q), [], q);
+});
+
+test('a deleted place goes back to its position', async () => {
+  const owner = await people.passenger();
+  const labels = ['Home', 'Work', 'Gym'];
+  for (const label of labels) await owner.post('/saved-places', { label, location: LONDON });
+  const [, work] = await owner.get('/saved-places');
+  await owner.call('DELETE', `/saved-places/${work.id}`);
+  await owner.post('/saved-places', work);
+  assert.deepEqual(fieldOf(await owner.get('/saved-places'), 'label'), labels);
+});
+
+test('recent destinations keep apart two pins with one name', async () => {
+  const { trip, driver, rider } = await meet(people);
+  const pins = [0, 0.4, 0].map((km) => ({ ...north(trip.dropoff, km), addressText: 'Near Elm' }));
+  for (const dropoff of pins) await people.ride(rider, driver, 'completed', { ...trip, dropoff });
+  assert.deepEqual(await rider.get('/places/recent'), pins.slice(0, 2));
+});
+
 test('namesakes sort by the position given, or else by the country of the account', async () => {
   assert.match((await search('springfield', CHICAGO))[0].addressText, /Illinois/);
+  assert.equal((await search('laguardia', NEW_YORK))[0].kind, 'airport');
   const american = await people.passenger({ countryCode: 'US' });
   assert.match((await search('birmingham', null, american))[0].addressText, /Alabama/);
   assert.match((await search('birmingham', null))[0].addressText, /England/);
@@ -79,7 +151,13 @@ test('saved places come first, by label or address, and only for their owner', a
   await owner.post('/saved-places', { label: 'Mum’s café', location, addressText });
   for (const q of ['mums cafe', 'mu', 'victoria', 'victoria rd']) {
     const [first] = await search(q, LONDON, owner);
-    assert.deepEqual(first, { name: 'Mum’s café', addressText, ...location, kind: 'saved' });
+    assertHas(first, {
+      partial: false,
+      name: 'Mum’s café',
+      addressText,
+      ...location,
+      kind: 'saved',
+    });
   }
   assert.ok((await search('victoria')).every(({ kind }) => kind !== 'saved'));
 });

@@ -6,9 +6,12 @@ import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { greatCircleKm, pointParam } from '#common/geo.js';
+import { GROUND_COLORS } from '#common/mapColors.js';
 import { importExtract } from '../src/services/places/import.js';
 import { createPeople } from './support/people.js';
+import { makeQueries, runQueries } from './support/placeQueries.js';
 import { startService } from './support/service.js';
+import { colourAt } from './support/tiles.js';
 
 const here = (relative) => fileURLToPath(new URL(relative, import.meta.url));
 const SAMPLES = here('../../../shared/samples/osm');
@@ -50,12 +53,16 @@ describe('search after an import', { skip }, () => {
       '27 Commercial St, Newport NP20 1HJ',
       '27 commercial street np201hj',
       '27 Commercial Street, Newport, Gwent, NP99 9ZZ',
-      'Flat 2, 27 Commercial Street',
     ];
     for (const near of [NEWPORT, BERLIN, null]) {
       await assertFinds('27 Commercial Street, Newport', COMMERCIAL_STREET_27, queries, near);
     }
-    await assertFinds('27 Commercial Street', COMMERCIAL_STREET_27, ['27 comm'], NEWPORT);
+    await assertFinds(
+      '27 Commercial Street',
+      COMMERCIAL_STREET_27,
+      ['27 comm', 'Flat 2, 27 Commercial Street'],
+      NEWPORT,
+    );
   });
 
   test('finds a German address however it is typed', async () => {
@@ -81,6 +88,27 @@ describe('search after an import', { skip }, () => {
     assert.equal((await search('london', NEWPORT))[1].name, 'London');
     const results = await search('commercial street', NEWPORT);
     assert.equal(results.filter(({ name }) => name === 'Commercial Street').length, 1);
+  });
+
+  test('at least 95% of mangled queries are right first time, and none is wrong unmarked', async () => {
+    const outcomes = await runQueries(
+      await makeQueries(service.parts, { seed: 1, perKind: 30 }),
+      search,
+    );
+    const findable = outcomes.filter(({ wanted }) => wanted);
+    assert.ok(findable.length >= 300);
+    assert.ok(
+      findable.filter(({ verdict }) => verdict === 'right').length >= 0.95 * findable.length,
+    );
+    assert.deepEqual(
+      outcomes.filter(({ verdict }) => verdict === 'unmarked'),
+      [],
+    );
+  });
+
+  test('the estuary is water, and the suburbs beside its one mapped bank are not', async () => {
+    assert.equal(await colourAt(service, { lat: 51.525, lng: -2.97 }, 15), GROUND_COLORS.water);
+    assert.notEqual(await colourAt(service, { lat: 51.588, lng: -2.94 }, 15), GROUND_COLORS.water);
   });
 
   test('names a pin by its address, and labels a close map with streets', async () => {
@@ -155,7 +183,7 @@ describe('the import command', () => {
     await service.restart(async () => {
       const { code, output } = await runImport([BERLIN_FILE]);
       assert.equal(code, 0, output);
-      assert.match(output, /Step 3 of 3: Saving places, 100%\nDone\. .*addresses/);
+      assert.match(output, /Step 3 of 3: Saving places and the map, 100%\nDone\. .*addresses/);
     });
     const pat = await createPeople(service).passenger();
     assert.equal((await pat.get('/places?q=wittestr+16'))[0].name, 'Wittestraße 16');

@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 import { MAX_ADDRESS_LENGTH } from '../limits.js';
-import { addressText, form, line, point, pointText, rule } from './fields.js';
+import { addressText, form, line, point, pointText, rule, wholeNumber } from './fields.js';
 
 const label = () => line('Label', 40);
 
@@ -9,6 +9,7 @@ export const labelSchema = form({ label: label().required() });
 export const savedPlaceSchema = labelSchema.shape({
   location: point('Location').required(),
   addressText: addressText(),
+  position: wholeNumber('Position', 1, Number.MAX_SAFE_INTEGER),
 });
 
 export const savedPlaceChangeSchema = form({
@@ -30,6 +31,8 @@ const radiusKm = () =>
     RADIUS_MESSAGE,
     (value) => value > 0 && Number.isFinite(value),
   );
+
+export const coverageQuery = form({ near: pointText('near') });
 
 export const placesQuery = form({
   q: line('Search', MAX_ADDRESS_LENGTH),

@@ -19,7 +19,7 @@ const REAL_MOVE_KM = 0.025;
  * The trip being planned, kept on the phone so that a restart loses nothing. `pickup` is one that
  * the passenger chose, `repeatedPickup` one taken from a past ride, and `driver` whom they asked for.
  */
-export const useStoredTrip = () => useStored('trip', NO_TRIP);
+const useStoredTrip = () => useStored('trip', NO_TRIP);
 
 function useChosenPickup({ pickup }) {
   return useNow(MINUTE_MS) - pickup?.chosenAt < CHOICE_LASTS_MS ? pickup : undefined;

@@ -121,7 +121,7 @@ export const readStations = (surroundingsOf) =>
     return placeEntry({
       kind: 'station',
       name: `${name} Station`,
-      names: [name, name.replace(/ \(.*\)/, ''), crsCode],
+      names: [name, name.replace(/^London (?!Bridge|Fields|Road)| \(.*\)/, ''), crsCode],
       within: [town, COUNTRY_NAMES.GB],
       context: spellContext(['railway train station']) + context,
       weight: name.startsWith('London ') ? LONDON_STATION_WEIGHT : STATION_WEIGHT,

@@ -1,9 +1,6 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
-import { deserialize, serialize } from 'node:v8';
-
-const FOLDER = new URL('../../../../node_modules/.cache/', import.meta.url);
-const FILE = new URL('bundled-places.bin', FOLDER);
+import { createHash } from 'node:crypto';
+import { readFile, stat } from 'node:fs/promises';
+import { cachedWithInstall } from '../../database/installCache.js';
 
 // Everything that the index is made from.
 const PACKAGES = [
@@ -33,26 +30,6 @@ async function fingerprint() {
   return hash.digest('hex');
 }
 
-/** Renamed into place, so that another process never reads half of it. */
-async function keep(contents) {
-  const draft = new URL(randomUUID(), FOLDER);
-  await mkdir(FOLDER, { recursive: true });
-  try {
-    await writeFile(draft, serialize(contents));
-    await rename(draft, FILE);
-  } finally {
-    await rm(draft, { force: true });
-  }
-}
-
-/** What `build` gave on an earlier start, if nothing has changed. A cache that fails only costs time. */
-export async function cachedIndex(build) {
-  const madeFrom = await fingerprint();
-  const kept = await readFile(FILE)
-    .then(deserialize)
-    .catch(() => null);
-  if (kept?.madeFrom === madeFrom) return kept.index;
-  const index = await build();
-  await keep({ madeFrom, index }).catch(() => {});
-  return index;
-}
+/** What `build` gave on an earlier start, if nothing has changed. */
+export const cachedIndex = async (build) =>
+  cachedWithInstall('place-index.bin', await fingerprint(), build);

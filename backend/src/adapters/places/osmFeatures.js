@@ -1,8 +1,10 @@
-import { firstNotBelow } from './sorted.js';
 import { readBlocks } from './osmFile.js';
+import { firstNotBelow } from './sorted.js';
 
 const OUTLINE_SAMPLES = 4;
 const OUTLINE_WAYS = 4;
+const UNITS_PER_DEGREE = 1e7;
+const UNKNOWN = -(2 ** 31);
 
 const spreadOver = (items, count) =>
   items.length <= count
@@ -15,74 +17,95 @@ const sampleNodes = ({ refs, tags }) =>
     ? spreadOver(refs.slice(1), OUTLINE_SAMPLES)
     : refs.slice(refs.length >> 1, (refs.length >> 1) + 1);
 
-const outlineWays = ({ members }) =>
+const memberWays = ({ members }) => members.filter(({ type }) => type === 'way');
+
+const outlineWays = (relation) =>
   spreadOver(
-    members.filter(({ type, role }) => type === 'way' && role !== 'inner').map(({ ref }) => ref),
+    memberWays(relation).filter(({ role }) => role !== 'inner'),
     OUTLINE_WAYS,
   );
 
 /** Positions for a known list of node ids, at 16 bytes each. A Map tops out at 16 million. */
 function createPositionStore(nodeIds) {
   const ids = Float64Array.from(nodeIds).sort();
-  const degrees = new Float32Array(ids.length * 2).fill(NaN);
-  function slotOf(id) {
-    const index = firstNotBelow(ids, id);
-    return ids[index] === id ? index * 2 : -1;
-  }
+  const lats = new Int32Array(ids.length).fill(UNKNOWN);
+  const lngs = new Int32Array(ids.length);
   return {
     offer({ id, lat, lon }) {
-      const slot = slotOf(id);
-      if (slot >= 0) degrees.set([lat, lon], slot);
+      const slot = firstNotBelow(ids, id);
+      if (ids[slot] !== id) return;
+      lats[slot] = Math.round(lat * UNITS_PER_DEGREE);
+      lngs[slot] = Math.round(lon * UNITS_PER_DEGREE);
     },
-    /** Null when the extract holds none of the nodes. */
-    centreOf(wanted) {
-      const slots = wanted.map(slotOf).filter((slot) => slot >= 0 && !Number.isNaN(degrees[slot]));
-      const mean = (offset) =>
-        slots.reduce((sum, slot) => sum + degrees[slot + offset], 0) / slots.length;
-      return slots.length ? { lat: mean(0), lng: mean(1) } : null;
+    /** Null for a node that the extract does not hold. */
+    pointOf(id) {
+      const slot = firstNotBelow(ids, id);
+      if (ids[slot] !== id || lats[slot] === UNKNOWN) return null;
+      return { lat: lats[slot] / UNITS_PER_DEGREE, lng: lngs[slot] / UNITS_PER_DEGREE };
     },
   };
 }
 
-/**
- * Yields lists of `{id, tags, point}` for the elements whose tags are wanted. A file lists nodes,
- * then ways, then relations, and each leans on the one before. So it is read three times, and
- * only the positions that will be needed are kept. Nothing is yielded from a damaged file.
- */
-export async function* readFeatures(file, isWanted, onProgress) {
-  const pass = (step, withTags) => readBlocks(file, withTags, (share) => onProgress(step, share));
-  const wanted = ({ type, tags }) =>
-    tags && (type !== 'relation' || tags.type === 'multipolygon') && isWanted(tags, type);
+function centreOf(points) {
+  const mean = (axis) => points.reduce((sum, point) => sum + point[axis], 0) / points.length;
+  return points.length ? { lat: mean('lat'), lng: mean('lng') } : null;
+}
 
-  const nodesOfOutlines = new Map();
+/**
+ * Yields lists of `{id, type, tags, point, paths}` for the elements that are searchable or drawn.
+ * Only drawn ones have `paths`: for each way its points, with null for any outside the extract.
+ *
+ * A file lists nodes, then ways, then relations, and each leans on the one before. So it is read
+ * three times, and only the positions that will be needed are kept. A damaged file yields nothing.
+ */
+export async function* readFeatures(file, { isSearchable, isDrawn }, onProgress = () => {}) {
+  const pass = (step, withTags) => readBlocks(file, withTags, (share) => onProgress(step, share));
+  const passes = (test) => (element) =>
+    element.tags &&
+    (element.type !== 'relation' || element.tags.type === 'multipolygon') &&
+    test(element.tags, element.type);
+  const drawn = passes(isDrawn);
+  const wanted = passes((tags, type) => isSearchable(tags, type) || isDrawn(tags, type));
+
+  const nodesOfMembers = new Map();
   for await (const block of pass(1, { node: false, way: false })) {
-    for (const element of block.filter(wanted)) {
-      for (const wayId of outlineWays(element)) nodesOfOutlines.set(wayId, []);
+    for (const relation of block.filter(wanted)) {
+      const needed = drawn(relation) ? memberWays(relation) : outlineWays(relation);
+      for (const { ref } of needed) nodesOfMembers.set(ref, []);
     }
   }
 
   const nodeIds = [];
   for await (const block of pass(2, { node: false, relation: false })) {
     for (const way of block.filter(({ type }) => type === 'way')) {
-      if (nodesOfOutlines.has(way.id)) nodesOfOutlines.set(way.id, sampleNodes(way));
-      if (nodesOfOutlines.has(way.id) || wanted(way)) nodeIds.push(...sampleNodes(way));
+      if (nodesOfMembers.has(way.id)) nodesOfMembers.set(way.id, way.refs);
+      if (nodesOfMembers.has(way.id) || drawn(way)) nodeIds.push(...way.refs);
+      else if (wanted(way)) nodeIds.push(...sampleNodes(way));
     }
   }
 
-  const positions = createPositionStore(nodeIds.splice(0));
-  const locate = {
-    node: ({ lat, lon }) => ({ lat, lng: lon }),
-    way: (way) => positions.centreOf(sampleNodes(way)),
-    relation: (relation) =>
-      positions.centreOf(outlineWays(relation).flatMap((wayId) => nodesOfOutlines.get(wayId))),
-  };
+  const { offer, pointOf } = createPositionStore(nodeIds.splice(0));
+  const asWay = ({ ref }) => ({ refs: nodesOfMembers.get(ref) });
+
+  function locate(element) {
+    if (element.type === 'node') {
+      const point = { lat: element.lat, lng: element.lon };
+      return { point, paths: drawn(element) ? [[point]] : undefined };
+    }
+    const waysOf = (members) => (element.type === 'way' ? [element] : members(element).map(asWay));
+    return {
+      point: centreOf(waysOf(outlineWays).flatMap(sampleNodes).map(pointOf).filter(Boolean)),
+      paths: drawn(element) ? waysOf(memberWays).map(({ refs }) => refs.map(pointOf)) : undefined,
+    };
+  }
+
   for await (const block of pass(3, true)) {
-    for (const element of block) if (element.type === 'node') positions.offer(element);
+    for (const element of block) if (element.type === 'node') offer(element);
     yield block.filter(wanted).map((element) => ({
       id: `${element.type}/${element.id}`,
       type: element.type,
       tags: element.tags,
-      point: locate[element.type](element),
+      ...locate(element),
     }));
   }
 }

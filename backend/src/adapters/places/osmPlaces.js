@@ -27,7 +27,7 @@ const NUMBER_FIRST = ['GB', 'US', 'IE', 'FR', 'LU', 'MT'];
 const WEIGHTS = { station: 4, landmark: 3.5, postcode: 2.4, place: 2, address: 2 };
 
 const isStreet = (tags, type) => type === 'way' && Object.hasOwn(STREET_WEIGHTS, tags.highway);
-const isStation = ({ railway }) => railway === 'station' || railway === 'halt';
+export const isStation = ({ railway }) => railway === 'station' || railway === 'halt';
 const categoriesOf = (tags) => PLACE_KEYS.map((key) => tags[key]).filter(Boolean);
 const streetOf = (tags) => tags['addr:street'] ?? tags['addr:place'];
 const hasAddress = (tags) => Boolean(tags['addr:housenumber'] && streetOf(tags));

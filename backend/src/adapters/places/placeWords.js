@@ -1,8 +1,8 @@
 import { foldText } from '#common/text.js';
 
 /*
- * Typed words are only folded. All the tolerance sits on the side of the place, where each word
- * is kept with its other spellings: "St Pancras" becomes " st saint street , pancras ".
+ * Each word of a place is kept with its usual other spellings, so that a typed word needs only to be
+ * folded: "St Pancras" becomes " st saint street , pancras ".
  */
 
 const SAME_WORDS = `street st, saint st, sainte ste, sankt st, road rd, avenue ave av, lane ln,
@@ -18,6 +18,11 @@ const SAME_WORDS = `street st, saint st, sainte ste, sankt st, road rd, avenue a
 
 const COMMON_WORDS = SAME_WORDS.flat();
 const FILLERS = new Set(['the', 'and', 'of']);
+const STREET_WORDS = new Set(
+  `street st road rd avenue ave av lane ln drive dr close cl court ct crescent cres place pl square
+  sq terrace way boulevard blvd highway hwy parkway pkwy strasse str straat platz allee weg rue rua
+  calle avenida via viale piazza ulica`.split(/\s+/),
+);
 const COMPOUND_STREET = /^(.{2,})(strasse|straat|platz|allee|weg|damm|gasse|laan|plein)$/;
 const STREET_ENDING = /^(strasse|straat|platz|allee|weg|damm|gasse|laan|plein)$/;
 const UMLAUTS = { ä: 'ae', ö: 'oe', ü: 'ue', å: 'aa', ø: 'oe' };
@@ -34,22 +39,28 @@ for (const group of SAME_WORDS) {
 const spellingsOf = (word) => OTHER_SPELLINGS.get(word) ?? [word];
 
 /** Folded words. "D.C." is one word; "NP201LP", "Wittestr16" and "T5" are two. */
-function wordsOf(text) {
-  const words = foldText(text.replace(/(?<=(?<![\p{L}\d])\p{L})\.(?=\p{L}(?![\p{L}\d]))/gu, ''))
+export const foldedWords = (text) =>
+  foldText(text.replace(/(?<=(?<![\p{L}\d])\p{L})\.(?=\p{L}(?![\p{L}\d]))/gu, ''))
     .replace(/\b([a-z]{1,2}\d[a-z\d]?)(\d[a-z]{2})\b/g, '$1 $2')
     .replace(/([a-z]{4})(\d)/g, '$1 $2')
     .replace(/\bt(\d)\b/, 'terminal $1')
     .split(' ')
     .filter(Boolean);
-  const telling = words.filter((word) => !FILLERS.has(word));
-  return telling.length ? telling : words;
-}
 
-export const typedWords = (text) => [...new Set(wordsOf(text))];
+/** "Berg" of "Bergstraße", or else the word. */
+export const stemOf = (word) => COMPOUND_STREET.exec(word)?.[1] ?? word;
+
+export const isFiller = (word) => FILLERS.has(word);
+export const isStreetWord = (word) => STREET_WORDS.has(word);
+
+function wordsOf(text) {
+  const words = foldedWords(text);
+  return words.every(isFiller) ? words : words.filter((word) => !isFiller(word));
+}
 
 /** Alone, "s" and "st" are the start of a name, and not short for "South" and "Street". */
 export const isJustAStart = (words) =>
-  words.length === 1 && words[0].length <= 2 && COMMON_WORDS.includes(words[0]);
+  words.length === 1 && words[0].text.length <= 2 && COMMON_WORDS.includes(words[0].text);
 
 /** Whether a typed word narrows a search of a whole country, as "street" and "s" do not. */
 export const isTelling = (word) =>

@@ -3,17 +3,17 @@ import { greatCircleKm } from '#common/geo.js';
 import { spellingsIn } from './placeWords.js';
 
 const TOWNS_CONSIDERED = 150;
-const CONSIDERED_KM = 30;
+export const TOWN_REACH_KM = 30;
 
 /** Roughly how far a town spreads: 21 km for London, 1 km for 17,000 people. */
-const spreadKm = ({ weight }) => 10 ** (weight / 2) / 130;
+export const spreadKm = ({ weight }) => 10 ** (weight / 2) / 130;
 
 /**
  * Says which town a point is in, from town centres and sizes alone. `townAt` reads an id of the
  * spatial `tree`. The context also names the nearest centre, which may be a district.
  */
 export const surroundingsFinder = (tree, townAt, isTown) => (point) => {
-  const towns = around(tree, point.lng, point.lat, TOWNS_CONSIDERED, CONSIDERED_KM, isTown).map(
+  const towns = around(tree, point.lng, point.lat, TOWNS_CONSIDERED, TOWN_REACH_KM, isTown).map(
     townAt,
   );
   if (!towns.length) return { context: '' };

@@ -4,9 +4,11 @@ import { KM_PER_DEGREE } from '#common/geo.js';
 import { bundledIndex } from '../../adapters/places/bundled.js';
 import { isJustAStart } from '../../adapters/places/placeWords.js';
 import { firstNotBelow } from '../../adapters/places/sorted.js';
-import { famePoints, nearnessPoints, WORD_POINTS } from './ranking.js';
+import { WORD_POINTS } from './matching.js';
+import { famePoints, nearnessPoints } from './ranking.js';
 
 const SHORTLIST = 24;
+const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
 const FAR_KM = 200;
 const FAR_POINTS = nearnessPoints(FAR_KM);
 
@@ -48,14 +50,23 @@ function tally({ byName, byContext, weights }, words) {
         points[ids[at]] += amount;
       }
     };
-    const inName = idsUnder(byName, word);
-    named.push(...inName);
-    credit(inName[0], isJustAStart(words) ? WORD_POINTS.nameStart : WORD_POINTS.name);
-    credit(inName[1], WORD_POINTS.nameStart);
-    if (words.length === 1) return;
-    const inContext = idsUnder(byContext, word);
-    credit(inContext[0], WORD_POINTS.context);
-    credit(inContext[1], WORD_POINTS.contextStart);
+    // Of a word cut in two, the longer half is enough for a shortlist.
+    const longest = ({ texts }) => texts.toSorted((one, other) => other.length - one.length)[0];
+    const listsIn = (index, points) => {
+      const [whole, longer] = idsUnder(index, word.text);
+      return [
+        [whole, isJustAStart(words) ? points.start : points.whole],
+        ...word.respellings.map((form) => [
+          idsUnder(index, longest(form))[0],
+          form.isSlip ? points.slip : points.respelt,
+        ]),
+        [longer, points.start],
+      ];
+    };
+    const inName = listsIn(byName, WORD_POINTS.name);
+    const inContext = words.length > 1 ? listsIn(byContext, WORD_POINTS.context) : [];
+    named.push(...inName.map(([ids]) => ids));
+    for (const list of [...inName, ...inContext]) credit(...list);
   });
   return { held, points, named };
 }
@@ -86,6 +97,26 @@ export async function matchBundled({ words, near }) {
     }
   }
   return best.map(({ id }) => index.placeAt(id));
+}
+
+/** The words of the bundled places' names. */
+export async function bundledVocabulary() {
+  const { words } = (await bundledIndex()).byName;
+  const from = (start) => words[firstNotBelow(words, start)];
+  const has = (text) => from(text) === text;
+
+  /** Words with one letter dropped, added, changed or swapped with the next. */
+  function oneSlipFrom(text) {
+    const edits = [];
+    for (let at = 0; at <= text.length; at++) {
+      const [head, tail] = [text.slice(0, at), text.slice(at)];
+      if (!from(head)?.startsWith(head)) break;
+      edits.push(head + tail.slice(1), head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
+      for (const letter of LETTERS) edits.push(head + letter + tail, head + letter + tail.slice(1));
+    }
+    return edits.filter(has);
+  }
+  return { has, oneSlipFrom };
 }
 
 export async function nearestBundled({ lat, lng }, count) {

@@ -4,6 +4,7 @@ import { prepared } from '../../database/prepared.js';
 import { NOTABLE_WEIGHT, queriesFor } from './terms.js';
 
 const NEAREST_WITHIN_KM = 1;
+const COVERED_WITHIN_KM = 10;
 // Past the first radius a map shows only notable imported places, and past the second none.
 const ALL_LABELS_KM = 1;
 const NOTABLE_LABELS_KM = 15;
@@ -25,6 +26,14 @@ const selectOutwards = prepared((db, { notable, all, lat, lng }) => {
       ${matching(notable, NOTABLE_MATCHES)} union all ${matching(all, MATCHES)})) as entries`;
 });
 
+const selectWords = prepared(
+  (db, { roughly, exactly }) => sql`
+    select word from place_words where word = any(${exactly}::text[])
+    union all
+    select word from unnest(${roughly}::text[]) typed, shortenings(typed) sought,
+      lateral (select word from place_words where shortened && sought offset 0) alike`,
+);
+
 const AROUND = `
   select entry from imported_places
   where spot <@ cube_enlarge(globe_point($1, $2), $3, 3) and kind <> 'postcode'`;
@@ -35,9 +44,28 @@ const entriesOf = async (pool, statement) =>
 const areaValues = ({ lat, lng }, km) => [lat, lng, km / EARTH_RADIUS_KM];
 
 export async function matchImported(unit, query) {
-  const values = { ...queriesFor(query), ...query.near };
+  const values = {
+    ...queriesFor(query),
+    lat: query.near?.lat ?? null,
+    lng: query.near?.lng ?? null,
+  };
   const [rare] = values.anywhere ? await selectIfRare(unit, values) : [];
   return rare?.entries ?? (await selectOutwards(unit, values))[0].entries;
+}
+
+/** The imported words that are `exactly` these, and those that may be one slip from `roughly` these. */
+export const importedWordsLike = async (unit, texts) =>
+  (await selectWords(unit, texts)).map(({ word }) => word);
+
+/** Whether any place has been imported around `near`, or anywhere if it is not given. */
+export async function showCoverage({ pool }, { near }) {
+  const { rows } = await (near
+    ? pool.query(
+        `${AROUND} order by spot <-> globe_point($1, $2) limit 1`,
+        areaValues(near, COVERED_WITHIN_KM),
+      )
+    : pool.query('select key from imported_places limit 1'));
+  return { addresses: rows.length > 0 };
 }
 
 export const nearestImported = ({ pool }, near, count) =>

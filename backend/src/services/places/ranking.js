@@ -1,10 +1,9 @@
 import { greatCircleKm } from '#common/geo.js';
-import { isJustAStart } from '../../adapters/places/placeWords.js';
+import { matchPlace, waysToFind } from './matching.js';
 
-/** Points for a typed word, by where it is found. A query scores the mean over its words. */
-export const WORD_POINTS = { name: 12, nameStart: 7, context: 10, contextStart: 6 };
+/** A town of 20,000, a railway station or an airport with flights. */
+export const WELL_KNOWN_WEIGHT = 4.3;
 
-const WHOLE_NAME_POINTS = 2;
 const POINTS_PER_WEIGHT = 0.8;
 const NEARBY_POINTS = 6;
 const NEARBY_KM = 25;
@@ -30,46 +29,24 @@ export function nearnessPoints(km) {
   return NEARBY_POINTS / (1 + farness * farness) - Math.log10(1 + km);
 }
 
-function matchName(name, context, words) {
-  let points = 0;
-  for (const { whole, start } of words) {
-    if (name.includes(whole)) points += WORD_POINTS.name;
-    else if (name.includes(start)) points += WORD_POINTS.nameStart;
-    else if (context.includes(whole)) points += WORD_POINTS.context;
-    else if (context.includes(start)) points += WORD_POINTS.contextStart;
-    else return null;
-  }
-  const parts = name.split(',');
-  const typed = parts.filter((part) => words.some(({ start }) => part.includes(start))).length;
-  return {
-    points: points / words.length + (WHOLE_NAME_POINTS * typed) / parts.length,
-    exact: typed === parts.length && points === WORD_POINTS.name * words.length,
-  };
-}
-
-/** The places that hold every typed word, best first, as `{place, points, exact}`. */
+/** Best first, each as `{place, points}` and what `matchPlace` says of it. */
 export function rank(places, { words, near, country }) {
-  const ending = isJustAStart(words) ? '' : ' ';
-  const patterns = words.map((word) => ({ whole: ` ${word}${ending}`, start: ` ${word}` }));
-  const byPoints = (one, other) => other.points - one.points;
+  const ways = words.map(waysToFind);
   const ranked = [];
   for (const place of places) {
-    const [match] = place.names
-      .map((name) => matchName(name, place.context, patterns))
-      .filter(Boolean)
-      .sort(byPoints);
+    const match = matchPlace(place, words, ways);
     if (!match) continue;
     const atHome = place.country === country ? HOME_COUNTRY_POINTS : 0;
     const nearness = near ? nearnessPoints(greatCircleKm(near, place)) : atHome;
-    const points = match.points + famePoints(place.weight) + nearness;
-    ranked.push({ place, exact: match.exact, points });
+    ranked.push({ ...match, place, points: match.points + famePoints(place.weight) + nearness });
   }
-  return ranked.sort(byPoints);
+  return ranked.sort((one, other) => other.points - one.points);
 }
 
 /** "Manchester" typed in London may mean Manchester Street, but the city stays in second place. */
 export function keepNamesakeInView(ranked) {
-  const isNamesake = ({ exact, place }) => exact && place.weight >= CITY_WEIGHT;
+  const isNamesake = ({ isWholeName, missing, place }) =>
+    isWholeName && !missing.length && place.weight >= CITY_WEIGHT;
   const index = ranked.findIndex(isNamesake);
   return index > 1 ? ranked.toSpliced(index, 1).toSpliced(1, 0, ranked[index]) : ranked;
 }

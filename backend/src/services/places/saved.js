@@ -7,6 +7,7 @@ import { lockActiveCaller } from '../accounts/users.js';
 export const presentSavedPlace = (place) => ({
   ...pick(place, ['id', 'userId', 'label', 'addressText']),
   location: pick(place, ['lat', 'lng']),
+  position: place.seq,
 });
 
 const savedPlacesOf = ({ db, user }) => db.selectFrom('savedPlaces').where('userId', '=', user.id);
@@ -19,12 +20,18 @@ async function requireOwnPlace({ db, user }, id) {
 export const listSavedPlaces = async (unit, page) =>
   (await readPage(savedPlacesOf(unit).selectAll(), page, { order: 'asc' })).map(presentSavedPlace);
 
-export async function addSavedPlace(unit, { label, location, addressText = label }) {
+export async function addSavedPlace(unit, { label, location, addressText = label, position }) {
   const user = await lockActiveCaller(unit);
   if ((await countRows(savedPlacesOf(unit))) >= MAX_SAVED_PLACES)
     throw problem('saved_places_full');
   return presentSavedPlace(
-    await insertRow(unit.db, 'savedPlaces', { userId: user.id, label, addressText, ...location }),
+    await insertRow(unit.db, 'savedPlaces', {
+      userId: user.id,
+      label,
+      addressText,
+      seq: position,
+      ...location,
+    }),
   );
 }
 

@@ -1,18 +1,24 @@
 import { sql } from 'kysely';
-import { greatCircleKm } from '#common/geo.js';
-import { Page } from '../../database/paging.js';
+import { isFar } from '#common/places.js';
+import { countryAt } from '../../adapters/places/country.js';
+import { placeEntry } from '../../adapters/places/placeEntry.js';
 import { spellContext, spellOut } from '../../adapters/places/placeWords.js';
+import { Page } from '../../database/paging.js';
 import { prepared } from '../../database/prepared.js';
-import { matchBundled, nearestBundled, notableBundled } from './bundled.js';
-import { matchImported, nearestImported, notableImported } from './imported.js';
-import { keepNamesakeInView, rank, takeDistinct } from './ranking.js';
-import { readingsOf } from './readings.js';
+import { readCoordinates } from './coordinates.js';
+import { findCorner } from './corners.js';
+import { gather } from './gather.js';
+import { nearestImported } from './imported.js';
+import { nearestPlaces, notablePlaces } from './nearby.js';
+import { findPartly } from './partial.js';
+import { keepNamesakeInView, rank, takeDistinct, WELL_KNOWN_WEIGHT } from './ranking.js';
+import { respell } from './respelling.js';
+import { asTyped, readWords } from './typed.js';
 
 const MAX_RESULTS = 10;
 const MAX_SAVED_RESULTS = 5;
-const MAX_LABELS = 30;
-const LABEL_CANDIDATES = 200;
-const LABEL_GAPS_PER_RADIUS = 8;
+// Every town has these under the same names, so a distant one is seldom what was meant.
+const LOCAL_KINDS = ['address', 'street', 'place'];
 
 const selectSearcher = prepared(
   (db, { id }) => sql`
@@ -23,59 +29,98 @@ const selectSearcher = prepared(
     from users where id = ${id}`,
 );
 
-const present = ({ name, addressText, lat, lng, kind }) => ({ name, addressText, lat, lng, kind });
-const placesOf = (ranked) => ranked.map(({ place }) => place);
+const present = ({ name, addressText, lat, lng, kind, country = null, missing = [] }) => ({
+  name,
+  addressText,
+  lat,
+  lng,
+  kind,
+  countryCode: country,
+  partial: missing.length > 0,
+  notFound: asTyped(missing) || null,
+});
 
 const savedEntry = (place) => ({
   ...place,
   kind: 'saved',
-  names: [spellOut(place.name)],
+  names: [place.name, place.addressText].map(spellOut),
   context: spellContext([place.addressText]),
   weight: 0,
 });
 
-async function matching(unit, typed, near) {
-  const [searcher] = await selectSearcher(unit, unit.user);
-  const saved = searcher.saved.map(savedEntry);
-  for (const words of readingsOf(typed)) {
-    const query = { words, near, country: searcher.country };
-    const found = await Promise.all([matchImported(unit, query), matchBundled(query)]);
-    const places = [
-      ...placesOf(rank(saved, query)).slice(0, MAX_SAVED_RESULTS),
-      ...placesOf(keepNamesakeInView(rank(found.flat(), query))),
-    ];
-    if (places.length) return takeDistinct(places, MAX_RESULTS);
-  }
-  return [];
+const isComplete = ({ missing }) => !missing.length;
+
+/** Tries the words as typed, then as a corner, then respelt, then with some left out. */
+async function bestMatches(unit, typed) {
+  const isInReach = ({ place, usesContext }) =>
+    !typed.near || usesContext || !isFar(typed.near, place);
+  const isLikely = (match) =>
+    isComplete(match) &&
+    (isInReach(match) ||
+      (match.isGuess
+        ? match.place.weight >= WELL_KNOWN_WEIGHT
+        : !LOCAL_KINDS.includes(match.place.kind)));
+  const mayBeCorner = typed.words.some(({ crosses }) => crosses);
+  const leavesNoDoubt = (match) =>
+    isLikely(match) &&
+    !match.isGuess &&
+    (isInReach(match) || match.place.weight >= WELL_KNOWN_WEIGHT) &&
+    !(mayBeCorner && (match.usesContext || !match.isWholeName));
+
+  const candidates = await gather(unit, typed);
+  const literal = rank(candidates, typed).filter(isComplete);
+  if (literal.some(leavesNoDoubt)) return literal.filter(({ isGuess }) => !isGuess);
+
+  const query = { ...typed, words: await respell(unit, typed.words) };
+  const corner = await findCorner(unit, query);
+  if (corner) return [{ place: corner }, ...literal];
+
+  if (query.words.some(({ respellings }) => respellings.length))
+    candidates.push(...(await gather(unit, query)));
+  // The full name of a distant town is no slip for a street nearby.
+  const isSpeltRight = literal.some((match) => match.isWholeName && isLikely(match));
+  const matches = rank(candidates, query).filter(({ isGuess }) => !(isGuess && isSpeltRight));
+  const distant = matches.filter(
+    (match) => isComplete(match) && !isLikely(match) && !match.isGuess,
+  );
+  if (matches.some(isLikely)) return [...matches.filter(isLikely), ...distant];
+
+  const doubtful = matches.filter((match) => !isComplete(match) && match.isGuess);
+  return [...(await findPartly(unit, query, doubtful)), ...distant];
 }
 
-async function nearest(unit, near) {
-  const found = await Promise.all([
-    nearestImported(unit, near, MAX_RESULTS * 2),
-    nearestBundled(near, MAX_RESULTS),
-  ]);
-  const byDistance = (one, other) => greatCircleKm(near, one) - greatCircleKm(near, other);
-  return takeDistinct(found.flat().sort(byDistance), MAX_RESULTS);
+async function matching(unit, text, near) {
+  const words = readWords(text);
+  if (!words.length) return [];
+  const [{ country, saved }] = await selectSearcher(unit, unit.user);
+  const query = { words, near, country };
+  const matches = [
+    ...rank(saved.map(savedEntry), query).filter(isComplete).slice(0, MAX_SAVED_RESULTS),
+    ...keepNamesakeInView(await bestMatches(unit, query)),
+  ];
+  return takeDistinct(
+    matches.map(({ place, missing }) => ({ ...place, missing })),
+    MAX_RESULTS,
+  );
 }
 
-/** Labels for a map: the most notable places within the radius, spread over it. */
-async function notable(unit, near, radiusKm) {
-  const found = await Promise.all([
-    notableImported(unit, near, radiusKm, LABEL_CANDIDATES),
-    notableBundled(near, radiusKm, LABEL_CANDIDATES),
-  ]);
-  const places = found
-    .flat()
-    .filter((place) => greatCircleKm(near, place) <= radiusKm)
-    .sort((one, other) => other.weight - one.weight);
-  const crowds = (one, other) => greatCircleKm(one, other) < radiusKm / LABEL_GAPS_PER_RADIUS;
-  return takeDistinct(places, MAX_LABELS, crowds);
+async function placeAt(unit, point) {
+  const [nearest] = await nearestImported(unit, point, 1);
+  return placeEntry({
+    kind: 'place',
+    name: `${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}`,
+    within: [nearest && `near ${nearest.addressText}`],
+    country: await countryAt(point),
+    ...point,
+  });
 }
 
-function find(unit, { q, near, radiusKm }) {
+async function find(unit, { q, near, radiusKm }) {
+  const point = q && readCoordinates(q);
+  if (point) return [await placeAt(unit, point)];
   if (q) return matching(unit, q, near);
   if (!near) return [];
-  return radiusKm ? notable(unit, near, radiusKm) : nearest(unit, near);
+  return radiusKm ? notablePlaces(unit, near, radiusKm) : nearestPlaces(unit, near, MAX_RESULTS);
 }
 
 export const findPlaces = async (unit, query) => new Page(await find(unit, query)).map(present);

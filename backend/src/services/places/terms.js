@@ -59,11 +59,17 @@ const areasAround = ({ lat, lng }) =>
  */
 export function queriesFor({ words, near }) {
   // Folded words hold only letters and digits, so they cannot be read as operators.
-  const starts = words.map((word) => startsOf(word).at(-1));
+  const forms = words.map(({ text, respellings }) =>
+    [[text], ...respellings.filter(({ isImported }) => isImported).map(({ texts }) => texts)].map(
+      (texts) => texts.map((each) => startsOf(each).at(-1)),
+    ),
+  );
+  const starts = forms.flat(2);
   const inName = anyOf(starts.map((start) => `n${start}`));
-  const held = starts.length > 1 ? starts.map((start) => `(n${start}|c${start})`) : [];
+  const holds = (form) => form.map((start) => `(n${start}|c${start})`).join('&');
+  const held = starts.length > 1 ? forms.map((choices) => anyOf(choices.map(holds))) : [];
   const text = [inName, ...held].join('&');
-  const farReaching = words.some(isTelling);
+  const farReaching = words.some((word) => isTelling(word.text));
 
   const areas = near ? areasAround(near).slice(0, farReaching ? 3 : 2) : [];
   const rings = areas.map((area, level) => (level ? `${area}&!${areas[level - 1]}` : area));

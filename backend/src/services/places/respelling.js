@@ -1,0 +1,93 @@
+import editDistance from 'damerau-levenshtein';
+import numbers from 'number-to-words';
+import { foldText } from '#common/text.js';
+import { isFiller, isStreetWord } from '../../adapters/places/placeWords.js';
+import { bundledVocabulary } from './bundled.js';
+import { importedWordsLike } from './imported.js';
+
+const HIGHEST_SPELT = 299;
+const LONGEST_SPELT = 4;
+const SHORTEST_SLIP = 3;
+const LONGEST_WORD = 40;
+
+/** From "twenty third" to "23rd", and from "twelve" to "12". */
+const FIGURES = new Map(
+  Array.from({ length: HIGHEST_SPELT }, (_, index) => index + 1).flatMap((number) => [
+    [foldText(numbers.toWords(number)), String(number)],
+    [foldText(numbers.toWordsOrdinal(number)), numbers.toOrdinal(number)],
+  ]),
+);
+const SPELT = new Map([...FIGURES].map(([spelt, figure]) => [figure, spelt.split(' ')]));
+
+const hasDigit = (text) => /\d/.test(text);
+const maySlip = (text) => text.length >= SHORTEST_SLIP && text.length <= LONGEST_WORD && !hasDigit(text);
+
+/** For each word that is part of a number in words, that number in figures. */
+function figuresOf(words) {
+  const figures = [];
+  while (figures.length < words.length) {
+    const run = words.slice(figures.length, figures.length + LONGEST_SPELT).map(({ text }) => text);
+    while (run.length > 1 && !FIGURES.has(run.join(' '))) run.pop();
+    figures.push(...run.map(() => FIGURES.get(run.join(' '))));
+  }
+  return figures;
+}
+
+/** "Twelfth" and "12th", "W 12 St" and "W 12th St", "50 a" and "50a". */
+function numberForms({ text, before, after }, figure) {
+  const isLettered = (joined) => /^\d+([a-z]|bis|ter|st|nd|rd|th)$/.test(joined);
+  const figured = figure ?? text;
+  const namesStreet = /^\d{1,3}$/.test(figured) && isStreetWord(after);
+  return [
+    figure && [figure],
+    SPELT.get(text),
+    namesStreet && [numbers.toOrdinal(figured)],
+    !hasDigit(after) && isLettered(text + after) && after && [text + after],
+    !hasDigit(text) && isLettered(before + text) && [before + text],
+    !SPELT.has(text) && /^(\d+)(\D+)$/.exec(text)?.slice(1),
+  ].filter(Boolean);
+}
+
+/** The word run together with each neighbour, and cut in two at each place. */
+function respacings({ text, before, after }) {
+  if (hasDigit(text) || text.length > LONGEST_WORD) return [];
+  const halves = Array.from({ length: text.length - 1 }, (_, at) => [text.slice(0, at + 1), text.slice(at + 1)]);
+  return [before && [before + text], after && [text + after], ...halves]
+    .filter(Boolean)
+    .map((texts) => texts.filter((half) => !isFiller(half)))
+    .filter((texts) => texts.length);
+}
+
+/**
+ * Gives each word its `respellings`: `{texts, isSlip, isImported}` for each other thing that it may
+ * stand for. `isKnown` marks a word that some imported place has, and that may be no slip at all.
+ */
+export async function respell(unit, words) {
+  const spacings = words.map(respacings);
+  const texts = words.map(({ text }) => text);
+  const imported = new Set(await importedWordsLike(unit, { roughly: texts.filter(maySlip), exactly: [...texts, ...spacings.flat(2)] }));
+  const bundled = await bundledVocabulary();
+  const figures = figuresOf(words);
+
+  function slipsOf(text) {
+    if (!maySlip(text)) return [];
+    // Nearly every real word is one slip from the name of some village.
+    const isUnheardOf = !imported.has(text) && !bundled.has(text);
+    return [...new Set([...imported, ...(isUnheardOf ? bundled.oneSlipFrom(text) : [])])].filter(
+      (other) => maySlip(other) && Math.abs(other.length - text.length) <= 1 && editDistance(text, other).steps === 1,
+    );
+  }
+
+  const holdsAll = (vocabulary, wanted) => wanted.every((text) => vocabulary.has(text));
+  return words.map((word, index) => ({
+    ...word,
+    isKnown: imported.has(word.text),
+    respellings: [
+      ...(word.role === 'postcode' ? [] : numberForms(word, figures[index])).map((form) => ({ texts: form, isImported: true })),
+      ...spacings[index]
+        .map((form) => ({ texts: form, isImported: holdsAll(imported, form) }))
+        .filter((form) => form.isImported || holdsAll(bundled, form.texts)),
+      ...slipsOf(word.text).map((slip) => ({ texts: [slip], isSlip: true, isImported: imported.has(slip) })),
+    ],
+  }));
+}

@@ -1,0 +1,220 @@
+// Search and tiles on an invented district, so that they are tested without any sample extract.
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { test } from 'node:test';
+import sharp from 'sharp';
+import { greatCircleKm, pointParam } from '#common/geo.js';
+import { GROUND_COLORS } from '#common/mapColors.js';
+import { AREAS } from '../src/adapters/tiles/style.js';
+import { saveFeatures } from '../src/services/places/import.js';
+import { assertHas, refused, useService } from './support/suite.js';
+import { colourAt, tilePathAt } from './support/tiles.js';
+
+const LONDON = { lat: 51.5074, lng: -0.1278 };
+
+/** A point in Newport, in steps of about 100 m. */
+const at = (east, north) => ({ lat: 51.58 + north * 0.0009, lng: -3 + east * 0.00145 });
+const square = (from, to) => [
+  at(from, from),
+  at(to, from),
+  at(to, to),
+  at(from, to),
+  at(from, from),
+];
+
+const way = (tags, ...paths) => ({
+  type: paths.length > 1 ? 'relation' : 'way',
+  tags,
+  point: paths[0][1],
+  paths,
+});
+const street = (name, ...path) => way({ name, highway: 'residential' }, path);
+const acrossAt = (north, name) => street(name, at(0, north), at(2, north), at(4, north));
+const house = (number, name, point, postcode) => ({
+  type: 'node',
+  tags: { 'addr:housenumber': number, 'addr:street': name, 'addr:postcode': postcode },
+  point,
+});
+
+const DISTRICT = [
+  street('Commercial Street', at(2, -1), at(2, 0), at(2, 1)),
+  acrossAt(0, 'Hill Street'),
+  acrossAt(1, 'West 12th Street'),
+  acrossAt(2, 'Parkfield Road'),
+  acrossAt(3, 'Twenty-Third Avenue'),
+  acrossAt(4, 'London Road'),
+  house('27', 'Commercial Street', at(2.1, 0.5), 'NP20 1ST'),
+  house('1', 'First Avenue', at(3, 5), 'NP20 4AA'),
+  house('2', 'Second Avenue', at(4, 5), 'NP20 4AB'),
+  house('12', 'Parkfield Road', at(1, 2.1)),
+  house('12a', 'Parkfield Road', at(3, 2.1)),
+  house('14 B', 'Parkfield Road', at(4, 2.1)),
+  { type: 'node', tags: { name: 'Royal Gwent Hospital', amenity: 'hospital' }, point: at(0, 6) },
+  way({ leisure: 'park' }, square(7, 9)),
+  way(
+    { natural: 'water' },
+    square(10, 14).slice(0, 3),
+    square(10, 14).slice(2).reverse(),
+    square(11, 13),
+  ),
+  way({ natural: 'coastline' }, [at(-40, -5), at(0, -5), at(40, -5)]),
+].map((feature, index) => ({ id: `feature/${index}`, ...feature }));
+
+const { service, people } = await useService();
+const pat = await people.passenger();
+const tile = (path) => people.stranger.call('GET', path);
+const statusBeforeImport = (await tile(tilePathAt(at(2, 0), 16))).status;
+await saveFeatures(service.parts, [DISTRICT]);
+
+const search = (q, near = at(0, 0)) =>
+  pat.get(`/places?${new URLSearchParams({ q, near: pointParam(near) })}`);
+
+test('finds what people type, and does not call it partial', async () => {
+  const TYPED = {
+    'Commercial Street': [
+      'comercial street',
+      'commercial stret',
+      'commercialstreet',
+      'commer cial st',
+    ],
+    '27 Commercial Street': ['27 commerical st, newprot', '27commercial street'],
+    'Royal Gwent Hospital': ['royal gwent hosptal'],
+    'West 12th Street': ['West Twelfth Street', 'w 12 st'],
+    'Twenty-Third Avenue': ['23rd ave'],
+    '12a Parkfield Road': ['12 a parkfield road', 'parkfield road 12 a', '12-A park field road'],
+    '14 B Parkfield Road': ['14b parkfield road'],
+    'NP20 1ST': ['NP20 1ST', 'np201st'],
+  };
+  for (const [name, queries] of Object.entries(TYPED)) {
+    for (const q of queries) assertHas((await search(q))[0], { name, partial: false }, q);
+  }
+});
+
+test('finds the corner of two streets, but only where they meet', async () => {
+  for (const q of [
+    'Hill Street & Commercial Street',
+    'corner of comercial st and hill st, Newport',
+    'hill/commercial',
+  ]) {
+    const [first] = await search(q);
+    assert.ok(
+      !first.partial && first.name.includes(' & ') && greatCircleKm(first, at(2, 0)) < 0.005,
+      q,
+    );
+  }
+  assertHas((await search('Hill Street & Parkfield Road'))[0], {
+    name: 'Hill Street',
+    notFound: 'Parkfield Road',
+  });
+});
+
+test('whatever is only like the typed place is partial, and says what was not found', async () => {
+  const NEAREST = {
+    '99 Commercial Street': ['Commercial Street', '99'],
+    'Flat 2, 27 Commercial Street': ['27 Commercial Street', 'Flat 2'],
+    '27 b Commercial Street': ['27 Commercial Street', 'b'],
+    '27b Commercial Street': ['27 Commercial Street', '27b'],
+    '27 Commercial Street, London': ['London', '27 Commercial Street'],
+  };
+  for (const [q, [name, notFound]] of Object.entries(NEAREST)) {
+    assertHas((await search(q))[0], { name, notFound, partial: true }, q);
+  }
+  for (const q of ['12 Newport Road', 'NP20 2ND', '14 Parkfield Avenue']) {
+    assert.deepEqual(
+      (await search(q)).filter(({ partial }) => !partial),
+      [],
+      q,
+    );
+  }
+});
+
+test('a partial result lies in the typed town, or else near the searcher', async () => {
+  assert.deepEqual(await search('99 Commercial Street', LONDON), []);
+  assert.equal(
+    (await search('99 Commercial Street, Newport, Wales', LONDON))[0].name,
+    'Commercial Street',
+  );
+  for (const result of await search('London Road, London'))
+    assert.ok(greatCircleKm(result, LONDON) < 30);
+});
+
+test('says where addresses have been imported', async () => {
+  const covers = async (near) =>
+    (await pat.get(`/places/coverage?near=${pointParam(near)}`)).addresses;
+  assert.deepEqual([await covers(at(20, 20)), await covers(LONDON)], [true, false]);
+});
+
+test('a tile needs no token, is sharp, may be cached, and appears with the import', async () => {
+  assert.equal(statusBeforeImport, 404);
+  const reply = await fetch(`${service.url}/api${tilePathAt(at(2, 0), 16)}`);
+  assert.match(reply.headers.get('cache-control'), /^public, max-age=/);
+  const picture = sharp(await reply.arrayBuffer());
+  assertHas(await picture.metadata(), { format: 'png', width: 512, height: 512 });
+  assert.ok((await picture.stats()).channels[0].min < 120, 'only a name is drawn so dark');
+});
+
+test('streets, parks, lakes, islands and the sea are drawn where they are', async () => {
+  const EXPECTED = {
+    street: [at(0.05, 0), '#FFFFFF'],
+    land: [at(0.5, 0.5), GROUND_COLORS.land],
+    park: [at(8, 8), AREAS.park],
+    lake: [at(10.5, 10.5), GROUND_COLORS.water],
+    island: [at(12, 12), GROUND_COLORS.land],
+    shore: [at(0, -4.8), GROUND_COLORS.land],
+    sea: [at(0, -5.2), GROUND_COLORS.water],
+  };
+  for (const [what, [point, colour]] of Object.entries(EXPECTED)) {
+    assert.equal(await colourAt(service, point, 15), colour, what);
+  }
+});
+
+test('there is no tile outside the import, or at silly coordinates', async () => {
+  const silly = [
+    '0/0/0',
+    '99/1/1',
+    '16/-1/2',
+    '16/1.5/2',
+    '16/65536/1',
+    'a/b/c',
+    `16/1/${'9'.repeat(400)}`,
+  ];
+  for (const path of [tilePathAt(LONDON, 16), ...silly.map((numbers) => `/tiles/${numbers}.png`)]) {
+    await refused(tile(path), 404, 'not_found');
+  }
+});
+
+test('a flood of tiles draws each block once, and leaves the database to others', async (t) => {
+  const { pool } = service.parts;
+  const query = pool.query.bind(pool);
+  const reads = { now: 0, most: 0, all: 0 };
+  t.mock.method(pool, 'query', (statement, ...rest) => {
+    if (!statement.includes?.('map_shapes')) return query(statement, ...rest);
+    reads.all++;
+    reads.most = Math.max(reads.most, ++reads.now);
+    return query(statement, ...rest).finally(() => reads.now--);
+  });
+  const paths = Array.from({ length: 30 }, (_, step) => [
+    tilePathAt(at(2, 0), 18),
+    `/tiles/18/${step * 2}/0.png`,
+  ]);
+  const replies = await Promise.all(
+    paths.flat().map((path) => fetch(`${service.url}/api${path}`, { method: 'HEAD' })),
+  );
+  assert.deepEqual(
+    replies.map(({ status }) => status),
+    paths.flatMap(() => [200, 404]),
+  );
+  assert.equal(reads.all, 31);
+  assert.ok(reads.most <= 2);
+});
+
+test('places that 0.2.0 imported are found after the upgrade, slips and all', async () => {
+  const migration = new URL('../migrations/2027-01-07-40-streets-and-words.sql', import.meta.url);
+  await service.parts.pool.query(
+    `drop table map_shapes, place_words; drop function shortenings; ${await readFile(migration)}`,
+  );
+  assertHas((await search('27 comercial street, newprot'))[0], {
+    name: '27 Commercial Street',
+    partial: false,
+  });
+});
