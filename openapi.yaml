@@ -496,6 +496,28 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/PlaceList' }
         default: { $ref: '#/components/responses/Error' }
+  /tiles/{z}/{x}/{y}.png:
+    parameters:
+      - { name: z, in: path, required: true, schema: { type: integer, minimum: 8, maximum: 19 } }
+      - { name: x, in: path, required: true, schema: { type: integer } }
+      - { name: y, in: path, required: true, schema: { type: integer } }
+    get:
+      tags: [Places]
+      summary: A map tile, or 404 where nothing is imported
+      security: []
+      responses:
+        '200': { $ref: '#/components/responses/Tile' }
+        '404': { $ref: '#/components/responses/Error' }
+        default: { $ref: '#/components/responses/Error' }
+  /places/coverage:
+    get:
+      tags: [Places]
+      summary: Whether addresses are imported within 10 km, or anywhere with no `near`
+      parameters:
+        - { name: near, in: query, schema: { $ref: '#/components/schemas/PointText' } }
+      responses:
+        '200': { $ref: '#/components/responses/Coverage' }
+        default: { $ref: '#/components/responses/Error' }
   /places/recent:
     get:
       tags: [Places]
@@ -1563,6 +1585,23 @@ components:
             properties:
               next: { type: [string, 'null'] }
               data: { type: array, items: { $ref: '#/components/schemas/Place' } }
+    Tile:
+      description: 512 pixels square, for 256 points of the map.
+      content: { image/png: {} }
+    Coverage:
+      description: What search can find there.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties:
+              data:
+                type: object
+                additionalProperties: false
+                required: [addresses]
+                properties: { addresses: { type: boolean } }
     RidePlaceList:
       description: A page of ride place rows.
       content:

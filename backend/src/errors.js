@@ -108,7 +108,6 @@ const CATALOGUE = {
     503,
     'The service cannot reach its records just now. Try again in a moment.',
   ],
-  map_busy: [503, 'The map is busy. Try again in a moment.'],
   storage_unavailable: [503, 'Photos cannot be stored or opened just now. Try again in a moment.'],
 };
 

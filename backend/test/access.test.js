@@ -48,6 +48,7 @@ const STEPS = ['accept', 'decline', 'arrive', 'start', 'complete', 'cancel'];
 
 const TABLE = [
   ...each(PUBLIC, 'GET /health', 'GET /config'),
+  ['GET /tiles/:z/:x/:y.png', [404, 404, 404, 404]],
   ['POST /auth/code', PUBLIC, contact],
   ['POST /auth/verify', [401, 401, 401, 401], { ...contact, code: 'wrong' }],
   ...each(READ, 'GET /me', 'GET /me/export', 'GET /notifications', 'GET /notifications/unread'),
@@ -68,7 +69,7 @@ const TABLE = [
   ['PUT /documents/:id', OWNER, { type: 'other', issuer: 'A', number: '1', ...dates }],
   ['PUT /me/offer', WRITE, { online: false, baseFare: '1', farePerKm: '1', location: PICKUP }],
   ['PUT /me/position', WRITE, { lat: 1, lng: 1 }],
-  ...each(READ, 'GET /places', 'GET /places/recent', 'GET /saved-places'),
+  ...each(READ, 'GET /places', 'GET /places/coverage', 'GET /places/recent', 'GET /saved-places'),
   ['POST /saved-places', WRITE, place],
   ['PATCH /saved-places/:id', OWNER, place],
   ['DELETE /saved-places/:id', OWNER],
