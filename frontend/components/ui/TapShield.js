@@ -5,18 +5,22 @@ import { StyleSheet, View } from 'react-native';
 export const GUARD_MS = 450;
 const RADIUS = 36;
 
-let tappedAt = -Infinity;
-let timer;
+let justTapped = false;
+let tapTimer;
+let shieldTimer;
 let showAt = null;
 
 function keepUp() {
-  clearTimeout(timer);
-  if (showAt) timer = setTimeout(showAt, GUARD_MS, null);
+  clearTimeout(shieldTimer);
+  if (showAt) shieldTimer = setTimeout(showAt, GUARD_MS, null);
 }
 
 /** Records that the person has just acted, and shields the `point` that they touched, if any. */
 export function noteTap(point = null) {
-  tappedAt = performance.now();
+  justTapped = true;
+  // A timer, not a clock, so that a slow phone's long render still counts as the tap's result.
+  clearTimeout(tapTimer);
+  tapTimer = setTimeout(() => (justTapped = false), GUARD_MS);
   showAt?.(point);
   keepUp();
 }
@@ -26,9 +30,8 @@ export function noteTap(point = null) {
  * change, so only the spot under their finger needs guarding, and the shield stays up for it.
  */
 export function absorbChange() {
-  const expected = performance.now() - tappedAt < GUARD_MS;
-  if (expected) keepUp();
-  return expected;
+  if (justTapped) keepUp();
+  return justTapped;
 }
 
 /** An unseen patch over the last tap, which takes a second tap from whatever is now beneath. */
