@@ -74,6 +74,27 @@ test('a code is six digits, stored hashed, and good for one use', async () => {
   await refused(verify(contact, code), 401, /wrong or has expired/);
 });
 
+test('a code that arrives after a newer one says to use the newest', async () => {
+  const contact = newContact();
+  const first = await codeFor(contact);
+  let newest = first;
+  while (newest === first) newest = await codeFor(contact);
+  await refused(verify(contact, first), 401, /Use the newest/);
+  assert.equal((await verify(contact, newest)).status, 200);
+});
+
+test('after lost replies, the same request sends one code and still signs in, and no other does', async () => {
+  const contact = newContact();
+  const [asking, answering, another] = ['a', 'b', 'c'].map((key) => ({ 'idempotency-key': key }));
+  for (let tries = 0; tries < 2; tries++) await stranger.post('/auth/code', { contact }, asking);
+  assert.equal(service.codes.filter(({ to }) => to === contact).length, 1);
+
+  const answer = { contact, code: service.lastCodeFor(contact), timeZone: 'Etc/Unknown' };
+  for (let tries = 0; tries < 6; tries++) await stranger.post('/auth/verify', answer, answering);
+  await refused(stranger.call('POST', '/auth/verify', answer, another), 401, 'wrong_code');
+  await refused(verify(contact, answer.code), 401, 'wrong_code');
+});
+
 test('a code lasts ten minutes', async () => {
   const [early, late] = [newContact(), newContact()];
   const codes = [await codeFor(early), await codeFor(late)];
