@@ -24,7 +24,7 @@ export const paperTheme = {
     surfaceVariant: colors.border,
     onSurfaceVariant: colors.muted,
     outline: colors.faint,
-    outlineVariant: colors.border,
+    outlineVariant: colors.hairline,
     inverseSurface: colors.ink,
     inverseOnSurface: colors.onInk,
     inversePrimary: colors.onInk,

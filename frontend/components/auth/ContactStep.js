@@ -2,7 +2,7 @@ import { CODE_DIGITS } from '@ride/common/limits.js';
 import { useState } from 'react';
 import { useSession } from '../../context/session';
 import { useRequestCode } from '../../hooks/account/account';
-import { deviceCountry } from '../../services/locale/deviceCountry';
+import { deviceCountry } from '../../services/locale/locale';
 import { ContactInput } from '../account/ContactInput';
 import { Banner, Button, Screen } from '../ui';
 import { DemoPersonas } from './DemoPersonas';
@@ -17,7 +17,6 @@ export function ContactStep({ earlier, onSent }) {
   const request = useRequestCode();
   const fieldError = refusal?.fields?.contact;
 
-  // The server alone checks this, so the first screen waits for no form or rule library.
   function submit() {
     if (request.disabled) return;
     setRefusal();

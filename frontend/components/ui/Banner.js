@@ -13,7 +13,11 @@ const ICONS = {
   bad: 'alert-circle',
 };
 
-/** A tinted notice within a screen. With `onPress` it leads to the fix. */
+/**
+ * A tinted notice within a screen, with a `title`, a `message` or both.
+ * - tone: one of the theme's, which also picks the icon unless `icon` does. A bad one is read out
+ * - onPress: makes it a way to the fix
+ */
 export function Banner({ tone = 'waiting', icon, title, message, onPress, style }) {
   const { fill, text } = tones[tone];
   useShiftsControls();

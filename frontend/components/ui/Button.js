@@ -13,7 +13,14 @@ const VARIANTS = {
 };
 const DISABLED = { fill: colors.border, text: colors.muted };
 
-/** Given a `write`, it spins while that is under way and is disabled offline. */
+/**
+ * A button with words. Other props go to its Touchable.
+ * - variant: primary, secondary, grey, destructive or plain
+ * - small: the least height that a thumb needs; grow: shares a row with its neighbours
+ * - write: a `useWrite`. The button spins while that runs, and is disabled when it cannot run
+ * - loading: spins for any other reason
+ * - accessibilityLabel: for a label that is unclear out of its context
+ */
 export function Button({ label, variant = 'primary', icon, small, grow, write, style, ...props }) {
   const { loading = write?.pending, disabled, accessibilityLabel, ...touchable } = props;
   const blocked = Boolean(disabled || loading || write?.disabled);
@@ -45,7 +52,11 @@ export function Button({ label, variant = 'primary', icon, small, grow, write, s
   );
 }
 
-/** A round button with only an icon. `floating` is for use over a map. */
+/**
+ * A round button with only an icon, so it needs a `label` for screen readers.
+ * - variant: grey, primary, plain, or floating for use over a map
+ * - children: drawn over it, such as a badge
+ */
 export function IconButton({ icon, variant = 'grey', color, children, style, ...props }) {
   return (
     <Touchable

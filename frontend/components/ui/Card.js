@@ -1,10 +1,16 @@
 import { Children, Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Divider as PaperDivider } from 'react-native-paper';
 import { colors, radius, space } from '../../theme';
 import { Stack } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/**
+ * A white panel, which `onPress` makes a button.
+ * - large: more padding, for a screen's main card
+ * - outlined: for use on a white ground; selected: a black outline
+ */
 export function Card({ onPress, selected, large, outlined, style, ...props }) {
   const look = [
     styles.card,
@@ -20,7 +26,7 @@ export function Card({ onPress, selected, large, outlined, style, ...props }) {
   );
 }
 
-export const Divider = () => <View style={styles.divider} />;
+export const Divider = () => <PaperDivider bold />;
 
 /** A card of rows with hairlines between them. */
 export function RowGroup({ outlined, children, style }) {
@@ -62,6 +68,5 @@ const styles = StyleSheet.create({
   outlined: { borderColor: colors.border },
   selected: { borderColor: colors.ink },
   group: { gap: 0, paddingVertical: 2 },
-  divider: { height: 1, backgroundColor: colors.hairline },
   eyebrow: { paddingHorizontal: space.xs },
 });

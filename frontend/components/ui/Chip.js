@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A status: always an icon and a word, so colour never carries it alone. */
+/** A status in one of the theme's tones: an icon and a word, so colour never carries it alone. */
 export function Chip({ label, icon, tone = 'neutral', style }) {
   const { fill, text } = tones[tone];
   return (
@@ -20,7 +20,11 @@ export function Chip({ label, icon, tone = 'neutral', style }) {
 /** A small grey fact, such as a seat count. */
 export const Tag = ({ style, ...props }) => <Chip style={[styles.tag, style]} {...props} />;
 
-/** A tappable pill. A `menu` opens a list; else `selected`, set either way, makes it a choice. */
+/**
+ * A small rounded button.
+ * - selected: draws it black. Given at all, it makes the pill a checkbox
+ * - menu: it opens a list, and shows an arrow
+ */
 export function Pill({ label, icon, menu, selected, accessibilityLabel, style, ...props }) {
   const color = selected ? 'onInk' : 'ink';
   return (

@@ -1,5 +1,6 @@
+import { useTransition } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { forgetUnshown } from '../../services/server/queryClient';
+import { renewReplies } from '../../services/server/queryClient';
 import { colors, space } from '../../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -26,23 +27,22 @@ export function EmptyState({ icon, title, hint, action, children }) {
 
 /** Stands in for a part that could not be drawn. `wayOut` holds a second Button's props. */
 export function Crashed({ onRetry, wayOut }) {
-  function retry() {
-    // A stored reply may be what broke it.
-    forgetUnshown();
-    onRetry();
-  }
+  const [loading, start] = useTransition();
+  // A stored reply may be what broke it.
+  const retry = () => start(() => renewReplies().then(() => onRetry()));
   return (
     <EmptyState
       icon="alert-circle-outline"
       title="This could not be shown"
       hint="Your rides and documents are safe. Check your connection and try again."
-      action={{ label: 'Try again', onPress: retry }}
+      action={{ label: 'Try again', loading, onPress: retry }}
     >
       {wayOut ? <Button variant="secondary" style={styles.wide} {...wayOut} /> : null}
     </EmptyState>
   );
 }
 
+/** A centred spinner. `label` is for screen readers. */
 export function Loading({ label = 'Loading', style }) {
   return (
     <View style={[styles.centre, style]}>

@@ -50,6 +50,12 @@ export function PickerBox({ label, text, placeholder, icon = 'chevron-down', ...
   );
 }
 
+/**
+ * A text field. Other props go to the TextInput.
+ * - label: above it; error, hint: beneath it, the error in place of the hint
+ * - icon, prefix, suffix: inside the box. The last two are words or elements
+ * - style: of the whole; inputStyle: of the text
+ */
 export function Input({ label, error, hint, icon, prefix, suffix, style, inputStyle, ...props }) {
   const [focused, setFocused] = useState(false);
   const word = (part) => (typeof part === 'string' ? <Text color="muted">{part}</Text> : part);
@@ -80,6 +86,7 @@ export function Input({ label, error, hint, icon, prefix, suffix, style, inputSt
   );
 }
 
+/** A search field with a Clear button. `label` is also its placeholder, and Enter calls `onSubmit`. */
 export function SearchInput({ label, value, onChange, onSubmit, ...props }) {
   const clear = () => onChange('');
   return (

@@ -6,8 +6,11 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /**
- * A line in a list. `right` is part of the tap target; `action` is a control beside it.
- * `lines` caps the subtitle, and `prose` is for one that is a paragraph.
+ * A line in a list, which `onPress` makes a button. Other props go to its Touchable.
+ * - icon, tone: a disc before the words, or `left` for any other element
+ * - title, subtitle, children: one under another
+ * - right: ends the row, as part of its tap target; action: a control of its own beside it
+ * - lines: caps the subtitle; prose: for a subtitle that is a paragraph
  */
 export function Row({ icon, tone, left, title, subtitle, right, action, children, ...props }) {
   const { onPress, lines, prose, style, ...touchable } = props;

@@ -1,10 +1,11 @@
 import { useContext, useState } from 'react';
-import { Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefreshScreen } from '../../context/screenQueries';
 import { InTabContext } from '../../context/tabs';
 import { colors, column, space } from '../../theme';
 import { Stack } from './layout';
+import { PullToRefresh } from './PullToRefresh';
 
 /** The room to leave for the home bar: none inside a tab, where the tab bar has left it. */
 export function useBottomInset() {
@@ -21,7 +22,7 @@ export function usePullToRefresh() {
     await refreshScreen();
     setRefreshing(false);
   }
-  return <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />;
+  return <PullToRefresh refreshing={refreshing} onRefresh={onRefresh} />;
 }
 
 /**

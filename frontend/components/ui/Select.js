@@ -72,6 +72,7 @@ export function OptionSheet({ title, options, value, onChange, visible, onClose 
   );
 }
 
+/** A field that opens an OptionSheet, whose `options`, `value` and `onChange` it takes. */
 export function Select({ label, error, hint, placeholder = 'Choose', style, ...choice }) {
   const [open, setOpen] = useState(false);
   return (

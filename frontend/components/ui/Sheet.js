@@ -6,7 +6,11 @@ import { Inline, Stack } from './layout';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
-/** A sheet over the screen. Its content scrolls, and `footer` stays pinned beneath it. */
+/**
+ * A panel that rises over the screen while `visible`. Its children scroll.
+ * - header, footer: pinned above and beneath them
+ * - tall: fills the screen, so that it holds still while its content changes
+ */
 export function Sheet({ visible, onClose, title, header, footer, tall, children }) {
   const { bottom } = useSafeAreaInsets();
   if (!visible) return null;

@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 // A browser cannot shrink text to fit, and would cut an amount such as £104.50 short.
 const FULL_SIZE_LENGTH = 6;
 
-/** A number over its label. Tiles in an `Inline` share the width equally. */
+/** A `value` over its `label`, tinted by `tone`. Tiles in an `Inline` share the width equally. */
 export function StatTile({ value, label, icon, tone, onPress, style }) {
   const Frame = onPress ? Touchable : View;
   const { fill = colors.canvas, text } = tones[tone] ?? {};

@@ -4,7 +4,12 @@ import { colors, type } from '../../theme';
 // These are large already, so they grow less with the phone's text size.
 const LARGE = ['display', 'hero', 'header'];
 
-/** `color` is a name from the theme's colours, or a tone's text colour. */
+/**
+ * Words in one of the theme's styles.
+ * - variant: a name from the theme's `type`
+ * - color: a name from its `colors`, or a tone's text colour
+ * - heading: lets a screen reader jump to it
+ */
 export function Text({ variant = 'body', color, center, heading, style, ...props }) {
   return (
     <NativeText

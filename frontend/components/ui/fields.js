@@ -20,6 +20,7 @@ export function Bound({ form, name, children }) {
   );
 }
 
+/** An Input for the field `name` of a `useApiForm`. `onChanged(text)` follows each edit. */
 export const TextField = ({ form, name, onChanged, ...props }) => (
   <Bound form={form} name={name}>
     {({ ref, value, onChange, onBlur }, error) => (
@@ -39,6 +40,7 @@ export const TextField = ({ form, name, onChanged, ...props }) => (
   </Bound>
 );
 
+/** Connects a `picker` component that takes `value`, `onChange` and `error` to a form's field. */
 export const PickerField = ({ picker: Picker, form, name, ...props }) => (
   <Bound form={form} name={name}>
     {({ value, onChange }, error) => (

@@ -1,5 +1,5 @@
-// All of this is in the web app's first download. PagedList, DateField and SwitchRow bring large
-// libraries, so they are imported from their own files.
+// All of this is in the web app's first download. Sign-in does not need PagedList, DateField or
+// SwitchRow, which bring more libraries, so they are imported from their own files.
 export { Arriving } from './Arriving';
 export { Avatar } from './Avatar';
 export { Banner } from './Banner';

@@ -1,6 +1,10 @@
 import { COUNTRY_CODES } from '@ride/common/countries.js';
+import { getLocales } from 'expo-localization';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
-import { deviceCountry } from './deviceCountry';
+
+export const deviceCountry = () =>
+  getLocales().find(({ regionCode }) => COUNTRY_CODES.includes(regionCode))?.regionCode ??
+  COUNTRY_CODES[0];
 
 /** The best guess at someone's country: their phone number's, else their device's. */
 export function guessCountry(contact) {

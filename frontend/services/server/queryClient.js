@@ -31,10 +31,11 @@ export const persistOptions = {
   hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
 };
 
-/** Drops the replies that no screen is using, provided that they can be fetched again. */
-export function forgetUnshown() {
+/** Replaces every stored reply, provided that the server is there to ask. */
+export async function renewReplies() {
   if (!onlineManager.isOnline()) return;
   queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+  await queryClient.refetchQueries({ type: 'active' });
 }
 
 /** Makes queries pause while offline, and refetch when the app or the connection comes back. */
