@@ -139,7 +139,7 @@ test('a contact gets five codes from one address, and twenty from all', async ()
     await refused(reply, 429, /5 in 15 minutes/);
     assert.ok(Number(reply.headers.get('retry-after')) > 0);
   }
-  await refused(askFrom('192.0.2.5', contact), 429, /20 in 60 minutes/);
+  await refused(askFrom('192.0.2.5', contact), 429, /20 in 1 hour/);
 });
 
 test('an IPv6 network is one address, and so is an IPv4 address in either spelling', async () => {

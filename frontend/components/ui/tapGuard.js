@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { GUARD_MS, absorbChange, noteTap } from './TapShield';
 
 // A smaller shift leaves a finger on the control that it was aimed at.
@@ -6,6 +6,37 @@ const MOVED_POINTS = 20;
 
 const controls = new Set();
 let surveyDue = false;
+
+/** One control's guard. Not React state, which would reach the control a moment after its change. */
+class Control {
+  settling = false;
+  touched = false;
+  strayTouch = false;
+
+  attach = (node) => {
+    this.node = node;
+  };
+
+  touchDown = () => Object.assign(this, { touched: true, strayTouch: this.settling });
+
+  touchUp = () => Object.assign(this, { touched: false });
+
+  update(changes) {
+    Object.assign(this, changes);
+    // Tells whatever drives a browser to wait. The `disabled` prop would also drop the focus.
+    if (this.node) this.node.ariaDisabled = this.disabled || this.settling ? 'true' : null;
+  }
+
+  ignoreTapsBriefly() {
+    clearTimeout(this.timer);
+    this.timer = setTimeout(() => this.update({ settling: false }), GUARD_MS);
+    this.update({ settling: true, strayTouch: this.touched });
+  }
+
+  noteChange() {
+    if (!absorbChange() || this.meaning !== undefined) this.ignoreTapsBriefly();
+  }
+}
 
 /** Finds the controls that have moved. Offsets leave out scrolling and animations. */
 function survey() {
@@ -16,8 +47,8 @@ function survey() {
     return tops.get(node) ?? 0;
   }
   for (const control of controls) {
-    const [x, y] = [control.ref.current?.offsetLeft, topOf(control.ref.current)];
-    if (Math.hypot(x - control.x, y - control.y) > MOVED_POINTS) control.onChange();
+    const [x, y] = [control.node?.offsetLeft, topOf(control.node)];
+    if (Math.hypot(x - control.x, y - control.y) > MOVED_POINTS) control.noteChange();
     Object.assign(control, { x, y });
   }
 }
@@ -35,7 +66,7 @@ export const useShiftsControls = () =>
   });
 
 /** Call when a sheet or screen goes, as whatever it covered has in effect just appeared. */
-export const noteUncovered = () => controls.forEach((control) => control.onChange());
+export const noteUncovered = () => controls.forEach((control) => control.noteChange());
 
 /**
  * A Pressable's props, such that a tap acts only on what the person could have seen and meant. The
@@ -43,52 +74,34 @@ export const noteUncovered = () => controls.forEach((control) => control.onChang
  * label unasked. `Touchable` explains the options.
  */
 export function useTapGuard(action, { label, meaning, repeatable, disabled }) {
-  const ref = useRef(null);
-  const [unsettledAt, setUnsettledAt] = useState(null);
-  const settling = unsettledAt !== null;
-  const touch = useRef({ stray: false });
+  const [control] = useState(() => new Control());
 
   useLayoutEffect(() => {
-    function onChange() {
-      if (absorbChange() && meaning === undefined) return;
-      if (touch.current.down) touch.current.stray = true;
-      setUnsettledAt(performance.now());
-    }
-    const control = { ref, onChange };
     controls.add(control);
-    onChange();
-    return () => controls.delete(control);
-  }, [label, meaning]);
-
+    return () => {
+      controls.delete(control);
+      clearTimeout(control.timer);
+      control.update({ settling: false });
+    };
+  }, [control]);
+  useLayoutEffect(() => control.update({ disabled, meaning }), [control, disabled, meaning]);
+  useLayoutEffect(() => control.noteChange(), [control, label, meaning]);
   useShiftsControls();
-
-  useLayoutEffect(() => {
-    if (unsettledAt === null) return;
-    const timer = setTimeout(() => setUnsettledAt(null), GUARD_MS);
-    return () => clearTimeout(timer);
-  }, [unsettledAt]);
-
-  // Tells whatever drives a browser to wait. The `disabled` prop would also drop the focus.
-  useLayoutEffect(() => {
-    if (ref.current) ref.current.ariaDisabled = disabled || settling ? 'true' : null;
-  }, [disabled, settling]);
 
   function onPress(event) {
     const { pageX, pageY } = event?.nativeEvent ?? {};
-    const stray = settling || touch.current.stray;
-    touch.current = { stray: false };
-    // A key or a screen reader gives no point, and cannot miss its control.
+    // A key gives no point, and cannot miss its control. Nor can a screen reader's action.
     const guarded = Boolean(pageX || pageY) && !repeatable;
-    if (guarded && stray) return;
-    if (guarded) setUnsettledAt(performance.now());
+    if (guarded && (control.settling || control.strayTouch)) return;
+    if (guarded) control.ignoreTapsBriefly();
     noteTap(guarded ? { x: pageX, y: pageY } : null);
     action();
   }
 
   return {
-    ref,
+    ref: control.attach,
+    onPressIn: control.touchDown,
+    onPressOut: control.touchUp,
     onPress,
-    onPressIn: () => (touch.current = { down: true, stray: settling }),
-    onPressOut: () => (touch.current.down = false),
   };
 }
