@@ -12,7 +12,7 @@ import { addMode, changeProfile, showMe } from '../services/profile/profile.js';
 import { signOutOthers } from '../services/accounts/sessions.js';
 import { signOut } from '../services/people/signOut.js';
 import { SIGN_IN_CODES } from '../services/accounts/allowances.js';
-import { sendCode, signIn } from '../services/accounts/signIn.js';
+import { sendCode, signIn } from '../services/people/signIn.js';
 import { countUnread, listNotifications, markInboxRead } from '../services/notifications.js';
 import { registerDevice } from '../services/pushes.js';
 import { checkHealth, showConfig } from '../services/status.js';
