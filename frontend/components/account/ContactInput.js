@@ -1,15 +1,17 @@
 import { COUNTRY_NAMES } from '@ride/common/countries.js';
+import { getCountryCallingCode } from 'libphonenumber-js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { size } from '../../theme';
 import { COUNTRY_OPTIONS } from '../../utils/countryOptions';
-import { dialCodeOf } from '../../utils/dialCodes';
 import { Icon, Input, OptionSheet, Segments, Text, Touchable } from '../ui';
 
 const WAYS = [
   { value: 'email', label: 'E-mail' },
   { value: 'phone', label: 'Phone' },
 ];
+
+const dialCodeOf = (country) => `+${getCountryCallingCode(country)}`;
 
 /** For a number that is typed without its country. */
 function DialCode({ country, onChange }) {
