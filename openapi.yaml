@@ -91,7 +91,7 @@ paths:
     post:
       tags: [Account]
       summary: Exchange a code for a session
-      description: The first sign-in creates a passenger. A wrong or expired code is 401.
+      description: The first sign-in creates a passenger. A wrong or expired code is 401, and one that a newer code replaced says `older_code`.
       security: []
       requestBody:
         required: true
