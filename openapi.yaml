@@ -937,6 +937,7 @@ paths:
       parameters: [{ name: inviteCode, in: query, required: true, schema: { type: string } }]
       responses:
         '200': { $ref: '#/components/responses/InvitePreview' }
+        '409': { $ref: '#/components/responses/Error' }
         default: { $ref: '#/components/responses/Error' }
   /fleet-invites/accept:
     post:
@@ -2049,6 +2050,10 @@ components:
           revoke,
           set_offline,
           ride_records_export,
+          fleet_remove,
+          report_view,
+          report_close,
+          rides_view,
         ]
     PointFields:
       type: object
@@ -3108,14 +3113,6 @@ components:
               hasPhotos: { type: boolean }
               plate: { description: Only of this fleet's vehicles., type: [string, 'null'] }
         onlineIn: { $ref: '#/components/schemas/FleetCar' }
-        nextExpiry:
-          type: [object, 'null']
-          additionalProperties: false
-          required: [type, expiryDate, daysLeft]
-          properties:
-            type: { $ref: '#/components/schemas/DocumentType' }
-            expiryDate: { type: string, format: date }
-            daysLeft: { type: integer }
     FleetCompliance:
       type: object
       additionalProperties: false
