@@ -3,24 +3,20 @@ import { after, before, describe, test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 import { COMPLIANCE_STATES } from '#common/compliance.js';
 import { greatCircleKm, pointParam } from '#common/geo.js';
+import { GROUND_COLORS } from '#common/mapColors.js';
 import { startDemo } from '../demo.js';
+import { PLACES } from '../src/seeds/newport.js';
 import { createClient } from './support/client.js';
-import { DROPOFF, PICKUP } from './support/people.js';
 import { startService } from './support/service.js';
+import { colourAt } from './support/tiles.js';
 
 const BEAT_MS = 100;
 
-const OUTER_BOROUGHS = {
-  Heathrow: { lat: 51.47, lng: -0.4543 },
-  Uxbridge: { lat: 51.5463, lng: -0.4786 },
-  Wembley: { lat: 51.556, lng: -0.2796 },
-  Ealing: { lat: 51.513, lng: -0.3089 },
-  Enfield: { lat: 51.6523, lng: -0.0807 },
-  Upminster: { lat: 51.559, lng: 0.251 },
-  Barking: { lat: 51.5397, lng: 0.0808 },
-  'Biggin Hill': { lat: 51.3127, lng: 0.0336 },
-  Croydon: { lat: 51.3762, lng: -0.0982 },
-  Chessington: { lat: 51.3569, lng: -0.3081 },
+const { market: PICKUP, bridge: DROPOFF } = PLACES;
+const NEARBY_TOWNS = {
+  Cardiff: { lat: 51.4816, lng: -3.1791 },
+  Cwmbran: { lat: 51.6545, lng: -3.0228 },
+  Chepstow: { lat: 51.6409, lng: -2.6768 },
 };
 
 /** Asks until there is an answer. The suite's timeout ends a wait that is in vain. */
@@ -115,6 +111,26 @@ describe('the demo', { timeout: 300_000 }, () => {
     }
   });
 
+  test('has a map, and search finds every place in the story', async () => {
+    assert.equal(await colourAt(demo, { lat: 51.5885, lng: -2.9918 }, 15), GROUND_COLORS.water);
+    await demo.housesImported;
+    const house = { addressText: '14 Dewsland Park Road', lat: 51.58218, lng: -2.99994 };
+    for (const place of [...Object.values(PLACES), house]) {
+      const asked = { q: place.addressText, near: pointParam(config.location) };
+      const [first] = await as.passenger.get(`/places?${new URLSearchParams(asked)}`);
+      assert.ok(!first.partial && greatCircleKm(first, place) < 0.2, place.addressText);
+    }
+  });
+
+  test('has reports for staff, and a passenger whom the driver blocked', async () => {
+    const reports = await as.reviewer.get('/reports');
+    assert.deepEqual(
+      reports.map(({ kind }) => kind),
+      ['safety', 'lost_item'],
+    );
+    assert.equal((await as.driver.get('/blocked-passengers')).length, 1);
+  });
+
   test('gives the passenger a past', async () => {
     const rides = await as.passenger.get('/rides');
     assert.deepEqual(
@@ -148,22 +164,24 @@ describe('the demo', { timeout: 300_000 }, () => {
     assert.ok(queue.some(({ kind }) => kind === 'document'));
   });
 
-  test('has a fleet in every state, an open invite and a deletion request', async () => {
+  test('has a fleet in every state, its own policy, an open invite and a deletion request', async () => {
     const [fleet] = await as.fleet_operator.get('/fleets');
     const { counts } = await as.fleet_operator.get(`/fleets/${fleet.id}/compliance`);
     for (const state of COMPLIANCE_STATES) assert.ok(counts[state] > 0, state);
     const roster = await as.fleet_operator.get(`/fleets/${fleet.id}/roster`);
     assert.equal(roster.filter(({ status }) => status === 'invited').length, 1);
+    const [policy] = await as.fleet_operator.get('/documents');
+    assert.ok(policy.type === 'insurance' && policy.status === 'valid' && policy.vehicleId);
     assert.equal((await as.admin.get('/deletion-requests')).length, 1);
   });
 
-  test('offers a choice in the centre, and somebody in the outer boroughs', async () => {
+  test('offers a choice in the centre, and somebody in the towns around', async () => {
     const offers = await offersAt(config.location);
     assert.equal(offers.length, 6);
     assert.ok(offers[0].trusted);
     assert.equal(new Set(offers.map(({ fareEstimate }) => fareEstimate)).size, 6);
     assert.ok(new Set(offers.map(({ driver }) => driver.trustScore)).size >= 4);
-    for (const [name, pickup] of Object.entries(OUTER_BOROUGHS)) {
+    for (const [name, pickup] of Object.entries(NEARBY_TOWNS)) {
       assert.ok((await offersAt(pickup)).length > 0, name);
     }
   });
@@ -175,6 +193,7 @@ describe('the demo', { timeout: 300_000 }, () => {
 
     const { driverPosition } = await reaches(t, ride, 'arrived');
     assert.ok(greatCircleKm(driverPosition, PICKUP) < 0.01);
+    assert.equal((await as.passenger.call('GET', `${ride.path}/portrait`)).status, 200);
     await hears(t, as.passenger, ride.path, /your PIN/);
     await say(ride.pin === '0000' ? '1111' : '0000');
     await hears(t, as.passenger, ride.path, /did not work/);

@@ -4,6 +4,7 @@ export const contactOf = (name) => `${name.toLowerCase()}.sample@example.com`;
 
 export const PASSENGER = 'Priya';
 export const DRIVER = 'Daniel';
+export const DRIVER_WITH_PORTRAIT = 'Amira';
 export const REVIEWER = 'Rosa';
 export const OPERATOR = 'Frances';
 export const ADMIN = 'Adam';
@@ -18,7 +19,7 @@ export const PERSONAS = [
   { id: 'admin', name: ADMIN, label: 'Admin', hint: 'Manage users and read the audit log' },
 ];
 
-export const OTHER_PASSENGERS = ['Oliver', 'Mei', 'Hugo'];
+export const OTHER_PASSENGERS = ['Oliver', 'Mei', 'Hugo', 'Rex'];
 
 const driver = (name, [colour, make, model, seats], [baseFare, farePerKm], [lat, lng] = []) => ({
   name,
@@ -31,25 +32,26 @@ const driver = (name, [colour, make, model, seats], [baseFare, farePerKm], [lat,
 export const VISITOR_DRIVER = driver(DRIVER, ['Blue', 'Kia', 'Niro', 4], ['2.50', '1.37']);
 
 export const CENTRAL_DRIVERS = [
-  driver('Amira', ['White', 'Toyota', 'Prius', 4], ['2.50', '1.30'], [51.5172, -0.1195]),
-  driver('Ben', ['Black', 'Mercedes-Benz', 'E-Class', 4], ['4.00', '1.99'], [51.5098, -0.1452]),
-  driver('Chloe', ['Grey', 'Volkswagen', 'Touran', 6], ['3.50', '1.55'], [51.4985, -0.1105]),
-  driver('Kofi', ['Silver', 'Skoda', 'Octavia', 4], ['2.00', '1.12'], [51.4942, -0.1418]),
-  driver('Marta', ['Black', 'Ford', 'Tourneo', 8], ['5.00', '1.86'], [51.5155, -0.0935]),
-  driver('Yusuf', ['Red', 'Nissan', 'Leaf', 3], ['2.20', '1.24'], [51.5112, -0.1322]),
+  driver('Amira', ['White', 'Toyota', 'Prius', 4], ['2.50', '1.30'], [51.5792, -2.9905]),
+  driver('Ben', ['Black', 'Mercedes-Benz', 'E-Class', 4], ['4.00', '1.99'], [51.5872, -3.0085]),
+  driver('Chloe', ['Grey', 'Volkswagen', 'Touran', 6], ['3.50', '1.55'], [51.5738, -3.0005]),
+  driver('Kofi', ['Silver', 'Skoda', 'Octavia', 4], ['2.00', '1.12'], [51.5885, -2.979]),
+  driver('Marta', ['Black', 'Ford', 'Tourneo', 8], ['5.00', '1.86'], [51.5795, -2.9715]),
+  driver('Yusuf', ['Red', 'Nissan', 'Leaf', 3], ['2.20', '1.24'], [51.5832, -2.9995]),
 ];
 
-/** A ring around the centre, so that a pickup in the outer boroughs finds somebody too. */
+/** Out of the centre, so that a pickup in the towns on either side finds somebody too. */
 export const OUTER_DRIVERS = [
-  driver('Elena', ['Blue', 'Hyundai', 'Ioniq', 4], ['2.50', '1.24'], [51.49, -0.39]),
-  driver('Gareth', ['Grey', 'Ford', 'Galaxy', 6], ['3.00', '1.49'], [51.595, -0.385]),
-  driver('Imani', ['White', 'Kia', 'Ceed', 4], ['2.20', '1.18'], [51.615, -0.21]),
-  driver('Jakub', ['Black', 'Skoda', 'Superb', 4], ['2.80', '1.37'], [51.615, -0.02]),
-  driver('Leila', ['Silver', 'Toyota', 'Corolla', 4], ['2.40', '1.24'], [51.56, 0.195]),
-  driver('Nikhil', ['Green', 'MG', 'MG5', 4], ['2.00', '1.21'], [51.47, 0.085]),
-  driver('Orla', ['Red', 'Vauxhall', 'Astra', 4], ['2.30', '1.18'], [51.355, 0.045]),
-  driver('Tomas', ['White', 'Tesla', 'Model 3', 4], ['3.00', '1.55'], [51.36, -0.125]),
-  driver('Wen', ['Blue', 'Honda', 'Civic', 4], ['2.40', '1.27'], [51.39, -0.28]),
+  driver('Elena', ['Blue', 'Hyundai', 'Ioniq', 4], ['2.50', '1.24'], [51.5, -3.14]),
+  driver('Gareth', ['Grey', 'Ford', 'Galaxy', 6], ['3.00', '1.49'], [51.6, -2.77]),
 ];
+
+export const FLEET_CAR = {
+  colour: 'Grey',
+  make: 'Ford',
+  model: 'S-Max',
+  seats: 6,
+  plate: 'DEMO FLT',
+};
 
 export const ROAMING_DRIVERS = [...CENTRAL_DRIVERS, ...OUTER_DRIVERS];

@@ -1,6 +1,6 @@
 import { dateIn, shiftDate } from '#common/calendar.js';
 import { DIFFERING_APPLICANT, DRIVER, legalNameOf, MATCHING_APPLICANT } from './cast.js';
-import { ZONE } from './london.js';
+import { ZONE } from './newport.js';
 import { drawIdCard, drawPassport, drawSelfie } from './specimens.js';
 
 // The IDs that a visitor will look at. `printed` is where one differs from what its holder types.

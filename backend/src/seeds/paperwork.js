@@ -1,9 +1,9 @@
 import sharp from 'sharp';
 import { DOCUMENT_LABELS } from '#common/documents.js';
-import { legalNameOf } from './cast.js';
+import { DRIVER_WITH_PORTRAIT, legalNameOf } from './cast.js';
 import { typedIdentityOf } from './identities.js';
 import { formOf } from './phone.js';
-import { drawDocument } from './specimens.js';
+import { drawDocument, drawSelfie } from './specimens.js';
 
 const ISSUERS = {
   licence: 'Sample Licensing Agency',
@@ -42,7 +42,8 @@ export function createPaperwork({ dateIn, jobs, reviewer, identities }) {
     const typed = typedIdentityOf(person.name);
     const standIn = await sharedSpecimen;
     const photos = await identities.get(typed.legalName)?.photos;
-    const fields = { ...typed, idImage: standIn, selfie: standIn, ...photos };
+    const selfie = person.name === DRIVER_WITH_PORTRAIT ? await drawSelfie(typed) : standIn;
+    const fields = { ...typed, idImage: standIn, selfie, ...photos };
     return person.post('/verifications', formOf(fields));
   }
 

@@ -1,7 +1,7 @@
 import { pointParam } from '#common/geo.js';
 import { isLive } from '#common/rideSteps.js';
 import { DRIVER } from './cast.js';
-import { PLACES } from './london.js';
+import { PLACES } from './newport.js';
 
 const LOOK_AGAIN_BEATS = 2;
 const REST_BEATS = 15;
@@ -10,20 +10,20 @@ const REQUESTS = [
   {
     name: 'Oliver',
     booking: {
-      pickup: PLACES.charingCross,
-      dropoff: PLACES.kingsCross,
+      pickup: PLACES.busStation,
+      dropoff: PLACES.hospital,
       note: 'I have one suitcase.',
     },
     review: { rating: 5, tags: ['friendly', 'on_time'] },
   },
   {
     name: 'Mei',
-    booking: { pickup: PLACES.coventGarden, dropoff: PLACES.battersea, requirePin: true },
+    booking: { pickup: PLACES.market, dropoff: PLACES.tredegar, requirePin: true },
     review: { rating: 5, tags: ['safe_driving', 'clean_car'] },
   },
   {
     name: 'Oliver',
-    booking: { pickup: PLACES.piccadilly, dropoff: PLACES.borough },
+    booking: { pickup: PLACES.theatre, dropoff: PLACES.bridge },
     review: { rating: 4, tags: ['good_route'] },
   },
 ];

@@ -6,6 +6,8 @@ import {
   contactOf,
   DIFFERING_APPLICANT,
   DRIVER,
+  DRIVER_WITH_PORTRAIT,
+  FLEET_CAR,
   legalNameOf,
   MATCHING_APPLICANT,
   OPERATOR,
@@ -15,7 +17,7 @@ import {
   REVIEWER,
   VISITOR_DRIVER,
 } from './cast.js';
-import { DEMO_LOCATION, PLACES, ZONE } from './london.js';
+import { DEMO_LOCATION, PLACES, ZONE } from './newport.js';
 import { createPaperwork } from './paperwork.js';
 import { PAST_RIDES, replayRide } from './pastRides.js';
 
@@ -23,6 +25,7 @@ const STORY_DAYS = 30;
 const TODAY_SPAN_MS = 4 * HOUR_MS;
 const INSURANCE_DAYS_LEFT = { [DRIVER]: 12, Marta: 26 };
 
+const FLEET_CAR_DRIVER = 'Chloe';
 const LAPSED_MEMBER = 'Liam';
 const SUSPENDED_MEMBER = 'Zara';
 
@@ -30,12 +33,16 @@ const forEach = (items, work) => Promise.all(items.map(work));
 
 async function equipDriver({ join, paperwork }, { name, vehicle, fares, home }, index) {
   const driver = await join(name, { mode: 'driver', extra: name !== DRIVER });
-  const [{ id: vehicleId }] = await Promise.all([
-    driver.post('/vehicles', vehicle),
-    paperwork.verify(driver),
+  const { id: vehicleId } = await driver.post('/vehicles', vehicle);
+  await paperwork.verify(driver);
+  await Promise.all([
     paperwork.addApproved(driver, 'licence', 700 + index * 41),
-    paperwork.addApproved(driver, 'insurance', INSURANCE_DAYS_LEFT[name] ?? 120 + index * 13),
+    paperwork.addApproved(driver, 'insurance', INSURANCE_DAYS_LEFT[name] ?? 120 + index * 13, {
+      vehicleId,
+      plate: vehicle.plate,
+    }),
   ]);
+  if (name === DRIVER_WITH_PORTRAIT) await driver.put('/me/portrait', { show: true });
   const location = home ?? DEMO_LOCATION;
   driver.offer = await driver.put('/me/offer', { online: true, vehicleId, ...fares, location });
 }
@@ -45,23 +52,32 @@ async function openFleet({ join, paperwork, people }) {
     join(name, { extra: true }),
   );
   await forEach([operator, lapsed, people[SUSPENDED_MEMBER]], paperwork.verify);
-  await paperwork.addApproved(lapsed, 'licence', 900);
-  await paperwork.addApproved(lapsed, 'insurance', -4);
+  await paperwork.addApproved(lapsed, 'licence', -4);
 
-  const { id } = await operator.post('/fleets', { name: 'Sample Cars London' });
+  const { id } = await operator.post('/fleets', { name: 'Sample Cars Newport' });
   operator.fleetPath = `/fleets/${id}`;
-  await operator.post('/vehicles', {
-    make: 'Toyota',
-    model: 'Corolla Estate',
-    colour: 'Grey',
-    plate: 'DEMO FLT',
-    seats: 4,
-    fleetId: id,
+  const { id: vehicleId, plate } = await operator.post('/vehicles', { ...FLEET_CAR, fleetId: id });
+  await paperwork.addApproved({ ...operator, extra: false }, 'insurance', 240, {
+    vehicleId,
+    plate,
   });
-  for (const name of ['Amira', 'Chloe', DRIVER, 'Marta', LAPSED_MEMBER, SUSPENDED_MEMBER]) {
+  for (const name of [
+    'Amira',
+    FLEET_CAR_DRIVER,
+    DRIVER,
+    'Marta',
+    LAPSED_MEMBER,
+    SUSPENDED_MEMBER,
+  ]) {
     const invite = await operator.post(`/fleets/${id}/invites`, { contact: contactOf(name) });
     await people[name].post('/fleet-invites/accept', { inviteCode: invite.inviteCode });
   }
+  const driver = people[FLEET_CAR_DRIVER];
+  driver.offer = await driver.put('/me/offer', {
+    online: true,
+    vehicleId,
+    location: DEMO_LOCATION,
+  });
 }
 
 async function openService(stage) {
@@ -72,7 +88,10 @@ async function openService(stage) {
   );
   const { vehicleId } = people[DRIVER].offer;
   await Promise.all([
-    paperwork.addApproved(people[DRIVER], 'vehicle_registration', 210, { vehicleId }),
+    paperwork.addApproved(people[DRIVER], 'vehicle_registration', 210, {
+      vehicleId,
+      plate: VISITOR_DRIVER.vehicle.plate,
+    }),
     paperwork.addApproved(people[DRIVER], 'background_check', 290),
   ]);
   for (const label of ['Home', 'Work', 'Gym']) {
@@ -86,8 +105,16 @@ async function fillReviewQueue({ join, paperwork, people, dateIn: dayFromToday }
     await paperwork.submitIdentity(await join(name, { mode: 'driver' }));
   }
   await paperwork.submitDocument(people[MATCHING_APPLICANT], 'licence', 1500);
-  await paperwork.submitDocument({ ...people[LAPSED_MEMBER], extra: false }, 'insurance', 363, {
+  await paperwork.submitDocument({ ...people[LAPSED_MEMBER], extra: false }, 'licence', 3650, {
     issueDate: dayFromToday(-1),
+  });
+}
+
+async function reportLostScarf({ people: { Mei: passenger } }) {
+  const [ride] = await passenger.get('/rides?status=completed');
+  await passenger.post(`/rides/${ride.id}/reports`, {
+    kind: 'lost_item',
+    text: 'I left a green scarf on the back seat.',
   });
 }
 
@@ -111,6 +138,7 @@ const SCENES = {
   2: ({ people: { [OPERATOR]: operator } }) =>
     operator.post(`${operator.fleetPath}/invites`, { contact: contactOf(PASSENGER) }),
   1: fillReviewQueue,
+  0: reportLostScarf,
 };
 
 /** The stretch of a day in which things happen. Today's ends at the present. */

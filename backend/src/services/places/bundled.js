@@ -13,7 +13,7 @@ const FAR_KM = 200;
 const FAR_POINTS = nearnessPoints(FAR_KM);
 
 /** Builds the index ahead of the first search, without making a shutdown wait for it. */
-export const prepareBundledPlaces = (parts, stopping) =>
+export const prepareBundledPlaces = ({ stopping }) =>
   Promise.race([bundledIndex(), once(stopping, 'abort')]);
 
 /** The ids under a word itself, and those under longer words that start with it. */
