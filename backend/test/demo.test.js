@@ -37,7 +37,7 @@ test('no setting gives the real server a demo sign-in', async (t) => {
   t.after(() => service.stop());
   const stranger = createClient(service);
   assert.equal((await stranger.get('/config')).demo, null);
-  assert.equal((await stranger.call('POST', '/demo/sign-in', { persona: 'admin' })).status, 404);
+  assert.equal((await fetch(`${service.url}/api/demo/sign-in`, { method: 'POST' })).status, 404);
 });
 
 describe('the demo', { timeout: 300_000 }, () => {

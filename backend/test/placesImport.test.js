@@ -30,7 +30,7 @@ describe('search after an import', { skip }, () => {
     service = await startService();
     pat = await createPeople(service).passenger();
     await importExtract(service.parts, NEWPORT_FILE);
-    await Promise.all([1, 2].map(() => importExtract(service.parts, BERLIN_FILE)));
+    await importExtract(service.parts, BERLIN_FILE);
   });
   after(() => service.stop());
 
@@ -124,9 +124,9 @@ describe('search after an import', { skip }, () => {
         `select md5(string_agg(key || entry::text, '' order by key)) from imported_places`,
       );
     const earlier = await contents();
-    await importExtract(service.parts, BERLIN_FILE);
+    await Promise.all([1, 2].map(() => importExtract(service.parts, BERLIN_FILE)));
 
-    const whole = await readFile(NEWPORT_FILE);
+    const whole = await readFile(BERLIN_FILE);
     const broken = {
       'cut short': whole.subarray(0, whole.length - 100),
       damaged: Buffer.from(whole).fill(7, 100_000, 101_000),

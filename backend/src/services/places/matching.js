@@ -71,34 +71,47 @@ function findWord(ways, name, parts, context) {
   return undefined;
 }
 
+/** Whether a word such as "Street" was found in another street's name than the typed one. */
+function isOtherStreet(index, finds, place, words) {
+  const { way, at } = finds[index];
+  if (way.where === 'name') {
+    // Cardiff Street is not Cardiff Queen Street Station.
+    const skipsAWord = at[0] - finds[index - 1]?.at.at(-1) > 1;
+    return skipsAWord && !['street', 'address'].includes(place.kind);
+  }
+  // Mill Street is not the Mill Inn, High Street.
+  const street = foldedWords(place.addressText.replace(`${place.name}, `, '').split(',')[0]);
+  // Though "St" and "CT" may belong to a town or a state.
+  if (!street.some(isStreetWord) && words[index].text.length <= 2) return false;
+  const typed = words.flatMap(({ text, respellings }) => [
+    text,
+    ...respellings.flatMap(({ texts }) => texts),
+  ]);
+  return !street.some(
+    (part) =>
+      !isStreetWord(part) &&
+      !/^\d+$/.test(part) &&
+      [part, stemOf(part)].some((form) => typed.includes(form)),
+  );
+}
+
 /** Whether a word was found only by taking it for something else. */
-function isMistaken(word, { way }, place, words) {
-  const { text, before, after, role, isKnown } = word;
+function isMistaken(index, finds, place, words) {
+  const { text, before, after, role, isKnown } = words[index];
+  const { how, where } = finds[index].way;
   // Mill Street is not Hill Street, but long words that nearly agree are the same word.
-  if (way.how === 'slip') return isKnown && stemOf(text).length < LONG_WORD;
-  // 27 is not 27a, and Park Road is not Parkfield Road. Only the last word may be unfinished.
-  if (way.how === 'start') {
+  if (how === 'slip') return isKnown && stemOf(text).length < LONG_WORD;
+  // Park Road is not Parkfield Road, and 27 is not 27a. Only the last word may be unfinished.
+  if (how === 'start') {
     if (role !== 'number' && role !== 'flat') return isKnown && Boolean(after);
-    const mayGoOn = /\d/.test(text) ? place.kind === 'postcode' : way.where === 'name';
+    const mayGoOn = /\d/.test(text) ? place.kind === 'postcode' : where === 'name';
     return Boolean(after) || !mayGoOn;
   }
   // The end of NP20 1ST is not First Avenue.
-  if (role === 'postcode' && /^\d\D/.test(text))
+  if (role === 'postcode' && /^\d\D/.test(text)) {
     return !foldedWords(place.addressText).join(' ').includes(`${before} ${text}`);
-  // Mill Street is not the Mill Inn, High Street.
-  if (role === 'streetWord' && way.where === 'context') {
-    const street = foldedWords(place.addressText.replace(`${place.name}, `, '').split(',')[0]);
-    const isTyped = (part) =>
-      words.some(
-        (typed) =>
-          typed.text === part || typed.respellings.some(({ texts }) => texts.includes(part)),
-      );
-    return (
-      street.some(isStreetWord) &&
-      !street.some((part) => !isStreetWord(part) && !/^\d+$/.test(part) && isTyped(part))
-    );
   }
-  return false;
+  return role === 'streetWord' && how === 'whole' && isOtherStreet(index, finds, place, words);
 }
 
 /** A house number or "Road" does not say which place is meant: 14 Leeds Road is not 14 Any Road, Leeds. */
@@ -126,10 +139,9 @@ function matchName(name, place, words, ways) {
       (WHOLE_NAME_POINTS * typed.size) / parts.length +
       (isInOrder ? IN_ORDER_POINTS : 0) +
       (typed.size === parts.length && parts.length > 1 ? NOTHING_LEFT_POINTS : 0),
-    missing: words.filter(
-      (word, index) => !finds[index] || isMistaken(word, finds[index], place, words),
-    ),
+    missing: words.filter((word, index) => !finds[index] || isMistaken(index, finds, place, words)),
     isWholeName: typed.size === parts.length && found.every(({ way }) => way.how !== 'start'),
+    hasWholeWord: found.some(({ way }) => way.where === 'name' && way.how !== 'start'),
     isGuess: finds.some(isGuess),
     usesContext: found.some(({ way }) => way.where === 'context'),
   };

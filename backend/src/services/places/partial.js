@@ -113,7 +113,7 @@ export async function findPartly(unit, query, doubtful) {
     if (query.words.every((word) => words.includes(word))) continue;
     const shorter = { ...query, words, near };
     matches = rank(await gather(unit, shorter), shorter)
-      .filter((match) => !match.missing.length && isInArea(match))
+      .filter((match) => !match.missing.length && match.hasWholeWord && isInArea(match))
       .slice(0, MAX_MATCHES)
       .flatMap(({ place }) => rank([place], query))
       .filter(isRightSort);
