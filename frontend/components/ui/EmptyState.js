@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
   },
   hint: { maxWidth: 300 },
   action: { marginTop: space.md },
-  wide: { paddingHorizontal: space.xxl },
+  wide: { minWidth: 200, paddingHorizontal: space.xxl },
 });
