@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { pointParam } from '#common/geo.js';
 import { SECOND_MS } from '#common/limits.js';
 import {
   assertHas,
@@ -160,4 +161,56 @@ test('history is paged, newest first, and filtered by role and outcome', async (
     assert.deepEqual(fieldOf(listed, 'id'), fieldOf(rides, 'id'), query);
   }
   assert.deepEqual(await rider.get('/places/recent'), [trip.dropoff]);
+});
+
+test('signing out sets a driver offline, and declines what was waiting', async () => {
+  const { driver, rider, ride, trip } = await meet(people, 'requested');
+  await driver.post('/auth/sign-out');
+  assertHas(await reread(rider, ride), { status: 'declined' });
+  assert.deepEqual(await people.offersFor(rider, trip.pickup, trip.dropoff), []);
+});
+
+test('a change of country sets a driver offline, and a change of currency clears their fares', async () => {
+  const { driver } = await meet(people, null, { driver: { countryCode: 'FR' } });
+  await driver.patch('/me', { countryCode: 'BE' });
+  assertHas(await driver.get('/me/offer'), { online: false, baseFare: '2.00', currency: 'EUR' });
+  await driver.patch('/me', { countryCode: 'GB' });
+  assertHas(await driver.get('/me/offer'), { baseFare: null, farePerKm: null, currency: 'GBP' });
+});
+
+const addCrowd = ({ lat, lng }, count) =>
+  service.sql(
+    `with drivers as (
+      insert into users (public_name, time_zone, created_at)
+      select 'Sample D.', 'UTC', $4 from generate_series(1, $3::int) returning id),
+    scores as (insert into trust_scores (driver_id, score, factors, computed_at)
+      select id, 70, '[]', $4 from drivers),
+    covers as (insert into standings (driver_id, covered_until) select id, 'infinity' from drivers),
+    cars as (insert into vehicles (id, owner_id, make, model, colour, seats, created_at)
+      select id, id, 'Toyota', 'Prius', 'Silver', 4, $4 from drivers)
+    insert into ride_offers
+      (driver_id, vehicle_id, online, base_fare, fare_per_km, currency, lat, lng, position_at, updated_at)
+    select id, id, true, 2, 1.35, 'GBP', $1, $2, $4, $4 from drivers`,
+    [lat, lng, count, service.clock.now()],
+  );
+
+test('the cheapest and the best-scored offer are found beyond the nearest 20', async () => {
+  const { driver: distant, rider, ride, trip } = await meet(people, 'completed');
+  await rider.post(`/rides/${ride.id}/rating`, { rating: 5 });
+  const fares = { baseFare: '4', farePerKm: '0.1' };
+  await distant.put('/me/offer', { online: true, location: north(trip.pickup, 9), ...fares });
+  await addCrowd(trip.pickup, 20);
+  const search = (query, dropoff = trip.dropoff) =>
+    rider.call(
+      'GET',
+      `/offers?pickup=${pointParam(trip.pickup)}&dropoff=${pointParam(dropoff)}&${query}`,
+    );
+
+  for (const [sort, position] of Object.entries({ nearest: -1, cheapest: 0, score: 0 })) {
+    const ids = fieldOf((await search(`sort=${sort}`)).data, 'id');
+    assert.deepEqual([ids.length, ids.indexOf(distant.offer.id)], [20, position], sort);
+  }
+  await refused(search('sort=dearest'), 400, /Sort must be one of/);
+  await refused(search('', north(trip.pickup, 500.1)), 400, /at most 500 km/);
+  assert.equal((await search('', north(trip.pickup, 499.9))).status, 200);
 });

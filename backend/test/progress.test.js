@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '#common/limits.js';
 import {
@@ -194,3 +195,13 @@ for (const [event, interrupt] of Object.entries(INTERRUPTIONS)) {
     assertHas(await driver.get('/me/offer'), { online: finisher === rider });
   });
 }
+
+test('a message sent again with its clientId is stored once', async () => {
+  const { driver, rider, ride } = await meet(people, 'accepted');
+  const message = { text: 'By the gate', clientId: randomUUID() };
+  const send = (person) => person.call('POST', `/rides/${ride.id}/messages`, message);
+  const { data } = await send(rider);
+  assertHas(await send(rider), { data: { ...data, id: message.clientId } });
+  await refused(send(driver), 409, /clientId/);
+  assert.equal(pushesTo(service, driver, 'ride_message').length, 1);
+});

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { pointParam } from '#common/geo.js';
 import { DAY_MS } from '#common/limits.js';
+import { listenAs } from './support/sockets.js';
 import {
   assertHas,
   fieldOf,
@@ -173,4 +174,42 @@ test("earnings follow the day and the week in the driver's own zone", async () =
   service.clock.advance(DAY_MS);
   const { today, week } = await driver.get('/me/driver-summary');
   assert.deepEqual([today.rides, week.rides], [0, 1]);
+});
+
+test('trust never lifts a block, which has its own date and does not show on past rides', async () => {
+  const { driver, rider, ride: first, trip } = await meet(people, 'completed');
+  await rider.put(`/trusted-drivers/${driver.id}`);
+  const second = await people.ride(rider, driver, 'completed', trip);
+  const history = await driver.get('/rides');
+  assert.deepEqual(fieldOf(history, 'trusted'), [true, false]);
+  assertHas(await reread(rider, first), { trusted: true });
+
+  service.clock.advance(DAY_MS);
+  await rider.put(`/blocked-drivers/${driver.id}`);
+  await refused(rider.call('PUT', `/trusted-drivers/${driver.id}`), 409, /Unblock them first/);
+  assertHas((await rider.get('/blocked-drivers'))[0], {
+    createdAt: service.clock.now().toISOString(),
+  });
+  assertHas(await reread(rider, second), { trusted: false, blocked: true });
+  assert.deepEqual(await driver.get('/rides'), history);
+});
+
+test('one or two stars end trust, and the driver hears of a rating but not of its ride', async (t) => {
+  const { driver, rider, ride, trip } = await meet(people, 'completed');
+  const next = await people.ride(rider, driver, 'completed', trip);
+  await rider.put(`/trusted-drivers/${driver.id}`);
+  const phone = await listenAs(t, service, driver.token);
+  assertHas((await rate(rider, ride, { rating: 3 })).data, { trusted: true });
+  await phone.heard('score:changed');
+  assert.deepEqual(fieldOf(phone.events, 'payload'), [{ driverId: driver.id }]);
+  assertHas((await rate(rider, next, { rating: 2 })).data, { trusted: false });
+});
+
+test('a driver who has asked for deletion can still be rated and blocked', async () => {
+  const { driver, rider, ride } = await meet(people, 'completed');
+  await driver.post('/me/deletion-request');
+  await rider.put(`/blocked-drivers/${driver.id}`);
+  const { data } = await rate(rider, ride, { rating: 1 });
+  assertHas(data, { rating: 1, blocked: true });
+  assertHas(data.driver, { gone: true, displayName: 'Former driver', ridesCompleted: 1 });
 });

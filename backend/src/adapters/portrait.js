@@ -2,8 +2,6 @@ import sharp from 'sharp';
 
 const SIDE = 320;
 
-export const PORTRAIT_TYPE = 'image/jpeg';
-
 /** A small square from the middle of a stored selfie. */
 export const makePortrait = (selfie) =>
   sharp(selfie).resize(SIDE, SIDE).flatten({ background: 'white' }).jpeg().toBuffer();

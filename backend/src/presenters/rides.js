@@ -4,7 +4,7 @@ import { blurPoint, greatCircleKm, roundKm } from '#common/geo.js';
 import { LOST_ITEM_MESSAGES_MS } from '#common/limits.js';
 import { isLive, isMatched } from '#common/rideSteps.js';
 import { pick } from '../database/rows.js';
-import { presentDriver, presentVehicleLook } from './drivers.js';
+import { presentChecks, presentDriver, presentVehicleLook } from './drivers.js';
 
 const ERASED_PLACE = { lat: null, lng: null, addressText: 'Address removed' };
 
@@ -107,6 +107,7 @@ export function presentRide(stored, viewerId, now) {
       displayName: names.driver,
       gone: isClosing(ride.driverStatus) || ride.verificationStatus !== 'approved',
     },
+    checks: isLive(ride) ? presentChecks(ride) : null,
     // If trust vanished from the driver's past rides, they could tell that they were blocked.
     trusted: role === 'driver' ? ride.trustedAtBooking : ride.mark === 'trusted',
     blocked: blocksTheOther(ride, role),

@@ -32,7 +32,7 @@ import { listMyReports, reportRide } from '../services/rides/reporting.js';
 import { takeStep } from '../services/rides/steps.js';
 import { get, post, put, remove } from './route.js';
 
-const sendImage = (res, { contentType, bytes }) => res.type(contentType).send(bytes);
+const sendJpeg = (res, bytes) => res.type('jpeg').send(bytes);
 
 export const rideRoutes = [
   get('/rides', { query: ridesQuery }, listRides),
@@ -57,7 +57,7 @@ export const rideRoutes = [
   post('/rides/:id/rating', { body: ratingSchema, creates: true }, rateRide),
   get('/rides/:id/reports', {}, listMyReports),
   post('/rides/:id/reports', { access: 'signedIn', body: reportSchema, creates: true }, reportRide),
-  get('/rides/:id/portrait', { lane: PHOTOS, send: sendImage }, openPortrait),
+  get('/rides/:id/portrait', { lane: PHOTOS, send: sendJpeg }, openPortrait),
   put('/me/portrait', { body: portraitSchema, lane: PHOTOS, transaction: false }, choosePortrait),
   get('/trusted-drivers', { query: trustedDriversQuery }, listTrustedDrivers),
   put('/trusted-drivers/:driverId', {}, trustDriver),

@@ -1,7 +1,7 @@
 import { hasPortrait } from '../../presenters/rides.js';
 import { presentUser } from '../../presenters/users.js';
 import { notFound, problem } from '../../errors.js';
-import { makePortrait, PORTRAIT_TYPE } from '../../adapters/portrait.js';
+import { makePortrait } from '../../adapters/portrait.js';
 import { findRow } from '../../database/rows.js';
 import { lockActiveCaller, requireVerified } from '../accounts/users.js';
 import { readRide, requireParticipant } from '../rides/records.js';
@@ -47,17 +47,19 @@ export async function choosePortrait(request, { show }) {
   });
 }
 
+export async function readPortrait({ db, vault }, userId) {
+  const portrait = await db
+    .selectFrom('portraits')
+    .select('sealedImage')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return portrait && vault.open(portrait.sealedImage);
+}
+
 export async function openPortrait(unit, { id }) {
-  const { db, user, vault } = unit;
-  const ride = requireParticipant(await readRide(unit, id), user);
-  const portrait =
-    ride.passengerId === user.id &&
-    hasPortrait(ride) &&
-    (await db
-      .selectFrom('portraits')
-      .selectAll()
-      .where('userId', '=', ride.driverId)
-      .executeTakeFirst());
-  if (!portrait) throw notFound('portrait');
-  return { contentType: PORTRAIT_TYPE, bytes: vault.open(portrait.sealedImage) };
+  const ride = requireParticipant(await readRide(unit, id), unit.user);
+  const shown = ride.passengerId === unit.user.id && hasPortrait(ride);
+  const bytes = shown && (await readPortrait(unit, ride.driverId));
+  if (!bytes) throw notFound('portrait');
+  return bytes;
 }

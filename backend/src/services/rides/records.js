@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { roleIn } from '../../presenters/rides.js';
 import { notFound, notYours } from '../../errors.js';
 import { prepared } from '../../database/prepared.js';
+import { coverColumns } from '../cover/standings.js';
 import { LIVE } from '../liveRides.js';
 import { TALLIES } from '../trust/records.js';
 
@@ -13,7 +14,7 @@ export const isRideOf = (userId) => (eb) =>
 export const ridesBetween = ({ db }, { passengerId, driverId }) =>
   db.selectFrom('rides').where((eb) => eb.and({ passengerId, driverId }));
 
-/** What presentDriver needs, from `driver`, `trustScores` and `rideOffers`. */
+/** What presentDriver needs, from `driver`, `trustScores` and `standings`. */
 export const driverColumns = (now) => [
   'driver.publicName',
   'score',
@@ -21,7 +22,7 @@ export const driverColumns = (now) => [
   'ratingCount',
   'ridesCompleted',
   sql`driver.verification_status = 'approved' and driver.status = 'active'`.as('verified'),
-  sql`coalesce(covered_until > ${now}, false)`.as('covered'),
+  ...coverColumns(now),
 ];
 
 const RIDE_COLUMNS = sql`
@@ -55,6 +56,7 @@ export const rideDetails = ({ db, now }) =>
     .innerJoin('trustScores', 'trustScores.driverId', 'rides.driverId')
     .innerJoin('vehicles', 'vehicles.id', 'rides.vehicleId')
     .leftJoin('rideOffers', 'rideOffers.driverId', 'rides.driverId')
+    .leftJoin('standings', 'standings.driverId', 'rides.driverId')
     .select(RIDE_COLUMNS)
     .select(['passenger.displayName as passengerName', 'passenger.status as passengerStatus'])
     .select([...driverColumns(now), 'driver.status as driverStatus'])

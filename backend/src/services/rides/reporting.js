@@ -43,9 +43,9 @@ export async function reportRide(unit, { id, kind, text }) {
 }
 
 /** If the driver has already made a safety report on this ride, this adds to it and reopens it. */
-export function reportFeelingUnsafe(unit, { id, endNote }) {
-  const text = [REASON_LABELS.felt_unsafe, endNote].filter(Boolean).join(': ');
-  return insertReport(unit, { rideId: id, kind: 'safety', text })
+export function reportFeelingUnsafe(unit, rideId, note) {
+  const text = [REASON_LABELS.felt_unsafe, note].filter(Boolean).join(': ');
+  return insertReport(unit, { rideId, kind: 'safety', text })
     .onConflict((conflict) =>
       conflict.columns(['rideId', 'reporterId', 'kind']).doUpdateSet({
         text: sql`ride_reports.text || ${`\n\n${text}`}`,

@@ -1,14 +1,13 @@
 import { PIN_TRIES } from '#common/limits.js';
-import { CANCEL_REASONS, canTakeStep, isLive, noShowObstacle } from '#common/rideSteps.js';
+import { CANCEL_REASONS, canTakeStep, noShowObstacle } from '#common/rideSteps.js';
 import { countOf, foldText } from '#common/text.js';
 import { presentRide, roleIn } from '../../presenters/rides.js';
 import { invalidField, problem } from '../../errors.js';
 import { updateRow } from '../../database/rows.js';
-import { lockUser } from '../accounts/users.js';
-import { refreshStanding } from '../drivers/standing.js';
+import { recordCover } from '../cover/standings.js';
 import { addBlock } from './blocks.js';
 import { enforceDeadline } from './deadlines.js';
-import { hasJustTaken, lockRide, readForStep } from './records.js';
+import { hasJustTaken, lockRide } from './records.js';
 import { reportFeelingUnsafe } from './reporting.js';
 import { applyStep, declineWaiting } from './transitions.js';
 
@@ -31,9 +30,8 @@ const illegalStep = (step, actor, ride) =>
 /** Applies what time has already decided, so that no step ever waits for a job. */
 async function catchUp(unit, ride) {
   const current = await enforceDeadline(unit, ride);
-  if (current.covered || !isLive(current)) return current;
-  await refreshStanding(unit, await lockUser(unit, ride.driverId));
-  return readForStep(unit, ride.id);
+  if (current.covered) return current;
+  return applyStep(unit, current, { step: 'cancel', actor: 'server', reason: 'cover_lapsed' });
 }
 
 /** A reason is one of the actor's codes, or their own words, which stay off the permanent event. */
@@ -61,23 +59,33 @@ async function countWrongPin(unit, ride) {
   return problem('too_many_pins');
 }
 
+async function accept(unit, ride, taken) {
+  const accepted = await applyStep(unit, ride, taken);
+  await recordCover(unit, ride);
+  if (ride.hasRivals) await declineWaiting(unit, ride.driverId, 'driver_busy');
+  return accepted;
+}
+
+async function cancel(unit, ride, taken, input) {
+  const cancellation = { ...taken, ...readCancellation(unit, ride, taken.actor, input) };
+  if (cancellation.reason !== 'felt_unsafe') return applyStep(unit, ride, cancellation);
+  await addBlock(unit, ride);
+  await reportFeelingUnsafe(unit, ride.id, cancellation.note);
+  return applyStep(unit, { ...ride, passengerBlocked: true }, cancellation);
+}
+
 // Refusals are returned rather than thrown where a deadline or a wrong PIN has to be kept.
 export const takeStep = (step) => async (unit, input) => {
+  const { user, now } = unit;
   const ride = await catchUp(unit, await lockRide(unit, input.id));
-  if (hasJustTaken(step, ride, unit.user)) return presentRide(ride, unit.user.id, unit.now);
-  const actor = roleIn(ride, unit.user.id);
+  if (hasJustTaken(step, ride, user)) return presentRide(ride, user.id, now);
+  const actor = roleIn(ride, user.id);
   if (!canTakeStep(step, actor, ride.status)) return illegalStep(step, actor, ride);
 
   if (step === 'start' && ride.pin) {
     if (!input.pin) throw invalidField('pin', 'Ask the passenger for their PIN.');
     if (input.pin !== ride.pin) return countWrongPin(unit, ride);
   }
-  const cancellation = step === 'cancel' ? readCancellation(unit, ride, actor, input) : {};
-  const moved = await applyStep(unit, ride, { step, actor, ...cancellation });
-  if (step === 'accept' && ride.hasRivals) await declineWaiting(unit, ride.driverId, 'driver_busy');
-  if (cancellation.reason === 'felt_unsafe') {
-    await addBlock(unit, ride);
-    await reportFeelingUnsafe(unit, moved);
-  }
-  return presentRide(moved, unit.user.id, unit.now);
+  const take = { accept, cancel }[step] ?? applyStep;
+  return presentRide(await take(unit, ride, { step, actor }, input), user.id, now);
 };

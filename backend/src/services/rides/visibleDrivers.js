@@ -8,6 +8,7 @@ export const visibleDrivers = ({ db, user, now }) =>
     .selectFrom('users as driver')
     .innerJoin('trustScores', 'trustScores.driverId', 'driver.id')
     .leftJoin('rideOffers', 'rideOffers.driverId', 'driver.id')
+    .leftJoin('standings', 'standings.driverId', 'driver.id')
     .leftJoin('driverMarks', (join) =>
       join
         .onRef('driverMarks.driverId', '=', 'driver.id')
