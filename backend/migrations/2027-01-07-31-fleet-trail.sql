@@ -18,3 +18,6 @@ update fleet_members m set suspension_reason = (
   where target_id = m.driver_id and after ->> 'fleetId' = m.fleet_id::text and action <> 'fleet_leave'
   order by seq desc limit 1)
 where status = 'left';
+
+-- Erasure asks whether another driver has used a vehicle.
+create index rides_by_vehicle on rides (vehicle_id);

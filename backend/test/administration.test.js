@@ -1,6 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertHas, fieldOf, freshTrip, readAll, refused, useService } from './support/suite.js';
+import {
+  assertHas,
+  fieldOf,
+  freshTrip,
+  meet,
+  readAll,
+  refused,
+  useService,
+} from './support/suite.js';
 
 const { service, people } = await useService();
 const admin = await people.admin();
@@ -164,4 +172,36 @@ test('a change whose audit entry cannot be written does not happen', async () =>
   assert.equal(service.loggedErrors.splice(0).length, 1);
   assertHas(await person.get('/me'), { status: 'active' });
   assert.deepEqual(await person.get('/notifications'), []);
+});
+
+test("repeating one's own action succeeds and records nothing; another reason is refused", async () => {
+  const person = await people.passenger();
+  for (const [step, body] of [['suspend'], ['reinstate'], ['role', { staffRole: 'reviewer' }]]) {
+    const put = (why) => admin.call('PUT', `/users/${person.id}/${step}`, { ...body, reason: why });
+    const { data } = await put(reason);
+    assertHas(await put(reason), { status: 200, data });
+    await refused(put('For quite another reason.'), 409, 'no_change');
+  }
+  assert.equal((await auditOf({ targetId: person.id, actorId: admin.id })).length, 3);
+  assert.equal((await person.get('/notifications')).length, 3);
+});
+
+test('a suspended account can clear its bell and sign out its other devices', async () => {
+  const person = await people.passenger();
+  const lostPhone = await people.signIn(person.contact);
+  await people.suspend(person);
+  await person.put('/notifications/read');
+  await person.post('/auth/sign-out-others');
+  assertHas(await person.get('/notifications/unread'), { count: 0 });
+  await refused(lostPhone.call('GET', '/me'), 401);
+});
+
+test("an admin sees a person's rides with plates and addresses, and each look is audited", async () => {
+  const { driver, rider, trip } = await meet(people, 'completed');
+  const [ride] = await admin.get(`/users/${rider.id}/rides`);
+  assertHas(ride, { ...trip, role: 'passenger', plate: driver.vehicle.plate });
+  assertHas((await auditOf({ targetId: rider.id }))[0], {
+    action: 'rides_view',
+    actorId: admin.id,
+  });
 });

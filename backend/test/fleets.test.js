@@ -6,6 +6,7 @@ import {
   fieldOf,
   freshTrip,
   meet,
+  pushesTo,
   readAll,
   refused,
   reread,
@@ -161,7 +162,7 @@ test("a fleet's suspension takes back its vehicles, and the driver reads why", a
 
   const admin = await people.admin();
   const audit = await admin.get(`/audit-entries?targetId=${driver.id}&actorId=${operator.id}`);
-  assert.deepEqual(fieldOf(audit, 'action'), ['reinstate', 'suspend']);
+  assert.deepEqual(fieldOf(audit, 'action'), ['reinstate', 'suspend', 'fleet_invite']);
 });
 
 test("an operator cannot reach another's invites, members or fleet through their own", async () => {
@@ -176,4 +177,123 @@ test("an operator cannot reach another's invites, members or fleet through their
   const vehicle = { ...driver.vehicle, fleetId: operator.fleet.id };
   await refused(rival.call('POST', '/vehicles', vehicle), 403, /fleet belongs to someone else/);
   assert.deepEqual(await rosterOf(operator), roster);
+});
+
+const newsFor = (person) => fieldOf(pushesTo(service, person, 'fleet'), 'title');
+
+/** A member who is online in one of the fleet's cars. */
+async function memberAtWork(profile) {
+  const operator = await people.operator();
+  const van = await people.addVehicle(operator, { fleetId: operator.fleet.id });
+  const { driver, trip } = await meet(people, null, { driver: profile });
+  await people.join(operator, driver);
+  const drive = ({ id }) =>
+    driver.call('PUT', '/me/offer', { online: true, vehicleId: id, location: trip.pickup });
+  await drive(van);
+  return { operator, driver, van, drive };
+}
+
+test('field case: the roster shows the verified name, the next expiry and the fleet car in use', async () => {
+  const { operator, driver, van, drive } = await memberAtWork({
+    legalName: 'Maren Okafor',
+    insuranceDays: 45,
+  });
+  await driver.patch('/me', { displayName: 'Speedy' });
+  await people.join(operator, await people.passenger());
+  assert.deepEqual(fieldOf(await rosterOf(operator), 'legalName'), [null, 'Maren Okafor']);
+
+  const [row] = await rosterOf(operator, 'q=OKAFOR');
+  assertHas(row.onlineIn, { plate: van.plate });
+  assert.deepEqual(row.nextExpiry, {
+    type: 'insurance',
+    expiryDate: service.dateIn(45),
+  });
+  await drive(driver.vehicle);
+  assertHas((await rosterOf(operator))[1], { onlineIn: null });
+});
+
+test('a paper with no photos is not said to be waiting for review', async () => {
+  const [operator, person] = [await people.operator(), await people.passenger()];
+  await people.join(operator, person);
+  const dates = { issueDate: service.dateIn(-1), expiryDate: service.dateIn(99) };
+  await person.post('/documents', { type: 'licence', issuer: 'DVLA', number: '1234', ...dates });
+  const [row] = await rosterOf(operator);
+  assertHas(row.complianceCause, { problem: 'needs_photos', type: 'licence' });
+  assertHas(row.documents[0], { hasPhotos: false });
+});
+
+test('a removal is audited and read by the driver, can be repeated, and holds until they are invited back', async () => {
+  const { operator, driver, van, drive } = await memberAtWork();
+  await refused(move(operator, driver, 'remove', {}), 400, /10 characters/);
+  for (const verb of ['suspend', 'suspend', 'remove', 'remove']) {
+    assert.equal((await move(operator, driver, verb)).status, 200, verb);
+  }
+  await refused(move(operator, driver, 'reinstate'), 404);
+  assert.deepEqual([await rosterOf(operator), await driver.get('/me/fleets')], [[], []]);
+  assert.deepEqual(newsFor(driver), [
+    'Sample Cars has suspended you',
+    'Sample Cars has removed you',
+  ]);
+  const audit = await (await people.admin()).get(`/audit-entries?targetId=${driver.id}`);
+  assertHas(audit[0], { action: 'fleet_remove', reason, fleetName: 'Sample Cars' });
+
+  await refused(
+    drive(await people.addVehicle(driver, { plate: van.plate })),
+    403,
+    new RegExp(reason),
+  );
+  await people.join(operator, driver);
+  assert.equal((await drive(van)).status, 200);
+});
+
+test('the operator is told once when a member becomes non-compliant, and once when they leave', async () => {
+  const { operator, driver } = await memberAtWork({ insuranceDays: 1 });
+  service.clock.advance(2 * DAY_MS);
+  for (const job of ['standings', 'expiry']) await service.runJob(job);
+  await driver.put(`/documents/${driver.licence.id}/archive`, { confirm: true });
+  await people.suspend(driver);
+  await driver.delete(`/me/fleets/${operator.fleet.id}`);
+  await driver.delete(`/me/fleets/${operator.fleet.id}`);
+  assert.deepEqual(newsFor(operator), [
+    'Dana S. joined your fleet',
+    'Dana S. is no longer compliant',
+    'Dana S. left your fleet',
+  ]);
+});
+
+test('an invite names its fleet, and stops while the operator is suspended or closing, as members are told', async () => {
+  const { operator, driver } = await memberAtWork();
+  const person = await people.passenger();
+  const invite = await people.invite(operator, person);
+  const preview = (reader) =>
+    reader.call('GET', `/fleet-invites/preview?inviteCode=${invite.inviteCode}`);
+  await refused(preview(driver), 403, 'invite_for_someone_else');
+
+  await people.suspend(operator);
+  await refused(accept(person, invite), 409, 'invite_unavailable');
+  await (await people.admin()).put(`/users/${operator.id}/reinstate`, { reason });
+  assertHas((await preview(person)).data, { fleetName: 'Sample Cars' });
+  await operator.post('/me/deletion-request');
+  await refused(preview(person), 409, 'invite_unavailable');
+  await refused(accept(person, invite), 409, 'invite_unavailable');
+  assert.deepEqual(
+    newsFor(driver),
+    ['is paused', 'is active again', 'is closing'].map((news) => `Sample Cars ${news}`),
+  );
+});
+
+test("an invite's audit entry is found by its fleet and by its invitee, who may sign up later", async () => {
+  const [operator, admin] = [await people.operator(), await people.admin()];
+  const contact = 'joins.later@example.com';
+  await people.invite(operator, { contact });
+  const person = await people.passenger({ contact });
+  for (const id of [operator.fleet.id, person.id, operator.fleet.id.slice(0, 8)]) {
+    const entries = await admin.get(`/audit-entries?targetId=${id}&action=fleet_invite`);
+    assert.equal(entries.length, 1);
+    assertHas(entries[0], {
+      fleetId: operator.fleet.id,
+      fleetName: 'Sample Cars',
+      subjectId: person.id,
+    });
+  }
 });

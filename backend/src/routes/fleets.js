@@ -3,11 +3,17 @@ import { pageQuery, reasonSchema } from '#common/schemas/fields.js';
 import { fleetSchema, inviteCodeSchema, rosterQuery } from '#common/schemas/fleets.js';
 import { FLEETS, INVITE_CODES, INVITES } from '../services/accounts/allowances.js';
 import { createFleet, listFleets } from '../services/fleets/fleets.js';
-import { acceptInvite, inviteDriver, revokeInvite } from '../services/fleets/invites.js';
+import {
+  acceptInvite,
+  inviteDriver,
+  previewInvite,
+  revokeInvite,
+} from '../services/fleets/invites.js';
 import {
   leaveFleet,
   listMyMemberships,
   reinstateMember,
+  removeMember,
   suspendMember,
 } from '../services/fleets/members.js';
 import { listRoster, showCompliance } from '../services/fleets/roster.js';
@@ -27,10 +33,12 @@ export const fleetRoutes = [
     { body: inviteCodeSchema, limits: [INVITE_CODES], creates: true },
     acceptInvite,
   ),
+  get('/fleet-invites/preview', { query: inviteCodeSchema, limits: [INVITE_CODES] }, previewInvite),
   get('/fleets/:id/roster', { query: rosterQuery }, listRoster),
   get('/fleets/:id/compliance', {}, showCompliance),
   put('/fleets/:id/members/:driverId/suspend', { body: reasonSchema }, suspendMember),
   put('/fleets/:id/members/:driverId/reinstate', { body: reasonSchema }, reinstateMember),
+  put('/fleets/:id/members/:driverId/remove', { body: reasonSchema }, removeMember),
   get('/me/fleets', { query: pageQuery }, listMyMemberships),
-  remove('/me/fleets/:id', {}, leaveFleet),
+  remove('/me/fleets/:id', { access: 'signedIn' }, leaveFleet),
 ];

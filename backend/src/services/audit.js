@@ -1,45 +1,48 @@
-import { readPage } from '../database/paging.js';
-import { pick } from '../database/rows.js';
+import { sql } from 'kysely';
+import { exists, insertRow } from '../database/rows.js';
 
-/** `before` and `after` hold states, ids and field names, never personal values. */
-export async function writeAudit({ db, user, now }, entry) {
-  await db
-    .insertInto('auditEntries')
-    .values({ actorId: user?.id, ...entry, createdAt: now })
+/**
+ * An entry is permanent, so `before` and `after` hold states, ids and field names, never personal
+ * values. A `reason` is staff's. An `operatorReason` is kept beside the entry, and can be erased.
+ */
+export async function writeAudit({ db, user, now }, { operatorReason, ...entry }) {
+  const { id } = await insertRow(db, 'auditEntries', {
+    actorId: user?.id,
+    ...entry,
+    createdAt: now,
+  });
+  if (operatorReason)
+    await insertRow(db, 'operatorReasons', { entryId: id, reason: operatorReason });
+}
+
+// Version 0.2.0 wrote operators' reasons into the entries, where they can only be hidden.
+export const AUDIT_REASON = sql`case
+  when target_type <> 'fleet_member' then reason
+  when not exists (select from users where id in (actor_id, subject_id) and erased_at is not null)
+  then coalesce(reason, (select reason from operator_reasons where entry_id = audit_entries.id))
+  end`;
+
+/** Whether the caller has taken this action, with this reason: they may have lost the reply. */
+export const hasDoneAlready = ({ db, user }, { action, targetId, reason }) =>
+  exists(
+    db
+      .selectFrom('auditEntries')
+      .where((eb) => eb.and({ actorId: user.id, action, targetId }))
+      .where(AUDIT_REASON, 'is not distinct from', reason ?? null),
+  );
+
+export const eraseOperatorReasons = ({ db }, userId) =>
+  db
+    .deleteFrom('operatorReasons')
+    .where(
+      'entryId',
+      'in',
+      db
+        .selectFrom('auditEntries')
+        .select('id')
+        .where((eb) => eb.or({ actorId: userId, subjectId: userId })),
+    )
     .execute();
-}
 
-const FIELDS = [
-  'id',
-  'actorId',
-  'actorName',
-  'action',
-  'targetType',
-  'targetId',
-  'subjectId',
-  'subjectName',
-  'reason',
-  'before',
-  'after',
-  'createdAt',
-];
-
-// Names are looked up on reading, so that erasure leaves only a bare id.
-const nameOf = (eb, column) =>
-  eb
-    .selectFrom('users')
-    .select((user) => user.fn.coalesce('displayName', 'contact').as('name'))
-    .whereRef('users.id', '=', column);
-
-export async function listAuditEntries({ db }, { cursor, limit, ...filters }) {
-  const given = Object.entries(filters).filter(([, value]) => value);
-  const query = db
-    .selectFrom('auditEntries')
-    .selectAll()
-    .select((eb) => [
-      nameOf(eb, 'actorId').as('actorName'),
-      nameOf(eb, 'subjectId').as('subjectName'),
-    ])
-    .where((eb) => eb.and(Object.fromEntries(given)));
-  return (await readPage(query, { cursor, limit })).map((entry) => pick(entry, FIELDS));
-}
+export const listAuditEntries = async (...given) =>
+  (await import('./people/auditLog.js')).listAuditEntries(...given);

@@ -1,20 +1,20 @@
-import { DRIVER_MODES } from '#common/accounts.js';
+import { DRIVER_MODES, isActive } from '#common/accounts.js';
 import { DAY_MS, INVITE_LIFETIME_MS } from '#common/limits.js';
+import { INVITE_CODE_LENGTH } from '#common/schemas/fleets.js';
 import { inviteExpiry, presentMember, presentMembership } from '../../presenters/fleets.js';
 import { notFound, problem } from '../../errors.js';
 import { randomText } from '../../adapters/random.js';
-import { exists, findRow, insertRow, updateRow } from '../../database/rows.js';
+import { exists, findRow, insertRow, pick, updateRow } from '../../database/rows.js';
 import { enableMode } from '../profile/profile.js';
-import { lockActiveCaller, requireVerified } from '../accounts/users.js';
+import { lockActiveCaller, lockUsers, requireActive, requireVerified } from '../accounts/users.js';
 import { deliverCode } from '../codes.js';
 import { refreshStanding } from '../drivers/standing.js';
-import { notify } from '../notifications.js';
-import { membershipsOf } from './members.js';
+import { tellOperator } from '../memberships/notices.js';
+import { readRosterRow } from './members.js';
 import { auditMember, findMembership, getOwnFleet, isMember } from '../memberships/records.js';
 
 // No 0, O, 1, I or L, which are mistaken for one another.
 const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
-const CODE_LENGTH = 10;
 
 function invitation({ publicUrl }, fleet, code) {
   const link = publicUrl ? `, or open ${new URL(`/join/${code}`, publicUrl)}` : '';
@@ -44,7 +44,6 @@ async function revokeOpenInvites(unit, match) {
     .execute();
   for (const invite of revoked)
     await auditMember(unit, { action: 'fleet_invite_revoke', from: 'invited' }, invite);
-  return revoked;
 }
 
 /** A new invite replaces any open one to the same contact. */
@@ -65,46 +64,80 @@ export async function inviteDriver(unit, { id, contact }) {
   }
 
   await revokeOpenInvites(unit, sameContact);
-  const inviteCode = randomText(CODE_ALPHABET, CODE_LENGTH);
+  const inviteCode = randomText(CODE_ALPHABET, INVITE_CODE_LENGTH);
   const invite = await insertRow(db, 'fleetMembers', {
     ...sameContact,
     inviteCode,
     status: 'invited',
     invitedAt: now,
   });
-  await auditMember(unit, { action: 'fleet_invite' }, invite);
-  const reply = { ...presentMember(invite), sent: false, notSentReason: null };
+  const invitee = await db
+    .selectFrom('users')
+    .select('id')
+    .where('contact', '=', contact)
+    .executeTakeFirst();
+  await auditMember(unit, { action: 'fleet_invite', inviteeId: invitee?.id }, invite);
+  const reply = {
+    ...presentMember(await readRosterRow(unit, invite.id)),
+    sent: false,
+    notSentReason: null,
+  };
   unit.afterCommit(() => sendInvite(unit, fleet, reply));
   return reply;
 }
 
 export async function revokeInvite(unit, { id, inviteId }) {
   await getOwnFleet(unit, id);
-  const [revoked] = await revokeOpenInvites(unit, { id: inviteId, fleetId: id });
-  if (!revoked) throw notFound('open invite');
+  const invite = { id: inviteId, fleetId: id };
+  await revokeOpenInvites(unit, invite);
+  const revoked = unit.db
+    .selectFrom('fleetMembers')
+    .where((eb) => eb.and({ ...invite, status: 'revoked' }));
+  if (!(await exists(revoked))) throw notFound('open invite');
 }
 
-function whyUnusable(invite, driver, now) {
-  if (!invite) return 'invite_unknown';
-  if (invite.status === 'revoked') return 'invite_revoked';
-  if (invite.status !== 'invited') return 'invite_used';
-  if (invite.contact !== driver.contact) return 'invite_for_someone_else';
-  return inviteExpiry(invite) <= now ? 'invite_expired' : null;
+const inviteWithCode = ({ db }, inviteCode) =>
+  db
+    .selectFrom('fleetMembers')
+    .innerJoin('fleets', 'fleets.id', 'fleetId')
+    .selectAll('fleetMembers')
+    .select(['operatorId', 'name as fleetName'])
+    .where('inviteCode', '=', inviteCode);
+
+const getInvite = (query) => query.executeTakeFirstOrThrow(() => problem('invite_unknown'));
+
+function requireUsable(invite, driver, operator, now) {
+  if (invite.status === 'revoked') throw problem('invite_revoked');
+  if (invite.status !== 'invited') throw problem('invite_used');
+  if (invite.contact !== driver.contact) throw problem('invite_for_someone_else');
+  if (inviteExpiry(invite) <= now) throw problem('invite_expired');
+  if (!isActive(operator)) throw problem('invite_unavailable');
+}
+
+export async function previewInvite(unit, { inviteCode }) {
+  const { db, user, now } = unit;
+  const invite = await getInvite(inviteWithCode(unit, inviteCode));
+  const driver = await findRow(db, 'users', user.id);
+  requireUsable(invite, driver, await findRow(db, 'users', invite.operatorId), now);
+  return { ...pick(invite, ['fleetId', 'fleetName']), expiresAt: inviteExpiry(invite) };
 }
 
 export async function acceptInvite(unit, { inviteCode }) {
   const { db, now } = unit;
-  const driver = await lockActiveCaller(unit);
-  const invite = await db
-    .selectFrom('fleetMembers')
-    .selectAll()
-    .where('inviteCode', '=', inviteCode)
-    .forUpdate()
-    .executeTakeFirst();
-  const obstacle = whyUnusable(invite, driver, now);
-  if (obstacle) throw problem(obstacle);
+  const { operatorId } = await getInvite(inviteWithCode(unit, inviteCode));
+  // The operator too, so that joining cannot cross their suspension or a change to their papers.
+  const [driver, operator] = await lockUsers(unit, [unit.user.id, operatorId]);
+  requireActive(driver);
+  const invite = await getInvite(inviteWithCode(unit, inviteCode).forUpdate('fleetMembers'));
+  requireUsable(invite, driver, operator, now);
   if (await findMembership(unit, invite.fleetId, driver.id)) throw problem('already_member');
 
+  // By inviting them back, the fleet lifts any earlier suspension or removal.
+  await db
+    .updateTable('fleetMembers')
+    .set({ suspensionReason: null })
+    .where((eb) => eb.and({ fleetId: invite.fleetId, driverId: driver.id }))
+    .execute();
   const member = await updateRow(db, 'fleetMembers', invite.id, {
     status: 'active',
     driverId: driver.id,
@@ -115,15 +148,6 @@ export async function acceptInvite(unit, { inviteCode }) {
     await enableMode(unit, driver, 'driver');
   await refreshStanding(unit, driver);
 
-  const fleet = await findRow(db, 'fleets', invite.fleetId);
-  await notify(unit, fleet.operatorId, {
-    kind: 'fleet',
-    title: `${driver.displayName ?? 'A driver'} joined your fleet`,
-    body: 'They are now on your roster.',
-    data: { memberId: member.id },
-    aboutUserId: driver.id,
-  });
-  return presentMembership(
-    await membershipsOf(unit, driver.id).where('id', '=', member.id).executeTakeFirst(),
-  );
+  await tellOperator(unit, { member, driver }, 'joined your fleet', 'They are now on your roster.');
+  return presentMembership(await readRosterRow(unit, member.id));
 }

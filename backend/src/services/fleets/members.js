@@ -1,98 +1,101 @@
 import { presentMember, presentMembership } from '../../presenters/fleets.js';
 import { notFound, problem } from '../../errors.js';
 import { readPage } from '../../database/paging.js';
-import { findRow, updateRow } from '../../database/rows.js';
+import { updateRow } from '../../database/rows.js';
 import { lockUser } from '../accounts/users.js';
-import { takeBackFleetVehicles } from '../drivers/availability.js';
+import { hasDoneAlready } from '../audit.js';
+import { STANDING_COLUMNS } from '../cover/fleets.js';
 import { refreshStanding } from '../drivers/standing.js';
+import { tellOperator } from '../memberships/notices.js';
+import { auditMember, getOwnFleet, isMember, MEMBER_STATUSES } from '../memberships/records.js';
 import { notify } from '../notifications.js';
-import { auditMember, findMembership, getOwnFleet, isMember } from '../memberships/records.js';
 
-export const membershipsOf = ({ db }, driverId) =>
+/** Members and invites, with all that their presenters need. */
+export const rosterRows = ({ db }) =>
   db
     .selectFrom('fleetMembers')
-    .selectAll()
+    .selectAll('fleetMembers')
+    .select(STANDING_COLUMNS)
     .select((eb) =>
       eb.selectFrom('fleets').select('name').whereRef('fleets.id', '=', 'fleetId').as('fleetName'),
-    )
-    .where('driverId', '=', driverId)
-    .where(isMember);
+    );
+
+export const readRosterRow = (unit, id) => rosterRows(unit).where('id', '=', id).executeTakeFirst();
+
+export const membershipsOf = (unit, driverId) =>
+  rosterRows(unit).where('driverId', '=', driverId).where(isMember);
 
 export const listMyMemberships = async (unit, page) =>
   (await readPage(membershipsOf(unit, unit.user.id), page, { order: 'asc' })).map(
     presentMembership,
   );
 
-async function moveMember(unit, { fleetId, driverId }, { action, status, reason }) {
-  const driver = await lockUser(unit, driverId);
-  const member = await findMembership(unit, fleetId, driverId);
-  if (!member) throw notFound('member of this fleet');
-  if (member.status === status)
-    throw problem('no_change', { message: `This member is already ${status}.` });
+const latestMembership = ({ db }, { fleetId, driverId }) =>
+  db
+    .selectFrom('fleetMembers')
+    .selectAll()
+    .where((eb) => eb.and({ fleetId, driverId }))
+    .orderBy('seq', 'desc')
+    .limit(1)
+    .executeTakeFirst();
 
-  const moved = await updateRow(unit.db, 'fleetMembers', member.id, {
-    status,
-    suspensionReason: status === 'suspended' ? reason : null,
-    compliance: null,
-    complianceCause: null,
-  });
+/** While a row has a reason, the driver is barred from the fleet's plates. Leaving does not lift that. */
+const reasonAfter = (member, { status, reason }) =>
+  ({ suspended: reason, removed: reason, left: member.suspensionReason, active: null })[status];
+
+/** `tell({member, driver})` sends the notice. A repeat changes nothing and tells nobody. */
+async function moveMember(unit, pair, move, tell) {
+  const { action, status, reason } = move;
+  const driver = await lockUser(unit, pair.driverId);
+  const member = await latestMembership(unit, pair);
+  const unchanged = member?.status === status;
+  if (unchanged && (await hasDoneAlready(unit, { action, targetId: driver.id, reason })))
+    return { member, driver };
+  if (!MEMBER_STATUSES.includes(member?.status)) throw notFound('member of this fleet');
+  if (unchanged) throw problem('no_change', { message: `This member is already ${status}.` });
+
+  const changes = { status, suspensionReason: reasonAfter(member, move) };
+  const moved = await updateRow(unit.db, 'fleetMembers', member.id, changes);
   await auditMember(unit, { action, reason, from: member.status }, moved);
-  if (status !== 'active') await takeBackFleetVehicles(unit, driverId, fleetId);
   await refreshStanding(unit, driver);
-  return {
-    ...(await findRow(unit.db, 'fleetMembers', member.id)),
-    displayName: driver.displayName,
-  };
+  await tell({ member, driver });
+  return { member, driver };
 }
 
 const operatorStep =
   (action, status, verb) =>
   async (unit, { id, driverId, reason }) => {
     const fleet = await getOwnFleet(unit, id);
-    const member = await moveMember(unit, { fleetId: id, driverId }, { action, status, reason });
-    await notify(unit, driverId, {
-      kind: 'fleet',
-      title: `${fleet.name} has ${verb} you`,
-      body: reason,
-      data: { fleetId: id },
-      aboutUserId: fleet.operatorId,
+    const tellDriver = () =>
+      notify(unit, driverId, {
+        kind: 'fleet',
+        title: `${fleet.name} has ${verb} you`,
+        body: reason,
+        data: { fleetId: id },
+        aboutUserId: fleet.operatorId,
+      });
+    const pair = { fleetId: id, driverId };
+    const { member, driver } = await moveMember(unit, pair, { action, status, reason }, tellDriver);
+    return presentMember({
+      ...(await readRosterRow(unit, member.id)),
+      displayName: driver.displayName,
     });
-    return presentMember(member);
   };
 
 export const suspendMember = operatorStep('suspend', 'suspended', 'suspended');
 export const reinstateMember = operatorStep('reinstate', 'active', 'reinstated');
+export const removeMember = operatorStep('fleet_remove', 'removed', 'removed');
 
-const release = (unit, member) =>
-  moveMember(unit, member, { action: 'fleet_leave', status: 'left' });
+export const releaseMember = (unit, pair, tell) =>
+  moveMember(unit, pair, { action: 'fleet_leave', status: 'left' }, tell);
 
 export async function leaveFleet(unit, { id }) {
-  await release(unit, { fleetId: id, driverId: unit.user.id });
+  await releaseMember(unit, { fleetId: id, driverId: unit.user.id }, (leaver) =>
+    tellOperator(unit, leaver, 'left your fleet', 'They are no longer on your roster.'),
+  );
 }
 
-export async function leaveEveryFleet(unit, driver) {
-  for (const member of await membershipsOf(unit, driver.id).execute()) await release(unit, member);
-}
-
-/** For an operator who is being erased. A fleet's name can be its operator's own. */
-export async function closeFleetsOf(unit, operatorId) {
-  const { db } = unit;
-  const fleets = await db
-    .updateTable('fleets')
-    .set({ name: 'Closed fleet' })
-    .where('operatorId', '=', operatorId)
-    .returning('id')
-    .execute();
-  for (const { id } of fleets) {
-    const members = await db
-      .selectFrom('fleetMembers')
-      .selectAll()
-      .where('fleetId', '=', id)
-      .where(isMember)
-      .orderBy('driverId')
-      .execute();
-    for (const member of members) await release(unit, member);
-    await db.deleteFrom('fleetMembers').where('fleetId', '=', id).execute();
-    await db.deleteFrom('storedReplies').where('reply', 'like', `%${id}%`).execute();
-  }
+export async function leaveEveryFleet(unit) {
+  for (const { fleetId } of await membershipsOf(unit, unit.user.id).execute())
+    await leaveFleet(unit, { id: fleetId });
 }

@@ -1,92 +1,112 @@
 import { sql } from 'kysely';
-import { later } from '#common/calendar.js';
-import { COMPLIANCE_STATES, expiringDocuments } from '#common/compliance.js';
-import { DAY_MS, EXPIRING_DAYS } from '#common/limits.js';
+import { COMPLIANCE_STATES } from '#common/compliance.js';
+import { foldText } from '#common/text.js';
 import { presentDocumentDates } from '../../presenters/documents.js';
 import { presentMember } from '../../presenters/fleets.js';
 import { readPage } from '../../database/paging.js';
-import { findRows, isAnyOf } from '../../database/rows.js';
+import { findRows, isAnyOf, pick } from '../../database/rows.js';
 import { matchesWords } from '../accounts/users.js';
+import { expiringInFleet, MEMBER_COMPLIANCE } from '../cover/fleets.js';
+import { legalNamesOf } from '../cover/identities.js';
 import { getOwnFleet, isMember } from '../memberships/records.js';
+import { rosterRows } from './members.js';
 
 const SEARCHED_TEXT = sql`coalesce((select search_text from users where id = driver_id), contact)`;
 
 /** The roster is read as of now, not as of the last tick of the job that keeps it. */
 async function openFleet(unit, id) {
-  await getOwnFleet(unit, id);
+  const fleet = await getOwnFleet(unit, id);
   await unit.jobs.run('standings');
+  return fleet;
 }
 
-/** Each driver with their unarchived documents, by id. */
-async function readDrivers({ db }, driverIds) {
+const membersOf = ({ db }, fleetId) =>
+  db.selectFrom('fleetMembers').where('fleetId', '=', fleetId).where(isMember);
+
+/** Legal names are stored encrypted, so the database cannot search them. */
+async function searchFor(unit, fleetId, typed) {
+  const drivers = await membersOf(unit, fleetId)
+    .innerJoin('users', 'users.id', 'driverId')
+    .select(['users.id', 'identityId'])
+    .execute();
+  const words = foldText(typed).match(/\S+/g);
+  const namedIds = [...(await legalNamesOf(unit, drivers))]
+    .filter(([, name]) => words?.every((word) => foldText(name).includes(word)))
+    .map(([driverId]) => driverId);
+  return (eb) => eb.or([matchesWords(SEARCHED_TEXT, typed)(eb), isAnyOf('driverId', namedIds)]);
+}
+
+/** What the roster shows of each driver, by id. Of vehicles, that is only the fleet's own. */
+async function readDrivers(unit, fleetId, driverIds) {
+  const { db, now } = unit;
   const drivers = await findRows(db, 'users', driverIds);
-  for (const driver of drivers.values()) driver.documents = [];
+  const legalNames = await legalNamesOf(unit, [...drivers.values()]);
+  for (const [id, driver] of drivers)
+    Object.assign(driver, { legalName: legalNames.get(id) ?? null, documents: [], onlineIn: null });
+
+  const fleetVehicle = (join) =>
+    join.onRef('vehicles.id', '=', 'vehicleId').on('fleetId', '=', fleetId);
   const documents = await db
     .selectFrom('documents')
-    .selectAll()
-    .where(isAnyOf('ownerId', driverIds))
+    .leftJoin('vehicles', fleetVehicle)
+    .selectAll('documents')
+    .select('plate')
+    .where(isAnyOf('documents.ownerId', driverIds))
     .where('status', '!=', 'archived')
-    .orderBy('seq')
+    .orderBy('documents.seq')
     .execute();
-  for (const document of documents) drivers.get(document.ownerId).documents.push(document);
+  for (const document of documents) {
+    const owner = drivers.get(document.ownerId);
+    owner.documents.push({
+      ...presentDocumentDates(document, now, owner.timeZone),
+      hasPhotos: document.fileKeys.length > 0,
+      plate: document.plate,
+    });
+  }
+
+  const offers = await db
+    .selectFrom('rideOffers')
+    .innerJoin('vehicles', fleetVehicle)
+    .select(['driverId', 'vehicles.id', 'make', 'model', 'plate'])
+    .where(isAnyOf('driverId', driverIds))
+    .where('online', '=', true)
+    .execute();
+  for (const { driverId, ...vehicle } of offers) drivers.get(driverId).onlineIn = vehicle;
   return drivers;
 }
 
+const INVITEE = { displayName: null, legalName: null, documents: [], onlineIn: null };
+
 export async function listRoster(unit, { id, q, compliance, ...page }) {
   await openFleet(unit, id);
-  const query = unit.db
-    .selectFrom('fleetMembers')
-    .selectAll()
+  const found = q && (await searchFor(unit, id, q));
+  const query = rosterRows(unit)
     .where('fleetId', '=', id)
     .where('status', 'in', ['invited', 'active', 'suspended'])
-    .$if(Boolean(compliance), (rows) => rows.where('compliance', '=', compliance))
-    .$if(Boolean(q), (rows) => rows.where(matchesWords(SEARCHED_TEXT, q)));
+    .$if(Boolean(compliance), (rows) => rows.where(MEMBER_COMPLIANCE, '=', compliance))
+    .$if(Boolean(found), (rows) => rows.where(found));
   const members = await readPage(query, page);
-  const drivers = await readDrivers(
-    unit,
-    members.data.map(({ driverId }) => driverId).filter(Boolean),
-  );
+  const driverIds = members.data.map(({ driverId }) => driverId).filter(Boolean);
+  const drivers = await readDrivers(unit, id, driverIds);
 
-  return members.map((member) => {
-    const { displayName, timeZone, documents = [] } = drivers.get(member.driverId) ?? {};
-    return {
-      ...presentMember({ ...member, displayName }),
-      documents: documents.map((document) => presentDocumentDates(document, unit.now, timeZone)),
-    };
-  });
+  return members.map((member) => ({
+    ...presentMember(member),
+    ...pick(drivers.get(member.driverId) ?? INVITEE, Object.keys(INVITEE)),
+    nextExpiry: member.nextExpiry,
+  }));
 }
 
 export async function showCompliance(unit, { id }) {
-  const { db, now } = unit;
-  await openFleet(unit, id);
-  const members = db.selectFrom('fleetMembers').where('fleetId', '=', id).where(isMember);
-  const totals = await members
-    .select((eb) => ['compliance', eb.fn.countAll().as('count')])
-    .groupBy('compliance')
+  const fleet = await openFleet(unit, id);
+  const states = membersOf(unit, id).select(MEMBER_COMPLIANCE.as('state'));
+  const totals = await unit.db
+    .selectFrom(states.as('members'))
+    .select((eb) => ['state', eb.fn.countAll().as('count')])
+    .groupBy('state')
     .execute();
-  const countIn = (state) => totals.find(({ compliance }) => compliance === state)?.count ?? 0;
-
-  const nearing = await members
-    .innerJoin('documents', 'ownerId', 'driverId')
-    .select('driverId')
-    .where('documents.status', '=', 'valid')
-    .where('endsAt', '<=', later(now, (EXPIRING_DAYS + 2) * DAY_MS))
-    .execute();
-  const drivers = await readDrivers(
-    unit,
-    nearing.map(({ driverId }) => driverId),
-  );
-  const expiring = [...drivers.values()].flatMap(
-    ({ id: driverId, displayName, timeZone, documents }) =>
-      expiringDocuments(documents, now, timeZone).map((document) => ({
-        ...presentDocumentDates(document, now, timeZone),
-        driverId,
-        displayName,
-      })),
-  );
-
+  const countIn = (state) => totals.find((total) => total.state === state)?.count ?? 0;
   return {
     counts: Object.fromEntries(COMPLIANCE_STATES.map((state) => [state, countIn(state)])),
-    expiring: expiring.sort((one, other) => one.expiryDate.localeCompare(other.expiryDate)),
+    expiring: await expiringInFleet(unit, fleet),
   };
 }

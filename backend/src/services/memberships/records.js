@@ -38,7 +38,7 @@ export const auditMember = (
 ) =>
   writeAudit(unit, {
     action,
-    reason,
+    operatorReason: reason,
     targetType: driverId ? 'fleet_member' : 'fleet_invite',
     targetId: driverId ?? id,
     subjectId: driverId ?? inviteeId,

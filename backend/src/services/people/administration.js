@@ -1,8 +1,11 @@
+import { isActive } from '#common/accounts.js';
 import { presentUser } from '../../presenters/users.js';
 import { problem } from '../../errors.js';
 import { pick } from '../../database/rows.js';
+import { hasDoneAlready } from '../audit.js';
 import { withdrawFromRides } from '../drivers/availability.js';
 import { refreshStanding } from '../drivers/standing.js';
+import { tellMembersOfStatus } from '../fleets/operators.js';
 import { notify } from '../notifications.js';
 import {
   auditUser,
@@ -18,12 +21,21 @@ const ROLE_NOTICES = {
   admin: 'You are now an admin',
 };
 
+async function followStatus(unit, user) {
+  if (!isActive(user)) await withdrawFromRides(unit, user.id);
+  await refreshStanding(unit, user);
+  await tellMembersOfStatus(unit, user);
+}
+
 /** Moves one `field` of an account to a new value, with its audit entry and its notice. */
 async function changeAccount(unit, id, { action, field, changes, reason, unchanged, title }) {
   await lockAdmins(unit);
   const user = await lockUser(unit, id);
   if (user.status === 'deletion_requested') throw problem('account_closing');
-  if (user[field] === changes[field]) throw problem('no_change', { message: unchanged });
+  if (user[field] === changes[field]) {
+    if (await hasDoneAlready(unit, { action, targetId: id, reason })) return presentUser(user);
+    throw problem('no_change', { message: unchanged });
+  }
   await refuseIfLastAdmin(unit, user);
 
   const changed = await updateUser(unit, user, changes);
@@ -34,23 +46,22 @@ async function changeAccount(unit, id, { action, field, changes, reason, unchang
     after: pick(changed, [field]),
   });
   await notify(unit, id, { kind: 'account', title, body: reason });
-  return changed;
+  if (field === 'status') await followStatus(unit, changed);
+  return presentUser(changed);
 }
 
-export const changeRole = async (unit, { id, staffRole, reason }) =>
-  presentUser(
-    await changeAccount(unit, id, {
-      action: 'role_change',
-      field: 'staffRole',
-      changes: { staffRole },
-      reason,
-      unchanged: 'This person already has that role.',
-      title: ROLE_NOTICES[staffRole],
-    }),
-  );
+export const changeRole = (unit, { id, staffRole, reason }) =>
+  changeAccount(unit, id, {
+    action: 'role_change',
+    field: 'staffRole',
+    changes: { staffRole },
+    reason,
+    unchanged: 'This person already has that role.',
+    title: ROLE_NOTICES[staffRole],
+  });
 
-export async function suspendUser(unit, { id, reason }) {
-  const user = await changeAccount(unit, id, {
+export const suspendUser = (unit, { id, reason }) =>
+  changeAccount(unit, id, {
     action: 'suspend',
     field: 'status',
     changes: { status: 'suspended', suspensionReason: reason },
@@ -58,13 +69,9 @@ export async function suspendUser(unit, { id, reason }) {
     unchanged: 'This account is already suspended.',
     title: 'Your account is suspended',
   });
-  await withdrawFromRides(unit, id);
-  await refreshStanding(unit, user);
-  return presentUser(user);
-}
 
-export async function reinstateUser(unit, { id, reason }) {
-  const user = await changeAccount(unit, id, {
+export const reinstateUser = (unit, { id, reason }) =>
+  changeAccount(unit, id, {
     action: 'reinstate',
     field: 'status',
     changes: { status: 'active', suspensionReason: null },
@@ -72,6 +79,3 @@ export async function reinstateUser(unit, { id, reason }) {
     unchanged: 'This account is not suspended.',
     title: 'Your account is active again',
   });
-  await refreshStanding(unit, user);
-  return presentUser(user);
-}

@@ -3,6 +3,8 @@ import { readPage } from '../../database/paging.js';
 import { findRows, insertRow } from '../../database/rows.js';
 import { withdrawFromRides } from '../drivers/availability.js';
 import { leaveEveryFleet } from '../fleets/members.js';
+import { tellMembersOfStatus } from '../fleets/operators.js';
+import { removeMentionsOf } from '../notifications.js';
 import { presenterFor } from './directory.js';
 import {
   auditUser,
@@ -26,8 +28,11 @@ export async function requestDeletion(unit) {
     before: { status: user.status },
     after: { status },
   });
+  // First, so that the notices that follow, which name nobody, can still be read.
+  await removeMentionsOf(unit, user.id);
   await withdrawFromRides(unit, user.id);
-  await leaveEveryFleet(unit, closing);
+  await leaveEveryFleet(unit);
+  await tellMembersOfStatus(unit, closing);
   await unit.db.deleteFrom('reviewItems').where('ownerId', '=', user.id).execute();
   return presentUser(closing);
 }

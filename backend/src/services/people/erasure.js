@@ -1,10 +1,18 @@
 import { sql } from 'kysely';
 import { presentUser } from '../../presenters/users.js';
 import { problem } from '../../errors.js';
-import { changeStatus, documentsOf } from '../documents/records.js';
+import { exists } from '../../database/rows.js';
+import { eraseOperatorReasons, hasDoneAlready } from '../audit.js';
+import { eraseChecks } from '../checks/records.js';
+import { documentsOf } from '../cover/wallets.js';
+import { changeStatus } from '../documents/records.js';
+import { refreshAfterChanges } from '../drivers/standing.js';
 import { removeFiles } from '../files.js';
-import { closeFleetsOf } from '../fleets/members.js';
-import { hasRideInProgress } from '../rides/records.js';
+import { closeFleetsOf } from '../fleets/operators.js';
+import { hasRideInProgress } from '../liveRides.js';
+import { removeMentionsOf } from '../notifications.js';
+import { withdrawPortrait } from '../profile/portrait.js';
+import { openSafetyReportsOn } from '../reports/handling.js';
 import { endSessions } from '../accounts/sessions.js';
 import { auditUser, lockUser, updateUser } from '../accounts/users.js';
 
@@ -15,6 +23,10 @@ const OWN_ROWS = [
   ['deletionRequests', 'userId'],
   ['driverMarks', 'passengerId'],
   ['driverMarks', 'driverId'],
+  ['passengerBlocks', 'passengerId'],
+  ['passengerBlocks', 'driverId'],
+  ['standings', 'driverId'],
+  ['reminderTimes', 'ownerId'],
   ['rideOffers', 'driverId'],
   ['fleetMembers', 'driverId'],
 ];
@@ -22,23 +34,40 @@ const OWN_ROWS = [
 const blank = (db, table, column, id, changes) =>
   db.updateTable(table).set(changes).where(column, '=', id).execute();
 
-async function eraseWallet(unit, userId) {
-  const { db, now } = unit;
-  for (const document of await documentsOf(unit, userId)) {
+async function eraseWallet(unit, user) {
+  const documents = await documentsOf(unit, user.id);
+  for (const document of documents) {
     const blanks = {
       issuer: null,
       numberMasked: null,
       fileKeys: [],
-      archivedAt: document.archivedAt ?? now,
+      archivedAt: document.archivedAt ?? unit.now,
     };
     await changeStatus(unit, document, 'archived', 'erased with the account', blanks);
   }
-  await blank(db, 'verifications', 'userId', userId, {
+  await refreshAfterChanges(unit, [user], documents);
+}
+
+async function eraseIdentity(unit, userId) {
+  await blank(unit.db, 'verifications', 'userId', userId, {
     sealedFields: null,
     idImageKey: null,
     selfieKey: null,
   });
-  await blank(db, 'vehicles', 'ownerId', userId, { plate: null, retiredAt: now });
+  await eraseChecks(unit, userId);
+  await withdrawPortrait(unit, userId);
+}
+
+// A fleet car's plate is part of the record of other drivers' rides in it.
+async function eraseVehicles({ db, now }, userId) {
+  await blank(db, 'vehicles', 'ownerId', userId, { retiredAt: now });
+  await sql`
+    with blanked as (
+      update vehicles set plate = null
+      where owner_id = ${userId} and (fleet_id is null or not exists (
+        select from rides where vehicle_id = vehicles.id and driver_id <> ${userId}))
+      returning id)
+    delete from plate_holds where vehicle_id in (select id from blanked)`.execute(db);
 }
 
 // Either side's words can name the person, so all the free text of their rides goes.
@@ -48,27 +77,17 @@ async function eraseRides({ db }, userId) {
   await blank(db, 'rides', 'driverId', userId, words);
   await sql`
     with theirs as (select id from rides where ${userId} in (passenger_id, driver_id)),
+    reports as (update ride_reports set text = null where ride_id in (select id from theirs)),
     replies as (
       delete from stored_replies
       where (reply::jsonb ->> 'rideId')::uuid in (select id from theirs))
     delete from ride_messages where ride_id in (select id from theirs)`.execute(db);
 }
 
-// A plate of theirs is also quoted to passengers of drivers who borrowed the vehicle.
-async function eraseMentions({ db, vault }, { id, contact }) {
-  await sql`
-    with plated as (
-      select n.id from vehicles v
-      join rides r on r.vehicle_id = v.id
-      join notifications n on n.user_id = r.passenger_id and n.data ->> 'rideId' = r.id::text
-      where v.owner_id = ${id} and strpos(n.body, v.plate) > 0),
-    mentions as (
-      update notifications
-      set title = 'Details removed', body = 'The other person''s account was deleted.'
-      where about_user_id = ${id} or id = any(array(select id from plated)) returning id)
-    delete from push_queue where (data ->> 'notificationId')::uuid in (select id from mentions)`.execute(
-    db,
-  );
+async function eraseMentions(unit, { id, contact }) {
+  const { db, vault } = unit;
+  await removeMentionsOf(unit, id);
+  await eraseOperatorReasons(unit, id);
   await sql`
     delete from stored_replies
     where strpos(reply, ${id}) > 0 or strpos(reply, ${JSON.stringify(contact)}) > 0`.execute(db);
@@ -79,13 +98,20 @@ async function eraseMentions({ db, vault }, { id, contact }) {
 export async function eraseUser(unit, { id, reason }) {
   const { db } = unit;
   const user = await lockUser(unit, id);
-  if (user.erasedAt) throw problem('no_change', { message: 'This account is already erased.' });
+  if (user.erasedAt) {
+    if (await hasDoneAlready(unit, { action: 'erasure', targetId: id, reason }))
+      return presentUser(user);
+    throw problem('no_change', { message: 'This account is already erased.' });
+  }
   if (user.status !== 'deletion_requested') throw problem('deletion_not_requested');
   if (await hasRideInProgress(unit, id)) throw problem('ride_under_way');
+  if (await exists(openSafetyReportsOn(unit, id))) throw problem('open_safety_report');
 
   await closeFleetsOf(unit, id);
   await eraseMentions(unit, user);
-  await eraseWallet(unit, id);
+  await eraseWallet(unit, user);
+  await eraseIdentity(unit, id);
+  await eraseVehicles(unit, id);
   await eraseRides(unit, id);
   await endSessions(unit, 'userId', id);
   for (const [table, column] of OWN_ROWS)

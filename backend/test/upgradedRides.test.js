@@ -1,0 +1,82 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import { trustScoreOf } from '#common/trustScore.js';
+import { openEmbeddedPool } from '../src/database/embeddedPool.js';
+import { createClient } from './support/client.js';
+import { createPeople } from './support/people.js';
+import { createScratchDatabase, startService } from './support/service.js';
+import { runPostgresTool, unpack } from './support/storedWorlds.js';
+import { assertHas, fieldOf } from './support/suite.js';
+
+// What 0.2.0 wrote for a "Felt unsafe", and for a driver who left a fleet while suspended.
+const MORE_HISTORY = `
+  insert into rides (passenger_id, driver_id, vehicle_id, pickup, dropoff, distance_km, status,
+    fare_estimate, currency, end_note, created_at, updated_at)
+  select passenger_id, driver_id, vehicle_id, pickup, dropoff, distance_km, 'cancelled',
+    fare_estimate, currency, 'Waved a crowbar', created_at, updated_at
+  from rides where status = 'completed';
+  insert into ride_events (ride_id, step, status, actor, reason, created_at)
+  select id, 'cancel', status, 'driver', 'felt_unsafe', created_at from rides where status = 'cancelled';
+  insert into notifications (user_id, kind, title, body, data, created_at)
+  select passenger_id, 'ride_update', 'Cancelled', 'Felt unsafe. You can book another driver.', '{}',
+    created_at from rides where status = 'cancelled';
+  update trust_scores set cancellations = 1, rides_accepted = 3, score = score - 3,
+    factors = jsonb_set(factors, '{3}', (factors -> 3) || '{"value": 0.05, "contribution": -3}')
+  where rides_accepted > 0;
+
+  insert into audit_entries (actor_id, action, target_type, target_id, subject_id, reason, after, created_at)
+  select operator_id, 'suspend', 'fleet_member', driver_id, driver_id, 'Łukasz was late again',
+    jsonb_build_object('status', 'suspended', 'fleetId', fleet_id), joined_at
+  from fleet_members join fleets on fleets.id = fleet_id where status = 'active';
+  update fleet_members set status = 'left' where status = 'active'`;
+
+async function openStoredWorld(t) {
+  const postgresUrl = process.env.TEST_DATABASE_URL;
+  const folder = await unpack(t, `0.2.0-${postgresUrl ? 'postgres' : 'embedded'}.tar.br`);
+  const { url, drop } = await createScratchDatabase(postgresUrl, true);
+  t.after(drop);
+  if (url) {
+    runPostgresTool('psql', '--set=ON_ERROR_STOP=1', `--file=${folder}/dump.sql`, url);
+    runPostgresTool('psql', `--command=${MORE_HISTORY}`, url);
+  } else {
+    const pool = await openEmbeddedPool(folder, {});
+    await pool.query(MORE_HISTORY).finally(() => pool.end());
+  }
+  const { now, tokens } = JSON.parse(readFileSync(`${folder}/world.json`));
+  const env = { DATA_DIR: folder, DATABASE_URL: url };
+  return { tokens, service: await startService({ now, postgresUrl: null, env }) };
+}
+
+test('from 0.2.0, "Felt unsafe" is hidden and free, and a suspension holds until erasure hides its reason', async (t) => {
+  const { service, tokens } = await openStoredWorld(t);
+  try {
+    const [driver, rider] = [tokens.driver, tokens.rider].map((token) =>
+      createClient(service, token),
+    );
+    const admin = await createPeople(service).admin();
+    const { id } = await driver.get('/me');
+
+    assert.doesNotMatch(JSON.stringify(await rider.get('/me/export')), /felt.unsafe|crowbar/i);
+    const [cancelled, live] = await driver.get('/rides');
+    assertHas(cancelled, { endNote: 'Waved a crowbar', blocked: false });
+    assert.deepEqual(await admin.get('/reports'), []);
+    const tallies = { ridesAccepted: 3, ridesCompleted: 1, ratingCount: 1, ratingSum: 5 };
+    assert.deepEqual(
+      await service.sql('select score, factors from trust_scores where driver_id = $1', [id]),
+      [trustScoreOf({ ...tallies, cancellations: 0, lapsedTypeCount: 0 })],
+    );
+
+    const reasons = async () =>
+      fieldOf(await admin.get(`/audit-entries?targetId=${id}&action=suspend`), 'reason');
+    const { invitesReceived } = await driver.get('/me/export');
+    assert.deepEqual(fieldOf(invitesReceived, 'suspensionReason'), ['Łukasz was late again']);
+    assert.deepEqual(await reasons(), ['Łukasz was late again']);
+    await driver.put(`/rides/${live.id}/complete`);
+    await driver.post('/me/deletion-request');
+    await admin.put(`/users/${id}/erase`, { reason: 'Requested by the account holder.' });
+    assert.deepEqual(await reasons(), [null]);
+  } finally {
+    await service.stop();
+  }
+});
