@@ -3,6 +3,7 @@ import { CODE_DIGITS } from '../limits.js';
 import { PUSH_TOPICS } from '../notifications.js';
 import {
   choice,
+  code,
   contact,
   countryCode,
   deviceZone,
@@ -16,9 +17,12 @@ import {
 export const contactSchema = form({ contact: contact(), countryCode: countryCode() });
 
 export const signInSchema = contactSchema.shape({
-  code: digits('Code', CODE_DIGITS).required(),
+  code: code('Code').required(),
   timeZone: deviceZone(),
 });
+
+/** The form catches a slip before it uses up a try. To the server, any wrong code is a 401. */
+export const codeFormSchema = contactSchema.shape({ code: digits('Code', CODE_DIGITS).required() });
 
 const displayName = () => line('Name', 80);
 

@@ -1,6 +1,6 @@
 import { isEmail } from '@ride/common/contact.js';
 import { CODE_DIGITS, CODE_LIFETIME_MS, MINUTE_MS } from '@ride/common/limits.js';
-import { contactSchema, signInSchema } from '@ride/common/schemas/account.js';
+import { codeFormSchema, contactSchema } from '@ride/common/schemas/account.js';
 import { compactCode } from '@ride/common/text.js';
 import { StyleSheet } from 'react-native';
 import { useToast } from '../../context/feedback';
@@ -15,7 +15,7 @@ export function CodeStep({ typed, onBack }) {
   const toast = useToast();
   const resend = useRequestCode();
   const form = useApiForm({
-    schema: signInSchema,
+    schema: codeFormSchema,
     defaultValues: { contact, code: '' },
     write: useVerifyCode(),
   });

@@ -1,1 +1,0 @@
-export { getCountryCallingCode as dialCodeOf } from 'libphonenumber-js';
