@@ -96,7 +96,10 @@ const CATALOGUE = {
   image_too_large: [413, `An image can be at most ${MAX_IMAGE_MB} MB.`],
   too_many_pixels: [413, `An image can be at most ${MAX_IMAGE_MEGAPIXELS} megapixels.`],
 
-  unsupported_image: [415, 'This file is not a JPEG or PNG image.'],
+  unsupported_image: [
+    415,
+    'This file is not a JPEG or PNG image. For a PDF, use a screenshot or a photo of it.',
+  ],
   unsupported_body: [415, 'The request body must be JSON.'],
 
   rate_limited: [429, 'Too many attempts.'],
