@@ -7,7 +7,7 @@ import {
 } from '#common/schemas/account.js';
 import { pageQuery } from '#common/schemas/fields.js';
 import { requestDeletion } from '../services/people/deletion.js';
-import { exportMyData } from '../services/people/export.js';
+import { streamMyData } from '../services/people/export.js';
 import { addMode, changeProfile, showMe } from '../services/profile/profile.js';
 import { signOutOthers } from '../services/accounts/sessions.js';
 import { signOut } from '../services/people/signOut.js';
@@ -16,7 +16,7 @@ import { sendCode, signIn } from '../services/people/signIn.js';
 import { countUnread, listNotifications, markInboxRead } from '../services/notifications.js';
 import { registerDevice } from '../services/pushes.js';
 import { checkHealth, showConfig } from '../services/status.js';
-import { EXPORT, get, patch, post, put } from './route.js';
+import { EXPORT, get, patch, post, put, streamAs } from './route.js';
 
 export const accountRoutes = [
   get('/health', { access: 'public' }, checkHealth),
@@ -33,7 +33,7 @@ export const accountRoutes = [
   patch('/me', { body: profileChangeSchema }, changeProfile),
   post('/me/modes', { body: modeSchema }, addMode),
   post('/me/deletion-request', { access: 'signedIn' }, requestDeletion),
-  get('/me/export', EXPORT, exportMyData),
+  get('/me/export', { ...EXPORT, send: streamAs('json') }, streamMyData),
   post('/devices', { body: deviceSchema }, registerDevice),
   get('/notifications', { query: pageQuery }, listNotifications),
   get('/notifications/unread', {}, countUnread),

@@ -4,6 +4,7 @@ import {
   vehicleSchema,
   vehiclesQuery,
 } from '#common/schemas/driving.js';
+import { offersQuery } from '#common/schemas/rides.js';
 import { VEHICLES } from '../services/accounts/allowances.js';
 import { saveOffer, showMyOffer } from '../services/drivers/offer.js';
 import { searchOffers } from '../services/offers/search.js';
@@ -12,7 +13,6 @@ import { showDriver } from '../services/drivers/profile.js';
 import { showDriverSummary } from '../services/drivers/summary.js';
 import { showMyTrustScore } from '../services/drivers/trustScore.js';
 import { addVehicle, listVehicles, retireVehicle } from '../services/drivers/vehicles.js';
-import { offersQuery } from './offersQuery.js';
 import { get, post, put, remove } from './route.js';
 
 export const drivingRoutes = [

@@ -2,9 +2,14 @@ import { pageQuery, reasonSchema } from '#common/schemas/fields.js';
 import { auditQuery, decisionSchema, roleSchema, usersQuery } from '#common/schemas/staff.js';
 import { changeRole, reinstateUser, suspendUser } from '../services/people/administration.js';
 import { listDeletionRequests } from '../services/people/deletion.js';
-import { findUsers, listComments, showUser } from '../services/people/directory.js';
+import {
+  findUsers,
+  listComments,
+  listRidesOfUser,
+  showUser,
+} from '../services/people/directory.js';
 import { eraseUser } from '../services/people/erasure.js';
-import { listAuditEntries } from '../services/audit.js';
+import { listAuditEntries } from '../services/people/auditLog.js';
 import { closeReport, listOpenReports, showReport } from '../services/reports/handling.js';
 import { decide } from '../services/reviews/decisions.js';
 import { listReviews, showReview } from '../services/reviews/queue.js';
@@ -21,6 +26,7 @@ export const staffRoutes = [
   get('/users', { access: 'admin', query: usersQuery }, findUsers),
   get('/users/:id', { access: 'staff' }, showUser),
   get('/users/:id/comments', { access: 'staff', query: pageQuery }, listComments),
+  get('/users/:id/rides', { access: 'admin', query: pageQuery }, listRidesOfUser),
   put('/users/:id/role', { access: 'admin', body: roleSchema }, changeRole),
   put('/users/:id/suspend', { access: 'admin', body: reasonSchema }, suspendUser),
   put('/users/:id/reinstate', { access: 'admin', body: reasonSchema }, reinstateUser),
