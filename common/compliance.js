@@ -7,7 +7,6 @@ import {
   endingDocuments,
   endsSoon,
   isStillNeeded,
-  openWallet,
   papersFor,
   whyMissing,
 } from './wallet.js';
@@ -105,9 +104,4 @@ export function describeCause(cause) {
   if (!type) return SUSPENSIONS[problem];
   const fault = expiryDate ? `expires ${spellDate(expiryDate)}` : DOCUMENT_PROBLEMS[problem];
   return `${DOCUMENT_LABELS[type]} ${fault}`;
-}
-
-export function expiringDocuments(documents, now, zone) {
-  const wallet = openWallet({ documents, vehicles: [], now, zone });
-  return endingDocuments(wallet).filter((document) => endsSoon(wallet, document));
 }

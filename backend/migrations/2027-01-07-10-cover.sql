@@ -73,3 +73,8 @@ create index on rides (created_at, seq);
 
 create trigger append_only before update or delete or truncate on ride_covers
   for each statement execute function refuse_change();
+
+-- Now in standings and reminder_times.
+alter table ride_offers drop covered_until;
+alter table trust_scores drop recheck_at, drop remind_at;
+alter table fleet_members drop compliance, drop compliance_cause;

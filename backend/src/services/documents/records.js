@@ -1,8 +1,6 @@
 import { presentDocumentEvent } from '../../presenters/documents.js';
 import { insertRow, updateRow } from '../../database/rows.js';
 
-export { documentsOf } from '../cover/wallets.js';
-
 export const documentEventsOf = async ({ db }, documentId) =>
   (
     await db

@@ -60,8 +60,6 @@ export async function takeBackVehicle(unit, driverId) {
     .execute();
 }
 
-export function takeBackFleetVehicles() {}
-
 const silentOffers = (db, now) =>
   db
     .selectFrom('rideOffers')

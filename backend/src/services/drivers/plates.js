@@ -5,7 +5,8 @@ import { notYours, problem } from '../../errors.js';
 import { readPage } from '../../database/paging.js';
 import { findRow, getRow, isAnyOf, pick } from '../../database/rows.js';
 import { presentVehicle } from '../../presenters/drivers.js';
-import { auditUser, lockUsers } from '../accounts/users.js';
+import { lockUsers } from '../accounts/users.js';
+import { writeAudit } from '../audit.js';
 import { isVouchedFor } from '../cover/wallets.js';
 import { MATCHED } from '../liveRides.js';
 import { setOffline, tellOffline } from './availability.js';
@@ -123,18 +124,20 @@ export async function setHolderOffline(unit, { id, driverId, reason }) {
   const reached = (await holdsWithinReach(unit, vehicle)).$if(Boolean(driverId), (query) =>
     query.where('hold.driverId', '=', driverId),
   );
+  // An operator is not staff, so their words are kept where erasure can reach them.
+  const [entry, notice] = isAdmin(user)
+    ? [{ targetType: 'user', reason }, {}]
+    : [{ targetType: 'fleet_member', operatorReason: reason }, { aboutUserId: user.id }];
   for (const holder of await lockHolders(unit, reached)) {
     if (!(await setOffline(unit, holder.driverId))) continue;
-    await auditUser(
-      unit,
-      { id: holder.driverId },
-      {
-        action: 'set_offline',
-        reason,
-        before: { online: true, vehicleId: holder.vehicleId },
-        after: { online: false },
-      },
-    );
-    await tellOffline(unit, holder.driverId, { body: reason });
+    await writeAudit(unit, {
+      ...entry,
+      action: 'set_offline',
+      targetId: holder.driverId,
+      subjectId: holder.driverId,
+      before: { online: true, vehicleId: holder.vehicleId },
+      after: { online: false },
+    });
+    await tellOffline(unit, holder.driverId, { ...notice, body: reason });
   }
 }

@@ -47,11 +47,13 @@ const hasJustFallenShort = ({ shift, standing }) =>
   standing.compliance === 'non_compliant' &&
   ['compliant', 'expiring'].includes(shift.earlierCompliance);
 
-async function tellOperators(unit, drivers) {
-  if (!drivers.length) return;
-  const byId = new Map(drivers.map((driver) => [driver.id, driver]));
-  for (const member of await activeMemberships(unit, [...byId.keys()]))
-    await tellOperatorOfFault(unit, { member, driver: byId.get(member.driverId) });
+async function tellOperators(unit, fallen) {
+  if (!fallen.length) return;
+  const byId = new Map(fallen.map((one) => [one.driver.id, one]));
+  for (const member of await activeMemberships(unit, [...byId.keys()])) {
+    const { driver, standing } = byId.get(member.driverId);
+    await tellOperatorOfFault(unit, { member, driver, cause: standing.cause });
+  }
 }
 
 /**
@@ -80,21 +82,8 @@ async function refreshStandings(unit, drivers) {
     unit,
     ids.map((ownerId) => ({ ownerId, dueAt: unit.now })),
   );
-  await sql`
-    with offers as (update ride_offers o set covered_until = s.covered_until from standings s
-      where s.driver_id = o.driver_id and s.driver_id = any(${ids}::uuid[]))
-    update fleet_members m set
-      compliance = case status when 'active' then s.compliance when 'suspended' then status end,
-      compliance_cause = case status when 'active' then s.compliance_cause
-        when 'suspended' then '{"problem": "suspended_by_fleet"}' end
-    from standings s where s.driver_id = m.driver_id and s.driver_id = any(${ids}::uuid[])`.execute(
-    unit.db,
-  );
   for (const one of judged) await enforce(unit, one);
-  await tellOperators(
-    unit,
-    judged.filter(hasJustFallenShort).map(({ driver }) => driver),
-  );
+  await tellOperators(unit, judged.filter(hasJustFallenShort));
   return wallets;
 }
 

@@ -88,5 +88,3 @@ export async function saveLapsedCounts(unit, counts) {
   });
   if (changed.length) await updateLapsed(unit, { ids, rows: JSON.stringify(changed) });
 }
-
-export { showMyTrustScore } from '../drivers/trustScore.js';
