@@ -43,7 +43,7 @@ async function passengerPictures() {
   const phone = await signInAs(/passenger/i);
   await capture(phone, 'home', phone.text('Trusted drivers nearby'));
   await phone.press('Search for a destination');
-  await pickPlace(phone, 'Search for a destination', 'paddington', /Paddington Station/);
+  await pickPlace(phone, 'Search for a destination', 'transporter bridge', /^Transporter Bridge/);
   await capture(phone, 'offers', offerCards(phone));
   await phone.press(/^Choose /);
   await phone.press(/^Book for/);
