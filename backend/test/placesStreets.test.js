@@ -50,6 +50,7 @@ const DISTRICT = [
   house('12a', 'Parkfield Road', at(3, 2.1)),
   house('14 B', 'Parkfield Road', at(4, 2.1)),
   { type: 'node', tags: { name: 'Royal Gwent Hospital', amenity: 'hospital' }, point: at(0, 6) },
+  house('1', 'Sea Wall', at(1, -5.1)),
   way({ leisure: 'park' }, square(7, 9)),
   way(
     { natural: 'water' },

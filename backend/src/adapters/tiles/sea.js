@@ -95,13 +95,10 @@ function isInside([x, y], outlines) {
   return crossings % 2 === 1;
 }
 
-function* seaShapes(coastlines, homes) {
+function* seaShapes(coastlines, homes, mapped) {
   const squares = piecesBySquare(coastlines);
   const [left, top, right, bottom] = boxOf([...squares.values()].map(({ at }) => at));
-  const isSettled = ([column, row]) =>
-    [-1, 0, 1].some((across) =>
-      [-1, 0, 1].some((down) => homes.has(`${[column + across, row + down]}`)),
-    );
+  const isMapped = (piece) => clipPolyline(piece, mapped).length > 0;
 
   // The loop also visits the open sea that it adds.
   for (const { at, pieces, offshore } of squares.values()) {
@@ -111,7 +108,7 @@ function* seaShapes(coastlines, homes) {
     const streets = homes.get(`${at}`) ?? [];
     const floods =
       streets.filter((spot) => isInside(spot, lines)).length > streets.length * FLOODED_SHARE;
-    if (!lines.length || floods || (!offshore && !isSettled(at))) continue;
+    if (!lines.length || floods || (!offshore && !pieces.some(isMapped))) continue;
     yield { key: `sea/${at}`, kind: 'water', minZoom: FIRST_ZOOM, lines };
     if (offshore === OFFSHORE_SQUARES) continue;
 
@@ -132,15 +129,18 @@ export function createSeaFinder() {
   const coastlines = [];
   // By square, a spot on each residential street: land, whatever the coastlines say.
   const homes = new Map();
+  // Ways run on past the edge of an extract, but lone nodes do not.
+  let mapped = [];
   return {
-    note({ tags, point, paths = [] }) {
+    note({ type, tags, point, paths = [] }) {
       if (isCoast(tags)) coastlines.push(...linesOf(paths));
-      if (tags.highway !== 'residential' || tags.bridge) return;
       const spot = toSpot(point);
+      if (type === 'node') mapped = cornersOf(boxOf([...mapped, spot]));
+      if (tags.highway !== 'residential' || tags.bridge) return;
       const square = `${inSquares(spot)}`;
       if (!homes.has(square)) homes.set(square, []);
       homes.get(square).push(spot);
     },
-    shapes: () => seaShapes(coastlines, homes),
+    shapes: () => seaShapes(coastlines, homes, boxOf(mapped)),
   };
 }
