@@ -1,4 +1,5 @@
 import { LOCATION_TIMEOUT_MS } from '@ride/common/limits.js';
+import { isMissingFix } from '@ride/common/traffic.js';
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
 
@@ -17,7 +18,6 @@ export const pretendedPoint = () => pretended;
 
 const pointOf = ({ coords }) => ({ lat: coords.latitude, lng: coords.longitude });
 const isRough = ({ coords }) => coords.accuracy > ROUGH_METRES;
-const isMissingFix = ({ lat, lng }) => lat === 0 && lng === 0;
 
 /** Settles with `fallback` if `work` fails or is still silent after `limitMs`. */
 function within(limitMs, work, fallback) {

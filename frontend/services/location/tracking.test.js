@@ -107,6 +107,7 @@ test('a task left from an earlier launch ends when the server says so', async ()
   await Location.startLocationUpdatesAsync();
   put.mockResolvedValue({ tracking: false });
   await deliverFix();
+  await pass(0);
   expect(await inBackground()).toBe(false);
 });
 
