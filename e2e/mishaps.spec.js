@@ -127,7 +127,7 @@ test('where WebSockets are blocked, news still arrives', async ({ openPhone, peo
   await phone.sees('No documents yet');
 
   await people.addDocument(person, { issuer: 'Polled Authority' });
-  await phone.clock.fastForward('00:15');
+  await phone.clock.fastForward('00:05');
   await phone.sees('Polled Authority');
   await expect(phone.getByRole('status')).toContainText(/approved/i);
 });
@@ -138,14 +138,13 @@ test('a screen that cannot be drawn leaves the ride in reach, and recovers', asy
 }) => {
   const passenger = await people.passenger();
   const ride = await people.ride(passenger, await people.driver(), 'accepted');
-  const phone = await openPhone(passenger, { path: '/api/health' });
+  const phone = await openPhone(passenger, { path: '/api/health', mayCrash: true });
   const unreadable = { data: [{ id: 'broken', title: { not: 'text' } }], next: null };
   await phone.route('**/api/notifications', (call) => call.fulfill({ json: unreadable }));
   await phone.goto('/inbox');
   await phone.sees('This could not be shown');
   await expect(phone.button('Go to your ride')).toBeVisible();
   await phone.expectAccessible();
-  await phone.screenshot({ path: '/tmp/team/scratch/app/crash.png' });
 
   await phone.press('Go to your ride');
   await expect(phone).toHaveURL(`/rides/${ride.id}`);

@@ -71,7 +71,7 @@ test('if the second download fails, it says so and can be tried again', async ({
   openPhone,
   people,
 }) => {
-  const phone = await openPhone(await people.passenger(), { path: '/api/health' });
+  const phone = await openPhone(await people.passenger(), { path: '/api/health', mayCrash: true });
   await phone.route(SECOND_DOWNLOAD, (route) => route.abort());
   await phone.goto('/');
   await phone.sees('This could not be shown');

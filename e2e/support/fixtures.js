@@ -47,12 +47,12 @@ export const test = base.extend({
   service: ({ world }, use) => use(world.service),
   people: ({ world }, use) => use(world.people),
 
-  /** `openPhone(person, {path, mode, location, ...contextOptions})`; no person means signed out. */
+  /** `openPhone(person, {path, mode, location, mayCrash, ...context})`; no person is signed out. */
   async openPhone({ browser, service }, use) {
     const contexts = [];
     const faults = [];
 
-    await use(async (person, { path = '/', mode, location, ...options } = {}) => {
+    await use(async (person, { path = '/', mode, location, mayCrash, ...options } = {}) => {
       const context = await browser.newContext({
         baseURL: service.url,
         storageState: storageOf(service, person, mode),
@@ -66,6 +66,10 @@ export const test = base.extend({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
+      // An error that a boundary catches reaches only the console.
+      page.on('console', (line) => {
+        if (!mayCrash && /^\w*Error: /.test(line.text())) faults.push(line.text());
+      });
       page.on('request', (request) => {
         const url = request.url();
         if (url.startsWith('http') && !url.startsWith(service.url)) faults.push(`Called ${url}`);

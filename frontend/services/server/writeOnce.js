@@ -1,9 +1,12 @@
+import { MINUTE_MS } from '@ride/common/limits.js';
 import { ApiError, asUnconfirmed, isUnanswered } from './apiError';
 import { newId } from './ids';
 
 const REPEAT_AFTER_MS = [250, 750];
 // By now the person has waited long enough, and may no longer want it.
 const REPEAT_WITHIN_MS = 20_000;
+// Later than this, the same request is more likely a new wish than a retry.
+const DOUBT_LASTS_MS = 30 * MINUTE_MS;
 
 const EARLIER_TRY_ARRIVED = {
   code: 'earlier_try_arrived',
@@ -11,7 +14,7 @@ const EARLIER_TRY_ARRIVED = {
     'Your earlier try did go through, so this one was not saved. Check what is there before you send it again.',
 };
 
-/** The writes that the server may or may not have made, as `{method, path, key}`. */
+/** The writes that the server may or may not have made, as `{method, path, key, at}`. */
 let doubts = [];
 
 /** Whether `next` may undo a doubtful write, after which the same request is a new intent. */
@@ -35,6 +38,7 @@ export const writeWithKey = (key, send) =>
 /** Chooses the key for `send(key)`: a new one, unless this write's last try is still in doubt. */
 export async function writeOnce(write, send) {
   const { method, path } = write;
+  doubts = doubts.filter(({ at }) => Date.now() - at < DOUBT_LASTS_MS);
   const doubt = doubts.find((other) => other.method === method && other.path === path);
   doubts = doubts.filter((other) => other !== doubt && !overtakes(write, other));
   const key = doubt?.key ?? newId();
@@ -42,7 +46,8 @@ export async function writeOnce(write, send) {
     return await writeWithKey(key, send);
   } catch (error) {
     if (error.code !== 'idempotency_key_reused') {
-      if (doubt || error.unsure || error.status >= 500) doubts.push({ method, path, key });
+      if (doubt || error.unsure || error.status >= 500)
+        doubts.push({ ...write, key, at: Date.now() });
       throw error;
     }
     // The doubtful try arrived, and this one differs. A second POST would make a near duplicate.
