@@ -49,7 +49,6 @@ test('a row that slides under a finger ignores it, and Undo survives a failure',
   );
   await phone.press('Undo');
   await phone.sees(`Not undone yet. ${error.message}`);
-  await phone.screenshot({ path: '/tmp/team/scratch/app/undo.png' });
   await phone.unrouteAll();
   await phone.press('Try again');
   await expect(bin).toBeVisible();

@@ -1,5 +1,6 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FeedbackProvider, Notices } from './components/shell/Feedback';
@@ -7,6 +8,7 @@ import { KeyboardFrame } from './components/shell/Frame';
 import { Icon, TapShield, useGlyphsSettled } from './components/ui';
 import { SessionProvider } from './context/session';
 import { Gate } from './navigation/Gate';
+import { watchLinks } from './services/otherApps/links';
 import { persistOptions, queryClient } from './services/server/queryClient';
 import { paperTheme } from './theme/libraries';
 
@@ -14,6 +16,7 @@ const paperSettings = { icon: Icon };
 
 export function App() {
   const glyphsSettled = useGlyphsSettled();
+  useEffect(() => watchLinks(), []);
   return (
     <SafeAreaProvider>
       <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>

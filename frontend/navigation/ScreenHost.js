@@ -1,7 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { CrashedScreen } from '../components/shell/CrashedScreen';
+import { InViewContext } from '../context/inView';
 import { ScreenQueriesContext, useRefreshScreen } from '../context/screenQueries';
 
 /** A screen stays mounted behind others, so coming back to it would not otherwise refetch. */
@@ -18,7 +19,9 @@ export function ScreenHost({ children }) {
   return (
     <ScreenQueriesContext value={queries}>
       <RefreshOnFocus />
-      <ErrorBoundary FallbackComponent={CrashedScreen}>{children}</ErrorBoundary>
+      <InViewContext value={useIsFocused()}>
+        <ErrorBoundary FallbackComponent={CrashedScreen}>{children}</ErrorBoundary>
+      </InViewContext>
     </ScreenQueriesContext>
   );
 }

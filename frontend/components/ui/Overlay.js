@@ -3,6 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { InViewContext } from '../../context/inView';
 import { colors } from '../../theme';
 import { Arriving } from './Arriving';
 import { Crashed } from './EmptyState';
@@ -26,13 +27,10 @@ export function OverlayHost({ children }) {
   );
 }
 
-function Layer({ role, label, onClose, arrival = 'fade', placement, style, children }) {
-  const { top } = useSafeAreaInsets();
+/** Takes the keys and the screen reader from whatever is beneath, for as long as it is mounted. */
+function HoldAttention({ panel, onClose }) {
   const setOpenCount = useContext(OpenCountContext);
-  const scrim = useTapGuard(onClose, {});
-  const panel = useRef(null);
   useModalKeys(panel, onClose);
-
   useLayoutEffect(() => {
     setOpenCount((count) => count + 1);
     return () => {
@@ -40,12 +38,24 @@ function Layer({ role, label, onClose, arrival = 'fade', placement, style, child
       noteUncovered();
     };
   }, [setOpenCount]);
+  return null;
+}
+
+function Layer({ role, label, onClose, arrival = 'fade', placement, style, children }) {
+  const { top } = useSafeAreaInsets();
+  const inView = useContext(InViewContext);
+  const scrim = useTapGuard(onClose, {});
+  const panel = useRef(null);
 
   const showCrash = ({ resetErrorBoundary }) => (
     <Crashed onRetry={resetErrorBoundary} wayOut={{ label: 'Close', onPress: onClose }} />
   );
   return (
-    <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+    <View
+      accessibilityViewIsModal={inView}
+      onAccessibilityEscape={onClose}
+      style={inView ? StyleSheet.absoluteFill : styles.hidden}
+    >
       <Arriving by="fade" aria-hidden style={styles.scrim}>
         <Pressable tabIndex={-1} {...scrim} style={styles.fill} />
       </Arriving>
@@ -62,26 +72,34 @@ function Layer({ role, label, onClose, arrival = 'fade', placement, style, child
           <ErrorBoundary fallbackRender={showCrash}>{children}</ErrorBoundary>
         </Arriving>
       </View>
+      {inView && <HoldAttention panel={panel} onClose={onClose} />}
     </View>
   );
 }
 
 /**
  * A panel over a dimmed screen: the base of sheets, dialogs and the photo viewer. Not a native
- * modal, of which iOS shows only one at a time, and which would cover toasts.
+ * modal, of which iOS shows only one at a time, and which would cover toasts. While another
+ * screen covers its own, it is hidden but keeps what was typed.
  * - role, label: what a screen reader calls it
  * - onClose: called by a tap outside it, Escape and Back
  * - arrival: one of the theme's `motion.arrivals`
  * - placement: the style that places the panel on the screen; `style` is the panel's own
  */
-export const Overlay = (props) => (
-  <Portal>
-    <Layer {...props} />
-  </Portal>
-);
+export function Overlay(props) {
+  const inView = useContext(InViewContext);
+  return (
+    <Portal>
+      <InViewContext value={inView}>
+        <Layer {...props} />
+      </InViewContext>
+    </Portal>
+  );
+}
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  hidden: { display: 'none' },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   stage: { flex: 1, pointerEvents: 'box-none' },
   panel: { flexShrink: 1, outlineStyle: 'solid', outlineWidth: 0 },

@@ -14,11 +14,14 @@ const segmentsOf = (path) => path.split('/').filter(Boolean);
 /** A query's key is its URL, so no screen has to invent or share one. */
 export const keyOf = (path, params = {}) => [...segmentsOf(path), params];
 
+// A query that needs no network reads the device, such as its location.
+const isFromServer = ({ options }) => options.networkMode !== 'always';
+
 /** Refetches whatever is shown from these paths or below them; with no path, everything. */
 export const refresh = (...paths) =>
   Promise.all(
     (paths.length ? paths : ['/']).map((path) =>
-      queryClient.invalidateQueries({ queryKey: segmentsOf(path) }),
+      queryClient.invalidateQueries({ queryKey: segmentsOf(path), predicate: isFromServer }),
     ),
   );
 

@@ -11,7 +11,7 @@ const PATHS_BY_KIND = {
   ride_update: [],
   ride_message: [],
   report_closed: ['/rides'],
-  offer: ['/me/offer', '/me/cover'],
+  offer: ['/me/offer', '/vehicles'],
   identity_decision: ['/me', '/documents'],
   document_decision: PAPERS,
   document_expired: PAPERS,
@@ -45,6 +45,7 @@ function usePolledNews(onNews) {
 /** Refreshes what each new notification concerns, and calls `onNews(notification)`. */
 export function useNews(onNews) {
   usePolledNews(onNews);
+  useSocketEvent('score:changed', () => refresh('/me/driver-summary', '/me/trust-score'));
   useSocketEvent('notification', (notification) => {
     refresh('/notifications', ...(PATHS_BY_KIND[notification.kind] ?? ['/']));
     onNews(notification);

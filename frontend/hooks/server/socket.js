@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { setSocketDown, useOnline } from '../../context/connectivity';
+import { recheckConnection } from '../../services/server/network';
 import { socket } from '../../services/server/socket';
 import { refresh } from './api';
 
@@ -23,6 +24,8 @@ export function useSocketConnection() {
     // Events sent before this connection are gone for good, so ask for the true state.
     refresh();
   });
+
+  useSocketEvent('disconnect', recheckConnection);
 
   useEffect(() => {
     if (!online) return;

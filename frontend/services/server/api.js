@@ -80,6 +80,14 @@ export const api = {
   /** Every page of a short list, as one array. */
   all,
   blob: (path) => send('get', path, { responseType: 'blob', timeout: TRANSFER_TIMEOUT_MS }),
+  bytes: async (path, params) =>
+    new Uint8Array(
+      await send('get', path, {
+        params,
+        responseType: 'arraybuffer',
+        timeout: TRANSFER_TIMEOUT_MS,
+      }),
+    ),
   post: writer('post'),
   put: writer('put'),
   patch: writer('patch'),

@@ -15,8 +15,18 @@ export class ApiError extends Error {
   }
 }
 
+/** Our server's own words. They come as bytes when bytes were asked for. */
+function statedIn(body) {
+  if (body?.byteLength === undefined) return body?.error;
+  try {
+    return JSON.parse(new TextDecoder().decode(body)).error;
+  } catch {
+    return undefined;
+  }
+}
+
 export function toApiError({ response, code }) {
-  const stated = response?.data?.error;
+  const stated = statedIn(response?.data);
   if (stated?.message) return new ApiError(stated, response.status);
   const timedOut = code === 'ECONNABORTED';
   const failure = response ? 'unexpected' : timedOut ? 'timeout' : 'unreachable';

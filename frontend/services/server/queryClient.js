@@ -2,8 +2,9 @@ import { SECOND_MS, SESSION_LIFETIME_MS } from '@ride/common/limits.js';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, focusManager, onlineManager } from '@tanstack/react-query';
 import Constants from 'expo-constants';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { deviceStore } from '../storage/deviceStore';
+import { serializeRecords } from '../storage/offlineRecords';
 import { watchConnection } from './network';
 
 // How often a read is quietly tried again. Any other failure shows its retry button.
@@ -21,7 +22,13 @@ export const queryClient = new QueryClient({
 });
 
 export const persistOptions = {
-  persister: createAsyncStoragePersister({ storage: deviceStore, key: 'cache', throttleTime: 200 }),
+  persister: createAsyncStoragePersister({
+    storage: deviceStore,
+    key: 'cache',
+    serialize: serializeRecords,
+    // A phone encrypts each save. A browser's page can be reloaded at any moment.
+    throttleTime: Platform.OS === 'web' ? 200 : 1000,
+  }),
   maxAge: SESSION_LIFETIME_MS,
   buster: Constants.expoConfig?.version,
   dehydrateOptions: {
