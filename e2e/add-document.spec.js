@@ -103,7 +103,14 @@ test('Wallet: edits and photos made after a lost reply are sent, and nothing is 
   await phone.sees('The server could not be reached');
 
   await phone.fillIn({ Issuer: 'Second' });
+  // Once the photos have arrived, the app cannot even ask about them.
+  await phone.route('**/api/documents/*', async (route) => {
+    const [{ hasPhotos }] = await owner.get('/documents');
+    await (hasPhotos ? route.abort() : route.continue());
+  });
   await loseReply('POST /documents/:id/files', phone.button('Try again'), { retry: false });
+  await expect(phone.button('Try again')).toBeEnabled();
+  await phone.unrouteAll();
   expect(await held()).toEqual([['Second', 'pending', 1]]);
 
   await phone.givePhotos('Gallery', PHOTO);

@@ -37,9 +37,11 @@ const GONE = {
   hint: 'It has been removed, or belongs to a fleet that you do not drive for.',
 };
 
-function Heading({ wallet, vehicle }) {
+const ONLY_SELF_COVERED = 'Only a driver whose own documents cover it can go online in it.';
+
+function Heading({ wallet, vehicle, lends }) {
   const { plate, seats, fleetName, barredBy } = vehicle;
-  const { label, icon, tone } = summariseVehicle(wallet, vehicle);
+  const { label, icon, tone, shortfalls } = summariseVehicle(wallet, vehicle);
   return (
     <Card>
       <Inline gap={space.card}>
@@ -57,7 +59,12 @@ function Heading({ wallet, vehicle }) {
       {barredBy ? (
         <Banner tone="bad" icon="car-off" title={describeBar(barredBy)} message={barredBy.reason} />
       ) : (
-        <Banner tone={tone} icon={icon} title={label} />
+        <Banner
+          tone={tone}
+          icon={icon}
+          title={label}
+          message={lends && shortfalls.length > 0 && ONLY_SELF_COVERED}
+        />
       )}
     </Card>
   );
@@ -108,7 +115,7 @@ export function VehicleScreen({ navigation, route }) {
 
   return (
     <Screen footer={<Button label="Add document" icon="plus" disabled={!canWrite} onPress={add} />}>
-      <Heading wallet={judged} vehicle={vehicle} />
+      <Heading wallet={judged} vehicle={vehicle} lends={lends} />
       {lends && (
         <Card>
           <PlateHolder vehicle={vehicle} />

@@ -49,7 +49,14 @@ export async function sendPhotos(document, photos, draft, upload) {
     await draft.update({ upload: { uris, idempotencyKey: newId() } });
   }
   const { idempotencyKey } = draft.read().upload;
-  return upload(`/documents/${document.id}/files`, { files }, { idempotencyKey });
+  try {
+    return await upload(`/documents/${document.id}/files`, { files }, { idempotencyKey });
+  } catch (error) {
+    // A small read can get through where the reply to a slow upload did not.
+    const latest = error.unsure && (await readDocument(document.id).catch(() => null));
+    if (latest && latest.fileKeys.length === uris.length) return latest;
+    throw error;
+  }
 }
 
 /** A record with these details, ready for these photos. */
