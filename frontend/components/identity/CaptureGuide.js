@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../theme';
+import { BlurHint } from '../photos/BlurHint';
 import { Icon, IconCircle, Inline, Loading, Stack, Text } from '../ui';
 
 export function StepTitle({ icon, title, hint }) {
@@ -36,6 +37,7 @@ export function CaptureGuide({ guide, photo, busy }) {
           <Icon name={guide.outline} size={96} color="faint" />
         )}
       </View>
+      {photo && !busy && <BlurHint photo={photo} />}
       <Stack gap={space.sm} style={styles.tips}>
         {guide.tips.map((tip, index) => (
           <Inline key={tip} align="flex-start">
