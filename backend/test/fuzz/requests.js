@@ -50,21 +50,25 @@ export const changesFor = (route, { plausible }, value) =>
     }));
   });
 
-/**
- * Gives `(route, world, change) => request`, drawing from the fc.gen `g`. The request is valid but
- * for `change`, or with no `change` is spoilt at random, or left valid.
- */
+const staffFor = ({ access }, { roles }) =>
+  ['staff', 'admin'].includes(access) ? [roles.admin] : [];
+
+/** `idFor` is given the last word before each of the path's parameters. */
+const fillPath = ({ path }, idFor) =>
+  path.replace(/(?<=([\w-]+)\/(?::\w+\/)*):\w+/g, (parameter, kind) => idFor(kind));
+
+/** Makes requests, drawing from the fc.gen `g`. */
 export function requestMaker(g) {
   const draw = (arbitrary) => g(() => arbitrary);
   const oneOf = (list) => list[draw(fc.noBias(fc.nat(list.length - 1)))];
   const sometimes = (oneIn) => draw(fc.noBias(fc.nat(oneIn - 1))) === 0;
 
-  function validValues(route, { plausible }) {
-    const given = fieldsOf(route).filter(({ required }) => required || sometimes(2));
+  function validValues(route, { plausible }, { plainest } = {}) {
+    const given = fieldsOf(route).filter(({ required }) => required || (!plainest && sometimes(2)));
     const values = given.map(({ name, schema }) => {
       const choices = resolve(schema).enum ?? plausible[name];
       assert.ok(choices, `Add a plausible ${name} to world.js`);
-      return [name, oneOf(choices)];
+      return [name, plainest ? choices[0] : oneOf(choices)];
     });
     return Object.fromEntries(values);
   }
@@ -98,24 +102,46 @@ export function requestMaker(g) {
     };
   }
 
-  return async (route, world, change) => {
-    const { roles, things } = world;
-    const isSpoilt = !change && !sometimes(3);
+  /** A request that would succeed but for `change`. `scene` is from scenes.js. */
+  async function changed(route, world, scene, change) {
+    const ids = [...(scene.ids ?? [])];
+    const concerned = staffFor(route, world);
+    const path = fillPath(route, (kind) => {
+      const [id, ...people] = world.things[kind][0];
+      concerned.push(...people);
+      return ids.shift() ?? id;
+    });
+    const values = { ...validValues(route, world, { plainest: true }), ...scene.values, ...change };
+    const { query = '', body, type } = await encode(route, values, false);
+    const caller = scene.caller ?? concerned[0] ?? world.roles.driver;
+    return {
+      caller,
+      path: path + query,
+      body,
+      headers: type && { 'content-type': type },
+      copies: 1,
+    };
+  }
 
-    const concerned = ['staff', 'admin'].includes(route.access) ? [roles.admin] : [];
+  /** A request from anyone, which is usually spoilt in some way. */
+  async function random(route, world) {
+    const { roles, things } = world;
+    const isSpoilt = !sometimes(3);
+
+    const concerned = staffFor(route, world);
     const isStaged = route.path.startsWith('/rides/') && route.method !== 'get' && sometimes(2);
     const staged = isStaged && (await world.stageRide(oneOf(RIDE_STAGES)));
-    const path = route.path.replace(/([\w-]+)\/:\w+/g, (match, kind) => {
+    const path = fillPath(route, (kind) => {
       const [id, ...people] = staged || oneOf(things[kind]);
       concerned.push(...people);
-      if (!isSpoilt || !sometimes(6)) return `${kind}/${id}`;
+      if (!isSpoilt || !sometimes(6)) return id;
       const [idOfAnotherKind] = oneOf(oneOf(Object.values(things)));
-      return `${kind}/${oneOf([idOfAnotherKind, id.toUpperCase(), draw(awkward.awkwardId)])}`;
+      return oneOf([idOfAnotherKind, id.toUpperCase(), draw(awkward.awkwardId)]);
     });
     const likely = concerned.length ? concerned : [roles.driver, roles.rider, roles.operator];
-    const caller = oneOf(change || sometimes(2) ? likely : Object.values(roles));
+    const caller = oneOf(sometimes(2) ? likely : Object.values(roles));
 
-    let values = { ...validValues(route, world), ...change };
+    let values = validValues(route, world);
     if (isSpoilt) values = sometimes(4) ? spoil(spoil(values)) : spoil(values);
     const { query = '', body, type } = await encode(route, values, isSpoilt);
     const headers = {
@@ -123,7 +149,8 @@ export function requestMaker(g) {
       ...(sometimes(3) && { 'idempotency-key': oneOf(['first', 'second', 'third']) }),
       ...(isSpoilt && sometimes(5) && draw(awkward.awkwardHeader)),
     };
-    const method = route.method.toUpperCase();
-    return { caller, method, path: path + query, body, headers, copies: sometimes(4) ? 2 : 1 };
-  };
+    return { caller, path: path + query, body, headers, copies: sometimes(4) ? 2 : 1 };
+  }
+
+  return { changed, random };
 }

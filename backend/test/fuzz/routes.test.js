@@ -7,6 +7,7 @@ import { apiRoutes } from '../../src/routes/index.js';
 import { useService } from '../support/suite.js';
 import { ALL_VALUES, WORST_VALUES } from './awkward.js';
 import { changesFor, requestMaker } from './requests.js';
+import { scenesIn } from './scenes.js';
 import { buildWorld } from './world.js';
 
 const seed = Number(process.env.FUZZ_SEED ?? 1);
@@ -23,24 +24,24 @@ const turns = apiRoutes
   .flatMap((route) => Array(turnsOf(route)).fill(route));
 const lastTurns = apiRoutes.filter(({ path }) => LAST.includes(path));
 
-const succeeded = new Set();
-
-async function send(route, { caller, method, path, body, headers, copies }) {
+async function send(route, { caller, path, body, headers, copies }) {
+  const method = route.method.toUpperCase();
   const calls = Array.from({ length: copies }, () => caller.call(method, path, body, headers));
-  for (const { status } of await Promise.all(calls)) {
-    if (status < 300) succeeded.add(route);
+  const replies = await Promise.all(calls);
+  for (const { status } of replies) {
     if (status < 500 && !service.loggedErrors.length) continue;
     const sent = JSON.stringify({ headers, copies, body: body?.toString().slice(0, 2000) });
     assert.fail(`${method} ${path} ${sent}: ${status} ${service.loggedErrors[0]?.err?.stack}`);
   }
+  return replies[0];
 }
 
 async function playRound(g) {
-  const makeRequest = requestMaker(g);
+  const { random } = requestMaker(g);
   const world = await buildWorld(service, people);
   const shuffled = g(fc.shuffledSubarray, turns, { minLength: turns.length });
   for (const route of [...shuffled, ...lastTurns]) {
-    await send(route, await makeRequest(route, world));
+    await send(route, await random(route, world));
   }
 
   // Whatever was stored must not trip a job later.
@@ -61,25 +62,25 @@ const check = (play, numRuns) =>
     asyncReporter: async ({ errorInstance }) => assert.ifError(errorInstance),
   });
 
-test('no awkward value in any one field gets a 500', async () => {
-  const values = sweptValues.values();
-  await check(async (g) => {
-    const { value } = values.next();
-    const makeRequest = requestMaker(g);
+test('every route can succeed, and no awkward value in any one of its fields gets a 500', () =>
+  check(async (g) => {
+    const { changed } = requestMaker(g);
     const world = await buildWorld(service, people);
+    const scenes = scenesIn(world, service, people);
+    const stuck = [];
     for (const route of apiRoutes) {
-      for (const change of changesFor(route, world, value)) {
-        await send(route, await makeRequest(route, world, change));
+      const name = `${route.method} ${route.path}`;
+      const changes = sweptValues.flatMap((value) => changesFor(route, world, value));
+      let scene, reply;
+      // The last request is unchanged. Its success shows that the others had one fault each.
+      for (const change of [...changes, {}]) {
+        if (!reply?.error) scene = (await scenes[name]?.()) ?? {};
+        reply = await send(route, await changed(route, world, scene, change));
       }
+      if (reply.error) stuck.push(`${name}: ${reply.error.message}`);
     }
-  }, sweptValues.length);
-});
+    assert.deepEqual(stuck, [], `Give these a scene in scenes.js:\n${stuck.join('\n')}`);
+  }, 1));
 
-test('no random request, to any route in any role, gets a 500 or a reply outside openapi.yaml', async (t) => {
-  await check(playRound, rounds);
-
-  // Requests that never get past the guards would prove little.
-  const missed = apiRoutes.filter((route) => !succeeded.has(route));
-  t.diagnostic(`Never succeeded: ${missed.map(({ method, path }) => `${method} ${path}`)}`);
-  assert.ok(missed.length < apiRoutes.length / 4);
-});
+test('no random request, to any route in any role, gets a 500 or a reply outside openapi.yaml', () =>
+  check(playRound, rounds));

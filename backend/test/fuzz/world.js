@@ -11,7 +11,7 @@ export async function buildWorld(service, people) {
   const trip = freshTrip();
   const newDriver = (extras) => people.driver({ location: trip.pickup, ...extras });
   const [driver, steadyDriver] = [await newDriver({ insuranceDays: 3 }), await newDriver()];
-  const [rider, steadyRider] = [await people.passenger(), await people.passenger()];
+  const rider = await people.passenger();
   const [admin, reviewer] = [await people.staff('admin'), await people.staff()];
   const [applicant, suspended, leaver] = await Promise.all([1, 2, 3].map(() => people.passenger()));
   const operator = await people.operator();
@@ -22,6 +22,7 @@ export async function buildWorld(service, people) {
   await leaver.post('/me/deletion-request');
   const done = await people.ride(rider, driver, 'completed', trip);
   const asked = await people.ride(rider, driver, 'requested', { ...trip, requirePin: true });
+  const report = await rider.post(`/rides/${done.id}/reports`, { kind: 'other', text: REASON });
   const booking = await people.bookingFor(steadyDriver, trip);
   const pending = await people.addDocument(driver, { outcome: null });
   const identity = await people.submitIdentity(applicant);
@@ -39,7 +40,7 @@ export async function buildWorld(service, people) {
     ],
     documents: [pending, driver.licence, driver.insurance].map(({ id }) => [id, driver]),
     files: [[pending.fileKeys[0], driver, reviewer]],
-    reviews: [pending, identity].map(({ id }) => [id, reviewer]),
+    reviews: [pending, identity, driver.licence].map(({ id }) => [id, reviewer]),
     vehicles: [
       [driver.vehicle.id, driver],
       [fleetCar.id, operator],
@@ -52,6 +53,8 @@ export async function buildWorld(service, people) {
     drivers,
     'trusted-drivers': drivers,
     'blocked-drivers': drivers,
+    'blocked-passengers': [[rider.id, driver]],
+    reports: [[report.id, reviewer]],
   };
 
   const idsOf = (kind) => things[kind].map(([id]) => id);
@@ -59,11 +62,11 @@ export async function buildWorld(service, people) {
   const plausible = {
     ...each('displayName legalName name label issuer make model colour', ['Zoë Żółć', 'A']),
     ...each('number plate token addressText note text comment', ['AB 12', '🚕 “quoted” 100%']),
-    ...each('confirm online requirePin live', [true, false]),
+    ...each('confirm online requirePin live show', [true, false]),
     ...each('actorId targetId subjectId', idsOf('users')),
     ...each('idImage selfie files', [PHOTO]),
     ...each('baseFare farePerKm', ['1,50', '0', '100']),
-    ...each('lat lng', [0, 45, -90]),
+    ...each('lat lng', [45, 0, -90]),
     ...each('seats rating', [1, 5]),
     contact: [rider.contact, '+44 7400 123456'],
     countryCode: ['GB', 'us', 'PL'],
@@ -72,6 +75,8 @@ export async function buildWorld(service, people) {
     mutedTopics: [[], ['rides']],
     tags: [[], ['late'], ['friendly']],
     dateOfBirth: ['1900-01-01', '2000-02-29'],
+    from: [service.dateIn(0), '1900-01-01'],
+    to: [service.dateIn(0), '2999-12-31'],
     issueDate: ['1900-01-01', service.dateIn(0)],
     expiryDate: [service.dateIn(1), '2999-12-31'],
     vehicleId: idsOf('vehicles'),
@@ -92,15 +97,17 @@ export async function buildWorld(service, people) {
     limit: [1, 100],
   };
 
-  /** Random steps soon end any ride, so these two, who are sent nothing else, keep making more. */
+  /** Random steps soon end any ride, so a driver who is sent nothing else keeps making more. */
   async function stageRide(status) {
     for (const { id, status: was } of await steadyDriver.get('/rides?live=true')) {
       const ending = { requested: 'decline', in_progress: 'complete' }[was] ?? 'cancel';
       await steadyDriver.put(`/rides/${id}/${ending}`, { reason: 'other' });
     }
-    const { id } = await people.ride(steadyRider, steadyDriver, status, trip);
-    return [id, steadyRider, steadyDriver, steadyDriver];
+    // A new one each time, as a passenger may drop only a few requests.
+    const passenger = await people.passenger();
+    const { id } = await people.ride(passenger, steadyDriver, status, trip);
+    return [id, passenger, steadyDriver, steadyDriver];
   }
 
-  return { roles: { ...roles, stranger: people.stranger }, things, plausible, stageRide };
+  return { roles: { ...roles, stranger: people.stranger }, things, plausible, trip, stageRide };
 }
