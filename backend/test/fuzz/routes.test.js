@@ -77,7 +77,7 @@ test('every route can succeed, and no awkward value in any one of its fields get
         if (!reply?.error) scene = (await scenes[name]?.()) ?? {};
         reply = await send(route, await changed(route, world, scene, change));
       }
-      if (reply.error) stuck.push(`${name}: ${reply.error.message}`);
+      if (reply.error?.message !== scene.refusal) stuck.push(`${name}: ${reply.error?.message}`);
     }
     assert.deepEqual(stuck, [], `Give these a scene in scenes.js:\n${stuck.join('\n')}`);
   }, 1));

@@ -2,7 +2,8 @@ import { REASON } from '../support/people.js';
 
 /**
  * By route, what a request needs in order to succeed, where the world's first records and
- * plausible values will not do. Each gives any of the `caller`, the path's `ids` and `values`.
+ * plausible values will not do. Each gives any of the `caller`, the path's `ids` and `values`,
+ * and a `refusal` if the handler itself is bound to give one.
  */
 export function scenesIn({ roles, trip, stageRide }, service, people) {
   const { operator, reviewer, rider } = roles;
@@ -55,6 +56,7 @@ export function scenesIn({ roles, trip, stageRide }, service, people) {
     'post /me/deletion-request': withNewcomer(),
     'post /verifications': withNewcomer(),
     'post /vehicles': withNewcomer(),
+    'get /tiles/:z/:x/:y.png': () => ({ refusal: 'No such tile.' }),
     'post /saved-places': withNewcomer(),
     'delete /vehicles/:id': onOwn(people.addVehicle),
     'put /vehicles/:id/set-offline': async () => ({

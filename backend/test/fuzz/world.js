@@ -54,6 +54,7 @@ export async function buildWorld(service, people) {
     'trusted-drivers': drivers,
     'blocked-drivers': drivers,
     'blocked-passengers': [[rider.id, driver]],
+    tiles: ['15', '0', '-1', '1e3', '9'.repeat(400)].map((number) => [number]),
     reports: [[report.id, reviewer]],
   };
 
