@@ -32,7 +32,6 @@ function readIds(params) {
 }
 
 function validate(schema, values, { clock }, user) {
-  if (typeof schema === 'function') return schema(values);
   const context = {
     get today() {
       return dateIn(clock.now(), user.timeZone);
