@@ -42,7 +42,7 @@ export function createJobs(parts) {
   async function attempt(name) {
     if (stopping.signal.aborted) return;
     try {
-      await JOBS[name].work({ ...parts, stopping: stopping.signal }, stopping.signal);
+      await JOBS[name].work({ ...parts, stopping: stopping.signal });
       failures.delete(name);
     } catch (err) {
       // In an outage, a job that runs every second would flood the log with one message.

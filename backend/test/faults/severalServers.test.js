@@ -95,7 +95,7 @@ describe('two servers on one PostgreSQL', { skip: withoutPostgres }, () => {
       'requested',
       'declined',
     ]);
-    assert.deepEqual(await service.sql('select from verifications where partner_tries <> 1'), []);
+    assert.deepEqual(await service.sql('select from item_checks where tries > 1'), []);
   });
 
   test('answer 503 while PostgreSQL is away, then carry on with no restart', async (t) => {

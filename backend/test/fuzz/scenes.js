@@ -22,6 +22,8 @@ export function scenesIn({ roles, trip, stageRide }, service, people) {
     withNewcomer(async (one) => ({ ids: [(await make(one)).id], ...rest }));
   const waitingDocument = (owner) => people.addDocument(owner, { outcome: null });
 
+  const withExpiry = { values: { expiryDate: service.dateIn(1) } };
+
   const onPerson = (prepare, values) =>
     withNewcomer(async (person) => {
       await prepare?.(person);
@@ -58,13 +60,15 @@ export function scenesIn({ roles, trip, stageRide }, service, people) {
     'post /vehicles': withNewcomer(),
     'get /tiles/:z/:x/:y.png': () => ({ refusal: 'No such tile.' }),
     'post /saved-places': withNewcomer(),
+    'patch /saved-places/:id': () => ({ values: { label: 'Work' } }),
     'delete /vehicles/:id': onOwn(people.addVehicle),
     'put /vehicles/:id/set-offline': async () => ({
       caller: roles.admin,
       ids: [(await people.driver({ location: trip.pickup })).vehicle.id],
     }),
 
-    'put /documents/:id': onOwn(waitingDocument),
+    'post /documents': withNewcomer(() => withExpiry),
+    'put /documents/:id': onOwn(waitingDocument, withExpiry),
     'post /documents/:id/files': onOwn(waitingDocument),
     'put /documents/:id/archive': onOwn(waitingDocument, { values: { confirm: true } }),
     'put /reviews/:id/decide': onOwn(waitingDocument, { caller: reviewer }),
@@ -94,7 +98,7 @@ export function scenesIn({ roles, trip, stageRide }, service, people) {
     'delete /fleets/:id/invites/:inviteId': async () => ({
       ids: [operator.fleet.id, (await people.invite(operator, rider)).id],
     }),
-    'post /fleet-invites/preview': asInvitee,
+    'get /fleet-invites/preview': asInvitee,
     'post /fleet-invites/accept': asInvitee,
     'put /fleets/:id/members/:driverId/suspend': onMember(),
     'put /fleets/:id/members/:driverId/remove': onMember(),

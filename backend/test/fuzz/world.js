@@ -68,7 +68,7 @@ export async function buildWorld(service, people) {
     ...each('idImage selfie files', [PHOTO]),
     ...each('baseFare farePerKm', ['1,50', '0', '100']),
     ...each('lat lng', [45, 0, -90]),
-    ...each('seats rating', [1, 5]),
+    ...each('seats rating position', [1, 5]),
     contact: [rider.contact, '+44 7400 123456'],
     countryCode: ['GB', 'us', 'PL'],
     code: [service.lastCodeFor(rider.contact)],

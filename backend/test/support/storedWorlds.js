@@ -52,6 +52,13 @@ export async function assertOpensWhole(folder, env) {
     const driver = createClient(service, world.tokens.driver);
     const rider = createClient(service, world.tokens.rider);
     await people.decide(world.waitingId);
+
+    const { submission } = await driver.get('/me/verification');
+    const { legalName, dateOfBirth } = submission;
+    const copy = await people.submitIdentity(await people.passenger(), { legalName, dateOfBirth });
+    const { duplicates } = await (await people.admin()).get(`/reviews/${copy.id}`);
+    assert.ok(fieldOf(duplicates, 'reviewId').includes(submission.id), 'old records are hashed');
+
     assertHas(await driver.put(`/rides/${world.liveRideId}/complete`), { status: 'completed' });
     assertHas((await people.offersFor(rider))[0], { trusted: true });
 
