@@ -35,3 +35,20 @@ create table photo_patches (
   primary key (hash, file_key)
 );
 create index on photo_patches (file_key);
+
+-- Stored items are hashed after all new work. Only those still in review are read as well.
+insert into item_checks (id, kind, owner_id, state, priority, results)
+select id, 'identity', user_id,
+  case status when 'pending' then 'waiting' else
+    case checks when '[]' then 'failed' else 'done' end end,
+  case status when 'pending' then 1 else 30000 end,
+  checks
+from verifications where sealed_fields is not null order by seq;
+
+insert into item_checks (id, kind, owner_id, state, priority)
+select id, 'document', owner_id,
+  case status when 'pending' then 'waiting' else 'skipped' end,
+  case status when 'pending' then 2 else 30000 end
+from documents where file_keys <> '{}' order by seq;
+
+alter table verifications drop column checks, drop column partner_tries;

@@ -2,6 +2,7 @@
 import { DateTime } from 'luxon';
 import sharp from 'sharp';
 import { foldText } from '#common/text.js';
+import { checkDigit } from '../adapters/partner/zone.js';
 import { faceSvg, traitsOf } from './specimenFace.js';
 
 const SANS = 'DejaVu Sans, sans-serif';
@@ -61,11 +62,6 @@ function drawCard({ height, title, ink, paper }, content) {
 
 const footnote = (y) =>
   text(80, y, 'Sample only. Not a real document.', { size: 26, fill: '#4B5563', weight: 'normal' });
-
-function checkDigit(value) {
-  const weigh = (sign, index) => (parseInt(sign, 36) || 0) * [7, 3, 1][index % 3];
-  return [...value].map(weigh).reduce((sum, weighed) => sum + weighed) % 10;
-}
 
 function zoneLines({ legalName, dateOfBirth, expiryDate }, country) {
   const spell = (name) =>

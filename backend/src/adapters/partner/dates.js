@@ -1,87 +1,82 @@
-import { DateTime, Info } from 'luxon';
-import { foldText } from '#common/text.js';
-import { isConfident } from './legibility.js';
+import { shiftDate } from '#common/calendar.js';
+import { certaintyOf, disproves, distance } from './lines.js';
+import { findDates, toIsoDate } from './printedDates.js';
 
-// Issue and expiry dates are more recent than this; a birth date is not.
-const MIN_YEARS_SINCE_BIRTH = 16;
-const MONTH_LOCALES = ['en', 'fr', 'de', 'es', 'it', 'nl', 'pt', 'pl', 'sv'];
+// No document is valid for longer, so a date this long before the others is a birth.
+const MAX_YEARS_VALID = 16;
 
-const MONTH_NAMES = MONTH_LOCALES.flatMap((locale) =>
-  Info.months('long', { locale }).map((name, index) => ({
-    name: foldText(name),
-    month: index + 1,
-  })),
-);
+const yearOf = (date) => Number(date.slice(0, 4));
+const clearestFirst = (a, b) => certaintyOf(b.piece) - certaintyOf(a.piece);
 
-const YEAR = String.raw`(?<year>\d{4}|\d{2})(?!\d)`;
-const MONTH_WORDS = String.raw`(?<words>\p{L}{3}[\p{L} ./|-]{0,16}?)`;
-const GAP = String.raw`(?: ?[./,-] ?| )`;
-const pattern = (source) => new RegExp(source, 'gu');
-
-// Like gaps keep a licence's field number out of the date: "3. 12.03.85" is not 3.12.03.
-const NUMERIC = pattern(
-  String.raw`(?<!\d)(?<a>\d\d?)(?<gap>${GAP})(?<b>\d\d?)(?:\k<gap>|${GAP}(?=\d{4}))${YEAR}(?![./]\d)`,
-);
-const UNAMBIGUOUS = [
-  pattern(String.raw`(?<!\d)(?<year>\d{4})${GAP}(?<month>\d\d)${GAP}(?<day>\d\d)(?!\d)`),
-  pattern(String.raw`(?<!\d)(?<day>\d\d?)${GAP}?${MONTH_WORDS}${YEAR}`),
-  pattern(String.raw`(?<words>\p{L}{3,9})\.? (?<day>\d\d?),? (?<year>\d{4})(?!\d)`),
-];
-
-/** The month in "MAR", "March" or a bilingual "MAR /MARS". */
-function monthIn(words) {
-  for (const word of words.match(/\p{L}{3,}/gu).map(foldText)) {
-    const found = MONTH_NAMES.find(({ name }) => name.startsWith(word));
-    if (found) return found.month;
-  }
-  return 0;
+function zoneDate(digits, latestYear) {
+  if (!digits) return null;
+  const [year, month, day] = digits.match(/../g);
+  return toIsoDate({ year, month, day }, latestYear);
 }
 
-/** A two-digit year is taken to be the latest one that is not after `latestYear`. */
-export function toIsoDate({ year, month, day }, latestYear) {
-  const fullYear = year.length === 4 ? Number(year) : latestYear - ((latestYear - year) % 100);
-  return DateTime.utc(fullYear, Number(month), Number(day)).toISODate();
-}
+/** Oldest first. */
+const datesOn = (pages, countryCode, latestYear) =>
+  pages
+    .flatMap((lines) => findDates(lines, countryCode).map((found) => ({ ...found, page: lines })))
+    .map(({ otherDay, ...found }) => ({
+      ...found,
+      date: toIsoDate(found.day, latestYear),
+      otherDate: otherDay && toIsoDate(otherDay, latestYear),
+    }))
+    .sort((a, b) => a.date.localeCompare(b.date));
 
-const groupsIn = (lines, expression) =>
-  lines.flatMap((line) =>
-    [...line.text.matchAll(expression)].map((match) => ({
-      ...match.groups,
-      confident: line.words.filter((word) => /\d\d/.test(word.text)).every(isConfident),
-    })),
+/** Compares with the `candidates` for that field. A date found elsewhere on the page is in doubt. */
+function compareDate(typed, candidates, all) {
+  const ranked = candidates.toSorted(clearestFirst);
+  // Of several readings of one date, the clearest counts.
+  const nearest = ranked.find(({ date }) => distance(date, typed) <= 1);
+  if (nearest?.date === typed) return { result: 'matches', read: typed };
+  const best = nearest ?? ranked[0];
+  if (!best) return { result: 'unreadable' };
+  const inDoubt = all.some(
+    (found) =>
+      found.otherDate === typed ||
+      (found.date === typed && (!found.role || !best.role || found.role === best.role)),
   );
-
-/** Which way round 03/04 is: the document's other dates tell, or else its American wording. */
-function numericOrder(dates, lines) {
-  const dayFirst = dates.some(({ a, b }) => a > 12 && a <= 31 && b <= 12);
-  const monthFirst = dates.some(({ a, b }) => b > 12 && b <= 31 && a <= 12);
-  if (dayFirst !== monthFirst) return { monthFirst, certain: true };
-  const american = /\b(usa|united states|license|dob)\b/i;
-  return { monthFirst: lines.some((line) => american.test(line.text)), certain: false };
+  const differs = !inDoubt && disproves(best.piece, best.date, typed);
+  return { result: differs ? 'differs' : 'unreadable', read: best.date };
 }
 
-export function compareBirthDate(dateOfBirth, lines, today) {
-  const thisYear = DateTime.fromISO(today).year;
-  const toIso = (date) => toIsoDate(date, thisYear);
+export function compareBirthDate(typed, pages, { zone, today, countryCode }) {
+  const all = datesOn(pages, countryCode, yearOf(today) + MAX_YEARS_VALID / 2);
+  const inZone = zoneDate(zone?.birth, yearOf(today));
+  const asRead = inZone ?? zoneDate(zone?.uncheckedBirth, yearOf(today));
+  if (asRead === typed) return { result: 'matches', read: typed };
 
-  const numeric = groupsIn(lines, NUMERIC);
-  const order = numericOrder(numeric, lines);
-  const readAs = (monthFirst) =>
-    numeric.map(({ a, b, ...rest }) => ({
-      ...rest,
-      day: monthFirst ? b : a,
-      month: monthFirst ? a : b,
-    }));
-  const dates = UNAMBIGUOUS.flatMap((expression) => groupsIn(lines, expression))
-    .map((date) => ({ ...date, month: date.month ?? monthIn(date.words) }))
-    .concat(readAs(order.monthFirst));
+  const longBefore = (date) => shiftDate(date, { years: -MAX_YEARS_VALID });
+  const old = all.filter(({ date }) => date < longBefore(today));
+  const labelled = old.filter(({ role }) => role === 'birth');
+  const standsAlone = ({ date, role, page }) => {
+    const others = all.filter((other) => other.page === page && other.date !== date);
+    return !role && others.every((other) => date < longBefore(other.date));
+  };
+  const candidates = labelled.length > 0 ? labelled : old.filter(standsAlone);
+  const printed = compareDate(typed, candidates, all);
+  if (inZone)
+    return { result: printed.result === 'matches' ? 'unreadable' : 'differs', read: inZone };
+  // With no label and no later date beside it, an old date may be the day of issue.
+  const mayBeIssue = labelled.length === 0 && candidates.length === all.length;
+  const hasZone = pages.flat().some(({ text }) => text.includes('<<'));
+  return mayBeIssue && (hasZone || printed.result === 'differs')
+    ? { result: 'unreadable' }
+    : printed;
+}
 
-  const isTyped = (date) => toIso(date) === dateOfBirth;
-  if (dates.some(isTyped)) return 'matches';
-  if (!order.certain && readAs(!order.monthFirst).some(isTyped)) return 'unreadable';
+export function compareExpiryDate(typed, pages, { today, countryCode }) {
+  const all = datesOn(pages, countryCode, yearOf(today) + MAX_YEARS_VALID);
+  const labelled = all.filter(({ role }) => role === 'expiry');
+  const isLast = ({ date, role }) => !role && date >= today && date === all.at(-1).date;
+  return compareDate(typed, labelled.length > 0 ? labelled : all.filter(isLast), all);
+}
 
-  const latestBirth = DateTime.fromISO(today).minus({ years: MIN_YEARS_SINCE_BIRTH }).toISODate();
-  // An expiry in '35 would otherwise pass for a birth in 1935.
-  const couldBeBirth = (date) => toIsoDate(date, thisYear + 15)?.localeCompare(latestBirth) <= 0;
-  return dates.some((date) => date.confident && couldBeBirth(date)) ? 'differs' : 'unreadable';
+/** An identity document is in date until the end of its last day. */
+export function checkZoneExpiry(zone, today) {
+  const read = zoneDate(zone.expiry, yearOf(today) + 50);
+  if (!read) return { result: 'unreadable' };
+  return { result: read >= today ? 'matches' : 'differs', read };
 }

@@ -1,86 +1,202 @@
-import { foldText } from '#common/text.js';
-import { isConfident, isLegible } from './legibility.js';
+import { distance } from './lines.js';
+import {
+  isFormWord,
+  isTitle,
+  labelledNames,
+  labelledSurnames,
+  lettersOf,
+  nameIn,
+  unlabelledNames,
+  wordsOf,
+} from './printedNames.js';
+import { zoneNamesIn } from './zone.js';
 
-// How a passport's zone spells a letter (ICAO 9303 part 3), then how English-only OCR sees it.
-const OTHER_SPELLINGS = {
-  ä: ['ae'],
-  å: ['aa'],
-  æ: ['ae'],
-  ð: ['d'],
-  ł: ['l', 't', 'k'],
-  ñ: ['nxx'],
-  ö: ['oe'],
-  ø: ['oe', 'o'],
-  œ: ['oe'],
-  ß: ['ss'],
-  þ: ['th'],
-  ü: ['ue', 'uxx', 'ii'],
-};
+// Without accents; the two ways of a zone (ICAO 9303 part 3); and as the engine sees the letter.
+const SPELLINGS = [
+  { þ: 'th' },
+  { þ: 'th', ä: 'ae', å: 'aa', ö: 'oe', ø: 'oe', ü: 'ue', ő: 'oe', ű: 'ue', đ: 'dj' },
+  { þ: 'th', ñ: 'nxx', ü: 'uxx' },
+  { þ: 'p', ß: 'b', ł: 't', æ: 'e' },
+];
+const LEGIBLE_ZONE = 0.8;
+const CLEAR_ZONE = 0.88;
+// In line heights, from one field of a name to the next.
+const FIELD_GAP = 5;
 
-// Printed on most documents, so finding them says nothing about the holder.
-const FORM_WORDS = new Set(
-  `birth card date driver driving expiry given identity issue kingdom licence license name names
-  national nationality of passport sex specimen states surname the united`.split(/\s+/),
-);
-
-const lettersOf = (text) => foldText(text).replaceAll(' ', '');
-const isPlain = (letter) => /[a-z]/.test(letter);
-const spellings = (letter) =>
-  `(?:${[lettersOf(letter), ...(OTHER_SPELLINGS[letter] ?? [])].join('|')})`;
-
-const exactPattern = (part) => [...part].map(spellings).join('');
-const accentBlindPattern = (part) =>
-  [...part].map((letter) => (isPlain(letter) ? letter : '.{0,2}')).join('');
-
-/** The indexes of the parts not printed. Neighbouring parts may share a word, as in O'NEILL. */
-function missingParts(patterns, words) {
-  const missing = new Set(patterns.keys());
-  for (let from = 0; from < patterns.length; from += 1) {
-    for (let to = from; to < patterns.length; to += 1) {
-      const run = new RegExp(`^${patterns.slice(from, to + 1).join('')}$`);
-      if (!words.some((word) => run.test(word.letters))) continue;
-      for (let index = from; index <= to; index += 1) missing.delete(index);
-    }
-  }
-  return [...missing];
-}
-
-function resembles(part, letters) {
-  if (Math.abs(part.length - letters.length) > 2) return false;
-  const half = Math.max(1, Math.floor(part.length / 2));
-  return letters.startsWith(part.slice(0, half)) || letters.endsWith(part.slice(-half));
-}
-
-function printedWords(lines) {
-  return lines
-    .flatMap((line) => line.words)
-    .flatMap((word) =>
-      // A licence numbers its fields ("1.SMITH"); a hyphen stays, as half a surname is no match.
-      word.text.split(/[<.,:;/]+/).map((text) => ({ ...word, letters: lettersOf(text) })),
-    );
-}
-
-/** Whether every word of the typed name is a whole word on the document, in any order. */
-export function compareName(legalName, lines) {
-  const parts =
-    legalName
+/** The words of a typed name, each as the list of ways in which it may be printed. */
+const partsOf = (name) =>
+  (
+    name
       .normalize('NFC')
       .toLowerCase()
-      .match(/\p{L}+/gu) ?? [];
-  const isLatin = parts.every((part) => /^\p{Script=Latin}+$/u.test(part));
-  if (!isLatin) return 'unreadable';
+      .match(/\p{L}+/gu) ?? []
+  )
+    .filter((word) => !isTitle(word) && lettersOf(word))
+    .map((word) => SPELLINGS.map((way) => lettersOf(word.replace(/./g, (it) => way[it] ?? it))));
 
-  const words = printedWords(lines);
-  const missing = missingParts(parts.map(exactPattern), words);
-  if (missing.length === 0) {
-    const telling = new Set(parts.filter((part) => part.length > 1 && !FORM_WORDS.has(part)));
-    return telling.size >= 2 ? 'matches' : 'unreadable';
+const slipsAllowed = (letters) => Math.max(1, Math.floor(letters.length / 3));
+const resembles = (letters, other) => distance(letters, other) <= slipsAllowed(letters);
+
+const isRoughlyIn = (letters, text) =>
+  [...text].some((_, from) => resembles(letters, text.slice(from, from + letters.length)));
+
+const isRoughlyTyped = (letters, parts) =>
+  SPELLINGS.some((_, way) => isRoughlyIn(letters, parts.map((part) => part[way]).join('')));
+
+/** The parts that spell exactly these letters when run together, in any order; else none. */
+function partsSpelling(letters, parts) {
+  const used = [];
+  for (let rest = letters; rest;) {
+    const [next] = parts
+      .filter((part) => !used.includes(part))
+      .flatMap((part) => part.map((spelling) => ({ part, spelling })))
+      .filter(({ spelling }) => rest.startsWith(spelling))
+      .sort((a, b) => b.spelling.length - a.spelling.length);
+    if (!next) return [];
+    used.push(next.part);
+    rest = rest.slice(next.spelling.length);
   }
+  return used;
+}
 
-  const doubtful = words.filter((word) => !isConfident(word));
-  const beyondAccents = missingParts(parts.map(accentBlindPattern), words);
-  const plainlyAbsent = missing
-    .filter((index) => beyondAccents.includes(index))
-    .some((index) => !doubtful.some((word) => resembles(lettersOf(parts[index]), word.letters)));
-  return plainlyAbsent && isLegible(lines) ? 'differs' : 'unreadable';
+/** Which of the parts are among the words, and which words those are. Spaces may be lost or added. */
+function overlap(parts, words) {
+  const found = new Set();
+  for (const from of words.keys()) {
+    for (const run of [1, 2, 3].map((count) => words.slice(from, from + count))) {
+      const spelt = partsSpelling(run.map(({ letters }) => letters).join(''), parts);
+      if (spelt.length > 0) for (const each of [...spelt, ...run]) found.add(each);
+    }
+  }
+  return found;
+}
+
+const allIn = (items, ...sets) => items.every((item) => sets.some((set) => set.has(item)));
+
+/** A zone's name as a field. Its `keyWords` are those that no typed name may leave out. */
+function toField({ surname, given, certainty }) {
+  const words = [...given, ...surname].map((text) => ({
+    text,
+    letters: lettersOf(text),
+    certainty,
+  }));
+  const keyWords = words.filter((_, index) => index === 0 || index >= given.length);
+  return { words, keyWords, certainty, letters: lettersOf([surname, given].join()) };
+}
+
+/** Whether a slightly different word was read more often, or more surely, than a typed one. */
+function isOutvoted(parts, fields) {
+  const votes = new Map(parts.map((part) => [part, 0]));
+  const vote = (choice, weight) => votes.set(choice, (votes.get(choice) ?? 0) + weight);
+  const rivals = [];
+  for (const { words } of fields) {
+    const found = overlap(parts, words);
+    const certainty = Math.min(...words.map((word) => word.certainty));
+    const others = words.filter((word) => !found.has(word)).map(({ letters }) => letters);
+    for (const choice of [...parts.filter((part) => found.has(part)), ...others])
+      vote(choice, certainty);
+    rivals.push(...others);
+  }
+  const beats = (part) => (rival) =>
+    distance(rival, part[0]) === 1 && votes.get(rival) > votes.get(part);
+  return parts.some((part) => part[0].length > 2 && rivals.some(beats(part)));
+}
+
+/** The zone says whose document it is, and the print makes up for letters misread or left out. */
+function agreesWithZone(parts, zone, lines) {
+  const inZone = overlap(parts, zone.words);
+  if (allIn([...parts, ...zone.keyWords], inZone)) return true;
+
+  const isInZone = (part) => part.some((spelling) => isRoughlyIn(spelling, zone.letters));
+  const vouched = parts.filter(isInZone);
+  const inPrint = lines
+    .map((line) => overlap(parts, wordsOf(line)))
+    .filter((found) => vouched.some((part) => found.has(part)));
+  return (
+    zone.keyWords.every(({ letters }) => isRoughlyTyped(letters, parts)) &&
+    allIn(parts, inZone, ...inPrint)
+  );
+}
+
+/** With no zone, the words must stand together: within a sentence, or in neighbouring fields. */
+function standsTogether(parts, lines) {
+  const fields = lines.map(nameIn).filter(Boolean);
+  const inFields = ({ y, height }) =>
+    fields
+      .filter((other) => Math.abs(other.y - y) < FIELD_GAP * height)
+      .map(({ words }) => overlap(parts, words));
+  const inSentence = (words) =>
+    allIn(parts, overlap(parts, words)) &&
+    words.some((_, from) =>
+      allIn(parts, overlap(parts, words.slice(from, from + parts.length + 2))),
+    );
+  return (
+    fields.some((field) => overlap(parts, field.words).size && allIn(parts, ...inFields(field))) ||
+    lines.map(wordsOf).some(inSentence)
+  );
+}
+
+function isPrinted(parts, pages, zones) {
+  const lines = pages.flat();
+  if (isOutvoted(parts, [...zones, ...lines.map(nameIn).filter(Boolean)])) return false;
+  if (zones.length > 0) return zones.some((zone) => agreesWithZone(parts, zone, lines));
+
+  const surnames = labelledSurnames(pages).flatMap(({ words }) => words);
+  return (
+    parts.length > 1 &&
+    !parts.every(([plain]) => isFormWord(plain) || plain.length === 1) &&
+    (surnames.length === 0 || surnames.some(({ letters }) => isRoughlyTyped(letters, parts))) &&
+    pages.some((page) => standsTogether(parts, page))
+  );
+}
+
+/** Nothing on the pages could be this part, even misread. */
+function isAbsent(part, lines, zones) {
+  const words = lines.flatMap(wordsOf).filter(({ letters }) => !isFormWord(letters));
+  const couldBe = (spelling) =>
+    words.some(({ letters }) => resembles(spelling, letters) || letters.includes(spelling)) ||
+    zones.some(({ letters }) => isRoughlyIn(spelling, letters));
+  return !part.some(couldBe);
+}
+
+/** The name that the document gives its holder, and whether it is read well enough to object. */
+function statedName(pages, zones, mustBearName) {
+  const [zone] = zones.toSorted((a, b) => b.certainty - a.certainty);
+  if (zone) return { ...zone, isClear: zone.certainty >= CLEAR_ZONE };
+  const labelled = labelledNames(pages);
+  const fields = labelled.length === 0 && mustBearName ? unlabelledNames(pages) : labelled;
+  const words = fields.flatMap((field) => field.words);
+  return { words, keyWords: words, isClear: true };
+}
+
+/**
+ * Looks for a legal name. On a paper (`isPaper`) middle names may be left out. `mustBearName` says
+ * that this kind of document always names its holder.
+ */
+export function compareName(legalName, allPages, { isPaper = false, mustBearName = true } = {}) {
+  const parts = partsOf(legalName);
+  const zones = allPages
+    .flatMap(zoneNamesIn)
+    .filter(({ certainty }) => certainty >= LEGIBLE_ZONE)
+    .map(toField);
+  const pages = allPages.map((lines) => lines.filter(({ text }) => !text.includes('<<')));
+  const stated = statedName(pages, zones, mustBearName);
+  const read =
+    [...new Set(stated.words.map(({ text }) => text))].slice(0, 8).join(' ') || undefined;
+  const isLatin = parts.length > 0 && parts.every(([plain]) => /^[a-z]+$/.test(plain));
+  if (!isLatin) return { result: 'unreadable', read };
+
+  const names = legalName
+    .split(' ')
+    .map(partsOf)
+    .filter((some) => some.length > 0);
+  const ends = [...new Set([names[0], names.at(legalName.includes(',') ? 1 : -1) ?? []])].flat();
+  if (isPrinted(parts, pages, zones) || (isPaper && isPrinted(ends, pages, zones))) {
+    return { result: 'matches' };
+  }
+  const differs =
+    stated.isClear &&
+    stated.keyWords.some(({ letters }) => !isRoughlyTyped(letters, parts)) &&
+    ends.some((part) => isAbsent(part, pages.flat(), zones));
+  return { result: differs ? 'differs' : 'unreadable', read };
 }

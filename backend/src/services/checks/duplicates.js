@@ -4,7 +4,7 @@ import { foldText } from '#common/text.js';
 const ACCOUNTS_PER_HASH = 5;
 
 /** Marks an item with each of `values`, which are stored only as keyed hashes. */
-export async function remember({ db, vault }, { id, ownerId }, subject, values) {
+async function remember({ db, vault }, { id, ownerId }, subject, values) {
   if (values.length === 0) return;
   const hashes = values.map((value) => vault.hash(`${subject} ${value}`));
   await db
@@ -14,8 +14,19 @@ export async function remember({ db, vault }, { id, ownerId }, subject, values) 
     .execute();
 }
 
-export const rememberNumber = (unit, document, number) =>
-  remember(unit, document, 'number', [`${document.type} ${foldText(number).replaceAll(' ', '')}`]);
+/** In place of any number that the document had before. */
+export async function rememberNumber(unit, document, number) {
+  await unit.db
+    .deleteFrom('itemHashes')
+    .where('itemId', '=', document.id)
+    .where('subject', '=', 'number')
+    .execute();
+  const plain = foldText(number).replaceAll(' ', '');
+  await remember(unit, document, 'number', [`${document.type} ${plain}`]);
+}
+
+/** Give the keys of the item's own photos and of their copies, which other items then share. */
+export const rememberPhotos = (unit, item, fileKeys) => remember(unit, item, 'photo', fileKeys);
 
 /** A name counts as the same with its words in another order, or divided another way. */
 export function rememberIdentity(unit, item, { legalName, dateOfBirth }) {

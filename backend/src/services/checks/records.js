@@ -1,14 +1,20 @@
 import { sql } from 'kysely';
-import { pick } from '../../database/rows.js';
+import { countRows, isAnyOf, pick } from '../../database/rows.js';
 
-// An applicant waits for an identity's checks; nobody waits for a document's.
-const PRIORITIES = { identity: 1, document: 2 };
+const rowsOf = (db, ownerId) =>
+  db.selectFrom('itemChecks').where('itemChecks.ownerId', '=', ownerId);
+
+/** Identities come first, since their owners wait. Documents are then taken in turn by owner. */
+const priorityOf = async (db, kind, ownerId) =>
+  kind === 'identity'
+    ? 1
+    : 2 + (await countRows(rowsOf(db, ownerId).where('state', '=', 'waiting')));
 
 /** Has an item checked, or checked again, once the transaction commits. */
 export async function queueChecks(unit, { id, kind, ownerId }) {
   const fresh = {
     state: 'waiting',
-    priority: PRIORITIES[kind],
+    priority: await priorityOf(unit.db, kind, ownerId),
     tries: 0,
     results: '[]',
     sealedReadings: null,
@@ -27,18 +33,55 @@ export function openChecks({ vault }, { results, sealedReadings }) {
   return results.map((result, index) => ({ ...result, ...readings[index] }));
 }
 
-/** The columns that hold `checks`. */
-export const sealChecks = ({ vault }, checks) => ({
-  results: JSON.stringify(checks, ['name', 'result']),
-  sealedReadings: vault.seal(JSON.stringify(checks, ['typed', 'read'])),
-});
+/** The id of the most urgent item that is not among these. */
+export async function nextToCheck({ db }, passedIds) {
+  const next = await db
+    .selectFrom('itemChecks')
+    .select('id')
+    .where('priority', 'is not', null)
+    .where((eb) => eb.not(isAnyOf('id', passedIds)))
+    .orderBy('priority')
+    .orderBy('seq')
+    .limit(1)
+    .executeTakeFirst();
+  return next?.id;
+}
 
-const rowsOf = (db, ownerId) =>
-  db.selectFrom('itemChecks').selectAll('itemChecks').where('itemChecks.ownerId', '=', ownerId);
+/** Counts a try, and gives the item's row if it is still queued. */
+export const beginTry = ({ db }, id) =>
+  db
+    .updateTable('itemChecks')
+    .set({ tries: sql`tries + 1` })
+    .where('id', '=', id)
+    .where('priority', 'is not', null)
+    .returningAll()
+    .executeTakeFirst();
+
+function outcomeOf({ vault }, answer) {
+  if (!answer) return { state: 'failed' };
+  return {
+    state: 'done',
+    results: JSON.stringify(answer.checks, ['name', 'result']),
+    sealedReadings: vault.seal(JSON.stringify(answer.checks, ['typed', 'read'])),
+  };
+}
+
+/** Stores the partner's answer, if any. False if the item was queued again or erased meanwhile. */
+export async function finishChecks(unit, { id, seq, state }, answer) {
+  const finished = await unit.db
+    .updateTable('itemChecks')
+    .set({ priority: null, ...(state === 'waiting' && outcomeOf(unit, answer)) })
+    .where('id', '=', id)
+    .where('seq', '=', seq)
+    .returning('id')
+    .executeTakeFirst();
+  return Boolean(finished);
+}
 
 /** Checks again the person's papers in review that were not compared with this name. */
 export async function recheckPapers(unit, ownerId, legalName) {
   const inReview = await rowsOf(unit.db, ownerId)
+    .selectAll('itemChecks')
     .innerJoin('reviewItems', 'reviewItems.id', 'itemChecks.id')
     .where('itemChecks.kind', '=', 'document')
     .execute();
@@ -50,7 +93,7 @@ export async function recheckPapers(unit, ownerId, legalName) {
 
 /** For a person's own copy of their data. Duplicates concern other accounts, so are left out. */
 export const checksOf = async (unit, ownerId) =>
-  (await rowsOf(unit.db, ownerId).orderBy('seq').execute()).map((row) => ({
+  (await rowsOf(unit.db, ownerId).selectAll().orderBy('seq').execute()).map((row) => ({
     ...pick(row, ['id', 'kind']),
     checks: openChecks(unit, row),
   }));

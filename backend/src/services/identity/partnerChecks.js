@@ -1,40 +1,41 @@
-import { dateIn } from '#common/calendar.js';
 import { unlessClaimed } from '../../database/open.js';
-import { findRow, updateRow } from '../../database/rows.js';
+import { findRow } from '../../database/rows.js';
 import { lockUser } from '../accounts/users.js';
+import { rememberIdentity, rememberPhotos } from '../checks/duplicates.js';
+import { findCopies } from '../checks/photos.js';
+import { prepareQuestion } from '../checks/questions.js';
+import { beginTry, finishChecks, nextToCheck } from '../checks/records.js';
+import { openSubmission } from '../cover/identities.js';
 import { transact } from '../unit.js';
-import { openSubmission, recordVerification } from './submissions.js';
+import { recordVerification } from './submissions.js';
 
-// So that an image which brings the process down cannot do so on every start.
+// So that an image which brings the server down cannot do so on every start.
 const MAX_TRIES = 3;
 
-async function askPartner(parts, row) {
-  const submission = await updateRow(parts.db, 'verifications', row.id, {
-    partnerTries: row.partnerTries + 1,
-  });
-  if (submission.partnerTries > MAX_TRIES) return null;
+/** The keys of the item's photos and their copies, and the partner's `answer` if it gives one. */
+async function examine(parts, item) {
+  const findings = { photoKeys: [] };
+  if (item.tries > MAX_TRIES) return findings;
   try {
-    const { legalName, dateOfBirth, idImageKey, selfieKey } = openSubmission(parts, submission);
-    return await parts.partner.check({
-      legalName,
-      dateOfBirth,
-      today: dateIn(parts.clock.now(), 'UTC'),
-      idImage: await parts.fileStore.read(idImageKey),
-      selfie: await parts.fileStore.read(selfieKey),
-    });
+    const { question, photos } = await prepareQuestion(parts, item);
+    for (const [key, image] of photos) {
+      findings.photoKeys.push(key, ...(await findCopies(parts, key, image)));
+    }
+    if (item.state === 'waiting') findings.answer = await parts.partner.check(question);
   } catch (err) {
-    parts.logger.warn({ err }, 'The verification partner gave no answer');
-    return null;
+    // Nobody waits for an old item's hashes, so they are tried again at the next run.
+    if (item.state !== 'waiting') throw err;
+    if (!parts.stopping.aborted) parts.logger.warn({ err, id: item.id }, 'Checks could not run');
   }
+  return findings;
 }
 
-async function passToReviewers(unit, { id, userId }, answer) {
-  const user = await lockUser(unit, userId);
-  const submission = await findRow(unit.db, 'verifications', id);
-  if (submission.status !== 'pending') return;
-
-  await updateRow(unit.db, 'verifications', id, { checks: JSON.stringify(answer?.checks ?? []) });
-  await unit.db.updateTable('reviewItems').set({ ready: true }).where('id', '=', id).execute();
+async function passToReviewers(unit, user, submission, answer) {
+  await unit.db
+    .updateTable('reviewItems')
+    .set({ ready: true })
+    .where('id', '=', submission.id)
+    .execute();
   const event = {
     kind: 'partner_result',
     status: 'in_review',
@@ -44,24 +45,34 @@ async function passToReviewers(unit, { id, userId }, answer) {
   await recordVerification(unit, { user, submission, event });
 }
 
-async function check(parts, id, stopping) {
-  const submission = await findRow(parts.db, 'verifications', id);
-  if (submission.status !== 'pending') return;
-  const answer = await askPartner(parts, submission);
-  if (stopping.aborted) return;
-  await transact(parts, null, (unit) => passToReviewers(unit, submission, answer));
+async function record(unit, item, { photoKeys, answer }) {
+  const owner = await lockUser(unit, item.ownerId);
+  if (!(await finishChecks(unit, item, answer))) return;
+  await rememberPhotos(unit, item, photoKeys);
+  if (item.kind !== 'identity') return;
+
+  const submission = await findRow(unit.db, 'verifications', item.id);
+  await rememberIdentity(unit, item, openSubmission(unit, submission));
+  if (submission.status === 'pending') await passToReviewers(unit, owner, submission, answer);
 }
 
-/** Whatever the partner says, or fails to, a pending submission goes on to a person. */
-export async function runPartnerChecks(parts, stopping) {
-  const pending = await parts.db
-    .selectFrom('verifications')
-    .select('id')
-    .where('status', '=', 'pending')
-    .orderBy('seq')
-    .execute();
-  for (const { id } of pending) {
-    if (stopping.aborted) return;
-    await unlessClaimed(parts.database, id, () => check(parts, id, stopping));
+async function check(parts, id) {
+  const item = await beginTry(parts, id);
+  if (!item) return;
+  const findings = await examine(parts, item);
+  if (!parts.stopping.aborted) await transact(parts, null, (unit) => record(unit, item, findings));
+}
+
+/** Checks every queued item. Whatever the partner says, or fails to, a person then decides. */
+export async function runPartnerChecks(parts) {
+  const withOtherServers = new Set();
+  while (!parts.stopping.aborted) {
+    const id = await nextToCheck(parts, [...withOtherServers]);
+    if (!id) return;
+    withOtherServers.add(id);
+    await unlessClaimed(parts.database, id, () => {
+      withOtherServers.delete(id);
+      return check(parts, id);
+    });
   }
 }

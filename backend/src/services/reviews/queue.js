@@ -1,10 +1,15 @@
+import { shortenLegalName } from '#common/accounts.js';
+import { canRevoke, isAnyCarPolicy } from '#common/documents.js';
 import { presentDocument } from '../../presenters/documents.js';
 import { presentVehicle } from '../../presenters/drivers.js';
 import { notFound } from '../../errors.js';
 import { readPage } from '../../database/paging.js';
 import { findRow, pick } from '../../database/rows.js';
+import { findingsOn } from '../checks/findings.js';
+import { claimedNameOf } from '../checks/questions.js';
+import { openSubmission, submissionsOf } from '../cover/identities.js';
 import { documentEventsOf } from '../documents/records.js';
-import { latestSubmission, openSubmission, verificationEventsOf } from '../identity/submissions.js';
+import { verificationEventsOf } from '../identity/submissions.js';
 
 const waitingItems = (db) => db.selectFrom('reviewItems').where('ready', '=', true);
 
@@ -12,19 +17,23 @@ const waitingItems = (db) => db.selectFrom('reviewItems').where('ready', '=', tr
 const lookUp = (eb, table, column, key) =>
   eb.selectFrom(table).select(column).whereRef(`${table}.id`, '=', `reviewItems.${key}`);
 
-export async function listReviews({ db, user }, page) {
-  const query = waitingItems(db)
+export async function listReviews(unit, page) {
+  const query = waitingItems(unit.db)
     .selectAll()
     .select((eb) => [
       lookUp(eb, 'users', 'displayName', 'ownerId').as('ownerName'),
       lookUp(eb, 'documents', 'type', 'id').as('documentType'),
-      lookUp(eb, 'verifications', 'checks', 'id').as('checks'),
     ]);
-  return (await readPage(query, page, { order: 'asc' })).map((item) => ({
+  const items = await readPage(query, page, { order: 'asc' });
+  const findings = await findingsOn(
+    unit,
+    items.data.map(({ id }) => id),
+  );
+  return items.map((item, index) => ({
     ...pick(item, ['id', 'kind', 'documentType', 'createdAt']),
     owner: { id: item.ownerId, displayName: item.ownerName },
-    own: item.ownerId === user.id,
-    checks: item.checks ?? [],
+    own: item.ownerId === unit.user.id,
+    ...findings[index],
   }));
 }
 
@@ -48,43 +57,72 @@ export async function getReviewed({ db }, id) {
   throw notFound('item');
 }
 
+const reasonAndTime = (event) => (event ? pick(event, ['reason', 'createdAt']) : null);
+
+const revocationOf = async ({ db }, { id, userId }) =>
+  reasonAndTime(
+    await db
+      .selectFrom('verificationEvents')
+      .selectAll()
+      .where((eb) => eb.and({ userId, verificationId: id, kind: 'revocation' }))
+      .executeTakeFirst(),
+  );
+
+async function approvalBefore(unit, { userId, seq }) {
+  const row = await submissionsOf(unit, userId)
+    .where('seq', '<', seq)
+    .where('approvedAt', 'is not', null)
+    .orderBy('seq', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  if (!row) return null;
+  return { submission: openSubmission(unit, row), revocation: await revocationOf(unit, row) };
+}
+
 async function describeIdentity(unit, row, owner) {
+  const submission = openSubmission(unit, row);
   return {
     status: row.status,
-    checks: row.checks,
     fileKeys: [row.idImageKey, row.selfieKey].filter(Boolean),
-    submission: openSubmission(unit, row),
+    submission,
+    publicName: submission.legalName && shortenLegalName(submission.legalName),
+    earlier: await approvalBefore(unit, row),
+    revocation: await revocationOf(unit, row),
     events: await verificationEventsOf(unit, owner.id),
   };
 }
 
 async function describeDocumentItem(unit, row, owner) {
   const document = presentDocument(row, unit.now, owner.timeZone);
+  const events = await documentEventsOf(unit, row.id);
   return {
     status: document.status,
-    checks: [],
     fileKeys: row.fileKeys,
     document,
     vehicle: row.vehicleId && presentVehicle(await findRow(unit.db, 'vehicles', row.vehicleId)),
-    events: await documentEventsOf(unit, row.id),
+    anyCar: isAnyCarPolicy(row),
+    revocation: reasonAndTime(events.find(({ revoked }) => revoked)),
+    events,
   };
 }
 
 export async function showReview(unit, { id }) {
   const { kind, ownerId, row } = await getReviewed(unit, id);
   const owner = await findRow(unit.db, 'users', ownerId);
-  const identity = await latestSubmission(unit, ownerId);
   const item = await findRow(unit.db, 'reviewItems', id);
+  const [findings] = await findingsOn(unit, [id], { withReadings: true });
   return {
     id,
     kind,
     open: item?.ready ?? false,
+    revocable: canRevoke(row),
     own: ownerId === unit.user.id,
     createdAt: (item ?? row).createdAt,
     owner: {
       ...pick(owner, ['id', 'displayName', 'verificationStatus']),
-      legalName: identity ? openSubmission(unit, identity).legalName : null,
+      legalName: await claimedNameOf(unit, owner),
     },
+    ...findings,
     ...(await (kind === 'identity' ? describeIdentity : describeDocumentItem)(unit, row, owner)),
   };
 }

@@ -1,0 +1,59 @@
+// Helpers over the lines that the engine reads. A piece is part of a line, in the same shape.
+import editDistance from 'damerau-levenshtein';
+
+const CLEAR_ABOVE = 0.9;
+const CERTAIN_ABOVE = 0.98;
+
+export const distance = (one, other) => editDistance(one, other).steps;
+
+export const pieceOf = (line, from, to) => ({
+  ...line,
+  text: line.text.slice(from, to),
+  sure: line.sure.slice(from, to),
+});
+
+export const matchedPiece = (line, match) =>
+  pieceOf(line, match.index, match.index + match[0].length);
+
+/** How sure the engine is of the least certain letter or digit. */
+export const certaintyOf = ({ text, sure }) =>
+  Math.min(1, ...sure.filter((_, index) => /\w/.test(text[index])));
+
+export const isClear = (piece) => certaintyOf(piece) >= CLEAR_ABOVE;
+
+/** Whether a piece, read as `read`, shows `typed` to be wrong. One character is easily misread. */
+export const disproves = (piece, read, typed) =>
+  certaintyOf(piece) >= (distance(read, typed) > 1 ? CLEAR_ABOVE : CERTAIN_ABOVE);
+
+const isLevelWith = (line, other) => Math.abs(other.y - line.y) < 0.5 * line.height;
+
+/** The nearest line beside this one, and the nearest over (-1) or under (1) it, where they exist. */
+export function neighboursOf(line, lines, direction) {
+  const nearest = (some, gapTo) =>
+    some.filter((other) => gapTo(other) > 0).sort((a, b) => gapTo(a) - gapTo(b))[0];
+  const isStacked = (other) =>
+    !isLevelWith(line, other) &&
+    other.left < line.right &&
+    other.right > line.left &&
+    Math.abs(other.y - line.y) < 1.2 * (line.height + other.height);
+  const level = lines.filter((other) => isLevelWith(line, other));
+  return [
+    nearest(level, (other) => direction * (other.left - line.left)),
+    nearest(lines.filter(isStacked), (other) => direction * (other.y - line.y)),
+  ].filter(Boolean);
+}
+
+/** For each place where `label` is printed, what `valueIn` first finds after, beside or under it. */
+export const valuesOf = (label, lines, valueIn) =>
+  lines.flatMap((line) => {
+    const match = label.exec(line.text);
+    if (!match) return [];
+    const rest = pieceOf(line, match.index + match[0].length);
+    // After a slash comes the same label in another language.
+    const places = [...(/^ ?[/(]/.test(rest.text) ? [] : [rest]), ...neighboursOf(line, lines, 1)];
+    return places.map(valueIn).find(Boolean) ?? [];
+  });
+
+/** A pattern for any of these phrases, parted by commas. The engine often drops a space. */
+export const anyOf = (phrases) =>
+  new RegExp(phrases.trim().split(/,\s+/).join('|').replaceAll(' ', ' ?'), 'i');

@@ -1,0 +1,68 @@
+import { foldText } from '#common/text.js';
+import { anyOf, certaintyOf, isClear, matchedPiece, pieceOf, valuesOf } from './lines.js';
+
+// 1 and 2 are the fields' numbers on UK, EU and US driving licences.
+const SURNAME_LABEL = anyOf(String.raw`surname, last name, family name, ^1\W*(?=[a-z]|$), ^LN`);
+const OTHER_LABEL = anyOf(String.raw`(?:given|first|fore) name(?:s|\(s\))?, ^2\W*(?=[a-z]|$), ^FN,
+  (?:name of (?:the )?)?(?:policy )?holder(?!'?s? sign)(?: name)?, insured(?: name|\(s\))?(?=\W*$|:),
+  ^(?:full |driver |applicant )?name(?!\s*of), (?:keeper|owner)(?=\W*$|:), licensee, issued to, certify that, ^driver:,
+  versicherungsnehmer, titulaire, assure, tomador, contraente, verzekeringnemer`);
+const FIELD_MARK = /^(?:.*:|[12]\W*(?:[LF]N )?|[LF]N(?= |[A-Z]{2}))/;
+
+// Printed on many documents, so they are no sign of a person.
+const FORM_WORDS = new Set(
+  `address and authority background badge birth britain british car card category certificate check
+  city class code company council country county cover date department dob document donor driver
+  drivers driving european expires expiry family first for forename forenames from full given great
+  hire holder identity inspection insurance insured insurer issue issued kingdom last licence license
+  make model motor name names national nationality no nom number of official passeport passport
+  period permis permit place plate policy policyholder prenom prenoms private registration republic
+  sex signature state states surname taxi test the type union united until usa valid vehicle
+  vorname vornamen`.split(/\s+/),
+);
+const TITLES = new Set('mr mrs ms miss mx dr prof sir herr frau mme jr sr'.split(' '));
+
+export const isFormWord = (letters) => FORM_WORDS.has(letters);
+export const isTitle = (letters) => TITLES.has(letters);
+export const lettersOf = (text) => foldText(text).replaceAll(' ', '');
+
+/** A hyphen stays inside a word, as half a surname is no match. A lost space is put back. */
+export const wordsOf = (line) =>
+  Array.from(line.text.matchAll(/[a-zA-Z\d](?:(?!(?<=[a-z])[A-Z])[\w'-])*/g), (match) => {
+    const inCapitals = /[A-Z].*[A-Z]/.test(match[0]) && !/\d\d|[a-km-z]/.test(match[0]);
+    const text = inCapitals ? match[0].replace(/[l1]/g, 'I').replaceAll('0', 'O') : match[0];
+    return { text, letters: lettersOf(text), certainty: certaintyOf(matchedPiece(line, match)) };
+  }).filter(({ letters }) => !isTitle(letters));
+
+/** The words of a piece that could hold nothing but a name, after any label; else null. */
+export function nameIn(piece) {
+  const words = wordsOf(pieceOf(piece, FIELD_MARK.exec(piece.text)?.[0].length));
+  const name = words.slice(words.findLastIndex(({ letters }) => isFormWord(letters)) + 1);
+  const label = words.slice(0, -name.length);
+  const isName =
+    name.length > 0 &&
+    name.length <= 6 &&
+    label.every(({ letters }) => isFormWord(letters)) &&
+    !name.some(({ letters }) => /\d/.test(letters)) &&
+    /^[A-Z]/.test(name.at(-1).text);
+  return isName ? { ...piece, words: name } : null;
+}
+
+const clearValuesOf = (label, pages) =>
+  pages.flatMap((lines) => valuesOf(label, lines, nameIn)).filter(isClear);
+
+export const labelledSurnames = (pages) => clearValuesOf(SURNAME_LABEL, pages);
+
+/** The clearly read fields that a label says are the holder's name, given names first. */
+export const labelledNames = (pages) => [
+  ...clearValuesOf(OTHER_LABEL, pages),
+  ...labelledSurnames(pages),
+];
+
+/** What could be a whole name, on pages so legible that no name can have been missed. */
+export const unlabelledNames = (pages) =>
+  pages
+    .filter((lines) => lines.length >= 4 && lines.every(isClear))
+    .flatMap((lines) => lines.filter((line) => nameIn(line)?.words.length === wordsOf(line).length))
+    .map(nameIn)
+    .filter(({ words }) => words.length > 1);

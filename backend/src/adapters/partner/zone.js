@@ -1,0 +1,148 @@
+// The machine-readable zone of ICAO 9303: passports, visas, and cards of two or three lines.
+// Fields are found by their pattern, since the engine miscounts long runs of the filler "<".
+import { isClear, pieceOf } from './lines.js';
+
+const AS_DIGIT = { O: 0, Q: 0, D: 0, I: 1, L: 1, Z: 2, S: 5, G: 6, B: 8 };
+const AS_LETTER = { 0: 'O', 1: 'I', 2: 'Z', 5: 'S', 6: 'G', 8: 'B' };
+const CHECKED_DATE = `[\\d${Object.keys(AS_DIGIT).join('')}]{7}`;
+const DATES = new RegExp(
+  `(?=(?<birth>${CHECKED_DATE})(?<sex>[MFXHNEK<])(?<expiry>${CHECKED_DATE}))`,
+  'g',
+);
+const DATES_LENGTH = 15;
+const NAME_LINE = /^(?=.*<<)(?=.{14})(?!(.*\d){5}).*[A-Z]{2}.*<[A-Z]/;
+// The document's code and its country.
+const HEADING = 5;
+const NUMBER = 10;
+const CARD_LINE = 30;
+
+const swap = (text, table) => text.replace(/./g, (sign) => table[sign] ?? sign);
+
+export function checkDigit(text) {
+  const weigh = (sign, index) => (parseInt(sign, 36) || 0) * [7, 3, 1][index % 3];
+  return String([...text].map(weigh).reduce((total, weighed) => total + weighed, 0) % 10);
+}
+
+const addsUp = (field) => checkDigit(field.slice(0, -1)) === swap(field.slice(-1), AS_DIGIT);
+
+/** Without spaces, or a stray mark that was read from the card's edge. */
+function compact(whole) {
+  const line = pieceOf(whole, /^\w\w? (?=\w)/.exec(whole.text)?.[0].length);
+  return {
+    ...line,
+    text: line.text.replace(/[^a-z\d<]/gi, '').toUpperCase(),
+    sure: line.sure.filter((_, index) => /[a-z\d<]/i.test(line.text[index])),
+  };
+}
+
+/** With its last run of fillers lengthened or shortened to make it this long. */
+const fitted = (text, length) =>
+  text.replace(/<+(?=[^<]*$)/, (run) => '<'.repeat(Math.max(1, run.length + length - text.length)));
+
+const isDate = (digits) => /^\d\d(0[1-9]|1[0-2])(0[1-9]|[12]\d|3[01])/.test(digits);
+
+/** Other numbers on a line can have the dates' pattern, so the likeliest place is taken. */
+function dataIn(line) {
+  const places = Array.from(line.text.matchAll(DATES), ({ index, groups }) => ({
+    y: line.y,
+    before: line.text.slice(0, index),
+    birth: swap(groups.birth, AS_DIGIT),
+    sex: groups.sex,
+    expiry: swap(groups.expiry, AS_DIGIT),
+    after: line.text.slice(index + DATES_LENGTH),
+    clear: isClear(pieceOf(line, index, index + DATES_LENGTH)),
+  }));
+  const digitsRight = ({ birth, expiry }) => [birth, expiry].filter(addsUp).length;
+  return places
+    .filter(({ birth, sex, expiry }) => isDate(birth) && (isDate(expiry) || /[MF]/.test(sex)))
+    .sort((a, b) => digitsRight(b) - digitsRight(a))
+    .slice(0, 1);
+}
+
+function dataLinesIn(lines) {
+  const found = lines
+    .map(compact)
+    .filter(({ text }) => text.includes('<') || text.length > CARD_LINE)
+    .flatMap(dataIn);
+  const withSex = found.filter(({ sex }) => sex !== '<');
+  return withSex.length > 0 ? withSex : found;
+}
+
+/** Each way to read what the last check digit covers, as `[number, all]`. */
+function wholeReadings({ before, birth, expiry, after }, texts) {
+  if (before.length < NUMBER) {
+    const tail = fitted(after, 15).slice(3);
+    return texts
+      .filter((text) => /^[IAC].{4}.*\d/.test(text) && text.length > 20)
+      .map((text) => fitted(text, CARD_LINE).slice(HEADING))
+      .map((top) => [top.slice(0, NUMBER), top + birth + expiry + tail]);
+  }
+  const number = before.slice(-NUMBER - 3, -3);
+  // A visa has no check digit over the whole.
+  if (texts.some((text) => text.startsWith('V') && NAME_LINE.test(text))) return [[number]];
+  return [16, 8].map((length) => [number, number + birth + expiry + fitted(after, length)]);
+}
+
+function isSound(data, texts) {
+  // A number too long for its field has a filler in place of its check digit.
+  const holds = (field) => field.endsWith('<') || [field, field.replaceAll('O', '0')].some(addsUp);
+  return (
+    [data.birth, data.expiry].every(addsUp) &&
+    wholeReadings(data, texts).some(
+      ([number, all]) => holds(number) && (!all || (holds(all) && !all.endsWith('<'))),
+    )
+  );
+}
+
+/**
+ * Null where there is no zone. Else the result for its check `digits`, and its `birth` and `expiry`
+ * dates as YYMMDD where their own digits add up. `uncheckedBirth` is read the same way twice.
+ */
+export function readZone(lines) {
+  const readings = dataLinesIn(lines);
+  if (readings.length === 0) return null;
+  const texts = lines.map((line) => compact(line).text);
+  const sound = readings.find((data) => isSound(data, texts));
+  // A slip by one place passes one check digit in ten, so it takes both dates or two readings.
+  const isRepeated = (data, field, among = readings) =>
+    among.some((other) => other !== data && other[field] === data[field]);
+  const trusted = (field) =>
+    (sound ? [sound] : readings)
+      .filter((data) => addsUp(data[field]))
+      .find((data) => [data.birth, data.expiry].every(addsUp) || isRepeated(data, field))
+      ?.[field].slice(0, -1);
+
+  const clear = readings.filter((data) => data.clear);
+  const isAltered = (field) =>
+    !readings.some((data) => addsUp(data[field])) &&
+    clear.some((data) => isRepeated(data, field, clear));
+  const doubt = ['birth', 'expiry'].some(isAltered) ? 'differs' : 'unreadable';
+  return {
+    digits: sound ? 'matches' : doubt,
+    birth: trusted('birth'),
+    expiry: trusted('expiry'),
+    uncheckedBirth: readings
+      .find((data) => isRepeated(data, 'birth') && addsUp(data.expiry))
+      ?.birth.slice(0, -1),
+  };
+}
+
+/** Each reading of the holder's name: the words of the `surname`, and the `given` names. */
+export function zoneNamesIn(lines) {
+  const [data] = dataLinesIn(lines);
+  const readings = lines.map(compact).filter(({ text }) => NAME_LINE.test(text));
+  const inLetters = readings.filter(({ text }) => !/\d/.test(text));
+  return (inLetters.length > 0 ? inLetters : readings)
+    .map(({ text, sure, y }) => {
+      // On a three-line card the name comes last, and has the line to itself.
+      const isHeaded = data ? y < data.y : /^([PV].|[IAC][<D])/.test(text);
+      const name = swap(text, AS_LETTER).slice(isHeaded ? HEADING : 0);
+      const [surname, given = []] = name
+        .replace(/^<+|<{3}.*/g, '')
+        .split(/<<(.*)/)
+        .map((words) => words.match(/\w+/g) ?? []);
+      const certainty = sure.reduce((total, odds) => total + odds) / sure.length;
+      return { surname, given, certainty };
+    })
+    .filter(({ surname, given }) => surname.length + given.length > 1);
+}

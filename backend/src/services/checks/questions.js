@@ -1,0 +1,50 @@
+// What the verification partner is asked about each kind of item.
+import { dateIn } from '#common/calendar.js';
+import { PERSONAL_TYPES, tiedVehicleId } from '#common/documents.js';
+import { findRow, pick } from '../../database/rows.js';
+import { approvedIdentityOf, latestSubmission, openSubmission } from '../cover/identities.js';
+
+/** The verified name or, until there is one, the name last submitted. */
+export async function claimedNameOf(unit, user) {
+  if (user.identityId) return (await approvedIdentityOf(unit, user)).legalName;
+  const submission = await latestSubmission(unit, user.id);
+  return submission ? openSubmission(unit, submission).legalName : null;
+}
+
+async function aboutIdentity(parts, id) {
+  const submission = openSubmission(parts, await findRow(parts.db, 'verifications', id));
+  return {
+    typed: pick(submission, ['legalName', 'dateOfBirth', 'countryCode']),
+    fileKeys: [submission.idImageKey, submission.selfieKey],
+    nameImages: ([idImage, selfie]) => ({ idImage, selfie }),
+  };
+}
+
+async function aboutDocument(parts, id) {
+  const document = await findRow(parts.db, 'documents', id);
+  const owner = await findRow(parts.db, 'users', document.ownerId);
+  const vehicleId = tiedVehicleId(document);
+  const vehicle = vehicleId && (await findRow(parts.db, 'vehicles', vehicleId));
+  const isFleetPaper = vehicle?.fleetId && vehicle.ownerId === owner.id;
+  return {
+    typed: {
+      ...pick(document, ['expiryDate', 'numberMasked']),
+      holderName: isFleetPaper ? null : await claimedNameOf(parts, owner),
+      mustBearName: PERSONAL_TYPES.includes(document.type),
+      plate: vehicle?.plate,
+      countryCode: owner.countryCode,
+    },
+    fileKeys: document.fileKeys,
+    nameImages: (images) => ({ images }),
+  };
+}
+
+/** The `question` for the partner, and the item's `photos` by their keys. */
+export async function prepareQuestion(parts, { id, kind }) {
+  const about = kind === 'identity' ? aboutIdentity : aboutDocument;
+  const { typed, fileKeys, nameImages } = await about(parts, id);
+  const photos = new Map();
+  for (const key of fileKeys) photos.set(key, await parts.fileStore.read(key));
+  const today = dateIn(parts.clock.now(), 'UTC');
+  return { photos, question: { kind, today, ...typed, ...nameImages([...photos.values()]) } };
+}

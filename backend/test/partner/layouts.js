@@ -1,0 +1,156 @@
+// Invented documents, laid out as UK, US and EU ones are. A row is its cells, parted by "|".
+import sharp from 'sharp';
+
+const CARD = { width: 1400, height: 880, left: 430, size: 40, pitch: 72, paper: '#F3DDE2' };
+const SHEET = { width: 1414, height: 2000, left: 110, size: 24, pitch: 50, paper: '#FFFFFF' };
+
+const SMALL_PRINT = Array.from(
+  { length: 12 },
+  (_, index) =>
+    `Clause ${index + 1} of these sample terms binds nobody, and is here only to fill up the page.`,
+);
+
+/** Each has the `identity` or the `document` details that its holder would type, or both. */
+export const LAYOUTS = {
+  'a UK driving licence': {
+    ...CARD,
+    rows: [
+      'DRIVING LICENCE',
+      '1. OKAFOR',
+      '2. MRS MAREN ADAEZE',
+      '3. 11.03.1976 UNITED KINGDOM',
+      '4a. 19.01.2023|4c. DVLA',
+      '4b. 18.01.2033',
+      '5. OKAFO753116MA9KJ 35',
+      '8. 122 BURNS CRESCENT',
+      'NEWPORT',
+      '9. AM/A/B1/B/f/k/p/q',
+    ],
+    identity: { legalName: 'Maren Adaeze Okafor', dateOfBirth: '1976-03-11' },
+    document: { holderName: 'Maren Okafor', expiryDate: '2033-01-18', numberMasked: '••••A9KJ' },
+    countryCode: 'GB',
+  },
+  'a US driver license': {
+    ...CARD,
+    paper: '#DDEAF3',
+    rows: [
+      'SAMPLE STATE USA',
+      'DRIVER LICENSE',
+      'DL D4821937|CLASS C',
+      'EXP 08/04/2030',
+      'LN ALVAREZ',
+      'FN DIEGO LUIS',
+      '2570 24TH STREET',
+      'DOB 08/04/1987',
+      'SEX M|ISS 07/02/2025',
+    ],
+    identity: { legalName: 'Diego Luis Álvarez', dateOfBirth: '1987-08-04' },
+    document: { holderName: 'Diego Álvarez', expiryDate: '2030-08-04', numberMasked: '••••1937' },
+    countryCode: 'US',
+  },
+  'an EU driving licence': {
+    ...CARD,
+    rows: [
+      'FÜHRERSCHEIN',
+      '1. Weiß-Müller',
+      '2. Jürgen',
+      '3. 12.08.64 Berlin',
+      '4a. 19.03.21|4c. Musterstadt',
+      '4b. 18.03.36',
+      '5. B072RRE2F55',
+      '9. AM/B/L',
+    ],
+    identity: { legalName: 'Jürgen Weiß-Müller', dateOfBirth: '1964-08-12' },
+    document: {
+      holderName: 'Jürgen Weiß-Müller',
+      expiryDate: '2036-03-18',
+      numberMasked: '••••2F55',
+    },
+    countryCode: 'DE',
+  },
+  'a UK insurance certificate': {
+    ...SHEET,
+    rows: [
+      'Certificate of Motor Insurance',
+      'Certificate number: PH/2291-7730',
+      'Registration mark of vehicle|KX21 TRV',
+      'Name of policyholder|Mrs Maren Okafor',
+      'Effective date|00:01 on 2nd September 2026',
+      'Date of expiry of insurance|23:59 on 1st September 2027',
+      ...SMALL_PRINT,
+    ],
+    document: {
+      holderName: 'Maren Adaeze Okafor',
+      expiryDate: '2027-09-01',
+      numberMasked: '••••7730',
+      plate: 'kx21trv',
+    },
+    countryCode: 'GB',
+  },
+  'a US insurance card': {
+    ...SHEET,
+    height: 700,
+    rows: [
+      'INSURANCE IDENTIFICATION CARD',
+      'POLICY NUMBER|LICENSE PLATE',
+      '4402 18 96 55|7ABC123',
+      'EFFECTIVE DATE|EXPIRATION DATE',
+      '11/05/26|05/11/27',
+      'NAMED INSURED',
+      'Alvarez, Diego L',
+    ],
+    document: {
+      holderName: 'Diego Luis Álvarez',
+      expiryDate: '2027-05-11',
+      numberMasked: '••••9655',
+      plate: '7ABC 123',
+    },
+    countryCode: 'US',
+  },
+  'an EU insurance certificate': {
+    ...SHEET,
+    rows: [
+      'Versicherungsbestätigung',
+      'Versicherungsnehmer: Herr Jürgen Weiß-Müller',
+      'Versicherungsscheinnummer: K 55.019.284',
+      'Amtliches Kennzeichen: B-JW 4821',
+      'Gültig vom 01.01.2027 bis 31.12.2027',
+      ...SMALL_PRINT,
+    ],
+    document: {
+      holderName: 'Jürgen Weiß-Müller',
+      expiryDate: '2027-12-31',
+      numberMasked: '••••9284',
+      plate: 'B JW 4821',
+    },
+    countryCode: 'DE',
+  },
+};
+
+/** Rows as the lines that a reader would give, each character read this `surely`. */
+export function linesOf(rows, { surely = 0.99, ...shape } = {}) {
+  const page = { ...SHEET, ...shape };
+  return rows.flatMap((row, down) =>
+    row.split('|').map((text, across) => {
+      const start = page.left + (across * (page.width - page.left)) / 2;
+      return {
+        text,
+        sure: [...text].map(() => surely),
+        left: start,
+        right: start + text.length * page.size * 0.6,
+        y: 120 + down * page.pitch,
+        height: 1.3 * page.size,
+      };
+    }),
+  );
+}
+
+export function drawLayout({ rows, ...page }) {
+  const texts = linesOf(rows, page).map(
+    ({ text, left, y }) => `<text x="${left}" y="${y}">${text}</text>`,
+  );
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${page.width}" height="${page.height}">
+    <rect width="100%" height="100%" fill="${page.paper}"/>
+    <g font-family="DejaVu Sans, sans-serif" font-size="${page.size}">${texts.join('')}</g></svg>`;
+  return sharp(Buffer.from(svg)).jpeg().toBuffer();
+}

@@ -1,0 +1,5 @@
+import { become } from './lib/processes.js';
+import { installPackages } from './lib/setUp.js';
+
+await installPackages();
+await become('backend/test/partner/accuracy.js');
