@@ -1,34 +1,68 @@
 import { MINUTE_MS } from '@ride/common/limits.js';
+import { useState } from 'react';
 import { QueueCard } from '../../components/review/QueueCard';
-import { Screen, Text } from '../../components/ui';
+import { Screen, Segments, Text } from '../../components/ui';
 import { PagedList } from '../../components/ui/PagedList';
-import { useOpen, useRefreshOnFocus } from '../../hooks/screen/navigation';
-import { useReviewQueue } from '../../hooks/staff/reviews';
 import { useNow } from '../../hooks/screen/time';
+import { useMyDecisions, useReviewQueue } from '../../hooks/staff/reviews';
+import { space } from '../../theme';
+import { describeDecision, summariseChecks } from '../../utils/checks';
+import { formatAge, formatMoment } from '../../utils/dates';
 
-const EMPTY = {
-  icon: 'check-all',
-  title: 'Nothing to review',
-  hint: 'New identities and documents appear here by themselves.',
-};
+const LISTS = [
+  { value: 'waiting', label: 'Waiting' },
+  { value: 'decided', label: 'Decided by you' },
+];
+
+function Waiting() {
+  const queue = useReviewQueue();
+  const now = useNow(MINUTE_MS);
+  const count = `${queue.items.length}${queue.hasNextPage ? '+' : ''} waiting, oldest first`;
+  return (
+    <PagedList
+      query={queue}
+      empty={{
+        icon: 'check-all',
+        title: 'Nothing to review',
+        hint: 'New identities and documents appear here by themselves.',
+      }}
+      header={queue.items.length ? <Text variant="eyebrow">{count}</Text> : null}
+      renderItem={(item) => (
+        <QueueCard item={item} time={formatAge(item.createdAt, now)} chip={summariseChecks(item)} />
+      )}
+    />
+  );
+}
+
+function Decided() {
+  return (
+    <PagedList
+      query={useMyDecisions()}
+      keyExtractor={({ entryId }) => entryId}
+      empty={{
+        icon: 'clipboard-check',
+        title: 'No decisions yet',
+        hint: 'What you decide is listed here, where you can open it and revoke an approval.',
+      }}
+      renderItem={(item) => (
+        <QueueCard item={item} time={formatMoment(item.createdAt)} chip={describeDecision(item)} />
+      )}
+    />
+  );
+}
 
 export function QueueScreen() {
-  const queue = useReviewQueue();
-  const open = useOpen();
-  const now = useNow(MINUTE_MS);
-  useRefreshOnFocus('/reviews');
-  const waiting = `${queue.items.length}${queue.hasNextPage ? '+' : ''} waiting, oldest first`;
-
+  const [list, setList] = useState('waiting');
   return (
     <Screen scroll={false}>
-      <PagedList
-        query={queue}
-        empty={EMPTY}
-        header={queue.items.length ? <Text variant="eyebrow">{waiting}</Text> : null}
-        renderItem={(item) => (
-          <QueueCard item={item} now={now} onPress={() => open('Review', { reviewId: item.id })} />
-        )}
+      <Segments
+        label="Show"
+        options={LISTS}
+        value={list}
+        onChange={setList}
+        style={{ margin: space.gutter, marginBottom: 0 }}
       />
+      {list === 'waiting' ? <Waiting /> : <Decided />}
     </Screen>
   );
 }

@@ -1,21 +1,39 @@
 import { Decision } from '../../components/review/Decision';
-import { Evidence, subjectOf } from '../../components/review/Evidence';
+import { Evidence } from '../../components/review/Evidence';
+import { RevokeButton } from '../../components/review/RevokeButton';
 import { Banner, Button, Inline, QueryState, Screen } from '../../components/ui';
 import { useToast } from '../../context/feedback';
 import { useOpen } from '../../hooks/screen/navigation';
 import { useReview } from '../../hooks/staff/reviews';
+import { subjectOf } from '../../utils/checks';
 
-function whyClosed({ open, own }) {
-  if (!open) return 'This is not waiting for a decision. Its history says what happened.';
-  return own && 'This is your own record, so another reviewer must decide it.';
+// Room for two photos side by side, each large enough to read.
+const WIDE = { maxWidth: 1280 };
+
+function Actions({ review, onDecided }) {
+  const open = useOpen();
+  if (!review.open && !review.revocable) {
+    return <Button variant="secondary" label="Back to the queue" onPress={() => open('Queue')} />;
+  }
+  if (review.own) {
+    return <Banner message="This is your own record, so another reviewer must decide it." />;
+  }
+  if (review.revocable) return <RevokeButton review={review} />;
+  return (
+    <Inline align="stretch">
+      {['rejected', 'approved'].map((outcome) => (
+        <Decision key={outcome} review={review} outcome={outcome} onDecided={onDecided} />
+      ))}
+    </Inline>
+  );
 }
 
 export function ReviewScreen({ navigation, route }) {
-  const query = useReview(route.params.reviewId);
+  const { reviewId } = route.params;
+  const query = useReview(reviewId);
   const open = useOpen();
   const toast = useToast();
   const review = query.data;
-  const closed = review && whyClosed(review);
 
   function moveOn(outcome, { nextId }) {
     toast.show({
@@ -26,27 +44,13 @@ export function ReviewScreen({ navigation, route }) {
     else open('Queue');
   }
 
-  const actions = closed ? (
-    <>
-      <Banner message={closed} />
-      <Button variant="secondary" label="Back to the queue" onPress={() => open('Queue')} />
-    </>
-  ) : (
-    <Inline align="stretch">
-      {['rejected', 'approved'].map((outcome) => (
-        <Decision
-          key={outcome}
-          review={review}
-          outcome={outcome}
-          subject={review && subjectOf(review)}
-          onDecided={moveOn}
-        />
-      ))}
-    </Inline>
-  );
-
+  // Keyed, so that a reason typed for one item is never sent for another.
   return (
-    <Screen onRefresh={query.refetch} footer={review && actions}>
+    <Screen
+      key={reviewId}
+      style={WIDE}
+      footer={review && <Actions review={review} onDecided={moveOn} />}
+    >
       <QueryState query={query}>
         {() => (
           <Evidence review={review} onOpenOwner={() => open('User', { userId: review.owner.id })} />

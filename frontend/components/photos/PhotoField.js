@@ -8,6 +8,7 @@ import { usePhotoPicker } from '../../hooks/wallet/photos';
 import { discardPhotos } from '../../services/photos/photoFiles';
 import { colors, radius, space } from '../../theme';
 import { Button, Icon, IconButton, Inline, Labelled, Loading, Text } from '../ui';
+import { BlurHint } from './BlurHint';
 
 export const photosRule = array().min(1, 'Add at least one photo.');
 
@@ -71,10 +72,13 @@ export function PhotoField({ form }) {
             <Icon name="image-multiple-outline" size={36} color="faint" />
           )}
           <Text color="muted" center>
-            Every side or page, flat and with all four corners showing.
+            Every side or page, flat and with all four corners showing. For a PDF, use screenshots.
           </Text>
         </View>
       )}
+      {photos.map((photo, index) => (
+        <BlurHint key={photo.uri} photo={photo} name={`Photo ${index + 1}`} />
+      ))}
       {room > 0 && (
         <Inline style={styles.sources}>
           <Button

@@ -21,11 +21,19 @@ function Missing({ query, label }) {
   );
 }
 
-function StoredImage({ fileKey, label, aspectRatio, style }) {
+/** Fills a frame of this shape once it is turned. */
+const turned = (turns, aspectRatio) => ({
+  width: `${turns % 2 ? 100 / aspectRatio : 100}%`,
+  height: `${turns % 2 ? 100 * aspectRatio : 100}%`,
+  transform: [{ rotate: `${turns * 90}deg` }],
+});
+
+/** A streamed photo in a frame of `aspectRatio`, after so many quarter `turns`. A tap zooms in. */
+export function StoredImage({ fileKey, label, aspectRatio, turns = 0, onLoad }) {
   const query = useStoredImage(fileKey);
   const [zoomed, setZoomed] = useState(false);
   return (
-    <View style={[styles.frame, { aspectRatio }, style]}>
+    <View style={[styles.frame, { aspectRatio }]}>
       {query.data ? (
         <Touchable
           label={`Zoom in on ${label}`}
@@ -37,36 +45,39 @@ function StoredImage({ fileKey, label, aspectRatio, style }) {
             accessibilityLabel={label}
             cachePolicy="none"
             contentFit="contain"
-            style={styles.fill}
+            onLoad={onLoad}
+            style={turned(turns, aspectRatio)}
           />
           <IconCircle name="magnify-plus-outline" tone="ink" size={32} style={styles.zoom} />
         </Touchable>
       ) : (
         <Missing query={query} label={label} />
       )}
-      {zoomed && <ZoomViewer uri={query.data} label={label} onClose={() => setZoomed(false)} />}
+      {zoomed && (
+        <ZoomViewer
+          uri={query.data}
+          label={label}
+          firstTurns={turns}
+          onClose={() => setZoomed(false)}
+        />
+      )}
     </View>
   );
 }
 
-/** Streamed photos, two to a row. `labels` names them; otherwise they are numbered. */
-export function StoredImages({ fileKeys, labels }) {
+/** A document's photos, two to a row. */
+export function StoredImages({ fileKeys }) {
   const single = fileKeys.length === 1;
   return (
     <Inline wrap gap={0} justify="space-between" style={styles.grid}>
       {fileKeys.map((fileKey, index) => (
-        <Stack key={fileKey} gap={space.xs} style={{ width: single ? '100%' : '48.5%' }}>
+        <View key={fileKey} style={{ width: single ? '100%' : '48.5%' }}>
           <StoredImage
             fileKey={fileKey}
-            label={labels?.[index] ?? `Photo ${index + 1}`}
+            label={`Photo ${index + 1}`}
             aspectRatio={single ? 3 / 2 : 1}
           />
-          {labels && (
-            <Text variant="meta" center>
-              {labels[index]}
-            </Text>
-          )}
-        </Stack>
+        </View>
       ))}
     </Inline>
   );
@@ -75,7 +86,7 @@ export function StoredImages({ fileKeys, labels }) {
 const styles = StyleSheet.create({
   grid: { rowGap: space.sm },
   frame: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.border },
-  fill: { flex: 1 },
+  fill: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   zoom: { position: 'absolute', right: space.sm, bottom: space.sm },
   missing: { justifyContent: 'center', padding: space.sm, backgroundColor: colors.card },
 });

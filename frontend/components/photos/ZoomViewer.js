@@ -11,11 +11,11 @@ const MAX_ZOOM = 5;
 const PHOTO_SHARE = 0.7;
 
 /** A photo over the whole screen. It pinches, drags and double-taps, and has buttons for the same. */
-export function ZoomViewer({ uri, label, onClose }) {
+export function ZoomViewer({ uri, label, firstTurns = 0, onClose }) {
   const view = useRef(null);
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
-  const [turns, setTurns] = useState(0);
+  const [turns, setTurns] = useState(firstTurns);
   const frame =
     turns % 2
       ? { width: height * PHOTO_SHARE, height: width }
@@ -57,9 +57,14 @@ export function ZoomViewer({ uri, label, onClose }) {
         />
       </ReactNativeZoomableView>
       <Inline justify="center" gap={space.gutter} style={styles.bar}>
-        <IconButton icon="minus" label="Zoom out" onPress={() => zoomBy(-1)} />
-        <IconButton icon="plus" label="Zoom in" onPress={() => zoomBy(1)} />
-        <IconButton icon="rotate-right" label="Turn" onPress={() => setTurns(turns + 1)} />
+        <IconButton repeatable icon="minus" label="Zoom out" onPress={() => zoomBy(-1)} />
+        <IconButton repeatable icon="plus" label="Zoom in" onPress={() => zoomBy(1)} />
+        <IconButton
+          repeatable
+          icon="rotate-right"
+          label="Turn"
+          onPress={() => setTurns(turns + 1)}
+        />
       </Inline>
     </Overlay>
   );

@@ -1,9 +1,11 @@
 import { reasonSchema } from '@ride/common/schemas/fields.js';
+import { countOf } from '@ride/common/text.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useApiForm } from '../../hooks/forms/forms';
 import { useDecide } from '../../hooks/staff/reviews';
-import { Button, Inline, Pill, ReasonField, Sheet, SubmitBar } from '../ui';
+import { questionFor, subjectOf, warningsOf } from '../../utils/checks';
+import { Banner, Button, Inline, Pill, ReasonField, Sheet, SubmitBar } from '../ui';
 
 const LOOKS = {
   approved: { verb: 'Approve', icon: 'check', variant: 'primary', submit: 'Submit approval' },
@@ -34,10 +36,39 @@ const USUAL_REASONS = {
   },
 };
 
+function carReasons({ anyCar, vehicle }) {
+  if (anyCar) {
+    return { 'Not any car': 'This policy does not cover every car. Add it again for its own car.' };
+  }
+  return vehicle && { 'Other car': 'The document is for another car than the one you chose.' };
+}
+
+/** The warnings again, and what an approval vouches for, at the moment of giving it. */
+function BeforeApproving({ review }) {
+  const warnings = warningsOf(review);
+  const question = questionFor(review);
+  return (
+    <>
+      {warnings.length > 0 && (
+        <Banner
+          tone={warnings[0].tone}
+          title={`Approve despite ${countOf(warnings.length, 'warning')}?`}
+          message={warnings.map(({ title }) => `${title}.`).join(' ')}
+        />
+      )}
+      {question && <Banner {...question} />}
+    </>
+  );
+}
+
 /** The button for one outcome, and the sheet that asks for its reason. */
-export function Decision({ review, outcome, subject, onDecided }) {
+export function Decision({ review, outcome, onDecided }) {
   const [asking, setAsking] = useState(false);
   const { verb, icon, variant, submit } = LOOKS[outcome];
+  const usualReasons = {
+    ...USUAL_REASONS[review.kind][outcome],
+    ...(outcome === 'rejected' && carReasons(review)),
+  };
   const form = useApiForm({
     schema: reasonSchema,
     defaultValues: { reason: '' },
@@ -62,13 +93,14 @@ export function Decision({ review, outcome, subject, onDecided }) {
         onPress={() => setAsking(true)}
       />
       <Sheet
-        title={`${verb} ${subject.toLowerCase()}`}
+        title={`${verb} ${subjectOf(review).toLowerCase()}`}
         visible={asking}
         onClose={() => setAsking(false)}
         footer={<SubmitBar form={form} variant={variant} label={submit} disabled={!hasReason} />}
       >
+        {outcome === 'approved' && <BeforeApproving review={review} />}
         <Inline wrap>
-          {Object.entries(USUAL_REASONS[review.kind][outcome]).map(([label, reason]) => (
+          {Object.entries(usualReasons).map(([label, reason]) => (
             <Pill key={label} label={label} onPress={() => form.setValue('reason', reason)} />
           ))}
         </Inline>

@@ -1,71 +1,85 @@
-import { DOCUMENT_LABELS } from '@ride/common/documents.js';
-import { describeCheck } from '../../utils/checks';
 import { formatMoment } from '../../utils/dates';
+import { questionFor, subjectOf } from '../../utils/checks';
 import { describeDocumentEvent } from '../../utils/documents';
 import { IDENTITY_STATES, describeIdentityEvent } from '../../utils/identity';
 import { IdentityFacts } from '../identity/IdentityFacts';
-import { StoredImages } from '../photos/StoredImages';
-import { Avatar, Banner, Card, Chip, Row, RowGroup, Section, Text, Timeline } from '../ui';
+import { Avatar, Banner, Card, Chip, Row, RowGroup, Section, Timeline } from '../ui';
 import { DocumentFacts } from '../wallet/DocumentFacts';
+import { Columns } from './Columns';
+import { Outcome } from './Outcome';
+import { PassedChecks } from './PassedChecks';
+import { ReviewPhoto } from './ReviewPhoto';
+import { Warnings } from './Warnings';
 
-function PartnerChecks({ checks }) {
+function Question({ review }) {
+  const question = review.open && questionFor(review);
+  return question ? <Banner {...question} /> : null;
+}
+
+const History = ({ items }) => (
+  <Section title="History">
+    <Card>
+      <Timeline items={items.reverse()} />
+    </Card>
+  </Section>
+);
+
+function IdentityEvidence({ review }) {
+  const { submission, events } = review;
+  const earlier = review.earlier?.submission;
+  const history = <History items={events.map(describeIdentityEvent)} />;
+  // An erased account leaves only its history.
+  if (!submission.legalName) return history;
   return (
-    <Section title="Automatic checks">
-      {checks.length ? (
-        <>
-          <RowGroup>
-            {checks.map(describeCheck).map(({ title, chip }) => (
-              <Row key={title} title={title} right={<Chip {...chip} />} />
-            ))}
-          </RowGroup>
-          <Text variant="meta">These only advise. Compare the faces yourself.</Text>
-        </>
-      ) : (
-        <Banner
-          tone="warning"
-          message="There is no result from the automatic checks. Judge by the photos."
-        />
-      )}
-    </Section>
+    <Columns>
+      <ReviewPhoto fileKey={submission.idImageKey} label="ID photo" />
+      <ReviewPhoto face fileKey={submission.selfieKey} label="Selfie" />
+      <>
+        <Section title="What they typed">
+          <IdentityFacts {...submission} />
+          <Question review={review} />
+        </Section>
+        {earlier && (
+          <Section title="Approved before">
+            <IdentityFacts {...earlier} />
+          </Section>
+        )}
+      </>
+      <>
+        {earlier && <ReviewPhoto face fileKey={earlier.selfieKey} label="Earlier selfie" />}
+        {history}
+      </>
+    </Columns>
   );
 }
 
-const IdentityEvidence = ({ fileKeys, submission, checks }) => (
-  <>
-    <StoredImages fileKeys={fileKeys} labels={['ID photo', 'Selfie']} />
-    {submission.legalName && (
+function DocumentEvidence({ review }) {
+  const { fileKeys, document, vehicle, owner, events } = review;
+  return (
+    <Columns>
+      {fileKeys.map((fileKey, index) => (
+        <ReviewPhoto key={fileKey} fileKey={fileKey} label={`Photo ${index + 1}`} />
+      ))}
       <Section title="What they typed">
-        <IdentityFacts {...submission} />
+        <DocumentFacts document={document} vehicle={vehicle} />
+        <RowGroup>
+          <Row
+            title={owner.legalName ?? 'No legal name'}
+            subtitle="Their identity"
+            right={<Chip {...IDENTITY_STATES[owner.verificationStatus]} />}
+          />
+        </RowGroup>
+        <Question review={review} />
       </Section>
-    )}
-    <PartnerChecks checks={checks} />
-  </>
-);
+      <History items={events.map(describeDocumentEvent)} />
+    </Columns>
+  );
+}
 
-const DocumentEvidence = ({ fileKeys, document, vehicle, owner }) => (
-  <>
-    <StoredImages fileKeys={fileKeys} />
-    <Section title="What they typed">
-      <DocumentFacts document={document} vehicle={vehicle} />
-    </Section>
-    <Section title="Their identity">
-      <RowGroup>
-        <Row
-          title={owner.legalName ?? 'Not submitted yet'}
-          subtitle={owner.legalName && 'The name on the document should match.'}
-          right={<Chip {...IDENTITY_STATES[owner.verificationStatus]} />}
-        />
-      </RowGroup>
-    </Section>
-  </>
-);
-
-export const subjectOf = ({ document }) => DOCUMENT_LABELS[document?.type] ?? 'Identity';
-
-/** Everything that a decision rests on, on one page. */
+/** Everything that a decision rests on, on one page, with what is wrong first. */
 export function Evidence({ review, onOpenOwner }) {
-  const { kind, owner, events, createdAt } = review;
-  const isIdentity = kind === 'identity';
+  const { kind, owner, fileKeys, createdAt } = review;
+  const Details = kind === 'identity' ? IdentityEvidence : DocumentEvidence;
   return (
     <>
       <RowGroup>
@@ -76,14 +90,10 @@ export function Evidence({ review, onOpenOwner }) {
           onPress={onOpenOwner}
         />
       </RowGroup>
-      {isIdentity ? <IdentityEvidence {...review} /> : <DocumentEvidence {...review} />}
-      <Section title="History">
-        <Card>
-          <Timeline
-            items={events.map(isIdentity ? describeIdentityEvent : describeDocumentEvent).reverse()}
-          />
-        </Card>
-      </Section>
+      <Outcome review={review} />
+      {fileKeys.length > 0 && <Warnings review={review} />}
+      <PassedChecks review={review} />
+      <Details review={review} />
     </>
   );
 }

@@ -1,42 +1,28 @@
-import { DOCUMENT_LABELS } from '@ride/common/documents.js';
-import { countOf } from '@ride/common/text.js';
 import { space } from '../../theme';
-import { formatAge } from '../../utils/dates';
+import { subjectOf } from '../../utils/checks';
 import { DOCUMENT_ICONS } from '../../utils/documents';
+import { useOpen } from '../../hooks/screen/navigation';
 import { Avatar, Card, Chip, Icon, Inline, Stack, Tag, Text } from '../ui';
 
-function checksChip(checks) {
-  const count = (wanted) => checks.filter(({ result }) => result === wanted).length;
-  if (count('differs')) {
-    return {
-      tone: 'bad',
-      icon: 'close-circle',
-      label: `${countOf(count('differs'), 'check')} failed`,
-    };
-  }
-  if (count('unreadable')) {
-    return { tone: 'warning', icon: 'help-circle', label: `${count('unreadable')} unreadable` };
-  }
-  return { tone: 'good', icon: 'check-circle', label: 'Checks match' };
-}
-
-export function QueueCard({ item, now, onPress }) {
-  const { owner, documentType, checks, own, createdAt } = item;
+/** A waiting or decided `item`, which opens its review. `chip` is its state, and `time` in words. */
+export function QueueCard({ item, time, chip }) {
+  const { id, owner, documentType, own } = item;
+  const open = useOpen();
   return (
-    <Card onPress={onPress}>
+    <Card meaning={id} onPress={() => open('Review', { reviewId: id })}>
       <Inline gap={space.md}>
         <Avatar name={owner.displayName} />
         <Stack grow gap={6}>
           <Stack gap={2}>
             <Text variant="row">{owner.displayName ?? 'No name given'}</Text>
-            <Text variant="meta">{formatAge(createdAt, now)}</Text>
+            <Text variant="meta">{time}</Text>
           </Stack>
           <Inline wrap gap={6}>
             <Tag
               icon={DOCUMENT_ICONS[documentType] ?? 'account-box-outline'}
-              label={DOCUMENT_LABELS[documentType] ?? 'Identity'}
+              label={subjectOf(item)}
             />
-            {checks.length > 0 && <Chip {...checksChip(checks)} />}
+            <Chip {...chip} />
             {own && <Chip tone="ended" icon="account-lock" label="Your own" />}
           </Inline>
         </Stack>

@@ -1,9 +1,11 @@
 import { useRoute } from '@react-navigation/native';
+import { isBlurred, SHARPNESS_SIDE } from '@ride/common/sharpness.js';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useToast } from '../../context/feedback';
 import { deviceStore } from '../../services/storage/deviceStore';
 import { choosePhotos, fetchImage, recoverPhotos, takePhoto } from '../../services/photos/photos';
+import { thumbnailOf } from '../../services/photos/thumbnail';
 import { useOpen } from '../screen/navigation';
 
 // Names the screen that is waiting on the camera, in case the system kills the app meanwhile.
@@ -44,6 +46,15 @@ export function useReturnToCapture() {
       .then((waiting) => waiting && open(waiting.name, waiting.params));
   }, []);
 }
+
+/** Judged on the phone, so it works offline and before anything is sent. */
+export const useIsBlurred = (photo) =>
+  useQuery({
+    queryKey: ['blurred', photo.uri],
+    queryFn: async () => isBlurred(await thumbnailOf(photo, SHARPNESS_SIDE)),
+    networkMode: 'always',
+    staleTime: 'static',
+  }).data;
 
 export const useStoredImage = (fileKey) =>
   useQuery({

@@ -5,32 +5,41 @@ import { discardPhotos } from './photoFiles';
 
 // Enough for small print, and quick to send on a weak signal.
 const LONGEST_SIDE = 2000;
+const FOR_A_PDF = 'For a PDF, use a screenshot or photo of each page.';
+
+/** A picture's pixels, shrunk if a side is longer than this. */
+export async function renderWithin(uri, longestSide) {
+  const image = await ImageManipulator.manipulate(uri).renderAsync();
+  if (Math.max(image.width, image.height) <= longestSide) return image;
+  const side = image.width > image.height ? 'width' : 'height';
+  return ImageManipulator.manipulate(uri)
+    .resize({ [side]: longestSide })
+    .renderAsync();
+}
 
 /** Drawing the pixels into a new file leaves the EXIF and GPS data behind. */
 async function reencode(asset) {
   // JPEG has no transparency, so a transparent PNG would turn black.
   const format = asset.mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
-  let image = await ImageManipulator.manipulate(asset.uri).renderAsync();
-  if (Math.max(image.width, image.height) > LONGEST_SIDE) {
-    const side = image.width > image.height ? 'width' : 'height';
-    image = await ImageManipulator.manipulate(asset.uri)
-      .resize({ [side]: LONGEST_SIDE })
-      .renderAsync();
-  }
+  const image = await renderWithin(asset.uri, LONGEST_SIDE);
   const { uri } = await image.saveAsync({ format, compress: 0.85 });
   return { uri, type: `image/${format}` };
 }
 
-async function photosFrom(picking) {
-  let assets = [];
+/** `failure` is what to say if the picker itself fails. */
+async function photosFrom(picking, failure) {
+  const picked = await picking.catch((cause) => {
+    throw new Error(failure, { cause });
+  });
+  const assets = picked?.assets ?? [];
+  const photos = [];
   try {
-    assets = (await picking)?.assets ?? [];
-    const photos = [];
     // One at a time: several decoded camera photos at once can exhaust a phone's memory.
     for (const asset of assets) photos.push(await reencode(asset));
     return photos;
   } catch (cause) {
-    throw new Error('That file could not be read as a photo. Choose a JPEG or PNG.', { cause });
+    discardPhotos(photos);
+    throw new Error(`That file could not be read as a photo. ${FOR_A_PDF}`, { cause });
   } finally {
     discardPhotos(assets);
   }
@@ -42,7 +51,10 @@ export async function takePhoto({ facing = 'back' } = {}) {
   if (!granted) {
     throw new Error('Allow the camera in your phone’s settings, or choose a photo instead.');
   }
-  return photosFrom(ImagePicker.launchCameraAsync({ mediaTypes: ['images'], cameraType: facing }));
+  return photosFrom(
+    ImagePicker.launchCameraAsync({ mediaTypes: ['images'], cameraType: facing }),
+    'The camera could not be opened. Choose a photo instead.',
+  );
 }
 
 /** Browsers ignore `limit`, so the caller may get more than it asked for. */
@@ -53,10 +65,12 @@ export const choosePhotos = ({ limit = 1 } = {}) =>
       allowsMultipleSelection: limit > 1,
       selectionLimit: limit,
     }),
+    `No photo could be fetched from the gallery. ${FOR_A_PDF}`,
   );
 
 /** The photo that was being taken when Android killed the app to free memory. */
-export const recoverPhotos = () => photosFrom(ImagePicker.getPendingResultAsync());
+export const recoverPhotos = () =>
+  photosFrom(ImagePicker.getPendingResultAsync(), 'The photo was lost. Please take it again.');
 
 /** A stored image as a data URI, so that it lives in memory only and has no address to share. */
 export async function fetchImage(path) {

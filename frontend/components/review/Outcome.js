@@ -1,0 +1,20 @@
+import { formatMoment } from '../../utils/dates';
+import { Banner } from '../ui';
+
+function describeOutcome({ revocation, document, submission, status }) {
+  const { approvedAt } = document ?? submission;
+  if (revocation) {
+    const title = `Revoked ${formatMoment(revocation.createdAt)}`;
+    return { tone: 'ended', icon: 'shield-remove', title, message: revocation.reason };
+  }
+  if (status === 'rejected') return { tone: 'ended', icon: 'close-circle', title: 'Rejected' };
+  if (!approvedAt) {
+    return { message: 'This is not waiting for a decision. Its history says what happened.' };
+  }
+  const message = { expired: 'It has since expired.', archived: 'It has since been archived.' };
+  return { tone: 'done', title: `Approved ${formatMoment(approvedAt)}`, message: message[status] };
+}
+
+/** What became of an item that has left the queue. */
+export const Outcome = ({ review }) =>
+  review.open ? null : <Banner {...describeOutcome(review)} />;
