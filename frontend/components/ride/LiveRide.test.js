@@ -33,7 +33,8 @@ jest.mock('react-native-maps', () => {
 const USER = { id: 'u1', countryCode: 'GB', timeZone: 'Europe/London', modes: ['passenger'] };
 const AT = '2030-03-12T12:00:00Z';
 const FAR = { lat: 51.53, lng: 0, at: AT };
-const NEAR = { lat: 51.52, lng: 0, at: AT };
+// One report later: too short a move for the map to be framed again.
+const NEAR = { lat: 51.5292, lng: 0, at: AT };
 const RIDE = {
   id: 'r1',
   status: 'accepted',
@@ -99,7 +100,7 @@ describe.each(MAPS)('on %s', (_map, hasMapsKey) => {
       expect(screen.getByText(/About 9 min/)).toBeOnTheScreen();
 
       const rendered = await rendersDuring(() => pushPosition(NEAR));
-      expect(screen.getByText(/About 6 min/)).toBeOnTheScreen();
+      expect(screen.getByText(/About 8 min/)).toBeOnTheScreen();
       expect(new Set(rendered)).toEqual(new Set(['DriverMarker', 'Car', 'Estimate']));
       expect(rendered.filter((name) => name === 'DriverMarker')).toHaveLength(1);
     },
@@ -115,7 +116,7 @@ test('so does a position that comes by asking, when the socket is blocked', asyn
     refresh('/rides/r1');
     await wait(100);
   });
-  expect(screen.getByText(/About 6 min/)).toBeOnTheScreen();
+  expect(screen.getByText(/About 8 min/)).toBeOnTheScreen();
   expect(new Set(rendered)).toEqual(new Set(['DriverMarker', 'Car', 'Estimate']));
 });
 
