@@ -72,10 +72,13 @@ export function LiveDetails({ ride }) {
   const { distance } = useRegion();
   const unread = useUnreadMessages(ride);
   const isPassenger = ride.role === 'passenger';
+  const claim = isPassenger && ride.checks && <Claim checks={ride.checks} />;
+  const hasLapsed = !ride.driver.verified || !ride.driver.covered;
   const openMessages = () => open('Messages', { rideId: ride.id });
 
   return (
     <>
+      {hasLapsed && claim}
       {unread.length > 0 && (
         <Banner
           icon="message-text"
@@ -93,8 +96,8 @@ export function LiveDetails({ ride }) {
           )
         }
       />
-      {isPassenger && ride.checks && <Claim checks={ride.checks} />}
       {isPassenger && <CarLine vehicle={ride.vehicle} />}
+      {!hasLapsed && claim}
       {ride.note && !isPassenger && (
         <Banner tone="neutral" icon="note-text-outline" message={ride.note} />
       )}
