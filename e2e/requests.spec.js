@@ -72,12 +72,12 @@ test('requests ring over any screen in any mode, and leave what was being typed'
   await expectDevice(driver, { ringing: true, vibrated: true });
 
   const second = await people.ride(quinn, dana, 'requested', tripIn(town));
-  await seesHeading(driver, '2 ride requests');
+  await seesHeading(driver, 'Request 1 of 2');
   await expect(request).toBeVisible();
   await driver.expectAccessible();
-  await driver.choose(/Quinn/);
+  await driver.press('Next request');
   await expect(requestFrom(driver, 'Quinn Sample')).toBeVisible();
-  await driver.choose(/Pat/);
+  await driver.press('Next request');
 
   await driver.press('Mute requests');
   await expectDevice(driver, { ringing: false });

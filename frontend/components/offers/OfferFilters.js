@@ -9,18 +9,17 @@ const SEATS = [1, 2, 3, 4, 5, 6, 7, 8].map((value) => ({
 }));
 
 const FILTERS = [
-  { name: 'order', title: 'Sort by', icon: 'sort', options: ORDERS },
-  { name: 'seats', title: 'Seats', icon: 'seat-passenger', options: SEATS },
+  { name: 'order', title: 'Sort by', options: ORDERS },
+  { name: 'seats', title: 'Seats', options: SEATS },
 ];
 
-function Filter({ title, icon, options, value, onChange }) {
+function Filter({ title, options, value, onChange }) {
   const [open, setOpen] = useState(false);
   const { label } = options.find((option) => option.value === value);
   return (
     <>
       <Pill
         menu
-        icon={icon}
         selected={value !== options[0].value}
         label={label}
         accessibilityLabel={`${title}: ${label}`}

@@ -18,7 +18,7 @@ export function OfferList({ offers, order, selected, onSelect }) {
   return (
     <>
       {leader.trusted && offers.length > 1 && (
-        <Text variant="meta">Drivers you trust come first, whatever the order.</Text>
+        <Text variant="meta">Drivers you trust come first.</Text>
       )}
       <Stack role="radiogroup" aria-label="Drivers" gap={space.sm}>
         {offers.map((offer) => (

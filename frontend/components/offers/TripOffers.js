@@ -21,10 +21,9 @@ export function TripOffers({ trip, wanted, note, onNote }) {
   const navigation = useNavigation();
   const finishTrip = useFinishTrip();
   const canBook = useCanWrite();
-  const focused = useIsFocused();
   const currentRide = useCurrentRide();
   const [choices, choose] = useBookingChoices();
-  const query = useOffers(trip, focused);
+  const query = useOffers(trip, useIsFocused());
   const offers = query.data ?? [];
   // A pick belongs to one order and seat count, so a change of either starts again from the top.
   const [pick, setPick] = useState({});
@@ -135,7 +134,7 @@ export function TripOffers({ trip, wanted, note, onNote }) {
           }
         </QueryState>
       </MapStage>
-      {confirming && focused && (
+      {confirming && (
         <ConfirmSheet
           first={confirming}
           offers={offers}

@@ -1,41 +1,22 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useHere } from '../../hooks/places/here';
 import { isWaitingRequest, useLiveRides } from '../../hooks/rides/rides';
 import { useRinging } from '../../hooks/rides/ringing';
 import { useNow } from '../../hooks/screen/time';
 import { colors, column, space } from '../../theme';
-import { fareOf } from '../../utils/rides';
-import { Inline, Overlay, Pill, Text } from '../ui';
+import { IconButton, Inline, Overlay, Text } from '../ui';
 import { RequestStage } from './RequestStage';
 import { MuteButton } from './RingSwitch';
-
-const RequestChoices = ({ requests, shown, onChoose }) => (
-  <ScrollView
-    horizontal
-    role="radiogroup"
-    aria-label="Waiting requests"
-    showsHorizontalScrollIndicator={false}
-    style={styles.strip}
-    contentContainerStyle={styles.choices}
-  >
-    {requests.map((ride) => (
-      <Pill
-        key={ride.id}
-        role="radio"
-        label={`${fareOf(ride)} · ${ride.passenger.displayName}`}
-        selected={ride === shown}
-        onPress={() => onChoose(ride.id)}
-        style={styles.choice}
-      />
-    ))}
-  </ScrollView>
-);
 
 function Takeover({ requests }) {
   const me = useHere().point;
   const [shownId, setShownId] = useState(null);
-  const shown = requests.find(({ id }) => id === shownId) ?? requests[0];
+  const place = Math.max(
+    0,
+    requests.findIndex(({ id }) => id === shownId),
+  );
+  const shown = requests[place];
   const several = requests.length > 1;
   useRinging();
 
@@ -43,14 +24,20 @@ function Takeover({ requests }) {
     // Back and Escape do nothing: neither may decline a ride, or hide one that is ringing.
     <Overlay role="dialog" label="Ride request" onClose={() => {}} style={styles.screen}>
       <View style={styles.bar}>
-        <Inline justify="space-between" style={styles.title}>
-          <Text variant="header" color="onInk" heading aria-live="assertive">
-            {several ? `${requests.length} ride requests` : 'Ride request'}
+        <Inline style={styles.title}>
+          <Text variant="header" color="onInk" heading aria-live="assertive" style={styles.words}>
+            {several ? `Request ${place + 1} of ${requests.length}` : 'Ride request'}
           </Text>
+          {several && (
+            <IconButton
+              icon="chevron-right"
+              label="Next request"
+              onPress={() => setShownId(requests[(place + 1) % requests.length].id)}
+            />
+          )}
           <MuteButton />
         </Inline>
       </View>
-      {several && <RequestChoices requests={requests} shown={shown} onChoose={setShownId} />}
       <View
         role="group"
         aria-label={`Request from ${shown.passenger.displayName}`}
@@ -81,8 +68,5 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.card },
   bar: { backgroundColor: colors.ink },
   title: { ...column, minHeight: 60, paddingHorizontal: space.gutter },
-  strip: { ...column, flexGrow: 0 },
-  choices: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.sm },
-  // Narrow enough that the next one shows on a small phone.
-  choice: { maxWidth: 170 },
+  words: { flex: 1 },
 });

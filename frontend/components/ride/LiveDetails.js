@@ -1,11 +1,9 @@
 import { canTakeStep, isMatched } from '@ride/common/rideSteps.js';
-import { countOf } from '@ride/common/text.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useConfirm } from '../../context/feedback';
 import { useOpen } from '../../hooks/screen/navigation';
 import { useRegion } from '../../hooks/account/region';
-import { useUnreadMessages } from '../../hooks/rides/messages';
 import { useRideStep } from '../../hooks/rides/rides';
 import { colors, radius, space } from '../../theme';
 import { fareOf } from '../../utils/rides';
@@ -70,7 +68,6 @@ function WayOut({ ride }) {
 export function LiveDetails({ ride }) {
   const open = useOpen();
   const { distance } = useRegion();
-  const unread = useUnreadMessages(ride);
   const isPassenger = ride.role === 'passenger';
   const claim = isPassenger && ride.checks && <Claim checks={ride.checks} />;
   const hasLapsed = !ride.driver.verified || !ride.driver.covered;
@@ -79,14 +76,6 @@ export function LiveDetails({ ride }) {
   return (
     <>
       {hasLapsed && claim}
-      {unread.length > 0 && (
-        <Banner
-          icon="message-text"
-          title={countOf(unread.length, 'new message')}
-          message={unread.at(-1).text}
-          onPress={openMessages}
-        />
-      )}
       {ride.pin && ['accepted', 'arrived'].includes(ride.status) && <StartPin pin={ride.pin} />}
       <OtherParty
         ride={ride}

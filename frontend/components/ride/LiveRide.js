@@ -7,6 +7,7 @@ import { serverNow } from '../../services/server/clock';
 import { openInMaps } from '../../services/otherApps/handoff';
 import { shadows, space } from '../../theme';
 import { describeProgress, nextStopOf } from '../../utils/progress';
+import { UnreadRow } from '../messages/UnreadRow';
 import { MapStage } from '../places/MapStage';
 import { IconButton, Inline, Pill, Stack, Text } from '../ui';
 import { Countdown } from './Countdown';
@@ -71,7 +72,12 @@ export function LiveRide({ ride }) {
           )
         }
         header={<Headline ride={ride} />}
-        footer={<NextStep ride={ride} onSafety={showSafety} />}
+        footer={
+          <>
+            <UnreadRow ride={ride} />
+            <NextStep ride={ride} onSafety={showSafety} />
+          </>
+        }
       >
         <LiveDetails ride={ride} />
       </MapStage>

@@ -2,6 +2,7 @@ import { rendersDuring } from '../../test/renders';
 import { mockPhone } from '../../test/phone';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createAudioPlayer } from 'expo-audio';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { RideScreen } from '../../app/shared/RideScreen';
@@ -9,7 +10,9 @@ import { UserProvider } from '../../context/session';
 import { refresh } from '../../hooks/server/api';
 import { queryClient } from '../../services/server/queryClient';
 import { socket } from '../../services/server/socket';
+import { IncomingRequests } from '../requests/IncomingRequests';
 import { FeedbackProvider } from '../shell/Feedback';
+import { OverlayHost } from '../ui';
 import { RideWatcher } from './RideWatcher';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
@@ -63,14 +66,17 @@ async function openRide(ride) {
     <QueryClientProvider client={queryClient}>
       <UserProvider value={USER}>
         <FeedbackProvider>
-          <RideWatcher />
-          <RideScreen route={{ params: { rideId: ride.id } }} />
+          <OverlayHost>
+            <RideWatcher />
+            <IncomingRequests />
+            <RideScreen route={{ params: { rideId: ride.id } }} />
+          </OverlayHost>
         </FeedbackProvider>
       </UserProvider>
     </QueryClientProvider>,
   );
   await wait(100);
-  fireEvent(screen.getByTestId('ride-map'), 'layout', {
+  fireEvent(screen.getAllByTestId('ride-map').at(-1), 'layout', {
     nativeEvent: { layout: { width: 390, height: 700 } },
   });
   await wait(1000);
@@ -118,6 +124,30 @@ test('so does a position that comes by asking, when the socket is blocked', asyn
   });
   expect(screen.getByText(/About 8 min/)).toBeOnTheScreen();
   expect(new Set(rendered)).toEqual(new Set(['DriverMarker', 'Car', 'Estimate']));
+});
+
+test('a ride asks the server for nothing while the socket is up', async () => {
+  await openRide({ ...RIDE, role: 'passenger' });
+  mockPhone.requests.length = 0;
+  await wait(31_000);
+  expect(mockPhone.requests.map(({ route }) => route)).toEqual([]);
+});
+
+test('a driver with many rides and no rating is not called new', async () => {
+  await openRide({ ...RIDE, role: 'passenger', driver: { ...RIDE.driver, ridesCompleted: 114 } });
+  expect(screen.getByText('No ratings yet')).toBeOnTheScreen();
+});
+
+test('a request rings until its deadline, even if no word comes from the server', async () => {
+  const deadlineAt = new Date(Date.now() + 5000).toISOString();
+  await openRide({ ...RIDE, role: 'driver', status: 'requested', pickupKm: 1, deadlineAt });
+  const player = createAudioPlayer.mock.results.at(-1).value;
+  expect(screen.getByText('Accept')).toBeOnTheScreen();
+  expect(player.playing).toBe(true);
+
+  await wait(5000);
+  expect(screen.queryByText('Accept')).toBeNull();
+  expect(player.playing).toBe(false);
 });
 
 test('the first position puts the car on the map', async () => {

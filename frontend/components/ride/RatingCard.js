@@ -1,6 +1,5 @@
 import { isActive } from '@ride/common/accounts.js';
 import { RATING_TAGS } from '@ride/common/rating.js';
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useUser } from '../../context/session';
 import { useStored } from '../../hooks/screen/stored';
@@ -13,7 +12,6 @@ import { Stars } from './Stars';
 /** The passenger's rating of a completed ride. The sheet opens by itself once, and then on request. */
 export function RatingCard({ ride }) {
   const user = useUser();
-  const focused = useIsFocused();
   const [askedAbout, setAskedAbout, loaded] = useStored('askedToRate', null);
   const [requested, setRequested] = useState(false);
   const due = loaded && askedAbout !== ride.id && endedJustNow(ride, serverNow());
@@ -49,7 +47,7 @@ export function RatingCard({ ride }) {
         label="Rate this ride"
         onPress={() => setRequested(true)}
       />
-      <RatingSheet ride={ride} visible={focused && (requested || due)} onClose={close} />
+      <RatingSheet ride={ride} visible={requested || due} onClose={close} />
     </>
   );
 }
