@@ -1,3 +1,4 @@
+import { describeCause } from '#common/compliance.js';
 import { findRow } from '../../database/rows.js';
 import { notify } from '../notifications.js';
 
@@ -16,5 +17,5 @@ export async function tellOperator(unit, { member, driver }, news, body) {
   });
 }
 
-export const tellOperatorOfFault = (unit, { member, driver }) =>
-  tellOperator(unit, { member, driver }, 'is no longer compliant', 'The roster says why.');
+export const tellOperatorOfFault = (unit, { member, driver, cause }) =>
+  tellOperator(unit, { member, driver }, 'is no longer compliant', `${describeCause(cause)}.`);

@@ -25,44 +25,32 @@ const searchFrom = ({ user, now }, { lat, lng }) => ({
   heardSince: later(now, -OFFER_SILENCE_MS),
 });
 
-/** The first arguments of the SQL functions offers_of and nearest_offers, from the migrations. */
-const searchArguments = ({ passengerId, lat, lng, now, heardSince, seats }) =>
-  sql`${passengerId}, globe_point(${lat}, ${lng}), ${sql.lit(REACH)}, ${now}, ${heardSince}, ${seats}`;
+/** The migrations define find_offers. */
+const findOffers = ({ passengerId, lat, lng, now, heardSince, seats }, driverIds, others) => sql`
+  find_offers(${passengerId}, globe_point(${lat}, ${lng}), ${sql.lit(REACH)}, ${now}, ${heardSince},
+    ${seats}, ${driverIds}, ${sql.lit(others)})`;
+
+const trustedIds = ({ passengerId }) =>
+  sql`array(select driver_id from driver_marks where passenger_id = ${passengerId} and mark = 'trusted')`;
 
 /** The passenger's trusted drivers, then the best by `rank` of the nearest `compared` others. */
 const searchBy = (rank, compared) =>
   prepared(
     (db, search) => sql`
-      with marks as (
-        select array(
-          select driver_id from driver_marks
-          where passenger_id = ${search.passengerId} and mark = 'trusted') as trusted_ids),
-      candidates as (
-        select o.*, true as trusted
-        from marks, offers_of(${searchArguments(search)}, trusted_ids) o
-        union all
-        select o.*, false
-        from marks, nearest_offers(${searchArguments(search)}, trusted_ids, ${sql.lit(compared)}) o),
-      best as (
-        select *, ${rank(search)} as rank from candidates
-        order by trusted desc, rank, distance limit ${sql.lit(MAX_OFFERS)})
-      select id, driver_id, trusted, lat, lng, currency, base_fare, fare_per_km, shown.*
-      from best, lateral (
-        select public_name, score, rating_sum, rating_count, rides_completed, make, model, colour, seats
-        from users, trust_scores, vehicles
-        where users.id = best.driver_id and trust_scores.driver_id = best.driver_id
-          and vehicles.id = best.vehicle_id
-        limit 1) shown
-      order by trusted desc, rank, distance`,
+      select listing, lat, lng, is_named as trusted
+      from ${findOffers(search, trustedIds(search), compared)}
+      order by trusted desc, ${rank(search)}, distance limit ${sql.lit(MAX_OFFERS)}`,
   );
+
+const listed = (field) => sql`(listing ->> ${sql.lit(field)})::float8`;
 
 const SEARCHES = {
   nearest: searchBy(() => sql`distance`, MAX_OFFERS),
-  cheapest: searchBy(({ roadKm }) => sql`base_fare + fare_per_km * ${roadKm}`, OFFERS_COMPARED),
-  score: searchBy(
-    () => sql`(select -score from trust_scores where driver_id = candidates.driver_id)`,
+  cheapest: searchBy(
+    ({ roadKm }) => sql`${listed('baseFare')} + ${listed('farePerKm')} * ${roadKm}`,
     OFFERS_COMPARED,
   ),
+  score: searchBy(() => sql`${listed('score')} desc`, OFFERS_COMPARED),
 };
 
 /** Worked out from the rounded position, so that repeated searches cannot pin a driver down. */
@@ -80,24 +68,26 @@ export async function searchOffers(unit, { pickup, dropoff, seats, sort }) {
   const checks = Object.fromEntries(
     ['identity', ...unit.settings.requiredDocuments].map((name) => [name, true]),
   );
-  return new Page(await SEARCHES[sort](unit, search)).map((offer) => ({
-    id: offer.id,
-    driver: presentDriver({ verified: true, covered: true, ...offer }),
+  return new Page(await SEARCHES[sort](unit, search)).map(({ listing, trusted, lat, lng }) => ({
+    id: listing.id,
+    driver: { ...presentDriver(listing), verified: true, covered: true },
     checks,
-    trusted: offer.trusted,
-    vehicle: presentVehicleLook(offer),
-    fareEstimate: priceAt(offer),
-    currency: offer.currency,
-    ...approachOf(offer, pickup),
+    trusted,
+    vehicle: presentVehicleLook(listing),
+    fareEstimate: priceAt(listing),
+    currency: listing.currency,
+    ...approachOf({ lat, lng }, pickup),
   }));
 }
 
 const selectBookable = prepared(
   (db, search) => sql`
-    select id, driver_id, vehicle_id, lat, lng, currency, base_fare, fare_per_km
-    from offers_of(${searchArguments(search)}, ${search.driverIds})`,
+    select listing, vehicle_id, lat, lng
+    from ${findOffers(search, search.driverIds, 0)}`,
 );
 
 /** The offers of these drivers that the caller could book from `pickup` now. */
-export const bookableOffers = (unit, driverIds, pickup) =>
-  selectBookable(unit, { ...searchFrom(unit, pickup), seats: 1, driverIds });
+export async function bookableOffers(unit, driverIds, pickup) {
+  const offers = await selectBookable(unit, { ...searchFrom(unit, pickup), seats: 1, driverIds });
+  return offers.map(({ listing, ...offer }) => ({ ...listing, ...offer }));
+}
