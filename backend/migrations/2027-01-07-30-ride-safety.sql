@@ -67,3 +67,8 @@ from (
   where reason = 'felt_unsafe' group by driver_id
 ) freed
 where t.driver_id = freed.driver_id;
+
+-- Fares that were set before a change of currency would be relabelled on going online.
+update ride_offers set base_fare = null, fare_per_km = null
+from users where users.id = driver_id and not online
+  and currency <> case country_code when 'GB' then 'GBP' when 'US' then 'USD' else 'EUR' end;

@@ -21,3 +21,7 @@ where status = 'left';
 
 -- Erasure asks whether another driver has used a vehicle.
 create index rides_by_vehicle on rides (vehicle_id);
+
+update notifications
+set title = 'Details removed', body = 'The other person has closed their account.'
+where about_user_id in (select user_id from deletion_requests);

@@ -27,5 +27,4 @@ begin
 end $$;
 
 create trigger one_live_ride after insert or update of status on rides for each row
-  when (new.status in ('requested', 'accepted', 'arrived', 'in_progress'))
-  execute function refuse_ride_in_both_roles();
+  when (new.status in ('requested', 'accepted')) execute function refuse_ride_in_both_roles();

@@ -259,6 +259,7 @@ test('the operator is told once when a member becomes non-compliant, and once wh
     'Dana S. is no longer compliant',
     'Dana S. left your fleet',
   ]);
+  assertHas(pushesTo(service, operator, 'fleet')[1], { body: 'Insurance expired.' });
 });
 
 test('an invite names its fleet, and stops while the operator is suspended or closing, as members are told', async () => {

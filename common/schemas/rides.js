@@ -20,14 +20,11 @@ import {
   wholeNumber,
 } from './fields.js';
 
-export const SAME_PLACE_MESSAGE = 'The pickup and the drop-off are the same place.';
-
-export const isSamePlace = (pickup, dropoff) => greatCircleKm(pickup, dropoff) < MIN_TRIP_KM;
-
 /** Why nobody can book this trip, or null. */
 export function tripProblem(pickup, dropoff) {
-  if (isSamePlace(pickup, dropoff)) return SAME_PLACE_MESSAGE;
-  return greatCircleKm(pickup, dropoff) > MAX_TRIP_KM
+  const km = greatCircleKm(pickup, dropoff);
+  if (km < MIN_TRIP_KM) return 'The pickup and the drop-off are the same place.';
+  return km > MAX_TRIP_KM
     ? `A trip can be at most ${MAX_TRIP_KM} km in a straight line. Check the pickup and the drop-off.`
     : null;
 }

@@ -43,6 +43,3 @@ export const eraseOperatorReasons = ({ db }, userId) =>
         .where((eb) => eb.or({ actorId: userId, subjectId: userId })),
     )
     .execute();
-
-export const listAuditEntries = async (...given) =>
-  (await import('./people/auditLog.js')).listAuditEntries(...given);

@@ -113,9 +113,3 @@ export async function* streamMyData(unit) {
   }
   yield '}}';
 }
-
-export async function exportMyData(unit) {
-  let json = '';
-  for await (const piece of streamMyData(unit)) json += piece;
-  return JSON.parse(json).data;
-}

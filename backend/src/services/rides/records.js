@@ -6,8 +6,6 @@ import { coverColumns } from '../cover/standings.js';
 import { LIVE } from '../liveRides.js';
 import { TALLIES } from '../trust/records.js';
 
-export { hasRideInProgress, liveRides, liveRidesOf } from '../liveRides.js';
-
 export const isRideOf = (userId) => (eb) =>
   eb.or({ 'rides.passengerId': userId, 'rides.driverId': userId });
 

@@ -1,1 +1,0 @@
-export { offersQuery } from '#common/schemas/rides.js';
