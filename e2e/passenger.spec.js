@@ -87,6 +87,7 @@ test('a place is saved, renamed and found first in search, and a repeated label 
   await expect(phone.getByRole('button', { name: /dinburgh/ }).first()).toContainText(
     'Édinburgh office',
   );
+  await phone.sees('Edinburgh Airport');
   await phone.keyboard.press('Enter');
   await phone.sees(/^Édinburgh office · Haymarket/);
 });

@@ -61,7 +61,7 @@ export function MapFoot({ view, area, scene: { units, isBare } }) {
         </View>
       )}
       <Text variant="meta" allowFontScaling={false} style={styles.credit}>
-        {isBare ? '© OpenStreetMap, GeoNames, Natural Earth' : '© OpenStreetMap contributors'}
+        {isBare ? '© OpenStreetMap, GeoNames' : '© OpenStreetMap contributors'}
       </Text>
     </View>
   );

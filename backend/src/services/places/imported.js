@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { EARTH_RADIUS_KM } from '#common/geo.js';
+import { isTelling } from '../../adapters/places/placeWords.js';
 import { prepared } from '../../database/prepared.js';
-import { NOTABLE_WEIGHT, queriesFor } from './terms.js';
+import { NOTABLE_WEIGHT, queryFor, wideningQueries } from './terms.js';
 
 const NEAREST_WITHIN_KM = 1;
 const COVERED_WITHIN_KM = 10;
@@ -43,14 +44,18 @@ const entriesOf = async (pool, statement) =>
 
 const areaValues = ({ lat, lng }, km) => [lat, lng, km / EARTH_RADIUS_KM];
 
-export async function matchImported(unit, query) {
-  const values = {
-    ...queriesFor(query),
-    lat: query.near?.lat ?? null,
-    lng: query.near?.lng ?? null,
-  };
-  const [rare] = values.anywhere ? await selectIfRare(unit, values) : [];
-  return rare?.entries ?? (await selectOutwards(unit, values))[0].entries;
+export async function matchImported(unit, { words, near }) {
+  const anywhere = queryFor(words);
+  const { lat = null, lng = null } = near ?? {};
+  const isFarReaching = words.some(({ text }) => isTelling(text));
+  const [rare] = isFarReaching ? await selectIfRare(unit, { anywhere, lat, lng }) : [];
+  if (rare?.entries) return rare.entries;
+  const [found] = await selectOutwards(unit, {
+    ...wideningQueries(anywhere, near, isFarReaching),
+    lat,
+    lng,
+  });
+  return found.entries;
 }
 
 /** The imported words that are `exactly` these, and those that may be one slip from `roughly` these. */

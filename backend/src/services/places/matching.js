@@ -19,54 +19,43 @@ const LONG_WORD = 8;
 /** The ways in which a word may be found, in the order in which they are tried. */
 export function waysToFind(word, index, words) {
   const repeat = words.slice(0, index).filter(({ text }) => text === word.text).length;
-  const way = (how, needles) => (where) => ({
-    where,
-    how,
-    needles,
-    repeat,
-    points: WORD_POINTS[where][how],
-  });
-  const respelt = (how, isSlip) =>
-    word.respellings
-      .filter((form) => Boolean(form.isSlip) === isSlip)
-      .map(({ texts }) =>
-        way(
-          how,
-          texts.map((text) => ` ${text} `),
-        ),
-      );
-  const certain = isJustAStart(words)
-    ? []
-    : [way('whole', [` ${word.text} `]), ...respelt('respelt', false)];
-  const doubtful = [way('start', [` ${word.text}`]), ...respelt('slip', true)];
-  const within = (where, ways) => ways.map((make) => make(where));
-  return [certain, doubtful].flatMap((ways) => [
-    ...within('name', ways),
-    ...(words.length > 1 ? within('context', ways) : []),
-  ]);
+  const certain = isJustAStart(words) ? [] : [['whole', [` ${word.text} `]]];
+  const doubtful = [['start', [` ${word.text}`]]];
+  for (const { texts, isSlip } of word.respellings) {
+    const needles = texts.map((text) => ` ${text} `);
+    if (isSlip) doubtful.push(['slip', needles]);
+    else certain.push(['respelt', needles]);
+  }
+
+  const ways = [];
+  for (const forms of [certain, doubtful]) {
+    for (const where of words.length > 1 ? ['name', 'context'] : ['name']) {
+      for (const [how, needles] of forms)
+        ways.push({ where, how, needles, repeat, points: WORD_POINTS[where][how] });
+    }
+  }
+  return ways;
 }
 
-/** Which word of a name holds the text. A word that is typed twice must be there twice. */
+/** Which word of a name holds the text, or -1. A word that is typed twice must be there twice. */
 function partHolding(parts, needle, repeat) {
-  let skipped = 0;
   // The "St" that begins a name is a saint.
-  const isSaint = (part, at) => at === 0 && needle === ' street ' && part.includes(' saint ');
-  return parts.findIndex(
-    (part, at) => part.includes(needle) && !isSaint(part, at) && skipped++ === repeat,
-  );
+  const first = needle.startsWith(' street') && parts[0].includes(' saint ') ? 1 : 0;
+  for (let at = first, skipped = 0; at < parts.length; at++) {
+    if (parts[at].includes(needle) && skipped++ === repeat) return at;
+  }
+  return -1;
 }
 
-function findWord(ways, name, parts, context) {
+/** The first of the ways that works, and `at` which words of the name. */
+function findWord(ways, parts, context) {
   for (const way of ways) {
-    const text = way.where === 'name' ? name : name + context;
-    if (!way.needles.every((needle) => text.includes(needle))) continue;
-    const at = way.needles.map((needle) => partHolding(parts, needle, way.repeat));
-    const elsewhere = way.needles.filter((_, index) => at[index] < 0);
-    const isFound =
-      way.where === 'name'
-        ? !elsewhere.length
-        : elsewhere.every((needle) => context.includes(needle));
-    if (isFound) return { way, at: at.filter((index) => index >= 0) };
+    const at = [];
+    const isFound = way.needles.every((needle) => {
+      const index = partHolding(parts, needle, way.repeat);
+      return index >= 0 ? at.push(index) : way.where === 'context' && context.includes(needle);
+    });
+    if (isFound) return { way, at };
   }
   return undefined;
 }
@@ -120,32 +109,45 @@ const isTellingPart = (part) =>
 
 function matchName(name, place, words, ways) {
   const parts = name.split(',');
-  const finds = ways.map((choices) => findWord(choices, name, parts, place.context));
-  const found = finds.filter(Boolean);
-  const order = found.flatMap(({ at }) => at);
-  const typed = new Set(order);
-  const isVague =
-    words.length > 1 && !order.some((at) => isTellingPart(parts[at])) && parts.some(isTellingPart);
-  if (!typed.size || isVague) return undefined;
-
-  const isInOrder = order.every((at, index) => !index || at >= order[index - 1]);
-  const isGuess = (find, index) =>
-    find?.way.how === 'slip' ||
-    (find?.way.how === 'start' &&
-      (words[index].after || (words[index].role === 'number' && place.kind !== 'postcode')));
-  return {
-    points:
-      found.reduce((sum, { way }) => sum + way.points, 0) / words.length +
-      (WHOLE_NAME_POINTS * typed.size) / parts.length +
-      (isInOrder ? IN_ORDER_POINTS : 0) +
-      (typed.size === parts.length && parts.length > 1 ? NOTHING_LEFT_POINTS : 0),
-    missing: words.filter((word, index) => !finds[index] || isMistaken(index, finds, place, words)),
-    isWholeName: typed.size === parts.length && found.every(({ way }) => way.how !== 'start'),
-    hasWholeWord: found.some(({ way }) => way.where === 'name' && way.how !== 'start'),
-    isGuess: finds.some(isGuess),
-    usesContext: found.some(({ way }) => way.where === 'context'),
+  const finds = ways.map((choices) => findWord(choices, parts, place.context));
+  const match = {
+    place,
+    points: 0,
+    missing: [],
+    isWholeName: true,
+    hasWholeWord: false,
+    isGuess: false,
+    usesContext: false,
   };
+  const typed = [];
+  words.forEach((word, index) => {
+    if (!finds[index] || isMistaken(index, finds, place, words)) match.missing.push(word);
+    if (!finds[index]) return;
+    const { way, at } = finds[index];
+    const isStart = way.how === 'start';
+    const isFinished = Boolean(word.after) || (word.role === 'number' && place.kind !== 'postcode');
+    for (const part of at) if (!typed.includes(part)) typed.push(part);
+    match.points += way.points / words.length;
+    match.isWholeName &&= !isStart;
+    match.hasWholeWord ||= !isStart && way.where === 'name';
+    match.isGuess ||= way.how === 'slip' || (isStart && isFinished);
+    match.usesContext ||= way.where === 'context';
+  });
+
+  const isVague =
+    words.length > 1 && !typed.some((at) => isTellingPart(parts[at])) && parts.some(isTellingPart);
+  if (!typed.length || isVague) return undefined;
+
+  const isAllTyped = typed.length === parts.length;
+  match.isWholeName &&= isAllTyped;
+  match.points += (WHOLE_NAME_POINTS * typed.length) / parts.length;
+  if (isAllTyped && parts.length > 1) match.points += NOTHING_LEFT_POINTS;
+  if (typed.every((at, index) => !index || at > typed[index - 1])) match.points += IN_ORDER_POINTS;
+  return match;
 }
+
+const betterFirst = (one, other) =>
+  one.missing.length - other.missing.length || other.points - one.points;
 
 /**
  * How well the best of a place's names fits the words, or undefined if none was typed at all.
@@ -153,10 +155,11 @@ function matchName(name, place, words, ways) {
  * - isGuess: a slip was corrected, or a number or a word before the last was taken as a start
  * - usesContext: some word is of the place's surroundings, such as its town
  */
-export const matchPlace = (place, words, ways) =>
-  place.names
-    .map((name) => matchName(name, place, words, ways))
-    .filter(Boolean)
-    .sort(
-      (one, other) => one.missing.length - other.missing.length || other.points - one.points,
-    )[0];
+export function matchPlace(place, words, ways) {
+  let best;
+  for (const name of place.names) {
+    const match = matchName(name, place, words, ways);
+    if (match && (!best || betterFirst(match, best) < 0)) best = match;
+  }
+  return best;
+}

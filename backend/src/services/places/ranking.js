@@ -29,7 +29,7 @@ export function nearnessPoints(km) {
   return NEARBY_POINTS / (1 + farness * farness) - Math.log10(1 + km);
 }
 
-/** Best first, each as `{place, points}` and what `matchPlace` says of it. */
+/** What `matchPlace` says of each place, with points for fame and nearness, best first. */
 export function rank(places, { words, near, country }) {
   const ways = words.map(waysToFind);
   const ranked = [];
@@ -38,7 +38,8 @@ export function rank(places, { words, near, country }) {
     if (!match) continue;
     const atHome = place.country === country ? HOME_COUNTRY_POINTS : 0;
     const nearness = near ? nearnessPoints(greatCircleKm(near, place)) : atHome;
-    ranked.push({ ...match, place, points: match.points + famePoints(place.weight) + nearness });
+    match.points += famePoints(place.weight) + nearness;
+    ranked.push(match);
   }
   return ranked.sort((one, other) => other.points - one.points);
 }

@@ -20,7 +20,8 @@ const FIGURES = new Map(
 const SPELT = new Map([...FIGURES].map(([spelt, figure]) => [figure, spelt.split(' ')]));
 
 const hasDigit = (text) => /\d/.test(text);
-const maySlip = (text) => text.length >= SHORTEST_SLIP && text.length <= LONGEST_WORD && !hasDigit(text);
+const maySlip = (text) =>
+  text.length >= SHORTEST_SLIP && text.length <= LONGEST_WORD && !hasDigit(text);
 
 /** For each word that is part of a number in words, that number in figures. */
 function figuresOf(words) {
@@ -51,7 +52,10 @@ function numberForms({ text, before, after }, figure) {
 /** The word run together with each neighbour, and cut in two at each place. */
 function respacings({ text, before, after }) {
   if (hasDigit(text) || text.length > LONGEST_WORD) return [];
-  const halves = Array.from({ length: text.length - 1 }, (_, at) => [text.slice(0, at + 1), text.slice(at + 1)]);
+  const halves = Array.from({ length: text.length - 1 }, (_, at) => [
+    text.slice(0, at + 1),
+    text.slice(at + 1),
+  ]);
   return [before && [before + text], after && [text + after], ...halves]
     .filter(Boolean)
     .map((texts) => texts.filter((half) => !isFiller(half)))
@@ -65,16 +69,22 @@ function respacings({ text, before, after }) {
 export async function respell(unit, words) {
   const spacings = words.map(respacings);
   const texts = words.map(({ text }) => text);
-  const imported = new Set(await importedWordsLike(unit, { roughly: texts.filter(maySlip), exactly: [...texts, ...spacings.flat(2)] }));
+  const suspects = texts.filter((text) => maySlip(text) && !isStreetWord(text));
+  const imported = new Set(
+    await importedWordsLike(unit, { roughly: suspects, exactly: [...texts, ...spacings.flat(2)] }),
+  );
   const bundled = await bundledVocabulary();
   const figures = figuresOf(words);
 
   function slipsOf(text) {
-    if (!maySlip(text)) return [];
+    if (!suspects.includes(text)) return [];
     // Nearly every real word is one slip from the name of some village.
     const isUnheardOf = !imported.has(text) && !bundled.has(text);
     return [...new Set([...imported, ...(isUnheardOf ? bundled.oneSlipFrom(text) : [])])].filter(
-      (other) => maySlip(other) && Math.abs(other.length - text.length) <= 1 && editDistance(text, other).steps === 1,
+      (other) =>
+        maySlip(other) &&
+        Math.abs(other.length - text.length) <= 1 &&
+        editDistance(text, other).steps === 1,
     );
   }
 
@@ -83,11 +93,18 @@ export async function respell(unit, words) {
     ...word,
     isKnown: imported.has(word.text),
     respellings: [
-      ...(word.role === 'postcode' ? [] : numberForms(word, figures[index])).map((form) => ({ texts: form, isImported: true })),
+      ...(word.role === 'postcode' ? [] : numberForms(word, figures[index])).map((form) => ({
+        texts: form,
+        isImported: true,
+      })),
       ...spacings[index]
         .map((form) => ({ texts: form, isImported: holdsAll(imported, form) }))
         .filter((form) => form.isImported || holdsAll(bundled, form.texts)),
-      ...slipsOf(word.text).map((slip) => ({ texts: [slip], isSlip: true, isImported: imported.has(slip) })),
+      ...slipsOf(word.text).map((slip) => ({
+        texts: [slip],
+        isSlip: true,
+        isImported: imported.has(slip),
+      })),
     ],
   }));
 }

@@ -29,7 +29,7 @@ const selectSearcher = prepared(
     from users where id = ${id}`,
 );
 
-const present = ({ name, addressText, lat, lng, kind, country = null, missing = [] }) => ({
+const present = ({ name, addressText, lat, lng, kind, country = null }, missing = []) => ({
   name,
   addressText,
   lat,
@@ -37,7 +37,7 @@ const present = ({ name, addressText, lat, lng, kind, country = null, missing = 
   kind,
   countryCode: country,
   partial: missing.length > 0,
-  notFound: asTyped(missing) || null,
+  notFound: missing.length ? asTyped(missing) : null,
 });
 
 const savedEntry = (place) => ({
@@ -51,7 +51,7 @@ const savedEntry = (place) => ({
 const isComplete = ({ missing }) => !missing.length;
 
 /** Tries the words as typed, then as a corner, then respelt, then with some left out. */
-async function bestMatches(unit, typed) {
+async function bestMatches(unit, typed, candidates) {
   const isInReach = ({ place, usesContext }) =>
     !typed.near || usesContext || !isFar(typed.near, place);
   const isLikely = (match) =>
@@ -64,10 +64,11 @@ async function bestMatches(unit, typed) {
   const leavesNoDoubt = (match) =>
     isLikely(match) &&
     !match.isGuess &&
-    (isInReach(match) || match.place.weight >= WELL_KNOWN_WEIGHT) &&
+    (isInReach(match) ||
+      match.place.weight >= WELL_KNOWN_WEIGHT ||
+      match.place.kind === 'postcode') &&
     !(mayBeCorner && (match.usesContext || !match.isWholeName));
 
-  const candidates = await gather(unit, typed);
   const literal = rank(candidates, typed).filter(isComplete);
   if (literal.some(leavesNoDoubt)) return literal.filter(({ isGuess }) => !isGuess);
 
@@ -92,15 +93,18 @@ async function bestMatches(unit, typed) {
 async function matching(unit, text, near) {
   const words = readWords(text);
   if (!words.length) return [];
-  const [{ country, saved }] = await selectSearcher(unit, unit.user);
+  const [[{ country, saved }], candidates] = await Promise.all([
+    selectSearcher(unit, unit.user),
+    gather(unit, { words, near }),
+  ]);
   const query = { words, near, country };
   const matches = [
     ...rank(saved.map(savedEntry), query).filter(isComplete).slice(0, MAX_SAVED_RESULTS),
-    ...keepNamesakeInView(await bestMatches(unit, query)),
+    ...keepNamesakeInView(await bestMatches(unit, query, candidates)),
   ];
-  return takeDistinct(
-    matches.map(({ place, missing }) => ({ ...place, missing })),
-    MAX_RESULTS,
+  const places = matches.map(({ place }) => place);
+  return takeDistinct(places, MAX_RESULTS).map((place) =>
+    present(place, matches[places.indexOf(place)].missing),
   );
 }
 
@@ -117,10 +121,13 @@ async function placeAt(unit, point) {
 
 async function find(unit, { q, near, radiusKm }) {
   const point = q && readCoordinates(q);
-  if (point) return [await placeAt(unit, point)];
+  if (point) return [present(await placeAt(unit, point))];
   if (q) return matching(unit, q, near);
   if (!near) return [];
-  return radiusKm ? notablePlaces(unit, near, radiusKm) : nearestPlaces(unit, near, MAX_RESULTS);
+  const places = await (radiusKm
+    ? notablePlaces(unit, near, radiusKm)
+    : nearestPlaces(unit, near, MAX_RESULTS));
+  return places.map((place) => present(place));
 }
 
-export const findPlaces = async (unit, query) => new Page(await find(unit, query)).map(present);
+export const findPlaces = async (unit, query) => new Page(await find(unit, query));

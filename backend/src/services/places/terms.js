@@ -1,4 +1,4 @@
-import { isTelling, spellingsIn } from '../../adapters/places/placeWords.js';
+import { spellingsIn } from '../../adapters/places/placeWords.js';
 
 /*
  * What the index of imported places holds. A term is a letter and a text: `n` and the start of a
@@ -53,31 +53,27 @@ const areasAround = ({ lat, lng }) =>
     ),
   );
 
-/**
- * Two lists of tsqueries that each widen outwards: one for notable places, one for all. If they
- * end by reaching everywhere, `anywhere` is the one query that covers them.
- */
-export function queriesFor({ words, near }) {
+/** The tsquery for places that hold every word in some spelling, and one of them in the name. */
+export function queryFor(words) {
+  const inName = [];
   // Folded words hold only letters and digits, so they cannot be read as operators.
-  const forms = words.map(({ text, respellings }) =>
-    [[text], ...respellings.filter(({ isImported }) => isImported).map(({ texts }) => texts)].map(
-      (texts) => texts.map((each) => startsOf(each).at(-1)),
-    ),
-  );
-  const starts = forms.flat(2);
-  const inName = anyOf(starts.map((start) => `n${start}`));
-  const holds = (form) => form.map((start) => `(n${start}|c${start})`).join('&');
-  const held = starts.length > 1 ? forms.map((choices) => anyOf(choices.map(holds))) : [];
-  const text = [inName, ...held].join('&');
-  const farReaching = words.some((word) => isTelling(word.text));
+  function holding(text) {
+    const start = startsOf(text).at(-1);
+    inName.push(`n${start}`);
+    return `(n${start}|c${start})`;
+  }
+  const held = words.map(({ text, respellings }) => {
+    const others = respellings.filter(({ isImported }) => isImported);
+    return anyOf([holding(text), ...others.map(({ texts }) => texts.map(holding).join('&'))]);
+  });
+  return [anyOf(inName), ...(inName.length > 1 ? held : [])].join('&');
+}
 
-  const areas = near ? areasAround(near).slice(0, farReaching ? 3 : 2) : [];
+/** Two lists of tsqueries that each widen outwards: one for notable places, one for all. */
+export function wideningQueries(text, near, isFarReaching) {
+  const areas = near ? areasAround(near).slice(0, isFarReaching ? 3 : 2) : [];
   const rings = areas.map((area, level) => (level ? `${area}&!${areas[level - 1]}` : area));
-  const queries = rings.map((ring) => `${text}&${ring}`);
-  if (farReaching) queries.push(near ? `${text}&!${areas.at(-1)}` : text);
-  return {
-    anywhere: farReaching && text,
-    notable: queries.map((query) => `${query}&${NOTABLE}`),
-    all: queries,
-  };
+  const all = rings.map((ring) => `${text}&${ring}`);
+  if (isFarReaching) all.push(near ? `${text}&!${areas.at(-1)}` : text);
+  return { notable: all.map((query) => `${query}&${NOTABLE}`), all };
 }
