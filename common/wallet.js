@@ -45,7 +45,7 @@ export const papersFor = (wallet, vehicle, type) =>
 
 export const findVehicle = (wallet, id) => wallet.vehicles.find((one) => one.id === id) ?? null;
 
-export const drivableVehicles = (wallet) => wallet.vehicles.filter(({ barredBy }) => !barredBy);
+const drivableVehicles = (wallet) => wallet.vehicles.filter(({ barredBy }) => !barredBy);
 
 export const findDrivable = (wallet, id) =>
   drivableVehicles(wallet).find((one) => one.id === id) ?? null;
