@@ -92,7 +92,7 @@ test('the wallet says which cars are covered, and a paper’s car is added in pl
 
   const phone = await openPhone(owner, { ...WALLET, mode: 'owner_driver' });
   await expect(phone.button(/^Insurance for KX21 TRV/)).toContainText(
-    `There is a gap from ${day(61)} to ${day(63)}`,
+    `leaves a gap from ${day(61)} to ${day(63)}`,
   );
 
   await phone.press('Add document');

@@ -61,8 +61,8 @@ export async function giveReason(phone, verb, reason) {
 }
 
 export async function revoke(phone, reason) {
-  await phone.press(/^Revoke/);
-  await giveReason(phone, /^(Submit|Revoke)/, reason);
+  await phone.press('Revoke approval');
+  await giveReason(phone, 'Revoke', reason);
 }
 
 /** A button in the open question, for a sweep to tap. */

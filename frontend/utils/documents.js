@@ -56,9 +56,7 @@ export const describeVehicle = ({ make, model, plate, removed }) =>
 /** Which car a document is for, if it is about a car at all. */
 export function describeScope(document) {
   if (isAnyCarPolicy(document)) return 'Any car';
-  const { vehicle } = document;
-  if (!tiedVehicleId(document) || !vehicle) return null;
-  return vehicle.make ? describeVehicle(vehicle) : vehicle.plate;
+  return tiedVehicleId(document) && document.vehicle ? describeVehicle(document.vehicle) : null;
 }
 
 export function describeDocumentEvent({ fromStatus, toStatus, revoked, reason, createdAt }) {

@@ -104,29 +104,33 @@ const spellGap = ({ from, to }) =>
   from === to ? `on ${spellDate(from)}` : `from ${spellDate(from)} to ${spellDate(to)}`;
 
 const RENEWAL_DELAYS = {
-  pending: 'Its renewal is still waiting for review.',
-  needs_photos: 'Its renewal still needs its photos.',
+  pending: 'is still waiting for review',
+  needs_photos: 'still needs its photos',
 };
 
 const MOST_PLATES_NAMED = 3;
 
-/** What stands between a valid document and a seamless renewal, or '' if there is nothing to say. */
+const listCars = (vehicles) =>
+  vehicles.length > MOST_PLATES_NAMED
+    ? `${vehicles.length} of your cars`
+    : vehicles.map(({ plate }) => plate).join(', ');
+
+/** What stands between a valid document and a seamless renewal, a line each. Empty if nothing. */
 export function adviseOnRenewal(wallet, document) {
   if (!document.expiryDate || !isStillNeeded(wallet, document)) return '';
   const { renewal, gap, losing } = outlookOf(wallet, document);
-  const renewedForSome = isAnyCarPolicy(document) && losing.length < wallet.vehicles.length;
-  const left =
-    losing.length > MOST_PLATES_NAMED
-      ? `${losing.length} of your cars`
-      : losing.map(({ plate }) => plate).join(' or ');
+  // A policy for any car can be followed by ones that each name a single car.
+  const forAnyCar = isAnyCarPolicy(document);
+  const onlyFor = forAnyCar && renewal?.vehicle ? ` for ${renewal.vehicle.plate}` : '';
+  const delay = RENEWAL_DELAYS[renewal?.state];
   return [
-    renewedForSome && `Nothing approved follows it for ${left}.`,
-    RENEWAL_DELAYS[renewal?.state],
-    gap && `There is a gap ${spellGap(gap)}, before the renewal starts.`,
+    forAnyCar && losing.length < wallet.vehicles.length && `Still needed for ${listCars(losing)}.`,
+    delay && `Its renewal${onlyFor} ${delay}.`,
+    gap && `The renewal leaves a gap ${spellGap(gap)}.`,
     !renewal &&
       endsSoon(wallet, document) &&
       'Add the renewal now, so that it is approved in time.',
   ]
     .filter(Boolean)
-    .join(' ');
+    .join('\n');
 }

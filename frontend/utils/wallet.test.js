@@ -38,7 +38,7 @@ test.each([
 
 test.each([
   [renewal('2030-06-27'), 'valid', ''],
-  [renewal('2030-06-28'), 'expiring', 'There is a gap on 27 June 2030, before the renewal starts.'],
+  [renewal('2030-06-28'), 'expiring', 'The renewal leaves a gap on 27 June 2030.'],
   [
     renewal('2030-06-27', { status: 'pending' }),
     'expiring',
@@ -52,7 +52,7 @@ test.each([
   [
     renewal('2030-06-27', { vehicleId: 'A1' }),
     'expiring',
-    'Nothing approved follows it for B2. Add the renewal now, so that it is approved in time.',
+    'Still needed for B2.\nAdd the renewal now, so that it is approved in time.',
   ],
 ])('only a seamless approved renewal for every car ends the warning: %#', (next, state, advice) => {
   const wallet = opened(JUNE_20, [CURRENT, next], [car('A1'), car('B2')]);

@@ -38,7 +38,7 @@ function Cars({ wallet }) {
     <FoldedSection
       title="Your cars"
       items={[...new Set([...own, ...covered, ...wallet.vehicles])]}
-      first={4}
+      first={3}
       renderRow={(vehicle) => (
         <VehicleRow
           key={vehicle.id}

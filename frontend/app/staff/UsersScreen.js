@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ListControls } from '../../components/account/ListControls';
 import { UserCard } from '../../components/admin/UserCard';
-import { Pill, Screen } from '../../components/ui';
+import { Inline, Pill, Screen } from '../../components/ui';
 import { PagedList } from '../../components/ui/PagedList';
 import { useUserSearch } from '../../hooks/staff/admin';
 import { useOpen } from '../../hooks/screen/navigation';
@@ -17,15 +17,19 @@ export function UsersScreen() {
   const open = useOpen();
   const [typed, setTyped] = useState('');
   const found = useUserSearch(typed);
+  const tools = (
+    <Inline wrap>
+      {ADMIN_TOOLS.map(({ screen, icon, title }) => (
+        <Pill key={screen} icon={icon} label={title} onPress={() => open(screen)} />
+      ))}
+    </Inline>
+  );
   return (
     <Screen scroll={false}>
-      <ListControls search={{ label: 'Name, contact or id', value: typed, onChange: setTyped }}>
-        {ADMIN_TOOLS.map(({ screen, icon, title }) => (
-          <Pill key={screen} icon={icon} label={title} onPress={() => open(screen)} />
-        ))}
-      </ListControls>
+      <ListControls search={{ label: 'Name, contact or id', value: typed, onChange: setTyped }} />
       <PagedList
         query={found}
+        header={typed ? undefined : tools}
         empty={NO_MATCH}
         renderItem={(account) => (
           <UserCard account={account} onPress={() => open('User', { userId: account.id })} />

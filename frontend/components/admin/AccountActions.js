@@ -5,7 +5,7 @@ import { useToast } from '../../context/feedback';
 import { useAccountStep } from '../../hooks/staff/admin';
 import { ROLE_LABELS, accountName } from '../../utils/accounts';
 import { ReasonButton } from '../account/ReasonButton';
-import { Bound, Segments } from '../ui';
+import { Bound, Inline, Segments } from '../ui';
 
 const ROLES = STAFF_ROLES.map((value) => ({ value, label: ROLE_LABELS[value] }));
 
@@ -81,7 +81,7 @@ function StepButton({ account, step }) {
   return (
     <ReasonButton
       {...options}
-      button={{ disabled: step === 'erase' && account.hasOpenSafetyReport }}
+      button={{ grow: true, disabled: step === 'erase' && account.hasOpenSafetyReport }}
       question={{ ...question, title: title(accountName(account)) }}
       defaultValues={{ staffRole: account.staffRole }}
       write={useAccountStep(account.id, step)}
@@ -91,7 +91,10 @@ function StepButton({ account, step }) {
 }
 
 /** What an admin can do to an account. The key starts a blank form for each new role. */
-export const AccountActions = ({ account }) =>
-  STEPS_BY_STATUS[account.status].map((step) => (
-    <StepButton key={step + account.staffRole} account={account} step={step} />
-  ));
+export const AccountActions = ({ account }) => (
+  <Inline align="stretch">
+    {STEPS_BY_STATUS[account.status].map((step) => (
+      <StepButton key={step + account.staffRole} account={account} step={step} />
+    ))}
+  </Inline>
+);

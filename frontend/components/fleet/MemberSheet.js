@@ -1,4 +1,5 @@
 import { describeCause } from '@ride/common/compliance.js';
+import { tiedVehicleId } from '@ride/common/documents.js';
 import { useCompliance } from '../../hooks/fleets/fleets';
 import { useOpen } from '../../hooks/screen/navigation';
 import { formatContact } from '../../utils/contact';
@@ -22,8 +23,8 @@ function MemberDocuments({ member, now }) {
           document={{
             ...documentAt(document, now),
             ...(expiring.some(({ id }) => id === document.id) && { state: 'expiring' }),
-            vehicle: plate && { plate },
           }}
+          scope={tiedVehicleId(document) ? (plate ?? 'A car outside this fleet') : undefined}
         />
       ))}
     </RowGroup>

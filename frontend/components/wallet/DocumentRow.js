@@ -26,17 +26,17 @@ export function DocumentStatus({ document }) {
 }
 
 /**
- * `showType` is for a list that is not already headed by the type. Between a fleet and its members
- * a document has no issuer or number, so its type is all the title there is.
+ * `showType` is for a list that is not already headed by the type, and `scope` names the car.
+ * Between a fleet and its members a document has no issuer or number, so its type is the title.
  */
-export function DocumentRow({ document, showType, onPress }) {
+export function DocumentRow({ document, showType, scope = describeScope(document), onPress }) {
   const { type, issuer, numberMasked } = document;
   const dated = joined(' · ', numberMasked, spellExpiry(document));
   return (
     <Row
       icon={DOCUMENT_ICONS[type]}
       title={joined(': ', (showType || !issuer) && DOCUMENT_LABELS[type], issuer)}
-      subtitle={joined('\n', describeScope(document), dated)}
+      subtitle={joined('\n', scope, dated)}
       onPress={onPress}
     >
       <DocumentStatus document={document} />
