@@ -58,7 +58,6 @@ const CATALOGUE = {
   deletion_not_requested: [409, 'This person has not asked for deletion.'],
   ride_under_way: [409, 'This person is on a ride. Try again once it has finished.'],
   verification_open: [409, 'Your identity is already being checked.'],
-  already_verified: [409, 'Your identity is already verified.'],
   already_decided: [409, 'This item has already been decided or withdrawn.'],
   not_ready: [409, 'This item is not ready for review yet.'],
   document_expired: [409, 'This document is past its expiry date.'],
