@@ -51,6 +51,12 @@ const DISTRICT = [
   house('14 B', 'Parkfield Road', at(4, 2.1)),
   { type: 'node', tags: { name: 'Royal Gwent Hospital', amenity: 'hospital' }, point: at(0, 6) },
   house('1', 'Sea Wall', at(1, -5.1)),
+  acrossAt(18, 'King Street'),
+  ...Array.from({ length: 30 }, (_, number) => ({
+    type: 'node',
+    tags: { name: `Kingfisher ${number}`, shop: 'gift', 'addr:street': 'Hill Street' },
+    point: at(number / 10, 0.1),
+  })),
   way({ leisure: 'park' }, square(7, 9)),
   way(
     { natural: 'water' },
@@ -80,7 +86,8 @@ test('finds what people type, and does not call it partial', async () => {
     ],
     '27 Commercial Street': ['27 commerical st, newprot', '27commercial street'],
     'Royal Gwent Hospital': ['royal gwent hosptal'],
-    'West 12th Street': ['West Twelfth Street', 'w 12 st'],
+    'West 12th Street': ['West Twelfth Street', 'w 12 st', 'west 12thstreet'],
+    'King Street': ['king street', 'kingstreet'],
     'Twenty-Third Avenue': ['23rd ave'],
     '12a Parkfield Road': ['12 a parkfield road', 'parkfield road 12 a', '12-A park field road'],
     '14 B Parkfield Road': ['14b parkfield road'],
@@ -120,7 +127,7 @@ test('whatever is only like the typed place is partial, and says what was not fo
   for (const [q, [name, notFound]] of Object.entries(NEAREST)) {
     assertHas((await search(q))[0], { name, notFound, partial: true }, q);
   }
-  for (const q of ['12 Newport Road', 'NP20 2ND', '14 Parkfield Avenue']) {
+  for (const q of ['12 Newport Road', 'Newport 12th Street', 'NP20 2ND', '14 Parkfield Avenue']) {
     assert.deepEqual(
       (await search(q)).filter(({ partial }) => !partial),
       [],

@@ -66,6 +66,9 @@ function kindsOf(places, corners, { below, oneOf }) {
     from.filter((place) => !allNames.includes(squashed(rename(place)))),
     rename,
   ];
+  const otherTowns = OTHER_TOWNS.filter(
+    (town) => !places.some(({ addressText }) => addressText.endsWith(town)),
+  );
   const NAMED = ['street', 'place'];
 
   return {
@@ -92,7 +95,7 @@ function kindsOf(places, corners, { below, oneOf }) {
       ),
       'Address in another town': [
         ofKind('address'),
-        ({ name }) => name + oneOf([', ', ' ']) + oneOf(OTHER_TOWNS),
+        ({ name }) => name + oneOf([', ', ' ']) + oneOf(otherTowns),
       ],
     },
   };

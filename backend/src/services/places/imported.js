@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { EARTH_RADIUS_KM } from '#common/geo.js';
 import { isTelling } from '../../adapters/places/placeWords.js';
 import { prepared } from '../../database/prepared.js';
-import { NOTABLE_WEIGHT, queryFor, wideningQueries } from './terms.js';
+import { NOTABLE_WEIGHT, queriesFor, wideningQueries } from './terms.js';
 
 const NEAREST_WITHIN_KM = 1;
 const COVERED_WITHIN_KM = 10;
@@ -14,17 +14,18 @@ const NOTABLE_MATCHES = sql.lit(8);
 const MATCHES = sql.lit(24);
 
 const selectIfRare = prepared(
-  (db, { anywhere, lat, lng }) => sql`
-    select match_rare_places(${anywhere}::text::tsquery, globe_point(${lat}, ${lng}),
-      ${sql.lit(NOTABLE_WEIGHT)}, ${NOTABLE_MATCHES}, ${MATCHES}) as entries`,
+  (db, { text, byName, lat, lng }) => sql`
+    select match_rare_places(${text}::text::tsquery, ${byName}::text::tsquery,
+      globe_point(${lat}, ${lng}), ${sql.lit(NOTABLE_WEIGHT)}, ${NOTABLE_MATCHES}, ${MATCHES}) as entries`,
 );
 
-const selectOutwards = prepared((db, { notable, all, lat, lng }) => {
+const selectOutwards = prepared((db, { notable, named, all, lat, lng }) => {
   const matching = (queries, count) =>
     sql`select match_imported_places(${queries}::text[]::tsquery[], globe_point(${lat}, ${lng}), ${count})`;
   return sql`
     select array_to_json(array(
-      ${matching(notable, NOTABLE_MATCHES)} union all ${matching(all, MATCHES)})) as entries`;
+      ${matching(notable, NOTABLE_MATCHES)} union all ${matching(named, NOTABLE_MATCHES)}
+      union all ${matching(all, MATCHES)})) as entries`;
 });
 
 const selectWords = prepared(
@@ -45,13 +46,13 @@ const entriesOf = async (pool, statement) =>
 const areaValues = ({ lat, lng }, km) => [lat, lng, km / EARTH_RADIUS_KM];
 
 export async function matchImported(unit, { words, near }) {
-  const anywhere = queryFor(words);
+  const queries = queriesFor(words);
   const { lat = null, lng = null } = near ?? {};
   const isFarReaching = words.some(({ text }) => isTelling(text));
-  const [rare] = isFarReaching ? await selectIfRare(unit, { anywhere, lat, lng }) : [];
+  const [rare] = isFarReaching ? await selectIfRare(unit, { ...queries, lat, lng }) : [];
   if (rare?.entries) return rare.entries;
   const [found] = await selectOutwards(unit, {
-    ...wideningQueries(anywhere, near, isFarReaching),
+    ...wideningQueries(queries, near, isFarReaching),
     lat,
     lng,
   });

@@ -60,13 +60,14 @@ function findWord(ways, parts, context) {
   return undefined;
 }
 
+const isStreetOrHouse = ({ kind }) => kind === 'street' || kind === 'address';
+
 /** Whether a word such as "Street" was found in another street's name than the typed one. */
 function isOtherStreet(index, finds, place, words) {
   const { way, at } = finds[index];
   if (way.where === 'name') {
-    // Cardiff Street is not Cardiff Queen Street Station.
-    const skipsAWord = at[0] - finds[index - 1]?.at.at(-1) > 1;
-    return skipsAWord && !['street', 'address'].includes(place.kind);
+    // Park Road is not Park Hill Road.
+    return words[index - 1]?.role === 'name' && at[0] - finds[index - 1]?.at.at(-1) > 1;
   }
   // Mill Street is not the Mill Inn, High Street.
   const street = foldedWords(place.addressText.replace(`${place.name}, `, '').split(',')[0]);
@@ -99,6 +100,16 @@ function isMistaken(index, finds, place, words) {
   // The end of NP20 1ST is not First Avenue.
   if (role === 'postcode' && /^\d\D/.test(text)) {
     return !foldedWords(place.addressText).join(' ').includes(`${before} ${text}`);
+  }
+  // Balham High Street is not Clapham High Street, Balham.
+  if (
+    role === 'name' &&
+    where === 'context' &&
+    isStreetOrHouse(place) &&
+    !words[index + 1]?.startsPart
+  ) {
+    const replaced = finds[index + 1]?.at[0] - 1;
+    return replaced >= 0 && !finds.some((find) => find?.at.includes(replaced));
   }
   return role === 'streetWord' && how === 'whole' && isOtherStreet(index, finds, place, words);
 }

@@ -45,6 +45,7 @@ function numberForms({ text, before, after }, figure) {
     namesStreet && [numbers.toOrdinal(figured)],
     !hasDigit(after) && isLettered(text + after) && after && [text + after],
     !hasDigit(text) && isLettered(before + text) && [before + text],
+    /^(\d+(?:st|nd|rd|th))(\D{2,})$/.exec(text)?.slice(1),
     !SPELT.has(text) && /^(\d+)(\D+)$/.exec(text)?.slice(1),
   ].filter(Boolean);
 }

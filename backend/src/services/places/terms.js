@@ -53,27 +53,36 @@ const areasAround = ({ lat, lng }) =>
     ),
   );
 
-/** The tsquery for places that hold every word in some spelling, and one of them in the name. */
-export function queryFor(words) {
-  const inName = [];
+/**
+ * `text` is the tsquery for places that hold every word in some spelling, and one of them in the
+ * name. `byName` wants them all in the name, and is null if that is no narrower or fits no address.
+ */
+export function queriesFor(words) {
   // Folded words hold only letters and digits, so they cannot be read as operators.
-  function holding(text) {
-    const start = startsOf(text).at(-1);
-    inName.push(`n${start}`);
-    return `(n${start}|c${start})`;
-  }
-  const held = words.map(({ text, respellings }) => {
-    const others = respellings.filter(({ isImported }) => isImported);
-    return anyOf([holding(text), ...others.map(({ texts }) => texts.map(holding).join('&'))]);
-  });
-  return [anyOf(inName), ...(inName.length > 1 ? held : [])].join('&');
+  const spellings = words.map(({ text, respellings }) =>
+    [{ texts: [text] }, ...respellings.filter(({ isImported }) => isImported)].map(({ texts }) =>
+      texts.map((each) => startsOf(each).at(-1)),
+    ),
+  );
+  const holdingAll = (term) =>
+    spellings.map((forms) => anyOf(forms.map((form) => form.map(term).join('&')))).join('&');
+  const allInName = holdingAll((start) => `n${start}`);
+  if (!allInName.includes('&')) return { text: allInName, byName: null };
+  return {
+    text: `(${allInName.replaceAll('&', '|')})&${holdingAll((start) => `(n${start}|c${start})`)}`,
+    byName: words.some(({ role }) => role === 'number') ? null : allInName,
+  };
 }
 
-/** Two lists of tsqueries that each widen outwards: one for notable places, one for all. */
-export function wideningQueries(text, near, isFarReaching) {
+/** Lists of tsqueries that widen outwards, for notable places and for all, and one by name in town. */
+export function wideningQueries({ text, byName }, near, isFarReaching) {
   const areas = near ? areasAround(near).slice(0, isFarReaching ? 3 : 2) : [];
-  const rings = areas.map((area, level) => (level ? `${area}&!${areas[level - 1]}` : area));
-  const all = rings.map((ring) => `${text}&${ring}`);
-  if (isFarReaching) all.push(near ? `${text}&!${areas.at(-1)}` : text);
-  return { notable: all.map((query) => `${query}&${NOTABLE}`), all };
+  const rings = areas.map((area, level) => (level ? `&${area}&!${areas[level - 1]}` : `&${area}`));
+  if (isFarReaching) rings.push(near ? `&!${areas.at(-1)}` : '');
+  const outwards = (query) => rings.map((ring) => query + ring);
+  return {
+    notable: outwards(`${text}&${NOTABLE}`),
+    named: byName && near ? [`${byName}&${areas[1]}`] : [],
+    all: outwards(text),
+  };
 }
