@@ -66,7 +66,7 @@ test('a transaction that loses a deadlock is undone and runs again, three times 
 });
 
 test('batches hold every row once, in order', async () => {
-  for (const count of [0, 500, 1001]) {
+  for (const count of [0, 100, 201]) {
     const rows = service.parts.db.selectFrom(sql`generate_series(1, ${count}::int)`.as('seq'));
     const seen = [];
     for await (const batch of inBatches(rows.select('seq'))) seen.push(...fieldOf(batch, 'seq'));

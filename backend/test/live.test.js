@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
+import { DAY_MS } from '#common/limits.js';
 import { listenAs } from './support/sockets.js';
 import { assertHas, meet, refused, reread, step, useService } from './support/suite.js';
 
@@ -69,6 +70,30 @@ test('field case: after a restart a ride is in its true state, and due work has 
   assertHas(await reread(waiting.rider, waiting.ride), { status: 'declined' });
   await refused(step(waiting.driver, waiting.ride, 'accept'), 409);
   assertHas((await step(driver, ride, 'complete')).data, { status: 'completed' });
+});
+
+test('a start does not wait for a backlog, and meanwhile offers nobody whose cover has ended', async (t) => {
+  const { driver, rider, trip } = await meet(people, null, { driver: { insuranceDays: 1 } });
+  const stuck = await people.addDocument(await people.passenger(), { days: 0 });
+  let unblock;
+  const blocked = new Promise((resolve) => (unblock = resolve));
+  t.after(unblock);
+
+  // The expiry job stops at its first push, before the driver's turn has come.
+  await service.restart(() => {
+    t.mock.method(service.parts.pushSender, 'send', () => blocked);
+    service.clock.set(stuck.endsAt);
+  });
+  service.clock.advance(DAY_MS);
+  await driver.put('/me/position', trip.pickup);
+  const stored = () =>
+    service.sql('select online from ride_offers where driver_id = $1', [driver.id]);
+  assert.deepEqual(await stored(), [{ online: true }]);
+  assert.deepEqual(await people.offersFor(rider, trip.pickup, trip.dropoff), []);
+
+  unblock();
+  await service.runJob('expiry');
+  assert.deepEqual(await stored(), [{ online: false }]);
 });
 
 // A PostgreSQL server looks after both itself, so there is nothing to test on one.

@@ -26,7 +26,8 @@ export async function readPage(query, { cursor, limit }, { by = 'seq', order = '
   return pageOf(rows, limit);
 }
 
-const BATCH_ROWS = 500;
+// Few enough that presenting one batch keeps no other request waiting.
+const BATCH_ROWS = 100;
 
 /** Every row of such a query, oldest first, a batch at a time. No connection is held in between. */
 export async function* inBatches(query, { by } = {}) {

@@ -20,8 +20,8 @@ const CATCH_UP_MS = 3000;
 
 // `catchUp` jobs get a head start before the server listens. The rest start with it.
 const JOBS = {
-  standings: { schedule: EVERY_SECOND, catchUp: true, work: refreshDueStandings },
   expiry: { schedule: EVERY_QUARTER_HOUR, catchUp: true, work: expireDocuments },
+  standings: { schedule: EVERY_SECOND, catchUp: true, work: refreshDueStandings },
   reminders: { schedule: EVERY_QUARTER_HOUR, catchUp: true, work: sendReminders },
   deadlines: { schedule: EVERY_SECOND, catchUp: true, work: enforceDeadlines },
   silence: { schedule: EVERY_MINUTE, catchUp: true, work: dropSilentDrivers },
