@@ -58,8 +58,7 @@ test('Review: warnings come first, and lead to the other account and back to pas
   await phone.press('Submit approval');
 
   await phone.sees('The name differs');
-  for (const words of ['Peter Brown', '1 September 2030', '1 September 2031'])
-    await phone.sees(words);
+  for (const words of ['Peter Brown', '1 Sep 2030', '1 Sep 2031']) await phone.sees(words);
   await phone.sees('Does this policy cover any car they drive?');
   await phone.expectNoOverflow();
   await phone.press('Reject');

@@ -3,6 +3,9 @@ import { DOCUMENT_LABELS } from '@ride/common/documents.js';
 import { countOf } from '@ride/common/text.js';
 import { DOCUMENT_STATES } from './documents';
 
+// Short enough for two to stand side by side on a small phone.
+const shortDate = (date) => spellDate(date).replace(/(?<=[a-z]{3})[a-z]+/i, '');
+
 const detail = (noun, show) => ({
   matches: `The ${noun} matches`,
   differs: `The ${noun} differs`,
@@ -17,8 +20,8 @@ const sharpness = (noun) => ({
 
 const CHECKS = {
   name: detail('name'),
-  date_of_birth: detail('date of birth', spellDate),
-  expiry_date: detail('expiry date', spellDate),
+  date_of_birth: detail('date of birth', shortDate),
+  expiry_date: detail('expiry date', shortDate),
   number: detail('number'),
   plate: detail('plate'),
   id_sharpness: sharpness('ID photo'),
@@ -32,7 +35,7 @@ const CHECKS = {
     matches: 'The ID is in date',
     differs: 'The ID has expired',
     unreadable: 'The ID’s expiry date could not be read',
-    show: spellDate,
+    show: shortDate,
   },
   duplicate: { matches: 'Not seen on another account' },
 };

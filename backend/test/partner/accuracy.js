@@ -91,6 +91,8 @@ async function trySample(reader, { name, image: flat, questions, quarterTurns })
     partner.check({ today, selfie, idImage: image, images: [image], ...typed });
   const resultIn = ({ checks }, check) => checks.find((each) => each.name === check).result;
 
+  // A wrong detail always costs a closer look, which would double the time of a quick run.
+  const triesWrong = options.full || image === flat;
   const trials = [];
   for (const question of questions) {
     const started = performance.now();
@@ -99,7 +101,7 @@ async function trySample(reader, { name, image: flat, questions, quarterTurns })
     for (const field of Object.keys(question).filter((each) => each in FIELDS)) {
       const [check, mistype] = FIELDS[field];
       const wrong = [];
-      for (const value of mistype(question[field])) {
+      for (const value of triesWrong ? mistype(question[field]) : []) {
         wrong.push(resultIn(await ask({ ...question, [field]: value }), check));
       }
       trials.push({ name, check, seconds, right: resultIn(answer, check), wrong });
@@ -133,7 +135,7 @@ function tabulate(title, trials, target = 0) {
       'right matches': `${count(right, 'matches')}/${right.length} (${Math.round(100 * share)}%)`,
       target: target ? `${100 * target}%` : 'none',
       'right differs': count(right, 'differs'),
-      'wrong matches': count(wrong, 'matches'),
+      'wrong matches': `${count(wrong, 'matches')}/${wrong.length}`,
       'wrong differs': `${count(wrong, 'differs')}/${wrong.length}`,
       met,
     };

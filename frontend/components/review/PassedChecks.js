@@ -16,7 +16,7 @@ export function PassedChecks({ review }) {
         icon="check"
         tone="good"
         title={`${isAll ? 'All ' : ''}${countOf(passed.length, 'check')} passed`}
-        subtitle="Checks only advise. You decide."
+        subtitle="They only advise."
         right={<Icon name={unfolded ? 'chevron-up' : 'chevron-down'} color="muted" />}
         aria-expanded={unfolded}
         onPress={() => setUnfolded(!unfolded)}

@@ -7,7 +7,7 @@ import { matchDates } from './printedDates.js';
 const NUMBER_WORD = String.raw`(?:number|num\b|no\b|no(?=\d)|nr\b|#)`;
 const NUMBERED = 'policy|certificate|licen[cs]e|document|reference|badge|test|permit|card|driver';
 const NUMBER_LABEL = anyOf(String.raw`(?:${NUMBERED}) ${NUMBER_WORD}, ^${NUMBER_WORD}(?! of| plate),
-  ^5[.](?!\d\d?[.]), ^5\s, ^(?:4d\W*)?dln?(?![a-z]{2}), scheinn(?:ummer|r), polisnummer,
+  ^5[.](?!\d\d?[.]), ^5\s(?!DD), ^(?:4d\W*)?dln?(?![a-z]{2}), scheinn(?:ummer|r), polisnummer,
   de (?:police|contrat|poliza), polizza n\w*, numer polisy`);
 const PLATE_LABEL = anyOf(String.raw`reg(?:istration|\W)? (?:mark|plate|${NUMBER_WORD}),
   ^(?:vehicle )?reg(?:istration)?\b, ^vehicle(?=:|$), plate(?: ${NUMBER_WORD})?, \bvr[mn]\b, kennzeichen,

@@ -1,6 +1,7 @@
 import { shiftDate } from '#common/calendar.js';
 import { certaintyOf, disproves, distance } from './lines.js';
 import { findDates, toIsoDate } from './printedDates.js';
+import { likelyBirthsIn } from './zone.js';
 
 // No document is valid for longer, so a date this long before the others is a birth.
 const MAX_YEARS_VALID = 16;
@@ -30,7 +31,7 @@ function compareDate(typed, candidates, all) {
   const ranked = candidates.toSorted(clearestFirst);
   // Of several readings of one date, the clearest counts.
   const nearest = ranked.find(({ date }) => distance(date, typed) <= 1);
-  if (nearest?.date === typed) return { result: 'matches', read: typed };
+  if (nearest?.date === typed) return { result: 'matches' };
   const best = nearest ?? ranked[0];
   if (!best) return { result: 'unreadable' };
   const inDoubt = all.some(
@@ -45,8 +46,8 @@ function compareDate(typed, candidates, all) {
 export function compareBirthDate(typed, pages, { zone, today, countryCode }) {
   const all = datesOn(pages, countryCode, yearOf(today) + MAX_YEARS_VALID / 2);
   const inZone = zoneDate(zone?.birth, yearOf(today));
-  const asRead = inZone ?? zoneDate(zone?.uncheckedBirth, yearOf(today));
-  if (asRead === typed) return { result: 'matches', read: typed };
+  const likely = likelyBirthsIn(pages.flat()).map((digits) => zoneDate(digits, yearOf(today)));
+  if (inZone ? inZone === typed : likely.includes(typed)) return { result: 'matches' };
 
   const longBefore = (date) => shiftDate(date, { years: -MAX_YEARS_VALID });
   const old = all.filter(({ date }) => date < longBefore(today));

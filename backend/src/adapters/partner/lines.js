@@ -19,6 +19,8 @@ export const matchedPiece = (line, match) =>
 export const certaintyOf = ({ text, sure }) =>
   Math.min(1, ...sure.filter((_, index) => /\w/.test(text[index])));
 
+export const meanCertaintyOf = ({ sure }) => sure.reduce((sum, odds) => sum + odds) / sure.length;
+
 export const isClear = (piece) => certaintyOf(piece) >= CLEAR_ABOVE;
 
 /** Whether a piece, read as `read`, shows `typed` to be wrong. One character is easily misread. */
@@ -49,8 +51,10 @@ export const valuesOf = (label, lines, valueIn) =>
     const match = label.exec(line.text);
     if (!match) return [];
     const rest = pieceOf(line, match.index + match[0].length);
+    const gapTo = (other) => Math.max(other.left - line.right, 3 * (other.y - line.y));
+    const neighbours = neighboursOf(line, lines, 1).sort((a, b) => gapTo(a) - gapTo(b));
     // After a slash comes the same label in another language.
-    const places = [...(/^ ?[/(]/.test(rest.text) ? [] : [rest]), ...neighboursOf(line, lines, 1)];
+    const places = [...(/^ ?[/(]/.test(rest.text) ? [] : [rest]), ...neighbours];
     return places.map(valueIn).find(Boolean) ?? [];
   });
 

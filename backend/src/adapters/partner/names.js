@@ -3,7 +3,6 @@ import {
   isFormWord,
   isTitle,
   labelledNames,
-  labelledSurnames,
   lettersOf,
   nameIn,
   unlabelledNames,
@@ -136,16 +135,17 @@ function standsTogether(parts, lines) {
   );
 }
 
-function isPrinted(parts, pages, zones) {
+function isPrinted(parts, { pages, zones, labelled }) {
   const lines = pages.flat();
   if (isOutvoted(parts, [...zones, ...lines.map(nameIn).filter(Boolean)])) return false;
   if (zones.length > 0) return zones.some((zone) => agreesWithZone(parts, zone, lines));
 
-  const surnames = labelledSurnames(pages).flatMap(({ words }) => words);
+  const agrees = (words) =>
+    words.length === 0 || words.some(({ letters }) => isRoughlyTyped(letters, parts));
   return (
     parts.length > 1 &&
     !parts.every(([plain]) => isFormWord(plain) || plain.length === 1) &&
-    (surnames.length === 0 || surnames.some(({ letters }) => isRoughlyTyped(letters, parts))) &&
+    [labelled.surname, labelled.given].every(agrees) &&
     pages.some((page) => standsTogether(parts, page))
   );
 }
@@ -160,12 +160,11 @@ function isAbsent(part, lines, zones) {
 }
 
 /** The name that the document gives its holder, and whether it is read well enough to object. */
-function statedName(pages, zones, mustBearName) {
+function statedName({ pages, zones, labelled }, mustBearName) {
   const [zone] = zones.toSorted((a, b) => b.certainty - a.certainty);
   if (zone) return { ...zone, isClear: zone.certainty >= CLEAR_ZONE };
-  const labelled = labelledNames(pages);
-  const fields = labelled.length === 0 && mustBearName ? unlabelledNames(pages) : labelled;
-  const words = fields.flatMap((field) => field.words);
+  const words = Object.values(labelled).flat();
+  if (words.length === 0 && mustBearName) words.push(...unlabelledNames(pages));
   return { words, keyWords: words, isClear: true };
 }
 
@@ -180,7 +179,8 @@ export function compareName(legalName, allPages, { isPaper = false, mustBearName
     .filter(({ certainty }) => certainty >= LEGIBLE_ZONE)
     .map(toField);
   const pages = allPages.map((lines) => lines.filter(({ text }) => !text.includes('<<')));
-  const stated = statedName(pages, zones, mustBearName);
+  const document = { pages, zones, labelled: labelledNames(pages, mustBearName) };
+  const stated = statedName(document, mustBearName);
   const read =
     [...new Set(stated.words.map(({ text }) => text))].slice(0, 8).join(' ') || undefined;
   const isLatin = parts.length > 0 && parts.every(([plain]) => /^[a-z]+$/.test(plain));
@@ -191,7 +191,7 @@ export function compareName(legalName, allPages, { isPaper = false, mustBearName
     .map(partsOf)
     .filter((some) => some.length > 0);
   const ends = [...new Set([names[0], names.at(legalName.includes(',') ? 1 : -1) ?? []])].flat();
-  if (isPrinted(parts, pages, zones) || (isPaper && isPrinted(ends, pages, zones))) {
+  if (isPrinted(parts, document) || (isPaper && isPrinted(ends, document))) {
     return { result: 'matches' };
   }
   const differs =

@@ -98,7 +98,9 @@ function orderOf(dates, lines, countryCode) {
   );
   if (shown.size === 1) return { monthFirst: shown.has(true), certain: true };
   const says = (words) => lines.some(({ text }) => words.test(text));
-  if (says(/\d\d\.\d\d\.\d\d|licence|united ?kingdom/i)) return { monthFirst: false };
+  const isDotted = ({ piece }) => /^[\d. ]+$/.test(piece.text);
+  if (dates.some(isDotted) || says(/licence|united ?kingdom|permiso?\b|patente|republi/i))
+    return { monthFirst: false };
   return {
     monthFirst: countryCode === 'US' || says(/\busa\b|united ?states|driver.{0,3}license/i),
   };

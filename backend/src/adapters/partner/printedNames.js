@@ -1,12 +1,28 @@
 import { foldText } from '#common/text.js';
-import { anyOf, certaintyOf, isClear, matchedPiece, pieceOf, valuesOf } from './lines.js';
+import {
+  anyOf,
+  certaintyOf,
+  isClear,
+  matchedPiece,
+  meanCertaintyOf,
+  pieceOf,
+  valuesOf,
+} from './lines.js';
 
-// 1 and 2 are the fields' numbers on UK, EU and US driving licences.
-const SURNAME_LABEL = anyOf(String.raw`surname, last name, family name, ^1\W*(?=[a-z]|$), ^LN`);
-const OTHER_LABEL = anyOf(String.raw`(?:given|first|fore) name(?:s|\(s\))?, ^2\W*(?=[a-z]|$), ^FN,
-  (?:name of (?:the )?)?(?:policy )?holder(?!'?s? sign)(?: name)?, insured(?: name|\(s\))?(?=\W*$|:),
-  ^(?:full |driver |applicant )?name(?!\s*of), (?:keeper|owner)(?=\W*$|:), licensee, issued to, certify that, ^driver:,
+// The engine often reads "rn" as "m".
+const SURNAME_LABEL = anyOf(String.raw`su(?:rn|m)ame, last name, family name, ^LN, ^nom(?=\W*$|:),
+  apellidos?, cognome, nazwisko, achternaam, nachname`);
+const GIVEN_LABEL = anyOf(String.raw`(?:given|first|fore) name(?:s|\(s\))?, ^FN, vornamen?,
+  prenom(?:s|\(s\))?, ^nombre(?=\W*$|:), imiona, voornamen`);
+const HOLDER_LABEL =
+  anyOf(String.raw`(?:name of (?:the )?)?(?:policy )?holder(?!'?s? sign)(?: name)?,
+  insured(?: name|\(s\))?(?=\W*$|:), ^(?:full |driver |applicant )?name(?!\s*of|d),
+  (?:keeper|owner|named driver)(?=\W*$|:), licensee, issued to, certify that, ^driver:,
   versicherungsnehmer, titulaire, assure, tomador, contraente, verzekeringnemer`);
+// On UK, EU and US driving licences.
+const SURNAME_NUMBER = /^1\W*(?=[a-z]|$)/i;
+const GIVEN_NUMBER = /^2\W*(?=[a-z]|$)/i;
+const LEGIBLE_NAME = 0.93;
 const FIELD_MARK = /^(?:.*:|[12]\W*(?:[LF]N )?|[LF]N(?= |[A-Z]{2}))/;
 
 // Printed on many documents, so they are no sign of a person.
@@ -48,21 +64,32 @@ export function nameIn(piece) {
   return isName ? { ...piece, words: name } : null;
 }
 
-const clearValuesOf = (label, pages) =>
-  pages.flatMap((lines) => valuesOf(label, lines, nameIn)).filter(isClear);
+function bareNameIn(piece) {
+  const isBare = !wordsOf(piece).some(({ letters }) => isFormWord(letters));
+  return isBare && !piece.text.includes('/') ? nameIn(piece) : null;
+}
 
-export const labelledSurnames = (pages) => clearValuesOf(SURNAME_LABEL, pages);
+/**
+ * The legible words that labels call the holder's `surname`, `given` names or `whole` name. Only on
+ * a card do numbers count as labels: a policy numbers its clauses.
+ */
+export function labelledNames(pages, isCard) {
+  const wordsAt = (...labels) =>
+    labels
+      .filter(Boolean)
+      .flatMap((label) => pages.flatMap((lines) => valuesOf(label, lines, bareNameIn)))
+      .filter((field) => meanCertaintyOf(field) >= LEGIBLE_NAME)
+      .flatMap(({ words }) => words);
+  return {
+    whole: wordsAt(HOLDER_LABEL),
+    given: wordsAt(GIVEN_LABEL, isCard && GIVEN_NUMBER),
+    surname: wordsAt(SURNAME_LABEL, isCard && SURNAME_NUMBER),
+  };
+}
 
-/** The clearly read fields that a label says are the holder's name, given names first. */
-export const labelledNames = (pages) => [
-  ...clearValuesOf(OTHER_LABEL, pages),
-  ...labelledSurnames(pages),
-];
-
-/** What could be a whole name, on pages so legible that no name can have been missed. */
+/** The words of what could be a whole name, on pages so legible that none can have been missed. */
 export const unlabelledNames = (pages) =>
   pages
     .filter((lines) => lines.length >= 4 && lines.every(isClear))
-    .flatMap((lines) => lines.filter((line) => nameIn(line)?.words.length === wordsOf(line).length))
-    .map(nameIn)
-    .filter(({ words }) => words.length > 1);
+    .flatMap((lines) => lines.map(bareNameIn))
+    .flatMap((field) => (field?.words.length > 1 ? field.words : []));

@@ -1,6 +1,6 @@
 // The machine-readable zone of ICAO 9303: passports, visas, and cards of two or three lines.
 // Fields are found by their pattern, since the engine miscounts long runs of the filler "<".
-import { isClear, pieceOf } from './lines.js';
+import { isClear, meanCertaintyOf, pieceOf } from './lines.js';
 
 const AS_DIGIT = { O: 0, Q: 0, D: 0, I: 1, L: 1, Z: 2, S: 5, G: 6, B: 8 };
 const AS_LETTER = { 0: 'O', 1: 'I', 2: 'Z', 5: 'S', 6: 'G', 8: 'B' };
@@ -59,11 +59,11 @@ function dataIn(line) {
     .slice(0, 1);
 }
 
+const zoneLinesIn = (lines) =>
+  lines.map(compact).filter(({ text }) => text.includes('<') || text.length > CARD_LINE);
+
 function dataLinesIn(lines) {
-  const found = lines
-    .map(compact)
-    .filter(({ text }) => text.includes('<') || text.length > CARD_LINE)
-    .flatMap(dataIn);
+  const found = zoneLinesIn(lines).flatMap(dataIn);
   const withSex = found.filter(({ sex }) => sex !== '<');
   return withSex.length > 0 ? withSex : found;
 }
@@ -96,7 +96,7 @@ function isSound(data, texts) {
 
 /**
  * Null where there is no zone. Else the result for its check `digits`, and its `birth` and `expiry`
- * dates as YYMMDD where their own digits add up. `uncheckedBirth` is read the same way twice.
+ * dates as YYMMDD where their own digits add up.
  */
 export function readZone(lines) {
   const readings = dataLinesIn(lines);
@@ -121,28 +121,47 @@ export function readZone(lines) {
     digits: sound ? 'matches' : doubt,
     birth: trusted('birth'),
     expiry: trusted('expiry'),
-    uncheckedBirth: readings
-      .find((data) => isRepeated(data, 'birth') && addsUp(data.expiry))
-      ?.birth.slice(0, -1),
   };
+}
+
+/**
+ * Birth dates as YYMMDD from a zone that is broken or of a national kind: enough to confirm a date,
+ * but not to deny one. Each adds up, or else was read the same way twice.
+ */
+export function likelyBirthsIn(lines) {
+  const fields = zoneLinesIn(lines).flatMap(({ text }) => text.match(/\d{7}(?=[MF])/g) ?? []);
+  const repeated = fields.filter((field, index) => fields.indexOf(field) < index);
+  return (fields.some(addsUp) ? fields.filter(addsUp) : repeated).map((field) =>
+    field.slice(0, -1),
+  );
+}
+
+/** Where a name may start. On a three-line card it comes last, and has the line to itself. */
+function startsOfName({ text, y }, data) {
+  if (data) return y < data.y ? [HEADING] : [0];
+  if (/^(.<|ID[A-Z]{3})/.test(text)) return [HEADING];
+  return /^[PV]/.test(text) ? [HEADING, 0] : [0];
+}
+
+function splitName(text) {
+  const [surname, given = []] = swap(text, AS_LETTER)
+    .replace(/^<+|<{3}.*/g, '')
+    .split(/<<(.*)/)
+    .map((words) => words.match(/\w+/g) ?? []);
+  return { surname, given };
 }
 
 /** Each reading of the holder's name: the words of the `surname`, and the `given` names. */
 export function zoneNamesIn(lines) {
   const [data] = dataLinesIn(lines);
-  const readings = lines.map(compact).filter(({ text }) => NAME_LINE.test(text));
+  const readings = zoneLinesIn(lines).filter(({ text }) => NAME_LINE.test(text));
   const inLetters = readings.filter(({ text }) => !/\d/.test(text));
   return (inLetters.length > 0 ? inLetters : readings)
-    .map(({ text, sure, y }) => {
-      // On a three-line card the name comes last, and has the line to itself.
-      const isHeaded = data ? y < data.y : /^([PV].|[IAC][<D])/.test(text);
-      const name = swap(text, AS_LETTER).slice(isHeaded ? HEADING : 0);
-      const [surname, given = []] = name
-        .replace(/^<+|<{3}.*/g, '')
-        .split(/<<(.*)/)
-        .map((words) => words.match(/\w+/g) ?? []);
-      const certainty = sure.reduce((total, odds) => total + odds) / sure.length;
-      return { surname, given, certainty };
-    })
+    .flatMap((line) =>
+      startsOfName(line, data).map((start) => ({
+        ...splitName(line.text.slice(start)),
+        certainty: meanCertaintyOf(line),
+      })),
+    )
     .filter(({ surname, given }) => surname.length + given.length > 1);
 }

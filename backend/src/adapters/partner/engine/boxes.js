@@ -78,12 +78,12 @@ export function boxesIn(map, view) {
   });
 }
 
-/** The boxes that run the way that most print does, and that way, give or take a half turn. */
+/** The way that most of the print runs, give or take a half turn. */
 export function mainDirection(boxes) {
   const lengthOf = (some) => sum(some, ({ width, height }) => width - height);
   const aligned = boxes
     .map(({ angle }) => boxes.filter((box) => Math.abs(Math.cos(box.angle - angle)) > SAME_WAY))
     .reduce((most, other) => (lengthOf(other) > lengthOf(most) ? other : most));
   const pull = (part) => sum(aligned, ({ width, angle }) => width ** 2 * part(2 * angle));
-  return { aligned, angle: Math.atan2(pull(Math.sin), pull(Math.cos)) / 2 };
+  return Math.atan2(pull(Math.sin), pull(Math.cos)) / 2;
 }

@@ -11,7 +11,9 @@ const LOOKS = {
 };
 // The length of all the lines that are read, in line heights: about 4,000 characters.
 const MAX_PRINT = 1500;
-const LINES_TO_TELL_UP = 3;
+const LINES_TO_TELL_UP = 4;
+// In characters read surely.
+const DECISIVE_LEAD = 20;
 const NAME_WITH_DIGITS = /^\D*(\d\D*){1,5}$/;
 const PIECE_OF_ZONE = /<<|\w{5}<\w{2}/;
 
@@ -32,20 +34,25 @@ async function findPage(picture, region, look) {
   if (region === picture && areaOf(print) < areaOf(picture) / 4) {
     return findPage(picture, grow(print, longestSide(picture) / 8), look);
   }
-  const { aligned, angle } = mainDirection(boxes);
-  const page = boxAround(aligned.flatMap(endsOf), angle);
+  const page = boxAround(boxes.flatMap(endsOf), mainDirection(boxes));
   return grow(page, longestSide(page) / 10);
 }
 
-/** Upside-down print also reads as text, but with less certainty. */
-async function isUpsideDown(picture, boxes) {
+/** Turns the boxes that run this way upright. Upside-down print reads too, but less surely. */
+async function setUpright(picture, boxes, angle) {
+  const forwards = boxes
+    .filter((box) => Math.abs(Math.cos(box.angle - angle)) > Math.SQRT1_2)
+    .map((box) => (Math.cos(box.angle - angle) > 0 ? box : turnOver(box)));
   const clarityOf = async (box) =>
     (await readLine(picture, box)).sure.reduce((total, odds) => total + odds ** 4, 0);
   let lead = 0;
-  for (const box of boxes.toSorted((a, b) => areaOf(b) - areaOf(a)).slice(0, LINES_TO_TELL_UP)) {
-    lead += (await clarityOf(turnOver(box))) - (await clarityOf(box));
+  for (const box of forwards.toSorted((a, b) => b.width - a.width).slice(0, LINES_TO_TELL_UP)) {
+    if (Math.abs(lead) < DECISIVE_LEAD)
+      lead += (await clarityOf(box)) - (await clarityOf(turnOver(box)));
   }
-  return lead > 0;
+  return lead >= 0
+    ? forwards.map((box) => ({ ...box, pageAngle: angle }))
+    : forwards.map((box) => ({ ...turnOver(box), pageAngle: angle + Math.PI }));
 }
 
 /** On a dense page the long lines are left out: they are small print, and the facts are short. */
@@ -56,8 +63,8 @@ function withinBudget(boxes) {
     .filter((box) => (used += lengthOf(box)) <= MAX_PRINT);
 }
 
-function placeOn(page, { box, ...reading }) {
-  const { x, y } = turnPoint(box, -page.angle);
+function placeOnPage({ box, ...reading }) {
+  const { x, y } = turnPoint(box, -box.pageAngle);
   return { ...reading, left: x - box.width / 2, right: x + box.width / 2, y, height: box.height };
 }
 
@@ -68,10 +75,14 @@ function placeOn(page, { box, ...reading }) {
 export async function readPage(image, lookName) {
   const look = LOOKS[lookName];
   const picture = await openPicture(image);
-  let page = await findPage(picture, picture, look);
+  const page = await findPage(picture, picture, look);
   if (!page) return [];
-  let boxes = withinBudget(await findLines(picture, page, look.pagePixels, look.contrast));
-  if (await isUpsideDown(picture, boxes)) [page, ...boxes] = [page, ...boxes].map(turnOver);
+  const found = await findLines(picture, page, look.pagePixels, look.contrast);
+  // The facing page of a passport often has more print, running across.
+  const boxes = withinBudget([
+    ...(await setUpright(picture, found, page.angle)),
+    ...(await setUpright(picture, found, page.angle + Math.PI / 2)),
+  ]);
 
   const lines = [];
   async function read(box, signs) {
@@ -87,6 +98,6 @@ export async function readPage(image, lookName) {
   }
   return lines
     .filter(({ text }) => text)
-    .map((line) => placeOn(page, line))
+    .map(placeOnPage)
     .sort((a, b) => a.y - b.y);
 }

@@ -41,7 +41,7 @@ export function zoneRowsAround(picture, page, piece) {
     .slice(0, MAX_ROWS)
     .map(({ offset, length }) => ({
       ...pointIn(piece, along, offset * scale),
-      width: page.width,
+      width: Math.abs(turnPoint({ x: page.width, y: page.height }, page.angle - piece.pageAngle).x),
       height: 1.6 * length * scale,
       angle: piece.angle,
     }));
