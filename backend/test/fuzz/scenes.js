@@ -21,7 +21,13 @@ export function scenesIn({ roles, trip, stageRide }, service, people) {
   const onOwn = (make, rest) =>
     withNewcomer(async (one) => ({ ids: [(await make(one)).id], ...rest }));
   const waitingDocument = (owner) => people.addDocument(owner, { outcome: null });
-
+  const draftDocument = (owner) =>
+    owner.post('/documents', {
+      type: 'other',
+      issuer: 'Sample',
+      number: '1234',
+      issueDate: service.dateIn(0),
+    });
   const withExpiry = { values: { expiryDate: service.dateIn(1) } };
 
   const onPerson = (prepare, values) =>
@@ -68,7 +74,7 @@ export function scenesIn({ roles, trip, stageRide }, service, people) {
     }),
 
     'post /documents': withNewcomer(() => withExpiry),
-    'put /documents/:id': onOwn(waitingDocument, withExpiry),
+    'put /documents/:id': onOwn(draftDocument, withExpiry),
     'post /documents/:id/files': onOwn(waitingDocument),
     'put /documents/:id/archive': onOwn(waitingDocument, { values: { confirm: true } }),
     'put /reviews/:id/decide': onOwn(waitingDocument, { caller: reviewer }),

@@ -82,6 +82,7 @@ export async function buildWorld(service, people) {
     expiryDate: [service.dateIn(1), '2999-12-31'],
     vehicleId: idsOf('vehicles'),
     fleetId: idsOf('fleets'),
+    clientId: [home.id, done.id],
     replacedById: idsOf('documents'),
     offerId: [booking.offerId, driver.offer.id],
     expectedFare: [booking.expectedFare],
