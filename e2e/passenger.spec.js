@@ -12,6 +12,9 @@ import {
   TOWNS,
 } from './support/rides.js';
 
+// On a touch screen, Enter only puts the keyboard away.
+const WITH_KEYS = { hasTouch: false, isMobile: false };
+
 const mark = (phone, name) => phone.getByRole('img', { name, exact: true });
 
 const overlap = (a, b) =>
@@ -57,7 +60,7 @@ test('a place is saved, renamed and found first in search, and a repeated label 
 }) => {
   const town = TOWNS.edinburgh;
   const pat = await people.passenger();
-  const phone = await openPhone(pat, { path: '/places', location: town.pickup });
+  const phone = await openPhone(pat, { ...WITH_KEYS, path: '/places', location: town.pickup });
   await phone.sees('No saved places');
   await phone.press('Add a place');
   await pickPlace(phone, 'Search for a place', 'haymarket', /^Haymarket/);
@@ -126,6 +129,7 @@ test('a partial or far result is marked, and Enter takes neither', async ({
   openPhone,
 }) => {
   const phone = await openPhone(await people.passenger(), {
+    ...WITH_KEYS,
     path: '/plan',
     location: TOWNS.leeds.pickup,
   });

@@ -65,5 +65,14 @@ export const useSavePlace = () =>
 export const useRenamePlace = (id) =>
   useWrite(({ label }) => api.patch(`/saved-places/${id}`, { label }), { refreshes });
 
-export const useDeletePlace = () =>
-  useWrite((id) => api.delete(`/saved-places/${id}`), { refreshes });
+async function deletePlace(id) {
+  try {
+    await api.delete(`/saved-places/${id}`);
+  } catch (error) {
+    // With no reply, the list says whether the place went, and so whether to offer Undo.
+    const left = error.unsure && (await api.all('/saved-places').catch(() => null));
+    if (!left || left.some((place) => place.id === id)) throw error;
+  }
+}
+
+export const useDeletePlace = () => useWrite(deletePlace, { refreshes });

@@ -9,6 +9,8 @@ const HIGHEST_SPELT = 299;
 const LONGEST_SPELT = 4;
 const SHORTEST_SLIP = 3;
 const LONGEST_WORD = 40;
+// "ß" is one key but two letters, so one slip on it looks like two.
+const MISTYPED_STRASSE = /str(a[^s]?e|aess|asssse|ssae)$/;
 
 /** From "twenty third" to "23rd", and from "twelve" to "12". */
 const FIGURES = new Map(
@@ -50,14 +52,19 @@ function numberForms({ text, before, after }, figure) {
   ].filter(Boolean);
 }
 
-/** The word run together with each neighbour, and cut in two at each place. */
+/** The word run together with each neighbour, cut in two at each place, and with its "ß" mended. */
 function respacings({ text, before, after }) {
   if (hasDigit(text) || text.length > LONGEST_WORD) return [];
   const halves = Array.from({ length: text.length - 1 }, (_, at) => [
     text.slice(0, at + 1),
     text.slice(at + 1),
   ]);
-  return [before && [before + text], after && [text + after], ...halves]
+  return [
+    before && [before + text],
+    MISTYPED_STRASSE.test(text) && [text.replace(MISTYPED_STRASSE, 'strasse')],
+    after && [text + after],
+    ...halves,
+  ]
     .filter(Boolean)
     .map((texts) => texts.filter((half) => !isFiller(half)))
     .filter((texts) => texts.length);
