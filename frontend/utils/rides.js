@@ -2,6 +2,7 @@ import { formatMoney } from '@ride/common/fare.js';
 import { KM_PER_MILE } from '@ride/common/geo.js';
 import { MINUTE_MS } from '@ride/common/limits.js';
 import { REASON_LABELS } from '@ride/common/rideSteps.js';
+import { RIDES_BEFORE_CREDIT } from '@ride/common/trustScore.js';
 import { formatClock, formatMoment } from './dates';
 
 export const STATUS_CHIPS = {
@@ -96,10 +97,8 @@ export function spellTimer(ms) {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
-const NEW_DRIVER_RIDES = 5;
-
 export const spellUnrated = ({ ridesCompleted }) =>
-  ridesCompleted < NEW_DRIVER_RIDES ? 'New driver' : 'No ratings yet';
+  ridesCompleted < RIDES_BEFORE_CREDIT ? 'New driver' : 'No ratings yet';
 
 export const spellRating = (driver) =>
   driver.ratingCount

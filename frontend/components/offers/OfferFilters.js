@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { space } from '../../theme';
-import { ORDERS } from '../../utils/offers';
 import { Inline, OptionSheet, Pill } from '../ui';
+
+const ORDERS = [
+  { value: 'nearest', label: 'Nearest' },
+  { value: 'cheapest', label: 'Cheapest' },
+  { value: 'score', label: 'Highest score' },
+];
 
 const SEATS = [1, 2, 3, 4, 5, 6, 7, 8].map((value) => ({
   value,

@@ -109,7 +109,7 @@ export function TripOffers({ trip, wanted, note, onNote }) {
         {wanted && looked && !wantedOffer && (
           <Banner
             tone="warning"
-            message={`${wanted.displayName} is not available for this trip right now.`}
+            message={`${wanted.displayName} is not available for this trip${choices.seats > 1 ? ` with ${choices.seats} seats` : ''} right now.`}
           />
         )}
         {query.isRefetchError && (
