@@ -12,7 +12,7 @@ const ajv = addFormats(new Ajv({ strictTypes: false, inlineRefs: false }));
 ajv.addKeyword('components').addSchema({ components: reference.components }, 'api');
 
 const needsSession = ({ security }) => security?.length !== 0;
-const takesBody = ({ requestBody }) => Boolean(requestBody);
+const isWrite = ({ method }) => method !== 'GET';
 const takesInput = ({ method, path, parameters }) =>
   method !== 'GET' || path.includes('{') || Boolean(parameters);
 
@@ -23,9 +23,9 @@ const CAN_FAIL_WITH = {
   403: needsSession,
   404: (operation) =>
     operation.path.includes('{') || (needsSession(operation) && takesInput(operation)),
-  409: (operation) => needsSession(operation) && operation.method !== 'GET',
-  413: takesBody,
-  415: takesBody,
+  409: (operation) => needsSession(operation) && isWrite(operation),
+  413: isWrite,
+  415: isWrite,
   429: () => true,
   503: () => true,
 };
