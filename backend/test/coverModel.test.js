@@ -63,9 +63,11 @@ function newPaper(world, pick, type, car) {
   return { type, holder, car: named, first: world.day - 1, last: world.day + pick([1, 3, 6, 20]) };
 }
 
-/** Runs `change` on one of the papers that have this status and have not run out, if there is one. */
+/** Runs `change` on an unexpired paper with this status, most often one for the car in use. */
 const onPaper = (status, change) => (world, pick) => {
-  const paper = pick(world.papers.filter((one) => one.status === status && one.last >= world.day));
+  const open = world.papers.filter((one) => one.status === status && one.last >= world.day);
+  const forCar = open.filter(({ car }) => car === world.car);
+  const paper = pick(pick([open, forCar, forCar])) ?? pick(open);
   return paper && change(paper, world, pick);
 };
 
@@ -119,7 +121,8 @@ const EVENTS = {
     world.verified = true;
   },
   changeCar(world, pick) {
-    Object.assign(world, { car: pick(world.cars), online: false });
+    const lent = world.cars.findLast(({ owner }) => owner === world.operator);
+    Object.assign(world, { car: pick([...world.cars, lent]), online: false });
     return world.driver.put('/me/offer', { online: false });
   },
   async replaceCar(world, pick) {
@@ -152,22 +155,18 @@ const EVENTS = {
   },
 };
 
-// Without these repeats, most of a history would be spent uncovered.
-const LIKELY = [
-  'mend',
-  'mend',
-  'mend',
-  'mend',
-  'wait',
-  'wait',
-  'wait',
-  'renew',
-  'renew',
-  'join',
-  'join',
-  'reinstate',
-  'changeCar',
-];
+// With every event as likely as the next, most of a history would be spent uncovered.
+const WEIGHTS = {
+  mend: 6,
+  wait: 3,
+  renew: 3,
+  join: 3,
+  revoke: 2,
+  archive: 2,
+  reinstate: 2,
+  changeCar: 2,
+  verifyAgain: 0,
+};
 
 const seen = new Set();
 const expectedRecords = new Map();
@@ -241,8 +240,8 @@ async function newWorld() {
 }
 
 test('nobody uncovered is offered, booked or accepted, and nobody covered is refused', async () => {
-  const names = Object.keys(EVENTS).filter((name) => name !== 'verifyAgain');
-  const histories = fc.array(fc.constantFrom(...names, ...LIKELY), {
+  const names = Object.keys(EVENTS).flatMap((name) => Array(WEIGHTS[name] ?? 1).fill(name));
+  const histories = fc.array(fc.constantFrom(...names), {
     minLength: 40,
     maxLength: 40,
   });

@@ -9,8 +9,6 @@ import { latestSubmission, openSubmission, submissionsOf } from '../cover/identi
 import { keepImage } from '../files.js';
 import { applyProfileChanges } from '../profile/profile.js';
 
-export { latestSubmission, openSubmission };
-
 const OPEN_STATUSES = ['pending', 'in_review'];
 
 const readEvents = ({ db }, userId) =>
