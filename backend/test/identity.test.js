@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { mock, test } from 'node:test';
 import { drawIdCard, drawSelfie } from '../src/seeds/specimens.js';
 import { multipart } from './support/client.js';
 import { PHOTO, REASON } from './support/people.js';
@@ -15,6 +15,11 @@ import {
 const { service, people } = await useService({ realPartner: true });
 const admin = await people.admin();
 
+// Reading takes seconds, so only the test that is about it has the images read.
+const { partner } = service.parts;
+const readImages = partner.check;
+const checking = mock.method(partner, 'check', async () => ({ reference: 'test', checks: [] }));
+
 const IDENTITY = { legalName: 'Dana Sample', dateOfBirth: '1985-03-12', countryCode: 'GB' };
 const submit = (person, fields) =>
   person.call(
@@ -26,6 +31,7 @@ const decide = (reviewer, id, outcome, reason = REASON) =>
   reviewer.call('PUT', `/reviews/${id}/decide`, { outcome, reason });
 
 test('the built-in partner reads the images and advises, but only a person decides', async () => {
+  checking.mock.mockImplementationOnce(readImages);
   const person = await people.passenger();
   const holder = { ...IDENTITY, expiryDate: '2035-01-01' };
   const images = { idImage: await drawIdCard(holder), selfie: await drawSelfie(holder) };
@@ -41,10 +47,10 @@ test('the built-in partner reads the images and advises, but only a person decid
   assertHas(await person.get('/me'), { verificationStatus: 'in_review' });
 });
 
-test('a submission is pending until the partner answers, even if it answers with a failure', async (t) => {
+test('a submission is pending until the partner answers, even if it answers with a failure', async () => {
   let fail;
   const failure = new Promise((resolve) => (fail = resolve));
-  t.mock.method(service.parts.partner, 'check', async () => Promise.reject(await failure));
+  checking.mock.mockImplementationOnce(async () => Promise.reject(await failure));
   const person = await people.passenger();
   const { data } = await submit(person);
   assert.equal(data.status, 'pending');

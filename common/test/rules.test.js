@@ -24,7 +24,7 @@ test('a fare is exact decimal arithmetic, rounded half up once', () => {
 
 test('the trust score stays in 0-100, equals its table, and never falls for a completed ride', () => {
   const stars = fc.array(fc.integer({ min: 1, max: 5 }), { maxLength: 60, size: 'max' });
-  holds(stars, upTo(120), upTo(30), upTo(2), (ratings, unrated, cancellations, lapsedTypeCount) => {
+  holds(stars, upTo(120), upTo(30), upTo(5), (ratings, unrated, cancellations, lapsedTypeCount) => {
     const ratingSum = ratings.reduce((sum, one) => sum + one, 0);
     const after = (ridesCompleted) =>
       trustScoreOf({
@@ -41,7 +41,7 @@ test('the trust score stays in 0-100, equals its table, and never falls for a co
     const expected = [
       rides < 5 ? 0 : Math.min(15, rides * 0.15),
       Math.max(-30, ((ratingSum + 4 * padding) / (ratings.length + padding) - 4) * 15),
-      lapsedTypeCount * -15,
+      Math.max(-30, lapsedTypeCount * -15),
       Math.max(-30, (cancellations / Math.max(20, rides + cancellations)) * -60),
     ];
     factors.forEach(({ name, contribution }, index) =>
