@@ -1,4 +1,5 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect, useRef } from 'react';
+import { InViewContext } from './inView';
 
 export const FeedbackContext = createContext(null);
 
@@ -8,5 +9,16 @@ export const FeedbackContext = createContext(null);
  */
 export const useToast = () => useContext(FeedbackContext).toast;
 
-/** `await confirm({title, message, confirmLabel})` resolves to whether the person agreed. */
-export const useConfirm = () => useContext(FeedbackContext).confirm;
+/**
+ * `await confirm({title, message, confirmLabel})` resolves to whether the person agreed. If another
+ * screen covers the one that asked, the question is withdrawn, as a no.
+ */
+export function useConfirm() {
+  const { ask } = useContext(FeedbackContext);
+  const inView = useContext(InViewContext);
+  const withdraw = useRef(null);
+  useEffect(() => {
+    if (!inView) withdraw.current?.();
+  }, [inView]);
+  return (question) => new Promise((resolve) => (withdraw.current = ask(question, resolve)));
+}

@@ -13,6 +13,8 @@ import { ScreenHost } from './ScreenHost';
 import { screensNamed } from './screens';
 
 const BAR_HEIGHT = 60;
+// With more than this, a small phone would cut their labels short.
+const ROOM_FOR_TABS = 5;
 
 const Tabs = createBottomTabNavigator();
 
@@ -47,7 +49,7 @@ export function ModeTabs() {
         tabBarInactiveTintColor: colors.muted,
         tabBarHideOnKeyboard: true,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: styles.label,
+        tabBarLabelStyle: [styles.label, tabs.length > ROOM_FOR_TABS && styles.tight],
         tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
       }}
     >
@@ -78,4 +80,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.canvas,
   },
   label: { fontFamily: 'System', fontSize: 11, lineHeight: 14, fontWeight: '700' },
+  tight: { fontSize: 10, letterSpacing: -0.4, marginHorizontal: -5, maxWidth: '125%' },
 });

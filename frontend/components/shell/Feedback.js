@@ -13,15 +13,27 @@ export function FeedbackProvider({ children }) {
     const put = (slot, props) => {
       const id = newId();
       setShowing((others) => ({ ...others, [slot]: { id, props } }));
+      return () => setShowing((all) => (all[slot]?.id === id ? { ...all, [slot]: null } : all));
     };
     return {
       toast: {
-        show: (toast) => put('toast', toast),
-        error: (error) => put('toast', { title: error.message, tone: 'bad' }),
-        undo: (snackbar) => put('snackbar', snackbar),
+        show: (toast) => void put('toast', toast),
+        error: (error) => void put('toast', { title: error.message, tone: 'bad' }),
+        undo: (snackbar) => void put('snackbar', snackbar),
         clear: () => setShowing({}),
       },
-      confirm: (question) => new Promise((answer) => put('question', { ...question, answer })),
+      ask(question, onAnswer) {
+        const answerWith = (agreed) => () => {
+          remove();
+          onAnswer(agreed);
+        };
+        const remove = put('question', {
+          ...question,
+          onConfirm: answerWith(true),
+          onCancel: answerWith(false),
+        });
+        return answerWith(false);
+      },
     };
   }, []);
 
@@ -43,15 +55,8 @@ export function useSlot(slot) {
 
 /** Goes inside the overlay host, so that a question opens above any sheet. */
 export function Question() {
-  const { id, props, close } = useSlot('question');
-  if (!id) return null;
-  const answerWith = (agreed) => () => {
-    close();
-    props.answer(agreed);
-  };
-  return (
-    <Dialog key={id} visible {...props} onConfirm={answerWith(true)} onCancel={answerWith(false)} />
-  );
+  const { id, props } = useSlot('question');
+  return id ? <Dialog key={id} visible {...props} /> : null;
 }
 
 /** Goes after the overlay host, so that notices show above sheets and dialogs. */

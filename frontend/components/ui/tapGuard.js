@@ -68,6 +68,15 @@ export const useShiftsControls = () =>
 /** Call when a sheet or screen goes, as whatever it covered has in effect just appeared. */
 export const noteUncovered = () => controls.forEach((control) => control.noteChange());
 
+/** The same, for a notice that covered only the band of the window from `top` to `bottom`. */
+export function noteBandUncovered(top, bottom) {
+  for (const control of controls) {
+    control.node?.measureInWindow((_x, y, _width, height) => {
+      if (y < bottom && y + height > top) control.noteChange();
+    });
+  }
+}
+
 /**
  * A Pressable's props, such that a tap acts only on what the person could have seen and meant. The
  * control ignores taps for a moment after it was pressed, or has appeared, moved or changed its

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 
 /**
@@ -7,6 +8,7 @@ import { useForm } from 'react-hook-form';
  */
 export function useApiForm({ schema, write, onDone, ...options }) {
   const form = useForm({ resolver: yupResolver(schema), ...options });
+  const sending = useRef(false);
 
   function showRefusal({ fields = {}, message }) {
     const shown = Object.keys(fields).filter((name) => name in form.getValues());
@@ -18,5 +20,12 @@ export function useApiForm({ schema, write, onDone, ...options }) {
     write.attempt(values).then((result) => onDone?.(result, values), showRefusal),
   );
 
-  return { ...form, write, submit: () => !write.disabled && sendValid() };
+  // Checking takes a moment, in which a second Enter would find the write not yet under way.
+  async function submit() {
+    if (write.disabled || sending.current) return;
+    sending.current = true;
+    await sendValid().finally(() => (sending.current = false));
+  }
+
+  return { ...form, write, submit };
 }
