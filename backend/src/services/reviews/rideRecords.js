@@ -1,19 +1,19 @@
 import { stringify } from 'csv-stringify/sync';
 import { sql } from 'kysely';
 import { endOfDate, startOfDate } from '#common/calendar.js';
-import { findRows } from '../../database/rows.js';
+import { isAnyOf } from '../../database/rows.js';
 import { auditUser } from '../accounts/users.js';
 import { openSubmission } from '../cover/identities.js';
 
 const RIDES_AT_ONCE = 250;
 
+const CSV = { record_delimiter: 'windows', quoted_match: /[\r\n;\t]/, escape_formulas: true };
+
 // A spreadsheet reads this form as a time, which it does not do with a "T" or a zone.
-const CSV = {
-  record_delimiter: 'windows',
-  quoted_match: /[\r\n;\t]/,
-  escape_formulas: true,
-  cast: { date: (instant) => instant.toISOString().slice(0, 19).replace('T', ' ') },
-};
+const utcText = (column) =>
+  sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD HH24:MI:SS')`.as(column);
+
+const RIDE_TIMES = sql.join(['createdAt', 'acceptedAt', 'startedAt', 'endedAt'].map(utcText));
 
 function coverStateOf({ documentIds, acceptedAt }) {
   if (documentIds) return 'recorded';
@@ -51,7 +51,7 @@ const DOCUMENT_COLUMNS = {
 
 // A ride with no record of its cover names the identity that had been approved by then.
 const selectRides = (after, end) => sql`
-  select ride.id, ride.seq, ride.created_at, ride.created_at::text as exact_time, ride.status,
+  select ride.id, ride.seq, ride.created_at::text as exact_time, ride.status,
     ride.driver_id, fare_estimate, currency,
     pickup ->> 'addressText' as pickup, dropoff ->> 'addressText' as dropoff,
     (select plate from vehicles where id = ride.vehicle_id
@@ -59,7 +59,7 @@ const selectRides = (after, end) => sql`
     coalesce(cover.identity_id, (
       select id from verifications where user_id = ride.driver_id and approved_at <= ride.created_at
       order by seq desc limit 1)) as identity_id,
-    cover.document_ids, times.*
+    cover.document_ids, ${RIDE_TIMES}
   from (
     select * from rides
     where (created_at, seq) > (${after.exactTime}::text::timestamptz, ${after.seq}) and created_at < ${end}
@@ -72,17 +72,25 @@ const selectRides = (after, end) => sql`
     from ride_events where ride_id = ride.id) times
   order by ride.created_at, ride.seq`;
 
+/** Documents or submissions by id, with these columns and the times of approval and revocation. */
+async function readApproved({ db }, table, columns, ids) {
+  const rows = await db
+    .selectFrom(table)
+    .select(['id', ...columns, utcText('approvedAt'), utcText('revokedAt')])
+    .where(isAnyOf('id', [...new Set(ids)].filter(Boolean)))
+    .execute();
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
 async function rowsOf(unit, rides, slots) {
-  const distinct = (ids) => [...new Set(ids)].filter(Boolean);
-  const submissions = await findRows(
-    unit.db,
+  const idsIn = (field) => rides.flatMap((ride) => ride[field]);
+  const shown = ['type', 'numberMasked', 'expiryDate'];
+  const documents = await readApproved(unit, 'documents', shown, idsIn('documentIds'));
+  const submissions = await readApproved(
+    unit,
     'verifications',
-    distinct(rides.map((ride) => ride.identityId)),
-  );
-  const documents = await findRows(
-    unit.db,
-    'documents',
-    distinct(rides.flatMap((ride) => ride.documentIds)),
+    ['sealedFields'],
+    idsIn('identityId'),
   );
   const identities = new Map([...submissions].map(([id, row]) => [id, openSubmission(unit, row)]));
   return rides.map((row) => {
