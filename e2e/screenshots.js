@@ -47,7 +47,7 @@ async function passengerPictures() {
   await capture(phone, 'offers', offerCards(phone));
   await phone.press(/^Choose /);
   await phone.press(/^Book for/);
-  await capture(phone, 'ride', phone.text('On your way'));
+  await capture(phone, 'ride', phone.text(/3 min to the drop-off/));
   await phone.choose('5 stars');
   await capture(phone, 'rating', phone.text('Excellent'));
 }

@@ -188,6 +188,7 @@ export async function playStory({ clock, jobs, signIn, identities }) {
     }
   }
   await people[DRIVER].put('/me/offer', { online: false });
+  await people[PASSENGER].put('/notifications/read');
   await jobs.run('partner');
   return people;
 }

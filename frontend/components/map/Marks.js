@@ -31,6 +31,7 @@ export function Pin({ tone }) {
 export function Car({ Anchor, car, onPress }) {
   const point = useGlide(car);
   const { label, labelSide, selected = false } = car;
+  const isPassedOver = Boolean(onPress) && !selected;
   const onMove = use(OnCarMove);
   const tellOfMove = useEffectEvent(() => onMove?.());
   useEffect(() => {
@@ -56,8 +57,10 @@ export function Car({ Anchor, car, onPress }) {
         style={[styles.car, press && styles.tappable]}
         {...behaviour}
       >
-        <View style={[styles.disc, selected && styles.selectedDisc]}>
-          <Icon name="car" size={selected ? 20 : 16} color="onInk" />
+        <View
+          style={[styles.disc, selected && styles.selectedDisc, isPassedOver && styles.quietDisc]}
+        >
+          <Icon name="car" size={selected ? 20 : 16} color={isPassedOver ? 'ink' : 'onInk'} />
         </View>
         {labelSide ? (
           <View style={[styles.fareSlot, styles[labelSide]]}>
@@ -133,6 +136,7 @@ const styles = StyleSheet.create({
   car: { ...CAR_BOX, ...centred },
   tappable: { pointerEvents: 'auto' },
   disc: { ...circle(32), ...outlined, borderWidth: 2, backgroundColor: colors.ink },
+  quietDisc: { ...circle(26), backgroundColor: colors.card },
   selectedDisc: { ...circle(40), borderWidth: 3 },
   fareSlot: {
     position: 'absolute',

@@ -76,10 +76,11 @@ export function fitView(points, area, closest = ZOOMS.street) {
   const beside = { ...open, right: Math.min(open.right, area.width - width - MARGINS.side / 2) };
   const above = { ...open, bottom: open.bottom - height };
 
-  const middle = middleOf(area);
-  if (points.length === 1 && (middle.x <= beside.right || middle.y <= above.bottom)) {
-    return { lat: points[0].lat, lng: points[0].lng, zoom: closest };
-  }
+  const [{ lat, lng }] = points;
+  const centred =
+    points.length === 1 ? { lat, lng, zoom: closest } : fitInto(open, points, area, closest);
+  const isClear = ({ x, y }) => x <= beside.right || y <= above.bottom;
+  if (points.every((point) => isClear(toScreen(point, centred, area)))) return centred;
   const [one, other] = [above, beside].map((box) => fitInto(box, points, area, closest));
   return one.zoom >= other.zoom ? one : other;
 }
