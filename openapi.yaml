@@ -2077,7 +2077,7 @@ components:
     Place:
       $ref: '#/components/schemas/PointFields'
       unevaluatedProperties: false
-      required: [name, addressText, kind]
+      required: [name, addressText, kind, countryCode, partial, notFound]
       properties:
         name: { type: string }
         addressText: { type: string }
@@ -2088,7 +2088,7 @@ components:
     SavedPlace:
       type: object
       additionalProperties: false
-      required: [id, userId, label, addressText, location]
+      required: [id, userId, label, addressText, location, position]
       properties:
         position: { type: integer, description: The list is in this order. }
         id: { $ref: '#/components/schemas/Id' }
@@ -2182,7 +2182,7 @@ components:
     UserDetail:
       $ref: '#/components/schemas/StaffUserFields'
       unevaluatedProperties: false
-      required: [trustScore, ridesCompleted, ratingAverage]
+      required: [trustScore, ridesCompleted, ratingAverage, wasSuspended, hasOpenSafetyReport]
       properties:
         wasSuspended: { description: It was suspended when it asked for deletion., type: boolean }
         hasOpenSafetyReport: { type: boolean }
@@ -2244,7 +2244,19 @@ components:
     Submission:
       type: object
       additionalProperties: false
-      required: [id, status, legalName, dateOfBirth, countryCode, idImageKey, selfieKey, createdAt]
+      required:
+        [
+          id,
+          status,
+          legalName,
+          dateOfBirth,
+          countryCode,
+          idImageKey,
+          selfieKey,
+          createdAt,
+          approvedAt,
+          revokedAt,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         status: { $ref: '#/components/schemas/VerificationStatus' }
@@ -2343,7 +2355,7 @@ components:
     DocumentEvent:
       type: object
       additionalProperties: false
-      required: [id, documentId, fromStatus, toStatus, reason, actorId, createdAt]
+      required: [id, documentId, fromStatus, toStatus, reason, actorId, createdAt, revoked]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         documentId: { $ref: '#/components/schemas/Id' }
@@ -2357,7 +2369,7 @@ components:
     Cover:
       type: object
       additionalProperties: false
-      required: [covered, missing, coveredUntil, endsAt, daysLeft, limitedBy]
+      required: [covered, missing, coveredUntil, endsAt, daysLeft, limitedBy, vehicleId, documents]
       properties:
         covered: { type: boolean }
         missing: { type: array, items: { $ref: '#/components/schemas/DocumentType' } }
@@ -2418,7 +2430,7 @@ components:
         createdAt: { $ref: '#/components/schemas/Instant' }
     ReviewFields:
       type: object
-      required: [id, kind, checks, createdAt, own]
+      required: [id, kind, checks, createdAt, own, checksState, duplicates]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         kind: { enum: [identity, document] }
@@ -2446,7 +2458,7 @@ components:
     ReviewDetail:
       $ref: '#/components/schemas/ReviewFields'
       unevaluatedProperties: false
-      required: [open, status, fileKeys, owner, events]
+      required: [open, status, fileKeys, owner, events, revocable, revocation]
       properties:
         open: { type: boolean }
         revocable: { type: boolean }
@@ -2572,7 +2584,7 @@ components:
         holder: { $ref: '#/components/schemas/PlateHolder' }
     VehicleRecord:
       $ref: '#/components/schemas/VehicleFields'
-      required: [id, ownerId, plate, fleetId, fleetName]
+      required: [id, ownerId, plate, fleetId, fleetName, removed]
       properties:
         removed: { type: boolean }
         id: { $ref: '#/components/schemas/Id' }
@@ -2598,6 +2610,7 @@ components:
           eligible,
           silent,
           checklist,
+          barredBy,
         ]
       properties:
         id: { type: [string, 'null'], format: uuid }
@@ -2628,7 +2641,7 @@ components:
     Tracking:
       type: object
       additionalProperties: false
-      required: [tracking]
+      required: [tracking, onRide]
       properties:
         onRide: { description: 'A passenger is watching, so report every fix.', type: boolean }
         tracking:
@@ -2636,7 +2649,8 @@ components:
           type: boolean
     DriverFields:
       type: object
-      required: [id, displayName, verified, covered, trustScore, ratingAverage, ratingCount]
+      required:
+        [id, displayName, verified, covered, trustScore, ratingAverage, ratingCount, ridesCompleted]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         displayName: { type: [string, 'null'] }
@@ -2678,7 +2692,7 @@ components:
     Offer:
       $ref: '#/components/schemas/ApproachFields'
       unevaluatedProperties: false
-      required: [driver, trusted, vehicle, fareEstimate, currency]
+      required: [driver, trusted, vehicle, fareEstimate, currency, checks]
       properties:
         driver: { $ref: '#/components/schemas/Driver' }
         trusted: { type: boolean }
@@ -2789,6 +2803,11 @@ components:
           deadlineAt,
           driverPosition,
           events,
+          checks,
+          blocked,
+          emergencyNumber,
+          messagesOpen,
+          messagesReopenedUntil,
         ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
@@ -3102,7 +3121,7 @@ components:
     RosterRow:
       $ref: '#/components/schemas/MemberFields'
       unevaluatedProperties: false
-      required: [documents]
+      required: [documents, legalName, onlineIn, nextExpiry]
       properties:
         documents:
           type: array
@@ -3170,7 +3189,7 @@ components:
     AuditEntry:
       $ref: '#/components/schemas/AuditFields'
       unevaluatedProperties: false
-      required: [id, actorId, actorName, subjectId, subjectName]
+      required: [id, actorId, actorName, subjectId, subjectName, fleetId, fleetName]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         actorId: { $ref: '#/components/schemas/Id' }
@@ -3202,6 +3221,15 @@ components:
           driverMarks,
           devices,
           auditEntries,
+          summary,
+          portrait,
+          reports,
+          blockedPassengers,
+          invitesSent,
+          invitesReceived,
+          reminders,
+          checks,
+          sessions,
         ]
       properties:
         exportedAt: { $ref: '#/components/schemas/Instant' }
