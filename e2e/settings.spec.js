@@ -56,7 +56,7 @@ test('a switch goes back when its save fails', async ({ openPhone, people }) => 
     route.request().method() === 'PATCH' ? route.fulfill({ status: 500 }) : route.continue(),
   );
   await messages.click();
-  await phone.sees('Something went wrong on our side.');
+  await phone.sees('Something went wrong on our side');
   await expect(messages).toBeChecked();
 });
 
