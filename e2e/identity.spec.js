@@ -126,6 +126,7 @@ test('a reviewer who was beaten to an item is told, and the first decision stand
   await people.decide(id, 'approved');
   await phone.answer('Submit rejection');
 
-  await phone.sees('This is not waiting for a decision.');
+  await phone.sees(/^Approved \d/);
+  await expect(phone.button('Submit rejection')).toHaveCount(0);
   expect((await owner.get(`/documents/${id}`)).status).toBe('valid');
 });

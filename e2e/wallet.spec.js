@@ -62,7 +62,7 @@ test('a renewal starts from the old document, keeps cover, and can replace it', 
   });
   await phone.press('Send for review');
   await phone.sees(`Covered until ${spellDate(service.dateIn(12))}`);
-  await phone.sees('Its renewal is still waiting for review.');
+  await phone.sees(`Its renewal for ${driver.vehicle.plate} is still waiting for review.`);
 
   const renewal = (await driver.get('/documents')).find(({ issuer }) => issuer === 'Second Mutual');
   await people.decide(renewal.id);
