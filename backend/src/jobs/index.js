@@ -36,6 +36,8 @@ const JOBS = {
 export function createJobs(parts) {
   const stopping = new AbortController();
   const turns = new Map(Object.keys(JOBS).map((name) => [name, pLimit(1)]));
+  // In a backlog these two have the same drivers to judge, which they would otherwise do twice.
+  turns.set('standings', turns.get('expiry'));
   const failures = new Map();
   let timers = [];
 
