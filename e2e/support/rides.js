@@ -14,7 +14,6 @@ export const TOWNS = {
   manchester: town(53.4794, -2.2453, 'piccadilly', /^Manchester Piccadilly/),
   glasgow: town(55.8721, -4.2882, 'queen st', /^Glasgow Queen Street/),
   birmingham: town(52.4862, -1.9204, 'new street', /^Birmingham New Street/),
-  bristol: town(51.4585, -2.6021, 'temple meads', /^Bristol Temple Meads/),
   liverpool: town(53.3994, -2.9916, 'lime st', /^Liverpool Lime Street/),
   cardiff: town(51.4916, -3.1791, 'cardiff central', /^Cardiff Central/),
   edinburgh: town(55.9583, -3.2183, 'waverley', /^Edinburgh/),
