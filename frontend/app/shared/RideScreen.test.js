@@ -5,15 +5,15 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-import { RideScreen } from '../../app/shared/RideScreen';
+import { RideScreen } from './RideScreen';
 import { UserProvider } from '../../context/session';
 import { refresh } from '../../hooks/server/api';
 import { queryClient } from '../../services/server/queryClient';
 import { socket } from '../../services/server/socket';
-import { IncomingRequests } from '../requests/IncomingRequests';
-import { FeedbackProvider } from '../shell/Feedback';
-import { OverlayHost } from '../ui';
-import { RideWatcher } from './RideWatcher';
+import { IncomingRequests } from '../../components/requests/IncomingRequests';
+import { FeedbackProvider } from '../../components/shell/Feedback';
+import { OverlayHost } from '../../components/ui';
+import { RideWatcher } from '../../components/ride/RideWatcher';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
@@ -23,7 +23,7 @@ jest.mock('../../hooks/screen/navigation', () => ({ useOpen: () => () => {} }));
 jest.mock('@react-navigation/native', () => ({
   useNavigation: () => ({ getState() {}, navigate() {} }),
 }));
-jest.mock('../ui/Icon', () => ({ Icon: () => null, IconCircle: () => null }));
+jest.mock('../../components/ui/Icon', () => ({ Icon: () => null, IconCircle: () => null }));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
