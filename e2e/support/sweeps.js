@@ -48,17 +48,19 @@ export async function tapAgain(route, control, { also = [] } = {}) {
   const sent = [];
   const record = (request) => sent.push(routeOf(request));
   const touchscreen = await phone.context().newCDPSession(phone);
-  const touch = (type, touchPoints) =>
-    touchscreen.send('Input.dispatchTouchEvent', { type, touchPoints });
 
   await phone.tapOn(control, { trial: true });
   const { x, y, width, height } = await control.boundingBox();
-  // Sent without waiting for the page, as a finger would not wait either.
+  const start = Date.now();
+  // Stamped with its own time, and sent without waiting for the page, as a finger's would be.
   async function tapAfter(ms) {
+    const timestamp = (start + ms) / 1000;
+    const touch = (type, ...touchPoints) =>
+      touchscreen.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
     await delay(ms);
     await Promise.all([
-      touch('touchStart', [{ x: x + width / 2, y: y + height / 2 }]),
-      touch('touchEnd', []),
+      touch('touchStart', { x: x + width / 2, y: y + height / 2 }),
+      touch('touchEnd'),
     ]);
   }
 

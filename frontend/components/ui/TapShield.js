@@ -6,6 +6,7 @@ export const GUARD_MS = 450;
 const RADIUS = 36;
 
 let justTapped = false;
+let lastTap = null;
 let tapTimer;
 let shieldTimer;
 let showAt = null;
@@ -15,15 +16,20 @@ function keepUp() {
   if (showAt) shieldTimer = setTimeout(showAt, GUARD_MS, null);
 }
 
-/** Records that the person has just acted, and shields the `point` that they touched, if any. */
-export function noteTap(point = null) {
+/** Records that the person has just acted, and shields the spot of their `tap`, `{x, y, at}`. */
+export function noteTap(tap = null) {
+  lastTap = tap;
   justTapped = true;
   // A timer, not a clock, so that a slow phone's long render still counts as the tap's result.
   clearTimeout(tapTimer);
   tapTimer = setTimeout(() => (justTapped = false), GUARD_MS);
-  showAt?.(point);
+  showAt?.(tap);
   keepUp();
 }
+
+/** Whether a tap was made under the shield. A busy phone may hand it over only after that has gone. */
+export const isSecondTap = ({ x, y, at }) =>
+  at - lastTap?.at < GUARD_MS && Math.hypot(x - lastTap.x, y - lastTap.y) < RADIUS;
 
 /**
  * Whether a change on screen is the prompt result of the person's own tap. They expect such a

@@ -1,5 +1,5 @@
 import { useLayoutEffect, useState } from 'react';
-import { GUARD_MS, absorbChange, noteTap } from './TapShield';
+import { GUARD_MS, absorbChange, isSecondTap, noteTap } from './TapShield';
 
 // A smaller shift leaves a finger on the control that it was aimed at.
 const MOVED_POINTS = 20;
@@ -98,12 +98,14 @@ export function useTapGuard(action, { label, meaning, repeatable, disabled }) {
   useShiftsControls();
 
   function onPress(event) {
-    const { pageX, pageY } = event?.nativeEvent ?? {};
+    const { pageX: x, pageY: y, timestamp, timeStamp } = event?.nativeEvent ?? {};
+    // A phone and a browser spell the time differently.
+    const tap = { x, y, at: timestamp ?? timeStamp };
     // A key gives no point, and cannot miss its control. Nor can a screen reader's action.
-    const guarded = Boolean(pageX || pageY) && !repeatable;
-    if (guarded && (control.settling || control.strayTouch)) return;
+    const guarded = Boolean(x || y) && !repeatable;
+    if (guarded && (control.settling || control.strayTouch || isSecondTap(tap))) return;
     if (guarded) control.ignoreTapsBriefly();
-    noteTap(guarded ? { x: pageX, y: pageY } : null);
+    noteTap(guarded ? tap : null);
     action();
   }
 

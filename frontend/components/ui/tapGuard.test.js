@@ -69,6 +69,18 @@ test.each([
   expect(onPress).toHaveBeenCalledTimes(times);
 });
 
+test('a second tap is judged by when it was made, not by when a busy phone hands it over', () => {
+  showSettled(<Button label="Go" onPress={onPress} />);
+  const counts = [1000, 1350, 1500].map((timestamp) => {
+    fireEvent.press(screen.getByLabelText('Go'), {
+      nativeEvent: { ...FINGER.nativeEvent, timestamp },
+    });
+    wait(2 * GUARD_MS);
+    return onPress.mock.calls.length;
+  });
+  expect(counts).toEqual([1, 1, 2]);
+});
+
 test('what a tap brings up works at once, except under the finger', () => {
   showSettled(<Button label="Choose" />);
   tap('Choose');

@@ -18,6 +18,3 @@ export function useOpen() {
     [navigation, tabs],
   );
 }
-
-/** Does nothing: `ScreenHost` refreshes every screen. It goes once its callers have. */
-export function useRefreshOnFocus() {}

@@ -1,2 +1,0 @@
-// eslint-disable-next-line import/no-restricted-paths
-export * from '../people/signIn.js';
