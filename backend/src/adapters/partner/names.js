@@ -159,13 +159,23 @@ function isAbsent(part, lines, zones) {
   return !part.some(couldBe);
 }
 
-/** The name that the document gives its holder, and whether it is read well enough to object. */
-function statedName({ pages, zones, labelled }, mustBearName) {
+/** The `words` of the name that the document gives, and whether they clearly make it `another`. */
+function statedName(parts, { pages, zones, labelled }, mustBearName) {
+  const isOther = ({ letters }) => !isRoughlyTyped(letters, parts);
   const [zone] = zones.toSorted((a, b) => b.certainty - a.certainty);
-  if (zone) return { ...zone, isClear: zone.certainty >= CLEAR_ZONE };
-  const words = Object.values(labelled).flat();
-  if (words.length === 0 && mustBearName) words.push(...unlabelledNames(pages));
-  return { words, keyWords: words, isClear: true };
+  if (zone) {
+    return { ...zone, another: zone.certainty >= CLEAR_ZONE && zone.keyWords.some(isOther) };
+  }
+  const { whole, given, surname } = labelled;
+  const words = [...whole, ...given, ...surname];
+  if (words.length === 0 && mustBearName) {
+    const unlabelled = unlabelledNames(pages);
+    return { words: unlabelled, another: unlabelled.some(isOther) };
+  }
+  // Where one of the two fields is missed, the other may have been taken from the wrong line.
+  const hasBoth = given.length > 0 && surname.length > 0;
+  const inFields = hasBoth && [given, surname].some((field) => field.every(isOther));
+  return { words, another: inFields || whole.some(isOther) };
 }
 
 /**
@@ -180,7 +190,7 @@ export function compareName(legalName, allPages, { isPaper = false, mustBearName
     .map(toField);
   const pages = allPages.map((lines) => lines.filter(({ text }) => !text.includes('<<')));
   const document = { pages, zones, labelled: labelledNames(pages, mustBearName) };
-  const stated = statedName(document, mustBearName);
+  const stated = statedName(parts, document, mustBearName);
   const read =
     [...new Set(stated.words.map(({ text }) => text))].slice(0, 8).join(' ') || undefined;
   const isLatin = parts.length > 0 && parts.every(([plain]) => /^[a-z]+$/.test(plain));
@@ -194,9 +204,6 @@ export function compareName(legalName, allPages, { isPaper = false, mustBearName
   if (isPrinted(parts, document) || (isPaper && isPrinted(ends, document))) {
     return { result: 'matches' };
   }
-  const differs =
-    stated.isClear &&
-    stated.keyWords.some(({ letters }) => !isRoughlyTyped(letters, parts)) &&
-    ends.some((part) => isAbsent(part, pages.flat(), zones));
+  const differs = stated.another && ends.some((part) => isAbsent(part, pages.flat(), zones));
   return { result: differs ? 'differs' : 'unreadable', read };
 }

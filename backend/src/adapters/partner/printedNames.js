@@ -27,14 +27,15 @@ const FIELD_MARK = /^(?:.*:|[12]\W*(?:[LF]N )?|[LF]N(?= |[A-Z]{2}))/;
 
 // Printed on many documents, so they are no sign of a person.
 const FORM_WORDS = new Set(
-  `address and authority background badge birth britain british car card category certificate check
-  city class code company council country county cover date department dob document donor driver
-  drivers driving european expires expiry family first for forename forenames from full given great
-  hire holder identity inspection insurance insured insurer issue issued kingdom last licence license
-  make model motor name names national nationality no nom number of official passeport passport
-  period permis permit place plate policy policyholder prenom prenoms private registration republic
-  sex signature state states surname taxi test the type union united until usa valid vehicle
-  vorname vornamen`.split(/\s+/),
+  `address and authority background badge birth britain british car card category certificate
+  check city class code company council country county cover date department dob document donor
+  driver drivers driving european expires expiry family first for forename forenames from full
+  gender geschlecht given great height hire holder identity inspection insurance insured insurer
+  issue issued kingdom last licence license make model motor nacionalidad name names national
+  nationalite nationality no nom number of official passeport passport period permis permit place
+  plate policy policyholder prenom prenoms private registration republic sesso sex sexe sexo
+  signature state states surname taxi test the type union united until usa valid vehicle vorname
+  vornamen`.split(/\s+/),
 );
 const TITLES = new Set('mr mrs ms miss mx dr prof sir herr frau mme jr sr'.split(' '));
 
