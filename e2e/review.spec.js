@@ -1,8 +1,10 @@
 import sharp from 'sharp';
+import { createImagePartner } from '../backend/src/adapters/partner/index.js';
 import { drawDocument, drawIdCard, drawSelfie } from '../backend/src/seeds/specimens.js';
+import { createScriptedReader } from '../backend/test/partner/layouts.js';
 import { expect, test } from './support/fixtures.js';
 
-test.use({ ownService: { realPartner: true, now: '2030-03-12T12:00:00Z' } });
+const reader = createScriptedReader();
 
 const holder = { legalName: 'Maren Okafor', dateOfBirth: '1985-03-12' };
 const policy = {
@@ -14,18 +16,22 @@ const policy = {
   expiryDate: '2030-09-01',
 };
 
+test.describe(() => {
+test.use({ ownService: { overrides: { partner: createImagePartner(reader) }, now: '2030-03-12T12:00:00Z' } });
+
 test('Review: warnings come first, and lead to the other account and back to past decisions', async ({
   people,
   service,
   openPhone,
 }) => {
-  test.slow();
+  reader.printed = ['Name: Maren Okafor', 'Date of birth: 12.03.1985'];
   const photos = { idImage: await drawIdCard(holder), selfie: await drawSelfie(holder) };
   const first = await people.passenger({ displayName: 'Maren Before' });
   await people.verify(first, { ...holder, ...photos });
   await people.suspend(first);
   const maren = await people.passenger({ displayName: 'Maren' });
   await people.submitIdentity(maren, { ...holder, ...photos });
+  reader.printed = ['Holder: Peter Brown', `Number: ${policy.number}`, 'Until 1 September 2030'];
   const typed = { type: 'insurance', number: policy.number, expiryDate: '2031-09-01' };
   await people.addDocument(maren, { ...typed, files: await drawDocument(policy), outcome: null });
   await service.runJob('partner');
@@ -81,6 +87,8 @@ test('Review: warnings come first, and lead to the other account and back to pas
   await phone.sees('Their earlier identity was revoked');
   await phone.sees('It was 12 March 1985.');
   await expect(phone.button('Zoom in on Earlier selfie')).toBeVisible();
+});
+
 });
 
 test('Wallet: a blurred photo is pointed out before it is sent, and a PDF is refused with a way on', async ({

@@ -4,13 +4,12 @@ import { test } from 'node:test';
 import sharp from 'sharp';
 import { createImagePartner } from '../src/adapters/partner/index.js';
 import { drawIdCard, drawSelfie } from '../src/seeds/specimens.js';
-import { linesOf } from './partner/layouts.js';
+import { createScriptedReader } from './partner/layouts.js';
 import { multipart } from './support/client.js';
 import { PHOTO } from './support/people.js';
 import { assertHas, fieldOf, readAll, tablesHolding, useService } from './support/suite.js';
 
-// The real partner, with a reader that sees `printed` in every photo.
-const reader = { printed: [], read: async () => linesOf(reader.printed), close() {} };
+const reader = createScriptedReader();
 const { service, people } = await useService({
   overrides: { partner: createImagePartner(reader) },
 });

@@ -145,6 +145,12 @@ export function linesOf(rows, { surely = 0.99, ...shape } = {}) {
   );
 }
 
+/** A stand-in for the engine, which sees the rows in `printed` in every photo. */
+export function createScriptedReader() {
+  const reader = { printed: [], read: async () => linesOf(reader.printed), close() {} };
+  return reader;
+}
+
 export function drawLayout({ rows, ...page }) {
   const texts = linesOf(rows, page).map(
     ({ text, left, y }) => `<text x="${left}" y="${y}">${text}</text>`,

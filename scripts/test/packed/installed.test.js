@@ -40,7 +40,7 @@ async function pack() {
 fs.writeFileSync(inFolder('package.json'), '{}');
 fs.writeFileSync(inFolder('.env'), `PORT=0\nTEST_SIGN_IN_CODE=${CODE}\n`);
 const source = process.env.INSTALL_FROM ?? (await pack());
-await run('npm', ['install', '--prefer-offline', '--no-audit', '--loglevel=error', source]);
+await run('npm', ['install', '--prefer-offline', '--ignore-scripts=false', '--no-audit', '--loglevel=error', source]);
 
 // Permissions do not bind root, so a file stands in the way of the one optional cache.
 fs.mkdirSync(inFolder('node_modules', name, 'node_modules'), { recursive: true });
@@ -89,6 +89,11 @@ test('the program gives its version and help, and refuses anything else', async 
   await assert.rejects(npx('demo', '--port=1'), { code: 1, stderr: /takes no "--port=1"/ });
   await assert.rejects(npx('places:import', 'none.osm.pbf'), { code: 1, stderr: /none\.osm/ });
   await assert.rejects(npx('move-to-postgres'), { code: 1, stderr: /Set DATABASE_URL/ });
+});
+
+test('the reading engine has no install script, which would download from another host', () => {
+  const { packages } = JSON.parse(fs.readFileSync(inFolder('package-lock.json')));
+  assert.equal(packages['node_modules/onnxruntime-node'].hasInstallScript, undefined);
 });
 
 test('it serves the web app, finds places and reads an uploaded passport', PATIENCE, async (t) => {
