@@ -47,6 +47,9 @@ export const findVehicle = (wallet, id) => wallet.vehicles.find((one) => one.id 
 
 const drivableVehicles = (wallet) => wallet.vehicles.filter(({ barredBy }) => !barredBy);
 
+export const describeBar = ({ fleetName, status }) =>
+  `${fleetName} has ${status === 'removed' ? 'removed' : 'suspended'} you`;
+
 export const findDrivable = (wallet, id) =>
   drivableVehicles(wallet).find((one) => one.id === id) ?? null;
 

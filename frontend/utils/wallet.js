@@ -79,9 +79,6 @@ export function shortfallOf(wallet, vehicle, type) {
   };
 }
 
-export const describeBar = ({ fleetName, status }) =>
-  `${fleetName} has ${status === 'removed' ? 'removed' : 'suspended'} you`;
-
 /** Cover at a glance: a chip's props, and the shortfalls behind it. */
 export function summariseCover(wallet, { vehicle, missing, limit }) {
   if (!limit) {

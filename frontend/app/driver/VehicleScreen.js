@@ -1,7 +1,7 @@
 import { spellDate } from '@ride/common/calendar.js';
 import { DOCUMENT_LABELS } from '@ride/common/documents.js';
 import { countOf } from '@ride/common/text.js';
-import { coverIn, findVehicle } from '@ride/common/wallet.js';
+import { coverIn, describeBar, findVehicle } from '@ride/common/wallet.js';
 import {
   Banner,
   Button,
@@ -29,7 +29,7 @@ import { useCanWrite } from '../../hooks/server/api';
 import { useWallet } from '../../hooks/wallet/documents';
 import { space } from '../../theme';
 import { describeCar } from '../../utils/rides';
-import { asLent, describeBar, isOwn, summariseVehicle } from '../../utils/wallet';
+import { asLent, isOwn, summariseVehicle } from '../../utils/wallet';
 
 const GONE = {
   icon: 'car-off',

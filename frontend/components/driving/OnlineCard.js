@@ -1,4 +1,5 @@
 import { isActive } from '@ride/common/accounts.js';
+import { describeBar } from '@ride/common/wallet.js';
 import { useState } from 'react';
 import { useUser } from '../../context/session';
 import { useDrivenVehicle, useDriverSummary, useSetOnline } from '../../hooks/rides/driving';
@@ -34,16 +35,14 @@ function Today({ currency }) {
   );
 }
 
-function FleetBar({ bar: { fleetName, status, reason } }) {
+function FleetBar({ bar }) {
   const open = useOpen();
-  const title =
-    status === 'removed' ? `${fleetName} has removed you` : `${fleetName} has suspended you`;
   return (
     <Banner
       tone="bad"
       icon="account-lock"
-      title={title}
-      message={reason}
+      title={describeBar(bar)}
+      message={bar.reason}
       onPress={() => open('MyFleets')}
     />
   );

@@ -10,7 +10,11 @@ export function RingSwitch() {
     <SwitchRow
       icon={iconOf(aloud)}
       title="Ring for requests"
-      subtitle={aloud ? 'Rings and vibrates until you answer.' : 'Muted. Requests only vibrate.'}
+      subtitle={
+        aloud
+          ? 'Rings and vibrates until you answer.'
+          : 'Only vibrates in the app. Its notification follows your phone’s settings.'
+      }
       value={aloud}
       onChange={setAloud}
     />

@@ -49,7 +49,7 @@ export const PickerField = ({ picker: Picker, form, name, ...props }) => (
   </Bound>
 );
 
-export const SelectField = (props) => <PickerField picker={Select} {...props} />;
+const SelectField = (props) => <PickerField picker={Select} {...props} />;
 
 export const CountryField = (props) => (
   <SelectField name="countryCode" label="Country" options={COUNTRY_OPTIONS} {...props} />

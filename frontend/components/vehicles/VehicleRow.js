@@ -1,8 +1,8 @@
 import { spellDate } from '@ride/common/calendar.js';
 import { DOCUMENT_LABELS } from '@ride/common/documents.js';
-import { coverIn } from '@ride/common/wallet.js';
+import { coverIn, describeBar } from '@ride/common/wallet.js';
 import { describeCar } from '../../utils/rides';
-import { describeBar, isOwn, summariseCover } from '../../utils/wallet';
+import { isOwn, summariseCover } from '../../utils/wallet';
 import { ChipLine } from '../account/PersonCard';
 import { Row } from '../ui';
 

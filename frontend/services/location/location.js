@@ -41,11 +41,19 @@ async function findPermission({ mayAsk, precise }) {
   return isEnough || !mayAsk ? held : Location.requestForegroundPermissionsAsync();
 }
 
-async function findPoint(permission, { mayAsk, precise }) {
+async function askForAccess(wanted) {
+  const permission = await findPermission(wanted);
+  // On Android, this offers to switch location on if it is off.
+  if (wanted.mayAsk && permission.status === 'granted') await Location.enableNetworkProviderAsync();
+  return permission;
+}
+
+async function findPoint(permission, { precise }) {
   if (permission.status !== 'granted') return { problem: 'denied' };
+  if (precise && allowsOnlyApproximate(permission)) return { problem: 'approximate' };
   const fix = await freshFix({
     accuracy: precise ? Location.Accuracy.High : Location.Accuracy.Balanced,
-    mayShowUserSettingsDialog: mayAsk,
+    mayShowUserSettingsDialog: false,
   });
   if (isMissingFix(pointOf(fix))) return SILENT;
   const approximate = allowsOnlyApproximate(permission) || isRough(fix);
@@ -61,7 +69,7 @@ export async function locate({ precise = false, unprompted = false } = {}) {
   if (pretended) return { point: pretended, approximate: false };
   const wanted = { precise, mayAsk: !(unprompted && hasAsked) };
   hasAsked = true;
-  const asking = findPermission(wanted);
+  const asking = askForAccess(wanted);
   // A phone's dialog must be answered, so the time limit waits for it. A browser's can be ignored.
   if (Platform.OS !== 'web') await Promise.allSettled([asking]);
   const finding = asking.then((permission) => findPoint(permission, wanted));

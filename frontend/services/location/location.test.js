@@ -2,6 +2,7 @@ import { LOCATION_TIMEOUT_MS } from '@ride/common/limits.js';
 
 jest.mock('expo-location', () => ({
   Accuracy: {},
+  enableNetworkProviderAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
@@ -71,6 +72,16 @@ test('time spent reading the permission dialog does not count', async () => {
   expect(await located).toEqual(FOUND);
 });
 
+test('time spent switching location on does not count, and only a tap asks again', async () => {
+  Location.enableNetworkProviderAsync.mockImplementation(
+    () => new Promise((resolve) => setTimeout(resolve, 3 * LOCATION_TIMEOUT_MS)),
+  );
+  const located = locate();
+  await jest.advanceTimersByTimeAsync(3 * LOCATION_TIMEOUT_MS);
+  expect([await located, await locate({ unprompted: true })]).toEqual([FOUND, FOUND]);
+  expect(Location.enableNetworkProviderAsync).toHaveBeenCalledTimes(1);
+});
+
 test('after a refusal only a tap asks again, and a change in the settings is noticed', async () => {
   willAnswer(REFUSED);
   for (let looks = 0; looks < 3; looks++) await locate({ unprompted: true });
@@ -90,6 +101,12 @@ test.each([
   arrange();
   expect(await locate()).toEqual({ point: HERE, approximate: true });
   expect(await locate({ precise: true })).toEqual({ problem: 'approximate' });
+});
+
+test('a driver who allows only approximate location is told so without a wait for a fix', async () => {
+  willAnswer(APPROXIMATE[Platform.OS]);
+  expect(await locate({ precise: true })).toEqual({ problem: 'approximate' });
+  expect(Location.getCurrentPositionAsync).not.toHaveBeenCalled();
 });
 
 test('a driver’s rough fix is not reported', async () => {

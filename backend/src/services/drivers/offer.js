@@ -13,7 +13,7 @@ import { declineWaiting } from '../rides/transitions.js';
 import { setOffline } from './availability.js';
 import { isSilent, takePlate } from './plates.js';
 import { refreshStanding } from './standing.js';
-import { barred, describeBar, getVehicleIn } from './vehicles.js';
+import { barred, explainBar, getVehicleIn } from './vehicles.js';
 
 const NO_OFFER = {
   id: null,
@@ -74,7 +74,7 @@ export async function showMyOffer(unit) {
     user,
     cover,
     hasVehicle: Boolean(cover.vehicle) && !barredBy,
-    whyNoVehicle: barredBy ? describeBar(barredBy) : undefined,
+    whyNoVehicle: barredBy ? explainBar(barredBy) : undefined,
   });
   const online = offer.online && cover.covered;
   return {

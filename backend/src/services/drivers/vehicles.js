@@ -1,4 +1,4 @@
-import { findVehicle } from '#common/wallet.js';
+import { describeBar, findVehicle } from '#common/wallet.js';
 import { notFound, notYours, problem } from '../../errors.js';
 import { pageOf, readPage } from '../../database/paging.js';
 import { exists, findRow, getRow, insertRow, updateRow } from '../../database/rows.js';
@@ -11,12 +11,9 @@ import { fleetBars, getOwnFleet } from '../memberships/records.js';
 import { hasPlate, holdersOf, vehicleRecords } from './plates.js';
 import { borrowersOf, lockAndRefresh } from './standing.js';
 
-export function describeBar({ fleetName, status, reason }) {
-  const verdict = `${fleetName} has ${status === 'removed' ? 'removed' : 'suspended'} you`;
-  return reason ? `${verdict}: ${reason}` : `${verdict}.`;
-}
+export const explainBar = (bar) => describeBar(bar) + (bar.reason ? `: ${bar.reason}` : '.');
 
-export const barred = (bar) => problem('fleet_suspension', { message: describeBar(bar) });
+export const barred = (bar) => problem('fleet_suspension', { message: explainBar(bar) });
 
 /** A vehicle in the caller's wallet, or the reason why it is not there. */
 export async function getVehicleIn(unit, wallet, id) {
