@@ -181,12 +181,11 @@ test('Book again leaves Home alone, and the current location follows the phone o
   const { town, pat, ride } = await meet(people, 'completed');
   await pat.post(`/rides/${ride.id}/rating`, { rating: 4 });
   await saveGym(pat, town.dropoff);
-  const phone = await openPhone(pat, { location: town.north(2) });
-  await phone.clock.install();
-  await phone.goto(`/rides/${ride.id}`);
+  const phone = await openPhone(pat, { path: `/rides/${ride.id}`, location: town.north(2) });
   await phone.press(/^Book .*again/);
   await phone.sees('Town centre');
 
+  await phone.clock.install();
   await phone.goto('/');
   await expect(phone.button('Pickup: Current location')).toBeVisible();
   await phone.press('Gym');

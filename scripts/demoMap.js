@@ -8,7 +8,7 @@ import { DEMO_LOCATION, PLACES } from '../backend/src/seeds/newport.js';
 import { createTownFinder, readExtract } from '../backend/src/services/places/import.js';
 
 // Each row slows the demo's start, so detail thins out away from the centre.
-const STREETS_KM = 4.5;
+const STREETS_KM = 4;
 const DETAIL_KM = 1.2;
 const STORY_PLACE_KM = 0.05;
 const USED_TAGS =
@@ -20,13 +20,16 @@ if (!file) {
   process.exit(1);
 }
 
+const isInStory = (point) =>
+  Object.values(PLACES).some((place) => greatCircleKm(place, point) <= STORY_PLACE_KM);
+
 function isKept({ tags, point, paths }) {
   const isDetail =
     !paths || tags.amenity || ['service', 'footway', 'path', 'track'].includes(tags.highway);
   return (
     tags.natural === 'coastline' ||
     greatCircleKm(DEMO_LOCATION, point) <= (isDetail ? DETAIL_KM : STREETS_KM) ||
-    Object.values(PLACES).some((place) => greatCircleKm(place, point) <= STORY_PLACE_KM)
+    isInStory(point)
   );
 }
 
@@ -40,7 +43,7 @@ for await (const features of readExtract(path.resolve(process.env.INIT_CWD ?? ''
   for (const { type, tags, point, paths } of features.filter(
     (feature) => feature.point && isKept(feature),
   )) {
-    map[tags.name || paths ? 'streets' : 'houses'].push([
+    map[paths || (tags.name && isInStory(point)) ? 'streets' : 'houses'].push([
       type,
       Object.fromEntries(Object.entries(tags).filter(([key]) => USED_TAGS.test(key))),
       packPoints([point]),

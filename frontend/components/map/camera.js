@@ -63,9 +63,8 @@ function fitInto({ left, top, right, bottom }, points, area, closest) {
   return shift(centred, middle.x - (left + right) / 2, middle.y - (top + bottom) / 2);
 }
 
-/** The closest view, up to `closest`, with all the points clear of edges, overlays and buttons. */
-export function fitView(points, area, closest = ZOOMS.street) {
-  if (points.length === 0) return OVERVIEW;
+/** Where a point may be: in the `open` part, and either `beside` or `above` the corner's buttons. */
+function clearBoxes(area) {
   const { width = 0, height = 0 } = area.corner ?? {};
   const open = {
     left: MARGINS.side,
@@ -75,12 +74,27 @@ export function fitView(points, area, closest = ZOOMS.street) {
   };
   const beside = { ...open, right: Math.min(open.right, area.width - width - MARGINS.side / 2) };
   const above = { ...open, bottom: open.bottom - height };
+  return { open, beside, above };
+}
 
+/** Whether a view has all the points clear of edges, overlays and buttons, give or take `slack`. */
+export function showsClearly(points, view, area, slack = 1) {
+  const { beside, above } = clearBoxes(area);
+  const isIn = ({ x, y }, { left, top, right, bottom }) =>
+    Math.max(left - x, x - right, top - y, y - bottom) <= slack;
+  return points
+    .map((point) => toScreen(point, view, area))
+    .every((spot) => isIn(spot, beside) || isIn(spot, above));
+}
+
+/** The closest view, up to `closest`, that shows all the points clearly. */
+export function fitView(points, area, closest = ZOOMS.street) {
+  if (points.length === 0) return OVERVIEW;
+  const { open, beside, above } = clearBoxes(area);
   const [{ lat, lng }] = points;
   const centred =
     points.length === 1 ? { lat, lng, zoom: closest } : fitInto(open, points, area, closest);
-  const isClear = ({ x, y }) => x <= beside.right || y <= above.bottom;
-  if (points.every((point) => isClear(toScreen(point, centred, area)))) return centred;
+  if (showsClearly(points, centred, area)) return centred;
   const [one, other] = [above, beside].map((box) => fitInto(box, points, area, closest));
   return one.zoom >= other.zoom ? one : other;
 }

@@ -1,8 +1,9 @@
 import { useRef, useState } from 'react';
-import { fitView, toScreen } from './camera';
+import { fitView, showsClearly } from './camera';
 
-// A followed car drifts this far across the screen before the map moves after it.
-const SLACK = 20;
+// The map moves once a followed car is this many points into a margin, or it could close in this much.
+const SLACK = 6;
+const ZOOM_SLACK = 0.75;
 
 const pointNow = (point) => (typeof point === 'function' ? point() : point);
 
@@ -39,11 +40,10 @@ export function useFraming({ frame, frameKey, area, holdsPin, closest }) {
   function follow() {
     if (held.current || state.chosen) return;
     const target = { ...fitView(points(), area, closest), gently: true };
-    const hasDrifted = (point) => {
-      const [now, then] = [state.target, target].map((view) => toScreen(point, view, area));
-      return Math.hypot(now.x - then.x, now.y - then.y) > SLACK;
-    };
-    if (points().some(hasDrifted)) setState({ ...state, target });
+    const isGoodEnough =
+      target.zoom - state.target.zoom < ZOOM_SLACK &&
+      showsClearly(points(), state.target, area, SLACK);
+    if (!isGoodEnough) setState({ ...state, target });
   }
 
   return {
