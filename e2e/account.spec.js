@@ -87,23 +87,19 @@ test('Accounts: B signs in on the phone that A used and finds none of A’s reco
   await expect(phone.field('Issuer')).toHaveValue('');
 });
 
-test('a dialog keeps the keyboard inside it, and Escape gives it back', async ({
+test('the sign-out dialog holds the keyboard until Escape, and a session ended elsewhere says so', async ({
   openPhone,
   people,
 }) => {
-  const phone = await openPhone(await people.passenger(), { path: '/account' });
+  const person = await people.passenger();
+  const phone = await openPhone(person, { path: '/account' });
   await phone.button('Sign out').press('Enter');
   await expect(phone.getByRole('alertdialog')).toBeFocused();
   for (const key of ['Tab', 'Tab', 'Tab']) await phone.keyboard.press(key);
   await expect(phone.button('Cancel')).toBeFocused();
   await phone.keyboard.press('Escape');
   await expect(phone.button('Sign out')).toBeFocused();
-});
 
-test('a session ended elsewhere returns to sign-in and says so', async ({ openPhone, people }) => {
-  const person = await people.passenger();
-  const phone = await openPhone(person, { path: '/account' });
-  await phone.sees(person.contact);
   await person.post('/auth/sign-out');
   await phone.sees('You were signed out');
 });

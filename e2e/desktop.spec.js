@@ -26,12 +26,20 @@ test('Enter sends a form and keeps the focus, and Space works a switch', async (
   await expect.poll(async () => (await driver.get('/me')).mutedTopics).toEqual(['messages']);
 });
 
-test('Enter takes the best match, and Back and reload keep the trip', async ({
+test('Back returns to the previous tab, Enter takes the best match, and a reload keeps the trip', async ({
   openPhone,
   people,
 }) => {
   const location = TOWNS.dundee.pickup;
   const page = await openPhone(await people.passenger(), { ...DESKTOP, location });
+  await page.openTab('Rides');
+  await page.sees('No rides yet');
+  await page.openTab('Trusted');
+  await page.sees('No trusted drivers yet');
+  await page.goBack();
+  await page.sees('No rides yet');
+
+  await page.openTab('Home');
   await expect(page.button('Pickup: Current location')).toBeVisible();
   await page.button('Search for a destination').press('Enter');
   await page.getByRole('textbox').fill('dundee station');
@@ -44,16 +52,6 @@ test('Enter takes the best match, and Back and reload keep the trip', async ({
   await page.goForward();
   await page.reload();
   await expect(page.button('Change the trip')).toContainText('Dundee Station');
-});
-
-test('Back returns to the previous tab', async ({ openPhone, people }) => {
-  const page = await openPhone(await people.passenger(), DESKTOP);
-  await page.openTab('Rides');
-  await page.sees('No rides yet');
-  await page.openTab('Trusted');
-  await page.sees('No trusted drivers yet');
-  await page.goBack();
-  await page.sees('No rides yet');
 });
 
 test('Back closes a sheet first, and Back and reload ask before losing what was typed', async ({

@@ -77,7 +77,7 @@ test('one lost reply goes unnoticed, and an edit after several makes no duplicat
   expect(plates.sort()).toEqual(['LR1 AAA', 'LR2 AAA']);
 });
 
-test('a screen refreshes in view and when pulled, and a busy server is quietly asked again', async ({
+test('a screen refreshes in view, past a busy server, and when pulled, but not for other news', async ({
   openPhone,
   people,
 }) => {
@@ -100,13 +100,6 @@ test('a screen refreshes in view and when pulled, and a busy server is quietly a
   await touch('touchMove', { x: 200, y: 500 });
   await touch('touchEnd');
   await phone.sees('Boathouse');
-});
-
-test('news refreshes only what it concerns', async ({ openPhone, people }) => {
-  const person = await people.passenger();
-  const phone = await openPhone(person, { path: '/places' });
-  await phone.sees('No saved places');
-  await phone.waitForLoadState('networkidle');
 
   const asked = [];
   phone.on('request', (request) => asked.push(new URL(request.url()).pathname));

@@ -49,37 +49,23 @@ test('the app starts with no server and shows records that were never opened', a
   await phone.sees('You are verified');
 });
 
-test('a failed load says so and can be tried again', async ({ openPhone, people }) => {
+test('a failed download or load says so and can be tried again', async ({ openPhone, people }) => {
   const owner = await people.passenger();
   const { id } = await people.addDocument(owner, { outcome: null });
-  const phone = await openPhone(await people.staff());
+  const phone = await openPhone(await people.staff(), { path: '/api/health', mayCrash: true });
+  await phone.route('**/SignedInApp-*.js', (route) => route.abort(), { times: 1 });
   await phone.route(`**/api/reviews/${id}`, (route) =>
     route.fulfill({ status: 502, body: 'Bad gateway' }),
   );
   await phone.goto(`/reviews/${id}`);
+  await phone.sees('This could not be shown');
+  await phone.press('Try again');
   await phone.sees('This did not load');
   await phone.expectAccessible();
 
   await phone.unrouteAll();
   await phone.press('Try again');
   await phone.sees('Sample Authority');
-});
-
-const SECOND_DOWNLOAD = '**/SignedInApp-*.js';
-
-test('if the second download fails, it says so and can be tried again', async ({
-  openPhone,
-  people,
-}) => {
-  const phone = await openPhone(await people.passenger(), { path: '/api/health', mayCrash: true });
-  await phone.route(SECOND_DOWNLOAD, (route) => route.abort());
-  await phone.goto('/');
-  await phone.sees('This could not be shown');
-  await phone.expectAccessible();
-
-  await phone.unrouteAll();
-  await phone.press('Try again');
-  await phone.sees('Where to?');
 });
 
 const lastingStorage = (phone) => phone.evaluate(() => JSON.stringify(localStorage));
