@@ -51,7 +51,14 @@ const LICENCE = {
   startsAt: '2020-01-01T00:00:00Z',
   endsAt: '2099-06-27T00:00:00Z',
   fileKeys: [],
-  events: [{ toStatus: 'valid', reason: 'Clear and current.', createdAt: '2020-01-02T00:00:00Z' }],
+  events: [
+    {
+      fromStatus: 'pending',
+      toStatus: 'valid',
+      reason: 'Clear and current.',
+      createdAt: '2020-01-02T00:00:00Z',
+    },
+  ],
 };
 
 const receiveLink = (event) => Linking.addEventListener.mock.lastCall[1](event);
