@@ -6,6 +6,9 @@ import { migrate } from './migrate.js';
 
 // Counts fit a number, and a calendar date must never become an instant.
 const PARSERS = { [pg.types.builtins.INT8]: Number, [pg.types.builtins.DATE]: String };
+const types = {
+  getTypeParser: (oid, format) => PARSERS[oid] ?? pg.types.getTypeParser(oid, format),
+};
 
 export const isInMemory = ({ databaseUrl }) => Boolean(databaseUrl?.startsWith('memory:'));
 
@@ -13,7 +16,6 @@ export const isInMemory = ({ databaseUrl }) => Boolean(databaseUrl?.startsWith('
 const PATIENCE_MS = 8000;
 
 function serverPool(connectionString, logger, { patient }) {
-  const getTypeParser = (oid, format) => PARSERS[oid] ?? pg.types.getTypeParser(oid, format);
   const pool = new pg.Pool({
     connectionString,
     connectionTimeoutMillis: PATIENCE_MS,
@@ -25,7 +27,7 @@ function serverPool(connectionString, logger, { patient }) {
     keepAliveInitialDelayMillis: 10_000,
     // A new connection would have to plan every hot query again.
     idleTimeoutMillis: 0,
-    types: { getTypeParser },
+    types,
   });
   // Without listeners, a database restart would take this process down with it.
   const report = (err) => logger.error({ err }, 'A database connection was lost');
@@ -47,7 +49,7 @@ async function openServer({ databaseUrl }, logger, options) {
 
 async function openEmbedded(settings) {
   const { openEmbeddedPool } = await import('./embeddedPool.js');
-  const pool = await openEmbeddedPool(isInMemory(settings) ? undefined : settings.dataDir, PARSERS);
+  const pool = await openEmbeddedPool(isInMemory(settings) ? undefined : settings.dataDir, types);
   await migrate(pool).catch(async (error) => {
     await pool.end();
     throw error;
