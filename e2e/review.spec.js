@@ -17,78 +17,79 @@ const policy = {
 };
 
 test.describe(() => {
-test.use({ ownService: { overrides: { partner: createImagePartner(reader) }, now: '2030-03-12T12:00:00Z' } });
+  test.use({
+    ownService: { overrides: { partner: createImagePartner(reader) }, now: '2030-03-12T12:00:00Z' },
+  });
 
-test('Review: warnings come first, and lead to the other account and back to past decisions', async ({
-  people,
-  service,
-  openPhone,
-}) => {
-  reader.printed = ['Name: Maren Okafor', 'Date of birth: 12.03.1985'];
-  const photos = { idImage: await drawIdCard(holder), selfie: await drawSelfie(holder) };
-  const first = await people.passenger({ displayName: 'Maren Before' });
-  await people.verify(first, { ...holder, ...photos });
-  await people.suspend(first);
-  const maren = await people.passenger({ displayName: 'Maren' });
-  await people.submitIdentity(maren, { ...holder, ...photos });
-  reader.printed = ['Holder: Peter Brown', `Number: ${policy.number}`, 'Until 1 September 2030'];
-  const typed = { type: 'insurance', number: policy.number, expiryDate: '2031-09-01' };
-  await people.addDocument(maren, { ...typed, files: await drawDocument(policy), outcome: null });
-  await service.runJob('partner');
+  test('Review: warnings come first, and lead to the other account and back to past decisions', async ({
+    people,
+    service,
+    openPhone,
+  }) => {
+    reader.printed = ['Name: Maren Okafor', 'Date of birth: 12.03.1985'];
+    const photos = { idImage: await drawIdCard(holder), selfie: await drawSelfie(holder) };
+    const first = await people.passenger({ displayName: 'Maren Before' });
+    await people.verify(first, { ...holder, ...photos });
+    await people.suspend(first);
+    const maren = await people.passenger({ displayName: 'Maren' });
+    await people.submitIdentity(maren, { ...holder, ...photos });
+    reader.printed = ['Holder: Peter Brown', `Number: ${policy.number}`, 'Until 1 September 2030'];
+    const typed = { type: 'insurance', number: policy.number, expiryDate: '2031-09-01' };
+    await people.addDocument(maren, { ...typed, files: await drawDocument(policy), outcome: null });
+    await service.runJob('partner');
 
-  const phone = await openPhone(await people.staff(), { mode: 'staff', path: '/reviews' });
-  await expect(phone.button(/Insurance.*2 warnings/)).toBeVisible();
-  await phone.press(/Identity.*1 warning/);
-  await phone.sees('Another account has the same name and date of birth, and the same photo');
-  await phone.sees('Passengers will see “Maren O.”');
-  await phone.seesNo('The name matches');
-  await phone.press(/4 checks passed/);
-  await phone.sees('The name matches');
-  await phone.expectAccessible();
+    const phone = await openPhone(await people.staff(), { mode: 'staff', path: '/reviews' });
+    await expect(phone.button(/Insurance.*2 warnings/)).toBeVisible();
+    await phone.press(/Identity.*1 warning/);
+    await phone.sees('Another account has the same name and date of birth, and the same photo');
+    await phone.sees('Passengers will see “Maren O.”');
+    await phone.seesNo('The name matches');
+    await phone.press(/4 checks passed/);
+    await phone.sees('The name matches');
+    await phone.expectAccessible();
 
-  const boxOf = (label) => phone.button(`Zoom in on ${label}`).boundingBox();
-  expect((await boxOf('ID photo')).width).toBeGreaterThan(340);
-  await phone.press('Turn ID photo');
-  await expect.poll(async () => (await boxOf('ID photo')).height).toBeGreaterThan(500);
-  await phone.setViewportSize({ width: 1280, height: 800 });
-  await expect.poll(async () => (await boxOf('Selfie')).x).toBeGreaterThan(600);
-  expect((await boxOf('Selfie')).y).toBe((await boxOf('ID photo')).y);
-  await phone.setViewportSize({ width: 320, height: 640 });
+    const boxOf = (label) => phone.button(`Zoom in on ${label}`).boundingBox();
+    expect((await boxOf('ID photo')).width).toBeGreaterThan(340);
+    await phone.press('Turn ID photo');
+    await expect.poll(async () => (await boxOf('ID photo')).height).toBeGreaterThan(500);
+    await phone.setViewportSize({ width: 1280, height: 800 });
+    await expect.poll(async () => (await boxOf('Selfie')).x).toBeGreaterThan(600);
+    expect((await boxOf('Selfie')).y).toBe((await boxOf('ID photo')).y);
+    await phone.setViewportSize({ width: 320, height: 640 });
 
-  await phone.press(/Maren Before.*Suspended/);
-  await expect(phone).toHaveURL(new RegExp(first.id));
-  await phone.press('Back');
-  await phone.press('Approve');
-  await phone.sees('Approve despite 1 warning?');
-  await phone.press('All matches');
-  await phone.press('Submit approval');
+    await phone.press(/Maren Before.*Suspended/);
+    await expect(phone).toHaveURL(new RegExp(first.id));
+    await phone.press('Back');
+    await phone.press('Approve');
+    await phone.sees('Approve despite 1 warning?');
+    await phone.press('All matches');
+    await phone.press('Submit approval');
 
-  await phone.sees('The name differs');
-  for (const words of ['Peter Brown', '1 Sep 2030', '1 Sep 2031']) await phone.sees(words);
-  await phone.sees('Does this policy cover any car they drive?');
-  await phone.expectNoOverflow();
-  await phone.press('Reject');
-  await phone.press('Other name');
-  await phone.press('Submit rejection');
-  await phone.sees('Nothing to review');
+    await phone.sees('The name differs');
+    for (const words of ['Peter Brown', '1 Sep 2030', '1 Sep 2031']) await phone.sees(words);
+    await phone.sees('Does this policy cover any car they drive?');
+    await phone.expectNoOverflow();
+    await phone.press('Reject');
+    await phone.press('Other name');
+    await phone.press('Submit rejection');
+    await phone.sees('Nothing to review');
 
-  await phone.choose('Decided by you');
-  await expect(phone.button(/Insurance.*Rejected/)).toBeVisible();
-  await phone.press(/Identity.*Approved/);
-  await phone.press('Revoke approval');
-  await phone.fillIn({ Reason: 'This card is on another account.' });
-  await phone.answer('Revoke');
-  await phone.sees('Identity revoked');
+    await phone.choose('Decided by you');
+    await expect(phone.button(/Insurance.*Rejected/)).toBeVisible();
+    await phone.press(/Identity.*Approved/);
+    await phone.press('Revoke approval');
+    await phone.fillIn({ Reason: 'This card is on another account.' });
+    await phone.answer('Revoke');
+    await phone.sees('Identity revoked');
 
-  await people.submitIdentity(maren, { legalName: 'Maren Brown', dateOfBirth: '1990-01-02' });
-  await phone.press('Back to the queue');
-  await phone.choose('Waiting');
-  await phone.press(/Identity.*warnings/);
-  await phone.sees('Their earlier identity was revoked');
-  await phone.sees('It was 12 March 1985.');
-  await expect(phone.button('Zoom in on Earlier selfie')).toBeVisible();
-});
-
+    await people.submitIdentity(maren, { legalName: 'Maren Brown', dateOfBirth: '1990-01-02' });
+    await phone.press('Back to the queue');
+    await phone.choose('Waiting');
+    await phone.press(/Identity.*warnings/);
+    await phone.sees('Their earlier identity was revoked');
+    await phone.sees('It was 12 March 1985.');
+    await expect(phone.button('Zoom in on Earlier selfie')).toBeVisible();
+  });
 });
 
 test('Wallet: a blurred photo is pointed out before it is sent, and a PDF is refused with a way on', async ({

@@ -15,11 +15,14 @@ export const pieceOf = (line, from, to) => ({
 export const matchedPiece = (line, match) =>
   pieceOf(line, match.index, match.index + match[0].length);
 
-/** How sure the engine is of the least certain letter or digit. */
-export const certaintyOf = ({ text, sure }) =>
-  Math.min(1, ...sure.filter((_, index) => /\w/.test(text[index])));
+// Spaces, punctuation and a zone's fillers are easy to read, and say nothing of the rest.
+const oddsOf = ({ text, sure }) => sure.filter((_, index) => /\w/.test(text[index]));
 
-export const meanCertaintyOf = ({ sure }) => sure.reduce((sum, odds) => sum + odds) / sure.length;
+/** How sure the engine is of the least certain letter or digit. */
+export const certaintyOf = (piece) => Math.min(1, ...oddsOf(piece));
+
+export const meanCertaintyOf = (piece) =>
+  oddsOf(piece).reduce((mean, odds, _, all) => mean + odds / all.length, 0);
 
 export const isClear = (piece) => certaintyOf(piece) >= CLEAR_ABOVE;
 

@@ -17,10 +17,10 @@ const SPELLINGS = [
   { þ: 'th', ñ: 'nxx', ü: 'uxx' },
   { þ: 'p', ß: 'b', ł: 't', æ: 'e' },
 ];
-const LEGIBLE_ZONE = 0.8;
+const LEGIBLE_ZONE = 0.6;
 const CLEAR_ZONE = 0.88;
 // In line heights, from one field of a name to the next.
-const FIELD_GAP = 5;
+const FIELD_GAP = { down: 5, across: 4 };
 
 /** The words of a typed name, each as the list of ways in which it may be printed. */
 const partsOf = (name) =>
@@ -117,13 +117,19 @@ function agreesWithZone(parts, zone, lines) {
   );
 }
 
+/** In the same row, or a few lines away in the same column. */
+function isNear(field, other) {
+  const [across, down] = ['left', 'y'].map(
+    (way) => Math.abs(other[way] - field[way]) / field.height,
+  );
+  return down < 0.5 || (down < FIELD_GAP.down && across < FIELD_GAP.across);
+}
+
 /** With no zone, the words must stand together: within a sentence, or in neighbouring fields. */
 function standsTogether(parts, lines) {
   const fields = lines.map(nameIn).filter(Boolean);
-  const inFields = ({ y, height }) =>
-    fields
-      .filter((other) => Math.abs(other.y - y) < FIELD_GAP * height)
-      .map(({ words }) => overlap(parts, words));
+  const inFields = (field) =>
+    fields.filter((other) => isNear(field, other)).map(({ words }) => overlap(parts, words));
   const inSentence = (words) =>
     allIn(parts, overlap(parts, words)) &&
     words.some((_, from) =>

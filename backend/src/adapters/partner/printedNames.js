@@ -75,17 +75,14 @@ function bareNameIn(piece) {
  * a card do numbers count as labels: a policy numbers its clauses.
  */
 export function labelledNames(pages, isCard) {
-  const wordsAt = (...labels) =>
-    labels
-      .filter(Boolean)
-      .flatMap((label) => pages.flatMap((lines) => valuesOf(label, lines, bareNameIn)))
+  const wordsAt = (label) =>
+    pages
+      .flatMap((lines) => valuesOf(label, lines, bareNameIn))
       .filter((field) => meanCertaintyOf(field) >= LEGIBLE_NAME)
       .flatMap(({ words }) => words);
-  return {
-    whole: wordsAt(HOLDER_LABEL),
-    given: wordsAt(GIVEN_LABEL, isCard && GIVEN_NUMBER),
-    surname: wordsAt(SURNAME_LABEL, isCard && SURNAME_NUMBER),
-  };
+  const [whole, given, surname] = [HOLDER_LABEL, GIVEN_LABEL, SURNAME_LABEL].map(wordsAt);
+  if (!isCard || given.length + surname.length > 0) return { whole, given, surname };
+  return { whole, given: wordsAt(GIVEN_NUMBER), surname: wordsAt(SURNAME_NUMBER) };
 }
 
 /** The words of what could be a whole name, on pages so legible that none can have been missed. */

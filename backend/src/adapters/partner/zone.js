@@ -143,9 +143,10 @@ function startsOfName({ text, y }, data) {
   return /^[PV]/.test(text) ? [HEADING, 0] : [0];
 }
 
+/** In a small photo, the fillers after the name are often read as C or K. */
 function splitName(text) {
   const [surname, given = []] = swap(text, AS_LETTER)
-    .replace(/^<+|<{3}.*/g, '')
+    .replace(/^<+|(<{3}|<[<CK]{4}).*/g, '')
     .split(/<<(.*)/)
     .map((words) => words.match(/\w+/g) ?? []);
   return { surname, given };
