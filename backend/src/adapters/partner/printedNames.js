@@ -22,6 +22,8 @@ const HOLDER_LABEL =
 // On UK, EU and US driving licences.
 const SURNAME_NUMBER = /^1\W*(?=[a-z]|$)/i;
 const GIVEN_NUMBER = /^2\W*(?=[a-z]|$)/i;
+// The back of a card has no title, and may bear no name.
+const FRONT_TITLE = /licen[cs]e|identity|passport|badge|permit|certificate|check/i;
 const LEGIBLE_NAME = 0.93;
 const FIELD_MARK = /^(?:.*:|[12]\W*(?:[LF]N )?|[LF]N(?= |[A-Z]{2}))/;
 
@@ -89,5 +91,6 @@ export function labelledNames(pages, isCard) {
 export const unlabelledNames = (pages) =>
   pages
     .filter((lines) => lines.length >= 4 && lines.every(isClear))
+    .filter((lines) => lines.some(({ text }) => FRONT_TITLE.test(text)))
     .flatMap((lines) => lines.map(bareNameIn))
     .flatMap((field) => (field?.words.length > 1 ? field.words : []));
