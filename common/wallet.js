@@ -114,9 +114,11 @@ function seriesIn(wallet, document, vehicle) {
   // An operator's own any-car policy does nothing for the members who drive a fleet's vehicle.
   const isForMembers =
     tiedVehicleId(document) && vehicle.fleetId && vehicle.ownerId === document.ownerId;
+  const counts = (paper) => bearsOn(paper, wallet.holderId, vehicle);
   return papersAround(wallet, vehicle).filter(
     (other) =>
       other.type === document.type &&
+      (counts(other) || !counts(document)) &&
       (other.type !== 'other' || issuerOf(other) === issuerOf(document)) &&
       (!isForMembers || tiedVehicleId(other)),
   );

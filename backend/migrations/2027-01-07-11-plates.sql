@@ -55,7 +55,10 @@ begin
   select users.id, vehicles.id, vehicles.plate_key, users.country_code
   from users, vehicles where users.id = new.driver_id and vehicles.id = new.vehicle_id
   on conflict (driver_id) do update set vehicle_id = excluded.vehicle_id,
-    plate_key = excluded.plate_key, country_code = excluded.country_code;
+    plate_key = excluded.plate_key, country_code = excluded.country_code
+  where not exists (
+    select from rides
+    where driver_id = new.driver_id and status in ('accepted', 'arrived', 'in_progress'));
   return null;
 end $$;
 

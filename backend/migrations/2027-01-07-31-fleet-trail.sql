@@ -17,7 +17,8 @@ update fleet_members m set suspension_reason = (
   select case action when 'suspend' then reason end from audit_entries
   where target_id = m.driver_id and after ->> 'fleetId' = m.fleet_id::text and action <> 'fleet_leave'
   order by seq desc limit 1)
-where status = 'left';
+where status = 'left' and not exists (
+  select from fleet_members where driver_id = m.driver_id and fleet_id = m.fleet_id and seq > m.seq);
 
 -- Erasure asks whether another driver has used a vehicle.
 create index rides_by_vehicle on rides (vehicle_id);

@@ -82,6 +82,14 @@ test('a fleet’s paper is not expected to bear a name, and an "any car" policy 
   assert.equal(own.anyCar, true);
 });
 
+test('part of the printed plate does not match', async () => {
+  const person = await people.passenger();
+  const { id } = await people.addVehicle(person, { plate: 'KX21' });
+  reader.printed = ['Registration: KX21 TRV'];
+  const { by } = await reviewOf(await addPaper(person, { type: 'insurance', vehicleId: id }));
+  assertHas(by.plate, { result: 'unreadable', read: 'KX21 TRV' });
+});
+
 test('a paper sent before the identity is checked for the name once that is approved', async () => {
   const person = await people.passenger();
   reader.printed = ['Name: Ines Duarte'];
@@ -111,6 +119,13 @@ test('a paper can be decided while it is read, and photos added meanwhile are re
   assert.equal(review.by.name.result, 'matches');
 });
 
+test('an expiry that is printed but was left out of the form differs', async () => {
+  reader.printed = ['Valid until 14 June 2029'];
+  const undated = { type: 'background_check', expiryDate: null };
+  const { by } = await reviewOf(await addPaper(await people.passenger(), undated));
+  assertHas(by.expiry_date, { result: 'differs', read: '2029-06-14' });
+});
+
 test('checks that could not run say so, and blame no photo', async (t) => {
   t.mock.method(reader, 'read', () => Promise.reject(new Error('Out of memory')));
   const review = await reviewOf(await addPaper(await people.passenger()));
@@ -122,6 +137,7 @@ test('the same name and birth date on another account is shown both ways, to sta
   const second = await people.passenger();
   const submission = await people.submitIdentity(second, { legalName: 'OHARA, zoe' });
   await people.suspend(first);
+  await first.post('/me/deletion-request');
 
   const review = await reviewOf(submission);
   assert.equal(review.by.duplicate.result, 'differs');

@@ -231,6 +231,14 @@ describe('cover for the car', () => {
     assert.deepEqual(told(person, 'document_reminder'), []);
   });
 
+  test('a registration that names no car does not renew one that names a car', async () => {
+    const person = await people.passenger();
+    const add = (fields) => people.addDocument(person, { type: 'vehicle_registration', ...fields });
+    await add();
+    const named = await add({ vehicleId: (await people.addVehicle(person)).id, days: 8 });
+    assertHas(named, { renewed: false });
+  });
+
   test('the vehicle cannot change during a ride, and a request does not follow a change', async () => {
     const { driver, rider, ride, trip } = await meet(people, 'requested');
     const second = await people.addVehicle(driver);
@@ -278,6 +286,13 @@ describe('plates', () => {
     service.clock.advance(1);
     await mayDrive(day);
     assert.match(told(night, 'offer', 'body')[0], /Another driver/);
+  });
+
+  test('a change of country does not free a plate during a ride', async () => {
+    const { driver, trip } = await meet(people, 'in_progress');
+    await driver.patch('/me', { countryCode: 'IE' });
+    await mayDrive({ ...driver, trip });
+    await refused(drive(await withPlate(driver.vehicle.plate)), 409, 'plate_in_use');
   });
 
   test('of drivers who go online in one plate at the same moment, one succeeds', async () => {
@@ -368,6 +383,15 @@ describe('plates', () => {
     });
   }
 
+  test('a removal reaches a plate that the fleet adds afterwards', async () => {
+    const [operator, driver] = [await people.operator(), await withPlate('LA73 TER')];
+    await people.join(operator, driver);
+    await move(operator, driver, 'remove');
+    await mayDrive(driver);
+    await people.addVehicle(operator, { fleetId: operator.fleet.id, plate: 'LA73 TER' });
+    assert.equal(await isOffered(driver), false);
+  });
+
   test("a suspension stops a member who is online in their own record of the fleet's plate", async () => {
     const { operator, member, car } = await fleetWithCar();
     await insure(member);
@@ -452,6 +476,15 @@ describe('correction', () => {
     assert.ok(await isOffered(met));
   });
 
+  test('revoking an earlier identity leaves a new submission in review', async () => {
+    const person = await people.passenger();
+    const earlier = await people.verify(person);
+    await revoke(await people.verify(person));
+    await people.submitIdentity(person);
+    await revoke(earlier);
+    assertHas(await person.get('/me/verification'), { status: 'in_review' });
+  });
+
   test('revoking the latest identity revives none, and the next approval sends the papers back', async () => {
     const { driver, rider, ride, trip } = await meet(people, 'in_progress');
     await people.verify(driver);
@@ -474,6 +507,15 @@ describe('correction', () => {
       (await driver.get('/documents')).map(({ revokedAt }) => Boolean(revokedAt)),
       [true, false],
     );
+  });
+
+  test('papers approved under a name that was never verified go back to review', async () => {
+    const person = await people.passenger();
+    const claim = await people.submitIdentity(person, { legalName: 'Ines Duarte' });
+    await people.decide(claim.id, 'rejected');
+    await people.addDocument(person);
+    await people.verify(person, { legalName: 'Bob Other' });
+    assert.deepEqual(await statusesOf(person), ['pending']);
   });
 
   test('an approval with another birth date sends the papers back too', async () => {

@@ -38,7 +38,10 @@ async function storedWorldWith(t, statements) {
 }
 
 test('cover after an upgrade from 0.2.0', async (t) => {
-  const { now, env, tokens, liveRideId } = await storedWorldWith(t, DUPLICATE_PLATES);
+  const { now, env, tokens, liveRideId } = await storedWorldWith(
+    t,
+    `${DUPLICATE_PLATES}; update users set public_name = 'Dr Ż.' where public_name = 'Łukasz Ż.'`,
+  );
   const service = await startService({ now, postgresUrl: null, env });
   const people = createPeople(service);
   const driver = { ...createClient(service, tokens.driver), timeZone: 'Europe/London' };
@@ -99,6 +102,11 @@ test('cover after an upgrade from 0.2.0', async (t) => {
       assertHas(await recordOf(id), { document_3_id: badge.id });
     },
   );
+
+  await t.test('a public name that 0.2.0 shortened badly is corrected', async () => {
+    await service.runJob('partner');
+    assertHas(await driver.get('/me'), { publicName: 'Łukasz Ż.' });
+  });
 
   await t.test('an identity that 0.2.0 approved can be revoked', async () => {
     await revoker(await people.admin())((await driver.get('/me/verification')).submission);

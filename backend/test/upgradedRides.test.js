@@ -9,7 +9,7 @@ import { createScratchDatabase, startService } from './support/service.js';
 import { runPostgresTool, unpack } from './support/storedWorlds.js';
 import { assertHas, fieldOf } from './support/suite.js';
 
-// What 0.2.0 wrote for a "Felt unsafe", and for a driver who left a fleet while suspended.
+// What 0.2.0 wrote for a "Felt unsafe", and for a driver who left a fleet twice, lastly while suspended.
 const MORE_HISTORY = `
   insert into rides (passenger_id, driver_id, vehicle_id, pickup, dropoff, distance_km, status,
     fare_estimate, currency, end_note, created_at, updated_at)
@@ -29,6 +29,9 @@ const MORE_HISTORY = `
   select operator_id, 'suspend', 'fleet_member', driver_id, driver_id, 'Łukasz was late again',
     jsonb_build_object('status', 'suspended', 'fleetId', fleet_id), joined_at
   from fleet_members join fleets on fleets.id = fleet_id where status = 'active';
+  insert into fleet_members (fleet_id, driver_id, contact, status, invite_code, invited_at, joined_at)
+  select fleet_id, driver_id, contact, 'left', 'AGAIN234', invited_at, joined_at
+  from fleet_members where status = 'active';
   update fleet_members set status = 'left' where status = 'active'`;
 
 async function openStoredWorld(t) {
@@ -70,7 +73,7 @@ test('from 0.2.0, "Felt unsafe" is hidden and free, and a suspension holds until
     const reasons = async () =>
       fieldOf(await admin.get(`/audit-entries?targetId=${id}&action=suspend`), 'reason');
     const { invitesReceived } = await driver.get('/me/export');
-    assert.deepEqual(fieldOf(invitesReceived, 'suspensionReason'), ['Łukasz was late again']);
+    assert.deepEqual(fieldOf(invitesReceived, 'suspensionReason'), [null, 'Łukasz was late again']);
     assert.deepEqual(await reasons(), ['Łukasz was late again']);
     await driver.put(`/rides/${live.id}/complete`);
     await driver.post('/me/deletion-request');

@@ -7,8 +7,7 @@ export const screens = [
   {
     name: 'Queue',
     component: QueueScreen,
-    title: 'Review queue',
-    tabLabel: 'Queue',
+    title: 'Queue',
     path: 'reviews',
     icon: 'clipboard-check',
   },

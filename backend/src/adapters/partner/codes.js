@@ -53,13 +53,15 @@ function codeIn(piece) {
 
 function compareCode(wanted, pages, { label, fits, keyOf, show }) {
   const runs = pages.flat().flatMap(runsIn);
-  if (runs.some((run) => keyOf(run) === wanted)) return { result: 'matches' };
-
   const gapTo = ({ text }) => distance(keyOf(shapeOf(text)), wanted);
   const [stated] = pages
     .flatMap((lines) => valuesOf(label, lines, codeIn))
     .filter(({ text }) => fits(shapeOf(text)))
     .sort((a, b) => gapTo(a) - gapTo(b) || certaintyOf(b) - certaintyOf(a));
+  if (runs.some((run) => keyOf(run) === wanted)) {
+    const isOnlyPart = stated && gapTo(stated) > 0 && keyOf(shapeOf(stated.text)).includes(wanted);
+    return isOnlyPart ? { result: 'unreadable', read: show(stated.text) } : { result: 'matches' };
+  }
   if (!stated) return { result: 'unreadable' };
   const mayBeMisread = gapTo(stated) > 1 && runs.some((run) => distance(keyOf(run), wanted) <= 1);
   const differs = !mayBeMisread && disproves(stated, keyOf(shapeOf(stated.text)), wanted);

@@ -1,5 +1,5 @@
 import { shiftDate } from '#common/calendar.js';
-import { certaintyOf, disproves, distance } from './lines.js';
+import { certaintyOf, disproves, distance, isClear } from './lines.js';
 import { findDates, toIsoDate } from './printedDates.js';
 import { likelyBirthsIn } from './zone.js';
 
@@ -74,6 +74,12 @@ export function compareExpiryDate(typed, pages, { today, countryCode }) {
   const isLast = ({ date, role }) => !role && date >= today && date === all.at(-1).date;
   return compareDate(typed, labelled.length > 0 ? labelled : all.filter(isLast), all);
 }
+
+/** The latest date that is clearly printed as an expiry, if any. */
+export const printedExpiryOf = (pages, { today, countryCode }) =>
+  datesOn(pages, countryCode, yearOf(today) + MAX_YEARS_VALID).findLast(
+    ({ role, piece }) => role === 'expiry' && isClear(piece),
+  )?.date;
 
 /** An identity document is in date until the end of its last day. */
 export function checkZoneExpiry(zone, today) {

@@ -1,6 +1,6 @@
 // From what was typed and the pages that were read, to checks: `{name, result, typed, read}`.
 import { compareNumber, comparePlate } from './codes.js';
-import { checkZoneExpiry, compareBirthDate, compareExpiryDate } from './dates.js';
+import { checkZoneExpiry, compareBirthDate, compareExpiryDate, printedExpiryOf } from './dates.js';
 import { compareName } from './names.js';
 import { readZone } from './zone.js';
 
@@ -28,8 +28,8 @@ export function judgeIdentity({ legalName, dateOfBirth, countryCode, today }, pa
   ];
 }
 
-export const judgeDocument = ({ holderName, expiryDate, numberMasked, plate, ...context }, pages) =>
-  compareEach(
+export function judgeDocument({ holderName, expiryDate, numberMasked, plate, ...context }, pages) {
+  const checks = compareEach(
     [
       ['name', holderName, compareName],
       ['expiry_date', expiryDate, compareExpiryDate],
@@ -39,3 +39,6 @@ export const judgeDocument = ({ holderName, expiryDate, numberMasked, plate, ...
     pages,
     { ...context, isPaper: true },
   );
+  const leftOut = !expiryDate && printedExpiryOf(pages, context);
+  return leftOut ? [...checks, { name: 'expiry_date', result: 'differs', read: leftOut }] : checks;
+}

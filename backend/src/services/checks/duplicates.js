@@ -41,7 +41,9 @@ export async function findDuplicates({ db }, itemIds) {
     select distinct on (mine.item_id, other.owner_id, mine.subject)
       mine.item_id, mine.subject, other.item_id as review_id, other.owner_id,
       (select display_name from users where id = other.owner_id),
-      (select status from users where id = other.owner_id)
+      -- Asking for deletion does not hide a suspension.
+      (select case when suspension_reason is null then status else 'suspended' end
+        from users where id = other.owner_id) as status
     from item_hashes mine, lateral (
       select distinct on (owner_id) owner_id, item_id from item_hashes
       where hash = mine.hash and owner_id <> mine.owner_id

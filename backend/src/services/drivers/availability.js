@@ -1,8 +1,10 @@
+import { sql } from 'kysely';
 import { later } from '#common/calendar.js';
 import { MINUTE_MS, OFFLINE_SILENCE_MS } from '#common/limits.js';
+import { isAnyOf } from '../../database/rows.js';
 import { lockUser } from '../accounts/users.js';
 import { liveRidesOf } from '../liveRides.js';
-import { notify } from '../notifications.js';
+import { notify, notifyAll } from '../notifications.js';
 import { forgetIdlePosition } from '../offers/position.js';
 import { cancelUnstarted, declineWaiting } from '../rides/transitions.js';
 import { transactEach } from '../unit.js';
@@ -15,8 +17,31 @@ const OFFLINE_NOTICES = {
   silent: `Your phone sent no position for ${OFFLINE_SILENCE_MS / MINUTE_MS} minutes.`,
 };
 
+const OFFLINE = { kind: 'offer', title: 'You are offline' };
+
 export const tellOffline = (unit, driverId, notice) =>
-  notify(unit, driverId, { kind: 'offer', title: 'You are offline', ...notice });
+  notify(unit, driverId, { ...OFFLINE, ...notice });
+
+/**
+ * `setOffline` in one statement, for those of many locked drivers who have no ride or request to
+ * end. Gives their ids.
+ */
+export async function setIdleOffline(unit, driverIds, cause) {
+  if (!driverIds.length) return [];
+  const ownRides = liveRidesOf(unit, 'rides.driverId', sql.ref('rideOffers.driverId'));
+  const offers = await unit.db
+    .updateTable('rideOffers')
+    .set({ online: false, lat: null, lng: null, positionAt: null, updatedAt: unit.now })
+    .where(isAnyOf('driverId', driverIds))
+    .where('online', '=', true)
+    .where((eb) => eb.not(eb.exists(ownRides.select('rides.id'))))
+    .returning('driverId')
+    .execute();
+  const ids = offers.map(({ driverId }) => driverId);
+  const noticeFor = (userId) => ({ ...OFFLINE, userId, body: OFFLINE_NOTICES[cause] });
+  await notifyAll(unit, ids.map(noticeFor));
+  return ids;
+}
 
 /**
  * Takes a locked driver offline, and tells them why if they did not choose it.

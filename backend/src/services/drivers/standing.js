@@ -11,10 +11,10 @@ import { saveReminderTimes, saveStandings, standingOf } from '../cover/standings
 import { activeMemberships, readVehicle, readWallets } from '../cover/wallets.js';
 import { liveRides, MATCHED } from '../liveRides.js';
 import { tellOperatorOfFault } from '../memberships/notices.js';
-import { isMember } from '../memberships/records.js';
+import { isBarred, isMember } from '../memberships/records.js';
 import { showCurrentRide } from '../rides/notices.js';
 import { saveLapsedCounts } from '../trust/records.js';
-import { stopDriving, takeBackVehicle } from './availability.js';
+import { setIdleOffline, stopDriving, takeBackVehicle } from './availability.js';
 
 const selectShifts = prepared(
   (db, { ids }) => sql`
@@ -31,16 +31,28 @@ const vehicleInUse = (unit, wallet, { offerVehicleId, rideVehicleId }) =>
     ? (findVehicle(wallet, rideVehicleId) ?? readVehicle(unit, rideVehicleId))
     : findDrivable(wallet, offerVehicleId);
 
-/** Ends whatever part of a driver's shift their new standing does not allow. */
-async function enforce(unit, { driver, wallet, shift, standing }) {
+/** Why a driver's shift cannot go on, or null. */
+function obstacleOf({ driver, wallet, shift, standing }) {
   const { online, offerVehicleId, rideVehicleId } = shift;
-  if (offerVehicleId && !findDrivable(wallet, offerVehicleId)) {
-    await takeBackVehicle(unit, driver.id);
-  } else if (online || rideVehicleId) {
-    if (!isVerified(driver)) await stopDriving(unit, driver.id, 'identity_revoked');
-    else if (standing.missing.length) await stopDriving(unit, driver.id, 'cover_lapsed');
+  if (offerVehicleId && !findDrivable(wallet, offerVehicleId)) return 'vehicle_unavailable';
+  if (!online && !rideVehicleId) return null;
+  if (!isVerified(driver)) return 'identity_revoked';
+  return standing.missing.length ? 'cover_lapsed' : null;
+}
+
+/** Ends whatever part of each driver's shift their new standing does not allow. */
+async function enforce(unit, judged) {
+  // A backlog of expiries can hold thousands of these.
+  const lapsed = judged.filter((one) => obstacleOf(one) === 'cover_lapsed');
+  const lapsedIds = lapsed.map(({ driver }) => driver.id);
+  const stoppedIds = await setIdleOffline(unit, lapsedIds, 'cover_lapsed');
+
+  for (const one of judged.filter(({ driver }) => !stoppedIds.includes(driver.id))) {
+    const obstacle = obstacleOf(one);
+    if (obstacle === 'vehicle_unavailable') await takeBackVehicle(unit, one.driver.id);
+    else if (obstacle) await stopDriving(unit, one.driver.id, obstacle);
+    if (one.shift.rideVehicleId) await showCurrentRide(unit, one.driver.id);
   }
-  if (rideVehicleId) await showCurrentRide(unit, driver.id);
 }
 
 const hasJustFallenShort = ({ shift, standing }) =>
@@ -82,7 +94,7 @@ async function refreshStandings(unit, drivers) {
     unit,
     ids.map((ownerId) => ({ ownerId, dueAt: unit.now })),
   );
-  for (const one of judged) await enforce(unit, one);
+  await enforce(unit, judged);
   await tellOperators(unit, judged.filter(hasJustFallenShort));
   return wallets;
 }
@@ -92,7 +104,7 @@ export const refreshStanding = async (unit, driver) =>
   (await refreshStandings(unit, [driver])).get(driver.id);
 
 /**
- * Everyone else who may rely on these vehicles: their fleets' members, and a former member who is
+ * Everyone else whom these vehicles affect: their fleets' members, and former ones who are barred or
  * finishing a ride. Nobody can join meanwhile, since that needs the lock on the operator.
  */
 export async function borrowersOf({ db }, vehicleIds) {
@@ -104,7 +116,7 @@ export async function borrowersOf({ db }, vehicleIds) {
     .whereRef('driverId', '!=', 'ownerId');
   const borrowers = await vehicles
     .innerJoin('fleetMembers', 'fleetMembers.fleetId', 'vehicles.fleetId')
-    .where(isMember)
+    .where((eb) => eb.or([isMember(eb), isBarred(eb)]))
     .union(vehicles.innerJoin('plateHolds', 'vehicleId', 'vehicles.id'))
     .execute();
   return borrowers.map(({ driverId }) => driverId);

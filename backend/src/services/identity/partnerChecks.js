@@ -1,6 +1,7 @@
+import { shortenLegalName } from '#common/accounts.js';
 import { unlessClaimed } from '../../database/open.js';
 import { findRow } from '../../database/rows.js';
-import { lockUser } from '../accounts/users.js';
+import { lockUser, updateUser } from '../accounts/users.js';
 import { rememberIdentity, rememberPhotos } from '../checks/duplicates.js';
 import { findCopies } from '../checks/photos.js';
 import { prepareQuestion } from '../checks/questions.js';
@@ -45,6 +46,12 @@ async function passToReviewers(unit, user, submission, answer) {
   await recordVerification(unit, { user, submission, event });
 }
 
+/** A name that 0.2.0 shortened can show a title or a whole surname. */
+async function correctPublicName(unit, user, { legalName }) {
+  const publicName = shortenLegalName(legalName);
+  if (publicName !== user.publicName) await updateUser(unit, user, { publicName });
+}
+
 async function record(unit, item, { photoKeys, answer }) {
   const owner = await lockUser(unit, item.ownerId);
   if (!(await finishChecks(unit, item, answer))) return;
@@ -52,7 +59,9 @@ async function record(unit, item, { photoKeys, answer }) {
   if (item.kind !== 'identity') return;
 
   const submission = await findRow(unit.db, 'verifications', item.id);
-  await rememberIdentity(unit, item, openSubmission(unit, submission));
+  const identity = openSubmission(unit, submission);
+  await rememberIdentity(unit, item, identity);
+  if (owner.identityId === item.id) await correctPublicName(unit, owner, identity);
   if (submission.status === 'pending') await passToReviewers(unit, owner, submission, answer);
 }
 

@@ -1,6 +1,7 @@
 import { shortenLegalName } from '#common/accounts.js';
+import { foldText } from '#common/text.js';
 import { recheckPapers } from '../checks/records.js';
-import { lastApprovalOf, openSubmission } from '../cover/identities.js';
+import { lastApprovalOf, openSubmission, submissionsOf } from '../cover/identities.js';
 import { returnToReview } from '../documents/verdicts.js';
 import { refreshStanding } from '../drivers/standing.js';
 import { notify } from '../notifications.js';
@@ -10,10 +11,18 @@ import { recordVerification, verificationEventsOf } from './submissions.js';
 const announce = (unit, user, verb, reason) =>
   notify(unit, user.id, { kind: 'identity_decision', title: `Identity ${verb}`, body: reason });
 
+async function hasClaimedSeveralIdentities(unit, userId) {
+  const claims = (await submissionsOf(unit, userId).execute())
+    .map((row) => openSubmission(unit, row))
+    .map(({ legalName, dateOfBirth }) => `${dateOfBirth} ${foldText(legalName)}`);
+  return new Set(claims).size > 1;
+}
+
 /** Whether the papers that were approved for an earlier identity may not be this person's. */
 async function castsDoubt(unit, userId, { dateOfBirth }) {
   const earlier = await lastApprovalOf(unit, userId);
-  if (!earlier) return false;
+  // Until a first approval, papers are compared with whichever name was last submitted.
+  if (!earlier) return hasClaimedSeveralIdentities(unit, userId);
   const events = await verificationEventsOf(unit, userId);
   const last = events.findLast(
     ({ kind, status }) => kind === 'revocation' || status === 'approved',
@@ -55,7 +64,9 @@ export async function revokeIdentity(unit, submission, user, { reason }) {
     submission,
     event: { kind: 'revocation', status, reason },
     submissionChanges: { revokedAt: unit.now },
-    userChanges: counted && { identityId: null, verificationStatus: status },
+    userChanges: counted
+      ? { identityId: null, verificationStatus: status }
+      : { verificationStatus: user.verificationStatus },
   });
   if (user.erasedAt) return status;
   await withdrawPortrait(unit, user.id);

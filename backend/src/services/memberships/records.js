@@ -6,6 +6,8 @@ export const MEMBER_STATUSES = ['active', 'suspended'];
 
 export const isMember = (eb) => eb('fleetMembers.status', 'in', MEMBER_STATUSES);
 
+export const isBarred = (eb) => eb('fleetMembers.suspensionReason', 'is not', null);
+
 /** The suspensions and removals that hold against these drivers, whether or not they have left. */
 export const fleetBars = ({ db }, driverIds) =>
   db
@@ -14,7 +16,7 @@ export const fleetBars = ({ db }, driverIds) =>
     .select(['fleetMembers.driverId', 'fleetMembers.fleetId', 'fleets.name as fleetName'])
     .select(['fleetMembers.status', 'fleetMembers.suspensionReason as reason'])
     .where(isAnyOf('fleetMembers.driverId', driverIds))
-    .where('fleetMembers.suspensionReason', 'is not', null);
+    .where(isBarred);
 
 export const findMembership = ({ db }, fleetId, driverId) =>
   db
