@@ -7,6 +7,8 @@ create table passenger_blocks (
 );
 create index on passenger_blocks (driver_id, seq);
 
+alter table driver_marks add was_trusted boolean not null default false;
+
 create table ride_reports (
   id uuid primary key default gen_random_uuid(),
   seq bigint generated always as identity,
@@ -69,6 +71,7 @@ from (
 where t.driver_id = freed.driver_id;
 
 -- Fares that were set before a change of currency would be relabelled on going online.
-update ride_offers set base_fare = null, fare_per_km = null
-from users where users.id = driver_id and not online
+update ride_offers set base_fare = null, fare_per_km = null,
+  online = false, lat = null, lng = null, position_at = null
+from users where users.id = driver_id
   and currency <> case country_code when 'GB' then 'GBP' when 'US' then 'USD' else 'EUR' end;

@@ -55,7 +55,10 @@ declare
   hidden uuid[] := array(
     select passenger
     union all select driver_id from driver_marks where passenger_id = passenger and mark = 'blocked'
-    union all select driver_id from passenger_blocks where passenger_id = passenger);
+    union all select driver_id from passenger_blocks where passenger_id = passenger
+    -- A block also holds when the two swap seats.
+    union all select passenger_id from driver_marks where driver_id = passenger and mark = 'blocked'
+    union all select passenger_id from passenger_blocks where driver_id = passenger);
   bounds cube := cube_enlarge(pickup, reach, 3);
 begin
   return query

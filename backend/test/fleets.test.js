@@ -298,3 +298,29 @@ test("an invite's audit entry is found by its fleet and by its invitee, who may 
     });
   }
 });
+
+test('the operator hears of cover that was lost during a suspension', async () => {
+  const [operator, admin] = [await people.operator(), await people.admin()];
+  const driver = await people.driver({ online: false });
+  await people.join(operator, driver);
+  await people.suspend(driver);
+  await admin.put(`/reviews/${driver.insurance.id}/revoke`, { reason });
+  await admin.put(`/users/${driver.id}/reinstate`, { reason });
+  assert.match((await operator.get('/notifications'))[0].title, /is no longer compliant/);
+});
+
+test('a repeated removal does not name a driver who has asked for deletion', async () => {
+  const [operator, driver] = [await people.operator(), await people.passenger()];
+  await people.join(operator, driver);
+  await move(operator, driver, 'remove');
+  await driver.post('/me/deletion-request');
+  assertHas((await move(operator, driver, 'remove')).data, { displayName: null });
+});
+
+test('looking at an invite never uses up the tries to accept it', async () => {
+  const [operator, driver] = [await people.operator(), await people.passenger()];
+  const invite = await people.invite(operator, driver);
+  for (let look = 0; look < 10; look++)
+    await driver.get(`/fleet-invites/preview?inviteCode=${invite.inviteCode}`);
+  assertHas(await accept(driver, invite), { status: 201 });
+});

@@ -1,6 +1,7 @@
 // One account does too much. What that costs everyone else is timed in the benchmark.
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
+import { request } from 'node:http';
 import { test } from 'node:test';
 import pLimit from 'p-limit';
 import {
@@ -302,4 +303,38 @@ test('past 20 sessions or 20 sockets, the oldest gives way', async (t) => {
   const newer = await Promise.all(times(MAX_SOCKETS, listen));
   await oldestClosed;
   assert.ok(newer.every(({ connected }) => connected));
+});
+
+test('an upload that is dropped while it waits gives up its turn', async () => {
+  const person = await people.passenger();
+  const { id, fileKeys } = await people.addDocument(person, { outcome: null });
+  const photos = times(PHOTOS.running, () => ask(person, '/held-photo'));
+  await untilHeld(PHOTOS.running);
+  const headers = {
+    authorization: `Bearer ${person.token}`,
+    'content-type': 'multipart/form-data; boundary=part',
+  };
+  for (let round = 0; round < PHOTOS.running; round++) {
+    const upload = request(`${service.url}/api/documents/${id}/files`, { method: 'POST', headers });
+    upload.write('--part', () => upload.socket.end());
+    await Promise.race([once(upload, 'error'), once(upload, 'response')]);
+  }
+  letAllGo();
+  await Promise.all(photos);
+  assertHas(await person.call('GET', `/files/${fileKeys[0]}`), { status: 200 });
+});
+
+test('a compressed body is refused', async () => {
+  const person = await people.passenger();
+  await refused(person.call('PATCH', '/me', {}, { 'content-encoding': 'gzip' }), 415);
+});
+
+test('a body that is cut short is not logged as an outage', async () => {
+  const person = await people.passenger();
+  const headers = { 'content-type': 'application/json' };
+  const cut = request(`${service.url}/api/auth/code`, { method: 'POST', headers });
+  cut.write('{', () => cut.socket.end());
+  await Promise.race([once(cut, 'error'), once(cut, 'response')]);
+  await person.get('/me');
+  assert.deepEqual(takeErrors(), []);
 });

@@ -237,3 +237,43 @@ test('the emergency number follows the pickup, not the currency', async () => {
   const ride = await people.ride(await people.passenger(), driver, 'requested', trip);
   assertHas(ride, { currency: 'GBP', emergencyNumber: '112' });
 });
+
+test('a block still holds when the two swap roles', async () => {
+  const { driver, trip } = await meet(people);
+  const rider = await people.driver({ location: trip.pickup });
+  await people.ride(rider, driver, 'completed', trip);
+  const offered = async () => (await people.offersFor(driver, trip.pickup, trip.dropoff)).length;
+  for (const [blocker, path] of [
+    [driver, `/blocked-passengers/${rider.id}`],
+    [rider, `/blocked-drivers/${driver.id}`],
+  ]) {
+    assert.equal(await offered(), 1);
+    await blocker.put(path);
+    assert.equal(await offered(), 0);
+    await blocker.delete(path);
+  }
+});
+
+test("a pickup outside the served countries keeps the driver's emergency number", async () => {
+  const windsor = { lat: 42.31, lng: -83.03 };
+  const driver = await people.driver({ countryCode: 'US', location: north(windsor, 3) });
+  const trip = { pickup: windsor, dropoff: north(windsor, 5) };
+  const ride = await people.ride(await people.passenger(), driver, 'requested', trip);
+  assertHas(ride, { emergencyNumber: '911' });
+});
+
+test("a report's answer leaves the inbox when the other person asks for deletion", async () => {
+  const { driver, rider, ride } = await meet(people, 'completed');
+  const { data } = await report(rider, ride, 'lost_item');
+  await reviewer.put(`/reports/${data.id}/close`, { reason: 'Dana has your bag.' });
+  await driver.post('/me/deletion-request');
+  assert.doesNotMatch(JSON.stringify(await rider.get('/notifications')), /Dana/);
+});
+
+test("a block changes nothing in the driver's summary", async () => {
+  const { driver, rider } = await meet(people, 'completed');
+  await rider.put(`/trusted-drivers/${driver.id}`);
+  const before = await driver.get('/me/driver-summary');
+  await rider.put(`/blocked-drivers/${driver.id}`);
+  assert.deepEqual(await driver.get('/me/driver-summary'), before);
+});

@@ -9,8 +9,11 @@ import { createScratchDatabase, startService } from './support/service.js';
 import { runPostgresTool, unpack } from './support/storedWorlds.js';
 import { assertHas, fieldOf } from './support/suite.js';
 
-// What 0.2.0 wrote for a "Felt unsafe", and for a driver who left a fleet twice, lastly while suspended.
+// What 0.2.0 wrote for a change of country, a "Felt unsafe", and a driver who left a fleet twice,
+// the second time while suspended.
 const MORE_HISTORY = `
+  update users set country_code = 'FR' where id in (select driver_id from ride_offers);
+
   insert into rides (passenger_id, driver_id, vehicle_id, pickup, dropoff, distance_km, status,
     fare_estimate, currency, end_note, created_at, updated_at)
   select passenger_id, driver_id, vehicle_id, pickup, dropoff, distance_km, 'cancelled',
@@ -59,6 +62,7 @@ test('from 0.2.0, "Felt unsafe" is hidden and free, and a suspension holds until
     );
     const admin = await createPeople(service).admin();
     const { id } = await driver.get('/me');
+    assertHas(await driver.get('/me/offer'), { online: false, baseFare: null, currency: 'EUR' });
 
     assert.doesNotMatch(JSON.stringify(await rider.get('/me/export')), /felt.unsafe|crowbar/i);
     const [cancelled, live] = await driver.get('/rides');

@@ -10,11 +10,10 @@ const BODY_PARSER_CODES = {
 
 function asApiError(error) {
   if (error instanceof ApiError) return error;
-  if (isDatabaseOutage(error)) return outage('database_unavailable', error);
   if (error.status >= 400 && error.status < 500) {
     return problem(BODY_PARSER_CODES[error.type] ?? 'malformed_request');
   }
-  return outage('internal', error);
+  return outage(isDatabaseOutage(error) ? 'database_unavailable' : 'internal', error);
 }
 
 export const answerUnknownRoute = (req, res, next) => next(notFound('route'));

@@ -9,6 +9,8 @@ import { invalidField, problem } from '../errors.js';
 const parseJson = promisify(
   express.json({
     limit: `${MAX_JSON_KB}kb`,
+    // The parser waits for ever on a compressed body that is cut short.
+    inflate: false,
     // Null means "not given", and a key such as "toString" would break the validators.
     reviver: (key, value) => (value === null || key in Object.prototype ? undefined : value),
   }),

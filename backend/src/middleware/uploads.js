@@ -68,6 +68,9 @@ export function imageUpload(expected) {
       throw problem('unsupported_body', { message: 'Images must be sent as multipart/form-data.' });
     }
 
+    // Multer would wait for ever on a connection that dropped before its turn came.
+    if (req.destroyed) throw problem('malformed_request');
+
     const stored = [];
     async function storeImages() {
       const missing = expected.find(({ name }) => !req.files[name]);

@@ -1,5 +1,5 @@
 import { later } from '#common/calendar.js';
-import { regionOf, regionOfCurrency } from '#common/countries.js';
+import { COUNTRY_CODES, regionOf, regionOfCurrency } from '#common/countries.js';
 import { blurPoint, greatCircleKm, roundKm } from '#common/geo.js';
 import { LOST_ITEM_MESSAGES_MS } from '#common/limits.js';
 import { isLive, isMatched } from '#common/rideSteps.js';
@@ -72,7 +72,7 @@ function pickupKmOf(ride) {
 }
 
 const regionOfRide = ({ countryCode, currency }) =>
-  countryCode ? regionOf(countryCode) : regionOfCurrency(currency);
+  COUNTRY_CODES.includes(countryCode) ? regionOf(countryCode) : regionOfCurrency(currency);
 
 export const hasPortrait = (ride) => isMatched(ride) && Boolean(ride.showsPortrait);
 

@@ -1,7 +1,7 @@
 import { contactSchema } from '#common/schemas/account.js';
 import { pageQuery, reasonSchema } from '#common/schemas/fields.js';
 import { fleetSchema, inviteCodeSchema, rosterQuery } from '#common/schemas/fleets.js';
-import { FLEETS, INVITE_CODES, INVITES } from '../services/accounts/allowances.js';
+import { FLEETS, INVITE_CODES, INVITE_PREVIEWS, INVITES } from '../services/accounts/allowances.js';
 import { createFleet, listFleets } from '../services/fleets/fleets.js';
 import {
   acceptInvite,
@@ -33,7 +33,11 @@ export const fleetRoutes = [
     { body: inviteCodeSchema, limits: [INVITE_CODES], creates: true },
     acceptInvite,
   ),
-  get('/fleet-invites/preview', { query: inviteCodeSchema, limits: [INVITE_CODES] }, previewInvite),
+  get(
+    '/fleet-invites/preview',
+    { query: inviteCodeSchema, limits: [INVITE_PREVIEWS] },
+    previewInvite,
+  ),
   get('/fleets/:id/roster', { query: rosterQuery }, listRoster),
   get('/fleets/:id/compliance', {}, showCompliance),
   put('/fleets/:id/members/:driverId/suspend', { body: reasonSchema }, suspendMember),

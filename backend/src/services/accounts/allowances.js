@@ -148,3 +148,5 @@ export const INVITE_CODES = {
   ...INVITE_GUESSES,
   attemptsBy: byAccount,
 };
+
+export const INVITE_PREVIEWS = { ...INVITE_CODES, what: 'invite codes looked up' };

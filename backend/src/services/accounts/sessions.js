@@ -54,7 +54,5 @@ export const findCaller = async (parts, { sessionId }) =>
 
 export const endSessions = (unit, column, id) => end(unit, sessionsWith(unit, column, id));
 
-export const signOut = (unit) => endSessions(unit, 'id', unit.user.sessionId);
-
 export const signOutOthers = (unit) =>
   end(unit, sessionsWith(unit, 'userId', unit.user.id).where('id', '!=', unit.user.sessionId));

@@ -57,7 +57,7 @@ async function enforce(unit, judged) {
 
 const hasJustFallenShort = ({ shift, standing }) =>
   standing.compliance === 'non_compliant' &&
-  ['compliant', 'expiring'].includes(shift.earlierCompliance);
+  ['compliant', 'expiring', 'suspended'].includes(shift.earlierCompliance);
 
 async function tellOperators(unit, fallen) {
   if (!fallen.length) return;

@@ -31,8 +31,12 @@ export async function showDriverSummary(unit) {
     ...pick(record, ['ridesCompleted', 'ratingCount', 'tagTotals']),
     ratingAverage: averageRating(record),
     trustScore: record.score,
+    // A count that fell with a block would tell the driver of it.
     trustedByCount: await countRows(
-      db.selectFrom('driverMarks').where('driverId', '=', user.id).where('mark', '=', 'trusted'),
+      db
+        .selectFrom('driverMarks')
+        .where('driverId', '=', user.id)
+        .where((eb) => eb.or({ mark: 'trusted', wasTrusted: true })),
     ),
   };
 }

@@ -78,7 +78,7 @@ const operatorStep =
     const { member, driver } = await moveMember(unit, pair, { action, status, reason }, tellDriver);
     return presentMember({
       ...(await readRosterRow(unit, member.id)),
-      displayName: driver.displayName,
+      displayName: driver.status === 'deletion_requested' ? null : driver.displayName,
     });
   };
 

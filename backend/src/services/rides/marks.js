@@ -62,7 +62,7 @@ export async function blockDriver(unit, { driverId }) {
     .onConflict((conflict) =>
       conflict
         .columns(['passengerId', 'driverId'])
-        .doUpdateSet({ mark: 'blocked', createdAt: unit.now, seq: sql`default` })
+        .doUpdateSet({ mark: 'blocked', wasTrusted: true, createdAt: unit.now, seq: sql`default` })
         .where('driverMarks.mark', '=', 'trusted'),
     )
     .execute();
