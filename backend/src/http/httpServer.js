@@ -2,7 +2,7 @@ import { createServer, IncomingMessage, ServerResponse } from 'node:http';
 
 /**
  * A server for an Express app. Express swaps the prototype of every request and response, which
- * slows all code that then touches them. These are born with that prototype, so nothing changes.
+ * slows all code that then touches them. Creating them with that prototype avoids the swap.
  */
 export function httpServerFor(app) {
   class Request extends IncomingMessage {}

@@ -20,7 +20,7 @@ export async function storeLooseImage({ db, clock, fileStore }, owner, { bytes, 
     subtle.digest('SHA-256', bytes),
     fileStore.write(key, bytes),
   ]);
-  // A repeated request is known by its JSON, where the content must stand and not the new key.
+  // A repeat is recognised by its input's JSON. The key differs each time, so that holds the digest.
   return { key, toJSON: () => Buffer.from(digest).toString('hex') };
 }
 

@@ -18,7 +18,7 @@ export async function clearExpiredRows({ db, clock, live }) {
 
 /**
  * The embedded database has no autovacuum and no checkpointer. It blocks while it works, so only
- * stale tables get a vacuum. Its counts of changes restart with it; a table's growth does not.
+ * stale tables get a vacuum. A restart resets its counts of changes, so growth counts as stale too.
  */
 export async function vacuumEmbedded({ database, pool }) {
   if (!database.embedded) return;
