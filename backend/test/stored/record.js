@@ -49,6 +49,14 @@ async function populate(service) {
   const operator = await people.operator();
   await people.join(operator, driver);
   await people.invite(operator, { contact: 'invited@example.com' });
+  const car = await people.addVehicle(operator, { fleetId: operator.fleet.id });
+  await people.addDocument(operator, { type: 'insurance', vehicleId: car.id });
+  const undated = { type: 'vehicle_registration', vehicleId: car.id, expiryDate: null };
+  const revoked = await people.addDocument(operator, undated);
+  await (
+    await people.admin()
+  ).put(`/reviews/${revoked.id}/revoke`, { reason: 'A sample revocation' });
+  await rider.post(`/rides/${past.id}/reports`, { kind: 'fare', text: 'A sample report' });
   const applicant = await people.passenger();
   const submission = await people.submitIdentity(applicant);
   const waiting = await people.addDocument(applicant, { outcome: null });
@@ -71,9 +79,22 @@ async function populate(service) {
     ],
     [
       rider,
-      [...OWN_RECORDS, `/rides/${past.id}`, `/rides/${live.id}`, `/rides/${live.id}/messages`],
+      [
+        ...OWN_RECORDS,
+        `/rides/${past.id}`,
+        `/rides/${live.id}`,
+        `/rides/${live.id}/messages`,
+        `/rides/${past.id}/reports`,
+      ],
     ],
-    [operator, [`/fleets/${operator.fleet.id}/roster`, `/fleets/${operator.fleet.id}/compliance`]],
+    [
+      operator,
+      [
+        ...OWN_RECORDS,
+        `/fleets/${operator.fleet.id}/roster`,
+        `/fleets/${operator.fleet.id}/compliance`,
+      ],
+    ],
     [applicant, OWN_RECORDS],
     [rider, ['/places?q=samplewick&near=51.5,-0.1']],
     [
