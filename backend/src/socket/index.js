@@ -6,6 +6,8 @@ import { inLane, REQUESTS } from '../services/lanes.js';
 import { problem } from '../errors.js';
 import { createRelay } from './relay.js';
 
+const RELAY_EVERY_MS = 5;
+
 /** Tells signed-in clients what has changed. It listens to nothing that they send. */
 export function createLiveChannel(parts) {
   const { settings, database, pool, logger } = parts;
@@ -28,13 +30,13 @@ export function createLiveChannel(parts) {
     io.on('told', (news) => news.forEach((item) => tellHere(...item)));
   }
 
-  // A plain broadcast would keep this server's sockets waiting for a trip to the database, once
-  // for each event. They hear first, and the other servers get all of a change's events together.
+  // A plain broadcast would cost a query for each event, and keep this server's sockets waiting for
+  // it. They hear at once, and the other servers get a few milliseconds' events together.
   const unsent = [];
+  const relay = () => unsent.length && io.serverSideEmit('told', unsent.splice(0));
   function tell(...item) {
     tellHere(...item);
-    if (database.embedded || unsent.push(item) > 1) return;
-    process.nextTick(() => io.serverSideEmit('told', unsent.splice(0)));
+    if (!database.embedded && unsent.push(item) === 1) setTimeout(relay, RELAY_EVERY_MS);
   }
 
   io.use(async (socket, next) => {
@@ -59,6 +61,9 @@ export function createLiveChannel(parts) {
     attach: (httpServer) => io.attach(httpServer),
     tell,
     endSession: (sessionId) => io.in(`session:${sessionId}`).disconnectSockets(true),
-    close: () => io.close(),
+    close() {
+      relay();
+      return io.close();
+    },
   };
 }
