@@ -20,7 +20,7 @@ const insertNotifications = prepared(
 /** Keeps each in its user's inbox, then shows it live and pushes it once that is committed. */
 export async function notifyAll(unit, notices) {
   if (!notices.length) return;
-  const { now, live, pushSender } = unit;
+  const { now, live } = unit;
   const notifications = notices.map((notice) => ({
     id: randomUUID(),
     data: {},
@@ -34,13 +34,23 @@ export async function notifyAll(unit, notices) {
   });
   const muted = new Map(readers.map(({ userId, mutedTopics }) => [userId, mutedTopics]));
 
-  for (const notification of notifications) {
-    const { id, userId, kind, title, body, data } = notification;
-    unit.afterCommit(async () => {
-      live.tell(userId, 'notification', presentNotification(notification));
-      if (!wantsPush(muted.get(userId), kind)) return;
-      await pushSender.send(userId, title, body, { ...data, kind, notificationId: id });
-    });
+  for (const one of notifications) {
+    unit.afterCommit(() => live.tell(one.userId, 'notification', presentNotification(one)));
+  }
+  const wanted = notifications.filter(({ userId, kind }) => wantsPush(muted.get(userId), kind));
+  await push(unit, wanted);
+}
+
+/** Our own queue joins the transaction. Any other PushSender is called once that has committed. */
+async function push(unit, notifications) {
+  const { pushSender } = unit;
+  const pushes = notifications.map(({ id, kind, data, ...notice }) => ({
+    ...pick(notice, ['userId', 'title', 'body']),
+    data: { ...data, kind, notificationId: id },
+  }));
+  if (pushSender.queueWith) return pushSender.queueWith(unit, pushes);
+  for (const { userId, title, body, data } of pushes) {
+    unit.afterCommit(() => pushSender.send(userId, title, body, data));
   }
 }
 
