@@ -42,7 +42,10 @@ function drawGround(context, shapesOfKind, zoom) {
 
 /** Every edge goes under every road, so that roads run into each other at junctions. */
 function drawLines(context, shapesOfKind, zoom) {
-  for (const [part, extra] of [['edge', 1.2], ['color', 0]]) {
+  for (const [part, extra] of [
+    ['edge', 1.2],
+    ['color', 0],
+  ]) {
     for (const [kind, style] of Object.entries(LINES)) {
       if (!style[part]) continue;
       context.strokeStyle = style[part];
@@ -74,7 +77,9 @@ export default function drawBlock({ zoom, box: [left, top], shapesJson }) {
 
   return Array.from({ length: BLOCK_TILES ** 2 }, (_, index) => {
     const tile = squareCanvas(TILE_SIZE);
-    const [x, y] = [index % BLOCK_TILES, Math.floor(index / BLOCK_TILES)].map((at) => at * tile.width);
+    const [x, y] = [index % BLOCK_TILES, Math.floor(index / BLOCK_TILES)].map(
+      (at) => at * tile.width,
+    );
     tile.getContext('2d').putImageData(context.getImageData(x, y, tile.width, tile.width), 0, 0);
     return new Uint8Array(tile.encodeSync('png'));
   });

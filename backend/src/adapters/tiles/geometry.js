@@ -29,7 +29,12 @@ export const boxOf = (spots) =>
     [Infinity, Infinity, -Infinity, -Infinity],
   );
 
-export const widen = ([left, top, right, bottom], by) => [left - by, top - by, right + by, bottom + by];
+export const widen = ([left, top, right, bottom], by) => [
+  left - by,
+  top - by,
+  right + by,
+  bottom + by,
+];
 
 /** A box through a range of zooms, as PostgreSQL's cube type reads it. */
 export const extentOf = ([left, top, right, bottom], fromZoom, toZoom = fromZoom) =>

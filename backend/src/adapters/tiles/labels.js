@@ -24,8 +24,16 @@ function* placingsAlong(context, { name, lines }, { size }, bounds) {
   const { width } = context.measureText(name);
   const stretches = joinLines(lines)
     .flatMap((line) => clipPolyline(line, bounds))
-    .map((line) => simplify(line.map(([x, y]) => ({ x, y })), BEND, true).map(({ x, y }) => [x, y]))
-    .flatMap((line) => line.slice(1).map((to, index) => [line[index], to].sort((a, b) => a[0] - b[0])))
+    .map((line) =>
+      simplify(
+        line.map(([x, y]) => ({ x, y })),
+        BEND,
+        true,
+      ).map(({ x, y }) => [x, y]),
+    )
+    .flatMap((line) =>
+      line.slice(1).map((to, index) => [line[index], to].sort((a, b) => a[0] - b[0])),
+    )
     .filter((ends) => gapBetween(...ends) > width)
     .sort((one, other) => gapBetween(...other) - gapBetween(...one));
 
@@ -33,10 +41,13 @@ function* placingsAlong(context, { name, lines }, { size }, bounds) {
     const length = gapBetween(from, to);
     const steps = Math.ceil(width / size);
     for (const slid of [0.5, 0.1, 0.9]) {
-      const spotAt = (share) => between(from, to, ((length - width) * slid + width * share) / length);
+      const spotAt = (share) =>
+        between(from, to, ((length - width) * slid + width * share) / length);
       yield {
         spot: spotAt(0.5),
-        boxes: Array.from({ length: steps + 1 }, (_, step) => spotAt(step / steps)).map((spot) => widen([...spot, ...spot], size / 2)),
+        boxes: Array.from({ length: steps + 1 }, (_, step) => spotAt(step / steps)).map((spot) =>
+          widen([...spot, ...spot], size / 2),
+        ),
         draw() {
           context.rotate(Math.atan2(to[1] - from[1], to[0] - from[0]));
           write(context, name, 0, 0);
@@ -60,10 +71,18 @@ function* placingsAt(context, { name, lines }, { size, dot, capitals }, bounds) 
       const y = dot ? spot[1] + drop : nudged(spot[1] + drop, down);
       yield {
         spot,
-        boxes: [[x - across, y - down, x + across, y + down], ...(dot ? [widen([...spot, ...spot], DOT_RADIUS)] : [])],
+        boxes: [
+          [x - across, y - down, x + across, y + down],
+          ...(dot ? [widen([...spot, ...spot], DOT_RADIUS)] : []),
+        ],
         draw() {
           rows.forEach((row, index) =>
-            write(context, row, x - spot[0], y - spot[1] - down + (index + 0.5) * size * LINE_HEIGHT),
+            write(
+              context,
+              row,
+              x - spot[0],
+              y - spot[1] - down + (index + 0.5) * size * LINE_HEIGHT,
+            ),
           );
           if (!dot) return;
           context.beginPath();
@@ -92,7 +111,12 @@ export function drawNames(context, shapesOfKind, { zoom, side }) {
   const isFree = (box) =>
     box.every((edge) => edge >= bounds[0] && edge <= bounds[2]) &&
     !taken.some((other) => overlap(box, other));
-  Object.assign(context, { textAlign: 'center', textBaseline: 'middle', strokeStyle: HALO, lineWidth: 3 });
+  Object.assign(context, {
+    textAlign: 'center',
+    textBaseline: 'middle',
+    strokeStyle: HALO,
+    lineWidth: 3,
+  });
 
   for (const [kind, style] of Object.entries(NAMES)) {
     if (zoom < style.fromZoom || zoom > style.toZoom) continue;
@@ -100,7 +124,12 @@ export function drawNames(context, shapesOfKind, { zoom, side }) {
     context.fillStyle = style.color;
     for (const named of gatherByName(shapesOfKind(kind))) {
       const written = [];
-      for (const { spot, boxes, draw } of (style.along ? placingsAlong : placingsAt)(context, named, style, bounds)) {
+      for (const { spot, boxes, draw } of (style.along ? placingsAlong : placingsAt)(
+        context,
+        named,
+        style,
+        bounds,
+      )) {
         if (written.some((other) => gapBetween(spot, other) < SAME_NAME_GAP)) continue;
         if (!boxes.every(isFree)) continue;
         written.push(spot);

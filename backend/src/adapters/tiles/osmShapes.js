@@ -5,7 +5,12 @@ import { boxOf, FIRST_ZOOM, isRing, joinLines, SHAPE_ZOOM, toSpot } from './geom
 
 /** Rules for tags, of which the first that fits wins: a kind, its first zoom, a key and its values. */
 const kindFinder = (...rules) => {
-  const table = rules.map(([kind, minZoom, key, values]) => ({ kind, minZoom, key, values: values.split(' ') }));
+  const table = rules.map(([kind, minZoom, key, values]) => ({
+    kind,
+    minZoom,
+    key,
+    values: values.split(' '),
+  }));
   return (tags) => table.find(({ key, values }) => values.includes(tags[key]));
 };
 
@@ -15,7 +20,12 @@ const streetKind = kindFinder(
   ['main', 10, 'highway', 'primary'],
   ['through', 11, 'highway', 'secondary'],
   ['through', 12, 'highway', 'tertiary motorway_link trunk_link primary_link secondary_link'],
-  ['street', 13, 'highway', 'residential unclassified living_street pedestrian tertiary_link busway'],
+  [
+    'street',
+    13,
+    'highway',
+    'residential unclassified living_street pedestrian tertiary_link busway',
+  ],
   ['lane', 15, 'highway', 'service'],
 );
 const otherLineKind = kindFinder(
@@ -55,7 +65,9 @@ const SMALLEST_AREA = 8;
 
 function lineKind(tags) {
   const isClutter = tags.tunnel || tags.footway || tags.indoor || (tags.railway && tags.service);
-  return tags.area === 'yes' ? undefined : (streetKind(tags) ?? (!isClutter && otherLineKind(tags)));
+  return tags.area === 'yes'
+    ? undefined
+    : (streetKind(tags) ?? (!isClutter && otherLineKind(tags)));
 }
 
 export const isCoast = (tags) => tags.natural === 'coastline';

@@ -11,7 +11,8 @@ const WITH_COMPASS = new RegExp(String.raw`^${ANGLE}([NS])[,;\s]*${ANGLE}([EW])$
 const numberOf = (text = '0') => Number(text.replace(',', '.'));
 
 const angleOf = ([degrees, minutes, seconds, side]) =>
-  (/[SW]/i.test(side) ? -1 : 1) * (numberOf(degrees) + numberOf(minutes) / 60 + numberOf(seconds) / 3600);
+  (/[SW]/i.test(side) ? -1 : 1) *
+  (numberOf(degrees) + numberOf(minutes) / 60 + numberOf(seconds) / 3600);
 
 function anglesIn(text) {
   const compass = WITH_COMPASS.exec(text);

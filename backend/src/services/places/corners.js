@@ -56,7 +56,8 @@ export async function findCorner(unit, query) {
     names: [...firsts, ...seconds].map(({ name }) => name),
     extent: extentOf(widen([...toSpot(near), ...toSpot(near)], REACH), SHAPE_ZOOM),
   });
-  const spotsOf = ({ name }) => rows.flatMap(({ shape }) => (shape.name === name ? shape.lines.flat() : []));
+  const spotsOf = ({ name }) =>
+    rows.flatMap(({ shape }) => (shape.name === name ? shape.lines.flat() : []));
 
   for (const first of firsts) {
     for (const second of seconds.filter(({ name }) => name !== first.name)) {

@@ -8,7 +8,10 @@ const LABEL_CANDIDATES = 200;
 const LABEL_GAPS_PER_RADIUS = 8;
 
 export async function nearestPlaces(unit, near, count) {
-  const found = await Promise.all([nearestImported(unit, near, count * 2), nearestBundled(near, count)]);
+  const found = await Promise.all([
+    nearestImported(unit, near, count * 2),
+    nearestBundled(near, count),
+  ]);
   const byDistance = (one, other) => greatCircleKm(near, one) - greatCircleKm(near, other);
   return takeDistinct(found.flat().sort(byDistance), count);
 }
