@@ -1,5 +1,8 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 
+// The adapter's default is 8,000, which is one more than PostgreSQL takes.
+const MAX_NOTIFY_BYTES = 7999;
+
 /**
  * Lets the servers on one PostgreSQL reach each other's sockets. `onGap` is called when this one
  * listens again after losing its connection, as what was sent in between is gone.
@@ -16,5 +19,5 @@ export function createRelay(pool, { onError, onGap }) {
       return client.once('end', () => client.release(true));
     },
   };
-  return createAdapter(lender, { errorHandler: onError });
+  return createAdapter(lender, { errorHandler: onError, payloadThreshold: MAX_NOTIFY_BYTES });
 }
