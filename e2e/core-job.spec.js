@@ -65,7 +65,7 @@ test('a new driver is verified, covered, reminded and then lapses, with a review
     await reviewer.press('Continue');
     await reviewer.sees('3 waiting, oldest first');
     await reviewer.expectAccessible();
-    await reviewer.button(/Dana/).first().click();
+    await reviewer.tapOn(reviewer.button(/Dana/).first());
 
     await reviewer.sees('Identity: Dana');
     await reviewer.sees(/All \d+ checks passed/);

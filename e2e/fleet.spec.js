@@ -170,7 +170,7 @@ test('the roster is searched and filtered, and compliance lists what expires soo
   await phone.press(/^1\s*Non-compliant/);
   await phone.sees('Max Missing');
   await phone.seesNo('Łukasz Żółć');
-  await phone.getByRole('checkbox', { name: 'Non-compliant' }).click();
+  await phone.tapOn(phone.getByRole('checkbox', { name: 'Non-compliant' }));
   await phone.sees('Łukasz Żółć');
 });
 

@@ -110,7 +110,7 @@ test('a withdrawn request stops ringing, and a driver who signs out is offered n
     ...driving(town.pickup),
     path: '/account',
   });
-  await driver.getByRole('heading', { name: 'Ride request' }).click();
+  await driver.tapOn(driver.getByRole('heading', { name: 'Ride request' }));
   await expectDevice(driver, { ringing: true });
   await pat.put(`/rides/${ride.id}/cancel`);
   await expectDevice(driver, { ringing: false });

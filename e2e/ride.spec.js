@@ -27,7 +27,7 @@ test('a passenger and a driver go from "where to?" to arrived, side by side', as
 
   await searchForRide(passenger, town);
   await passenger.sees('No drivers nearby');
-  await driver.getByRole('switch', { name: 'Online' }).click();
+  await driver.tapOn(driver.getByRole('switch', { name: 'Online' }));
   await driver.sees('Waiting for requests');
   await expect(offerCards(passenger)).toHaveText([
     /Dana S\..*Trust 70.*New driver.*£\d.*Silver Toyota Prius.*4 seats/,
@@ -41,7 +41,7 @@ test('a passenger and a driver go from "where to?" to arrived, side by side', as
 
   await passenger.press('Choose Dana S.');
   await passenger.fillIn({ 'Note for the driver (optional)': '<b>Red coat</b>' });
-  await passenger.getByRole('switch', { name: 'Start PIN' }).click();
+  await passenger.tapOn(passenger.getByRole('switch', { name: 'Start PIN' }));
   await passenger.button(/^Book for/).dblclick();
   await seesHeading(passenger, 'Waiting for Dana S.');
   await expect(passenger.getByRole('timer')).toBeVisible();

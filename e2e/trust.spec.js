@@ -26,9 +26,9 @@ test('a passenger rates and trusts a driver, finds them first although another i
 
   await expect(passenger.button('Submit rating')).toBeDisabled();
   await passenger.choose('2 stars');
-  await passenger.getByRole('checkbox', { name: 'Late' }).click();
+  await passenger.tapOn(passenger.getByRole('checkbox', { name: 'Late' }));
   await passenger.choose('5 stars');
-  await passenger.getByRole('checkbox', { name: 'Friendly' }).click();
+  await passenger.tapOn(passenger.getByRole('checkbox', { name: 'Friendly' }));
   await passenger.fillIn({ 'Comment (optional)': 'Lovely drive.\nThank you.' });
   await switchNamed(passenger, 'Trust this driver').click();
   await passenger.expectAccessible();

@@ -38,7 +38,7 @@ test('check 11: an archived document moves to the archived section and still str
 
   await phone.sees('Insurance required.');
   const archive = phone.getByRole('heading', { name: 'Archived' }).locator('../..');
-  await archive.getByRole('button', { name: /^Insurance: Sample Authority/ }).click();
+  await archive.tapOn(archive.getByRole('button', { name: /^Insurance: Sample Authority/ }));
   await expectPhotoToStream(phone);
   await phone.expectAccessible();
   expect((await driver.get('/me/offer')).online).toBe(false);
@@ -103,7 +103,7 @@ test('the wallet says which cars are covered, and a paper’s car is added in pl
   await phone.press('Send for review');
   await phone.sees('Choose which car this is for.');
   await phone.sees('Expiry date is required.');
-  await phone.getByRole('switch', { name: 'No expiry date' }).click();
+  await phone.tapOn(phone.getByRole('switch', { name: 'No expiry date' }));
 
   await phone.press(/^Vehicle:/);
   await phone.choose('Add a vehicle');

@@ -23,10 +23,12 @@ process.on('exit', () => rmSync(reports, { recursive: true, force: true }));
 const summary = [];
 for (const name of names) {
   console.log(`\n=== ${name} ===`);
+  const startedAt = performance.now();
   const outcome = await STAGES[name](path.join(reports, name));
   const { ok, words } = judge(outcome, { strict: process.env.CI === 'true' });
   if (!ok) process.exitCode = 1;
-  summary.push(`${name.padEnd(9)} ${words}`);
+  const seconds = Math.round((performance.now() - startedAt) / 1000);
+  summary.push(`${name.padEnd(9)} ${words} (${seconds} s)`);
 }
 
 console.log(`\n=== summary ===\n${summary.join('\n')}`);

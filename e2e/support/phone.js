@@ -33,6 +33,21 @@ async function untilUnguarded(control) {
   }
 }
 
+/** Runs in the page. Sets `tapMissed` if the next tap meets a control that has just changed. */
+function watchNextTap() {
+  const readyControlOf = ({ target }) => {
+    const control = target.closest('button, a, input, [tabindex]');
+    return control?.ariaDisabled === 'true' ? null : (control ?? target);
+  };
+  const onNext = (name, listener) =>
+    globalThis.addEventListener(name, listener, { capture: true, once: true });
+  onNext('pointerdown', (down) => {
+    const touched = readyControlOf(down);
+    globalThis.tapMissed = true;
+    onNext('click', (up) => (globalThis.tapMissed = !touched || readyControlOf(up) !== touched));
+  });
+}
+
 /** Adds short ways to use a page as a person would. Only what is on show is ever found. */
 export function asPhone(page) {
   const shown = (locator) => locator.filter({ visible: true });
@@ -44,7 +59,10 @@ export function asPhone(page) {
     text: (words) => shown(page.getByText(words)),
     async tapOn(control, options) {
       await control.evaluate(untilUnguarded);
+      await page.evaluate(watchNextTap);
       await control.click(options);
+      // The screen can change between the aim and the tap. A person would then tap again.
+      if (await page.evaluate(() => globalThis.tapMissed)) await control.click(options);
     },
     press: (name) => phone.tapOn(named('button', name)),
     /** Presses a button in the sheet or dialog that is on top. */

@@ -62,7 +62,7 @@ export const seesHeading = (phone, name) =>
 
 export async function pickPlace(phone, field, typed, result) {
   await phone.getByRole('textbox', { name: field }).fill(typed);
-  await phone.getByRole('button', { name: result }).first().click();
+  await phone.tapOn(phone.getByRole('button', { name: result }).first());
 }
 
 /** From Home to the offers for the town's usual destination. */

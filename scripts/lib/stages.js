@@ -8,7 +8,7 @@ import { EXPO_ENV, inRoot, npm, run, tool } from './processes.js';
 import { prepareToServe } from './setUp.js';
 
 // These never read TEST_DATABASE_URL, so a second run would only repeat them.
-const WITHOUT_DATABASE = /(demo|partner)\.test\.js$/;
+const WITHOUT_DATABASE = /(demo|partner|startup|webApp)\.test\.js$/;
 
 // Each of these folders is a stage of its own.
 const FAULT_TESTS = path.join('backend', 'test', 'faults');
@@ -33,6 +33,8 @@ async function runNodeTests(files, reportFile, env) {
     process.execPath,
     [
       '--test',
+      // Optimising the embedded database's WebAssembly costs a short test more than it saves.
+      '--liftoff-only',
       `--test-concurrency=${Math.min(4, availableParallelism())}`,
       ...['--test-reporter=spec', '--test-reporter-destination=stdout'],
       ...['--test-reporter=tap', `--test-reporter-destination=${reportFile}`],
