@@ -1,5 +1,5 @@
 import { useIsRestoring } from '@tanstack/react-query';
-import { Suspense, lazy, useState } from 'react';
+import { Suspense, lazy, useDeferredValue, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SignInScreen } from '../app/auth/SignInScreen';
 import { Stage } from '../components/shell/Stage';
@@ -7,11 +7,18 @@ import { Crashed, Loading, QueryState } from '../components/ui';
 import { useSession, useUserQuery } from '../context/session';
 
 // A browser downloads all of it at once, so that no screen is missing when the connection drops.
-const lazySignedInApp = () => lazy(() => import('./SignedInApp'));
+function lazySignedInApp() {
+  const download = import('./SignedInApp');
+  // It runs beside the request for the user, and a failure shows once that has answered.
+  download.catch(() => {});
+  return lazy(() => download);
+}
 
 function SignedIn() {
   const user = useUserQuery();
   const [SignedInApp, setSignedInApp] = useState(lazySignedInApp);
+  // React holds a Suspense fallback for at least 300 ms, but shows a deferred render at once.
+  const isDue = useDeferredValue(Boolean(user.data), false);
   if (!user.data) {
     return (
       <Stage>
@@ -26,7 +33,7 @@ function SignedIn() {
       onReset={() => setSignedInApp(lazySignedInApp)}
     >
       <Suspense fallback={<Loading />}>
-        <SignedInApp user={user.data} />
+        {isDue ? <SignedInApp user={user.data} /> : <Loading />}
       </Suspense>
     </ErrorBoundary>
   );
