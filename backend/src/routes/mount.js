@@ -7,9 +7,8 @@ import { countAttempts, requireRoom } from '../services/limits.js';
 import { transact, withoutTransaction } from '../services/unit.js';
 
 /** Counts `work` as an attempt, unless it repeats one that succeeded or fails for our own reasons. */
-async function asAttempt(unit, route, { input, key }, work) {
-  const limits = route.limits.filter(({ attemptsBy }) => attemptsBy);
-  if (!limits.length || (key && (await isRepeat(unit, key)))) return work();
+async function asAttempt(unit, limits, { input, key }, work) {
+  if (key && (await isRepeat(unit, key))) return work();
   const takeBack = await countAttempts(unit, limits, input);
   return work().catch(async (error) => {
     if (error.status === 503) await takeBack();
@@ -34,13 +33,16 @@ async function answer(parts, user, route, req, res) {
     const input = await readInput(route, req, res, parts, user);
     const idempotencyKey = readRequestKey(parts, req.get('Idempotency-Key'), route, input);
     const key = user && route.transaction && idempotencyKey;
-    const caller = { ...parts, user, now: parts.clock.now(), network: !user && networkOf(req) };
-    return asAttempt(caller, route, { input, key }, async () =>
-      runHandler({ ...parts, idempotencyKey }, user, route, {
-        input: { ...input, ...(await storeImages?.()) },
+    const run = async () =>
+      runHandler(idempotencyKey ? { ...parts, idempotencyKey } : parts, user, route, {
+        input: storeImages ? { ...input, ...(await storeImages()) } : input,
         key,
-      }),
-    );
+      });
+
+    const attemptLimits = route.limits.filter(({ attemptsBy }) => attemptsBy);
+    if (!attemptLimits.length) return run();
+    const caller = { ...parts, user, now: parts.clock.now(), network: !user && networkOf(req) };
+    return asAttempt(caller, attemptLimits, { input, key }, run);
   }
   const result = await (route.images ? route.images(req, res, parts, user, handle) : handle());
 
