@@ -15,6 +15,11 @@ const RELEASES = [
     prefix: '2027-01-06',
     hash: '008265cd055cf9c025aabeb5c04f69c8e891d10aa10f4c9238e973038482ffac',
   },
+  {
+    version: '0.3.0',
+    prefix: '2027-01-07',
+    hash: 'a9117cdb3fabe52ca0c60b410f42e384d517e3b0378ec2f56732ac769d7073c5',
+  },
 ];
 
 const { service, people } = await useService();
