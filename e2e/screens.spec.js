@@ -95,6 +95,7 @@ test('every registered screen opens from its link, passes axe and fits a small p
         await phone.sees(visits[screen.name]);
         await phone.expectAccessible();
         await phone.expectNoOverflow();
+        await expect(phone.getByText('?', { exact: true }), 'A missing icon').toHaveCount(0);
       });
     }
   }

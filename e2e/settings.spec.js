@@ -131,3 +131,20 @@ test.describe(() => {
     expect((await driver.get('/me')).status).toBe('suspended');
   });
 });
+
+test('the public privacy page leads, through sign-in, to deletion', async ({
+  openPhone,
+  people,
+  service,
+}) => {
+  const { contact } = await people.passenger();
+  const phone = await openPhone(null, { path: '/privacy' });
+  await phone.sees('Never sold');
+  await phone.expectAccessible();
+  await phone.getByRole('link', { name: 'sign in on the web' }).click();
+  await phone.fillIn({ 'E-mail address': contact });
+  await phone.press('Send code');
+  await phone.field('Code').waitFor();
+  await phone.fillIn({ Code: service.lastCodeFor(contact) });
+  await expect(phone.button('Request deletion')).toBeVisible();
+});

@@ -38,7 +38,7 @@ test('check 11: an archived document moves to the archived section and still str
 
   await phone.sees('Insurance required.');
   const archive = phone.getByRole('heading', { name: 'Archived' }).locator('../..');
-  await archive.tapOn(archive.getByRole('button', { name: /^Insurance: Sample Authority/ }));
+  await phone.tapOn(archive.getByRole('button', { name: /^Insurance: Sample Authority/ }));
   await expectPhotoToStream(phone);
   await phone.expectAccessible();
   expect((await driver.get('/me/offer')).online).toBe(false);

@@ -79,6 +79,13 @@ const styles = StyleSheet.create({
     elevation: 0,
     backgroundColor: colors.canvas,
   },
-  label: { fontFamily: 'System', fontSize: 11, lineHeight: 14, fontWeight: '700' },
-  tight: { fontSize: 10, letterSpacing: -0.4, marginHorizontal: -5, maxWidth: '125%' },
+  label: {
+    fontFamily: 'System',
+    fontSize: 11,
+    lineHeight: 14,
+    fontWeight: '700',
+    marginHorizontal: -5,
+    maxWidth: '125%',
+  },
+  tight: { fontSize: 10, letterSpacing: -0.4 },
 });

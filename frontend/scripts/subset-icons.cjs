@@ -5,7 +5,15 @@ const path = require('node:path');
 const subsetFont = require('subset-font');
 
 const APP = path.dirname(require.resolve('../package.json'));
-const SOURCE_FOLDERS = ['app', 'components', 'context', 'hooks', 'navigation', 'utils'];
+const SOURCE_FOLDERS = [
+  'app',
+  'components',
+  'context',
+  'hooks',
+  'navigation',
+  'utils',
+  '../common',
+];
 const OUTPUT = path.join(APP, '.expo', 'icons');
 
 const VENDOR = '@expo/vector-icons/build/vendor/react-native-vector-icons';

@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   head: { borderTopWidth: 0 },
   total: { borderTopWidth: 1.5, borderTopColor: colors.ink },
   cell: { flexBasis: 0, minWidth: 'auto' },
-  number: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+  number: { paddingLeft: space.xs, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
