@@ -51,7 +51,7 @@ test('a fleet’s car goes from its policy’s upload to a ride, a revocation an
     await car.sees('20 days left on the fleet’s insurance.');
     await car.seesNo('Fleet Mutual');
     await car.openTab('Drive');
-    await online.click();
+    await car.tapOn(online);
     await car.sees('You are online');
   });
 
@@ -66,10 +66,12 @@ test('a fleet’s car goes from its policy’s upload to a ride, a revocation an
     await office.press(/^Set Zoë.* offline/);
     await giveReason(office, 'Set offline', 'The car is due for a wash.');
     await expect(online).not.toBeChecked();
-    await online.click();
+    await car.tapOn(online);
     await car.sees('You are online');
   });
 
+  // The app is closed meanwhile, or it would reopen on this ride.
+  await car.goto('/privacy');
   const ride = await people.ride(await people.passenger(), driver, 'completed');
   await car.goto('/drive');
   await car.sees('You are online');
