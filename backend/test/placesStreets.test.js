@@ -226,3 +226,10 @@ test('places that 0.2.0 imported are found after the upgrade, slips and all', as
     partial: false,
   });
 });
+
+test('a street named only with common words is found from the next town', async () => {
+  await saveFeatures(service.parts, [[{ id: 'far', ...acrossAt(400, 'Station Road') }]]);
+  const person = await people.passenger();
+  const [first] = await person.get(`/places?q=station road&near=${pointParam(at(0, 0))}`);
+  assertHas(first, { name: 'Station Road', partial: false });
+});

@@ -52,7 +52,7 @@ export async function matchImported(unit, { words, near }) {
   const [rare] = isFarReaching ? await selectIfRare(unit, { ...queries, lat, lng }) : [];
   if (rare?.entries) return rare.entries;
   const [found] = await selectOutwards(unit, {
-    ...wideningQueries(queries, near, isFarReaching),
+    ...wideningQueries(queries, near, { isFarReaching, isPhrase: words.length > 1 }),
     lat,
     lng,
   });

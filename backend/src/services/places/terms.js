@@ -75,8 +75,9 @@ export function queriesFor(words) {
 }
 
 /** Lists of tsqueries that widen outwards, for notable places and for all, and one by name in town. */
-export function wideningQueries({ text, byName }, near, isFarReaching) {
-  const areas = near ? areasAround(near).slice(0, isFarReaching ? 3 : 2) : [];
+export function wideningQueries({ text, byName }, near, { isFarReaching, isPhrase }) {
+  // Common words can add up to a whole name, such as Station Road.
+  const areas = near ? areasAround(near).slice(0, isFarReaching || isPhrase ? 3 : 2) : [];
   const rings = areas.map((area, level) => (level ? `&${area}&!${areas[level - 1]}` : `&${area}`));
   if (isFarReaching) rings.push(near ? `&!${areas.at(-1)}` : '');
   const outwards = (query) => rings.map((ring) => query + ring);
