@@ -1,6 +1,5 @@
 // Each list runs from the bottom up: a folder may import only from those before it.
-const SERVICES = `trust accounts memberships places tiles cover offers rides drivers checks documents
-  profile identity fleets reviews reports people`;
+const SERVICES = 'work notices places cover rides driving verification fleets staff accounts';
 const SERVER = 'database adapters presenters services middleware routes';
 const APP = 'theme services utils context hooks components app navigation';
 const PROJECT = 'common backend';
@@ -17,7 +16,6 @@ export const forbiddenImports = [
   ...inOrder('backend/src', SERVER),
   ...inOrder('frontend', APP),
   ...inOrder('.', PROJECT),
-  { target: 'backend/src/services/*.js', from: 'backend/src/services/*/*.js' },
   { target: 'backend/src/!(jobs|socket)/**', from: 'backend/src/{jobs,socket}/**' },
   { target: 'frontend/components/ui', from: 'frontend/components', except: ['./ui'] },
   { target: ['common', 'backend'], from: 'frontend' },

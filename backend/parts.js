@@ -1,7 +1,7 @@
 import { systemClock } from './src/adapters/clock.js';
 import { createCodeSender } from './src/adapters/codeSender.js';
 import { createFileStore } from './src/adapters/files/index.js';
-import { createImagePartner } from './src/adapters/partner/index.js';
+import { createImagePartner } from './src/adapters/documentReader/index.js';
 import { createPushGateway } from './src/adapters/pushGateway.js';
 import { createQueuedPushSender } from './src/adapters/pushSender.js';
 import { openVault } from './src/adapters/vault.js';

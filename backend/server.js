@@ -4,7 +4,7 @@ import path from 'node:path';
 import { buildApp } from './app.js';
 import { openParts } from './parts.js';
 import { createJobs } from './src/jobs/index.js';
-import { applyRequiredDocuments } from './src/services/drivers/standing.js';
+import { applyRequiredDocuments } from './src/services/driving/coverChanges.js';
 import { createLiveChannel } from './src/socket/index.js';
 import { prepareToDrain } from './src/http/drain.js';
 import { StartupError } from './src/errors.js';

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
-import { createImagePartner } from '../backend/src/adapters/partner/index.js';
+import { createImagePartner } from '../backend/src/adapters/documentReader/index.js';
 import { drawDocument, drawIdCard, drawSelfie } from '../backend/src/seeds/specimens.js';
-import { createScriptedReader } from '../backend/test/partner/layouts.js';
+import { createScriptedReader } from '../backend/test/documentReader/layouts.js';
 import { expect, test } from './support/fixtures.js';
 
 const reader = createScriptedReader();

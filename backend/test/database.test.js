@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { migrate } from '../src/database/migrate.js';
 import { inBatches } from '../src/database/paging.js';
 import { prepared } from '../src/database/prepared.js';
-import { transact } from '../src/services/unit.js';
+import { transact } from '../src/services/work/unit.js';
 import { assertHas, fieldOf, meet, refused, useService } from './support/suite.js';
 
 // For each release, a hash of its migrations' checksums. A released migration never changes.

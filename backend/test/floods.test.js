@@ -17,7 +17,7 @@ import {
 import { problem } from '../src/errors.js';
 import { apiRoutes } from '../src/routes/index.js';
 import { EXPORT, get, put, streamAs } from '../src/routes/route.js';
-import { inLane, PHOTOS } from '../src/services/lanes.js';
+import { inLane, PHOTOS } from '../src/services/work/lanes.js';
 import { multipart } from './support/client.js';
 import { PHOTO } from './support/people.js';
 import { eventually } from './support/processes.js';

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { afterEach, test } from 'node:test';
 import { ANSWER_WINDOW_MS, HOUR_MS } from '#common/limits.js';
-import { deliverPushes, registerDevice } from '../src/services/pushes.js';
-import { transact } from '../src/services/unit.js';
+import { deliverPushes, registerDevice } from '../src/services/notices/pushes.js';
+import { transact } from '../src/services/work/unit.js';
 import { asLogged, startPushRelay } from './support/senders.js';
 import { assertHas, fieldOf, meet, step, useService } from './support/suite.js';
 

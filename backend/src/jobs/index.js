@@ -1,15 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Cron } from 'croner';
 import pLimit from 'p-limit';
-import { expireDocuments } from '../services/documents/expiry.js';
-import { sendReminders } from '../services/documents/reminders.js';
-import { dropSilentDrivers } from '../services/drivers/availability.js';
-import { refreshDueStandings } from '../services/drivers/standing.js';
-import { sweepLooseFiles } from '../services/files.js';
-import { clearExpiredRows, vacuumEmbedded } from '../services/housekeeping.js';
-import { runPartnerChecks } from '../services/identity/partnerChecks.js';
+import { expireDocuments } from '../services/verification/documentExpiry.js';
+import { sendReminders } from '../services/verification/documentReminders.js';
+import { dropSilentDrivers } from '../services/driving/goingOffline.js';
+import { refreshDueStandings } from '../services/driving/coverChanges.js';
+import { sweepLooseFiles } from '../services/work/files.js';
+import { clearExpiredRows, vacuumEmbedded } from '../services/work/housekeeping.js';
+import { runPartnerChecks } from '../services/verification/checkRunner.js';
 import { prepareBundledPlaces } from '../services/places/bundled.js';
-import { deliverPushes } from '../services/pushes.js';
+import { deliverPushes } from '../services/notices/pushes.js';
 import { enforceDeadlines } from '../services/rides/deadlines.js';
 
 const EVERY_SECOND = '* * * * * *';

@@ -1,11 +1,11 @@
 import ipaddr from 'ipaddr.js';
 import { isActive, isAdmin, isStaff } from '#common/accounts.js';
 import { UUID } from '#common/schemas/fields.js';
-import { findCaller, readToken } from '../services/accounts/sessions.js';
-import { requireActive } from '../services/accounts/users.js';
-import { hasRideInProgress } from '../services/liveRides.js';
+import { findCaller, readToken } from '../services/work/sessions.js';
+import { requireActive } from '../services/work/users.js';
+import { hasRideInProgress } from '../services/rides/liveRides.js';
 import { hasJustTaken, readRide } from '../services/rides/records.js';
-import { withoutTransaction } from '../services/unit.js';
+import { withoutTransaction } from '../services/work/unit.js';
 import { problem } from '../errors.js';
 
 const CHECKS = {

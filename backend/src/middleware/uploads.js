@@ -4,8 +4,8 @@ import pLimit from 'p-limit';
 import { MAX_IMAGE_BYTES, MINUTE_MS } from '#common/limits.js';
 import { cleanImage } from '../adapters/images.js';
 import { createSpool } from '../adapters/spool.js';
-import { discardLooseFiles, storeLooseImage } from '../services/files.js';
-import { inLane, PHOTOS } from '../services/lanes.js';
+import { discardLooseFiles, storeLooseImage } from '../services/work/files.js';
+import { inLane, PHOTOS } from '../services/work/lanes.js';
 import { ApiError, invalidField, problem } from '../errors.js';
 
 // Two images are in memory at once, and never both from one account.

@@ -6,16 +6,20 @@ import {
   signInSchema,
 } from '#common/schemas/account.js';
 import { pageQuery } from '#common/schemas/fields.js';
-import { requestDeletion } from '../services/people/deletion.js';
-import { streamMyData } from '../services/people/export.js';
-import { addMode, changeProfile, showMe } from '../services/profile/profile.js';
-import { signOutOthers } from '../services/accounts/sessions.js';
-import { signOut } from '../services/people/signOut.js';
-import { SIGN_IN_CODES } from '../services/accounts/allowances.js';
-import { sendCode, signIn } from '../services/people/signIn.js';
-import { countUnread, listNotifications, markInboxRead } from '../services/notifications.js';
-import { registerDevice } from '../services/pushes.js';
-import { checkHealth, showConfig } from '../services/status.js';
+import { requestDeletion } from '../services/accounts/deletion.js';
+import { streamMyData } from '../services/accounts/export.js';
+import { addMode, changeProfile, showMe } from '../services/accounts/profile.js';
+import { signOutOthers } from '../services/work/sessions.js';
+import { signOut } from '../services/accounts/signOut.js';
+import { SIGN_IN_CODES } from '../services/work/allowances.js';
+import { sendCode, signIn } from '../services/accounts/signIn.js';
+import {
+  countUnread,
+  listNotifications,
+  markInboxRead,
+} from '../services/notices/notifications.js';
+import { registerDevice } from '../services/notices/pushes.js';
+import { checkHealth, showConfig } from '../services/work/status.js';
 import { EXPORT, get, patch, post, put, streamAs } from './route.js';
 
 export const accountRoutes = [

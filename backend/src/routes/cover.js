@@ -1,13 +1,13 @@
 import { rideRecordsQuery } from '#common/schemas/documents.js';
 import { plateQuery, setOfflineSchema } from '#common/schemas/driving.js';
 import { pageQuery, reasonSchema } from '#common/schemas/fields.js';
-import { listDocumentsOf } from '../services/documents/wallet.js';
-import { findPlate, setHolderOffline } from '../services/drivers/plates.js';
-import { listVehiclesOf, showVehicle } from '../services/drivers/vehicles.js';
-import { listSubmissionsOf } from '../services/identity/submissions.js';
-import { revoke } from '../services/reviews/decisions.js';
-import { listMyDecisions } from '../services/reviews/pastDecisions.js';
-import { exportRideRecords } from '../services/reviews/rideRecords.js';
+import { listDocumentsOf } from '../services/verification/wallet.js';
+import { findPlate, setHolderOffline } from '../services/driving/plates.js';
+import { listVehiclesOf, showVehicle } from '../services/driving/vehicles.js';
+import { listSubmissionsOf } from '../services/verification/identitySubmissions.js';
+import { revoke } from '../services/staff/decisions.js';
+import { listMyDecisions } from '../services/staff/pastDecisions.js';
+import { exportRideRecords } from '../services/staff/rideRecords.js';
 import { EXPORT, get, put, streamAs } from './route.js';
 
 const STAFF_LIST = { access: 'staff', query: pageQuery };

@@ -5,14 +5,14 @@ import {
   vehiclesQuery,
 } from '#common/schemas/driving.js';
 import { offersQuery } from '#common/schemas/rides.js';
-import { VEHICLES } from '../services/accounts/allowances.js';
-import { saveOffer, showMyOffer } from '../services/drivers/offer.js';
-import { searchOffers } from '../services/offers/search.js';
-import { reportPosition } from '../services/offers/position.js';
-import { showDriver } from '../services/drivers/profile.js';
-import { showDriverSummary } from '../services/drivers/summary.js';
-import { showMyTrustScore } from '../services/drivers/trustScore.js';
-import { addVehicle, listVehicles, retireVehicle } from '../services/drivers/vehicles.js';
+import { VEHICLES } from '../services/work/allowances.js';
+import { saveOffer, showMyOffer } from '../services/driving/goingOnline.js';
+import { searchOffers } from '../services/rides/offerSearch.js';
+import { reportPosition } from '../services/rides/positions.js';
+import { showDriver } from '../services/driving/publicProfile.js';
+import { showDriverSummary } from '../services/driving/summary.js';
+import { showMyTrustScore } from '../services/driving/trustBreakdown.js';
+import { addVehicle, listVehicles, retireVehicle } from '../services/driving/vehicles.js';
 import { get, post, put, remove } from './route.js';
 
 export const drivingRoutes = [

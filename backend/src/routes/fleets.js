@@ -1,7 +1,7 @@
 import { contactSchema } from '#common/schemas/account.js';
 import { pageQuery, reasonSchema } from '#common/schemas/fields.js';
 import { fleetSchema, inviteCodeSchema, rosterQuery } from '#common/schemas/fleets.js';
-import { FLEETS, INVITE_CODES, INVITE_PREVIEWS, INVITES } from '../services/accounts/allowances.js';
+import { FLEETS, INVITE_CODES, INVITE_PREVIEWS, INVITES } from '../services/work/allowances.js';
 import { createFleet, listFleets } from '../services/fleets/fleets.js';
 import {
   acceptInvite,

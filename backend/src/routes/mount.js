@@ -1,10 +1,10 @@
 import { Page } from '../database/paging.js';
 import { admit, claimsOf, networkOf } from '../middleware/access.js';
 import { readInput } from '../middleware/input.js';
-import { isRepeat, onlyOnce, readRequestKey } from '../services/idempotency.js';
-import { inLane } from '../services/lanes.js';
-import { countAttempts, requireRoom } from '../services/limits.js';
-import { transact, withoutTransaction } from '../services/unit.js';
+import { isRepeat, onlyOnce, readRequestKey } from '../services/work/idempotency.js';
+import { inLane } from '../services/work/lanes.js';
+import { countAttempts, requireRoom } from '../services/work/limits.js';
+import { transact, withoutTransaction } from '../services/work/unit.js';
 
 /** Counts `work` as an attempt, unless it repeats one that succeeded or fails for our own reasons. */
 async function asAttempt(unit, limits, { input, key }, work) {

@@ -15,7 +15,7 @@ import {
   listSavedPlaces,
 } from '../services/places/saved.js';
 import { findPlaces } from '../services/places/search.js';
-import { showTile, TILE_LASTS_MS } from '../services/tiles/tiles.js';
+import { showTile, TILE_LASTS_MS } from '../services/places/tiles.js';
 import { get, patch, post, remove } from './route.js';
 
 const tileNumber = (text) => (/^\d+$/.test(text) ? Number(text) : NaN);

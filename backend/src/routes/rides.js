@@ -16,9 +16,9 @@ import {
   trustDriver,
   unmarkDriver,
 } from '../services/rides/marks.js';
-import { MESSAGES, RIDE_REQUESTS } from '../services/accounts/allowances.js';
-import { PHOTOS } from '../services/lanes.js';
-import { choosePortrait, openPortrait } from '../services/profile/portrait.js';
+import { MESSAGES, RIDE_REQUESTS } from '../services/work/allowances.js';
+import { PHOTOS } from '../services/work/lanes.js';
+import { choosePortrait, openPortrait } from '../services/verification/portrait.js';
 import {
   blockPassenger,
   listBlockedPassengers,

@@ -1,7 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import { MINUTE_MS } from '#common/limits.js';
-import { EXPORTS } from '../services/accounts/allowances.js';
-import { PHOTOS, PUBLIC_REQUESTS, REQUESTS } from '../services/lanes.js';
+import { EXPORTS } from '../services/work/allowances.js';
+import { PHOTOS, PUBLIC_REQUESTS, REQUESTS } from '../services/work/lanes.js';
 
 function usualLane({ access, images }) {
   if (access === 'public') return PUBLIC_REQUESTS;
@@ -11,8 +11,8 @@ function usualLane({ access, images }) {
 /**
  * Declares a route. Its handler is a service: `(unit, input) => data`. Options:
  * - access: public, signedIn, active, activeOrOnRide, activeOrFinishing, staff or admin
- * - lane: how many such requests one caller can have under way (services/lanes.js)
- * - limits: how many the caller can make (services/accounts/allowances.js)
+ * - lane: how many such requests one caller can have under way (services/work/lanes.js)
+ * - limits: how many the caller can make (services/work/allowances.js)
  * - query, body: schemas whose results join the path's ids as `input`
  * - params: reads a path whose parameters are not ids
  * - images: an imageUpload, for a multipart body

@@ -1,18 +1,13 @@
 import { pageQuery, reasonSchema } from '#common/schemas/fields.js';
 import { auditQuery, decisionSchema, roleSchema, usersQuery } from '#common/schemas/staff.js';
-import { changeRole, reinstateUser, suspendUser } from '../services/people/administration.js';
-import { listDeletionRequests } from '../services/people/deletion.js';
-import {
-  findUsers,
-  listComments,
-  listRidesOfUser,
-  showUser,
-} from '../services/people/directory.js';
-import { eraseUser } from '../services/people/erasure.js';
-import { listAuditEntries } from '../services/people/auditLog.js';
-import { closeReport, listOpenReports, showReport } from '../services/reports/handling.js';
-import { decide } from '../services/reviews/decisions.js';
-import { listReviews, showReview } from '../services/reviews/queue.js';
+import { changeRole, reinstateUser, suspendUser } from '../services/staff/administration.js';
+import { listDeletionRequests } from '../services/accounts/deletion.js';
+import { findUsers, listComments, listRidesOfUser, showUser } from '../services/staff/directory.js';
+import { eraseUser } from '../services/accounts/erasure.js';
+import { listAuditEntries } from '../services/staff/auditLog.js';
+import { closeReport, listOpenReports, showReport } from '../services/staff/reports.js';
+import { decide } from '../services/staff/decisions.js';
+import { listReviews, showReview } from '../services/staff/reviewQueue.js';
 import { get, put } from './route.js';
 
 export const staffRoutes = [

@@ -9,13 +9,16 @@ import {
   addImages,
   archiveDocument,
   correctDocument,
-} from '../services/documents/changes.js';
-import { listDocuments, showDocument } from '../services/documents/wallet.js';
-import { showCover } from '../services/drivers/offer.js';
-import { IDENTITY_SUBMISSIONS, NEW_DOCUMENTS, UPLOADS } from '../services/accounts/allowances.js';
-import { openFile } from '../services/files.js';
-import { PHOTOS } from '../services/lanes.js';
-import { showMyVerification, submitIdentity } from '../services/identity/submissions.js';
+} from '../services/verification/documentChanges.js';
+import { listDocuments, showDocument } from '../services/verification/wallet.js';
+import { showCover } from '../services/driving/goingOnline.js';
+import { IDENTITY_SUBMISSIONS, NEW_DOCUMENTS, UPLOADS } from '../services/work/allowances.js';
+import { openFile } from '../services/work/files.js';
+import { PHOTOS } from '../services/work/lanes.js';
+import {
+  showMyVerification,
+  submitIdentity,
+} from '../services/verification/identitySubmissions.js';
 import { coverRoutes } from './cover.js';
 import { get, post, put } from './route.js';
 

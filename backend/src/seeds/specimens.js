@@ -2,7 +2,7 @@
 import { DateTime } from 'luxon';
 import sharp from 'sharp';
 import { foldText } from '#common/text.js';
-import { checkDigit } from '../adapters/partner/zone.js';
+import { checkDigit } from '../adapters/documentReader/zone.js';
 import { faceSvg, traitsOf } from './specimenFace.js';
 
 const SANS = 'DejaVu Sans, sans-serif';

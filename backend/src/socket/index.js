@@ -1,8 +1,8 @@
 import { Server } from 'socket.io';
 import { MAX_SOCKETS } from '#common/limits.js';
 import { arrivedSafely } from '../middleware/security.js';
-import { findCaller, readToken } from '../services/accounts/sessions.js';
-import { inLane, REQUESTS } from '../services/lanes.js';
+import { findCaller, readToken } from '../services/work/sessions.js';
+import { inLane, REQUESTS } from '../services/work/lanes.js';
 import { problem } from '../errors.js';
 import { createRelay } from './relay.js';
 

@@ -5,7 +5,7 @@ import { connect, createServer } from 'node:net';
 import { describe, test } from 'node:test';
 import { CODES_PER_CONTACT_AND_ADDRESS } from '#common/limits.js';
 import { isDatabaseOutage } from '../../src/database/outages.js';
-import { transact } from '../../src/services/unit.js';
+import { transact } from '../../src/services/work/unit.js';
 import { createClient, multipart } from '../support/client.js';
 import { PHOTO } from '../support/people.js';
 import { eventually, launch, signInTo } from '../support/processes.js';

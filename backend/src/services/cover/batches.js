@@ -1,5 +1,5 @@
-import { lockUsers } from '../accounts/users.js';
-import { transactEach } from '../unit.js';
+import { lockUsers } from '../work/users.js';
+import { transactEach } from '../work/unit.js';
 
 // Enough to share the cost of each statement, and few enough that no request waits long behind it.
 const PEOPLE_AT_ONCE = 100;

@@ -1,8 +1,7 @@
 import { presentFleet } from '../../presenters/fleets.js';
 import { readPage } from '../../database/paging.js';
 import { insertRow } from '../../database/rows.js';
-import { enableMode } from '../profile/profile.js';
-import { lockActiveCaller, requireVerified } from '../accounts/users.js';
+import { enableMode, lockActiveCaller, requireVerified } from '../work/users.js';
 
 export const listFleets = async ({ db, user }, page) =>
   (

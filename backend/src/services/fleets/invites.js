@@ -5,13 +5,18 @@ import { inviteExpiry, presentMember, presentMembership } from '../../presenters
 import { notFound, problem } from '../../errors.js';
 import { randomText } from '../../adapters/random.js';
 import { exists, findRow, insertRow, pick, updateRow } from '../../database/rows.js';
-import { enableMode } from '../profile/profile.js';
-import { lockActiveCaller, lockUsers, requireActive, requireVerified } from '../accounts/users.js';
-import { deliverCode } from '../codes.js';
-import { refreshStanding } from '../drivers/standing.js';
-import { tellOperator } from '../memberships/notices.js';
+import {
+  enableMode,
+  lockActiveCaller,
+  lockUsers,
+  requireActive,
+  requireVerified,
+} from '../work/users.js';
+import { deliverCode } from '../notices/codes.js';
+import { refreshStanding } from '../driving/coverChanges.js';
+import { tellOperator } from '../cover/operatorNotices.js';
 import { readRosterRow } from './members.js';
-import { auditMember, findMembership, getOwnFleet, isMember } from '../memberships/records.js';
+import { auditMember, findMembership, getOwnFleet, isMember } from '../cover/memberships.js';
 
 // No 0, O, 1, I or L, which are mistaken for one another.
 const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';

@@ -2,13 +2,13 @@ import { presentMember, presentMembership } from '../../presenters/fleets.js';
 import { notFound, problem } from '../../errors.js';
 import { readPage } from '../../database/paging.js';
 import { updateRow } from '../../database/rows.js';
-import { lockUser } from '../accounts/users.js';
-import { hasDoneAlready } from '../audit.js';
-import { STANDING_COLUMNS } from '../cover/fleets.js';
-import { refreshStanding } from '../drivers/standing.js';
-import { tellOperator } from '../memberships/notices.js';
-import { auditMember, getOwnFleet, isMember, MEMBER_STATUSES } from '../memberships/records.js';
-import { notify } from '../notifications.js';
+import { lockUser } from '../work/users.js';
+import { hasDoneAlready } from '../work/audit.js';
+import { STANDING_COLUMNS } from '../cover/compliance.js';
+import { refreshStanding } from '../driving/coverChanges.js';
+import { tellOperator } from '../cover/operatorNotices.js';
+import { auditMember, getOwnFleet, isMember, MEMBER_STATUSES } from '../cover/memberships.js';
+import { notify } from '../notices/notifications.js';
 
 /** Members and invites, with all that their presenters need. */
 export const rosterRows = ({ db }) =>

@@ -1,5 +1,5 @@
-import { isMember } from '../memberships/records.js';
-import { notify, notifyAll } from '../notifications.js';
+import { isMember } from '../cover/memberships.js';
+import { notify, notifyAll } from '../notices/notifications.js';
 import { releaseMember } from './members.js';
 
 // For each status of an operator's account: what follows the fleet's name, and the body.

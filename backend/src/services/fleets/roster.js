@@ -5,10 +5,10 @@ import { presentDocumentDates } from '../../presenters/documents.js';
 import { presentMember } from '../../presenters/fleets.js';
 import { readPage } from '../../database/paging.js';
 import { findRows, isAnyOf, pick } from '../../database/rows.js';
-import { matchesWords } from '../accounts/users.js';
-import { expiringInFleet, MEMBER_COMPLIANCE } from '../cover/fleets.js';
+import { matchesWords } from '../work/users.js';
+import { expiringInFleet, MEMBER_COMPLIANCE } from '../cover/compliance.js';
 import { legalNamesOf } from '../cover/identities.js';
-import { getOwnFleet, isMember } from '../memberships/records.js';
+import { getOwnFleet, isMember } from '../cover/memberships.js';
 import { rosterRows } from './members.js';
 
 const SEARCHED_TEXT = sql`coalesce((select search_text from users where id = driver_id), contact)`;

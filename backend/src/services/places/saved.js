@@ -2,7 +2,7 @@ import { MAX_SAVED_PLACES } from '#common/limits.js';
 import { notYours, problem } from '../../errors.js';
 import { readPage } from '../../database/paging.js';
 import { countRows, getRow, insertRow, pick, updateRow } from '../../database/rows.js';
-import { lockActiveCaller } from '../accounts/users.js';
+import { lockActiveCaller } from '../work/users.js';
 
 export const presentSavedPlace = (place) => ({
   ...pick(place, ['id', 'userId', 'label', 'addressText']),

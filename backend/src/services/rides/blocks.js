@@ -2,7 +2,7 @@ import { passengerNameOf } from '../../presenters/rides.js';
 import { notFound } from '../../errors.js';
 import { readPage } from '../../database/paging.js';
 import { exists, pick } from '../../database/rows.js';
-import { lockUsers } from '../accounts/users.js';
+import { lockUsers } from '../work/users.js';
 import { readForStep, ridesBetween } from './records.js';
 import { applyStep } from './transitions.js';
 

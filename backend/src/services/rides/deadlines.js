@@ -1,5 +1,5 @@
 import { DEADLINES } from '#common/rideSteps.js';
-import { transactEach } from '../unit.js';
+import { transactEach } from '../work/unit.js';
 import { lockRide } from './records.js';
 import { applyStep } from './transitions.js';
 

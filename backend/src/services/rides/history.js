@@ -3,7 +3,7 @@ import { LIVE_STATUSES } from '#common/rideSteps.js';
 import { presentRide } from '../../presenters/rides.js';
 import { ceilingOf, pageOf } from '../../database/paging.js';
 import { prepared } from '../../database/prepared.js';
-import { liveRidesOf } from '../liveRides.js';
+import { liveRidesOf } from './liveRides.js';
 import { readRide, requireParticipant, rideDetails } from './records.js';
 
 const STATUS_GROUPS = { completed: ['completed'], not_completed: ['cancelled', 'declined'] };

@@ -3,7 +3,7 @@ import { presentDriver } from '../../presenters/drivers.js';
 import { problem } from '../../errors.js';
 import { readPage } from '../../database/paging.js';
 import { exists, pick } from '../../database/rows.js';
-import { approachOf, bookableOffers } from '../offers/search.js';
+import { approachOf, bookableOffers } from './offerSearch.js';
 import { ridesBetween } from './records.js';
 import { getVisibleDriver, visibleDrivers } from './visibleDrivers.js';
 

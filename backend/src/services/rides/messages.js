@@ -10,7 +10,7 @@ import { problem } from '../../errors.js';
 import { pageOf } from '../../database/paging.js';
 import { prepared } from '../../database/prepared.js';
 import { findRow, pick } from '../../database/rows.js';
-import { notify } from '../notifications.js';
+import { notify } from '../notices/notifications.js';
 import { sidesOf } from './notices.js';
 import { lockRide, requireParticipant } from './records.js';
 

@@ -1,8 +1,8 @@
 import { formatMoney } from '#common/fare.js';
 import { REASON_LABELS } from '#common/rideSteps.js';
 import { asKnownTo, driverNameOf, passengerNameOf, presentRide } from '../../presenters/rides.js';
-import { liveRidesOf, MATCHED } from '../liveRides.js';
-import { notifyAll } from '../notifications.js';
+import { liveRidesOf, MATCHED } from './liveRides.js';
+import { notifyAll } from '../notices/notifications.js';
 import { readRide } from './records.js';
 
 const fareOf = (ride) => formatMoney(ride.fareEstimate, ride.currency);

@@ -1,7 +1,7 @@
 import { isLowRating } from '#common/rating.js';
 import { problem } from '../../errors.js';
 import { pick, updateRow } from '../../database/rows.js';
-import { updateTrustRecord } from '../trust/records.js';
+import { updateTrustRecord } from '../cover/trustScores.js';
 import { showRide } from './history.js';
 import { unmarkDriver } from './marks.js';
 import { lockRide } from './records.js';

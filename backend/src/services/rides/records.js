@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import { roleIn } from '../../presenters/rides.js';
 import { notFound, notYours } from '../../errors.js';
 import { prepared } from '../../database/prepared.js';
-import { coverColumns } from '../cover/standings.js';
-import { LIVE } from '../liveRides.js';
-import { TALLIES } from '../trust/records.js';
+import { coverColumns } from '../cover/storedCover.js';
+import { LIVE } from './liveRides.js';
+import { TALLIES } from '../cover/trustScores.js';
 
 export const isRideOf = (userId) => (eb) =>
   eb.or({ 'rides.passengerId': userId, 'rides.driverId': userId });

@@ -4,7 +4,7 @@ import { countOf, foldText } from '#common/text.js';
 import { presentRide, roleIn } from '../../presenters/rides.js';
 import { invalidField, problem } from '../../errors.js';
 import { updateRow } from '../../database/rows.js';
-import { recordCover } from '../cover/standings.js';
+import { recordCover } from '../cover/storedCover.js';
 import { addBlock } from './blocks.js';
 import { enforceDeadline } from './deadlines.js';
 import { hasJustTaken, lockRide } from './records.js';

@@ -9,9 +9,9 @@ import {
 } from '#common/rideSteps.js';
 import { prepared } from '../../database/prepared.js';
 import { pick } from '../../database/rows.js';
-import { liveRidesOf } from '../liveRides.js';
-import { forgetIdlePosition } from '../offers/position.js';
-import { addToTally } from '../trust/records.js';
+import { liveRidesOf } from './liveRides.js';
+import { forgetIdlePosition } from './positions.js';
+import { addToTally } from '../cover/trustScores.js';
 import { announce } from './notices.js';
 import { readForStep } from './records.js';
 

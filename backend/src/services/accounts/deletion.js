@@ -1,0 +1,45 @@
+import { presentUser } from '../../presenters/users.js';
+import { readPage } from '../../database/paging.js';
+import { findRows, insertRow } from '../../database/rows.js';
+import { withdrawFromRides } from '../driving/goingOffline.js';
+import { leaveEveryFleet } from '../fleets/members.js';
+import { tellMembersOfStatus } from '../fleets/operators.js';
+import { removeMentionsOf } from '../notices/notifications.js';
+import { presenterFor } from '../staff/directory.js';
+import { auditUser, lockAdmins, lockUser, refuseIfLastAdmin, updateUser } from '../work/users.js';
+
+export async function requestDeletion(unit) {
+  await lockAdmins(unit);
+  const user = await lockUser(unit, unit.user.id);
+  if (user.status === 'deletion_requested') return presentUser(user);
+  await refuseIfLastAdmin(unit, user);
+
+  const status = 'deletion_requested';
+  const closing = await updateUser(unit, user, { status, deletionRequestedAt: unit.now });
+  await insertRow(unit.db, 'deletionRequests', { userId: user.id });
+  await auditUser(unit, user, {
+    action: 'deletion_request',
+    before: { status: user.status },
+    after: { status },
+  });
+  // First, so that the notices that follow, which name nobody, can still be read.
+  await removeMentionsOf(unit, user.id);
+  await withdrawFromRides(unit, user.id);
+  await leaveEveryFleet(unit);
+  await tellMembersOfStatus(unit, closing);
+  await unit.db.deleteFrom('reviewItems').where('ownerId', '=', user.id).execute();
+  return presentUser(closing);
+}
+
+/** Oldest first, which is soonest due. */
+export async function listDeletionRequests({ db, user }, page) {
+  const requests = await readPage(db.selectFrom('deletionRequests').selectAll(), page, {
+    order: 'asc',
+  });
+  const users = await findRows(
+    db,
+    'users',
+    requests.data.map(({ userId }) => userId),
+  );
+  return requests.map(({ userId }) => presenterFor(user)(users.get(userId)));
+}

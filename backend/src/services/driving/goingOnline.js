@@ -1,0 +1,156 @@
+import { regionOf } from '#common/countries.js';
+import { onlineChecklist } from '#common/cover.js';
+import { isMissingFix } from '#common/traffic.js';
+import { bestCover, coverIn, findVehicle } from '#common/wallet.js';
+import { presentCover } from '../../presenters/documents.js';
+import { invalidField, problem } from '../../errors.js';
+import { findRow, pick } from '../../database/rows.js';
+import { lockActiveCaller } from '../work/users.js';
+import { presentBar, readWallet } from '../cover/papers.js';
+import { liveRidesOf, MATCHED } from '../rides/liveRides.js';
+import { fleetBars } from '../cover/memberships.js';
+import { declineWaiting } from '../rides/transitions.js';
+import { setOffline } from './goingOffline.js';
+import { isSilent, takePlate } from './plates.js';
+import { refreshStanding } from './coverChanges.js';
+import { barred, explainBar, getVehicleIn } from './vehicles.js';
+
+const NO_OFFER = {
+  id: null,
+  vehicleId: null,
+  online: false,
+  baseFare: null,
+  farePerKm: null,
+  lat: null,
+  updatedAt: null,
+};
+
+const NEEDED_ONLINE = {
+  baseFare: 'Set a base fare before going online.',
+  farePerKm: 'Set a rate before going online.',
+  location: 'Your location is needed to go online.',
+};
+
+const readOffer = async ({ db, user }) =>
+  (await db
+    .selectFrom('rideOffers')
+    .selectAll()
+    .where('driverId', '=', user.id)
+    .executeTakeFirst()) ?? NO_OFFER;
+
+const locationOf = (offer) => (offer.lat === null ? null : pick(offer, ['lat', 'lng']));
+
+/** The caller's cover in the vehicle on their offer or, with none chosen, in their best. */
+async function coverOnOffer(unit, { vehicleId }) {
+  const wallet = await readWallet(unit, unit.user, vehicleId);
+  return vehicleId ? coverIn(wallet, findVehicle(wallet, vehicleId)) : bestCover(wallet);
+}
+
+async function coverInAsked(unit, vehicleId) {
+  const wallet = await readWallet(unit, unit.user, vehicleId);
+  return coverIn(wallet, await getVehicleIn(unit, wallet, vehicleId));
+}
+
+export async function showCover(unit, { vehicleId }) {
+  const cover = await (vehicleId
+    ? coverInAsked(unit, vehicleId)
+    : coverOnOffer(unit, await readOffer(unit)));
+  return presentCover(cover, unit.now, unit.user.timeZone);
+}
+
+/** The fleet's suspension or removal that has left the caller with no vehicle, or null. */
+async function barBehind(unit, { vehicle }) {
+  const bar = !vehicle && (await fleetBars(unit, [unit.user.id]).executeTakeFirst());
+  return bar ? presentBar(bar) : (vehicle?.barredBy ?? null);
+}
+
+export async function showMyOffer(unit) {
+  const { db, now } = unit;
+  const user = await findRow(db, 'users', unit.user.id);
+  const offer = await readOffer(unit);
+  const cover = await coverOnOffer(unit, offer);
+  const barredBy = await barBehind(unit, cover);
+  const checklist = onlineChecklist({
+    user,
+    cover,
+    hasVehicle: Boolean(cover.vehicle) && !barredBy,
+    whyNoVehicle: barredBy ? explainBar(barredBy) : undefined,
+  });
+  const online = offer.online && cover.covered;
+  return {
+    ...pick(offer, ['id', 'vehicleId', 'baseFare', 'farePerKm', 'updatedAt']),
+    driverId: user.id,
+    online,
+    silent: online && isSilent(offer, now),
+    currency: online ? offer.currency : regionOf(user.countryCode).currency,
+    location: locationOf(offer),
+    cover: presentCover(cover, now, user.timeZone),
+    checklist,
+    eligible: checklist.every(({ met }) => met),
+    barredBy,
+  };
+}
+
+async function requireReady(unit, user, cover, wanted) {
+  const bar = await barBehind(unit, cover);
+  if (bar) throw barred(bar);
+  const checklist = onlineChecklist({ user, cover, hasVehicle: Boolean(wanted.vehicleId) });
+  const unmet = checklist.find(({ met }) => !met);
+  if (unmet) throw problem('not_eligible', pick(unmet, ['message', 'item']));
+  for (const [name, message] of Object.entries(NEEDED_ONLINE)) {
+    if (!wanted[name]) throw invalidField(name, message);
+  }
+}
+
+/** A request is for the vehicle that the passenger saw, so it does not follow the driver. */
+async function changeVehicle(unit, vehicleId) {
+  const driverId = unit.user.id;
+  const ride = await liveRidesOf(unit, 'driverId', driverId)
+    .select('vehicleId')
+    .where('status', 'in', MATCHED)
+    .executeTakeFirst();
+  if (ride && ride.vehicleId !== vehicleId) throw problem('vehicle_locked');
+  await declineWaiting(unit, driverId, 'vehicle_unavailable');
+}
+
+/** Fields that are left out keep their stored values. */
+export async function saveOffer(unit, { online, location, ...input }) {
+  const { db, now } = unit;
+  const user = await lockActiveCaller(unit);
+  const stored = await readOffer(unit);
+  const wanted = {
+    vehicleId: input.vehicleId ?? stored.vehicleId,
+    baseFare: input.baseFare ?? stored.baseFare,
+    farePerKm: input.farePerKm ?? stored.farePerKm,
+  };
+  const cover = await (input.vehicleId
+    ? coverInAsked(unit, input.vehicleId)
+    : coverOnOffer(unit, stored));
+  if (input.vehicleId && cover.vehicle.barredBy) throw barred(cover.vehicle.barredBy);
+  if (wanted.vehicleId !== stored.vehicleId) await changeVehicle(unit, wanted.vehicleId);
+
+  const fix = online && location && !isMissingFix(location) ? location : null;
+  const changes = {
+    ...wanted,
+    currency: regionOf(user.countryCode).currency,
+    online,
+    updatedAt: now,
+    ...(fix && { ...fix, positionAt: now }),
+  };
+  const save = () =>
+    db
+      .insertInto('rideOffers')
+      .values({ driverId: user.id, ...changes })
+      .onConflict((conflict) => conflict.column('driverId').doUpdateSet(changes))
+      .execute();
+
+  if (online) {
+    await requireReady(unit, user, cover, { ...wanted, location: fix ?? locationOf(stored) });
+    await takePlate(unit, user, cover.vehicle, save);
+  } else {
+    await setOffline(unit, user.id);
+    await save();
+  }
+  await refreshStanding(unit, user);
+  return showMyOffer(unit);
+}

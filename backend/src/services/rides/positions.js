@@ -1,0 +1,47 @@
+import { sql } from 'kysely';
+import { isMissingFix } from '#common/traffic.js';
+import { prepared } from '../../database/prepared.js';
+import { MATCHED } from './liveRides.js';
+
+const CURRENT_RIDE = sql`
+  from rides where rides.driver_id = ride_offers.driver_id and status in ${MATCHED}`;
+
+const IS_TRACKED = sql`(online or exists (select ${CURRENT_RIDE}))`;
+
+const RIDE = sql`(select json_build_object('id', id, 'passengerId', passenger_id) ${CURRENT_RIDE})`;
+
+// The next report replaces this one, so its commit does not wait for the disk.
+const moveDriver = prepared(
+  (db, { driverId, lat, lng, now }) => sql`
+    update ride_offers set lat = ${lat}, lng = ${lng}, position_at = ${now}
+    where driver_id = ${driverId} and ${IS_TRACKED}
+    returning ${RIDE} as ride, set_config('synchronous_commit', 'off', true)`,
+);
+
+const leaveDriver = prepared(
+  (db, { driverId }) => sql`
+    select ${RIDE} as ride from ride_offers where driver_id = ${driverId} and ${IS_TRACKED}`,
+);
+
+/** Keeps only the latest position, and only while the driver is online or on a ride. */
+export async function reportPosition(unit, { lat, lng }) {
+  const { user, now, live } = unit;
+  const isFix = !isMissingFix({ lat, lng });
+  const [offer] = await (isFix ? moveDriver : leaveDriver)(unit, {
+    driverId: user.id,
+    lat,
+    lng,
+    now,
+  });
+  if (isFix && offer?.ride) {
+    for (const userId of [offer.ride.passengerId, user.id]) {
+      live.tell(userId, 'ride:position', { rideId: offer.ride.id, lat, lng, at: now });
+    }
+  }
+  return { tracking: Boolean(offer), onRide: Boolean(offer?.ride) };
+}
+
+export const forgetIdlePosition = ({ db }, driverId) =>
+  sql`
+    update ride_offers set lat = null, lng = null, position_at = null
+    where driver_id = ${driverId} and not ${IS_TRACKED}`.execute(db);

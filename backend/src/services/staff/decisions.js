@@ -1,0 +1,46 @@
+import { canRevoke } from '#common/documents.js';
+import { problem } from '../../errors.js';
+import { findRow } from '../../database/rows.js';
+import { lockUser } from '../work/users.js';
+import { writeAudit } from '../work/audit.js';
+import { decideDocument, revokeDocument } from '../verification/documentVerdicts.js';
+import { decideIdentity, revokeIdentity } from '../verification/identityVerdicts.js';
+import { getReviewed, nextReviewId } from './reviewQueue.js';
+
+const KINDS = {
+  identity: { targetType: 'verification', decision: decideIdentity, revoke: revokeIdentity },
+  document: { targetType: 'document', decision: decideDocument, revoke: revokeDocument },
+};
+
+async function whyUndecidable({ db }, row, owner) {
+  if ((await findRow(db, 'reviewItems', row.id))?.ready) return null;
+  if (owner.status === 'deletion_requested') return 'account_closing';
+  return { pending: 'not_ready', expired: 'document_expired' }[row.status] ?? 'already_decided';
+}
+
+/** A staff action on someone else's item, with its audit entry. `whyNot` may give an error code. */
+const staffAction =
+  (action, whyNot) =>
+  async (unit, { id, ...verdict }) => {
+    const { ownerId } = await getReviewed(unit, id);
+    if (ownerId === unit.user.id) throw problem('own_record');
+    const owner = await lockUser(unit, ownerId);
+    const { kind, row } = await getReviewed(unit, id);
+    const obstacle = await whyNot(unit, row, owner);
+    if (obstacle) throw problem(obstacle);
+
+    const status = await KINDS[kind][action](unit, row, owner, verdict);
+    await writeAudit(unit, {
+      action,
+      targetType: KINDS[kind].targetType,
+      targetId: id,
+      subjectId: ownerId,
+      reason: verdict.reason,
+      before: { status: row.status },
+      after: { status },
+    });
+    return { id, status, nextId: await nextReviewId(unit) };
+  };
+
+export const decide = staffAction('decision', whyUndecidable);
+export const revoke = staffAction('revoke', (unit, row) => !canRevoke(row) && 'not_revocable');

@@ -1,0 +1,79 @@
+import { isAdmin } from '#common/accounts.js';
+import { UUID } from '#common/schemas/fields.js';
+import { SHORT_ID } from '#common/schemas/ids.js';
+import { averageRating } from '#common/trustScore.js';
+import { presentTrip, roleIn } from '../../presenters/rides.js';
+import { presentUser, presentUserToStaff } from '../../presenters/users.js';
+import { readPage } from '../../database/paging.js';
+import { exists, getRow } from '../../database/rows.js';
+import { readTrustRecord } from '../cover/trustScores.js';
+import { auditUser, matchesWords } from '../work/users.js';
+import { notOnRideOf, openSafetyReportsOn } from './reports.js';
+import { isRideOf } from '../rides/records.js';
+
+export const presenterFor = (viewer) => (isAdmin(viewer) ? presentUser : presentUserToStaff);
+
+export const startsWithShortId = (column, start) => (eb) =>
+  eb.between(column, start.padEnd(32, '0'), start.padEnd(32, 'f'));
+
+const matches = (typed) => (eb) => {
+  if (UUID.test(typed)) return eb('id', '=', typed);
+  const byWords = matchesWords('searchText', typed)(eb);
+  return SHORT_ID.test(typed) ? eb.or([startsWithShortId('id', typed)(eb), byWords]) : byWords;
+};
+
+export async function findUsers({ db }, { q, ...page }) {
+  const query = db
+    .selectFrom('users')
+    .selectAll()
+    .$if(Boolean(q), (all) => all.where(matches(q)));
+  return (await readPage(query, page)).map(presentUser);
+}
+
+export async function showUser(unit, { id }) {
+  const user = await getRow(unit.db, 'users', id, 'user');
+  const record = await readTrustRecord(unit, id);
+  return {
+    ...presenterFor(unit.user)(user),
+    trustScore: record.score,
+    ridesCompleted: record.ridesCompleted,
+    ratingAverage: averageRating(record),
+    wasSuspended: user.status === 'deletion_requested' && user.suspensionReason !== null,
+    hasOpenSafetyReport: await exists(
+      openSafetyReportsOn(unit, id).where(notOnRideOf(unit.user.id)),
+    ),
+  };
+}
+
+export async function listRidesOfUser(unit, { id, ...page }) {
+  await auditUser(unit, await getRow(unit.db, 'users', id, 'user'), { action: 'rides_view' });
+  const rides = unit.db
+    .selectFrom('rides')
+    .innerJoin('vehicles', 'vehicles.id', 'vehicleId')
+    .selectAll('rides')
+    .select('plate')
+    .where(isRideOf(id));
+  return (await readPage(rides, page, { by: 'rides.seq' })).map((ride) => ({
+    ...presentTrip(ride),
+    role: roleIn(ride, id),
+    plate: ride.plate,
+  }));
+}
+
+/** What passengers wrote about a driver. Staff who also drive cannot read their own. */
+export async function listComments({ db, user }, { id, ...page }) {
+  await getRow(db, 'users', id, 'user');
+  const query = db
+    .selectFrom('rides')
+    .selectAll()
+    .where('driverId', '=', id)
+    .where('driverId', '!=', user.id)
+    .where('ratingComment', 'is not', null);
+  return (await readPage(query, page)).map((ride) => ({
+    id: ride.id,
+    rating: ride.rating,
+    tags: ride.ratingTags,
+    comment: ride.ratingComment,
+    completedAt: ride.completedAt,
+  }));
+}

@@ -1,0 +1,131 @@
+import { stringify } from 'csv-stringify/sync';
+import { sql } from 'kysely';
+import { endOfDate, startOfDate } from '#common/calendar.js';
+import { isAnyOf } from '../../database/rows.js';
+import { auditUser } from '../work/users.js';
+import { openSubmission } from '../cover/identities.js';
+
+const RIDES_AT_ONCE = 250;
+
+const CSV = { record_delimiter: 'windows', quoted_match: /[\r\n;\t]/, escape_formulas: true };
+
+// A spreadsheet reads this form as a time, which it does not do with a "T" or a zone.
+const utcText = (column) =>
+  sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD HH24:MI:SS')`.as(column);
+
+const RIDE_TIMES = sql.join(['createdAt', 'acceptedAt', 'startedAt', 'endedAt'].map(utcText));
+
+function coverStateOf({ documentIds, acceptedAt }) {
+  if (documentIds) return 'recorded';
+  return acceptedAt ? 'not recorded' : 'never accepted';
+}
+
+const RIDE_COLUMNS = {
+  ride_id: (ride) => ride.id,
+  requested_at_utc: (ride) => ride.createdAt,
+  accepted_at_utc: (ride) => ride.acceptedAt,
+  started_at_utc: (ride) => ride.startedAt,
+  ended_at_utc: (ride) => ride.endedAt,
+  status: (ride) => ride.status,
+  driver_id: (ride) => ride.driverId,
+  verified_name: (ride) => ride.identity?.legalName,
+  plate: (ride) => ride.plate,
+  pickup: (ride) => ride.pickup,
+  dropoff: (ride) => ride.dropoff,
+  fare: (ride) => ride.fareEstimate,
+  currency: (ride) => ride.currency,
+  cover: coverStateOf,
+  identity_id: (ride) => ride.identity?.id,
+  identity_approved_at_utc: (ride) => ride.identity?.approvedAt,
+  identity_revoked_at_utc: (ride) => ride.identity?.revokedAt,
+};
+
+const DOCUMENT_COLUMNS = {
+  type: 'type',
+  id: 'id',
+  number: 'numberMasked',
+  expiry: 'expiryDate',
+  approved_at_utc: 'approvedAt',
+  revoked_at_utc: 'revokedAt',
+};
+
+// A ride with no record of its cover names the identity that had been approved by then.
+const selectRides = (after, end) => sql`
+  select ride.id, ride.seq, ride.created_at::text as exact_time, ride.status,
+    ride.driver_id, fare_estimate, currency,
+    pickup ->> 'addressText' as pickup, dropoff ->> 'addressText' as dropoff,
+    (select plate from vehicles where id = ride.vehicle_id
+      and (select erased_at from users where id = ride.driver_id) is null) as plate,
+    coalesce(cover.identity_id, (
+      select id from verifications where user_id = ride.driver_id and approved_at <= ride.created_at
+      order by seq desc limit 1)) as identity_id,
+    cover.document_ids, ${RIDE_TIMES}
+  from (
+    select * from rides
+    where (created_at, seq) > (${after.exactTime}::text::timestamptz, ${after.seq}) and created_at < ${end}
+    order by created_at, seq limit ${sql.lit(RIDES_AT_ONCE)}) ride
+  left join lateral (select * from ride_covers where ride_id = ride.id offset 0) cover on true,
+  lateral (
+    select min(created_at) filter (where status = 'accepted') as accepted_at,
+      min(created_at) filter (where status = 'in_progress') as started_at,
+      min(created_at) filter (where status in ('completed', 'cancelled', 'declined')) as ended_at
+    from ride_events where ride_id = ride.id) times
+  order by ride.created_at, ride.seq`;
+
+/** Documents or submissions by id, with these columns and the times of approval and revocation. */
+async function readApproved({ db }, table, columns, ids) {
+  const rows = await db
+    .selectFrom(table)
+    .select(['id', ...columns, utcText('approvedAt'), utcText('revokedAt')])
+    .where(isAnyOf('id', [...new Set(ids)].filter(Boolean)))
+    .execute();
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+async function rowsOf(unit, rides, slots) {
+  const idsIn = (field) => rides.flatMap((ride) => ride[field]);
+  const shown = ['type', 'numberMasked', 'expiryDate'];
+  const documents = await readApproved(unit, 'documents', shown, idsIn('documentIds'));
+  const submissions = await readApproved(
+    unit,
+    'verifications',
+    ['sealedFields'],
+    idsIn('identityId'),
+  );
+  const identities = new Map([...submissions].map(([id, row]) => [id, openSubmission(unit, row)]));
+  return rides.map((row) => {
+    const ride = { ...row, identity: identities.get(row.identityId) };
+    const papers = slots.map((slot) => documents.get(ride.documentIds?.[slot]));
+    return [
+      ...Object.values(RIDE_COLUMNS).map((valueOf) => valueOf(ride)),
+      ...papers.flatMap((paper) => Object.values(DOCUMENT_COLUMNS).map((field) => paper?.[field])),
+    ];
+  });
+}
+
+/** Holds one batch at a time, and no connection while the reader catches up. */
+async function* linesOf(unit, start, end, slots) {
+  const namesIn = (slot) =>
+    Object.keys(DOCUMENT_COLUMNS).map((name) => `document_${slot + 1}_${name}`);
+  yield stringify([[...Object.keys(RIDE_COLUMNS), ...slots.flatMap(namesIn)]], {
+    ...CSV,
+    bom: true,
+  });
+  for (let last = { exactTime: start.toISOString(), seq: 0 }; last;) {
+    const { rows } = await selectRides(last, end).execute(unit.db);
+    yield stringify(await rowsOf(unit, rows, slots), CSV);
+    last = rows[RIDES_AT_ONCE - 1];
+  }
+}
+
+/** The rides requested between two dates in the caller's zone, oldest first, as pieces of CSV. */
+export async function exportRideRecords(unit, { from, to }) {
+  const { db, user, settings } = unit;
+  await auditUser(unit, user, { action: 'ride_records_export', after: { from, to } });
+  const { most } = await db
+    .selectFrom('rideCovers')
+    .select(sql`max(cardinality(document_ids))`.as('most'))
+    .executeTakeFirst();
+  const slots = [...Array(Math.max(most, settings.requiredDocuments.length)).keys()];
+  return linesOf(unit, startOfDate(from, user.timeZone), endOfDate(to, user.timeZone), slots);
+}

@@ -1,0 +1,77 @@
+import { sql } from 'kysely';
+import { later } from '#common/calendar.js';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '#common/limits.js';
+import { countOf } from '#common/text.js';
+import { problem } from '../../errors.js';
+
+/*
+ * A limit lets a caller have `count` of `what`: in any `windowMs`, or in all if there is none.
+ * It counts in one of two ways:
+ * - `rows(unit, input)` is a query for what the caller has made, each dated by its `datedBy` column.
+ * - `attemptsBy(unit, input)` names whose attempts to count, for work that leaves no row behind.
+ * `count` can be a function of the unit, and `when(input)` can excuse a request.
+ */
+
+const spellSpan = (ms) =>
+  ms >= HOUR_MS
+    ? countOf(Math.ceil(ms / HOUR_MS), 'hour')
+    : countOf(Math.ceil(ms / MINUTE_MS), 'minute');
+
+function refusal({ what, windowMs }, count, waitMs) {
+  const rule = `Too many ${what}: the limit is ${count.toLocaleString('en')}`;
+  if (!windowMs) return problem('limit_reached', { message: `${rule}.` });
+  return problem('rate_limited', {
+    message: `${rule} in ${spellSpan(windowMs)}. Try again in ${spellSpan(waitMs)}.`,
+    retryAfterSeconds: Math.ceil(waitMs / SECOND_MS),
+  });
+}
+
+const countFor = (unit, { count }) => (typeof count === 'function' ? count(unit) : count);
+
+async function requireRoomUnder(unit, limit, input) {
+  const { rows, windowMs, datedBy = 'createdAt' } = limit;
+  const count = await countFor(unit, limit);
+  // The row that fills the limit, if there are so many. Room returns when it leaves the window.
+  const last = await rows(unit, input)
+    .select(`${datedBy} as at`)
+    .$if(Boolean(windowMs), (all) => all.where(datedBy, '>', later(unit.now, -windowMs)))
+    .orderBy(datedBy, 'desc')
+    .offset(count - 1)
+    .limit(1)
+    .executeTakeFirst();
+  if (last) throw refusal(limit, count, windowMs - (unit.now - last.at));
+}
+
+/** Checks the limits on rows, in the transaction that is about to add one. */
+export async function requireRoom(unit, limits, input) {
+  const binding = limits.filter(({ rows, when }) => rows && (when?.(input) ?? true));
+  if (!binding.length) return;
+  // Or two requests could both take the last place.
+  await sql`select pg_advisory_xact_lock(hashtextextended(${unit.user.id}, 0))`.execute(unit.db);
+  for (const limit of binding) await requireRoomUnder(unit, limit, input);
+}
+
+async function countAttempt(unit, limit, input) {
+  const now = unit.now.getTime();
+  const key = unit.vault.hash(`${limit.what} ${limit.attemptsBy(unit, input)}`);
+  const { rows } = await sql`
+    insert into rate_limits as known values (${key}, 1, ${now + limit.windowMs})
+    on conflict (key) do update set
+      points = case when known.expire > ${now} then known.points + 1 else 1 end,
+      expire = case when known.expire > ${now} then known.expire else excluded.expire end
+    returning points, expire`.execute(unit.db);
+  const count = await countFor(unit, limit);
+  if (rows[0].points > count) throw refusal(limit, count, rows[0].expire - now);
+  return key;
+}
+
+/**
+ * Counts an attempt, and gives a function that takes it back. Call it outside a transaction, so
+ * that an attempt that fails still counts.
+ */
+export async function countAttempts(unit, limits, input) {
+  const keys = [];
+  for (const limit of limits) keys.push(await countAttempt(unit, limit, input));
+  return () =>
+    sql`update rate_limits set points = points - 1 where key = any(${keys})`.execute(unit.db);
+}
