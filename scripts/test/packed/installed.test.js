@@ -33,21 +33,14 @@ const NPX_ARGS = ['--no', '--', name];
 const npx = (...args) => run('npx', [...NPX_ARGS, ...args], { env });
 
 async function pack() {
-  await run('npm', ['pack', '--loglevel=error', `--pack-destination=${folder}`], { cwd: ROOT });
+  await run('npm', ['pack', `--pack-destination=${folder}`], { cwd: ROOT });
   return `./${name}-${version}.tgz`;
 }
 
 fs.writeFileSync(inFolder('package.json'), '{}');
 fs.writeFileSync(inFolder('.env'), `PORT=0\nTEST_SIGN_IN_CODE=${CODE}\n`);
 const source = process.env.INSTALL_FROM ?? (await pack());
-await run('npm', [
-  'install',
-  '--prefer-offline',
-  '--ignore-scripts=false',
-  '--no-audit',
-  '--loglevel=error',
-  source,
-]);
+await run('npm', ['install', '--prefer-offline', '--ignore-scripts=false', '--no-audit', source]);
 
 // Permissions do not bind root, so a file stands in the way of the one optional cache.
 fs.mkdirSync(inFolder('node_modules', name, 'node_modules'), { recursive: true });
