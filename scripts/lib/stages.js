@@ -8,7 +8,7 @@ import { EXPO_ENV, inRoot, npm, run, tool } from './processes.js';
 import { prepareToServe } from './setUp.js';
 
 // These never read TEST_DATABASE_URL, so a second run would only repeat them.
-const WITHOUT_DATABASE = /(demo|documentReader|startup|webApp)\.test\.js$/;
+const WITHOUT_DATABASE = /(demo|documentReader|schema|startup|webApp)\.test\.js$/;
 
 // Each of these folders is a stage of its own.
 const FAULT_TESTS = path.join('backend', 'test', 'faults');
