@@ -2891,7 +2891,7 @@ components:
             rating: { type: [integer, 'null'], minimum: 1, maximum: 5 }
             ratingTags: { type: array, items: { $ref: '#/components/schemas/RatingTag' } }
             hasPortrait: { type: boolean }
-            ratingComment: { description: Only in an export., type: [string, 'null'] }
+            ratingComment: { type: [string, 'null'] }
     RidePosition:
       type: object
       additionalProperties: false

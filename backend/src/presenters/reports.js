@@ -20,8 +20,7 @@ export function presentReportToStaff(report, ride) {
 export function presentReportedRide(ride) {
   const names = trueNamesOf(ride);
   return {
-    ...presentTrip(ride),
-    ...pick(ride, ['note', 'endNote']),
+    ...presentTrip(ride, 'staffOnReport'),
     distanceKm: roundKm(ride.distanceKm),
     vehicle: { ...presentVehicleLook(ride), plate: ride.plate },
     passenger: { id: ride.passengerId, displayName: names.passenger },

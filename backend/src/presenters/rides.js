@@ -5,22 +5,21 @@ import { LOST_ITEM_MESSAGES_MS } from '#common/limits.js';
 import { isLive, isMatched } from '#common/rideSteps.js';
 import { pick } from '../database/rows.js';
 import { presentChecks, presentDriver, presentVehicleLook } from './drivers.js';
+import { rideFields } from './rideFields.js';
 
 const ERASED_PLACE = { lat: null, lng: null, addressText: 'Address removed' };
 
 const isClosing = (status) => status === 'deletion_requested';
 
-export const passengerNameOf = ({ passengerStatus, passengerName }) =>
-  isClosing(passengerStatus) ? 'Former passenger' : (passengerName ?? 'Passenger');
-
-export const driverNameOf = ({ driverStatus, publicName }) =>
-  isClosing(driverStatus) ? 'Former driver' : (publicName ?? 'Driver');
+export const namesOf = ({ passengerStatus, passengerName, driverStatus, publicName }) => ({
+  passenger: isClosing(passengerStatus) ? 'Former passenger' : (passengerName ?? 'Passenger'),
+  driver: isClosing(driverStatus) ? 'Former driver' : (publicName ?? 'Driver'),
+});
 
 /** The names of closing accounts too: for staff, and for two people who are still in one car. */
-export const trueNamesOf = ({ passengerName, publicName }) => ({
-  passenger: passengerNameOf({ passengerName }),
-  driver: driverNameOf({ publicName }),
-});
+export const trueNamesOf = (ride) => namesOf(pick(ride, ['passengerName', 'publicName']));
+
+export const otherRole = (role) => (role === 'passenger' ? 'driver' : 'passenger');
 
 export const roleIn = (ride, userId) => (userId === ride.passengerId ? 'passenger' : 'driver');
 
@@ -55,9 +54,9 @@ export function asKnownTo(role, ride) {
 export const presentEvents = ({ events }) =>
   events.map((event) => ({ ...event, createdAt: new Date(event.createdAt) }));
 
-/** What every view of a ride holds. */
-export const presentTrip = (ride) => ({
-  ...pick(ride, ['id', 'status', 'fareEstimate', 'currency', 'createdAt']),
+/** The stored fields that this viewer is shown. */
+export const presentTrip = (ride, viewer) => ({
+  ...pick(ride, rideFields('shownTo', viewer)),
   pickup: ride.pickup ?? ERASED_PLACE,
   dropoff: ride.dropoff ?? ERASED_PLACE,
 });
@@ -76,26 +75,18 @@ const regionOfRide = ({ countryCode, currency }) =>
 
 export const hasPortrait = (ride) => isMatched(ride) && Boolean(ride.showsPortrait);
 
-const passengerExtras = (ride) => ({
-  ...pick(ride, ['pin', 'rating', 'ratingTags']),
-  hasPortrait: hasPortrait(ride),
-});
-
 /** A row of `rideDetails`, as one of its two participants may see it. */
 export function presentRide(stored, viewerId, now) {
   const role = roleIn(stored, viewerId);
   const ride = asKnownTo(role, stored);
   const events = presentEvents(ride);
   const reached = (status) => events.find((event) => event.status === status)?.createdAt ?? null;
-  const names = isLive(ride)
-    ? trueNamesOf(ride)
-    : { passenger: passengerNameOf(ride), driver: driverNameOf(ride) };
+  const names = isLive(ride) ? trueNamesOf(ride) : namesOf(ride);
   const showsPlate =
     role === 'driver' || (reached('accepted') && (isLive(ride) || !isClosing(ride.driverStatus)));
 
   return {
-    ...presentTrip(ride),
-    ...pick(ride, ['passengerId', 'driverId', 'note', 'endNote', 'deadlineAt', 'updatedAt']),
+    ...presentTrip(ride, role),
     role,
     passenger: {
       id: ride.passengerId,
@@ -121,7 +112,7 @@ export function presentRide(stored, viewerId, now) {
     messagesOpen: canSendMessages(ride, viewerId, now),
     messagesReopenedUntil: reopenedUntil(ride, viewerId, now),
     events,
-    ...(role === 'passenger' && passengerExtras(ride)),
+    ...(role === 'passenger' && { hasPortrait: hasPortrait(ride) }),
   };
 }
 

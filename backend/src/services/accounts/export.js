@@ -54,10 +54,6 @@ function listsOf(unit, { id, contact, timeZone }) {
   const { now } = unit;
   const mine = (table, column) => ownRows(unit, table, column).selectAll();
   const fleetIds = ownRows(unit, 'fleets', 'operatorId').select('id');
-  const presentOwnRide = (ride) => ({
-    ...presentRide(ride, id, now),
-    ...(ride.passengerId === id && { ratingComment: ride.ratingComment }),
-  });
 
   return {
     verifications: [(row) => openSubmission(unit, row), mine('verifications', 'userId')],
@@ -66,7 +62,7 @@ function listsOf(unit, { id, contact, timeZone }) {
     documentEvents: [presentDocumentEvent, ofOwnDocuments(unit, 'documentEvents')],
     vehicles: [presentVehicle, mine('vehicles', 'ownerId')],
     rides: [
-      presentOwnRide,
+      (ride) => presentRide(ride, id, now),
       rideDetails(unit).where('rides.passengerId', '=', id),
       rideDetails(unit).where('rides.driverId', '=', id),
     ],

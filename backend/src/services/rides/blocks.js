@@ -1,4 +1,4 @@
-import { passengerNameOf } from '../../presenters/rides.js';
+import { namesOf } from '../../presenters/rides.js';
 import { notFound } from '../../errors.js';
 import { readPage } from '../../database/paging.js';
 import { exists, pick } from '../../database/rows.js';
@@ -15,7 +15,7 @@ export async function listBlockedPassengers({ db, user }, page) {
     .where('driverId', '=', user.id);
   return (await readPage(blocks, page, { by: 'passengerBlocks.seq' })).map((block) => ({
     ...pick(block, ['passengerId', 'createdAt']),
-    passenger: { id: block.passengerId, displayName: passengerNameOf(block) },
+    passenger: { id: block.passengerId, displayName: namesOf(block).passenger },
   }));
 }
 

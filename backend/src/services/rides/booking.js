@@ -9,7 +9,6 @@ import { notFound, problem } from '../../errors.js';
 import { prepared } from '../../database/prepared.js';
 import { countryAt } from '../../adapters/places/country.js';
 import { randomDigits } from '../../adapters/random.js';
-import { pick } from '../../database/rows.js';
 import { requireActive } from '../work/users.js';
 import { LIVE } from './liveRides.js';
 import { bookableOffers } from './offerSearch.js';
@@ -40,9 +39,7 @@ const selectLiveRides = prepared(
 
 const insertRide = withEvent((db, ride) =>
   db.insertInto('rides').values({
-    ...pick(ride, ['id', 'passengerId', 'driverId', 'vehicleId', 'note', 'pin']),
-    ...pick(ride, ['pickup', 'dropoff', 'countryCode', 'distanceKm', 'fareEstimate', 'currency']),
-    ...pick(ride, ['status', 'deadlineAt', 'createdAt', 'updatedAt']),
+    ...ride,
     trustedAtBooking: sql`exists (
       select from driver_marks
       where passenger_id = ${ride.passengerId} and driver_id = ${ride.driverId} and mark = 'trusted')`,
@@ -87,7 +84,7 @@ export async function bookRide(unit, booking) {
     createdAt: now,
     updatedAt: now,
   };
-  await insertRide(unit, { ...booked, step: 'request', actor: 'passenger', reason: null });
+  await insertRide(unit, booked, { step: 'request', actor: 'passenger', reason: null });
   // A driver who books as a passenger can no longer answer their own requests.
   if (ownRides.length) await declineWaiting(unit, user.id, 'driver_busy');
   const ride = await readRide(unit, booked.id);

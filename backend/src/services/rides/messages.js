@@ -3,15 +3,16 @@ import { isMatched } from '#common/rideSteps.js';
 import {
   canSendMessages,
   MESSAGE_FIELDS,
+  namesOf,
   presentMessage,
   reopenedUntil,
+  roleIn,
 } from '../../presenters/rides.js';
 import { problem } from '../../errors.js';
 import { pageOf } from '../../database/paging.js';
 import { prepared } from '../../database/prepared.js';
 import { findRow, pick } from '../../database/rows.js';
 import { notify } from '../notices/notifications.js';
-import { sidesOf } from './notices.js';
 import { lockRide, requireParticipant } from './records.js';
 
 // A ride with no messages still gives one row, which says who may read them.
@@ -63,18 +64,18 @@ export async function sendMessage(unit, { id, text, clientId = randomUUID() }) {
   const ride = await lockRide(unit, id);
   if (!canSendMessages(ride, user.id, now)) throw problem('messages_closed');
 
-  const reader = sidesOf(ride).find(({ userId }) => userId !== user.id);
-  const withheld = !isMatched(ride) && !reopenedUntil(ride, reader.userId, now);
+  const readerId = user.id === ride.driverId ? ride.passengerId : ride.driverId;
+  const withheld = !isMatched(ride) && !reopenedUntil(ride, readerId, now);
   const message = { id: clientId, rideId: id, senderId: user.id, text, createdAt: now };
   const [inserted] = await insertMessage(unit, { ...message, withheld });
   if (!inserted) return sentEarlier(unit, message);
 
   unit.afterCommit(() => live.tell(user.id, 'ride:message', message));
   if (withheld) return message;
-  unit.afterCommit(() => live.tell(reader.userId, 'ride:message', message));
-  await notify(unit, reader.userId, {
+  unit.afterCommit(() => live.tell(readerId, 'ride:message', message));
+  await notify(unit, readerId, {
     kind: 'ride_message',
-    title: `Message from ${reader.otherName}`,
+    title: `Message from ${namesOf(ride)[roleIn(ride, user.id)]}`,
     body: text,
     data: { rideId: id },
     aboutUserId: user.id,

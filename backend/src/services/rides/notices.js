@@ -1,6 +1,6 @@
 import { formatMoney } from '#common/fare.js';
 import { REASON_LABELS } from '#common/rideSteps.js';
-import { asKnownTo, driverNameOf, passengerNameOf, presentRide } from '../../presenters/rides.js';
+import { asKnownTo, namesOf, otherRole, presentRide } from '../../presenters/rides.js';
 import { liveRidesOf, MATCHED } from './liveRides.js';
 import { notifyAll } from '../notices/notifications.js';
 import { readRide } from './records.js';
@@ -50,21 +50,6 @@ const NOTICES = {
   },
 };
 
-export const sidesOf = (ride) => [
-  {
-    role: 'passenger',
-    userId: ride.passengerId,
-    otherId: ride.driverId,
-    otherName: driverNameOf(ride),
-  },
-  {
-    role: 'driver',
-    userId: ride.driverId,
-    otherId: ride.passengerId,
-    otherName: passengerNameOf(ride),
-  },
-];
-
 /** Sends people their copies of the ride, once it is committed. */
 export const sendRide = (unit, ride, userIds = [ride.passengerId, ride.driverId]) =>
   unit.afterCommit(() => {
@@ -80,18 +65,21 @@ export async function showCurrentRide(unit, driverId) {
   if (current) sendRide(unit, await readRide(unit, current.id));
 }
 
-function noticeTo({ role, userId, otherId, otherName }, ride) {
+function noticeTo(role, ride) {
+  const other = otherRole(role);
   const event = ride.events.at(-1);
-  const notice = role !== event.actor && NOTICES[ride.status][role]?.(otherName, ride, event);
+  const notice =
+    role !== event.actor && NOTICES[ride.status][role]?.(namesOf(ride)[other], ride, event);
   if (!notice) return null;
   const [title, body] = notice;
   const kind = ride.status === 'requested' ? 'ride_request' : 'ride_update';
-  return { userId, kind, title, body, data: { rideId: ride.id }, aboutUserId: otherId };
+  const [userId, aboutUserId] = [ride[`${role}Id`], ride[`${other}Id`]];
+  return { userId, kind, title, body, data: { rideId: ride.id }, aboutUserId };
 }
 
 /** Sends both sides the ride, and tells whoever did not take its latest step. */
 export async function announce(unit, ride) {
   sendRide(unit, ride);
-  const notices = sidesOf(ride).map((side) => noticeTo(side, asKnownTo(side.role, ride)));
+  const notices = ['passenger', 'driver'].map((role) => noticeTo(role, asKnownTo(role, ride)));
   await notifyAll(unit, notices.filter(Boolean));
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { roleIn } from '../../presenters/rides.js';
+import { RIDE_COLUMNS } from '../../presenters/rideFields.js';
 import { notFound, notYours } from '../../errors.js';
 import { prepared } from '../../database/prepared.js';
 import { coverColumns } from '../cover/storedCover.js';
@@ -22,12 +23,6 @@ export const driverColumns = (now) => [
   sql`driver.verification_status = 'approved' and driver.status = 'active'`.as('verified'),
   ...coverColumns(now),
 ];
-
-const RIDE_COLUMNS = sql`
-  rides.id, rides.seq, passenger_id, rides.driver_id, pickup, dropoff, distance_km, rides.status,
-  fare_estimate, rides.currency, note, end_note, pin, wrong_pins, rating, rating_tags,
-  rating_comment, trusted_at_booking, rides.country_code, deadline_at,
-  rides.created_at, rides.updated_at`;
 
 const EVENTS = sql`(
   select json_agg(json_build_object(
@@ -55,7 +50,7 @@ export const rideDetails = ({ db, now }) =>
     .innerJoin('vehicles', 'vehicles.id', 'rides.vehicleId')
     .leftJoin('rideOffers', 'rideOffers.driverId', 'rides.driverId')
     .leftJoin('standings', 'standings.driverId', 'rides.driverId')
-    .select(RIDE_COLUMNS)
+    .select(RIDE_COLUMNS.map((name) => `rides.${name}`))
     .select(['passenger.displayName as passengerName', 'passenger.status as passengerStatus'])
     .select([...driverColumns(now), 'driver.status as driverStatus'])
     .select(['driver.verificationStatus', 'driver.showsPortrait'])

@@ -23,24 +23,30 @@ function tallyFor(event) {
   return { accept: 'ridesAccepted', complete: 'ridesCompleted' }[event.step];
 }
 
-/** Prepares a write to one ride together with its event. It fails if no ride was written. */
-export const withEvent = (write) =>
-  prepared((db, values) =>
-    db
-      .with('written', () => write(db, values).returning('id'))
-      .insertInto('rideEvents')
-      .values({
-        ...pick(values, ['step', 'status', 'actor', 'reason', 'createdAt']),
-        rideId: sql`(select id from written)`,
-      }),
-  );
+/**
+ * Makes `(unit, fields, values)`, which writes every one of `fields` to one ride, with the event
+ * that `values` describes. It is prepared once for each set of fields, and fails if no ride was written.
+ */
+export function withEvent(write) {
+  const statements = {};
+  const prepare = (names) =>
+    prepared((db, values) =>
+      db
+        .with('written', () => write(db, pick(values, names), values).returning('id'))
+        .insertInto('rideEvents')
+        .values({
+          ...pick(values, ['step', 'status', 'actor', 'reason', 'createdAt']),
+          rideId: sql`(select id from written)`,
+        }),
+    );
+  return (unit, fields, values) => {
+    const names = Object.keys(fields);
+    return (statements[names] ??= prepare(names))(unit, { ...fields, ...values });
+  };
+}
 
-const changeStatus = withEvent((db, values) =>
-  db
-    .updateTable('rides')
-    .set(pick(values, ['status', 'deadlineAt', 'completedAt', 'endNote', 'updatedAt']))
-    .where('id', '=', values.id)
-    .where('status', '=', values.from),
+const changeStatus = withEvent((db, changes, { id, from }) =>
+  db.updateTable('rides').set(changes).where('id', '=', id).where('status', '=', from),
 );
 
 /**
@@ -60,7 +66,7 @@ export async function applyStep(unit, ride, { step, actor, reason = null, note =
     endNote: note,
     updatedAt: now,
   };
-  await changeStatus(unit, { ...changes, ...event, id: ride.id, from: ride.status });
+  await changeStatus(unit, changes, { ...event, id: ride.id, from: ride.status });
 
   const tally = tallyFor(event);
   const scored = tally && (await addToTally(unit, ride, tally));

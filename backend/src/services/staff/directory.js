@@ -54,7 +54,7 @@ export async function listRidesOfUser(unit, { id, ...page }) {
     .select('plate')
     .where(isRideOf(id));
   return (await readPage(rides, page, { by: 'rides.seq' })).map((ride) => ({
-    ...presentTrip(ride),
+    ...presentTrip(ride, 'admin'),
     role: roleIn(ride, id),
     plate: ride.plate,
   }));

@@ -1,0 +1,20 @@
+const BOTH = ['passenger', 'driver'];
+const EVERYONE = [...BOTH, 'staffOnReport', 'admin'];
+
+/** Every column of `rides`: who is shown it as stored, and whose erasure blanks it. */
+const RIDE_FIELDS = [
+  { names: ['id', 'status', 'fareEstimate', 'currency', 'createdAt'], shownTo: EVERYONE },
+  { names: ['pickup', 'dropoff'], shownTo: EVERYONE, erasedWith: ['passenger'] },
+  { names: ['note', 'endNote'], shownTo: [...BOTH, 'staffOnReport'], erasedWith: BOTH },
+  { names: ['passengerId', 'driverId', 'deadlineAt', 'updatedAt'], shownTo: BOTH },
+  { names: ['pin', 'rating', 'ratingTags'], shownTo: ['passenger'] },
+  { names: ['ratingComment'], shownTo: ['passenger'], erasedWith: BOTH },
+  { names: ['seq', 'vehicleId', 'countryCode', 'distanceKm', 'trustedAtBooking'] },
+  { names: ['wrongPins', 'completedAt'] },
+];
+
+export const RIDE_COLUMNS = RIDE_FIELDS.flatMap(({ names }) => names);
+
+/** The names of the fields that are 'shownTo' or 'erasedWith' someone. */
+export const rideFields = (rule, who) =>
+  RIDE_FIELDS.flatMap((row) => (row[rule]?.includes(who) ? row.names : []));
