@@ -42,8 +42,8 @@ function readRequiredDocuments({ list, insist }) {
     .map((type) => type.toLowerCase());
   for (const type of named) {
     insist(
-      DOCUMENT_TYPES.includes(type),
-      `REQUIRED_DOCUMENTS names "${type}", which is not one of: ${DOCUMENT_TYPES.join(', ')}.`,
+      Object.hasOwn(DOCUMENT_TYPES, type),
+      `REQUIRED_DOCUMENTS names "${type}", which is not one of: ${Object.keys(DOCUMENT_TYPES).join(', ')}.`,
     );
   }
   return [...new Set([...ALWAYS_REQUIRED, ...named])];

@@ -1,6 +1,6 @@
 import { dateIn, shiftDate, spellDate, startOfDate } from './calendar.js';
 import { runFrom, soonestFirst } from './cover.js';
-import { DOCUMENT_LABELS, endOf, statusAt } from './documents.js';
+import { DOCUMENT_TYPES, endOf, statusAt } from './documents.js';
 import { EXPIRING_DAYS } from './limits.js';
 import {
   bestCover,
@@ -103,5 +103,5 @@ export function describeCause(cause) {
   const { problem, type, expiryDate } = cause;
   if (!type) return SUSPENSIONS[problem];
   const fault = expiryDate ? `expires ${spellDate(expiryDate)}` : DOCUMENT_PROBLEMS[problem];
-  return `${DOCUMENT_LABELS[type]} ${fault}`;
+  return `${DOCUMENT_TYPES[type].label} ${fault}`;
 }

@@ -1,12 +1,6 @@
 import { isVerified } from './accounts.js';
 import { daysBetween } from './calendar.js';
-import {
-  ALWAYS_REQUIRED,
-  DOCUMENT_LABELS,
-  endOf,
-  isAnyCarPolicy,
-  isPersonal,
-} from './documents.js';
+import { ALWAYS_REQUIRED, DOCUMENT_TYPES, endOf, isAnyCarPolicy, isPersonal } from './documents.js';
 
 /** Whether a document, if approved and in date, counts for this driver in this vehicle. */
 export function bearsOn(document, driverId, vehicle) {
@@ -72,7 +66,7 @@ export function onlineChecklist({ user, cover, hasVehicle, whyNoVehicle = 'Vehic
   const itemFor = (type) => ({
     item: type,
     met: !cover.missing.includes(type),
-    message: `${DOCUMENT_LABELS[type]} required`,
+    message: `${DOCUMENT_TYPES[type].label} required`,
   });
   const extraTypes = Object.keys(cover.runs).filter((type) => !ALWAYS_REQUIRED.includes(type));
   return [

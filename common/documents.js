@@ -1,31 +1,61 @@
 import { dateIn, daysBetween, endOfDate, startOfDate } from './calendar.js';
 
-export const DOCUMENT_LABELS = {
-  licence: 'Licence',
-  hire_licence: 'Private-hire licence',
-  insurance: 'Insurance',
-  vehicle_licence: 'Vehicle licence',
-  vehicle_inspection: 'Vehicle inspection',
-  vehicle_registration: 'Vehicle registration',
-  background_check: 'Background check',
-  other: 'Other document',
+/**
+ * Every type of document. `issuer` and `hint` guide the form. A `personal` type counts in any
+ * vehicle, a `forOneVehicle` type must name one, and a `mayNotExpire` type needs no expiry date.
+ */
+export const DOCUMENT_TYPES = {
+  licence: {
+    label: 'Licence',
+    icon: 'card-account-details-outline',
+    issuer: 'The licensing authority',
+    personal: true,
+  },
+  hire_licence: {
+    label: 'Private-hire licence',
+    icon: 'badge-account-outline',
+    hint: 'Your private-hire or taxi badge',
+    issuer: 'The council or authority',
+    personal: true,
+  },
+  insurance: { label: 'Insurance', icon: 'shield-car', issuer: 'The insurance company' },
+  vehicle_licence: {
+    label: 'Vehicle licence',
+    icon: 'taxi',
+    hint: 'The car’s private-hire or taxi licence',
+    issuer: 'The council or authority',
+    forOneVehicle: true,
+  },
+  vehicle_inspection: {
+    label: 'Vehicle inspection',
+    icon: 'car-wrench',
+    hint: 'An MOT or roadworthiness test',
+    issuer: 'The test centre',
+    forOneVehicle: true,
+  },
+  vehicle_registration: {
+    label: 'Vehicle registration',
+    icon: 'car-info',
+    issuer: 'The registration authority',
+    mayNotExpire: true,
+  },
+  background_check: {
+    label: 'Background check',
+    icon: 'account-check-outline',
+    issuer: 'Who ran the check',
+    personal: true,
+    mayNotExpire: true,
+  },
+  other: { label: 'Other document', icon: 'file-document-outline', mayNotExpire: true },
 };
 
-export const DOCUMENT_TYPES = Object.keys(DOCUMENT_LABELS);
 export const ALWAYS_REQUIRED = ['licence', 'insurance'];
-
-/** About the person, so they count in any vehicle. */
-export const PERSONAL_TYPES = ['licence', 'hire_licence', 'background_check'];
-/** They must name a vehicle. */
-export const VEHICLE_ONLY_TYPES = ['vehicle_licence', 'vehicle_inspection'];
-/** They may have no expiry date. */
-export const UNDATED_TYPES = ['vehicle_registration', 'background_check', 'other'];
 
 /** The statuses that become `expired` when the last day ends. */
 export const EXPIRABLE_STATUSES = ['pending', 'valid'];
 
 export const isPersonal = ({ type, vehicleId }) =>
-  PERSONAL_TYPES.includes(type) || (type === 'other' && !vehicleId);
+  DOCUMENT_TYPES[type].personal || (type === 'other' && !vehicleId);
 
 export const isAnyCarPolicy = ({ type, vehicleId }) => type === 'insurance' && !vehicleId;
 
@@ -36,8 +66,8 @@ export const tiedVehicleId = (document) =>
 /** "Insurance for KX21 TRV", given the vehicle that the document names. */
 export const nameOf = (document, vehicle) =>
   tiedVehicleId(document) && vehicle?.plate
-    ? `${DOCUMENT_LABELS[document.type]} for ${vehicle.plate}`
-    : DOCUMENT_LABELS[document.type];
+    ? `${DOCUMENT_TYPES[document.type].label} for ${vehicle.plate}`
+    : DOCUMENT_TYPES[document.type].label;
 
 export const maskNumber = (number) =>
   `••••${[...number.replace(/[^\p{L}\p{N}]/gu, '')].slice(-4).join('').toUpperCase()}`;

@@ -1,11 +1,11 @@
 import { daysBetween, shiftDate } from './calendar.js';
 import { bearsOn, coverOf, runFrom, soonestFirst } from './cover.js';
 import {
+  DOCUMENT_TYPES,
   daysLeft,
   endOf,
   EXPIRABLE_STATUSES,
   isPersonal,
-  PERSONAL_TYPES,
   stateAt,
   statusAt,
   tiedVehicleId,
@@ -73,7 +73,7 @@ const isBetter = (one, other) =>
 const anotherVehicleMayHelp = (wallet, { covered, missing, limit }) =>
   covered
     ? endsSoon(wallet, limit) && !isPersonal(limit)
-    : missing.some((type) => !PERSONAL_TYPES.includes(type));
+    : missing.some((type) => !DOCUMENT_TYPES[type].personal);
 
 /** Cover in the chosen vehicle, unless it falls short or ends soon and another does better. */
 export function bestCover(wallet, chosenId) {
@@ -103,7 +103,7 @@ export function whyMissing(wallet, vehicle, type) {
 function usesOf(wallet, document) {
   const vehicleId = tiedVehicleId(document);
   if (vehicleId) return wallet.vehicles.filter(({ id }) => id === vehicleId);
-  const inVehicles = wallet.vehicles.length && !PERSONAL_TYPES.includes(document.type);
+  const inVehicles = wallet.vehicles.length && !DOCUMENT_TYPES[document.type].personal;
   return inVehicles ? wallet.vehicles : [null];
 }
 

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
+import { createRequire } from 'node:module';
 import { test } from 'node:test';
+import { DOCUMENT_TYPES } from '#common/documents.js';
 import { DAY_MS } from '#common/limits.js';
 import { multipart } from './support/client.js';
+import { reference } from './support/contract.js';
 import { PHOTO, REASON } from './support/people.js';
 import {
   assertHas,
@@ -33,6 +36,22 @@ test('acceptance check 1: a new account has no documents', async () => {
   const person = await people.passenger();
   assert.deepEqual((await person.call('GET', '/documents')).body, { data: [], next: null });
   assertHas(await person.get('/me/cover'), { covered: false, missing: ['licence', 'insurance'] });
+});
+
+test('every document type has a label and an icon, is in the API reference and can be stored', async () => {
+  const icons = createRequire(new URL('../../frontend/', import.meta.url))(
+    '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json',
+  );
+  const person = await people.passenger();
+  const vehicleId = (await people.addVehicle(person)).id;
+  assert.deepEqual(reference.components.schemas.DocumentType.enum, Object.keys(DOCUMENT_TYPES));
+  for (const [type, { label, icon }] of Object.entries(DOCUMENT_TYPES)) {
+    assert.ok(label && icon in icons, `${type} needs a label and an icon`);
+    assertHas(await person.post('/documents', { ...LICENCE, type, vehicleId }), { type });
+  }
+  for (const type of ['constructor', { toString: 1 }]) {
+    await refused(person.call('POST', '/documents', { ...LICENCE, type }), 400);
+  }
 });
 
 test('only the last four characters of a number are kept', async () => {

@@ -1,5 +1,5 @@
 import { isCalendarDate } from '../calendar.js';
-import { DOCUMENT_TYPES, UNDATED_TYPES, VEHICLE_ONLY_TYPES } from '../documents.js';
+import { DOCUMENT_TYPES } from '../documents.js';
 import { calendarDate, choice, flag, form, id, line, rule } from './fields.js';
 
 function expiryProblem(expiryDate, issueDate, today) {
@@ -12,20 +12,20 @@ function expiryProblem(expiryDate, issueDate, today) {
 
 /** Validate with `context: {today}`, the date in the owner's zone. */
 export const documentSchema = form({
-  type: choice('Type', DOCUMENT_TYPES).required(),
+  type: choice('Type', Object.keys(DOCUMENT_TYPES)).required(),
   issuer: line('Issuer', 120).required(),
   number: rule(line('Number', 60), 'Number must contain letters or digits.', (number) =>
     /[\p{L}\p{N}]/u.test(number),
   ).required(),
   issueDate: calendarDate('Issue date').required(),
   expiryDate: calendarDate('Expiry date')
-    .when('type', ([type], date) => (UNDATED_TYPES.includes(type) ? date : date.required()))
+    .when('type', ([type], date) => (DOCUMENT_TYPES[type]?.mayNotExpire ? date : date.required()))
     .test('in date', (expiryDate, { parent, options, createError }) => {
       const message = expiryProblem(expiryDate, parent.issueDate, options.context.today);
       return !message || createError({ message });
     }),
   vehicleId: id('Vehicle').when('type', ([type], vehicle) =>
-    VEHICLE_ONLY_TYPES.includes(type)
+    DOCUMENT_TYPES[type]?.forOneVehicle
       ? vehicle.required('Choose the vehicle that this document is for.')
       : vehicle,
   ),

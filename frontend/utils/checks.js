@@ -1,5 +1,5 @@
 import { spellDate } from '@ride/common/calendar.js';
-import { DOCUMENT_LABELS } from '@ride/common/documents.js';
+import { DOCUMENT_TYPES } from '@ride/common/documents.js';
 import { countOf } from '@ride/common/text.js';
 import { DOCUMENT_STATES } from './documents';
 
@@ -69,7 +69,7 @@ export const UNCHECKED = {
 };
 
 export const subjectOf = ({ document, documentType = document?.type }) =>
-  DOCUMENT_LABELS[documentType] ?? 'Identity';
+  DOCUMENT_TYPES[documentType]?.label ?? 'Identity';
 
 function describeCheck({ name, result, typed, read }) {
   const { show = String, [result]: title = `${name}: ${result}` } = CHECKS[name] ?? {};

@@ -1,7 +1,7 @@
 // What a passenger is told was checked. `checks` is `{identity, licence, insurance, …}`, as booleans.
-import { DOCUMENT_LABELS } from '@ride/common/documents.js';
+import { DOCUMENT_TYPES } from '@ride/common/documents.js';
 
-export const labelOfCheck = (name) => DOCUMENT_LABELS[name] ?? 'Identity';
+export const labelOfCheck = (name) => DOCUMENT_TYPES[name]?.label ?? 'Identity';
 
 /** "identity, licence and insurance" */
 function spellChecks(checks, wanted) {

@@ -1,4 +1,4 @@
-import { PERSONAL_TYPES, UNDATED_TYPES } from '@ride/common/documents.js';
+import { DOCUMENT_TYPES } from '@ride/common/documents.js';
 import { documentSchema } from '@ride/common/schemas/documents.js';
 import { boolean, mixed, string } from 'yup';
 
@@ -16,9 +16,9 @@ export const BLANK_DOCUMENT = {
   photos: [],
 };
 
-export const asksForVehicle = (type) => Boolean(type) && !PERSONAL_TYPES.includes(type);
+export const asksForVehicle = (type) => Boolean(type) && !DOCUMENT_TYPES[type].personal;
 
-export const asksForExpiry = (type, noExpiry) => !(noExpiry && UNDATED_TYPES.includes(type));
+export const asksForExpiry = (type, noExpiry) => !(noExpiry && DOCUMENT_TYPES[type]?.mayNotExpire);
 
 /** The server's rules, but with no vehicle and no expiry each said outright. */
 export const documentFormSchema = documentSchema.shape({

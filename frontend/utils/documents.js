@@ -1,6 +1,6 @@
 import { spellDate } from '@ride/common/calendar.js';
 import {
-  DOCUMENT_LABELS,
+  DOCUMENT_TYPES,
   isAnyCarPolicy,
   stateAt,
   statusAt,
@@ -9,17 +9,6 @@ import {
 } from '@ride/common/documents.js';
 import { countOf } from '@ride/common/text.js';
 import { formatMoment } from './dates';
-
-export const DOCUMENT_ICONS = {
-  licence: 'card-account-details-outline',
-  hire_licence: 'badge-account-outline',
-  insurance: 'shield-car',
-  vehicle_licence: 'taxi',
-  vehicle_inspection: 'car-wrench',
-  vehicle_registration: 'car-info',
-  background_check: 'account-check-outline',
-  other: 'file-document-outline',
-};
 
 /** What the app calls a document: its status, told apart further where someone must act. */
 export const DOCUMENT_STATES = {
@@ -41,7 +30,7 @@ export const documentAt = (document, now) => ({
   state: document.revokedAt ? 'revoked' : stateAt(document, now),
 });
 
-export const typeInWords = (type) => DOCUMENT_LABELS[type].toLowerCase();
+export const typeInWords = (type) => DOCUMENT_TYPES[type].label.toLowerCase();
 
 export const spellDaysLeft = (days) =>
   days === 0 ? 'Last day today' : `${countOf(days, 'day')} left`;

@@ -1,12 +1,6 @@
 import { spellDate } from '@ride/common/calendar.js';
 import { soonestFirst } from '@ride/common/cover.js';
-import {
-  DOCUMENT_LABELS,
-  DOCUMENT_TYPES,
-  PERSONAL_TYPES,
-  daysLeft,
-  isAnyCarPolicy,
-} from '@ride/common/documents.js';
+import { DOCUMENT_TYPES, daysLeft, isAnyCarPolicy } from '@ride/common/documents.js';
 import {
   coverIn,
   endsSoon,
@@ -42,17 +36,17 @@ export const asLent = (wallet, vehicle) =>
   openWallet({
     ...wallet,
     documents: wallet.byVehicle.get(vehicle.id) ?? [],
-    requiredTypes: wallet.requiredTypes.filter((type) => !PERSONAL_TYPES.includes(type)),
+    requiredTypes: wallet.requiredTypes.filter((type) => !DOCUMENT_TYPES[type].personal),
   });
 
 /** A section for each type that is held, then the archive. */
 export function sectionsOf(documents) {
   const latestFirst = [...documents].sort((one, other) => soonestFirst(other, one));
   const sectionKeyOf = ({ type, status }) => (status === 'archived' ? status : type);
-  return [...DOCUMENT_TYPES, 'archived']
+  return [...Object.keys(DOCUMENT_TYPES), 'archived']
     .map((key) => ({
       key,
-      title: DOCUMENT_LABELS[key] ?? 'Archived',
+      title: DOCUMENT_TYPES[key]?.label ?? 'Archived',
       documents: latestFirst.filter((document) => sectionKeyOf(document) === key),
     }))
     .filter((section) => section.documents.length);
@@ -75,7 +69,7 @@ export function shortfallOf(wallet, vehicle, type) {
     onItsWay: Boolean(progress),
     sentence: progress
       ? `${whose} ${typeInWords(type)} ${progress}.`
-      : `${DOCUMENT_LABELS[type]} required.`,
+      : `${DOCUMENT_TYPES[type].label} required.`,
   };
 }
 

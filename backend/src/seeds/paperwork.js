@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { DOCUMENT_LABELS } from '#common/documents.js';
+import { DOCUMENT_TYPES } from '#common/documents.js';
 import { DRIVER_WITH_PORTRAIT, legalNameOf } from './cast.js';
 import { typedIdentityOf } from './identities.js';
 import { formOf } from './phone.js';
@@ -57,7 +57,11 @@ export function createPaperwork({ dateIn, jobs, reviewer, identities }) {
       expiryDate: dateIn(days),
       ...fields,
     };
-    const printed = { ...document, title: DOCUMENT_LABELS[type], holder: legalNameOf(person.name) };
+    const printed = {
+      ...document,
+      title: DOCUMENT_TYPES[type].label,
+      holder: legalNameOf(person.name),
+    };
     const [{ id }, files] = await Promise.all([
       person.post('/documents', document),
       person.extra ? sharedSpecimen : drawDocument(printed),

@@ -1,4 +1,4 @@
-import { nameOf } from '@ride/common/documents.js';
+import { DOCUMENT_TYPES, nameOf } from '@ride/common/documents.js';
 import { countOf } from '@ride/common/text.js';
 import { object } from 'yup';
 import { PhotoField, photosRule } from '../../components/photos/PhotoField';
@@ -7,7 +7,6 @@ import { Banner, QueryState, Row, RowGroup, Screen } from '../../components/ui';
 import { useToast } from '../../context/feedback';
 import { useAddPhotos, useDocument } from '../../hooks/wallet/documents';
 import { useDraft, useDraftForm } from '../../hooks/forms/drafts';
-import { DOCUMENT_ICONS } from '../../utils/documents';
 
 const schema = object({ photos: photosRule });
 
@@ -22,7 +21,7 @@ function PhotosForm({ draft, document, onDone }) {
     <Screen white footer={<UploadBar form={form} label="Send for review" />}>
       <RowGroup outlined>
         <Row
-          icon={DOCUMENT_ICONS[document.type]}
+          icon={DOCUMENT_TYPES[document.type].icon}
           title={nameOf(document, document.vehicle)}
           subtitle={`${document.issuer} · ${document.numberMasked}`}
         />

@@ -1,5 +1,5 @@
 import { spellDate } from '@ride/common/calendar.js';
-import { DOCUMENT_LABELS } from '@ride/common/documents.js';
+import { DOCUMENT_TYPES } from '@ride/common/documents.js';
 import { countOf } from '@ride/common/text.js';
 import { coverIn, describeBar, findVehicle } from '@ride/common/wallet.js';
 import {
@@ -82,7 +82,7 @@ function Requirements({ wallet, vehicle }) {
             key={type}
             icon="check"
             tone="good"
-            title={DOCUMENT_LABELS[type]}
+            title={DOCUMENT_TYPES[type].label}
             subtitle={isOwn(wallet, last) ? until : `${until} (the fleet’s)`}
           />
         );

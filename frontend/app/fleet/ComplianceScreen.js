@@ -1,6 +1,6 @@
 import { spellDate } from '@ride/common/calendar.js';
 import { COMPLIANCE_STATES } from '@ride/common/compliance.js';
-import { DOCUMENT_LABELS, nameOf } from '@ride/common/documents.js';
+import { DOCUMENT_TYPES, nameOf } from '@ride/common/documents.js';
 import { EXPIRING_DAYS } from '@ride/common/limits.js';
 import { PersonCard } from '../../components/account/PersonCard';
 import { WithFleet } from '../../components/fleet/WithFleet';
@@ -19,12 +19,7 @@ import { PagedList } from '../../components/ui/PagedList';
 import { useCompliance } from '../../hooks/fleets/fleets';
 import { useOpen } from '../../hooks/screen/navigation';
 import { space } from '../../theme';
-import {
-  DOCUMENT_ICONS,
-  DOCUMENT_STATES,
-  describeVehicle,
-  spellDaysLeft,
-} from '../../utils/documents';
+import { DOCUMENT_STATES, describeVehicle, spellDaysLeft } from '../../utils/documents';
 import { COMPLIANCE_LOOKS, NOT_VERIFIED, memberName } from '../../utils/fleets';
 
 const TILE_ROWS = [COMPLIANCE_STATES.slice(0, 2), COMPLIANCE_STATES.slice(2)];
@@ -64,10 +59,10 @@ function Counts({ fleet, counts }) {
 function ExpiringDocument({ document }) {
   const open = useOpen();
   const { id, type, driverId, legalName, vehicle, expiryDate, daysLeft } = document;
-  const subject = driverId ? nameOf(document, vehicle) : DOCUMENT_LABELS[type];
+  const subject = driverId ? nameOf(document, vehicle) : DOCUMENT_TYPES[type].label;
   return (
     <PersonCard
-      icon={DOCUMENT_ICONS[type]}
+      icon={DOCUMENT_TYPES[type].icon}
       name={driverId ? memberName(document) : describeVehicle(vehicle)}
       detail={`${subject} expires ${spellDate(expiryDate)}`}
       chips={[

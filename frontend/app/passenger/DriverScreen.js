@@ -1,4 +1,4 @@
-import { PERSONAL_TYPES } from '@ride/common/documents.js';
+import { DOCUMENT_TYPES } from '@ride/common/documents.js';
 import { countOf } from '@ride/common/text.js';
 import { MarkActions } from '../../components/trusted/MarkActions';
 import {
@@ -28,7 +28,7 @@ function CheckRow({ name, passed }) {
       ? ['approved', 'A reviewer compared their ID and selfie.']
       : [
           'current',
-          `Reviewed, and in date today${PERSONAL_TYPES.includes(name) ? '' : ' for this car'}.`,
+          `Reviewed, and in date today${DOCUMENT_TYPES[name]?.personal ? '' : ' for this car'}.`,
         ];
   return passed ? (
     <Row icon="check" tone="good" title={`${label} ${state}`} subtitle={how} />

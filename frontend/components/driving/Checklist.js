@@ -1,4 +1,4 @@
-import { DOCUMENT_LABELS } from '@ride/common/documents.js';
+import { DOCUMENT_TYPES } from '@ride/common/documents.js';
 import { findVehicle } from '@ride/common/wallet.js';
 import { View } from 'react-native';
 import { useMyOffer } from '../../hooks/rides/driving';
@@ -48,7 +48,7 @@ const ITEMS = {
 };
 
 const documentItem = (type) => ({
-  title: DOCUMENT_LABELS[type],
+  title: DOCUMENT_TYPES[type].label,
   done: 'Valid',
   Unmet: UnmetDocument,
 });

@@ -1,6 +1,6 @@
+import { DOCUMENT_TYPES } from '@ride/common/documents.js';
 import { space } from '../../theme';
 import { subjectOf } from '../../utils/checks';
-import { DOCUMENT_ICONS } from '../../utils/documents';
 import { useOpen } from '../../hooks/screen/navigation';
 import { Avatar, Card, Chip, Icon, Inline, Stack, Tag, Text } from '../ui';
 
@@ -19,7 +19,7 @@ export function QueueCard({ item, time, chip }) {
           </Stack>
           <Inline wrap gap={6}>
             <Tag
-              icon={DOCUMENT_ICONS[documentType] ?? 'account-box-outline'}
+              icon={DOCUMENT_TYPES[documentType]?.icon ?? 'account-box-outline'}
               label={subjectOf(item)}
             />
             <Chip {...chip} />

@@ -1,5 +1,5 @@
 import { spellDate } from '@ride/common/calendar.js';
-import { DOCUMENT_LABELS } from '@ride/common/documents.js';
+import { DOCUMENT_TYPES } from '@ride/common/documents.js';
 import { coverIn, describeBar } from '@ride/common/wallet.js';
 import { describeCar } from '../../utils/rides';
 import { isOwn, summariseCover } from '../../utils/wallet';
@@ -16,7 +16,7 @@ function verdictOn(wallet, vehicle) {
   const { type, expiryDate } = cover.limit;
   return {
     chip: { ...chip, label: 'Covered' },
-    lines: [`${DOCUMENT_LABELS[type]} until ${spellDate(expiryDate)}`],
+    lines: [`${DOCUMENT_TYPES[type].label} until ${spellDate(expiryDate)}`],
   };
 }
 

@@ -1,5 +1,5 @@
 import { shiftDate } from '@ride/common/calendar.js';
-import { DOCUMENT_LABELS, DOCUMENT_TYPES, UNDATED_TYPES } from '@ride/common/documents.js';
+import { DOCUMENT_TYPES } from '@ride/common/documents.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDraftForm } from '../../hooks/forms/drafts';
@@ -13,7 +13,6 @@ import {
   asksForVehicle,
   documentFormSchema,
 } from '../../utils/documentForm';
-import { DOCUMENT_ICONS } from '../../utils/documents';
 import { PhotoField, photosRule } from '../photos/PhotoField';
 import { UploadBar } from '../photos/UploadBar';
 import { Banner, Bound, Button, Inline, Screen, Select, Text, TextField } from '../ui';
@@ -24,25 +23,7 @@ import { VehicleChoice } from './VehicleChoice';
 
 const schema = documentFormSchema.shape({ photos: photosRule });
 
-const GUIDES = {
-  licence: { issuer: 'The licensing authority' },
-  hire_licence: { what: 'Your private-hire or taxi badge', issuer: 'The council or authority' },
-  insurance: { issuer: 'The insurance company' },
-  vehicle_licence: {
-    what: 'The car’s private-hire or taxi licence',
-    issuer: 'The council or authority',
-  },
-  vehicle_inspection: { what: 'An MOT or roadworthiness test', issuer: 'The test centre' },
-  vehicle_registration: { issuer: 'The registration authority' },
-  background_check: { issuer: 'Who ran the check' },
-};
-
-const TYPES = DOCUMENT_TYPES.map((type) => ({
-  value: type,
-  label: DOCUMENT_LABELS[type],
-  hint: GUIDES[type]?.what,
-  icon: DOCUMENT_ICONS[type],
-}));
+const TYPES = Object.entries(DOCUMENT_TYPES).map(([value, type]) => ({ value, ...type }));
 
 const TypeField = ({ form }) => (
   <Bound form={form} name="type">
@@ -113,7 +94,7 @@ export function DocumentForm({ draft, preset, notice, onDone }) {
         form={form}
         name="issuer"
         label="Issuer"
-        placeholder={GUIDES[type]?.issuer}
+        placeholder={DOCUMENT_TYPES[type]?.issuer}
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="next"
@@ -129,7 +110,7 @@ export function DocumentForm({ draft, preset, notice, onDone }) {
         autoCorrect={false}
       />
       <DateField form={form} name="issueDate" label="Issue date" />
-      {UNDATED_TYPES.includes(type) && <NoExpirySwitch form={form} />}
+      {DOCUMENT_TYPES[type]?.mayNotExpire && <NoExpirySwitch form={form} />}
       {asksForExpiry(type, noExpiry) && (
         <DateField
           form={form}

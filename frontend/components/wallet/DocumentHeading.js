@@ -1,8 +1,8 @@
 import { spellDate } from '@ride/common/calendar.js';
-import { DOCUMENT_LABELS } from '@ride/common/documents.js';
+import { DOCUMENT_TYPES } from '@ride/common/documents.js';
 import { outlookOf } from '@ride/common/wallet.js';
 import { space } from '../../theme';
-import { DOCUMENT_ICONS, DOCUMENT_STATES } from '../../utils/documents';
+import { DOCUMENT_STATES } from '../../utils/documents';
 import { adviseOnRenewal } from '../../utils/wallet';
 import { Banner, Card, IconCircle, Inline, Stack, Text } from '../ui';
 import { DocumentStatus } from './DocumentRow';
@@ -38,10 +38,10 @@ export function DocumentHeading({ document, wallet, events }) {
   return (
     <Card>
       <Inline gap={space.card}>
-        <IconCircle name={DOCUMENT_ICONS[document.type]} size={56} />
+        <IconCircle name={DOCUMENT_TYPES[document.type].icon} size={56} />
         <Stack grow gap={0}>
           <Text variant="header" heading>
-            {DOCUMENT_LABELS[document.type]}
+            {DOCUMENT_TYPES[document.type].label}
           </Text>
           <DocumentStatus document={document} />
         </Stack>

@@ -1,13 +1,7 @@
-import { DOCUMENT_LABELS, EXPIRABLE_STATUSES } from '@ride/common/documents.js';
+import { DOCUMENT_TYPES, EXPIRABLE_STATUSES } from '@ride/common/documents.js';
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
-import {
-  DOCUMENT_ICONS,
-  DOCUMENT_STATES,
-  describeScope,
-  spellDaysLeft,
-  spellExpiry,
-} from '../../utils/documents';
+import { DOCUMENT_STATES, describeScope, spellDaysLeft, spellExpiry } from '../../utils/documents';
 import { Chip, Inline, Row, Text } from '../ui';
 
 const joined = (separator, ...parts) => parts.filter(Boolean).join(separator);
@@ -34,8 +28,8 @@ export function DocumentRow({ document, showType, scope = describeScope(document
   const dated = joined(' · ', numberMasked, spellExpiry(document));
   return (
     <Row
-      icon={DOCUMENT_ICONS[type]}
-      title={joined(': ', (showType || !issuer) && DOCUMENT_LABELS[type], issuer)}
+      icon={DOCUMENT_TYPES[type].icon}
+      title={joined(': ', (showType || !issuer) && DOCUMENT_TYPES[type].label, issuer)}
       subtitle={joined('\n', scope, dated)}
       onPress={onPress}
     >

@@ -1,4 +1,4 @@
-import { DOCUMENT_LABELS, PERSONAL_TYPES } from '@ride/common/documents.js';
+import { DOCUMENT_TYPES } from '@ride/common/documents.js';
 import { useOpen } from '../../hooks/screen/navigation';
 import { useCanWrite } from '../../hooks/server/api';
 import { DOCUMENT_STATES } from '../../utils/documents';
@@ -15,7 +15,7 @@ export function ShortfallRow({ wallet, vehicle, type }) {
   const open = useOpen();
   const canWrite = useCanWrite();
   const { document, onItsWay } = shortfallOf(wallet, vehicle, type);
-  const car = PERSONAL_TYPES.includes(type) ? null : vehicle;
+  const car = DOCUMENT_TYPES[type].personal ? null : vehicle;
   const isFleets = document && !isOwn(wallet, document);
 
   const state = document
@@ -27,7 +27,7 @@ export function ShortfallRow({ wallet, vehicle, type }) {
       : canWrite && ['AddDocument', { type, ...(car && { vehicleId: car.id }) }];
   return (
     <UnmetRow
-      title={DOCUMENT_LABELS[type]}
+      title={DOCUMENT_TYPES[type].label}
       subtitle={state}
       waiting={onItsWay && (isFleets || document.state !== 'needs_photos')}
       onPress={fix ? () => open(...fix) : undefined}

@@ -1,6 +1,6 @@
 // What the verification partner is asked about each kind of item.
 import { dateIn } from '#common/calendar.js';
-import { PERSONAL_TYPES, tiedVehicleId } from '#common/documents.js';
+import { DOCUMENT_TYPES, tiedVehicleId } from '#common/documents.js';
 import { findRow, pick } from '../../database/rows.js';
 import { approvedIdentityOf, latestSubmission, openSubmission } from '../cover/identities.js';
 
@@ -30,7 +30,7 @@ async function aboutDocument(parts, id) {
     typed: {
       ...pick(document, ['expiryDate', 'numberMasked']),
       holderName: isFleetPaper ? null : await claimedNameOf(parts, owner),
-      mustBearName: PERSONAL_TYPES.includes(document.type),
+      mustBearName: DOCUMENT_TYPES[document.type].personal,
       plate: vehicle?.plate,
       countryCode: owner.countryCode,
     },
