@@ -1,3 +1,4 @@
+import { describeCause } from '@ride/common/compliance.js';
 import { formatContact } from './contact';
 
 export const COMPLIANCE_LOOKS = {
@@ -6,6 +7,13 @@ export const COMPLIANCE_LOOKS = {
   non_compliant: { label: 'Non-compliant', icon: 'alert-circle', tone: 'bad' },
   suspended: { label: 'Suspended', icon: 'account-lock', tone: 'ended' },
 };
+
+/** A member's state and its cause, as a Banner's props. */
+export function describeCompliance({ compliance, complianceCause, suspensionReason }) {
+  const { label, icon, tone } = COMPLIANCE_LOOKS[compliance];
+  const title = suspensionReason ? 'Suspended from this fleet' : label;
+  return { tone, icon, title, message: suspensionReason ?? describeCause(complianceCause) };
+}
 
 export const MEMBERSHIP_LOOKS = {
   active: { label: 'Active', icon: 'account-check' },

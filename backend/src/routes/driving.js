@@ -1,18 +1,25 @@
 import {
   offerSchema,
   positionSchema,
+  setOfflineSchema,
   vehicleSchema,
   vehiclesQuery,
 } from '#common/schemas/driving.js';
 import { offersQuery } from '#common/schemas/rides.js';
 import { VEHICLES } from '../services/work/allowances.js';
 import { saveOffer, showMyOffer } from '../services/driving/goingOnline.js';
+import { setHolderOffline } from '../services/driving/plates.js';
 import { searchOffers } from '../services/rides/offerSearch.js';
 import { reportPosition } from '../services/rides/positions.js';
 import { showDriver } from '../services/driving/publicProfile.js';
 import { showDriverSummary } from '../services/driving/summary.js';
 import { showMyTrustScore } from '../services/driving/trustBreakdown.js';
-import { addVehicle, listVehicles, retireVehicle } from '../services/driving/vehicles.js';
+import {
+  addVehicle,
+  listVehicles,
+  retireVehicle,
+  showVehicle,
+} from '../services/driving/vehicles.js';
 import { get, post, put, remove } from './route.js';
 
 export const drivingRoutes = [
@@ -29,5 +36,7 @@ export const drivingRoutes = [
   get('/drivers/:id', {}, showDriver),
   get('/vehicles', { query: vehiclesQuery }, listVehicles),
   post('/vehicles', { body: vehicleSchema, creates: true, limits: [VEHICLES] }, addVehicle),
+  get('/vehicles/:id', {}, showVehicle),
+  put('/vehicles/:id/set-offline', { body: setOfflineSchema }, setHolderOffline),
   remove('/vehicles/:id', {}, retireVehicle),
 ];

@@ -19,7 +19,6 @@ import {
   showMyVerification,
   submitIdentity,
 } from '../services/verification/identitySubmissions.js';
-import { coverRoutes } from './cover.js';
 import { get, post, put } from './route.js';
 
 const identityImages = imageUpload([
@@ -56,5 +55,4 @@ export const walletRoutes = [
   ),
   put('/documents/:id/archive', { body: archiveSchema }, archiveDocument),
   get('/files/:key', { lane: PHOTOS, send: sendImage }, openFile),
-  ...coverRoutes,
 ];

@@ -2,17 +2,11 @@ import { ReasonButton } from '../../components/account/ReasonButton';
 import { ReportCard } from '../../components/reports/ReportCard';
 import { ReportedRide } from '../../components/reports/ReportedRide';
 import { QueryState, Screen, Text } from '../../components/ui';
-import { useToast } from '../../context/feedback';
 import { useCloseReport, useReport } from '../../hooks/rides/reports';
 import { useOpen } from '../../hooks/screen/navigation';
 
 function AnswerButton({ report }) {
   const open = useOpen();
-  const toast = useToast();
-  function leave() {
-    toast.show({ title: 'Report closed' });
-    open('Reports');
-  }
   return (
     <ReasonButton
       label="Answer and close"
@@ -24,7 +18,8 @@ function AnswerButton({ report }) {
       }}
       reasonField={{ label: 'Answer' }}
       write={useCloseReport(report.id)}
-      onDone={leave}
+      done="Report closed"
+      onDone={() => open('Reports')}
     />
   );
 }

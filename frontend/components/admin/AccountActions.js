@@ -1,7 +1,6 @@
 import { STAFF_ROLES } from '@ride/common/accounts.js';
 import { MIN_REASON_LENGTH } from '@ride/common/limits.js';
 import { roleSchema } from '@ride/common/schemas/staff.js';
-import { useToast } from '../../context/feedback';
 import { useAccountStep } from '../../hooks/staff/admin';
 import { ROLE_LABELS, accountName } from '../../utils/accounts';
 import { ReasonButton } from '../account/ReasonButton';
@@ -76,8 +75,7 @@ const STEPS_BY_STATUS = {
 };
 
 function StepButton({ account, step }) {
-  const { done, title, question, ...options } = STEPS[step];
-  const toast = useToast();
+  const { title, question, ...options } = STEPS[step];
   return (
     <ReasonButton
       {...options}
@@ -85,7 +83,6 @@ function StepButton({ account, step }) {
       question={{ ...question, title: title(accountName(account)) }}
       defaultValues={{ staffRole: account.staffRole }}
       write={useAccountStep(account.id, step)}
-      onDone={() => toast.show({ title: done })}
     />
   );
 }

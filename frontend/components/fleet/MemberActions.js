@@ -1,4 +1,3 @@
-import { useToast } from '../../context/feedback';
 import { useMemberStep } from '../../hooks/fleets/fleets';
 import { memberName } from '../../utils/fleets';
 import { ReasonButton } from '../account/ReasonButton';
@@ -34,7 +33,6 @@ const STEPS_BY_STATUS = { active: ['remove', 'suspend'], suspended: ['remove', '
 
 function StepButton({ member, step, onDone }) {
   const { label, verb, done, ...question } = STEPS[step];
-  const toast = useToast();
   const name = memberName(member);
   return (
     <ReasonButton
@@ -42,10 +40,8 @@ function StepButton({ member, step, onDone }) {
       button={{ grow: true, variant: 'secondary', accessibilityLabel: label }}
       question={{ ...question, title: `${verb} ${name}?`, confirmLabel: verb }}
       write={useMemberStep(member, step)}
-      onDone={() => {
-        toast.show({ title: `${name} is ${done}` });
-        onDone();
-      }}
+      done={`${name} is ${done}`}
+      onDone={onDone}
     />
   );
 }

@@ -1,11 +1,10 @@
-import { describeCause } from '@ride/common/compliance.js';
 import { tiedVehicleId } from '@ride/common/documents.js';
 import { useCompliance } from '../../hooks/fleets/fleets';
 import { useOpen } from '../../hooks/screen/navigation';
 import { formatContact } from '../../utils/contact';
 import { formatDay } from '../../utils/dates';
 import { describeVehicle, documentAt } from '../../utils/documents';
-import { COMPLIANCE_LOOKS, NOT_VERIFIED, memberName } from '../../utils/fleets';
+import { NOT_VERIFIED, describeCompliance, memberName } from '../../utils/fleets';
 import { Banner, Fact, Row, RowGroup, Section, Sheet, Text } from '../ui';
 import { DocumentRow } from '../wallet/DocumentRow';
 import { MemberActions } from './MemberActions';
@@ -32,8 +31,7 @@ function MemberDocuments({ member, now }) {
 }
 
 export function MemberSheet({ member, now, onClose }) {
-  const { compliance, complianceCause, suspensionReason, legalName, onlineIn } = member;
-  const { label, icon, tone } = COMPLIANCE_LOOKS[compliance];
+  const { legalName, onlineIn } = member;
   const open = useOpen();
 
   function openVehicle() {
@@ -48,12 +46,7 @@ export function MemberSheet({ member, now, onClose }) {
       onClose={onClose}
       footer={<MemberActions member={member} onDone={onClose} />}
     >
-      <Banner
-        tone={tone}
-        icon={icon}
-        title={label}
-        message={suspensionReason ?? describeCause(complianceCause)}
-      />
+      <Banner {...describeCompliance(member)} />
       {!legalName && (
         <Banner
           tone={NOT_VERIFIED.tone}

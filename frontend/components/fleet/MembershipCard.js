@@ -1,16 +1,13 @@
-import { describeCause } from '@ride/common/compliance.js';
 import { useConfirm, useToast } from '../../context/feedback';
 import { useLeaveFleet } from '../../hooks/fleets/fleets';
 import { formatDay } from '../../utils/dates';
-import { COMPLIANCE_LOOKS } from '../../utils/fleets';
+import { describeCompliance } from '../../utils/fleets';
 import { Banner, Button, Card, Row } from '../ui';
 
 const WALLET_CAN_MEND = ['expiring', 'non_compliant'];
 
 export function MembershipCard({ membership, onOpenWallet }) {
-  const { fleetId, fleetName, joinedAt, compliance, complianceCause, suspensionReason } =
-    membership;
-  const { label, icon, tone } = COMPLIANCE_LOOKS[compliance];
+  const { fleetId, fleetName, joinedAt, compliance } = membership;
   const toast = useToast();
   const confirm = useConfirm();
   const leave = useLeaveFleet(fleetId);
@@ -35,10 +32,7 @@ export function MembershipCard({ membership, onOpenWallet }) {
         subtitle={`Joined ${formatDay(joinedAt)}`}
       />
       <Banner
-        tone={tone}
-        icon={icon}
-        title={suspensionReason ? 'Suspended from this fleet' : label}
-        message={suspensionReason ?? describeCause(complianceCause)}
+        {...describeCompliance(membership)}
         onPress={WALLET_CAN_MEND.includes(compliance) ? onOpenWallet : undefined}
       />
       <Button

@@ -1,4 +1,3 @@
-import { useToast } from '../../context/feedback';
 import { useRevoke } from '../../hooks/staff/reviews';
 import { subjectOf } from '../../utils/checks';
 import { ReasonButton } from '../account/ReasonButton';
@@ -9,7 +8,6 @@ const EFFECTS = {
 };
 
 export function RevokeButton({ review }) {
-  const toast = useToast();
   const subject = subjectOf(review);
   return (
     <ReasonButton
@@ -22,7 +20,7 @@ export function RevokeButton({ review }) {
         destructive: true,
       }}
       write={useRevoke(review.id)}
-      onDone={() => toast.show({ title: `${subject} revoked` })}
+      done={`${subject} revoked`}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { useToast } from '../../context/feedback';
 import { useSetHolderOffline } from '../../hooks/wallet/vehicles';
 import { space } from '../../theme';
 import { ReasonButton } from '../account/ReasonButton';
@@ -7,7 +6,6 @@ import { Row, Stack } from '../ui';
 /** Who is online in a vehicle, with the way to set them offline. `onOpen` gets their id. */
 export function PlateHolder({ vehicle, onOpen }) {
   const { holder, plate } = vehicle;
-  const toast = useToast();
   const setOffline = useSetHolderOffline(vehicle);
   if (!holder) return <Row icon="access-point-off" title="Nobody is online in it" />;
   return (
@@ -31,7 +29,7 @@ export function PlateHolder({ vehicle, onOpen }) {
           destructive: true,
         }}
         write={setOffline}
-        onDone={() => toast.show({ title: `${holder.name} is offline` })}
+        done={`${holder.name} is offline`}
       />
     </Stack>
   );

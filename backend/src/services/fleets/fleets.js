@@ -3,12 +3,10 @@ import { readPage } from '../../database/paging.js';
 import { insertRow } from '../../database/rows.js';
 import { enableMode, lockActiveCaller, requireVerified } from '../work/users.js';
 
-export const listFleets = async ({ db, user }, page) =>
-  (
-    await readPage(db.selectFrom('fleets').selectAll().where('operatorId', '=', user.id), page, {
-      order: 'asc',
-    })
-  ).map(presentFleet);
+export async function listFleets({ db, user }, page) {
+  const own = db.selectFrom('fleets').selectAll().where('operatorId', '=', user.id);
+  return (await readPage(own, page, { order: 'asc' })).map(presentFleet);
+}
 
 export async function createFleet(unit, { name }) {
   const operator = await lockActiveCaller(unit);

@@ -18,6 +18,8 @@ const nameOf = (id) => sql`(select coalesce(display_name, contact) from users wh
 const FLEET_NAME = sql`(select name from fleets where id = ${FLEET_ID}::uuid)`;
 
 const FIELDS = ['action', 'targetType', 'targetId', 'before', 'after', 'createdAt'];
+const PARTIES = ['actorId', 'actorName', 'subjectId', 'subjectName', 'fleetId', 'fleetName'];
+const LOG_FIELDS = ['id', ...PARTIES, ...FIELDS, 'reason'];
 
 export const auditEntries = ({ db }) =>
   db.selectFrom('auditEntries').select([...FIELDS, 'seq', AUDIT_REASON.as('reason')]);
@@ -75,16 +77,5 @@ export async function listAuditEntries(unit, { cursor, limit, action, ...ids }) 
   for (const [column, typed] of Object.entries(ids)) {
     if (typed) query = query.where(await filterBy(unit, column, typed));
   }
-  return (await readPage(query, { cursor, limit })).map((entry) => ({
-    ...pick(entry, [
-      'id',
-      'actorId',
-      'actorName',
-      'subjectId',
-      'subjectName',
-      'fleetId',
-      'fleetName',
-    ]),
-    ...presentAuditEntry(entry),
-  }));
+  return (await readPage(query, { cursor, limit })).map((entry) => pick(entry, LOG_FIELDS));
 }
