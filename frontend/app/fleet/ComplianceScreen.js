@@ -4,17 +4,7 @@ import { DOCUMENT_TYPES, nameOf } from '@ride/common/documents.js';
 import { EXPIRING_DAYS } from '@ride/common/limits.js';
 import { PersonCard } from '../../components/account/PersonCard';
 import { WithFleet } from '../../components/fleet/WithFleet';
-import {
-  Card,
-  EmptyState,
-  Inline,
-  QueryState,
-  Screen,
-  Section,
-  Stack,
-  StatTile,
-  Text,
-} from '../../components/ui';
+import { Card, Inline, Screen, Section, Stack, StatTile, Text } from '../../components/ui';
 import { PagedList } from '../../components/ui/PagedList';
 import { useCompliance } from '../../hooks/fleets/fleets';
 import { useOpen } from '../../hooks/screen/navigation';
@@ -76,29 +66,16 @@ function ExpiringDocument({ document }) {
 
 function Compliance({ fleet }) {
   const query = useCompliance(fleet.id);
-  const { counts, expiring } = query.data ?? {};
-  if (!expiring?.length) {
-    return (
-      <Screen>
-        <QueryState query={query}>
-          {() => (
-            <>
-              <Counts fleet={fleet} counts={counts} />
-              <EmptyState {...NOTHING_EXPIRING} />
-            </>
-          )}
-        </QueryState>
-      </Screen>
-    );
-  }
+  const { counts, expiring = [] } = query.data ?? {};
   return (
     <Screen scroll={false}>
       <PagedList
         query={{ ...query, items: expiring }}
+        empty={NOTHING_EXPIRING}
         header={
           <Stack gap={space.gutter}>
             <Counts fleet={fleet} counts={counts} />
-            <Section title={`Expiring within ${EXPIRING_DAYS} days`} />
+            {expiring.length > 0 && <Section title={`Expiring within ${EXPIRING_DAYS} days`} />}
           </Stack>
         }
         renderItem={(document) => <ExpiringDocument document={document} />}
