@@ -3,7 +3,7 @@ import { createCodeSender } from './src/adapters/codeSender.js';
 import { createFileStore } from './src/adapters/files/index.js';
 import { createImagePartner } from './src/adapters/documentReader/index.js';
 import { createPushGateway } from './src/adapters/pushGateway.js';
-import { createQueuedPushSender } from './src/adapters/pushSender.js';
+import { createPushSender } from './src/adapters/pushSender.js';
 import { openVault } from './src/adapters/vault.js';
 import { openDatabase } from './src/database/open.js';
 import { createLogger } from './src/adapters/logger.js';
@@ -29,7 +29,7 @@ export async function openParts(settings, overrides = {}) {
     vault,
     fileStore: createFileStore(settings, vault),
     codeSender: createCodeSender(settings),
-    pushSender: createQueuedPushSender(database, clock),
+    pushSender: createPushSender(database, clock, overrides.onPush),
     pushGateway: createPushGateway(settings, clock),
     partner: createImagePartner(),
     ...overrides,

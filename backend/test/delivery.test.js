@@ -21,7 +21,7 @@ const login = Object.values(SMTP_LOGIN).map(encodeURIComponent).join(':');
 const smtpUrl = `smtp://${login}@${mail.host}?tls.rejectUnauthorized=false`;
 
 const { service, people, takeErrors } = await useService({
-  overrides: { codeSender: undefined, pushSender: undefined },
+  overrides: { codeSender: undefined },
   env: {
     SMTP_URL: smtpUrl,
     MAIL_FROM: 'Sample Rides <rides@example.com>',

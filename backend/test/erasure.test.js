@@ -18,7 +18,6 @@ import {
 
 const { service, people } = await useService({
   onDisk: true,
-  overrides: { pushSender: undefined },
 });
 const admin = await people.admin();
 

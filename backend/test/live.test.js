@@ -81,7 +81,7 @@ test('a start does not wait for a backlog, and meanwhile offers nobody whose cov
 
   // The expiry job stops at its first push, before the driver's turn has come.
   await service.restart(() => {
-    t.mock.method(service.parts.pushSender, 'send', () => blocked);
+    t.mock.method(service.pushWatcher, 'record', () => blocked);
     service.clock.set(stuck.endsAt);
   });
   service.clock.advance(DAY_MS);

@@ -11,7 +11,6 @@ const relay = await startPushRelay();
 afterEach(() => void Object.assign(relay, { errors: {}, answer: null }));
 
 const { service, people, takeErrors } = await useService({
-  overrides: { pushSender: undefined },
   env: { PUSH_GATEWAY_URL: `http://${relay.host}/api/push`, IOS_BUNDLE_ID: 'com.example.rides' },
 });
 
@@ -111,6 +110,23 @@ test('a batch that may have gone out is never repeated', async () => {
     assert.match(takeErrors()[0].message, /not repeated/);
     assert.deepEqual(await deliver(), []);
   }
+});
+
+test('a reminder whose push fails is logged, its row stays, and it is not sent again', async () => {
+  const person = await personWith({ unlucky: 'ios' });
+  const { id } = await people.addDocument(person, { days: 7 });
+  await deliver();
+  relay.errors.unlucky = 'InternalServerError';
+  await service.runJob('reminders');
+  assert.deepEqual(fieldOf(await deliver(), 'title'), ['Licence expires in 7 days']);
+  assert.equal(takeErrors().length, 1);
+
+  await service.runJob('reminders');
+  assert.deepEqual(await deliver(), []);
+  const rows = await service.sql('select threshold from reminders_sent where document_id = $1', [
+    id,
+  ]);
+  assert.deepEqual(rows, [{ threshold: 7 }]);
 });
 
 test('a batch whose server died while sending it is not sent by the next one', async () => {

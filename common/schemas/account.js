@@ -1,6 +1,6 @@
 import { MODES } from '../accounts.js';
 import { CODE_DIGITS } from '../limits.js';
-import { PUSH_TOPICS } from '../notifications.js';
+import { TOPICS } from '../notifications.js';
 import {
   choice,
   code,
@@ -40,7 +40,7 @@ export const profileChangeSchema = form({
   ),
   countryCode: countryCode(),
   timeZone: timeZone(),
-  mutedTopics: listOf('Muted topics', choice('Topic', Object.keys(PUSH_TOPICS))),
+  mutedTopics: listOf('Muted topics', choice('Topic', Object.keys(TOPICS))),
 });
 
 export const modeSchema = form({ mode: choice('Mode', MODES).required() });

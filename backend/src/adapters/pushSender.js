@@ -10,14 +10,15 @@ const insertPushes = prepared(
       lateral (select id from devices where user_id = "userId" for key share) device`,
 );
 
-/** Queues a push for each device that its user is signed in on. */
-export function createQueuedPushSender(database, clock) {
-  async function queueWith(unit, pushes) {
+/**
+ * Queues a push for each device that its user is signed in on. `sendAll` does so in a unit's
+ * transaction, so that no crash can lose it. Tests and the demo watch through `onPush`.
+ */
+export function createPushSender(database, clock, onPush) {
+  async function sendAll(unit, pushes) {
     await insertPushes(unit, { pushes: JSON.stringify(pushes), now: clock.now() });
+    if (onPush) for (const push of pushes) unit.afterCommit?.(() => onPush(push));
   }
-  return {
-    send: (userId, title, body, data = {}) => queueWith(database, [{ userId, title, body, data }]),
-    /** The same for many, in a unit's transaction, so that no crash can lose them. */
-    queueWith,
-  };
+  const send = (userId, title, body) => sendAll(database, [{ userId, title, body, data: {} }]);
+  return { send, sendAll };
 }

@@ -59,6 +59,8 @@ export async function startService({
   const dataDir = await mkdtemp(path.join(tmpdir(), 'ride-test-'));
   const codes = [];
   const pushes = [];
+  // A test can mock `record` to hold up whatever has just raised a push.
+  const pushWatcher = { record: (push) => void pushes.push(push) };
   const loggedErrors = [];
 
   const variables = {
@@ -80,9 +82,7 @@ export async function startService({
       canReach: () => true,
       send: async (to, message) => void codes.push({ to, ...message }),
     },
-    pushSender: {
-      send: async (userId, title, body, data) => void pushes.push({ userId, title, body, data }),
-    },
+    onPush: (push) => pushWatcher.record(push),
     ...(!realPartner && { partner: silentPartner }),
     ...overrides,
   };
@@ -104,6 +104,7 @@ export async function startService({
     clock,
     codes,
     pushes,
+    pushWatcher,
     loggedErrors,
     get parts() {
       return server.parts;

@@ -3,9 +3,13 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { NotificationCard } from '../../components/account/NotificationCard';
 import { Screen } from '../../components/ui';
 import { PagedList } from '../../components/ui/PagedList';
-import { useInbox, useMarkRead, useOpenNotification } from '../../hooks/account/notifications';
+import {
+  destinationOf,
+  useInbox,
+  useMarkRead,
+  useOpenNotification,
+} from '../../hooks/account/notifications';
 import { useNow } from '../../hooks/screen/time';
-import { destinationOf } from '../../utils/notifications';
 
 const EMPTY = {
   icon: 'bell-outline',

@@ -1,16 +1,8 @@
-import { PUSH_TOPICS } from '@ride/common/notifications.js';
+import { TOPICS } from '@ride/common/notifications.js';
 import { RowGroup, Screen, Text } from '../../components/ui';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useUser } from '../../context/session';
 import { useSaveProfile } from '../../hooks/account/account';
-
-const LOOKS = {
-  rides: { icon: 'car-outline', subtitle: 'Requests, arrivals, cancellations and reports' },
-  messages: { icon: 'message-text-outline', subtitle: 'From your driver or passenger' },
-  reminders: { icon: 'calendar-clock', subtitle: 'Before and when a document expires' },
-  reviews: { icon: 'gavel', subtitle: 'On your identity and documents' },
-  account: { icon: 'account-group-outline', subtitle: 'Suspensions, roles and being set offline' },
-};
 
 export function NotificationChoicesScreen() {
   const user = useUser();
@@ -27,11 +19,10 @@ export function NotificationChoicesScreen() {
     <Screen>
       <Text>Choose what is pushed to your phone. Everything still reaches your inbox.</Text>
       <RowGroup>
-        {Object.entries(PUSH_TOPICS).map(([topic, { label }]) => (
+        {Object.entries(TOPICS).map(([topic, words]) => (
           <SwitchRow
             key={topic}
-            title={label}
-            {...LOOKS[topic]}
+            {...words}
             value={!mutedTopics.includes(topic)}
             disabled={save.disabled}
             onChange={(wanted) => choose(topic, wanted)}

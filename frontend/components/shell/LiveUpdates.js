@@ -1,4 +1,5 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
+import { NOTIFICATION_KINDS } from '@ride/common/notifications.js';
 import { use, useEffect, useEffectEvent } from 'react';
 import { useOnline } from '../../context/connectivity';
 import { useToast } from '../../context/feedback';
@@ -8,12 +9,10 @@ import { useNews } from '../../hooks/server/news';
 import { useSocketConnection } from '../../hooks/server/socket';
 import { onPushTapped, registerForPush } from '../../services/alerts/push';
 
-// The screen on which each kind of news is plain to see already. A request rings on any screen.
-const SHOWN_ON = { ride_update: 'Ride', ride_message: 'Messages' };
-
+// A request rings on any screen.
 const isInView = ({ kind, data }, route) =>
   kind === 'ride_request' ||
-  (SHOWN_ON[kind] === route.name && route.params?.rideId === data?.rideId);
+  (NOTIFICATION_KINDS[kind]?.evidentOn === route.name && route.params?.rideId === data?.rideId);
 
 /** Everything that listens while someone is signed in. Draws nothing. */
 export function LiveUpdates() {

@@ -1,5 +1,5 @@
+import { NOTIFICATION_KINDS } from '@ride/common/notifications.js';
 import { api } from '../../services/server/api';
-import { destinationOf } from '../../utils/notifications';
 import { useChosenFleetId } from '../fleets/fleets';
 import { useApiQuery, usePagedQuery, useWrite } from '../server/api';
 import { useOpen } from '../screen/navigation';
@@ -14,6 +14,8 @@ export const useMarkRead = () =>
     refreshes: ['/notifications'],
     whileInactive: true,
   });
+
+export const destinationOf = ({ kind, data }) => NOTIFICATION_KINDS[kind]?.opens?.(data);
 
 export function useOpenNotification() {
   const open = useOpen();

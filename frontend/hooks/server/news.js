@@ -1,24 +1,8 @@
+import { NOTIFICATION_KINDS } from '@ride/common/notifications.js';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useSocketDown } from '../../context/connectivity';
 import { refresh, useApiQuery } from './api';
 import { useSocketEvent } from './socket';
-
-const PAPERS = ['/documents', '/vehicles', '/me', '/fleets'];
-
-/** What each kind of notification puts out of date. A ride's own events carry its changes. */
-const PATHS_BY_KIND = {
-  ride_request: [],
-  ride_update: [],
-  ride_message: [],
-  report_closed: ['/rides'],
-  offer: ['/me/offer', '/vehicles'],
-  identity_decision: ['/me', '/documents'],
-  document_decision: PAPERS,
-  document_expired: PAPERS,
-  document_reminder: ['/documents', '/fleets'],
-  fleet: ['/fleets', '/vehicles', '/me'],
-  account: ['/me'],
-};
 
 /** While the socket is down, finds new notifications by asking the inbox for its latest. */
 function usePolledNews(onNews) {
@@ -47,7 +31,7 @@ export function useNews(onNews) {
   usePolledNews(onNews);
   useSocketEvent('score:changed', () => refresh('/me/driver-summary', '/me/trust-score'));
   useSocketEvent('notification', (notification) => {
-    refresh('/notifications', ...(PATHS_BY_KIND[notification.kind] ?? ['/']));
+    refresh('/notifications', ...(NOTIFICATION_KINDS[notification.kind]?.refreshes ?? ['/']));
     onNews(notification);
   });
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { wantsPush } from '#common/notifications.js';
+import { NOTIFICATION_KINDS } from '#common/notifications.js';
 import { readPage } from '../../database/paging.js';
 import { prepared } from '../../database/prepared.js';
 import { countRows, pick } from '../../database/rows.js';
@@ -17,7 +17,7 @@ const insertNotifications = prepared(
     returning user_id, (select muted_topics from users where id = user_id)`,
 );
 
-/** Keeps each in its user's inbox, then shows it live and pushes it once that is committed. */
+/** Keeps each in its user's inbox and queues its push. An open app is told after the commit. */
 export async function notifyAll(unit, notices) {
   if (!notices.length) return;
   const { now, live } = unit;
@@ -37,21 +37,15 @@ export async function notifyAll(unit, notices) {
   for (const one of notifications) {
     unit.afterCommit(() => live.tell(one.userId, 'notification', presentNotification(one)));
   }
-  const wanted = notifications.filter(({ userId, kind }) => wantsPush(muted.get(userId), kind));
-  await push(unit, wanted);
-}
-
-/** Our own queue joins the transaction. Any other PushSender is called once that has committed. */
-async function push(unit, notifications) {
-  const { pushSender } = unit;
-  const pushes = notifications.map(({ id, kind, data, ...notice }) => ({
-    ...pick(notice, ['userId', 'title', 'body']),
-    data: { ...data, kind, notificationId: id },
-  }));
-  if (pushSender.queueWith) return pushSender.queueWith(unit, pushes);
-  for (const { userId, title, body, data } of pushes) {
-    unit.afterCommit(() => pushSender.send(userId, title, body, data));
-  }
+  const pushes = notifications
+    .filter(({ userId, kind }) => !muted.get(userId).includes(NOTIFICATION_KINDS[kind].topic))
+    .map(({ id, userId, kind, title, body, data }) => ({
+      userId,
+      title,
+      body,
+      data: { ...data, kind, notificationId: id },
+    }));
+  await unit.pushSender.sendAll(unit, pushes);
 }
 
 /** `aboutUserId` is whoever the text names or quotes, so that it can be removed when they leave. */

@@ -1,13 +1,12 @@
 import { createPeople } from '../../support/people.js';
 import { startService } from '../../support/service.js';
 
-/** A service on real time, on disk and with its real push queue, that lasts as long as the test. */
+/** A service on real time and on disk, that lasts as long as the test. */
 export async function startWorld(t, options) {
   const service = await startService({
     now: null,
     onDisk: true,
     postgresUrl: null,
-    overrides: { pushSender: undefined },
     ...options,
   });
   t.after(() => service.stop());
