@@ -46,7 +46,7 @@ test('Offers: a driver adds a vehicle, types a fare as 1,50, and reports a posit
   await phone.press('Save vehicle');
   await phone.sees('Green Škoda Octavia, B-AB 123');
 
-  await onlineSwitch(phone).click();
+  await phone.tapOn(onlineSwitch(phone));
   await phone.fillIn({ 'Base fare': '-2', 'Rate per km': '1,50' });
   await phone.press('Save fares');
   await phone.sees('Base fare cannot be negative.');
@@ -57,7 +57,7 @@ test('Offers: a driver adds a vehicle, types a fare as 1,50, and reports a posit
   await phone.sees('€2.00 + €1.50 per km');
 
   const reported = phone.waitForRequest('**/api/me/position');
-  await onlineSwitch(phone).click();
+  await phone.tapOn(onlineSwitch(phone));
   expect((await reported).postDataJSON()).toEqual(LAND_END);
   expect(await dana.get('/me/offer')).toMatchObject({
     online: true,
@@ -65,7 +65,7 @@ test('Offers: a driver adds a vehicle, types a fare as 1,50, and reports a posit
     currency: 'EUR',
   });
 
-  await onlineSwitch(phone).click();
+  await phone.tapOn(onlineSwitch(phone));
   await phone.sees('You are offline');
   expect(await dana.get('/me/offer')).toMatchObject({ online: false, location: null });
 });
@@ -77,7 +77,7 @@ test('without location a driver cannot go online, and a lapsing document is flag
   const dana = await people.driver({ online: false, insuranceDays: 6 });
   const phone = await openPhone(dana, { mode: 'driver', permissions: [] });
   await phone.sees('Insurance expires in 6 days');
-  await onlineSwitch(phone).click();
+  await phone.tapOn(onlineSwitch(phone));
   await expect(phone.getByRole('alert')).toContainText('so you are still offline');
   expect((await dana.get('/me/offer')).online).toBe(false);
 });
@@ -96,7 +96,7 @@ test('Drive says why a car cannot be used: a plate in use, or a fleet’s suspen
 
   const phone = await openPhone(dana, { mode: 'driver', location: LAND_END });
   await expect(phone.button(/^Vehicles/)).toContainText(new RegExp(`${car.plate}.*Covered today`));
-  await onlineSwitch(phone).click();
+  await phone.tapOn(onlineSwitch(phone));
   await expect(phone.button(/another driver/i)).toBeVisible();
 
   const reason = 'Missed the safety briefing.';

@@ -77,7 +77,10 @@ test('requests ring over any screen in any mode, and leave what was being typed'
   await driver.expectAccessible();
   await driver.press('Next request');
   await expect(requestFrom(driver, 'Quinn Sample')).toBeVisible();
-  await driver.press('Next request');
+  await driver.button('Next request').dblclick();
+  await seesHeading(driver, 'Request 2 of 2');
+  await driver.button('Next request').click();
+  await expect(request).toBeVisible();
 
   await driver.press('Mute requests');
   await expectDevice(driver, { ringing: false });
@@ -88,9 +91,12 @@ test('requests ring over any screen in any mode, and leave what was being typed'
   await driver.button('Accept').hover();
   await driver.mouse.down();
   await passenger.press('Cancel request');
-  await expect(requestFrom(driver, 'Quinn Sample')).toBeVisible();
+  await seesHeading(driver, 'Pat Sample cancelled');
   await driver.mouse.up();
-  await expect(driver.button('Accept')).toBeEnabled();
+  await expect(driver.button('Accept')).toHaveCount(0);
+  await expectDevice(driver, { ringing: true });
+  await driver.press('Next request');
+  await expect(requestFrom(driver, 'Quinn Sample')).toBeVisible();
   expect((await quinn.get(`/rides/${second.id}`)).status).toBe('requested');
 
   await driver.press('Accept');
@@ -113,6 +119,7 @@ test('a withdrawn request stops ringing, and a driver who signs out is offered n
   await driver.tapOn(driver.getByRole('heading', { name: 'Ride request' }));
   await expectDevice(driver, { ringing: true });
   await pat.put(`/rides/${ride.id}/cancel`);
+  await seesHeading(driver, 'Pat Sample cancelled');
   await expectDevice(driver, { ringing: false });
 
   const passenger = await openPhone(pat, { location: town.pickup });

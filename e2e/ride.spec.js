@@ -189,6 +189,8 @@ test('Booking: the driver changes the rate after the quote, so the passenger con
   await passenger.press(/^Book for/);
   await passenger.sees('The fare is now £20.00. Confirm again to book.');
   expect(await pat.get('/rides')).toEqual([]);
+  await expect(passenger.button(/^Book/)).toHaveCount(0);
+  await passenger.press('Continue at the new fare, £20.00');
   await passenger.press('Book for £20.00');
   await seesHeading(passenger, 'Waiting for Dana S.');
 });
@@ -318,7 +320,7 @@ test.describe('as time passes', () => {
     await expect(noShow).toBeDisabled();
 
     service.clock.advance(NO_SHOW_WAIT_MS + 2000);
-    await noShow.click();
+    await driver.tapOn(noShow);
     await driver.answer('Cancel ride');
     await passenger.sees('Bob S. cancelled');
     expect((await bob.get('/me/trust-score')).score).toBe(70);

@@ -37,7 +37,7 @@ test('a silenced topic sends no push but still reaches the inbox', async ({
   const phone = await openPhone(person, ACCOUNT);
   await phone.press('Notifications');
   const decisions = phone.getByRole('switch', { name: 'Review decisions' });
-  await decisions.click();
+  await phone.tapOn(decisions);
   await expect.poll(async () => (await person.get('/me')).mutedTopics).toEqual(['reviews']);
   await expect(decisions).not.toBeChecked();
   await phone.expectAccessible();
@@ -55,7 +55,7 @@ test('a switch goes back when its save fails', async ({ openPhone, people }) => 
   await phone.route('**/api/me', (route) =>
     route.request().method() === 'PATCH' ? route.fulfill({ status: 500 }) : route.continue(),
   );
-  await messages.click();
+  await phone.tapOn(messages);
   await phone.sees('Something went wrong on our side');
   await expect(messages).toBeChecked();
 });

@@ -30,7 +30,7 @@ test('a passenger rates and trusts a driver, finds them first although another i
   await passenger.choose('5 stars');
   await passenger.tapOn(passenger.getByRole('checkbox', { name: 'Friendly' }));
   await passenger.fillIn({ 'Comment (optional)': 'Lovely drive.\nThank you.' });
-  await switchNamed(passenger, 'Trust this driver').click();
+  await passenger.tapOn(switchNamed(passenger, 'Trust this driver'));
   await passenger.expectAccessible();
   await passenger.press('Not now');
   expect(await pat.get('/trusted-drivers')).toMatchObject([{ driverId: fay.id }]);
@@ -105,7 +105,7 @@ test('a low rating ends trust, and a block shows in the sheet until it is lifted
   const block = switchNamed(phone, 'Don’t show me this driver again');
 
   await expect(unrated).toHaveCount(2);
-  await unrated.first().click();
+  await phone.tapOn(unrated.first());
   await phone.choose('1 star');
   await phone.sees('This rating takes Dana S. off your trusted drivers.');
   await phone.press('Submit rating');
@@ -114,9 +114,9 @@ test('a low rating ends trust, and a block shows in the sheet until it is lifted
 
   await phone.goBack();
   await expect(unrated).toHaveCount(1);
-  await unrated.click();
+  await phone.tapOn(unrated);
   await phone.choose('2 stars');
-  await block.click();
+  await phone.tapOn(block);
   await phone.choose('5 stars');
   await expect(block).toBeChecked();
   await expect(switchNamed(phone, 'Trust this driver')).toHaveCount(0);

@@ -5,7 +5,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FeedbackProvider, Notices } from './components/shell/Feedback';
 import { KeyboardFrame } from './components/shell/Frame';
-import { Icon, TapShield, useGlyphsSettled } from './components/ui';
+import { Icon, useGlyphsSettled } from './components/ui';
 import { SessionProvider } from './context/session';
 import { Gate } from './navigation/Gate';
 import { watchLinks } from './services/otherApps/links';
@@ -28,7 +28,6 @@ export function App() {
                 {glyphsSettled && <Gate />}
                 <Notices />
               </KeyboardFrame>
-              <TapShield />
             </PaperProvider>
           </FeedbackProvider>
         </SessionProvider>

@@ -5,7 +5,6 @@ import { useEffect, useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Header } from '../components/shell/Header';
 import { AccountStrip } from '../components/shell/Strips';
-import { noteUncovered } from '../components/ui';
 import { useMode } from '../context/mode';
 import { linkingFor } from './linking';
 import { ModeTabs } from './ModeTabs';
@@ -51,7 +50,6 @@ export function AppNavigator() {
       theme={navigationTheme}
       linking={linking}
       documentTitle={documentTitle}
-      onStateChange={noteUncovered}
       onReady={() => setReady(true)}
     >
       <AccountStrip />

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Bell } from '../components/shell/Bell';
 import { Header } from '../components/shell/Header';
 import { ModeSwitcher } from '../components/shell/ModeSwitcher';
-import { Icon, noteTap } from '../components/ui';
+import { Icon, Touchable } from '../components/ui';
 import { useMode } from '../context/mode';
 import { InTabContext } from '../context/tabs';
 import { colors, column, space } from '../theme';
@@ -35,6 +35,9 @@ const TabScreen = ({ children }) => (
   </InTabContext>
 );
 
+// A browser would follow `href` by loading the whole app again.
+const tabButton = (props) => <Touchable {...props} href={undefined} />;
+
 export function ModeTabs() {
   const { tabs } = useMode();
   const { bottom } = useSafeAreaInsets();
@@ -42,9 +45,9 @@ export function ModeTabs() {
     <Tabs.Navigator
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenLayout={({ children }) => <TabScreen>{children}</TabScreen>}
-      screenListeners={{ tabPress: () => noteTap() }}
       screenOptions={{
         header: TabHeader,
+        tabBarButton: tabButton,
         tabBarActiveTintColor: colors.ink,
         tabBarInactiveTintColor: colors.muted,
         tabBarHideOnKeyboard: true,

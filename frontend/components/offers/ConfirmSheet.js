@@ -34,7 +34,7 @@ export function ConfirmSheet({ first, offers, trip, note, onNote, onBooked, onCl
   const form = useApiForm({
     schema: noteSchema,
     write: {
-      disabled: booking.disabled || booking.taken,
+      disabled: booking.disabled,
       attempt: async (typed) =>
         (await meansTheDistance()) && booking.attempt({ ...trip, ...typed, requirePin }),
     },

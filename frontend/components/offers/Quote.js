@@ -7,7 +7,7 @@ import { OfferCard } from './OfferCard';
 
 /** The driver about to be booked or, once they are taken, the next one. */
 export function Quote({ booking: { quote, taken, next } }) {
-  const offer = taken ? next : quote;
+  const offer = taken ? next : (next ?? quote);
   return (
     <>
       {taken && (
@@ -29,23 +29,15 @@ export function Quote({ booking: { quote, taken, next } }) {
   );
 }
 
-/** Another driver is never booked by the tap that was meant for the last: it takes a second. */
+/** A tap that was meant for one driver and fare never books another: moving on takes its own tap. */
 export function BookButton({ booking, label, onPress }) {
-  const { quote, taken, next, takeNext, refusal } = booking;
-  if (taken) {
-    return (
-      next && (
-        <Button
-          label={`Switch to ${next.driver.displayName}, ${fareOf(next)}`}
-          onPress={takeNext}
-        />
-      )
-    );
-  }
+  const { taken, next, takeNext, refusal } = booking;
+  const moveOn = taken ? `Switch to ${next?.driver.displayName}` : 'Continue at the new fare';
   return (
     <>
-      {refusal && <Banner tone="bad" message={refusal.message} />}
-      <Button label={label} meaning={quote.id} write={booking} onPress={onPress} />
+      {refusal && !taken && <Banner tone="bad" message={refusal.message} />}
+      {next && <Button label={`${moveOn}, ${fareOf(next)}`} onPress={takeNext} />}
+      {!next && !taken && <Button label={label} write={booking} onPress={onPress} />}
     </>
   );
 }

@@ -6,7 +6,6 @@ import { Button, Inline } from '../ui';
 export function AnswerButtons({ ride }) {
   const answer = useRideStep(ride.id);
   const propsFor = (step) => ({
-    meaning: ride.id,
     disabled: answer.disabled,
     loading: answer.pending && answer.input.step === step,
     onPress: () => answer.run({ step }),

@@ -1,24 +1,28 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHere } from '../../hooks/places/here';
-import { isWaitingRequest, useLiveRides } from '../../hooks/rides/rides';
+import { isWaitingRequest, useCurrentRide, useLiveRides } from '../../hooks/rides/rides';
 import { useRinging } from '../../hooks/rides/ringing';
 import { useNow } from '../../hooks/screen/time';
+import { serverNow } from '../../services/server/clock';
 import { colors, column, space } from '../../theme';
 import { IconButton, Inline, Overlay, Text } from '../ui';
+import { RequestGone } from './RequestGone';
 import { RequestStage } from './RequestStage';
 import { MuteButton } from './RingSwitch';
 
-function Takeover({ requests }) {
+/** Stays on one request until the driver moves on, so that Accept is never for someone else. */
+function Takeover({ requests, heldId, onHold }) {
   const me = useHere().point;
-  const [shownId, setShownId] = useState(null);
-  const place = Math.max(
-    0,
-    requests.findIndex(({ id }) => id === shownId),
-  );
-  const shown = requests[place];
-  const several = requests.length > 1;
-  useRinging();
+  // The phone keeps the deadline too, so that it stops ringing even with no connection.
+  const now = useNow();
+  const open = requests.filter(({ deadlineAt }) => new Date(deadlineAt) > now);
+  const place = open.findIndex(({ id }) => id === heldId);
+  const shown = open[place];
+  const next = open[(place + 1) % open.length];
+  const several = Boolean(shown) && open.length > 1;
+  const moveOn = () => onHold(next?.id);
+  useRinging(open.length > 0);
 
   return (
     // Back and Escape do nothing: neither may decline a ride, or hide one that is ringing.
@@ -26,42 +30,40 @@ function Takeover({ requests }) {
       <View style={styles.bar}>
         <Inline style={styles.title}>
           <Text variant="header" color="onInk" heading aria-live="assertive" style={styles.words}>
-            {several ? `Request ${place + 1} of ${requests.length}` : 'Ride request'}
+            {several ? `Request ${place + 1} of ${open.length}` : 'Ride request'}
           </Text>
           {several && (
-            <IconButton
-              icon="chevron-right"
-              label="Next request"
-              onPress={() => setShownId(requests[(place + 1) % requests.length].id)}
-            />
+            <IconButton repeatable icon="chevron-right" label="Next request" onPress={moveOn} />
           )}
           <MuteButton />
         </Inline>
       </View>
-      <View
-        role="group"
-        aria-label={`Request from ${shown.passenger.displayName}`}
-        style={styles.screen}
-      >
-        <RequestStage ride={shown} me={me} />
-      </View>
+      {shown ? (
+        <View
+          role="group"
+          aria-label={`Request from ${shown.passenger.displayName}`}
+          style={styles.screen}
+        >
+          <RequestStage ride={shown} me={me} />
+        </View>
+      ) : (
+        <RequestGone rideId={heldId} waiting={open.length} onMoveOn={moveOn} />
+      )}
     </Overlay>
   );
 }
 
-// The phone keeps the deadline too, so that it stops ringing even with no connection.
-function UntilDeadline({ requests }) {
-  const now = useNow();
-  const open = requests
-    .filter(({ deadlineAt }) => new Date(deadlineAt) > now)
-    .sort((one, other) => new Date(one.deadlineAt) - new Date(other.deadlineAt));
-  return open.length > 0 && <Takeover requests={open} />;
-}
-
 /** Waiting requests cover whatever is on screen, oldest first, and leave it as it was. */
 export function IncomingRequests() {
-  const requests = useLiveRides().data?.filter(isWaitingRequest) ?? [];
-  return requests.length > 0 && <UntilDeadline requests={requests} />;
+  const [heldId, hold] = useState();
+  const requests = (useLiveRides().data ?? [])
+    .filter((ride) => isWaitingRequest(ride) && new Date(ride.deadlineAt) > serverNow())
+    .sort((one, other) => new Date(one.deadlineAt) - new Date(other.deadlineAt));
+  // Accepting one request closes the rest, which needs no telling.
+  const isDriving = useCurrentRide()?.role === 'driver';
+  const wantedId = isDriving ? undefined : (heldId ?? requests[0]?.id);
+  if (wantedId !== heldId) hold(wantedId);
+  return heldId ? <Takeover requests={requests} heldId={heldId} onHold={hold} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -4,11 +4,10 @@ import { useUser } from '../../context/session';
 import { useConfig } from '../../hooks/server/config';
 import { useOutage } from '../../hooks/server/outage';
 import { space, tones } from '../../theme';
-import { Icon, Inline, Text, useShiftsControls } from '../ui';
+import { Icon, Inline, Text } from '../ui';
 
 function Strip({ tone, icon, title, message }) {
   const { fill, text } = tones[tone];
-  useShiftsControls();
   return (
     <Inline
       role="status"

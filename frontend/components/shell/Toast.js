@@ -1,8 +1,8 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, column, radius, shadows, space, tones } from '../../theme';
-import { Arriving, IconButton, Text, Touchable, noteBandUncovered } from '../ui';
+import { Arriving, IconButton, Text, Touchable } from '../ui';
 
 // A plain confirmation goes sooner than something to read or tap.
 const GLANCE_MS = 2500;
@@ -12,17 +12,13 @@ const TOP = 84;
 
 export function Toast({ title, body, tone = 'good', onPress, onClose }) {
   const top = useSafeAreaInsets().top + TOP;
-  const height = useRef(0);
   const shownMs = tone === 'good' && !onPress ? GLANCE_MS : READ_MS;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility([title, body].filter(Boolean).join('. '));
-    const timer = setTimeout(() => {
-      noteBandUncovered(top, top + height.current);
-      onClose();
-    }, shownMs);
+    const timer = setTimeout(onClose, shownMs);
     return () => clearTimeout(timer);
-  }, [title, body, onClose, shownMs, top]);
+  }, [title, body, onClose, shownMs]);
 
   function follow() {
     onClose();
@@ -34,7 +30,6 @@ export function Toast({ title, body, tone = 'good', onPress, onClose }) {
       <Arriving
         by="drop"
         role="status"
-        onLayout={({ nativeEvent }) => (height.current = nativeEvent.layout.height)}
         style={[styles.toast, { borderLeftColor: tones[tone].text }]}
       >
         <Touchable onPress={follow} style={styles.words}>

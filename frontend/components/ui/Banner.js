@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { radius, size, space, tones } from '../../theme';
 import { Icon } from './Icon';
 import { Stack } from './layout';
-import { useShiftsControls } from './tapGuard';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -20,7 +19,6 @@ const ICONS = {
  */
 export function Banner({ tone = 'waiting', icon, title, message, onPress, style }) {
   const { fill, text } = tones[tone];
-  useShiftsControls();
   const Frame = onPress ? Touchable : View;
   return (
     <Frame

@@ -7,7 +7,7 @@ import { InViewContext } from '../../context/inView';
 import { colors } from '../../theme';
 import { Arriving } from './Arriving';
 import { Crashed } from './EmptyState';
-import { noteUncovered, useTapGuard } from './tapGuard';
+import { unlessDoubleTap } from './tapGuard';
 import { useModalKeys } from './useModalKeys';
 
 const OpenCountContext = createContext(null);
@@ -33,10 +33,7 @@ function HoldAttention({ panel, onClose }) {
   useModalKeys(panel, onClose);
   useLayoutEffect(() => {
     setOpenCount((count) => count + 1);
-    return () => {
-      setOpenCount((count) => count - 1);
-      noteUncovered();
-    };
+    return () => setOpenCount((count) => count - 1);
   }, [setOpenCount]);
   return null;
 }
@@ -44,7 +41,6 @@ function HoldAttention({ panel, onClose }) {
 function Layer({ role, label, onClose, arrival = 'fade', placement, style, children }) {
   const { top } = useSafeAreaInsets();
   const inView = useContext(InViewContext);
-  const scrim = useTapGuard(onClose, {});
   const panel = useRef(null);
 
   const showCrash = ({ resetErrorBoundary }) => (
@@ -57,7 +53,7 @@ function Layer({ role, label, onClose, arrival = 'fade', placement, style, child
       style={inView ? StyleSheet.absoluteFill : styles.hidden}
     >
       <Arriving by="fade" aria-hidden style={styles.scrim}>
-        <Pressable tabIndex={-1} {...scrim} style={styles.fill} />
+        <Pressable tabIndex={-1} onPress={unlessDoubleTap(onClose)} style={styles.fill} />
       </Arriving>
       <View style={[styles.stage, { marginTop: top }, placement]}>
         <Arriving

@@ -21,8 +21,6 @@ export { Segments } from './Segments';
 export { ChoiceRow, OptionSheet, Select } from './Select';
 export { Sheet } from './Sheet';
 export { StatTile } from './StatTile';
-export { noteBandUncovered, noteUncovered, useShiftsControls } from './tapGuard';
-export { TapShield, noteTap } from './TapShield';
 export { Text } from './Text';
 export { Timeline } from './Timeline';
 export { Touchable } from './Touchable';

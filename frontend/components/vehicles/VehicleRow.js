@@ -35,7 +35,6 @@ export function VehicleRow({ wallet, vehicle, ...row }) {
       icon="car-side"
       title={describeCar(vehicle)}
       subtitle={[whose, ...lines].join('\n')}
-      meaning={vehicle.id}
       {...row}
     >
       <ChipLine chips={[chip, online]} />

@@ -23,8 +23,8 @@ const book = ({ quote, pickup, dropoff, note, requirePin }) =>
   );
 
 /**
- * Booking one driver out of `offers`, starting with `first`. The `quote` never changes by itself:
- * only a refusal that names a new fare moves it, and only `takeNext` changes its driver.
+ * Booking one driver out of `offers`, starting with `first`. The `quote` never changes by itself.
+ * When its driver is `taken` or its fare has changed, `next` is what `takeNext` would move it to.
  * `attempt` takes `{pickup, dropoff, note, requirePin}`, and a failure shows as `refusal`.
  */
 export function useBooking({ first, offers, onBooked }) {
@@ -34,8 +34,6 @@ export function useBooking({ first, offers, onBooked }) {
     refreshes: ['/places/recent'],
     onSuccess: showRide,
     onError(error) {
-      const { code, fareEstimate, currency } = error;
-      if (code === 'fare_changed') setQuote({ ...quote, fareEstimate, currency });
       setRefusal(error);
       refresh('/rides', '/offers');
     },
@@ -50,9 +48,12 @@ export function useBooking({ first, offers, onBooked }) {
   }, [bookedId]);
 
   const taken = !write.pending && !offers.some(({ id }) => id === quote.id);
-  const next = taken ? offers[0] : undefined;
+  const { code, fareEstimate, currency } = refusal ?? {};
+  const repriced = code === 'fare_changed' ? { ...quote, fareEstimate, currency } : undefined;
+  const next = taken ? offers[0] : repriced;
   return {
     ...write,
+    disabled: write.disabled || taken || Boolean(repriced),
     quote,
     refusal,
     taken,

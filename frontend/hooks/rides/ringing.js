@@ -6,11 +6,13 @@ import { useStored } from '../screen/stored';
 /** Whether requests ring aloud on this phone, as `[on, set, loaded]`. */
 export const useRequestSound = () => useStored('requestSound', true);
 
-/** Rings and vibrates for as long as its component is on show. Muted, it still vibrates. */
-export function useRinging() {
+/** Rings and vibrates while `ringing`. Muted, it still vibrates. */
+export function useRinging(ringing) {
   const [aloud, , loaded] = useRequestSound();
-  useEffect(() => startVibrating(), []);
   useEffect(() => {
-    if (loaded && aloud) return startRinging();
-  }, [loaded, aloud]);
+    if (ringing) return startVibrating();
+  }, [ringing]);
+  useEffect(() => {
+    if (ringing && loaded && aloud) return startRinging();
+  }, [ringing, loaded, aloud]);
 }

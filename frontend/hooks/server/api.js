@@ -1,7 +1,7 @@
 import { isActive } from '@ride/common/accounts.js';
 import { recheckInterval } from '@ride/common/traffic.js';
 import { hashKey, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { useOnline, useSocketDown } from '../../context/connectivity';
 import { useToast } from '../../context/feedback';
 import { useListOnScreen } from '../../context/screenQueries';
@@ -104,9 +104,19 @@ export function useWrite(send, { refreshes = [], whileInactive, ...options } = {
   });
   const attempt = (input) => mutation.mutateAsync({ send, input });
 
+  // A control is disabled only at the next render, which a quick second press can beat.
+  const underWay = useRef(new Set());
+  async function run(input, onDone) {
+    const change = hashKey([input]);
+    if (underWay.current.has(change)) return;
+    underWay.current.add(change);
+    const result = attempt(input).finally(() => underWay.current.delete(change));
+    await result.then(onDone, toast.error);
+  }
+
   return {
     attempt,
-    run: (input, onDone) => attempt(input).then(onDone, toast.error),
+    run,
     input: mutation.variables?.input,
     pending: mutation.isPending,
     disabled: !allowed || mutation.isPending,
