@@ -30,9 +30,13 @@ info:
     asking for deletion, and seeing through a ride in progress (position, messages, completing).
 
     ## Repeats
-    Every signed-in write but a position honours `Idempotency-Key` for a day: the same request gets
-    the first result, and a different request with that key gets 409. Repeating a ride step that has just
-    succeeded returns the ride unchanged.
+    Every write but a position honours `Idempotency-Key` for a day, and signing in for 10 minutes.
+    A repeat changes nothing and counts towards no limit. It gets the first status and the same
+    record as it now is, or Gone if that has since been deleted. The caller must still be allowed
+    to use the route, so a repeated sign-out is 401. A different request with the same key gets
+    409, except that signing in takes it as a new request.
+
+    A ride step, a suspension, and a removal or departure from a fleet can also be repeated with no key.
 
     ## Socket.IO
     Same origin, default path, WebSocket transport, `auth: {token}`. The socket only tells, after
@@ -740,7 +744,10 @@ paths:
               required: [text]
               properties:
                 text: { type: string, maxLength: 500 }
-                clientId: { description: Becomes the message's id., type: string, format: uuid }
+                clientId:
+                  description: Becomes the message's id, and takes the place of `Idempotency-Key`.
+                  type: string
+                  format: uuid
       responses:
         '201': { $ref: '#/components/responses/Message' }
         default: { $ref: '#/components/responses/Error' }
@@ -2192,8 +2199,17 @@ components:
     Session:
       type: object
       additionalProperties: false
-      required: [token, user]
-      properties: { token: { type: string }, user: { $ref: '#/components/schemas/User' } }
+      required: [id, token, user]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        token: { type: string }
+        user: { $ref: '#/components/schemas/User' }
+    Gone:
+      description: What a repeated write gets in place of a record that has since been deleted.
+      type: object
+      additionalProperties: false
+      required: [id, gone]
+      properties: { id: { $ref: '#/components/schemas/Id' }, gone: { const: true } }
     Notification:
       type: object
       additionalProperties: false

@@ -124,7 +124,8 @@ create table fleet_members (
   invite_code text not null unique,
   suspension_reason text,
   invited_at timestamptz not null,
-  joined_at timestamptz
+  joined_at timestamptz,
+  not_sent_reason text
 );
 create index fleet_members_contact_idx on fleet_members (contact);
 create index fleet_members_driver_id_seq_idx on fleet_members (driver_id, seq);
@@ -306,6 +307,17 @@ create table reminders_sent (
   primary key (document_id, threshold)
 );
 
+-- A used Idempotency-Key, with the id of the record that its write gave. It holds no copy of that.
+create table request_keys (
+  caller text not null,
+  key text not null,
+  request_hash text,
+  record_id uuid,
+  refusal jsonb,
+  expires_at timestamptz not null,
+  primary key (caller, key)
+);
+
 -- A submission or paper that waits for a reviewer.
 create table review_items (
   id uuid primary key,
@@ -476,9 +488,7 @@ create table sign_in_codes (
   code_hash text not null,
   tries integer not null,
   expires_at timestamptz not null,
-  earlier_code_hash text,
-  sent_for text,
-  used_by text
+  earlier_code_hash text
 );
 
 -- A socket event too large for NOTIFY, on its way to other servers.
@@ -502,16 +512,6 @@ create table standings (
   recheck_at timestamptz
 );
 create index standings_recheck_at_idx on standings (recheck_at) where recheck_at is not null;
-
--- A write's reply, kept for a day under its Idempotency-Key.
-create table stored_replies (
-  user_id uuid not null references users(id),
-  key text not null,
-  request_hash text not null,
-  reply text,
-  created_at timestamptz not null,
-  primary key (user_id, key)
-);
 
 -- A driver's running tallies and score.
 create table trust_scores (

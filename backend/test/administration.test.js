@@ -174,12 +174,15 @@ test('a change whose audit entry cannot be written does not happen', async () =>
   assert.deepEqual(await person.get('/notifications'), []);
 });
 
-test("repeating one's own action succeeds and records nothing; another reason is refused", async () => {
+test('a repeat succeeds and records nothing, and only a suspension needs no key for that', async () => {
   const person = await people.passenger();
+  const key = { 'idempotency-key': 'same' };
   for (const [step, body] of [['suspend'], ['reinstate'], ['role', { staffRole: 'reviewer' }]]) {
-    const put = (why) => admin.call('PUT', `/users/${person.id}/${step}`, { ...body, reason: why });
-    const { data } = await put(reason);
-    assertHas(await put(reason), { status: 200, data });
+    const put = (why, headers) =>
+      admin.call('PUT', `/users/${person.id}/${step}`, { ...body, reason: why }, headers);
+    const { data } = await put(reason, key);
+    assertHas(await put(reason, key), { status: 200, data });
+    assertHas(await put(reason), step === 'suspend' ? { status: 200, data } : { status: 409 });
     await refused(put('For quite another reason.'), 409, 'no_change');
   }
   assert.equal((await auditOf({ targetId: person.id, actorId: admin.id })).length, 3);

@@ -22,7 +22,7 @@ const { service, people } = await useService({
 const admin = await people.admin();
 
 const reason = 'Requested by the account holder.';
-const erase = ({ id }) => admin.call('PUT', `/users/${id}/erase`, { reason });
+const erase = ({ id }, headers) => admin.call('PUT', `/users/${id}/erase`, { reason }, headers);
 const once = { 'idempotency-key': 'once' };
 
 test('a request hides the profile, ends driving, blocks writes and is listed with its due date', async () => {
@@ -69,8 +69,8 @@ test('only an account that asked and has no open safety report is erased, and it
   await refused(erase(rider), 409, 'open_safety_report');
 
   await admin.put(`/reports/${report.id}/close`, { reason });
-  const { data } = await erase(rider);
-  assertHas(await erase(rider), { status: 200, data });
+  const { data } = await erase(rider, once);
+  assertHas(await erase(rider, once), { status: 200, data });
   await refused(
     admin.call('PUT', `/users/${rider.id}/erase`, { reason: 'For another reason.' }),
     409,

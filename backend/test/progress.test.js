@@ -160,7 +160,7 @@ test('a suspended person may repeat only a completion of their own', async () =>
   const { driver, rider, ride } = await meet(people, 'completed');
   await people.suspend(rider);
   await refused(step(rider, ride, 'complete'), 403, 'suspended');
-  await refused(step(rider, { id: 'none' }, 'complete'), 403, 'suspended');
+  await refused(step(rider, { id: 'none' }, 'complete'), 404, 'malformed_id');
   await people.suspend(driver);
   assertHas(await step(driver, ride, 'complete'), { status: 200 });
 });

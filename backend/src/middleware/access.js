@@ -1,11 +1,8 @@
 import ipaddr from 'ipaddr.js';
 import { isActive, isAdmin, isStaff } from '#common/accounts.js';
-import { UUID } from '#common/schemas/fields.js';
 import { findCaller, readToken } from '../services/work/sessions.js';
 import { requireActive } from '../services/work/users.js';
 import { hasRideInProgress } from '../services/rides/liveRides.js';
-import { hasJustTaken, readRide } from '../services/rides/records.js';
-import { withoutTransaction } from '../services/work/unit.js';
 import { problem } from '../errors.js';
 
 const CHECKS = {
@@ -13,13 +10,6 @@ const CHECKS = {
   active: (parts, user) => requireActive(user),
   async activeOrOnRide(parts, user) {
     if (!isActive(user) && !(await hasRideInProgress(parts, user.id))) requireActive(user);
-  },
-  // A reply can be lost, so whoever has just completed a ride may ask to again.
-  async activeOrFinishing(parts, user, { id }) {
-    if (isActive(user) || (await hasRideInProgress(parts, user.id))) return;
-    const ride =
-      UUID.test(id) && (await withoutTransaction(parts, user, (unit) => readRide(unit, id)));
-    if (!ride || !hasJustTaken('complete', ride, user)) requireActive(user);
   },
   staff(parts, user) {
     if (!isStaff(user)) throw problem('staff_only');
@@ -44,9 +34,9 @@ export function claimsOf(req, parts) {
 }
 
 /** The caller, read afresh so that a suspension or role change holds from the next request. */
-export async function admit(parts, claims, access, params) {
+export async function admit(parts, claims, access) {
   const user = await findCaller(parts, claims);
   if (!user) throw problem('signed_out');
-  await CHECKS[access](parts, user, params);
+  await CHECKS[access](parts, user);
   return user;
 }

@@ -12,7 +12,7 @@ import { addMode, changeProfile, showMe } from '../services/accounts/profile.js'
 import { signOutOthers } from '../services/work/sessions.js';
 import { signOut } from '../services/accounts/signOut.js';
 import { SIGN_IN_CODES } from '../services/work/allowances.js';
-import { sendCode, signIn } from '../services/accounts/signIn.js';
+import { sendCode, showSession, signIn } from '../services/accounts/signIn.js';
 import {
   countUnread,
   listNotifications,
@@ -30,13 +30,13 @@ export const accountRoutes = [
     { access: 'public', body: contactSchema, limits: [SIGN_IN_CODES], transaction: false },
     sendCode,
   ),
-  post('/auth/verify', { access: 'public', body: signInSchema }, signIn),
+  post('/auth/verify', { access: 'public', body: signInSchema, onRepeat: showSession }, signIn),
   post('/auth/sign-out', { access: 'signedIn' }, signOut),
   post('/auth/sign-out-others', { access: 'signedIn' }, signOutOthers),
   get('/me', {}, showMe),
-  patch('/me', { body: profileChangeSchema }, changeProfile),
-  post('/me/modes', { body: modeSchema }, addMode),
-  post('/me/deletion-request', { access: 'signedIn' }, requestDeletion),
+  patch('/me', { body: profileChangeSchema, onRepeat: showMe }, changeProfile),
+  post('/me/modes', { body: modeSchema, onRepeat: showMe }, addMode),
+  post('/me/deletion-request', { access: 'signedIn', onRepeat: showMe }, requestDeletion),
   get('/me/export', { ...EXPORT, send: streamAs('json') }, streamMyData),
   post('/devices', { body: deviceSchema }, registerDevice),
   get('/notifications', { query: pageQuery }, listNotifications),

@@ -1,14 +1,18 @@
+import { MINUTE_MS } from '#common/limits.js';
 import { Page } from '../database/paging.js';
 import { admit, claimsOf, networkOf } from '../middleware/access.js';
 import { readInput } from '../middleware/input.js';
-import { isRepeat, onlyOnce, readRequestKey } from '../services/work/idempotency.js';
+import { findUse, onlyOnce, readRequestKey } from '../services/work/idempotency.js';
 import { inLane } from '../services/work/lanes.js';
 import { countAttempts, requireRoom } from '../services/work/limits.js';
 import { transact, withoutTransaction } from '../services/work/unit.js';
 
-/** Counts `work` as an attempt, unless it repeats one that succeeded or fails for our own reasons. */
+// A repeat that arrives early waits for the first try to end, or both would be counted.
+const SAME_KEY = { what: 'repeats', running: 1, waiting: 10, waitMs: MINUTE_MS };
+
+/** Counts `work` as an attempt, unless it is a repeat or fails for our own reasons. */
 async function asAttempt(unit, limits, { input, key }, work) {
-  if (key && (await isRepeat(unit, key))) return work();
+  if (key && (await findUse(unit, key))) return work();
   const takeBack = await countAttempts(unit, limits, input);
   return work().catch(async (error) => {
     if (error.status === 503) await takeBack();
@@ -16,25 +20,27 @@ async function asAttempt(unit, limits, { input, key }, work) {
   });
 }
 
-// Only a signed-in change has its reply stored. Any other handler can read `unit.idempotencyKey`.
 function runHandler(parts, user, route, { input, key }) {
   const run = route.transaction ? transact : withoutTransaction;
   return run(parts, user, (unit) => {
     async function work() {
       await requireRoom(unit, route.limits, input);
-      return route.handler(unit, input);
+      const result = await route.handler(unit, input);
+      if (result && route.takesKey && !route.onRepeat && !(result instanceof Error))
+        throw new Error(`${route.path} answers with a record, so its route needs onRepeat.`);
+      return result;
     }
-    return key ? onlyOnce(unit, { key, input }, work) : work();
+    return key ? onlyOnce(unit, { key, input, onRepeat: route.onRepeat }, work) : work();
   });
 }
 
 async function answer(parts, user, route, req, res) {
   async function handle(storeImages) {
     const input = await readInput(route, req, res, parts, user);
-    const idempotencyKey = readRequestKey(parts, req.get('Idempotency-Key'), route, input);
-    const key = user && route.transaction && idempotencyKey;
+    const keyText = route.takesKey && (input.clientId ?? req.get('Idempotency-Key'));
+    const key = keyText && readRequestKey(parts, user, route, input, keyText);
     const run = async () =>
-      runHandler(idempotencyKey ? { ...parts, idempotencyKey } : parts, user, route, {
+      runHandler(parts, user, route, {
         input: storeImages ? { ...input, ...(await storeImages()) } : input,
         key,
       });
@@ -42,7 +48,8 @@ async function answer(parts, user, route, req, res) {
     const attemptLimits = route.limits.filter(({ attemptsBy }) => attemptsBy);
     if (!attemptLimits.length) return run();
     const caller = { ...parts, user, now: parts.clock.now(), network: !user && networkOf(req) };
-    return asAttempt(caller, attemptLimits, { input, key }, run);
+    const attempt = () => asAttempt(caller, attemptLimits, { input, key }, run);
+    return key ? inLane(SAME_KEY, key.caller + key.key, attempt) : attempt();
   }
   const result = await (route.images ? route.images(req, res, parts, user, handle) : handle());
 
@@ -58,7 +65,7 @@ const serve = (route, parts) => (req, res) => {
   }
   const claims = claimsOf(req, parts);
   return inLane(route.lane, claims.caller, async () =>
-    answer(parts, await admit(parts, claims, route.access, req.params), route, req, res),
+    answer(parts, await admit(parts, claims, route.access), route, req, res),
   );
 };
 

@@ -13,6 +13,7 @@ import {
   changeSavedPlace,
   deleteSavedPlace,
   listSavedPlaces,
+  showSavedPlace,
 } from '../services/places/saved.js';
 import { findPlaces } from '../services/places/search.js';
 import { showTile, TILE_LASTS_MS } from '../services/places/tiles.js';
@@ -37,7 +38,15 @@ export const placeRoutes = [
   get('/places/coverage', { query: coverageQuery }, showCoverage),
   get('/places/recent', {}, listRecentDestinations),
   get('/saved-places', { query: pageQuery }, listSavedPlaces),
-  post('/saved-places', { body: savedPlaceSchema, creates: true }, addSavedPlace),
-  patch('/saved-places/:id', { body: savedPlaceChangeSchema }, changeSavedPlace),
+  post(
+    '/saved-places',
+    { body: savedPlaceSchema, creates: true, onRepeat: showSavedPlace },
+    addSavedPlace,
+  ),
+  patch(
+    '/saved-places/:id',
+    { body: savedPlaceChangeSchema, onRepeat: showSavedPlace },
+    changeSavedPlace,
+  ),
   remove('/saved-places/:id', {}, deleteSavedPlace),
 ];

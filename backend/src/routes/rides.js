@@ -16,6 +16,7 @@ import {
   trustDriver,
   unmarkDriver,
 } from '../services/rides/marks.js';
+import { showMe } from '../services/accounts/profile.js';
 import { MESSAGES, RIDE_REQUESTS } from '../services/work/allowances.js';
 import { PHOTOS } from '../services/work/lanes.js';
 import { choosePortrait, openPortrait } from '../services/verification/portrait.js';
@@ -26,39 +27,55 @@ import {
 } from '../services/rides/blocks.js';
 import { bookRide } from '../services/rides/booking.js';
 import { listRides, showRide } from '../services/rides/history.js';
-import { listMessages, sendMessage } from '../services/rides/messages.js';
+import { listMessages, sendMessage, showMessage } from '../services/rides/messages.js';
 import { rateRide } from '../services/rides/rating.js';
-import { listMyReports, reportRide } from '../services/rides/reporting.js';
+import { listMyReports, reportRide, showReportStatus } from '../services/rides/reporting.js';
 import { takeStep } from '../services/rides/steps.js';
 import { get, post, put, remove } from './route.js';
 
 const sendJpeg = (res, bytes) => res.type('jpeg').send(bytes);
 
+const STEP = { body: stepSchema, onRepeat: showRide };
+
 export const rideRoutes = [
   get('/rides', { query: ridesQuery }, listRides),
-  post('/rides', { body: bookingSchema, creates: true, limits: [RIDE_REQUESTS] }, bookRide),
-  get('/rides/:id', {}, showRide),
-  put('/rides/:id/accept', { body: stepSchema }, takeStep('accept')),
-  put('/rides/:id/decline', { body: stepSchema }, takeStep('decline')),
-  put('/rides/:id/arrive', { body: stepSchema }, takeStep('arrive')),
-  put('/rides/:id/start', { body: stepSchema }, takeStep('start')),
-  put(
-    '/rides/:id/complete',
-    { access: 'activeOrFinishing', body: stepSchema },
-    takeStep('complete'),
+  post(
+    '/rides',
+    { body: bookingSchema, creates: true, limits: [RIDE_REQUESTS], onRepeat: showRide },
+    bookRide,
   ),
-  put('/rides/:id/cancel', { body: stepSchema }, takeStep('cancel')),
+  get('/rides/:id', {}, showRide),
+  put('/rides/:id/accept', STEP, takeStep('accept')),
+  put('/rides/:id/decline', STEP, takeStep('decline')),
+  put('/rides/:id/arrive', STEP, takeStep('arrive')),
+  put('/rides/:id/start', STEP, takeStep('start')),
+  put('/rides/:id/complete', { ...STEP, access: 'signedIn' }, takeStep('complete')),
+  put('/rides/:id/cancel', STEP, takeStep('cancel')),
   get('/rides/:id/messages', { query: pageQuery }, listMessages),
   post(
     '/rides/:id/messages',
-    { access: 'activeOrOnRide', body: messageSchema, creates: true, limits: [MESSAGES] },
+    {
+      access: 'activeOrOnRide',
+      body: messageSchema,
+      creates: true,
+      limits: [MESSAGES],
+      onRepeat: showMessage,
+    },
     sendMessage,
   ),
-  post('/rides/:id/rating', { body: ratingSchema, creates: true }, rateRide),
+  post('/rides/:id/rating', { body: ratingSchema, creates: true, onRepeat: showRide }, rateRide),
   get('/rides/:id/reports', {}, listMyReports),
-  post('/rides/:id/reports', { access: 'signedIn', body: reportSchema, creates: true }, reportRide),
+  post(
+    '/rides/:id/reports',
+    { access: 'signedIn', body: reportSchema, creates: true, onRepeat: showReportStatus },
+    reportRide,
+  ),
   get('/rides/:id/portrait', { lane: PHOTOS, send: sendJpeg }, openPortrait),
-  put('/me/portrait', { body: portraitSchema, lane: PHOTOS, transaction: false }, choosePortrait),
+  put(
+    '/me/portrait',
+    { body: portraitSchema, lane: PHOTOS, transaction: false, onRepeat: showMe },
+    choosePortrait,
+  ),
   get('/trusted-drivers', { query: trustedDriversQuery }, listTrustedDrivers),
   put('/trusted-drivers/:driverId', {}, trustDriver),
   remove('/trusted-drivers/:driverId', {}, unmarkDriver('trusted')),

@@ -10,14 +10,17 @@ function usualLane({ access, images }) {
 
 /**
  * Declares a route. Its handler is a service: `(unit, input) => data`. Options:
- * - access: public, signedIn, active, activeOrOnRide, activeOrFinishing, staff or admin
+ * - access: public, signedIn, active, activeOrOnRide, staff or admin
  * - lane: how many such requests one caller can have under way (services/work/lanes.js)
  * - limits: how many the caller can make (services/work/allowances.js)
  * - query, body: schemas whose results join the path's ids as `input`
  * - params: reads a path whose parameters are not ids
  * - images: an imageUpload, for a multipart body
  * - creates: answers 201
- * - transaction: whether the handler runs in one, and so honours Idempotency-Key
+ * - onRepeat: needed by every write that answers with a record. An async `(unit, {id}) => data`
+ *   that reads the record again for a repeated Idempotency-Key, given the `id` of the first answer
+ * - takesKey: false for a write that ignores Idempotency-Key, because repeating it is harmless
+ * - transaction: false for a write whose handler must not run in one
  * - send: writes a reply that is not the usual JSON
  */
 const declare = (method, defaults) => (path, options, handler) => ({
@@ -30,7 +33,7 @@ const declare = (method, defaults) => (path, options, handler) => ({
   handler,
 });
 
-const WRITE = { access: 'active', transaction: true };
+const WRITE = { access: 'active', transaction: true, takesKey: true };
 
 export const get = declare('get', { access: 'signedIn', transaction: false });
 export const post = declare('post', WRITE);

@@ -17,6 +17,7 @@ import { openFile } from '../services/work/files.js';
 import { PHOTOS } from '../services/work/lanes.js';
 import {
   showMyVerification,
+  showSubmissionStatus,
   submitIdentity,
 } from '../services/verification/identitySubmissions.js';
 import { get, post, put } from './route.js';
@@ -31,6 +32,8 @@ const documentImages = imageUpload([
 
 const sendImage = (res, { contentType, bytes }) => res.type(contentType).send(bytes);
 
+const DOCUMENT = { body: documentSchema, onRepeat: showDocument };
+
 export const walletRoutes = [
   post(
     '/verifications',
@@ -39,20 +42,21 @@ export const walletRoutes = [
       images: identityImages,
       creates: true,
       limits: [UPLOADS, IDENTITY_SUBMISSIONS],
+      onRepeat: showSubmissionStatus,
     },
     submitIdentity,
   ),
   get('/me/verification', {}, showMyVerification),
   get('/me/cover', { query: coverQuery }, showCover),
   get('/documents', { query: pageQuery }, listDocuments),
-  post('/documents', { body: documentSchema, creates: true, limits: [NEW_DOCUMENTS] }, addDocument),
+  post('/documents', { ...DOCUMENT, creates: true, limits: [NEW_DOCUMENTS] }, addDocument),
   get('/documents/:id', {}, showDocument),
-  put('/documents/:id', { body: documentSchema }, correctDocument),
+  put('/documents/:id', DOCUMENT, correctDocument),
   post(
     '/documents/:id/files',
-    { images: documentImages, creates: true, limits: [UPLOADS] },
+    { images: documentImages, creates: true, limits: [UPLOADS], onRepeat: showDocument },
     addImages,
   ),
-  put('/documents/:id/archive', { body: archiveSchema }, archiveDocument),
+  put('/documents/:id/archive', { body: archiveSchema, onRepeat: showDocument }, archiveDocument),
   get('/files/:key', { lane: PHOTOS, send: sendImage }, openFile),
 ];

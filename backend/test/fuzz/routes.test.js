@@ -36,6 +36,29 @@ async function send(route, { caller, path, body, headers, copies }) {
   return replies[0];
 }
 
+async function readEveryRow() {
+  const tables = await service.sql(`select tablename from pg_tables where schemaname = 'public'`);
+  const reads = tables.map(
+    ({ tablename }) => `select '${tablename}' || md5(whole::text) as row from ${tablename} whole`,
+  );
+  return service.sql(`${reads.join(' union all ')} order by row`);
+}
+
+/** Sends a write twice with one key. Signing out is left out, since it ends the caller's session. */
+async function sendAndRepeat(route, request) {
+  if (!route.takesKey || route.path === '/auth/sign-out') return send(route, request);
+  const keyed = { ...request, headers: { ...request.headers, 'idempotency-key': 'twice' } };
+  const first = await send(route, keyed);
+  // Uploads are checked in the background, which moves an identity on to review.
+  await service.runJob('partner');
+  if (route.path === '/verifications') first.data.status = 'in_review';
+  const rows = await readEveryRow();
+  const { status, body } = await send(route, keyed);
+  assert.deepEqual([status, body], [first.status, first.body], `The repeat of ${route.path}`);
+  assert.deepEqual(await readEveryRow(), rows, `The repeat of ${route.path} changed something`);
+  return first;
+}
+
 async function playRound(g) {
   const { random } = requestMaker(g);
   const world = await buildWorld(service, people);
@@ -62,7 +85,7 @@ const check = (play, numRuns) =>
     asyncReporter: async ({ errorInstance }) => assert.ifError(errorInstance),
   });
 
-test('every route can succeed, and no awkward value in any one of its fields gets a 500', () =>
+test('every route can succeed and be repeated, and no awkward value in any one of its fields gets a 500', () =>
   check(async (g) => {
     const { changed } = requestMaker(g);
     const world = await buildWorld(service, people);
@@ -73,9 +96,11 @@ test('every route can succeed, and no awkward value in any one of its fields get
       const changes = sweptValues.flatMap((value) => changesFor(route, world, value));
       let scene, reply;
       // The last request is unchanged. Its success shows that the others had one fault each.
-      for (const change of [...changes, {}]) {
+      const unchanged = {};
+      for (const change of [...changes, unchanged]) {
         if (!reply?.error) scene = (await scenes[name]?.()) ?? {};
-        reply = await send(route, await changed(route, world, scene, change));
+        const request = await changed(route, world, scene, change);
+        reply = await (change === unchanged ? sendAndRepeat : send)(route, request);
       }
       if (reply.error?.message !== scene.refusal) stuck.push(`${name}: ${reply.error?.message}`);
     }

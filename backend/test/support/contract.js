@@ -63,7 +63,8 @@ export function checkReply(method, path, { status, headers, body }) {
   const [type] = headers.get('content-type').split(';');
   const content = reference.components.responses[pointer.split('/').at(-1)].content[type];
   assert.ok(content, `${what} is ${type}, which openapi.yaml does not list`);
-  if (content.schema) assertMatches(`${pointer}/content/application~1json/schema`, body, what);
+  if (body.data?.gone) assertMatches('#/components/schemas/Gone', body.data, what);
+  else if (content.schema) assertMatches(`${pointer}/content/application~1json/schema`, body, what);
 }
 
 const EVENT_SCHEMAS = {

@@ -1,12 +1,10 @@
+import { isLive } from '@ride/common/rideSteps.js';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { api } from '../../services/server/api';
-import { newId } from '../../services/server/ids';
 import { toPlace } from '../../utils/places';
 import { refresh, useWrite } from '../server/api';
 import { showRide, useCurrentRide } from './rides';
 
-// Each tap has its own key. The server allows one live ride, so a retry cannot book twice, while
-// a key kept from a ride that has since been declined would book nothing.
 const book = ({ quote, pickup, dropoff, note, requirePin }) =>
   api.post(
     '/rides',
@@ -19,7 +17,7 @@ const book = ({ quote, pickup, dropoff, note, requirePin }) =>
       note,
       requirePin,
     },
-    { idempotencyKey: newId() },
+    { isOver: (ride) => !isLive(ride) },
   );
 
 /**
@@ -32,7 +30,11 @@ export function useBooking({ first, offers, onBooked }) {
   const [refusal, setRefusal] = useState(null);
   const write = useWrite(book, {
     refreshes: ['/places/recent'],
-    onSuccess: showRide,
+    onSuccess(ride) {
+      showRide(ride);
+      // After a lost reply, the answer can be a request that has already been declined.
+      if (!isLive(ride)) onBooked(ride.id);
+    },
     onError(error) {
       setRefusal(error);
       refresh('/rides', '/offers');

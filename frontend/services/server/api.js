@@ -56,15 +56,16 @@ async function send(method, url, { idempotencyKey, onProgress, ...request } = {}
  * A write takes effect once, however often its reply is lost. Options:
  * - bestEffort: one try with no key, for what nobody asked for, such as a position report
  * - idempotencyKey: the caller's own, for an intent that outlives the app or overlaps others
+ * - isOver: for a record of which the server allows one at a time, tells whether it has ended
  * - onProgress: told the share of an upload that has been sent
  */
 function writer(method) {
-  return async (path, data, { bestEffort, idempotencyKey, ...options } = {}) => {
+  return async (path, data, { bestEffort, idempotencyKey, isOver, ...options } = {}) => {
     const sendWith = async (key) =>
       (await send(method, path, { data, idempotencyKey: key, ...options })).data ?? null;
     if (bestEffort) return sendWith(undefined);
     if (idempotencyKey) return writeWithKey(idempotencyKey, sendWith);
-    return writeOnce({ method, path }, sendWith);
+    return writeOnce({ method, path, isOver }, sendWith);
   };
 }
 

@@ -31,19 +31,23 @@ async function repeatUntilAnswered(send, [delay, ...laterDelays], deadline) {
   }
 }
 
-/** Asks again after a lost reply. The key makes the server give its first result, if it has one. */
+/** Asks again after a lost reply. The key makes the server answer it without writing again. */
 export const writeWithKey = (key, send) =>
   repeatUntilAnswered(() => send(key), REPEAT_AFTER_MS, Date.now() + REPEAT_WITHIN_MS);
 
-/** Chooses the key for `send(key)`: a new one, unless this write's last try is still in doubt. */
+/**
+ * Chooses the key for `send(key)`: a new one, unless this write's last try is still in doubt.
+ * If that try arrived and `isOver(record)` says that what it made has ended, this is a new write.
+ */
 export async function writeOnce(write, send) {
-  const { method, path } = write;
+  const { method, path, isOver } = write;
   doubts = doubts.filter(({ at }) => Date.now() - at < DOUBT_LASTS_MS);
   const doubt = doubts.find((other) => other.method === method && other.path === path);
   doubts = doubts.filter((other) => other !== doubt && !overtakes(write, other));
   const key = doubt?.key ?? newId();
   try {
-    return await writeWithKey(key, send);
+    const record = await writeWithKey(key, send);
+    return doubt && isOver?.(record) ? writeOnce(write, send) : record;
   } catch (error) {
     if (error.code !== 'idempotency_key_reused') {
       if (doubt || error.unsure || error.status >= 500)
@@ -51,7 +55,7 @@ export async function writeOnce(write, send) {
       throw error;
     }
     // The doubtful try arrived, and this one differs. A second POST would make a near duplicate.
-    if (method === 'post') throw new ApiError(EARLIER_TRY_ARRIVED, error.status);
+    if (method === 'post' && !isOver) throw new ApiError(EARLIER_TRY_ARRIVED, error.status);
     return writeOnce(write, send);
   }
 }

@@ -9,9 +9,9 @@ const bodies = new Map();
 let made;
 
 /** Writes to a server that honours keys, loses `lost` of its replies, and gives the outcome. */
-async function write(request, body, lost = 0) {
+async function write(request, body, lost = 0, isOver) {
   const [method, path] = request.split(' ');
-  const outcome = writeOnce({ method, path }, async (key) => {
+  const outcome = writeOnce({ method, path, isOver }, async (key) => {
     if (!bodies.has(key)) {
       bodies.set(key, body);
       made.push(body);
@@ -42,6 +42,20 @@ test('after a doubt, an edited creation is held back once, and an edited change 
   expect(await write('patch /me', 'Anne')).toBe('done');
   expect(await write('post /vehicles', 'green')).toBe('done');
   expect(made).toEqual(['red', 'Ann', 'Anne', 'green']);
+});
+
+test('a doubtful booking is made anew only once the ride that it made has ended', async () => {
+  const book = (driver, lost, ended) => write('post /rides', driver, lost, () => ended);
+  await book('Dana', ALL);
+  expect(await book('Dana', 0, false)).toBe('done');
+  expect(await book('Eli', 1, true)).toBe('done');
+  expect(made).toEqual(['Dana', 'Eli']);
+
+  await book('Fay', ALL);
+  await book('Fay', 0, true);
+  await book('Gus', ALL);
+  expect(await book('Hal', 0, true)).toBe('done');
+  expect(made.slice(2)).toEqual(['Fay', 'Fay', 'Gus', 'Hal']);
 });
 
 test.each([

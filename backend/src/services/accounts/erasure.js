@@ -3,7 +3,7 @@ import { rideFields } from '../../presenters/rideFields.js';
 import { presentUser } from '../../presenters/users.js';
 import { problem } from '../../errors.js';
 import { exists } from '../../database/rows.js';
-import { eraseOperatorReasons, hasDoneAlready } from '../work/audit.js';
+import { eraseOperatorReasons } from '../work/audit.js';
 import { eraseChecks } from '../verification/checkQueue.js';
 import { documentsOf } from '../cover/papers.js';
 import { changeStatus } from '../verification/documentEvents.js';
@@ -20,7 +20,7 @@ import { auditUser, lockUser, updateUser } from '../work/users.js';
 const OWN_ROWS = [
   ['savedPlaces', 'userId'],
   ['notifications', 'userId'],
-  ['storedReplies', 'userId'],
+  ['requestKeys', 'caller'],
   ['deletionRequests', 'userId'],
   ['driverMarks', 'passengerId'],
   ['driverMarks', 'driverId'],
@@ -79,10 +79,7 @@ async function eraseRides({ db }, userId) {
   }
   await sql`
     with theirs as (select id from rides where ${userId} in (passenger_id, driver_id)),
-    reports as (update ride_reports set text = null where ride_id in (select id from theirs)),
-    replies as (
-      delete from stored_replies
-      where (reply::jsonb ->> 'rideId')::uuid in (select id from theirs))
+    reports as (update ride_reports set text = null where ride_id in (select id from theirs))
     delete from ride_messages where ride_id in (select id from theirs)`.execute(db);
 }
 
@@ -90,9 +87,6 @@ async function eraseMentions(unit, { id, contact }) {
   const { db, vault } = unit;
   await removeMentionsOf(unit, id);
   await eraseOperatorReasons(unit, id);
-  await sql`
-    delete from stored_replies
-    where strpos(reply, ${id}) > 0 or strpos(reply, ${JSON.stringify(contact)}) > 0`.execute(db);
   await db.deleteFrom('fleetMembers').where('contact', '=', contact).execute();
   await db.deleteFrom('signInCodes').where('contactHash', '=', vault.hash(contact)).execute();
 }
@@ -100,11 +94,7 @@ async function eraseMentions(unit, { id, contact }) {
 export async function eraseUser(unit, { id, reason }) {
   const { db } = unit;
   const user = await lockUser(unit, id);
-  if (user.erasedAt) {
-    if (await hasDoneAlready(unit, { action: 'erasure', targetId: id, reason }))
-      return presentUser(user);
-    throw problem('no_change', { message: 'This account is already erased.' });
-  }
+  if (user.erasedAt) throw problem('no_change', { message: 'This account is already erased.' });
   if (user.status !== 'deletion_requested') throw problem('deletion_not_requested');
   if (await hasRideInProgress(unit, id)) throw problem('ride_under_way');
   if (await exists(openSafetyReportsOn(unit, id))) throw problem('open_safety_report');

@@ -1,12 +1,15 @@
 import { presentFleet } from '../../presenters/fleets.js';
 import { readPage } from '../../database/paging.js';
 import { insertRow } from '../../database/rows.js';
+import { getOwnFleet } from '../cover/memberships.js';
 import { enableMode, lockActiveCaller, requireVerified } from '../work/users.js';
 
 export async function listFleets({ db, user }, page) {
   const own = db.selectFrom('fleets').selectAll().where('operatorId', '=', user.id);
   return (await readPage(own, page, { order: 'asc' })).map(presentFleet);
 }
+
+export const showFleet = async (unit, { id }) => presentFleet(await getOwnFleet(unit, id));
 
 export async function createFleet(unit, { name }) {
   const operator = await lockActiveCaller(unit);

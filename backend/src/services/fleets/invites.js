@@ -1,7 +1,7 @@
 import { DRIVER_MODES, isActive } from '#common/accounts.js';
 import { DAY_MS, INVITE_LIFETIME_MS } from '#common/limits.js';
 import { INVITE_CODE_LENGTH } from '#common/schemas/fleets.js';
-import { inviteExpiry, presentMember, presentMembership } from '../../presenters/fleets.js';
+import { inviteExpiry, presentMember } from '../../presenters/fleets.js';
 import { notFound, problem } from '../../errors.js';
 import { randomText } from '../../adapters/random.js';
 import { exists, findRow, insertRow, pick, updateRow } from '../../database/rows.js';
@@ -15,7 +15,7 @@ import {
 import { deliverCode } from '../notices/codes.js';
 import { refreshStanding } from '../driving/coverChanges.js';
 import { tellOperator } from '../cover/operatorNotices.js';
-import { readRosterRow } from './members.js';
+import { readRosterRow, showMembership } from './members.js';
 import { auditMember, findMembership, getOwnFleet, isMember } from '../cover/memberships.js';
 
 // No 0, O, 1, I or L, which are mistaken for one another.
@@ -27,17 +27,9 @@ function invitation({ publicUrl }, fleet, code) {
   return { subject: 'Fleet invite code', text, code };
 }
 
-/** Puts the outcome in the reply, and in the copy of it that answers a repeated request. */
-async function sendInvite(unit, fleet, reply) {
-  const stored = JSON.stringify(reply);
-  const message = invitation(unit.settings, fleet, reply.inviteCode);
-  const failure = await deliverCode(unit, reply.contact, message);
-  Object.assign(reply, { sent: !failure, notSentReason: failure?.message ?? null });
-  await unit.pool.query('update stored_replies set reply = $1 where user_id = $2 and reply = $3', [
-    JSON.stringify(reply),
-    unit.user.id,
-    stored,
-  ]);
+export async function showInvite(unit, { id }) {
+  const { notSentReason, ...invite } = await readRosterRow(unit, id);
+  return { ...presentMember(invite), sent: !notSentReason, notSentReason };
 }
 
 async function revokeOpenInvites(unit, match) {
@@ -75,6 +67,7 @@ export async function inviteDriver(unit, { id, contact }) {
     inviteCode,
     status: 'invited',
     invitedAt: now,
+    notSentReason: problem('code_not_sent').message,
   });
   const invitee = await db
     .selectFrom('users')
@@ -82,12 +75,14 @@ export async function inviteDriver(unit, { id, contact }) {
     .where('contact', '=', contact)
     .executeTakeFirst();
   await auditMember(unit, { action: 'fleet_invite', inviteeId: invitee?.id }, invite);
-  const reply = {
-    ...presentMember(await readRosterRow(unit, invite.id)),
-    sent: false,
-    notSentReason: null,
-  };
-  unit.afterCommit(() => sendInvite(unit, fleet, reply));
+  const reply = await showInvite(unit, invite);
+  unit.afterCommit(async () => {
+    const failure = await deliverCode(unit, contact, invitation(unit.settings, fleet, inviteCode));
+    const notSentReason = failure?.message ?? null;
+    Object.assign(reply, { sent: !failure, notSentReason });
+    const update = 'update fleet_members set not_sent_reason = $1 where id = $2';
+    await unit.pool.query(update, [notSentReason, invite.id]);
+  });
   return reply;
 }
 
@@ -154,5 +149,5 @@ export async function acceptInvite(unit, { inviteCode }) {
   await refreshStanding(unit, driver);
 
   await tellOperator(unit, { member, driver }, 'joined your fleet', 'They are now on your roster.');
-  return presentMembership(await readRosterRow(unit, member.id));
+  return showMembership(unit, member);
 }

@@ -1,9 +1,8 @@
 import { presentMember, presentMembership } from '../../presenters/fleets.js';
 import { notFound, problem } from '../../errors.js';
 import { readPage } from '../../database/paging.js';
-import { updateRow } from '../../database/rows.js';
+import { findRow, updateRow } from '../../database/rows.js';
 import { lockUser } from '../work/users.js';
-import { hasDoneAlready } from '../work/audit.js';
 import { STANDING_COLUMNS } from '../cover/compliance.js';
 import { refreshStanding } from '../driving/coverChanges.js';
 import { tellOperator } from '../cover/operatorNotices.js';
@@ -20,7 +19,22 @@ export const rosterRows = ({ db }) =>
       eb.selectFrom('fleets').select('name').whereRef('fleets.id', '=', 'fleetId').as('fleetName'),
     );
 
-export const readRosterRow = (unit, id) => rosterRows(unit).where('id', '=', id).executeTakeFirst();
+export const readRosterRow = (unit, id) =>
+  rosterRows(unit)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('member'));
+
+export const showMembership = async (unit, { id }) =>
+  presentMembership(await readRosterRow(unit, id));
+
+export async function showMember(unit, { id }) {
+  const member = await readRosterRow(unit, id);
+  const { status, displayName } = await findRow(unit.db, 'users', member.driverId);
+  return presentMember({
+    ...member,
+    displayName: status === 'deletion_requested' ? null : displayName,
+  });
+}
 
 export const membershipsOf = (unit, driverId) =>
   rosterRows(unit).where('driverId', '=', driverId).where(isMember);
@@ -39,18 +53,18 @@ const latestMembership = ({ db }, { fleetId, driverId }) =>
     .limit(1)
     .executeTakeFirst();
 
-/** While a row has a reason, the driver is barred from the fleet's plates. Leaving does not lift that. */
+/** While a row has a reason, the driver cannot drive the fleet's cars, even after leaving. */
 const reasonAfter = (member, { status, reason }) =>
   ({ suspended: reason, removed: reason, left: member.suspensionReason, active: null })[status];
 
-/** `tell({member, driver})` sends the notice. A repeat changes nothing and tells nobody. */
+/** `tell({member, driver})` sends the notice. Suspending, removing or leaving again changes nothing. */
 async function moveMember(unit, pair, move, tell) {
   const { action, status, reason } = move;
   const driver = await lockUser(unit, pair.driverId);
   const member = await latestMembership(unit, pair);
   const unchanged = member?.status === status;
-  if (unchanged && (await hasDoneAlready(unit, { action, targetId: driver.id, reason })))
-    return { member, driver };
+  if (unchanged && status !== 'active' && member.suspensionReason === reasonAfter(member, move))
+    return member;
   if (!MEMBER_STATUSES.includes(member?.status)) throw notFound('member of this fleet');
   if (unchanged) throw problem('no_change', { message: `This member is already ${status}.` });
 
@@ -59,7 +73,7 @@ async function moveMember(unit, pair, move, tell) {
   await auditMember(unit, { action, reason, from: member.status }, moved);
   await refreshStanding(unit, driver);
   await tell({ member, driver });
-  return { member, driver };
+  return member;
 }
 
 const operatorStep =
@@ -75,11 +89,7 @@ const operatorStep =
         aboutUserId: fleet.operatorId,
       });
     const pair = { fleetId: id, driverId };
-    const { member, driver } = await moveMember(unit, pair, { action, status, reason }, tellDriver);
-    return presentMember({
-      ...(await readRosterRow(unit, member.id)),
-      displayName: driver.status === 'deletion_requested' ? null : driver.displayName,
-    });
+    return showMember(unit, await moveMember(unit, pair, { action, status, reason }, tellDriver));
   };
 
 export const suspendMember = operatorStep('suspend', 'suspended', 'suspended');

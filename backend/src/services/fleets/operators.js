@@ -62,8 +62,6 @@ export async function closeFleetsOf(unit, operatorId) {
       }),
     );
   }
-  for (const { id } of fleets) {
+  for (const { id } of fleets)
     await db.deleteFrom('fleetMembers').where('fleetId', '=', id).execute();
-    await db.deleteFrom('storedReplies').where('reply', 'like', `%${id}%`).execute();
-  }
 }

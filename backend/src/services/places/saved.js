@@ -12,9 +12,10 @@ export const presentSavedPlace = (place) => ({
 
 const savedPlacesOf = ({ db, user }) => db.selectFrom('savedPlaces').where('userId', '=', user.id);
 
-async function requireOwnPlace({ db, user }, id) {
+export async function showSavedPlace({ db, user }, { id }) {
   const place = await getRow(db, 'savedPlaces', id, 'saved place');
   if (place.userId !== user.id) throw notYours('saved place');
+  return presentSavedPlace(place);
 }
 
 export const listSavedPlaces = async (unit, page) =>
@@ -37,7 +38,7 @@ export async function addSavedPlace(unit, { label, location, addressText = label
 
 export async function changeSavedPlace(unit, { id, location, ...changes }) {
   await lockActiveCaller(unit);
-  await requireOwnPlace(unit, id);
+  await showSavedPlace(unit, { id });
   return presentSavedPlace(
     await updateRow(unit.db, 'savedPlaces', id, { ...changes, ...location }),
   );
@@ -45,6 +46,6 @@ export async function changeSavedPlace(unit, { id, location, ...changes }) {
 
 export async function deleteSavedPlace(unit, { id }) {
   await lockActiveCaller(unit);
-  await requireOwnPlace(unit, id);
+  await showSavedPlace(unit, { id });
   await unit.db.deleteFrom('savedPlaces').where('id', '=', id).execute();
 }

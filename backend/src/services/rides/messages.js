@@ -11,7 +11,7 @@ import {
 import { problem } from '../../errors.js';
 import { pageOf } from '../../database/paging.js';
 import { prepared } from '../../database/prepared.js';
-import { findRow, pick } from '../../database/rows.js';
+import { getRow, pick } from '../../database/rows.js';
 import { notify } from '../notices/notifications.js';
 import { lockRide, requireParticipant } from './records.js';
 
@@ -52,12 +52,8 @@ const insertMessage = prepared((db, message) =>
     .returning('id'),
 );
 
-async function sentEarlier({ db }, message) {
-  const earlier = await findRow(db, 'rideMessages', message.id);
-  if (['rideId', 'senderId', 'text'].every((name) => earlier[name] === message[name]))
-    return presentMessage(earlier);
-  throw problem('idempotency_key_reused', { message: 'Another message has this clientId.' });
-}
+export const showMessage = async ({ db }, { id }) =>
+  presentMessage(await getRow(db, 'rideMessages', id, 'message'));
 
 export async function sendMessage(unit, { id, text, clientId = randomUUID() }) {
   const { user, now, live } = unit;
@@ -68,7 +64,8 @@ export async function sendMessage(unit, { id, text, clientId = randomUUID() }) {
   const withheld = !isMatched(ride) && !reopenedUntil(ride, readerId, now);
   const message = { id: clientId, rideId: id, senderId: user.id, text, createdAt: now };
   const [inserted] = await insertMessage(unit, { ...message, withheld });
-  if (!inserted) return sentEarlier(unit, message);
+  if (!inserted)
+    throw problem('idempotency_key_reused', { message: 'Another message has this clientId.' });
 
   unit.afterCommit(() => live.tell(user.id, 'ride:message', message));
   if (withheld) return message;

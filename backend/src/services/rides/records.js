@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { roleIn } from '../../presenters/rides.js';
 import { RIDE_COLUMNS } from '../../presenters/rideFields.js';
 import { notFound, notYours } from '../../errors.js';
 import { prepared } from '../../database/prepared.js';
@@ -70,12 +69,6 @@ export function requireParticipant(ride, user) {
   if (!ride) throw notFound('ride');
   if (!hasAboard(ride, user)) throw notYours('ride');
   return ride;
-}
-
-/** Whether the ride's latest step is this one, taken by this person. */
-export function hasJustTaken(step, ride, user) {
-  const latest = ride.events.at(-1);
-  return hasAboard(ride, user) && latest.step === step && latest.actor === roleIn(ride, user.id);
 }
 
 // The same lock as lockUsers, in the same order. A stranger's request locks nobody.

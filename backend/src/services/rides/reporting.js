@@ -5,6 +5,7 @@ import { presentReport } from '../../presenters/reports.js';
 import { reopenedUntil } from '../../presenters/rides.js';
 import { problem } from '../../errors.js';
 import { Page } from '../../database/paging.js';
+import { findRow } from '../../database/rows.js';
 import { sendRide } from './notices.js';
 import { lockRide, readRide, requireParticipant } from './records.js';
 
@@ -21,6 +22,9 @@ export async function listMyReports(unit, { id }) {
     .execute();
   return new Page(reports).map(presentReport);
 }
+
+export const showReportStatus = async ({ db }, { id }) =>
+  presentReport(await findRow(db, 'rideReports', id));
 
 async function showReopenedMessages(unit, id) {
   const ride = await readRide(unit, id);

@@ -5,9 +5,10 @@ import { presentRide, roleIn } from '../../presenters/rides.js';
 import { invalidField, problem } from '../../errors.js';
 import { updateRow } from '../../database/rows.js';
 import { recordCover } from '../cover/storedCover.js';
+import { requireActive } from '../work/users.js';
 import { addBlock } from './blocks.js';
 import { enforceDeadline } from './deadlines.js';
-import { hasJustTaken, lockRide } from './records.js';
+import { lockRide } from './records.js';
 import { reportFeelingUnsafe } from './reporting.js';
 import { applyStep, declineWaiting } from './transitions.js';
 
@@ -78,9 +79,14 @@ async function cancel(unit, ride, taken, input) {
 export const takeStep = (step) => async (unit, input) => {
   const { user, now } = unit;
   const ride = await catchUp(unit, await lockRide(unit, input.id));
-  if (hasJustTaken(step, ride, user)) return presentRide(ride, user.id, now);
   const actor = roleIn(ride, user.id);
-  if (!canTakeStep(step, actor, ride.status)) return illegalStep(step, actor, ride);
+  const latest = ride.events.at(-1);
+  if (latest.step === step && latest.actor === actor) return presentRide(ride, user.id, now);
+  if (!canTakeStep(step, actor, ride.status)) {
+    // A suspended person is let through only to complete their ride.
+    requireActive(user);
+    return illegalStep(step, actor, ride);
+  }
 
   if (step === 'start' && ride.pin) {
     if (!input.pin) throw invalidField('pin', 'Ask the passenger for their PIN.');

@@ -1,8 +1,7 @@
 import { isActive } from '#common/accounts.js';
 import { presentUser } from '../../presenters/users.js';
 import { problem } from '../../errors.js';
-import { pick } from '../../database/rows.js';
-import { hasDoneAlready } from '../work/audit.js';
+import { getRow, pick } from '../../database/rows.js';
 import { withdrawFromRides } from '../driving/goingOffline.js';
 import { refreshStanding } from '../driving/coverChanges.js';
 import { tellMembersOfStatus } from '../fleets/operators.js';
@@ -14,6 +13,9 @@ const ROLE_NOTICES = {
   reviewer: 'You are now a reviewer',
   admin: 'You are now an admin',
 };
+
+export const showAccount = async ({ db }, { id }) =>
+  presentUser(await getRow(db, 'users', id, 'user'));
 
 async function followStatus(unit, user) {
   if (!isActive(user)) await withdrawFromRides(unit, user.id);
@@ -27,7 +29,7 @@ async function changeAccount(unit, id, { action, field, changes, reason, unchang
   const user = await lockUser(unit, id);
   if (user.status === 'deletion_requested') throw problem('account_closing');
   if (user[field] === changes[field]) {
-    if (await hasDoneAlready(unit, { action, targetId: id, reason })) return presentUser(user);
+    if (action === 'suspend' && user.suspensionReason === reason) return presentUser(user);
     throw problem('no_change', { message: unchanged });
   }
   await refuseIfLastAdmin(unit, user);

@@ -18,6 +18,11 @@ async function whyUndecidable({ db }, row, owner) {
   return { pending: 'not_ready', expired: 'document_expired' }[row.status] ?? 'already_decided';
 }
 
+export async function showVerdict(unit, { id }) {
+  const { row } = await getReviewed(unit, id);
+  return { id, status: row.status, nextId: await nextReviewId(unit) };
+}
+
 /** A staff action on someone else's item, with its audit entry. `whyNot` may give an error code. */
 const staffAction =
   (action, whyNot) =>
@@ -39,7 +44,7 @@ const staffAction =
       before: { status: row.status },
       after: { status },
     });
-    return { id, status, nextId: await nextReviewId(unit) };
+    return showVerdict(unit, { id });
   };
 
 export const decide = staffAction('decision', whyUndecidable);

@@ -76,6 +76,9 @@ export async function submitIdentity(unit, { idImage, selfie, ...fields }) {
   return pick(submission, ['id', 'status']);
 }
 
+export const showSubmissionStatus = async ({ db }, { id }) =>
+  pick(await findRow(db, 'verifications', id), ['id', 'status']);
+
 const reasonIn = (event) => (event && !OPEN_STATUSES.includes(event.status) ? event.reason : null);
 
 export async function showMyVerification(unit) {

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { exists, insertRow } from '../../database/rows.js';
+import { insertRow } from '../../database/rows.js';
 
 /**
  * An entry is permanent, so `before` and `after` hold states, ids and field names, never personal
@@ -21,15 +21,6 @@ export const AUDIT_REASON = sql`case
   when not exists (select from users where id in (actor_id, subject_id) and erased_at is not null)
   then coalesce(reason, (select reason from operator_reasons where entry_id = audit_entries.id))
   end`;
-
-/** Whether the caller has taken this action, with this reason: they may have lost the reply. */
-export const hasDoneAlready = ({ db, user }, { action, targetId, reason }) =>
-  exists(
-    db
-      .selectFrom('auditEntries')
-      .where((eb) => eb.and({ actorId: user.id, action, targetId }))
-      .where(AUDIT_REASON, 'is not distinct from', reason ?? null),
-  );
 
 export const eraseOperatorReasons = ({ db }, userId) =>
   db

@@ -6,7 +6,7 @@ export async function clearExpiredRows({ db, clock, live }) {
   const dayAgo = later(now, -DAY_MS);
   await db.deleteFrom('signInCodes').where('expiresAt', '<', now).execute();
   await db.deleteFrom('rateLimits').where('expire', '<', dayAgo.getTime()).execute();
-  await db.deleteFrom('storedReplies').where('createdAt', '<', dayAgo).execute();
+  await db.deleteFrom('requestKeys').where('expiresAt', '<', now).execute();
   await db.deleteFrom('pushQueue').where('createdAt', '<', dayAgo).execute();
   const ended = await db
     .deleteFrom('sessions')

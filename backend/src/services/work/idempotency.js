@@ -1,70 +1,83 @@
+import { sql } from 'kysely';
+import { later } from '#common/calendar.js';
+import { CODE_LIFETIME_MS, DAY_MS } from '#common/limits.js';
 import { ApiError, invalidField, problem } from '../../errors.js';
 import { prepared } from '../../database/prepared.js';
-import { exists, pick } from '../../database/rows.js';
+import { pick } from '../../database/rows.js';
 
 const MAX_KEY_LENGTH = 200;
 
 const inFieldOrder = (name, value) =>
   value?.constructor === Object ? pick(value, Object.keys(value).sort()) : value;
 
-const claimKey = prepared((db, { userId, key, requestHash, createdAt }) =>
-  db
-    .insertInto('storedReplies')
-    .values({ userId, key, requestHash, createdAt })
-    .onConflict((conflict) => conflict.columns(['userId', 'key']).doUpdateSet({ key }))
-    .returning(['requestHash', 'reply']),
-);
-
-const storeReply = prepared((db, { userId, key, reply }) =>
-  db
-    .updateTable('storedReplies')
-    .set({ reply })
-    .where('userId', '=', userId)
-    .where('key', '=', key),
-);
-
-/** An Idempotency-Key as it is stored, tied to the route and its record, or undefined. */
-export function readRequestKey({ vault }, header, { method, path }, { id }) {
-  if (!header || method === 'get') return undefined;
-  if (header.length > MAX_KEY_LENGTH) {
-    throw invalidField(
-      'Idempotency-Key',
-      `Idempotency-Key can be at most ${MAX_KEY_LENGTH} characters.`,
-    );
+/** An Idempotency-Key as it is stored, tied to the caller, the route and its record. */
+export function readRequestKey({ vault }, user, { method, path }, input, text) {
+  if (text.length > MAX_KEY_LENGTH) {
+    const message = `Idempotency-Key can be at most ${MAX_KEY_LENGTH} characters.`;
+    throw invalidField('Idempotency-Key', message);
   }
-  // Keys that 0.2.0 stored are all for POST, and leave the method out.
+  // Stored keys leave out the method of a POST.
   const route = method === 'post' ? path : `${method} ${path}`;
-  return vault.hash(`${route} ${id} ${header}`);
+  // Someone who is signing in is known only by what they send, so another code is another request.
+  const { countryCode, ...sent } = input;
+  const caller = user?.id ?? vault.hash(Object.values(sent).join(' '));
+  return { caller, key: vault.hash(`${route} ${input.id} ${text}`) };
 }
 
-export const isRepeat = ({ db, user }, key) =>
-  exists(db.selectFrom('storedReplies').where('userId', '=', user.id).where('key', '=', key));
+export const findUse = ({ db, now }, key) =>
+  db
+    .selectFrom('requestKeys')
+    .selectAll()
+    .where((eb) => eb.and(key))
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
 
-// A refusal that is committed, such as a wrong PIN, is repeated like any other result.
-const writeResult = (result = null) =>
-  JSON.stringify(
-    result instanceof ApiError ? { refusal: { ...result, message: result.message } } : result,
-  );
+// Gives no row if the key is already in use.
+const claim = prepared(
+  (db, { caller, key, requestHash, expiresAt, now }) => sql`
+    insert into request_keys as used (caller, key, request_hash, expires_at)
+    values (${caller}, ${key}, ${requestHash}, ${expiresAt})
+    on conflict (caller, key) do update set request_hash = excluded.request_hash,
+      expires_at = excluded.expires_at, record_id = null, refusal = null
+    where used.expires_at <= ${now}
+    returning key`,
+);
 
-function readResult(text) {
-  const result = JSON.parse(text);
-  if (!result?.refusal) return result;
-  const { status, code, message, details } = result.refusal;
-  return new ApiError(status, code, message, details);
+const noteOutcome = prepared(
+  (db, { caller, key, recordId, refusal }) => sql`
+    update request_keys set record_id = ${recordId}, refusal = ${refusal}
+    where caller = ${caller} and key = ${key}`,
+);
+
+async function answerRepeat(unit, { requestHash, recordId, refusal }, request) {
+  if (requestHash !== request.requestHash) throw problem('idempotency_key_reused');
+  if (refusal) throw new ApiError(refusal.status, refusal.code, refusal.message, refusal.details);
+  const id = recordId ?? request.input.id;
+  return request.onRepeat?.(unit, { id }).catch((error) => {
+    if (![403, 404].includes(error.status)) throw error;
+    return { id, gone: true };
+  });
 }
 
 /**
- * Runs `write` once per key, and answers a repeat with the first result. The key is claimed in
- * the same transaction, so a repeat that arrives early waits, and a failure frees the key.
+ * Runs `write` once for each key, and answers a repeat by reading its record with `onRepeat`.
+ * In a transaction the key is claimed first, so an early repeat waits and a failure frees the key.
+ * Outside one nothing can be undone, so the key is claimed once the write has succeeded.
  */
-export async function onlyOnce(unit, { key, input }, write) {
-  const claim = { userId: unit.user.id, key };
-  const requestHash = unit.vault.hash(JSON.stringify(input, inFieldOrder));
-  const [stored] = await claimKey(unit, { ...claim, requestHash, createdAt: unit.now });
-  if (stored.requestHash !== requestHash) throw problem('idempotency_key_reused');
-  if (stored.reply !== null) return readResult(stored.reply);
+export async function onlyOnce(unit, { key, input, onRepeat }, write) {
+  const { user, now, vault, connection: inTransaction } = unit;
+  const requestHash = user && vault.hash(JSON.stringify(input, inFieldOrder));
+  const expiresAt = later(now, user ? DAY_MS : CODE_LIFETIME_MS);
+  const claimKey = async () => (await claim(unit, { ...key, requestHash, expiresAt, now }))[0];
 
+  const earlier = !(inTransaction && (await claimKey())) && (await findUse(unit, key));
+  if (earlier) return answerRepeat(unit, earlier, { requestHash, input, onRepeat });
   const result = await write();
-  await storeReply(unit, { ...claim, reply: writeResult(result) });
+  if (!inTransaction) await claimKey();
+
+  const refusal =
+    result instanceof ApiError ? JSON.stringify({ ...result, message: result.message }) : null;
+  const recordId = (result?.id !== input.id && result?.id) || null;
+  if (refusal || recordId) await noteOutcome(unit, { ...key, recordId, refusal });
   return result;
 }

@@ -16,17 +16,20 @@ async function end(unit, sessions) {
   for (const { id } of ended) unit.afterCommit(() => unit.live.endSession(id));
 }
 
-/** The token only names a session row, so deleting the row revokes it. The oldest makes room. */
+/** A token only names a session's row, so deleting the row revokes it. */
+export const tokenFor = ({ vault }, { id, userId }) =>
+  jwt.sign({ sid: id, sub: userId }, vault.tokenKey, { noTimestamp: true });
+
+/** If the user has too many sessions, the oldest ends. */
 export async function openSession(unit, userId) {
   const newestFirst = sessionsWith(unit, 'userId', userId)
     .orderBy('expiresAt', 'desc')
     .orderBy('seq', 'desc');
   await end(unit, newestFirst.offset(MAX_SESSIONS - 1));
-  const session = await insertRow(unit.db, 'sessions', {
+  return insertRow(unit.db, 'sessions', {
     userId,
     expiresAt: later(unit.now, SESSION_LIFETIME_MS),
   });
-  return jwt.sign({ sid: session.id, sub: userId }, unit.vault.tokenKey, { noTimestamp: true });
 }
 
 /** What a token of ours says, or null. One from 0.2.0 names no user, so its session is the caller. */
