@@ -1609,7 +1609,11 @@ components:
                 type: object
                 additionalProperties: false
                 required: [addresses]
-                properties: { addresses: { type: boolean } }
+                properties:
+                  addresses: { type: boolean }
+                  centre:
+                    $ref: '#/components/schemas/Point'
+                    description: With no `near`, the middle of an imported town
     RidePlaceList:
       description: A page of ride place rows.
       content:
