@@ -697,6 +697,16 @@ paths:
     put:
       tags: [Rides]
       summary: Either side, while in progress
+      description: A driver can give the reason `felt_unsafe`, with a note for staff. It blocks the
+        passenger, who sees an ordinary completion.
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                reason: { type: string, maxLength: 500 }
+                note: { type: string, maxLength: 500 }
       responses:
         '200': { $ref: '#/components/responses/Ride' }
         default: { $ref: '#/components/responses/Error' }
@@ -839,6 +849,9 @@ paths:
               properties:
                 kind: { $ref: '#/components/schemas/ReportKind' }
                 text: { type: string, maxLength: 500 }
+                asMessage:
+                  description: Also send a lost item's text to the other person, as a message.
+                  type: boolean
       responses:
         '201': { $ref: '#/components/responses/Report' }
         default: { $ref: '#/components/responses/Error' }
@@ -2226,6 +2239,7 @@ components:
               ride_request,
               ride_update,
               ride_message,
+              ride_check,
               report_closed,
               document_reminder,
               document_expired,
@@ -2844,6 +2858,13 @@ components:
         note: { type: [string, 'null'] }
         endNote: { type: [string, 'null'] }
         pinRequired: { type: boolean }
+        arrivalDoubted:
+          description: The driver has said that they arrived, and no position has shown it.
+          type: boolean
+        pinAdded:
+          description: The PIN came from that doubt, and lapses with it.
+          type: boolean
+        hasClosingAccount: { description: Either person has asked for deletion., type: boolean }
         checks:
           description: Null once the ride has ended.
           oneOf: [{ $ref: '#/components/schemas/Claim' }, { type: 'null' }]
@@ -2911,6 +2932,11 @@ components:
             rating: { type: [integer, 'null'], minimum: 1, maximum: 5 }
             ratingTags: { type: array, items: { $ref: '#/components/schemas/RatingTag' } }
             hasPortrait: { type: boolean }
+            hasFollowLink: { type: boolean }
+            safetyCheckAt:
+              description: When the passenger was asked whether they are all right.
+              type: [string, 'null']
+              format: date-time
             ratingComment: { type: [string, 'null'] }
     RidePosition:
       type: object

@@ -439,6 +439,10 @@ create table rides (
   updated_at timestamptz not null,
   country_code text,
   trusted_at_booking boolean not null default false,
+  arrival_doubted boolean not null default false,
+  pin_added boolean not null default false,
+  safety_check_at timestamptz,
+  follow_token text,
   check (driver_id <> passenger_id)
 );
 create index live_rides_by_driver on rides (driver_id) where driver_id is not null and (status in
@@ -447,6 +451,7 @@ create unique index one_live_ride_as_driver on rides (driver_id) where driver_id
   (status in ('accepted', 'arrived', 'in_progress'));
 create unique index one_live_ride_as_passenger on rides (passenger_id) where passenger_id is not
   null and (status in ('requested', 'accepted', 'arrived', 'in_progress'));
+create unique index rides_by_follow_token on rides (follow_token) where follow_token is not null;
 create index rides_by_vehicle on rides (vehicle_id);
 create index rides_created_at_seq_idx on rides (created_at, seq);
 create index rides_deadline_at_idx on rides (deadline_at) where deadline_at is not null;

@@ -4,7 +4,12 @@ export const KM_PER_MILE = 1.609344;
 
 /** Roads are taken to be this much longer than the straight line. */
 export const ROAD_FACTOR = 1.3;
-const TOWN_SPEED_KMH = 30;
+// A trip starts in town, and the longer it is, the more of it is on fast roads.
+const SPEED_BANDS = [
+  { fromKm: 0, toKm: 5, kmh: 30 },
+  { fromKm: 5, toKm: 20, kmh: 55 },
+  { fromKm: 20, toKm: Infinity, kmh: 90 },
+];
 
 const radians = (degrees) => (degrees * Math.PI) / 180;
 
@@ -17,8 +22,16 @@ export function greatCircleKm(from, to) {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
-export const travelMinutes = (km) =>
-  Math.max(1, Math.round(((km * ROAD_FACTOR) / TOWN_SPEED_KMH) * 60));
+export function travelMinutes(straightKm) {
+  const roadKm = straightKm * ROAD_FACTOR;
+  const hoursIn = ({ fromKm, toKm, kmh }) => Math.max(0, Math.min(roadKm, toKm) - fromKm) / kmh;
+  return Math.max(1, Math.round(60 * SPEED_BANDS.reduce((sum, band) => sum + hoursIn(band), 0)));
+}
+
+export function spellDistance(km, units) {
+  const distance = units === 'mi' ? km / KM_PER_MILE : km;
+  return `${Math.max(0.1, distance).toFixed(distance < 100 ? 1 : 0)} ${units}`;
+}
 
 export const roundKm = (km) => Math.round(km * 100) / 100;
 

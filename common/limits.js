@@ -52,7 +52,11 @@ export const PIN_DIGITS = 4;
 export const PIN_TRIES = 5;
 export const NO_SHOW_WAIT_MS = 5 * MINUTE_MS;
 export const NO_SHOW_RADIUS_KM = 0.3;
-export const NO_SHOW_POSITION_AGE_MS = 120 * SECOND_MS;
+export const POSITION_GOOD_FOR_MS = 120 * SECOND_MS;
+export const ARRIVAL_RADIUS_KM = 0.5;
+export const OFF_ITS_WAY = { timesTheTrip: 1.5, plusKm: 3 };
+export const FAR_FROM_DROPOFF_KM = 1;
+export const FOLLOW_LINK_AFTER_END_MS = HOUR_MS;
 export const REPORT_WINDOW_MS = 30 * DAY_MS;
 export const LOST_ITEM_MESSAGES_MS = 24 * HOUR_MS;
 

@@ -13,7 +13,7 @@ const PAPER = { ...ACCOUNT, opens: ({ documentId }) => ['Document', { documentId
 
 /**
  * Every kind of notification.
- * - topic: which of the TOPICS mutes it
+ * - topic: which of the TOPICS mutes it, or null if nothing can
  * - icon, tone: its look in the inbox
  * - refreshes: the API paths that it puts out of date. A ride's own events carry its changes
  * - opens: gives, from its `data`, the `[screen, params]` that a tap leads to
@@ -28,6 +28,14 @@ export const NOTIFICATION_KINDS = {
     icon: 'message-text-outline',
     opens: ({ rideId }) => ['Messages', { rideId }],
     evidentOn: 'Messages',
+  },
+  ride_check: {
+    ...RIDE,
+    topic: null,
+    icon: 'shield-alert-outline',
+    tone: 'bad',
+    opens: ({ rideId }) => ['Ride', { rideId, safety: true }],
+    evidentOn: 'Ride',
   },
   report_closed: { ...RIDE, icon: 'flag-checkered', refreshes: ['/rides'] },
   document_reminder: { ...PAPER, topic: 'reminders', icon: 'calendar-clock', tone: 'warning' },

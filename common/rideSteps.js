@@ -2,11 +2,11 @@ import { greatCircleKm } from './geo.js';
 import {
   ANSWER_WINDOW_MS,
   LONGEST_RIDE_MS,
-  NO_SHOW_POSITION_AGE_MS,
   NO_SHOW_RADIUS_KM,
   NO_SHOW_WAIT_MS,
   STALLED_RIDE_MS,
 } from './limits.js';
+import { isRecent } from './whereabouts.js';
 
 /** Driver and passenger are matched: they can write to each other and the car is shown. */
 export const MATCHED_STATUSES = ['accepted', 'arrived', 'in_progress'];
@@ -74,6 +74,7 @@ export const REASON_LABELS = {
   driver_busy: 'The driver took another ride',
   driver_offline: 'The driver went offline',
   stalled: 'Nothing happened for two hours',
+  car_not_seen: 'The car was not seen there at the time',
   wrong_pins: 'Too many wrong PINs',
   cover_lapsed: "The driver's documents are no longer current",
   vehicle_unavailable: 'The vehicle is no longer available',
@@ -91,7 +92,7 @@ export function noShowObstacle({ status, arrivedAt, pickup, driverPosition }, no
   if (status !== 'arrived' || now - new Date(arrivedAt) < NO_SHOW_WAIT_MS) {
     return 'You can report a no-show 5 minutes after arriving.';
   }
-  if (!driverPosition || now - new Date(driverPosition.at) > NO_SHOW_POSITION_AGE_MS) {
+  if (!isRecent(driverPosition, now)) {
     return 'A no-show needs your position from the last 2 minutes. Check that location is on.';
   }
   if (greatCircleKm(driverPosition, pickup) > NO_SHOW_RADIUS_KM) {

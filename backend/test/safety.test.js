@@ -176,11 +176,33 @@ test('a lost item reopens messages for 24 hours', async () => {
   await say(rider, ride, 'My scarf!');
   await say(driver, ride, 'I have it');
   assert.deepEqual(await textsFor(driver, ride), ['My scarf!', 'I have it']);
-  assert.equal(pushesTo(service, driver, 'ride_message').length, 1);
+  assert.deepEqual(fieldOf(pushesTo(service, driver, 'ride_message'), 'title'), [
+    'Pat Sample asks about a lost item',
+    'Message from Pat Sample',
+  ]);
 
   service.clock.advance(1);
   assertHas(await reread(driver, ride), { messagesOpen: false });
   await refused(say(rider, ride, 'Thanks'), 409, 'messages_closed');
+});
+
+const loseScarf = (person, ride) =>
+  person.post(`/rides/${ride.id}/reports`, { kind: 'lost_item', text: 'A scarf', asMessage: true });
+
+test("a lost item's text can go to the other person as a message", async () => {
+  const { driver, rider, ride } = await meet(people, 'completed');
+  await loseScarf(rider, ride);
+  assert.deepEqual(await textsFor(driver, ride), ['A scarf']);
+  assert.deepEqual(fieldOf(pushesTo(service, driver, 'ride_message'), 'body'), ['A scarf']);
+});
+
+test('a lost item opens no messages to someone who is closing their account', async () => {
+  const { driver, rider, ride } = await meet(people, 'completed');
+  await driver.post('/me/deletion-request');
+  await loseScarf(rider, ride);
+  assertHas(await reread(rider, ride), { messagesOpen: false, hasClosingAccount: true });
+  await refused(say(rider, ride, 'Hello?'), 409, 'messages_closed');
+  assert.deepEqual(await textsFor(rider, ride), []);
 });
 
 for (const role of ['passenger', 'driver']) {

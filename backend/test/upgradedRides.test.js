@@ -20,6 +20,8 @@ const MORE_HISTORY = `
     fare_estimate, currency, 'Waved a crowbar', created_at, updated_at
   from rides where status = 'completed';
   insert into ride_events (ride_id, step, status, actor, reason, created_at)
+  select id, 'accept', 'accepted', 'driver', null, created_at from rides where status = 'cancelled';
+  insert into ride_events (ride_id, step, status, actor, reason, created_at)
   select id, 'cancel', status, 'driver', 'felt_unsafe', created_at from rides where status = 'cancelled';
   insert into notifications (user_id, kind, title, body, data, created_at)
   select passenger_id, 'ride_update', 'Cancelled', 'Felt unsafe. You can book another driver.', '{}',

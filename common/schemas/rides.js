@@ -71,6 +71,7 @@ export const messageSchema = form({
 export const reportSchema = form({
   kind: choice('Kind', Object.keys(REPORT_KINDS)).required(),
   text: paragraph('Description').required('Say what happened.'),
+  asMessage: flag('As a message'),
 });
 
 export const portraitSchema = form({ show: flag('Show').required() });

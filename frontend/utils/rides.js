@@ -1,5 +1,5 @@
 import { formatMoney } from '@ride/common/fare.js';
-import { KM_PER_MILE } from '@ride/common/geo.js';
+import { spellDistance } from '@ride/common/geo.js';
 import { MINUTE_MS } from '@ride/common/limits.js';
 import { REASON_LABELS } from '@ride/common/rideSteps.js';
 import { RIDES_BEFORE_CREDIT } from '@ride/common/trustScore.js';
@@ -82,11 +82,6 @@ export const spellEarnings = ({ earnings }, currency) =>
   formatMoney(0, currency);
 
 export const describeCar = ({ colour, make, model }) => `${colour} ${make} ${model}`;
-
-export function spellDistance(km, units) {
-  const distance = units === 'mi' ? km / KM_PER_MILE : km;
-  return `${Math.max(0.1, distance).toFixed(distance < 100 ? 1 : 0)} ${units}`;
-}
 
 export const spellMinutes = (minutes) =>
   minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;

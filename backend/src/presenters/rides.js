@@ -5,7 +5,7 @@ import { LOST_ITEM_MESSAGES_MS } from '#common/limits.js';
 import { isLive, isMatched } from '#common/rideSteps.js';
 import { pick } from '../database/rows.js';
 import { presentChecks, presentDriver, presentVehicleLook } from './drivers.js';
-import { rideFields } from './rideFields.js';
+import { blanksFor, rideFields } from './rideFields.js';
 
 const ERASED_PLACE = { lat: null, lng: null, addressText: 'Address removed' };
 
@@ -25,6 +25,8 @@ export const roleIn = (ride, userId) => (userId === ride.passengerId ? 'passenge
 
 const accountStatusOf = (ride, role) => ride[`${role}Status`];
 
+const hasClosingAccount = (ride) => isClosing(ride.passengerStatus) || isClosing(ride.driverStatus);
+
 const blocksTheOther = (ride, role) =>
   role === 'passenger' ? ride.mark === 'blocked' : ride.passengerBlocked;
 
@@ -34,7 +36,7 @@ export function reopenedUntil(ride, userId, now) {
   const latest = ride.lostItems?.findLast(
     ({ reporterId }) => reporterId === userId || !blocksTheOther(ride, role),
   );
-  if (!latest || isClosing(accountStatusOf(ride, role))) return null;
+  if (!latest || hasClosingAccount(ride)) return null;
   const until = later(new Date(latest.createdAt), LOST_ITEM_MESSAGES_MS);
   return until > now ? until : null;
 }
@@ -44,11 +46,19 @@ export const canSendMessages = (ride, userId, now) =>
   (accountStatusOf(ride, roleIn(ride, userId)) === 'active' &&
     reopenedUntil(ride, userId, now) !== null);
 
-/** The ride as this role knows it. To the passenger, "Felt unsafe" is another reason, with no note. */
+const wasAccepted = ({ events }) => events.some(({ step }) => step === 'accept');
+
+/**
+ * The ride as this role knows it. A driver keeps no places or words of a request that they never
+ * accepted. To the passenger, "Felt unsafe" is an ordinary cancellation or completion.
+ */
 export function asKnownTo(role, ride) {
+  if (role === 'driver')
+    return isLive(ride) || wasAccepted(ride) ? ride : { ...ride, ...blanksFor('passenger') };
   const latest = ride.events.at(-1);
-  if (role === 'driver' || latest.reason !== 'felt_unsafe') return ride;
-  return { ...ride, endNote: null, events: ride.events.with(-1, { ...latest, reason: 'other' }) };
+  if (latest.reason !== 'felt_unsafe') return ride;
+  const reason = latest.step === 'cancel' ? 'other' : null;
+  return { ...ride, endNote: null, events: ride.events.with(-1, { ...latest, reason }) };
 }
 
 export const presentEvents = ({ events }) =>
@@ -61,7 +71,7 @@ export const presentTrip = (ride, viewer) => ({
   dropoff: ride.dropoff ?? ERASED_PLACE,
 });
 
-const driverPositionOf = ({ lat, lng, positionAt }) =>
+export const driverPositionOf = ({ lat, lng, positionAt }) =>
   lat === null ? null : { lat, lng, at: positionAt };
 
 /** While a request waits, its distance comes from the same rounded position as the offer's. */
@@ -70,7 +80,7 @@ function pickupKmOf(ride) {
   return roundKm(greatCircleKm(blurPoint(ride), ride.pickup));
 }
 
-const regionOfRide = ({ countryCode, currency }) =>
+export const regionOfRide = ({ countryCode, currency }) =>
   COUNTRY_CODES.includes(countryCode) ? regionOf(countryCode) : regionOfCurrency(currency);
 
 export const hasPortrait = (ride) => isMatched(ride) && Boolean(ride.showsPortrait);
@@ -80,10 +90,9 @@ export function presentRide(stored, viewerId, now) {
   const role = roleIn(stored, viewerId);
   const ride = asKnownTo(role, stored);
   const events = presentEvents(ride);
-  const reached = (status) => events.find((event) => event.status === status)?.createdAt ?? null;
   const names = isLive(ride) ? trueNamesOf(ride) : namesOf(ride);
   const showsPlate =
-    role === 'driver' || (reached('accepted') && (isLive(ride) || !isClosing(ride.driverStatus)));
+    role === 'driver' || (wasAccepted(ride) && (isLive(ride) || !isClosing(ride.driverStatus)));
 
   return {
     ...presentTrip(ride, role),
@@ -107,12 +116,28 @@ export function presentRide(stored, viewerId, now) {
     pickupKm: pickupKmOf(ride),
     driverPosition: isMatched(ride) ? driverPositionOf(ride) : null,
     pinRequired: ride.pin !== null,
-    arrivedAt: reached('arrived'),
+    arrivedAt: events.find(({ step }) => step === 'arrive')?.createdAt ?? null,
     emergencyNumber: regionOfRide(ride).emergencyNumber,
+    hasClosingAccount: hasClosingAccount(ride),
     messagesOpen: canSendMessages(ride, viewerId, now),
     messagesReopenedUntil: reopenedUntil(ride, viewerId, now),
     events,
-    ...(role === 'passenger' && { hasPortrait: hasPortrait(ride) }),
+    ...(role === 'passenger' && {
+      hasPortrait: hasPortrait(ride),
+      hasFollowLink: ride.followToken !== null,
+    }),
+  };
+}
+
+/** All that the holder of a passenger's link is shown. */
+export function presentFollowedRide(ride) {
+  if (!isLive(ride)) return { status: ride.status };
+  return {
+    status: ride.status,
+    driver: { displayName: trueNamesOf(ride).driver },
+    vehicle: pick(ride, ['colour', 'make', 'model', 'plate']),
+    position: driverPositionOf(ride),
+    dropoff: ride.dropoff,
   };
 }
 

@@ -75,6 +75,7 @@ export async function replayRide(ride, { people, clock, withinMs }) {
       ];
   for (const [person, step, takesMs] of steps) {
     clock.advance(Math.min(takesMs, withinMs / steps.length));
+    await driver.put('/me/position', step === 'complete' ? dropoff : pickup);
     await person.put(`/rides/${id}/${step}`, { reason });
   }
   if (review) await passenger.post(`/rides/${id}/rating`, review);

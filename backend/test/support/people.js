@@ -144,8 +144,13 @@ export function createPeople(service) {
 
   /** Books a ride and drives it as far as `status`. Gives the passenger's copy. */
   async function ride(rider, chosen, status = 'requested', extras) {
-    const { id, pin } = await rider.post('/rides', await bookingFor(chosen, extras));
-    for (const step of STEPS_TO[status]) await chosen.put(`/rides/${id}/${step}`, { pin });
+    const { id } = await rider.post('/rides', await bookingFor(chosen, extras));
+    let pinRequired;
+    for (const step of STEPS_TO[status]) {
+      // A driver who arrives away from the pickup needs a PIN that was not there at booking.
+      const { pin } = step === 'start' && pinRequired ? await rider.get(`/rides/${id}`) : {};
+      ({ pinRequired } = await chosen.put(`/rides/${id}/${step}`, { pin }));
+    }
     return rider.get(`/rides/${id}`);
   }
 

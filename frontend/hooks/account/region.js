@@ -1,6 +1,6 @@
 import { regionOf } from '@ride/common/countries.js';
+import { spellDistance } from '@ride/common/geo.js';
 import { useUser } from '../../context/session';
-import { spellDistance } from '../../utils/rides';
 
 /** The user's currency and units, and `distance(km)` in those units. */
 export function useRegion() {

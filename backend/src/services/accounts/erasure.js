@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { rideFields } from '../../presenters/rideFields.js';
+import { blanksFor } from '../../presenters/rideFields.js';
 import { presentUser } from '../../presenters/users.js';
 import { problem } from '../../errors.js';
 import { exists } from '../../database/rows.js';
@@ -73,10 +73,8 @@ async function eraseVehicles({ db, now }, userId) {
 
 // Either side's words can name the person, so all the free text of their rides goes.
 async function eraseRides({ db }, userId) {
-  for (const role of ['passenger', 'driver']) {
-    const blanks = rideFields('erasedWith', role).map((name) => [name, null]);
-    await blank(db, 'rides', `${role}Id`, userId, Object.fromEntries(blanks));
-  }
+  await blank(db, 'rides', 'passengerId', userId, blanksFor('passenger'));
+  await blank(db, 'rides', 'driverId', userId, blanksFor('driver'));
   await sql`
     with theirs as (select id from rides where ${userId} in (passenger_id, driver_id)),
     reports as (update ride_reports set text = null where ride_id in (select id from theirs))

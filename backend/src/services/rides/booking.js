@@ -2,19 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { estimateFare, formatMoney, sameAmount } from '#common/fare.js';
 import { greatCircleKm } from '#common/geo.js';
-import { PIN_DIGITS } from '#common/limits.js';
 import { isMatched } from '#common/rideSteps.js';
 import { presentRide } from '../../presenters/rides.js';
 import { notFound, problem } from '../../errors.js';
 import { prepared } from '../../database/prepared.js';
 import { countryAt } from '../../adapters/places/country.js';
-import { randomDigits } from '../../adapters/random.js';
 import { requireActive } from '../work/users.js';
 import { LIVE } from './liveRides.js';
 import { bookableOffers } from './offerSearch.js';
 import { announce } from './notices.js';
 import { readRide } from './records.js';
 import { deadlineFor, declineWaiting, withEvent } from './transitions.js';
+import { newPin } from './whereabouts.js';
 
 const withAddress = ({ lat, lng, addressText }) => ({
   lat,
@@ -78,7 +77,7 @@ export async function bookRide(unit, booking) {
     distanceKm,
     ...confirmFare(offer, distanceKm, booking),
     note: booking.note ?? null,
-    pin: booking.requirePin ? randomDigits(PIN_DIGITS) : null,
+    pin: booking.requirePin ? newPin() : null,
     status: 'requested',
     deadlineAt: deadlineFor('requested', now),
     createdAt: now,

@@ -1,6 +1,13 @@
 import { formatMoney } from '#common/fare.js';
+import { greatCircleKm, spellDistance } from '#common/geo.js';
 import { REASON_LABELS } from '#common/rideSteps.js';
-import { asKnownTo, namesOf, otherRole, presentRide } from '../../presenters/rides.js';
+import {
+  asKnownTo,
+  namesOf,
+  otherRole,
+  presentRide,
+  regionOfRide,
+} from '../../presenters/rides.js';
 import { liveRidesOf, MATCHED } from './liveRides.js';
 import { notifyAll } from '../notices/notifications.js';
 import { readRide } from './records.js';
@@ -10,16 +17,34 @@ const carOf = (ride) => `${ride.colour} ${ride.make} ${ride.model}, ${ride.plate
 const why = ({ reason }) => (reason && reason !== 'other' ? `${REASON_LABELS[reason]}.` : '');
 const sentences = (...parts) => parts.filter(Boolean).join(' ');
 
+export const spellDistanceOn = (ride, km) => spellDistance(km, regionOfRide(ride).units);
+
+const whereLastSeen = (ride) =>
+  ride.lat === null
+    ? 'has sent no position'
+    : `was last seen ${spellDistanceOn(ride, greatCircleKm(ride, ride.pickup))} from the pickup`;
+
+const doubtedArrival = (name, ride) => [
+  `We cannot see ${name} at the pickup`,
+  `They say they are there. The car ${whereLastSeen(ride)}. Give your PIN only once you are in it.`,
+];
+
 // For each status, the `[title, body]` that each role is told. `name` is the other person's.
 const NOTICES = {
   requested: {
     driver: (name, ride) => [
       `Ride request from ${name}`,
-      `${fareOf(ride)}, from ${ride.pickup.addressText}`,
+      // No address, as this stays in their inbox whether or not they accept.
+      `${fareOf(ride)} for ${spellDistanceOn(ride, ride.distanceKm)}`,
     ],
   },
   accepted: { passenger: (name, ride) => [`${name} is on the way`, carOf(ride)] },
-  arrived: { passenger: (name, ride) => [`${name} has arrived`, `Look for a ${carOf(ride)}`] },
+  arrived: {
+    passenger: (name, ride) =>
+      ride.arrivalDoubted
+        ? doubtedArrival(name, ride)
+        : [`${name} has arrived`, `Look for a ${carOf(ride)}`],
+  },
   in_progress: {
     passenger: (name, ride) => ['Your ride has started', `Heading to ${ride.dropoff.addressText}`],
   },

@@ -1,14 +1,20 @@
 import { sql } from 'kysely';
 import { isMissingFix } from '#common/traffic.js';
 import { prepared } from '../../database/prepared.js';
+import { transact } from '../work/unit.js';
 import { MATCHED } from './liveRides.js';
+import { lockRide } from './records.js';
+import { actOnPosition, changesRide } from './whereabouts.js';
 
 const CURRENT_RIDE = sql`
   from rides where rides.driver_id = ride_offers.driver_id and status in ${MATCHED}`;
 
 const IS_TRACKED = sql`(online or exists (select ${CURRENT_RIDE}))`;
 
-const RIDE = sql`(select json_build_object('id', id, 'passengerId', passenger_id) ${CURRENT_RIDE})`;
+const RIDE = sql`(
+  select json_build_object('id', id, 'passengerId', passenger_id, 'status', status,
+    'pickup', pickup, 'dropoff', dropoff,
+    'arrivalDoubted', arrival_doubted, 'safetyCheckAt', safety_check_at) ${CURRENT_RIDE})`;
 
 // The next report replaces this one, so its commit does not wait for the disk.
 const moveDriver = prepared(
@@ -34,9 +40,14 @@ export async function reportPosition(unit, { lat, lng }) {
     now,
   });
   if (isFix && offer?.ride) {
-    for (const userId of [offer.ride.passengerId, user.id]) {
-      live.tell(userId, 'ride:position', { rideId: offer.ride.id, lat, lng, at: now });
-    }
+    const { id: rideId, passengerId } = offer.ride;
+    const position = { lat, lng, at: now };
+    for (const id of [passengerId, user.id])
+      live.tell(id, 'ride:position', { rideId, ...position });
+    if (changesRide(offer.ride, position, now))
+      await transact(unit, user, async (locked) =>
+        actOnPosition(locked, await lockRide(locked, rideId)),
+      );
   }
   return { tracking: Boolean(offer), onRide: Boolean(offer?.ride) };
 }

@@ -2,10 +2,18 @@ import { sql } from 'kysely';
 import { reportObstacle } from '#common/reports.js';
 import { REASON_LABELS } from '#common/rideSteps.js';
 import { presentReport } from '../../presenters/reports.js';
-import { reopenedUntil } from '../../presenters/rides.js';
+import {
+  canSendMessages,
+  namesOf,
+  otherRole,
+  reopenedUntil,
+  roleIn,
+} from '../../presenters/rides.js';
 import { problem } from '../../errors.js';
 import { Page } from '../../database/paging.js';
 import { findRow } from '../../database/rows.js';
+import { notify } from '../notices/notifications.js';
+import { sendMessage } from './messages.js';
 import { sendRide } from './notices.js';
 import { lockRide, readRide, requireParticipant } from './records.js';
 
@@ -26,15 +34,29 @@ export async function listMyReports(unit, { id }) {
 export const showReportStatus = async ({ db }, { id }) =>
   presentReport(await findRow(db, 'rideReports', id));
 
-async function showReopenedMessages(unit, id) {
+/** The other person never sees a report, so they get its text only if it is sent as a message. */
+async function reopenMessages(unit, { id, text, asMessage }) {
+  const { user, now } = unit;
   const ride = await readRide(unit, id);
   const reopenedFor = [ride.passengerId, ride.driverId].filter((userId) =>
-    reopenedUntil(ride, userId, unit.now),
+    reopenedUntil(ride, userId, now),
   );
   sendRide(unit, ride, reopenedFor);
+  if (asMessage && canSendMessages(ride, user.id, now)) return sendMessage(unit, { id, text });
+
+  const role = roleIn(ride, user.id);
+  const otherId = ride[`${otherRole(role)}Id`];
+  if (!reopenedFor.includes(otherId)) return;
+  await notify(unit, otherId, {
+    kind: 'ride_message',
+    title: `${namesOf(ride)[role]} asks about a lost item`,
+    body: 'You can message each other again for a day.',
+    data: { rideId: id },
+    aboutUserId: user.id,
+  });
 }
 
-export async function reportRide(unit, { id, kind, text }) {
+export async function reportRide(unit, { id, kind, text, asMessage }) {
   const obstacle = reportObstacle(await lockRide(unit, id), kind, unit.now);
   if (obstacle) throw problem('cannot_report', { message: obstacle });
   const report = await insertReport(unit, { rideId: id, kind, text })
@@ -42,7 +64,7 @@ export async function reportRide(unit, { id, kind, text }) {
     .returningAll()
     .executeTakeFirst();
   if (!report) throw problem('already_reported');
-  if (kind === 'lost_item') await showReopenedMessages(unit, id);
+  if (kind === 'lost_item') await reopenMessages(unit, { id, text, asMessage });
   return presentReport(report);
 }
 

@@ -11,6 +11,7 @@ import { enforceDeadline } from './deadlines.js';
 import { lockRide } from './records.js';
 import { reportFeelingUnsafe } from './reporting.js';
 import { applyStep, declineWaiting } from './transitions.js';
+import { actOnPosition, arrivalOf, checkDropoff } from './whereabouts.js';
 
 const STATUS_PHRASES = {
   requested: 'is waiting for an answer',
@@ -35,11 +36,13 @@ async function catchUp(unit, ride) {
   return applyStep(unit, current, { step: 'cancel', actor: 'server', reason: 'cover_lapsed' });
 }
 
+const codeOf = (reason = '') => foldText(reason).replaceAll(' ', '_');
+
 /** A reason is one of the actor's codes, or their own words, which stay off the permanent event. */
 function readCancellation(unit, ride, actor, { reason, note }) {
   if (!reason && actor === 'driver') throw invalidField('reason', 'Give a reason for cancelling.');
   if (!reason) return { note };
-  const code = foldText(reason).replaceAll(' ', '_');
+  const code = codeOf(reason);
   if (!Object.hasOwn(CANCEL_REASONS[actor], code)) {
     return { reason: 'other', note: [reason, note].filter(Boolean).join('\n') };
   }
@@ -56,7 +59,9 @@ async function countWrongPin(unit, ride) {
     const message = `That PIN is wrong. ${countOf(PIN_TRIES - wrongPins, 'attempt')} left.`;
     return problem('wrong_pin', { message, fields: { pin: message } });
   }
-  await applyStep(unit, ride, { step: 'cancel', actor: 'server', reason: 'wrong_pins' });
+  // Guessing at a PIN that was added is a driver's try at starting without the passenger.
+  const actor = ride.pinAdded ? 'driver' : 'server';
+  await applyStep(unit, ride, { step: 'cancel', actor, reason: 'wrong_pins' });
   return problem('too_many_pins');
 }
 
@@ -67,13 +72,37 @@ async function accept(unit, ride, taken) {
   return accepted;
 }
 
-async function cancel(unit, ride, taken, input) {
-  const cancellation = { ...taken, ...readCancellation(unit, ride, taken.actor, input) };
-  if (cancellation.reason !== 'felt_unsafe') return applyStep(unit, ride, cancellation);
-  await addBlock(unit, ride);
-  await reportFeelingUnsafe(unit, ride.id, cancellation.note);
-  return applyStep(unit, { ...ride, passengerBlocked: true }, cancellation);
+const arrive = (unit, ride, taken) =>
+  applyStep(unit, ride, { ...taken, ...arrivalOf(ride, unit.now) });
+
+async function start(unit, found, taken, { pin }) {
+  // The position that proves an arrival can have come with the driver's offer.
+  const ride = await actOnPosition(unit, found);
+  if (ride.pin && !pin) throw invalidField('pin', 'Ask the passenger for their PIN.');
+  if (ride.pin && pin !== ride.pin) return countWrongPin(unit, ride);
+  return applyStep(unit, ride, taken);
 }
+
+/** "Felt unsafe" also blocks the passenger and files a report. */
+async function end(unit, ride, ending) {
+  if (ending.reason !== 'felt_unsafe') return applyStep(unit, ride, ending);
+  await addBlock(unit, ride);
+  await reportFeelingUnsafe(unit, ride.id, ending.note);
+  return applyStep(unit, { ...ride, passengerBlocked: true }, ending);
+}
+
+const cancel = (unit, ride, taken, input) =>
+  end(unit, ride, { ...taken, ...readCancellation(unit, ride, taken.actor, input) });
+
+async function complete(unit, ride, taken, { reason, note }) {
+  if (taken.actor === 'passenger') return applyStep(unit, ride, taken);
+  const why = codeOf(reason) === 'felt_unsafe' && { reason: 'felt_unsafe', note };
+  const completed = await end(unit, ride, { ...taken, ...why });
+  await checkDropoff(unit, completed);
+  return completed;
+}
+
+const STEPS = { accept, decline: applyStep, arrive, start, cancel, complete };
 
 // Refusals are returned rather than thrown where a deadline or a wrong PIN has to be kept.
 export const takeStep = (step) => async (unit, input) => {
@@ -87,11 +116,6 @@ export const takeStep = (step) => async (unit, input) => {
     requireActive(user);
     return illegalStep(step, actor, ride);
   }
-
-  if (step === 'start' && ride.pin) {
-    if (!input.pin) throw invalidField('pin', 'Ask the passenger for their PIN.');
-    if (input.pin !== ride.pin) return countWrongPin(unit, ride);
-  }
-  const take = { accept, cancel }[step] ?? applyStep;
-  return presentRide(await take(unit, ride, { step, actor }, input), user.id, now);
+  const outcome = await STEPS[step](unit, ride, { step, actor }, input);
+  return outcome instanceof Error ? outcome : presentRide(outcome, user.id, now);
 };

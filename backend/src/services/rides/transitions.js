@@ -52,9 +52,9 @@ const changeStatus = withEvent((db, changes, { id, from }) =>
 /**
  * The only way that a ride changes status: one update, conditional on the status in `ride`, as
  * `readForStep` gave it under a lock. Tells both sides and returns the ride as it now is, which
- * is unchanged if the step was not open to this actor.
+ * is unchanged if the step was not open to this actor. `fields` are written along with the step.
  */
-export async function applyStep(unit, ride, { step, actor, reason = null, note = null }) {
+export async function applyStep(unit, ride, { step, actor, reason = null, note = null, fields }) {
   if (!canTakeStep(step, actor, ride.status)) return ride;
   const { now } = unit;
   const status = RIDE_STEPS[step].to;
@@ -65,6 +65,7 @@ export async function applyStep(unit, ride, { step, actor, reason = null, note =
     completedAt: status === 'completed' ? now : null,
     endNote: note,
     updatedAt: now,
+    ...fields,
   };
   await changeStatus(unit, changes, { ...event, id: ride.id, from: ride.status });
 
