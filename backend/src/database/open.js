@@ -12,14 +12,20 @@ const types = {
 
 export const isInMemory = ({ databaseUrl }) => Boolean(databaseUrl?.startsWith('memory:'));
 
-// A database that has frozen closes no connections, so only a time limit can notice it.
-const PATIENCE_MS = 8000;
+// PostgreSQL itself must stop a slow statement, or it could still apply a write that was reported
+// as failed. The client waits a little longer, in case the database has frozen and cannot.
+const STATEMENT_LIMIT_MS = 8000;
+const PATIENCE_MS = STATEMENT_LIMIT_MS + 1000;
 
 function serverPool(connectionString, logger, { patient }) {
   const pool = new pg.Pool({
     connectionString,
     connectionTimeoutMillis: PATIENCE_MS,
-    query_timeout: patient ? 0 : PATIENCE_MS,
+    ...(!patient && {
+      query_timeout: PATIENCE_MS,
+      // Not as a start-up parameter, which connection poolers refuse.
+      onConnect: (client) => client.query(`set statement_timeout = ${STATEMENT_LIMIT_MS}`),
+    }),
     // Only in this mode does pg close a connection whose query has timed out.
     pipeline: true,
     // Finds out when the database's machine has vanished without closing the connection.

@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { describe, test } from 'node:test';
+import pg from 'pg';
 import { CODES_PER_CONTACT_AND_ADDRESS } from '#common/limits.js';
 import { isDatabaseOutage } from '../../src/database/outages.js';
 import { transact } from '../../src/services/work/unit.js';
@@ -177,5 +178,26 @@ test(
 
     freezer.frozen = false;
     assertHas(await eventually(() => person.get('/me')), { displayName: 'Kept' });
+  },
+);
+
+test(
+  'a write that times out behind a lock is stopped, and is not applied later',
+  { skip: withoutPostgres, timeout: 60_000 },
+  async (t) => {
+    const { service, people } = await startWorld(t, { postgresUrl: postgres.url });
+    const driver = await people.driver();
+    const { location } = await driver.get('/me/offer');
+    const holder = new pg.Client(service.env.DATABASE_URL);
+    await holder.connect();
+
+    await holder.query('begin; lock table ride_offers');
+    const moves = [1, 2, 3].map((lat) => driver.call('PUT', '/me/position', { lat, lng: 1 }));
+    for (const move of moves) await refused(move, 503, 'database_unavailable');
+    const waiting = await holder.query('select pid from pg_locks where not granted');
+    await holder.end();
+
+    assert.deepEqual(waiting.rows, []);
+    assertHas(await driver.get('/me/offer'), { location });
   },
 );
