@@ -10,8 +10,11 @@ import { prepareToDrain } from './src/http/drain.js';
 import { StartupError } from './src/errors.js';
 import { httpServerFor } from './src/http/httpServer.js';
 
+// Node's own 511 is too few for the phones that come back after a restart.
+const WAITING_CONNECTIONS = 4096;
+
 async function listen(httpServer, { host, port }) {
-  httpServer.listen(port, host);
+  httpServer.listen(port, host, WAITING_CONNECTIONS);
   await once(httpServer, 'listening').catch((error) => {
     throw new StartupError(`Cannot listen on ${host}:${port} (${error.code}). Set PORT or HOST.`);
   });

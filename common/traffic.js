@@ -1,11 +1,13 @@
 // What the app sends unasked. The benchmark's city follows the same rules.
 import { greatCircleKm } from './geo.js';
-import { SECOND_MS } from './limits.js';
+import { MINUTE_MS, SECOND_MS } from './limits.js';
 
 /** How often a working driver's phone takes a fix. */
 export const FIX_EVERY_MS = 5 * SECOND_MS;
 export const SEARCH_AGAIN_MS = 4 * SECOND_MS;
 export const QUEUE_POLL_MS = 15 * SECOND_MS;
+/** How often a phone that has lost its own signal tries the server. */
+export const RETRY_MS = 3 * SECOND_MS;
 
 const RECHECK_MS = 5 * SECOND_MS;
 // A timer and the system both bring fixes, and neither is punctual.
@@ -32,3 +34,11 @@ export function isWorthReporting(fix, { lastSent, onRide }) {
 
 /** How often to ask for what the socket would tell: never, while it is connected. */
 export const recheckInterval = (socketConnected) => !socketConnected && RECHECK_MS;
+
+const between = (least, most) => least + Math.random() * (most - least);
+
+/** A restart cuts off every phone at once, so each comes back at a random moment, rides first. */
+export const rejoinDelay = (onRide) => between(SECOND_MS, (onRide ? 5 : 15) * SECOND_MS);
+
+/** How long after that a phone asks whether it missed any news. */
+export const catchUpDelay = () => between(20 * SECOND_MS, 2 * MINUTE_MS);

@@ -1,5 +1,5 @@
 import { Server } from 'socket.io';
-import { MAX_SOCKETS } from '#common/limits.js';
+import { MAX_SOCKETS, SECOND_MS } from '#common/limits.js';
 import { arrivedSafely } from '../middleware/security.js';
 import { findCaller, readToken } from '../services/work/sessions.js';
 import { inLane, REQUESTS } from '../services/work/lanes.js';
@@ -7,6 +7,10 @@ import { problem } from '../errors.js';
 import { createRelay } from './relay.js';
 
 const RELAY_EVERY_MS = 5;
+
+// A phone that is let in fetches its ride and offer. After a restart, letting in only a few at a
+// time means that a busy server takes everyone back more slowly, and keeps answering meanwhile.
+const JOINING = { what: 'new sockets', running: 2, waiting: Infinity, waitMs: 30 * SECOND_MS };
 
 /** Tells signed-in clients what has changed. It listens to nothing that they send. */
 export function createLiveChannel(parts) {
@@ -42,8 +46,8 @@ export function createLiveChannel(parts) {
   io.use(async (socket, next) => {
     try {
       const claims = readToken(parts, socket.handshake.auth.token);
-      socket.data.user =
-        claims && (await inLane(REQUESTS, claims.caller, () => findCaller(parts, claims)));
+      const findInTurn = () => inLane(JOINING, 'everyone', () => findCaller(parts, claims));
+      socket.data.user = claims && (await inLane(REQUESTS, claims.caller, findInTurn));
       next(socket.data.user ? undefined : problem('signed_out'));
     } catch (error) {
       if (error.code !== 'too_busy') onError(error);

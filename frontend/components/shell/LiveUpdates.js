@@ -6,7 +6,7 @@ import { useToast } from '../../context/feedback';
 import { useTimeZoneSync } from '../../hooks/account/account';
 import { useOpenNotification } from '../../hooks/account/notifications';
 import { useNews } from '../../hooks/server/news';
-import { useSocketConnection } from '../../hooks/server/socket';
+import { useSocketConnection } from '../../hooks/server/connection';
 import { onPushTapped, registerForPush } from '../../services/alerts/push';
 
 // A request rings on any screen.

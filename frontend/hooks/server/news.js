@@ -1,8 +1,34 @@
 import { NOTIFICATION_KINDS } from '@ride/common/notifications.js';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useSocketDown } from '../../context/connectivity';
-import { refresh, useApiQuery } from './api';
+import { queryClient } from '../../services/server/queryClient';
+import { keyOf, refresh, useApiQuery } from './api';
 import { useSocketEvent } from './socket';
+
+const INBOX = [...keyOf('/notifications'), 'pages'];
+const UNREAD = keyOf('/notifications/unread');
+
+const unreadNow = () => queryClient.getQueryData(UNREAD)?.count;
+
+/** The event holds all that the inbox and its count need, so neither is usually fetched again. */
+function addToInbox(notification) {
+  const { pages: [first, ...older] = [], pageParams } = queryClient.getQueryData(INBOX) ?? {};
+  // A reply that is on its way, or has just come, may or may not have counted it already.
+  const isInDoubt =
+    queryClient.isFetching({ queryKey: ['notifications'] }) ||
+    first?.data.some(({ id }) => id === notification.id);
+  if (!first || isInDoubt) return refresh('/notifications');
+  const pages = [{ ...first, data: [notification, ...first.data] }, ...older];
+  queryClient.setQueryData(INBOX, { pages, pageParams });
+  queryClient.setQueryData(UNREAD, (unread) => unread && { ...unread, count: unread.count + 1 });
+}
+
+/** News that the socket missed leaves the server's unread count ahead of this phone's. */
+export async function refreshIfNewsWasMissed() {
+  const known = unreadNow();
+  await refresh('/notifications/unread');
+  if (unreadNow() !== known) refresh();
+}
 
 /** While the socket is down, finds new notifications by asking the inbox for its latest. */
 function usePolledNews(onNews) {
@@ -31,7 +57,8 @@ export function useNews(onNews) {
   usePolledNews(onNews);
   useSocketEvent('score:changed', () => refresh('/me/driver-summary', '/me/trust-score'));
   useSocketEvent('notification', (notification) => {
-    refresh('/notifications', ...(NOTIFICATION_KINDS[notification.kind]?.refreshes ?? ['/']));
+    addToInbox(notification);
+    (NOTIFICATION_KINDS[notification.kind]?.refreshes ?? ['/']).forEach((path) => refresh(path));
     onNews(notification);
   });
 }

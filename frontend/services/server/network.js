@@ -1,9 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { apiAddress } from './address';
+import { noteDeviceChange, retryDelay } from './restarts';
 
 const PROBE_LIMIT_MS = 15_000;
-const RETRY_MS = 3000;
 
 /** A 503 of ours counts as an answer. A proxy's error page or a hotspot's sign-in page does not. */
 async function serverAnswers(probe) {
@@ -33,7 +33,7 @@ async function probeAfresh() {
   const online = await serverAnswers(probe);
   if (probe !== latestProbe) return;
   latestProbe = null;
-  if (!online) retryTimer = setTimeout(probeAfresh, RETRY_MS);
+  if (!online) retryTimer = setTimeout(probeAfresh, retryDelay());
   listener(online);
 }
 
@@ -61,9 +61,17 @@ function onNetworkChange(callback) {
  */
 export function watchConnection(onChange) {
   listener = onChange;
-  const stopListening = onNetworkChange(probeAfresh);
+  function onDeviceChange() {
+    noteDeviceChange();
+    probeAfresh();
+  }
+  const stopListening = onNetworkChange(onDeviceChange);
+  const waking = AppState.addEventListener('change', (state) => {
+    if (state === 'active') onDeviceChange();
+  });
   return () => {
     stopListening();
+    waking.remove();
     stopProbing();
     listener = null;
   };

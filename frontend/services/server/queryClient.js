@@ -15,6 +15,8 @@ export const queryClient = new QueryClient({
     queries: {
       retry: (failures, { code }) => failures < (QUIET_RETRIES[code] ?? 0),
       retryDelay: (_failures, { retryAfterSeconds = 1 }) => retryAfterSeconds * SECOND_MS,
+      // useSocketConnection decides what else to fetch again.
+      refetchOnReconnect: ({ state }) => state.status === 'error',
     },
     // A write that waited for a connection could fire long after its owner gave up on it.
     mutations: { networkMode: 'always' },
@@ -45,7 +47,7 @@ export async function renewReplies() {
   await queryClient.refetchQueries({ type: 'active' });
 }
 
-/** Makes queries pause while offline, and refetch when the app or the connection comes back. */
+/** Makes queries pause while offline, and refetch when the app comes back. */
 export function followDevice() {
   onlineManager.setEventListener(watchConnection);
   focusManager.setEventListener((setFocused) => {
