@@ -988,11 +988,28 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/RosterRowList' }
         default: { $ref: '#/components/responses/Error' }
+  /fleets/{id}:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    patch:
+      tags: [Fleets]
+      summary: Rename a fleet
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [name]
+              properties: { name: { type: string, maxLength: 80 } }
+      responses:
+        '200': { $ref: '#/components/responses/Fleet' }
+        default: { $ref: '#/components/responses/Error' }
+
   /fleets/{id}/compliance:
     parameters: [{ $ref: '#/components/parameters/PathId' }]
     get:
       tags: [Fleets]
-      summary: Counts by state, and documents that expire within 30 days
+      summary: Counts by state, uncovered vehicles, and documents that expire within 30 days
       responses:
         '200': { $ref: '#/components/responses/FleetCompliance' }
         default: { $ref: '#/components/responses/Error' }
@@ -1175,6 +1192,10 @@ paths:
       parameters:
         - { name: from, in: query, required: true, schema: { type: string, format: date } }
         - { name: to, in: query, required: true, schema: { type: string, format: date } }
+        - name: separator
+          in: query
+          description: With semicolons, fares have decimal commas.
+          schema: { enum: [comma, semicolon], default: comma }
       responses:
         '200': { $ref: '#/components/responses/RideRecords' }
         default: { $ref: '#/components/responses/Error' }
@@ -1277,8 +1298,14 @@ paths:
   /reports:
     get:
       tags: [Staff]
-      summary: Open reports, safety first and then oldest, except on the caller's own rides
+      summary: Reports, except on the caller's own rides
+      description: Open ones come safety first and then oldest. Closed ones come newest first.
       parameters:
+        - { name: status, in: query, schema: { enum: [open, closed], default: open } }
+        - name: userId
+          in: query
+          description: Only those on this person's rides, as driver or passenger.
+          schema: { $ref: '#/components/schemas/Id' }
         - { $ref: '#/components/parameters/Cursor' }
         - { $ref: '#/components/parameters/Limit' }
       responses:
@@ -1772,7 +1799,7 @@ components:
               next: { type: [string, 'null'] }
               data: { type: array, items: { $ref: '#/components/schemas/Report' } }
     OpenReportList:
-      description: A page of open reports.
+      description: A page of reports.
       content:
         application/json:
           schema:
@@ -2149,6 +2176,10 @@ components:
                   id: { type: string }
                   label: { type: string }
                   hint: { type: string }
+    VerifiedName:
+      description: For staff only, the last legal name that a reviewer approved, even if since revoked.
+      type: [string, 'null']
+
     UserFields:
       type: object
       required:
@@ -2172,6 +2203,7 @@ components:
       properties:
         id: { $ref: '#/components/schemas/Id' }
         displayName: { type: [string, 'null'] }
+        verifiedName: { $ref: '#/components/schemas/VerifiedName' }
         publicName: { type: [string, 'null'] }
         countryCode: { type: [string, 'null'] }
         country: { enum: [UK, US, EU, null] }
@@ -2210,6 +2242,17 @@ components:
       properties:
         wasSuspended: { description: It was suspended when it asked for deletion., type: boolean }
         hasOpenSafetyReport: { type: boolean }
+        erasureEffects:
+          description: What others would lose. Given to an admin while the account waits to be erased.
+          type: object
+          additionalProperties: false
+          required: [openReports, fleets, fleetMembers, rides]
+          properties:
+            openReports: { description: Other people's reports on their rides., type: integer }
+            fleets:
+              { description: The names of their fleets., type: array, items: { type: string } }
+            fleetMembers: { type: integer }
+            rides: { description: Ride records that would lose details., type: integer }
         trustScore: { type: integer }
         ridesCompleted: { type: integer }
         ratingAverage: { type: [number, 'null'] }
@@ -2454,6 +2497,7 @@ components:
           properties:
             id: { $ref: '#/components/schemas/Id' }
             displayName: { type: [string, 'null'] }
+            verifiedName: { $ref: '#/components/schemas/VerifiedName' }
             status: { enum: [active, suspended, deletion_requested] }
     ReviewRevocation:
       type: [object, 'null']
@@ -2471,6 +2515,9 @@ components:
         checks: { type: array, items: { $ref: '#/components/schemas/Check' } }
         createdAt: { $ref: '#/components/schemas/Instant' }
         own: { description: 'The caller owns it, so cannot decide it.', type: boolean }
+        openedBy:
+          description: A colleague who has had it open in the last few minutes.
+          type: [string, 'null']
         checksState:
           description: '`failed`: the checks could not run. `skipped`: the photos were never read.'
           enum: [waiting, done, failed, skipped]
@@ -2489,6 +2536,7 @@ components:
           properties:
             id: { $ref: '#/components/schemas/Id' }
             displayName: { type: [string, 'null'] }
+            verifiedName: { $ref: '#/components/schemas/VerifiedName' }
     ReviewDetail:
       $ref: '#/components/schemas/ReviewFields'
       unevaluatedProperties: false
@@ -2496,6 +2544,9 @@ components:
       properties:
         open: { type: boolean }
         revocable: { type: boolean }
+        stillCounts:
+          description: False once an approval has been replaced, revoked, archived or has expired.
+          type: boolean
         revocation: { $ref: '#/components/schemas/ReviewRevocation' }
         anyCar: { description: A policy that would cover its holder in any car., type: boolean }
         publicName:
@@ -2521,6 +2572,7 @@ components:
           properties:
             id: { $ref: '#/components/schemas/Id' }
             displayName: { type: [string, 'null'] }
+            verifiedName: { $ref: '#/components/schemas/VerifiedName' }
             legalName: { type: [string, 'null'] }
             verificationStatus: { $ref: '#/components/schemas/VerificationStatus' }
         events:
@@ -2537,7 +2589,7 @@ components:
         id: { $ref: '#/components/schemas/Id' }
         status: { enum: [approved, valid, rejected, expired, archived] }
         nextId:
-          description: The oldest item that the caller may decide.
+          description: The oldest item that the caller may decide and that no colleague has open.
           type: [string, 'null']
           format: uuid
     VehicleFields:
@@ -2597,6 +2649,7 @@ components:
           properties:
             id: { $ref: '#/components/schemas/Id' }
             displayName: { type: [string, 'null'] }
+            verifiedName: { $ref: '#/components/schemas/VerifiedName' }
         createdAt: { $ref: '#/components/schemas/Instant' }
     Vehicle: { $ref: '#/components/schemas/VehicleRecord', unevaluatedProperties: false }
     UsableVehicle:
@@ -2999,6 +3052,7 @@ components:
       properties:
         id: { $ref: '#/components/schemas/Id' }
         displayName: { type: string }
+        verifiedName: { $ref: '#/components/schemas/VerifiedName' }
     Participant: { $ref: '#/components/schemas/ParticipantFields', unevaluatedProperties: false }
     ReportKind: { enum: [safety, lost_item, fare, other] }
     ReportFields:
@@ -3128,11 +3182,14 @@ components:
                   rejected,
                   expired,
                   expiring,
+                  identity_unverified,
+                  identity_revoked,
                   suspended_by_fleet,
                   suspended_by_admin,
                 ]
             type: { $ref: '#/components/schemas/DocumentType' }
             expiryDate: { type: string, format: date }
+            ofFleet: { description: "The paper is the fleet's, not the member's.", const: true }
         nextExpiry:
           type: [object, 'null']
           additionalProperties: false
@@ -3140,6 +3197,7 @@ components:
           properties:
             type: { $ref: '#/components/schemas/DocumentType' }
             expiryDate: { type: string, format: date }
+            ofFleet: { const: true }
     Membership:
       $ref: '#/components/schemas/MembershipFields'
       unevaluatedProperties: false
@@ -3167,8 +3225,11 @@ components:
     RosterRow:
       $ref: '#/components/schemas/MemberFields'
       unevaluatedProperties: false
-      required: [documents, legalName, onlineIn, nextExpiry]
+      required: [documents, legalName, onlineIn, rideStatus, nextExpiry]
       properties:
+        rideStatus:
+          description: Of a ride that they have accepted in one of this fleet's vehicles.
+          enum: [accepted, arrived, in_progress, null]
         documents:
           type: array
           items:
@@ -3181,8 +3242,23 @@ components:
     FleetCompliance:
       type: object
       additionalProperties: false
-      required: [counts, expiring]
+      required: [counts, uncoveredVehicles, expiring]
       properties:
+        uncoveredVehicles:
+          description: The fleet's vehicles that lack a required paper of the fleet's own.
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [id, make, model, plate, causes]
+            properties:
+              id: { $ref: '#/components/schemas/Id' }
+              make: { type: string }
+              model: { type: string }
+              plate: { type: string }
+              causes:
+                type: array
+                items: { $ref: '#/components/schemas/MembershipFields/properties/complianceCause' }
         counts:
           type: object
           additionalProperties: false

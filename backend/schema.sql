@@ -112,7 +112,7 @@ create table files (
 create index files_created_at_idx on files (created_at) where loose;
 create index files_owner_id_idx on files (owner_id);
 
--- An invite, and then the membership that it became.
+-- An invite, and then the membership that it became, with the member's compliance in that fleet.
 create table fleet_members (
   id uuid default gen_random_uuid() primary key,
   seq bigint generated always as identity,
@@ -125,7 +125,10 @@ create table fleet_members (
   suspension_reason text,
   invited_at timestamptz not null,
   joined_at timestamptz,
-  not_sent_reason text
+  not_sent_reason text,
+  compliance text,
+  compliance_cause jsonb,
+  next_expiry jsonb
 );
 create index fleet_members_contact_idx on fleet_members (contact);
 create index fleet_members_driver_id_seq_idx on fleet_members (driver_id, seq);
@@ -328,13 +331,17 @@ create table review_items (
   created_at timestamptz not null
 );
 
--- The identity and papers that covered a ride when it was accepted. Append-only.
+-- The identity and papers that covered a ride when it was accepted. A second row, with at_start,
+-- holds any papers that had taken over by its start. Append-only.
 create table ride_covers (
-  ride_id uuid primary key references rides(id),
+  ride_id uuid not null references rides(id),
   identity_id uuid references verifications(id),
-  document_ids uuid[] not null
+  document_ids uuid[] not null,
+  at_start boolean not null default false,
+  primary key (ride_id, at_start)
 );
-create index ride_covers_cardinality_idx on ride_covers (cardinality(document_ids));
+create index ride_covers_at_start_cardinality_idx on ride_covers (at_start,
+  cardinality(document_ids));
 create trigger append_only before delete or update or truncate on ride_covers for each statement
   execute function refuse_change();
 
@@ -503,16 +510,12 @@ create table socket_io_attachments (
   payload bytea
 );
 
--- A driver's cover and compliance, worked out ahead so that searches and rosters need not, and when
--- each next changes.
+-- A driver's cover, worked out ahead so that searches need not, and when it next changes.
 create table standings (
   driver_id uuid primary key references users(id),
   vehicle_id uuid references vehicles(id),
   covered_until timestamptz,
   runs json not null default '{}',
-  compliance text,
-  compliance_cause jsonb,
-  next_expiry jsonb,
   required_types text[] not null default '{}',
   recheck_at timestamptz
 );

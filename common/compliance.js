@@ -1,20 +1,44 @@
+import { isVerified } from './accounts.js';
 import { dateIn, shiftDate, spellDate, startOfDate } from './calendar.js';
 import { runFrom, soonestFirst } from './cover.js';
 import { DOCUMENT_TYPES, endOf, statusAt } from './documents.js';
 import { EXPIRING_DAYS } from './limits.js';
 import {
   bestCover,
+  coverIn,
   endingDocuments,
   endsSoon,
   isStillNeeded,
+  openWallet,
   papersFor,
   whyMissing,
 } from './wallet.js';
 
 export const COMPLIANCE_STATES = ['compliant', 'expiring', 'non_compliant', 'suspended'];
 
-function faultOf(wallet, { missing: [type], vehicle }) {
-  if (type) return { problem: whyMissing(wallet, vehicle, type).problem, type };
+/** The wallet as one fleet may see it: without any other fleet's vehicles and papers. */
+export function walletInFleet(wallet, fleetId) {
+  const isShown = (one) => !one.fleetId || one.fleetId === fleetId;
+  return openWallet({
+    ...wallet,
+    documents: wallet.documents.filter(isShown),
+    vehicles: wallet.vehicles.filter(isShown),
+  });
+}
+
+/** Marks a paper that the fleet holds, or that one of its vehicles lacks. */
+function whose({ holderId }, type, vehicle, document) {
+  const isFleets = document
+    ? document.ownerId !== holderId
+    : vehicle?.fleetId && !DOCUMENT_TYPES[type].personal;
+  return isFleets && { ofFleet: true };
+}
+
+function paperFaultOf(wallet, { missing: [type], vehicle }) {
+  if (type) {
+    const { problem, document } = whyMissing(wallet, vehicle, type);
+    return { problem, type, ...whose(wallet, type, vehicle, document) };
+  }
   for (const document of wallet.documents) {
     const problem = statusAt(document, wallet.now);
     if (['expired', 'rejected'].includes(problem) && isStillNeeded(wallet, document))
@@ -23,20 +47,38 @@ function faultOf(wallet, { missing: [type], vehicle }) {
   return null;
 }
 
+// Only an approval gives a public name, and a revocation leaves it in place.
+function identityFaultOf(driver) {
+  if (isVerified(driver)) return null;
+  return { problem: driver.publicName ? 'identity_revoked' : 'identity_unverified' };
+}
+
 /**
- * The state of a fleet member who is not suspended, its cause as `{problem, type, expiryDate?}`,
- * and the next of their papers to expire.
+ * The state of a fleet member who is not suspended, its cause as
+ * `{problem, type?, expiryDate?, ofFleet?}`, and the next paper of theirs to expire.
  */
-export function complianceOf(wallet, chosenVehicleId) {
+export function complianceOf(driver, wallet, chosenVehicleId) {
   const cover = bestCover(wallet, chosenVehicleId);
   const [next] = [...endingDocuments(wallet), cover.limit].filter(Boolean).sort(soonestFirst);
-  const nextExpiry = next ? { type: next.type, expiryDate: next.expiryDate } : null;
+  const nextExpiry = next
+    ? { type: next.type, expiryDate: next.expiryDate, ...whose(wallet, next.type, null, next) }
+    : null;
 
-  const fault = faultOf(wallet, cover);
+  const identity = identityFaultOf(driver);
+  const isGravest = identity?.problem === 'identity_revoked';
+  const fault = isGravest ? identity : (paperFaultOf(wallet, cover) ?? identity);
   if (fault) return { state: 'non_compliant', cause: fault, nextExpiry };
   if (next && endsSoon(wallet, next))
     return { state: 'expiring', cause: { problem: 'expiring', ...nextExpiry }, nextExpiry };
   return { state: 'compliant', cause: null, nextExpiry };
+}
+
+/** The required types that a fleet's vehicle does not give its drivers, as `{problem, type}`. */
+export function faultsOfVehicle(wallet, vehicle) {
+  const requiredTypes = wallet.requiredTypes.filter((type) => !DOCUMENT_TYPES[type].personal);
+  const newcomer = openWallet({ ...wallet, holderId: null, documents: [], requiredTypes });
+  const faultOf = (type) => ({ problem: whyMissing(newcomer, vehicle, type).problem, type });
+  return coverIn(newcomer, vehicle).missing.map(faultOf);
 }
 
 function hasCounted(document, since, now) {
@@ -83,7 +125,9 @@ export function nextTurningPoint({ documents, vehicles, now, zone }) {
   return next === Infinity ? null : new Date(next);
 }
 
-const SUSPENSIONS = {
+const PERSONAL_PROBLEMS = {
+  identity_unverified: 'Identity not verified',
+  identity_revoked: 'Identity approval revoked',
   suspended_by_fleet: 'Suspended from this fleet',
   suspended_by_admin: 'Account suspended by an admin',
 };
@@ -97,11 +141,17 @@ const DOCUMENT_PROBLEMS = {
   expired: 'expired',
 };
 
+/** "Insurance", or "The fleet’s insurance". */
+export function namePaper({ type, ofFleet }) {
+  const { label } = DOCUMENT_TYPES[type];
+  return ofFleet ? `The fleet’s ${label.toLowerCase()}` : label;
+}
+
 /** Why a member has their compliance state, in a few words. */
 export function describeCause(cause) {
   if (!cause) return 'Documents are current';
   const { problem, type, expiryDate } = cause;
-  if (!type) return SUSPENSIONS[problem];
+  if (!type) return PERSONAL_PROBLEMS[problem];
   const fault = expiryDate ? `expires ${spellDate(expiryDate)}` : DOCUMENT_PROBLEMS[problem];
-  return `${DOCUMENT_TYPES[type].label} ${fault}`;
+  return `${namePaper(cause)} ${fault}`;
 }

@@ -94,6 +94,7 @@ const TABLE = [
   ['PUT /blocked-passengers/:passengerId', writeRefusedWith(404)],
   ['DELETE /blocked-passengers/:passengerId', WRITE],
   ['POST /fleets', writeRefusedWith(403), { name: 'Cabs' }],
+  ['PATCH /fleets/:id', OWNER, { name: 'Cabs' }],
   ['POST /fleets/:id/invites', OWNER, contact],
   ['POST /fleet-invites/accept', writeRefusedWith(404), { inviteCode: 'WRONG' }],
   ...each(OWNER, 'GET /fleets/:id/roster', 'GET /fleets/:id/compliance'),

@@ -34,6 +34,7 @@ export const documentSchema = form({
 export const archiveSchema = form({ replacedById: id('Replacement'), confirm: flag('Confirm') });
 
 export const rideRecordsQuery = form({
+  separator: choice('Separator', ['comma', 'semicolon']),
   from: calendarDate('The "from" date').required(),
   to: calendarDate('The "to" date')
     .required()

@@ -116,7 +116,7 @@ test('cover and compliance agree with counting the days one by one', () => {
     );
     assert.equal(coverIn(wallet, null).limit?.expiryDate, days ? dateOf(days - 1) : undefined);
     assert.equal(
-      complianceOf(wallet).state,
+      complianceOf({ verificationStatus: 'approved' }, wallet).state,
       days > 31 ? 'compliant' : days ? 'expiring' : 'non_compliant',
     );
   });

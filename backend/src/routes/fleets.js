@@ -2,7 +2,7 @@ import { contactSchema } from '#common/schemas/account.js';
 import { pageQuery, reasonSchema } from '#common/schemas/fields.js';
 import { fleetSchema, inviteCodeSchema, rosterQuery } from '#common/schemas/fleets.js';
 import { FLEETS, INVITE_CODES, INVITE_PREVIEWS, INVITES } from '../services/work/allowances.js';
-import { createFleet, listFleets, showFleet } from '../services/fleets/fleets.js';
+import { createFleet, listFleets, renameFleet, showFleet } from '../services/fleets/fleets.js';
 import {
   acceptInvite,
   inviteDriver,
@@ -19,8 +19,9 @@ import {
   showMembership,
   suspendMember,
 } from '../services/fleets/members.js';
-import { listRoster, showCompliance } from '../services/fleets/roster.js';
-import { get, post, put, remove } from './route.js';
+import { showCompliance } from '../services/fleets/overview.js';
+import { listRoster } from '../services/fleets/roster.js';
+import { get, patch, post, put, remove } from './route.js';
 
 const MEMBER_STEP = { body: reasonSchema, onRepeat: showMember };
 
@@ -31,6 +32,7 @@ export const fleetRoutes = [
     { body: fleetSchema, creates: true, limits: [FLEETS], onRepeat: showFleet },
     createFleet,
   ),
+  patch('/fleets/:id', { body: fleetSchema, onRepeat: showFleet }, renameFleet),
   post(
     '/fleets/:id/invites',
     { body: contactSchema, limits: [INVITES], creates: true, onRepeat: showInvite },

@@ -1,4 +1,4 @@
-import { findRow, findRows, pick } from '../../database/rows.js';
+import { findRow, findRows, isAnyOf, pick } from '../../database/rows.js';
 
 const NO_FIELDS = { legalName: null, dateOfBirth: null, countryCode: null };
 const PLAIN_FIELDS = [
@@ -36,5 +36,20 @@ export const approvedIdentityOf = async (unit, { identityId }) =>
 export async function legalNamesOf(unit, users) {
   const ids = [...users].map(({ identityId }) => identityId).filter(Boolean);
   const approved = [...(await findRows(unit.db, 'verifications', ids)).values()];
+  return new Map(approved.map((row) => [row.userId, openSubmission(unit, row).legalName]));
+}
+
+/**
+ * The name that staff know each of these people by, by id: the last that a reviewer approved, even
+ * if that has been revoked since. Unlike a profile name, its owner cannot edit it.
+ */
+export async function verifiedNamesOf(unit, userIds) {
+  const approved = await unit.db
+    .selectFrom('verifications')
+    .select(['userId', 'sealedFields'])
+    .where(isAnyOf('userId', userIds))
+    .where('approvedAt', 'is not', null)
+    .orderBy('seq')
+    .execute();
   return new Map(approved.map((row) => [row.userId, openSubmission(unit, row).legalName]));
 }

@@ -1,28 +1,19 @@
 import { sql } from 'kysely';
-import { complianceOf, nextTurningPoint } from '#common/compliance.js';
+import { nextTurningPoint } from '#common/compliance.js';
 import { coverIn } from '#common/wallet.js';
 import { prepared } from '../../database/prepared.js';
 import { pick } from '../../database/rows.js';
 import { papersCovering } from '../../presenters/drivers.js';
 
-const SUSPENDED = { state: 'suspended', cause: { problem: 'suspended_by_admin' } };
-
 /** A driver's row of `standings`, for the vehicle that they are using, and what that one lacks. */
 export function standingOf(driver, wallet, vehicle) {
   const { runs, limit, missing } = coverIn(wallet, vehicle);
-  const { state, cause, nextExpiry } = {
-    ...complianceOf(wallet, vehicle?.id),
-    ...(driver.status === 'suspended' && SUSPENDED),
-  };
   const brief = (type) => [type, runs[type].map((document) => pick(document, ['id', 'endsAt']))];
   return {
     driverId: driver.id,
     vehicleId: vehicle?.id,
     coveredUntil: limit?.endsAt,
     runs: Object.fromEntries(wallet.requiredTypes.map(brief)),
-    compliance: state,
-    cause,
-    nextExpiry,
     recheckAt: nextTurningPoint({ ...wallet, vehicles: wallet.vehicles.concat(vehicle ?? []) }),
     missing,
   };
@@ -30,15 +21,11 @@ export function standingOf(driver, wallet, vehicle) {
 
 const upsertStandings = prepared(
   (db, { rows, requiredTypes }) => sql`
-    insert into standings (driver_id, vehicle_id, covered_until, runs, compliance, compliance_cause,
-      next_expiry, recheck_at, required_types)
+    insert into standings (driver_id, vehicle_id, covered_until, runs, recheck_at, required_types)
     select *, ${requiredTypes}::text[] from json_to_recordset(${rows}::text::json) as given (
-      "driverId" uuid, "vehicleId" uuid, "coveredUntil" timestamptz, runs json, compliance text,
-      cause jsonb, "nextExpiry" jsonb, "recheckAt" timestamptz)
+      "driverId" uuid, "vehicleId" uuid, "coveredUntil" timestamptz, runs json, "recheckAt" timestamptz)
     on conflict (driver_id) do update set vehicle_id = excluded.vehicle_id,
-      covered_until = excluded.covered_until, runs = excluded.runs,
-      compliance = excluded.compliance, compliance_cause = excluded.compliance_cause,
-      next_expiry = excluded.next_expiry, recheck_at = excluded.recheck_at,
+      covered_until = excluded.covered_until, runs = excluded.runs, recheck_at = excluded.recheck_at,
       required_types = excluded.required_types`,
 );
 
@@ -67,15 +54,26 @@ export const coverColumns = (now) => [
 ];
 
 const insertRideCover = prepared(
-  (db, { rideId, driverId, documentIds }) => sql`
-    insert into ride_covers (ride_id, identity_id, document_ids)
-    select ${rideId}, identity_id, ${documentIds} from users where id = ${driverId}`,
+  (db, { rideId, driverId, documentIds, atStart }) => sql`
+    insert into ride_covers (ride_id, identity_id, document_ids, at_start)
+    select ${rideId}, identity_id, ${documentIds}, ${atStart} from users where id = ${driverId}`,
 );
 
-/** Keeps, for good, which identity and papers cover a ride that is being accepted. */
-export const recordCover = (unit, ride) =>
-  insertRideCover(unit, {
-    rideId: ride.id,
-    driverId: ride.driverId,
-    documentIds: papersCovering(ride).map(([, paper]) => paper.id),
-  });
+/** For a query from `rides`: what recordCover reads besides `coverColumns`. */
+export const ACCEPTED_PAPERS = sql`(
+  select document_ids from ride_covers where ride_id = rides.id and not at_start)`.as(
+  'acceptedPaperIds',
+);
+
+/**
+ * Keeps, for good, which identity and papers cover a ride that is being accepted. For one that is
+ * being started, it keeps any papers that have taken over since.
+ */
+export async function recordCover(unit, ride) {
+  const documentIds = papersCovering(ride)
+    .map(([, paper]) => paper.id)
+    .filter((id) => !ride.acceptedPaperIds?.includes(id));
+  if (!documentIds.length) return;
+  const atStart = ride.status !== 'requested';
+  await insertRideCover(unit, { rideId: ride.id, driverId: ride.driverId, documentIds, atStart });
+}

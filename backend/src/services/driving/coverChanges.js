@@ -8,9 +8,9 @@ import { isAnyOf } from '../../database/rows.js';
 import { lockUsers } from '../work/users.js';
 import { batchesOf, visitInBatches } from '../cover/batches.js';
 import { saveReminderTimes, saveStandings, standingOf } from '../cover/storedCover.js';
-import { activeMemberships, readVehicle, readWallets } from '../cover/papers.js';
+import { readVehicle, readWallets } from '../cover/papers.js';
 import { liveRides, MATCHED } from '../rides/liveRides.js';
-import { tellOperatorOfFault } from '../cover/operatorNotices.js';
+import { membershipsAsJudged, refreshCompliance } from '../cover/compliance.js';
 import { isBarred, isMember } from '../cover/memberships.js';
 import { showCurrentRide } from '../rides/notices.js';
 import { saveLapsedCounts } from '../cover/trustScores.js';
@@ -21,7 +21,7 @@ const selectShifts = prepared(
     select driver.id, online, offer.vehicle_id as offer_vehicle_id,
       (select vehicle_id from rides where driver_id = driver.id and status in ${MATCHED})
         as ride_vehicle_id,
-      (select compliance from standings where driver_id = driver.id) as earlier_compliance
+      ${membershipsAsJudged(sql`driver.id`)} as memberships
     from unnest(${ids}::uuid[]) driver (id) left join ride_offers offer on driver_id = driver.id`,
 );
 
@@ -55,19 +55,6 @@ async function enforce(unit, judged) {
   }
 }
 
-const hasJustFallenShort = ({ shift, standing }) =>
-  standing.compliance === 'non_compliant' &&
-  ['compliant', 'expiring', 'suspended'].includes(shift.earlierCompliance);
-
-async function tellOperators(unit, fallen) {
-  if (!fallen.length) return;
-  const byId = new Map(fallen.map((one) => [one.driver.id, one]));
-  for (const member of await activeMemberships(unit, [...byId.keys()])) {
-    const { driver, standing } = byId.get(member.driverId);
-    await tellOperatorOfFault(unit, { member, driver, cause: standing.cause });
-  }
-}
-
 /**
  * Brings everything that follows from locked drivers' papers, vehicles and fleets up to date:
  * stored cover, compliance, the trust score and whether they may go on driving. The reminder job
@@ -95,7 +82,7 @@ async function refreshStandings(unit, drivers) {
     ids.map((ownerId) => ({ ownerId, dueAt: unit.now })),
   );
   await enforce(unit, judged);
-  await tellOperators(unit, judged.filter(hasJustFallenShort));
+  await refreshCompliance(unit, judged);
   return wallets;
 }
 

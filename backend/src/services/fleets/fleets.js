@@ -1,6 +1,6 @@
 import { presentFleet } from '../../presenters/fleets.js';
 import { readPage } from '../../database/paging.js';
-import { insertRow } from '../../database/rows.js';
+import { insertRow, updateRow } from '../../database/rows.js';
 import { getOwnFleet } from '../cover/memberships.js';
 import { enableMode, lockActiveCaller, requireVerified } from '../work/users.js';
 
@@ -18,4 +18,9 @@ export async function createFleet(unit, { name }) {
   return presentFleet(
     await insertRow(unit.db, 'fleets', { operatorId: operator.id, name, createdAt: unit.now }),
   );
+}
+
+export async function renameFleet(unit, { id, name }) {
+  await getOwnFleet(unit, id);
+  return presentFleet(await updateRow(unit.db, 'fleets', id, { name }));
 }

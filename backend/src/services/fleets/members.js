@@ -3,7 +3,6 @@ import { notFound, problem } from '../../errors.js';
 import { readPage } from '../../database/paging.js';
 import { findRow, updateRow } from '../../database/rows.js';
 import { lockUser } from '../work/users.js';
-import { STANDING_COLUMNS } from '../cover/compliance.js';
 import { refreshStanding } from '../driving/coverChanges.js';
 import { tellOperator } from '../cover/operatorNotices.js';
 import { auditMember, getOwnFleet, isMember, MEMBER_STATUSES } from '../cover/memberships.js';
@@ -14,7 +13,6 @@ export const rosterRows = ({ db }) =>
   db
     .selectFrom('fleetMembers')
     .selectAll('fleetMembers')
-    .select(STANDING_COLUMNS)
     .select((eb) =>
       eb.selectFrom('fleets').select('name').whereRef('fleets.id', '=', 'fleetId').as('fleetName'),
     );
@@ -53,6 +51,9 @@ const latestMembership = ({ db }, { fleetId, driverId }) =>
     .limit(1)
     .executeTakeFirst();
 
+// Those who stay are judged again at once, and the operator needs no notice of their own step.
+const UNJUDGED = { compliance: null, complianceCause: null, nextExpiry: null };
+
 /** While a row has a reason, the driver cannot drive the fleet's cars, even after leaving. */
 const reasonAfter = (member, { status, reason }) =>
   ({ suspended: reason, removed: reason, left: member.suspensionReason, active: null })[status];
@@ -68,7 +69,7 @@ async function moveMember(unit, pair, move, tell) {
   if (!MEMBER_STATUSES.includes(member?.status)) throw notFound('member of this fleet');
   if (unchanged) throw problem('no_change', { message: `This member is already ${status}.` });
 
-  const changes = { status, suspensionReason: reasonAfter(member, move) };
+  const changes = { status, suspensionReason: reasonAfter(member, move), ...UNJUDGED };
   const moved = await updateRow(unit.db, 'fleetMembers', member.id, changes);
   await auditMember(unit, { action, reason, from: member.status }, moved);
   await refreshStanding(unit, driver);

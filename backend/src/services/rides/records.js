@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { RIDE_COLUMNS } from '../../presenters/rideFields.js';
 import { notFound, notYours } from '../../errors.js';
 import { prepared } from '../../database/prepared.js';
-import { coverColumns } from '../cover/storedCover.js';
+import { ACCEPTED_PAPERS, coverColumns } from '../cover/storedCover.js';
 import { LIVE } from './liveRides.js';
 import { TALLIES } from '../cover/trustScores.js';
 
@@ -88,7 +88,7 @@ const HAS_RIVALS = sql`rides.status = 'requested' and exists (
 const selectForStep = prepared((db, { id, now }) =>
   rideDetails({ db, now })
     .select(TALLIES)
-    .select(['online as driverOnline', HAS_RIVALS.as('hasRivals')])
+    .select(['online as driverOnline', HAS_RIVALS.as('hasRivals'), ACCEPTED_PAPERS])
     .where('rides.id', '=', id),
 );
 

@@ -80,6 +80,7 @@ async function start(unit, found, taken, { pin }) {
   const ride = await actOnPosition(unit, found);
   if (ride.pin && !pin) throw invalidField('pin', 'Ask the passenger for their PIN.');
   if (ride.pin && pin !== ride.pin) return countWrongPin(unit, ride);
+  await recordCover(unit, ride);
   return applyStep(unit, ride, taken);
 }
 

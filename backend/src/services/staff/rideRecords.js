@@ -3,11 +3,17 @@ import { sql } from 'kysely';
 import { endOfDate, startOfDate } from '#common/calendar.js';
 import { isAnyOf } from '../../database/rows.js';
 import { auditUser } from '../work/users.js';
-import { openSubmission } from '../cover/identities.js';
+import { openSubmission, verifiedNamesOf } from '../cover/identities.js';
 
 const RIDES_AT_ONCE = 250;
 
 const CSV = { record_delimiter: 'windows', quoted_match: /[\r\n;\t]/, escape_formulas: true };
+
+// Where a comma marks decimals, a spreadsheet expects semicolons between cells.
+const DIALECTS = {
+  comma: { delimiter: ',', decimalMark: '.' },
+  semicolon: { delimiter: ';', decimalMark: ',' },
+};
 
 // A spreadsheet reads this form as a time, which it does not do with a "T" or a zone.
 const utcText = (column) =>
@@ -32,12 +38,17 @@ const RIDE_COLUMNS = {
   plate: (ride) => ride.plate,
   pickup: (ride) => ride.pickup,
   dropoff: (ride) => ride.dropoff,
-  fare: (ride) => ride.fareEstimate,
+  fare: (ride, { decimalMark }) => ride.fareEstimate.replace('.', decimalMark),
   currency: (ride) => ride.currency,
   cover: coverStateOf,
   identity_id: (ride) => ride.identity?.id,
   identity_approved_at_utc: (ride) => ride.identity?.approvedAt,
   identity_revoked_at_utc: (ride) => ride.identity?.revokedAt,
+};
+
+const PASSENGER_COLUMNS = {
+  passenger_id: (ride) => ride.passengerId,
+  passenger_name: (ride) => ride.passengerName,
 };
 
 const DOCUMENT_COLUMNS = {
@@ -49,22 +60,34 @@ const DOCUMENT_COLUMNS = {
   revoked_at_utc: 'revokedAt',
 };
 
+/** A set of columns for each of `count` papers in the ride's list `field`. */
+const paperColumns = (prefix, field, count) =>
+  [...Array(count).keys()].flatMap((slot) =>
+    Object.entries(DOCUMENT_COLUMNS).map(([name, source]) => [
+      `${prefix}_${slot + 1}_${name}`,
+      (ride) => ride[field][slot]?.[source],
+    ]),
+  );
+
 // A ride with no record of its cover names the identity that had been approved by then.
 const selectRides = (after, end) => sql`
   select ride.id, ride.seq, ride.created_at::text as exact_time, ride.status,
-    ride.driver_id, fare_estimate, currency,
+    ride.driver_id, fare_estimate, currency, passenger_id,
+    (select display_name from users where id = passenger_id) as passenger_name,
     pickup ->> 'addressText' as pickup, dropoff ->> 'addressText' as dropoff,
     (select plate from vehicles where id = ride.vehicle_id
       and (select erased_at from users where id = ride.driver_id) is null) as plate,
     coalesce(cover.identity_id, (
       select id from verifications where user_id = ride.driver_id and approved_at <= ride.created_at
       order by seq desc limit 1)) as identity_id,
-    cover.document_ids, ${RIDE_TIMES}
+    cover.document_ids, ${RIDE_TIMES},
+    (select document_ids from ride_covers where ride_id = ride.id and at_start) as start_document_ids
   from (
     select * from rides
     where (created_at, seq) > (${after.exactTime}::text::timestamptz, ${after.seq}) and created_at < ${end}
     order by created_at, seq limit ${sql.lit(RIDES_AT_ONCE)}) ride
-  left join lateral (select * from ride_covers where ride_id = ride.id offset 0) cover on true,
+  left join lateral (
+    select * from ride_covers where ride_id = ride.id and not at_start offset 0) cover on true,
   lateral (
     select min(created_at) filter (where status = 'accepted') as accepted_at,
       min(created_at) filter (where status = 'in_progress') as started_at,
@@ -82,10 +105,12 @@ async function readApproved({ db }, table, columns, ids) {
   return new Map(rows.map((row) => [row.id, row]));
 }
 
-async function rowsOf(unit, rides, slots) {
-  const idsIn = (field) => rides.flatMap((ride) => ride[field]);
+/** The rides with their identities, papers and passengers' verified names. */
+async function withRecords(unit, rides) {
+  const idsIn = (...fields) => fields.flatMap((field) => rides.flatMap((ride) => ride[field]));
   const shown = ['type', 'numberMasked', 'expiryDate'];
-  const documents = await readApproved(unit, 'documents', shown, idsIn('documentIds'));
+  const paperIds = idsIn('documentIds', 'startDocumentIds');
+  const documents = await readApproved(unit, 'documents', shown, paperIds);
   const submissions = await readApproved(
     unit,
     'verifications',
@@ -93,39 +118,49 @@ async function rowsOf(unit, rides, slots) {
     idsIn('identityId'),
   );
   const identities = new Map([...submissions].map(([id, row]) => [id, openSubmission(unit, row)]));
-  return rides.map((row) => {
-    const ride = { ...row, identity: identities.get(row.identityId) };
-    const papers = slots.map((slot) => documents.get(ride.documentIds?.[slot]));
-    return [
-      ...Object.values(RIDE_COLUMNS).map((valueOf) => valueOf(ride)),
-      ...papers.flatMap((paper) => Object.values(DOCUMENT_COLUMNS).map((field) => paper?.[field])),
-    ];
-  });
+  const names = await verifiedNamesOf(unit, idsIn('passengerId'));
+  const papersOf = (ids) => (ids ?? []).map((id) => documents.get(id));
+  return rides.map((ride) => ({
+    ...ride,
+    identity: identities.get(ride.identityId),
+    passengerName: names.get(ride.passengerId) ?? ride.passengerName,
+    papers: papersOf(ride.documentIds),
+    startPapers: papersOf(ride.startDocumentIds),
+  }));
 }
 
 /** Holds one batch at a time, and no connection while the reader catches up. */
-async function* linesOf(unit, start, end, slots) {
-  const namesIn = (slot) =>
-    Object.keys(DOCUMENT_COLUMNS).map((name) => `document_${slot + 1}_${name}`);
-  yield stringify([[...Object.keys(RIDE_COLUMNS), ...slots.flatMap(namesIn)]], {
-    ...CSV,
-    bom: true,
-  });
+async function* linesOf(unit, start, end, columns, dialect) {
+  const options = { ...CSV, delimiter: dialect.delimiter };
+  const cellsOf = (ride) => columns.map(([, valueOf]) => valueOf(ride, dialect));
+  yield stringify([columns.map(([name]) => name)], { ...options, bom: true });
   for (let last = { exactTime: start.toISOString(), seq: 0 }; last;) {
     const { rows } = await selectRides(last, end).execute(unit.db);
-    yield stringify(await rowsOf(unit, rows, slots), CSV);
+    yield stringify((await withRecords(unit, rows)).map(cellsOf), options);
     last = rows[RIDES_AT_ONCE - 1];
   }
 }
 
-/** The rides requested between two dates in the caller's zone, oldest first, as pieces of CSV. */
-export async function exportRideRecords(unit, { from, to }) {
-  const { db, user, settings } = unit;
-  await auditUser(unit, user, { action: 'ride_records_export', after: { from, to } });
+async function mostPapers({ db }, atStart) {
   const { most } = await db
     .selectFrom('rideCovers')
     .select(sql`max(cardinality(document_ids))`.as('most'))
+    .where('atStart', '=', atStart)
     .executeTakeFirst();
-  const slots = [...Array(Math.max(most, settings.requiredDocuments.length)).keys()];
-  return linesOf(unit, startOfDate(from, user.timeZone), endOfDate(to, user.timeZone), slots);
+  return most ?? 0;
+}
+
+/** The rides requested between two dates in the caller's zone, oldest first, as pieces of CSV. */
+export async function exportRideRecords(unit, { from, to, separator = 'comma' }) {
+  const { user, settings } = unit;
+  await auditUser(unit, user, { action: 'ride_records_export', after: { from, to } });
+  const paperCount = Math.max(await mostPapers(unit, false), settings.requiredDocuments.length);
+  const columns = [
+    ...Object.entries(RIDE_COLUMNS),
+    ...paperColumns('document', 'papers', paperCount),
+    ...Object.entries(PASSENGER_COLUMNS),
+    ...paperColumns('start_document', 'startPapers', await mostPapers(unit, true)),
+  ];
+  const [start, end] = [startOfDate(from, user.timeZone), endOfDate(to, user.timeZone)];
+  return linesOf(unit, start, end, columns, DIALECTS[separator]);
 }
