@@ -48,6 +48,8 @@ function namesIn(part) {
   return words;
 }
 
+export const firstNameOf = ({ displayName }) => namesIn(displayName)[0] ?? displayName;
+
 // Two capitals are more often initials, as in "TJ Smith".
 const isInCapitals = (word) => word.length > 2 && /\p{Lu}{2}/u.test(word) && !/\p{Ll}/u.test(word);
 

@@ -58,18 +58,19 @@ test('a passenger and a driver go from "where to?" to arrived, side by side', as
   await seesHeading(driver, 'Drive to the pickup');
   await seesHeading(passenger, 'Dana S. is on the way');
   await passenger.sees(dana.vehicle.plate);
+  await passenger.press('Verified and insured');
   await passenger.sees('Checked and current for this car: identity, licence and insurance');
   await passenger.sees(/^Live, \d+ s ago/);
   await passenger.expectAccessible();
 
   await moveTo(driver, town.north(5));
-  await passenger.sees('About 13 min to the pickup');
+  await passenger.sees('About 12 min to the pickup');
   await moveTo(driver, town.pickup);
   await driver.sees('About 1 min away');
 
   await passenger.press('Message your driver');
   await passenger.press('Coming now');
-  await driver.press('1 new message Coming now');
+  await driver.press('1 new message: Coming now');
   await driver.fillIn({ Message: 'By the tram stop' });
   await driver.press('Send');
   await expect(driver.field('Message')).toHaveValue('');
@@ -207,7 +208,7 @@ test('Progress: an app that was closed or lost signal reopens on the ride, in it
   await seesHeading(passenger, 'Dana S. is on the way');
 
   await dana.post(`/rides/${id}/messages`, { text: 'Nearly there' });
-  await passenger.sees('1 new message');
+  await expect(passenger.button('1 new message: Nearly there')).toBeVisible();
 
   await passenger.context().setOffline(true);
   await passenger.sees('Offline');
@@ -267,7 +268,7 @@ test('with no WebSockets, messages arrive, a failed one waits for a retry, and t
   await seesHeading(driver, 'Drive to the drop-off');
 
   await pat.post(messages, { text: 'Left at the lights' });
-  await driver.press('1 new message Left at the lights');
+  await driver.press('1 new message: Left at the lights');
   await driver.route(`**/api${messages}`, (route) => route.abort());
   await driver.fillIn({ Message: 'Will do' });
   await driver.press('Send');
@@ -286,7 +287,7 @@ test('with no WebSockets, messages arrive, a failed one waits for a retry, and t
 
   await driver.press('Back');
   await driver.answer('Leave');
-  await driver.seesNo('1 new message');
+  await expect(driver.button(/new message/)).toHaveCount(0);
   await driver.press('Back');
   await pat.put(`/rides/${ride.id}/complete`);
   await expect(driver.button(/Earned today/)).toContainText(`£${ride.fareEstimate}`);
@@ -314,7 +315,7 @@ test.describe('as time passes', () => {
     await passenger.press(/^Book Bob S\. for/);
     await driver.press('Accept');
     await driver.press('I have arrived');
-    await seesHeading(driver, 'Wait for Pat Sample');
+    await seesHeading(driver, 'Wait for Pat');
     await driver.press('Cancel ride');
     const noShow = driver.getByRole('radio', { name: /did not show up/ });
     await expect(noShow).toBeDisabled();

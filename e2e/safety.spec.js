@@ -38,6 +38,7 @@ test.describe('for an operator with its own settings', () => {
     const { id } = await people.ride(pat, dana, 'in_progress', tripIn(DUBLIN));
     await dana.post(`/rides/${id}/messages`, { text: 'Hold tight' });
     const passenger = await openPhone(pat);
+    await passenger.press('Verified and insured');
     await passenger.sees('for this car: identity, licence, insurance and private-hire licence');
     await passenger.press('Check your driver’s face');
     await expect(passenger.getByRole('dialog').getByAltText('Photo of Dana S.')).toBeVisible();

@@ -81,8 +81,8 @@ export async function dragMap(phone, right) {
     .getByTestId('ride-map')
     .filter({ visible: true })
     .boundingBox();
-  await phone.mouse.move(x + width / 2, y + 120);
+  await phone.mouse.move(x + width / 2, y + 90);
   await phone.mouse.down();
-  await phone.mouse.move(x + width / 2 + right, y + 120, { steps: 8 });
+  await phone.mouse.move(x + width / 2 + right, y + 90, { steps: 8 });
   await phone.mouse.up();
 }

@@ -44,7 +44,7 @@ export const stories = [
 
       for (const [step, label, heading, status] of [
         ['accept', 'Accept', 'Drive to the pickup', 'accepted'],
-        ['arrive', 'I have arrived', 'Wait for Pat Sample', 'arrived'],
+        ['arrive', 'I have arrived', 'Wait for Pat', 'arrived'],
         ['start', 'Start ride', 'Drive to the drop-off', 'in_progress'],
       ]) {
         await write(`PUT /rides/:id/${step}`, phone.button(label), SETTLES);

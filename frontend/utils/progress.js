@@ -1,3 +1,4 @@
+import { firstNameOf } from '@ride/common/accounts.js';
 import { greatCircleKm, travelMinutes } from '@ride/common/geo.js';
 import { MINUTE_MS } from '@ride/common/limits.js';
 import { formatAge, formatClock } from './dates';
@@ -34,7 +35,7 @@ export function describeProgress(ride, now) {
     driver: {
       requested: [`${name} wants a ride`, 'Declining does not affect your score.'],
       accepted: ['Drive to the pickup', `${estimate} away`],
-      arrived: [`Wait for ${name}`, waited],
+      arrived: [`Wait for ${firstNameOf(ride.passenger)}`, waited],
       in_progress: ['Drive to the drop-off', `${estimate} to go`],
     },
   }[ride.role][ride.status];

@@ -1,10 +1,12 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { tones } from '../../theme';
+import { size, space, tones } from '../../theme';
 import { spellLapsed, spellPassed } from '../../utils/claim';
-import { Banner, Icon, Inline, Text } from '../ui';
+import { Banner, Icon, Text, Touchable } from '../ui';
 
-/** Exactly what holds for a driver in one car, and what no longer does. */
+/** That a driver's checks hold in this car, with the list a tap away, or which no longer do. */
 export function Claim({ checks }) {
+  const [listed, setListed] = useState(false);
   const passed = spellPassed(checks);
   const lapsed = spellLapsed(checks);
   if (lapsed) {
@@ -17,14 +19,31 @@ export function Claim({ checks }) {
       />
     );
   }
+  const { text } = tones.good;
   return (
-    <Inline gap={6} align="flex-start">
-      <Icon name="shield-check" size={16} color={tones.good.text} />
-      <Text variant="meta" color={tones.good.text} style={styles.words}>
-        {`Checked and current for this car: ${passed}`}
+    <Touchable
+      repeatable
+      aria-expanded={listed}
+      onPress={() => setListed(!listed)}
+      style={styles.claim}
+    >
+      <Icon name="shield-check" size={18} color={text} />
+      <Text variant="label" color={text} style={styles.words}>
+        {listed ? `Checked and current for this car: ${passed}` : 'Verified and insured'}
       </Text>
-    </Inline>
+      <Icon name={listed ? 'chevron-up' : 'chevron-down'} size={18} color={text} />
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ words: { flex: 1, fontWeight: '700' } });
+const styles = StyleSheet.create({
+  claim: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginVertical: -space.sm,
+    paddingVertical: space.sm,
+  },
+  words: { flexShrink: 1 },
+});

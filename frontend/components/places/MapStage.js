@@ -12,10 +12,11 @@ const CREDIT_HEIGHT = 22;
 
 /**
  * A full map under a fixed sheet, which scrolls beyond `share` of the height.
- * `top` floats over the map, and `corner` just above the sheet. Once the user has moved a map that
- * shows a trip, a button there brings it back.
+ * `top` floats over the map, and `corner` just above the sheet. The map frames the trip clear of
+ * both, but not of a passing `notice`. Once the user has moved it, a button brings the trip back.
  */
-export function MapStage({ map, top, corner, header, footer, share = 0.62, fixed, children }) {
+export function MapStage({ map, top, notice, corner, header, footer, children, ...sheet }) {
+  const { share = 0.62, fixed } = sheet;
   const inset = useBottomInset();
   const { width, height, fontScale } = useWindowDimensions();
   const percent = 100 * (share + (height / fontScale < CRAMPED_HEIGHT ? CRAMPED_EXTRA : 0));
@@ -48,6 +49,7 @@ export function MapStage({ map, top, corner, header, footer, share = 0.62, fixed
         {top && <View style={styles.floating}>{top}</View>}
       </View>
       <View style={styles.corner}>
+        {notice && <View style={styles.notice}>{notice}</View>}
         {pannedFrom && map.dropoff && (
           <IconButton
             icon="crosshairs-gps"
@@ -98,6 +100,14 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.gutter,
     paddingBottom: CREDIT_HEIGHT,
+    pointerEvents: 'box-none',
+  },
+  notice: {
+    position: 'absolute',
+    top: space.sm,
+    left: space.gutter,
+    right: space.gutter,
+    alignItems: 'flex-end',
     pointerEvents: 'box-none',
   },
   sheet: {

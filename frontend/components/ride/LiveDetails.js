@@ -1,11 +1,12 @@
+import { firstNameOf } from '@ride/common/accounts.js';
 import { canTakeStep, isMatched } from '@ride/common/rideSteps.js';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useConfirm } from '../../context/feedback';
 import { useOpen } from '../../hooks/screen/navigation';
 import { useRegion } from '../../hooks/account/region';
 import { useRideStep } from '../../hooks/rides/rides';
-import { colors, radius, space } from '../../theme';
+import { lineOf } from '../../utils/places';
+import { nextStopOf } from '../../utils/progress';
 import { fareOf } from '../../utils/rides';
 import { Claim } from '../offers/Claim';
 import { RouteDots } from '../places/RouteDots';
@@ -13,22 +14,6 @@ import { Banner, Button, Divider, IconButton, Inline, Section, Stack, Text } fro
 import { CancelSheet } from './CancelSheet';
 import { CarLine, OtherParty } from './OtherParty';
 import { RideTimeline } from './RideTimeline';
-
-const StartPin = ({ pin }) => (
-  <Inline style={styles.pin}>
-    <Stack grow gap={0}>
-      <Text variant="row" color="onInk">
-        Start PIN
-      </Text>
-      <Text variant="meta" color="onInkMuted">
-        Tell the driver when you get in
-      </Text>
-    </Stack>
-    <Text variant="hero" color="onInk" testID="start-pin" style={styles.digits}>
-      {pin}
-    </Text>
-  </Inline>
-);
 
 function WayOut({ ride }) {
   const confirm = useConfirm();
@@ -64,20 +49,48 @@ function WayOut({ ride }) {
   );
 }
 
-/** Everything under a live ride's headline. */
+/** Whom a passenger looks for: the face, the car and its plate. */
+function TheDriver({ ride, action }) {
+  const claim = ride.checks && <Claim checks={ride.checks} />;
+  const hasLapsed = !ride.driver.verified || !ride.driver.covered;
+  const needsPin = ['accepted', 'arrived'].includes(ride.status);
+  return (
+    <>
+      {hasLapsed && claim}
+      <OtherParty ride={ride} action={action} />
+      <CarLine vehicle={ride.vehicle} pin={needsPin ? ride.pin : null} />
+      {!hasLapsed && claim}
+    </>
+  );
+}
+
+/** Where a driver goes next, and for whom. */
+const TheStop = ({ ride, action }) => (
+  <>
+    <Inline>
+      <Stack grow gap={0}>
+        <Text variant="meta">
+          {`${ride.status === 'in_progress' ? 'Drop off' : 'Pick up'} ${firstNameOf(ride.passenger)} at`}
+        </Text>
+        <Text variant="row">{lineOf(nextStopOf(ride))}</Text>
+      </Stack>
+      {action}
+    </Inline>
+    {ride.note && <Banner tone="neutral" icon="note-text-outline" message={ride.note} />}
+  </>
+);
+
+/** Everything under a live ride's headline. What is needed at the kerb comes first. */
 export function LiveDetails({ ride }) {
   const open = useOpen();
   const { distance } = useRegion();
   const isPassenger = ride.role === 'passenger';
-  const claim = isPassenger && ride.checks && <Claim checks={ride.checks} />;
-  const hasLapsed = !ride.driver.verified || !ride.driver.covered;
+  const AtTheKerb = isPassenger ? TheDriver : TheStop;
   const openMessages = () => open('Messages', { rideId: ride.id });
 
   return (
     <>
-      {hasLapsed && claim}
-      {ride.pin && ['accepted', 'arrived'].includes(ride.status) && <StartPin pin={ride.pin} />}
-      <OtherParty
+      <AtTheKerb
         ride={ride}
         action={
           isMatched(ride) && (
@@ -85,12 +98,6 @@ export function LiveDetails({ ride }) {
           )
         }
       />
-      {isPassenger && <CarLine vehicle={ride.vehicle} />}
-      {!hasLapsed && claim}
-      {ride.note && !isPassenger && (
-        <Banner tone="neutral" icon="note-text-outline" message={ride.note} />
-      )}
-      <RouteDots trip={ride} lines={0} />
       <Inline justify="space-between">
         <Stack grow gap={0}>
           <Text variant="section">{fareOf(ride)}</Text>
@@ -98,6 +105,7 @@ export function LiveDetails({ ride }) {
         </Stack>
         <WayOut ride={ride} />
       </Inline>
+      <RouteDots trip={ride} lines={0} />
       {ride.note && isPassenger && <Text color="muted">{`Your note: ${ride.note}`}</Text>}
       <Divider />
       <Section title="Timeline">
@@ -106,13 +114,3 @@ export function LiveDetails({ ride }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  pin: {
-    paddingHorizontal: space.card,
-    paddingVertical: space.sm,
-    borderRadius: radius.small,
-    backgroundColor: colors.ink,
-  },
-  digits: { letterSpacing: 4 },
-});

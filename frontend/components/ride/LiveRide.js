@@ -7,7 +7,7 @@ import { serverNow } from '../../services/server/clock';
 import { openInMaps } from '../../services/otherApps/handoff';
 import { shadows, space } from '../../theme';
 import { describeProgress, nextStopOf } from '../../utils/progress';
-import { UnreadRow } from '../messages/UnreadRow';
+import { MessageAlert } from '../messages/MessageAlert';
 import { MapStage } from '../places/MapStage';
 import { IconButton, Inline, Pill, Stack, Text } from '../ui';
 import { Countdown } from './Countdown';
@@ -30,7 +30,7 @@ function MapButton(props) {
 
 const Headline = ({ ride }) => (
   <Stack gap={space.xs}>
-    <Text variant="header" heading aria-live="polite">
+    <Text variant="header" numberOfLines={2} heading aria-live="polite">
       {describeProgress(ride, serverNow()).title}
     </Text>
     <Estimate ride={ride} />
@@ -53,7 +53,7 @@ export function LiveRide({ ride }) {
   return (
     <>
       <MapStage
-        share={0.62}
+        share={0.66}
         map={{
           pickup,
           dropoff,
@@ -61,6 +61,7 @@ export function LiveRide({ ride }) {
           frame: ride.status === 'accepted' && car ? [pickup, car] : [pickup, dropoff, car],
           frameKey: `${ride.status} ${hasPosition}`,
         }}
+        notice={<MessageAlert ride={ride} />}
         corner={
           isMatched(ride) && (
             <Inline>
@@ -72,12 +73,7 @@ export function LiveRide({ ride }) {
           )
         }
         header={<Headline ride={ride} />}
-        footer={
-          <>
-            <UnreadRow ride={ride} />
-            <NextStep ride={ride} onSafety={showSafety} />
-          </>
-        }
+        footer={<NextStep ride={ride} onSafety={showSafety} />}
       >
         <LiveDetails ride={ride} />
       </MapStage>

@@ -68,18 +68,30 @@ export const OtherParty = ({ ride, action }) => (
   </Inline>
 );
 
-/** What to look for at the kerb. */
-export const CarLine = ({ vehicle }) => (
-  <Inline wrap style={styles.car}>
-    <Text variant="label" style={styles.words}>
-      {describeCar(vehicle)}
-    </Text>
-    {vehicle.plate && (
-      <View style={styles.plate}>
-        <Text variant="row" style={styles.letters}>
-          {vehicle.plate}
+/** What to look for at the kerb, with the `pin` to give there, if any. */
+export const CarLine = ({ vehicle, pin }) => (
+  <Inline align="stretch" gap={0} style={styles.car}>
+    <Inline grow gap={space.xs} style={styles.vehicle}>
+      <Text variant="label" numberOfLines={2} style={styles.words}>
+        {describeCar(vehicle)}
+      </Text>
+      {vehicle.plate && (
+        <View style={styles.plate}>
+          <Text variant="row" style={styles.letters}>
+            {vehicle.plate}
+          </Text>
+        </View>
+      )}
+    </Inline>
+    {pin && (
+      <Stack gap={0} align="center" style={styles.pin}>
+        <Text variant="meta" color="onInkMuted">
+          Start PIN
         </Text>
-      </View>
+        <Text variant="hero" color="onInk" testID="start-pin" style={styles.letters}>
+          {pin}
+        </Text>
+      </Stack>
     )}
   </Inline>
 );
@@ -87,15 +99,15 @@ export const CarLine = ({ vehicle }) => (
 const styles = StyleSheet.create({
   driver: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
-  car: {
-    minHeight: 48,
+  car: { minHeight: 48, borderRadius: radius.small, overflow: 'hidden' },
+  vehicle: {
     alignContent: 'center',
+    flexWrap: 'wrap-reverse',
     paddingVertical: space.sm,
-    paddingLeft: space.card,
-    paddingRight: space.sm,
-    borderRadius: radius.small,
+    paddingHorizontal: space.md,
     backgroundColor: colors.canvas,
   },
+  pin: { justifyContent: 'center', paddingHorizontal: space.md, backgroundColor: colors.ink },
   plate: {
     paddingHorizontal: 10,
     paddingVertical: space.xs,

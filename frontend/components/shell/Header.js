@@ -1,13 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, column, shadows, space } from '../../theme';
 import { IconButton, Inline, Text } from '../ui';
+import { useSlot } from './Feedback';
 
 export function Header({ title, onBack, children }) {
+  const isUnderToast = Boolean(useSlot('toast').id);
   return (
     <View style={styles.bar}>
       <Inline style={[styles.content, onBack && styles.withBack]}>
         {onBack && <IconButton icon="arrow-left" variant="plain" label="Back" onPress={onBack} />}
-        <Text variant="header" heading numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
+        <Text
+          variant="header"
+          heading
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={[styles.title, isUnderToast && styles.unseen]}
+        >
           {title}
         </Text>
         {children}
@@ -21,4 +29,5 @@ const styles = StyleSheet.create({
   content: { ...column, minHeight: 60, paddingHorizontal: space.gutter },
   withBack: { gap: space.xs, paddingLeft: space.xs },
   title: { flex: 1 },
+  unseen: { opacity: 0 },
 });

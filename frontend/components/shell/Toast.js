@@ -1,17 +1,16 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, column, radius, shadows, space, tones } from '../../theme';
+import { colors, column, radius, shadows, size, space, tones } from '../../theme';
 import { Arriving, IconButton, Text, Touchable } from '../ui';
 
 // A plain confirmation goes sooner than something to read or tap.
 const GLANCE_MS = 2500;
 const READ_MS = 6000;
-// Clear of a strip and the header, whose buttons must stay within reach.
-const TOP = 84;
 
+/** Takes the place of the header's title, so that it hides neither the screen nor Back. */
 export function Toast({ title, body, tone = 'good', onPress, onClose }) {
-  const top = useSafeAreaInsets().top + TOP;
+  const { top } = useSafeAreaInsets();
   const shownMs = tone === 'good' && !onPress ? GLANCE_MS : READ_MS;
 
   useEffect(() => {
@@ -33,8 +32,13 @@ export function Toast({ title, body, tone = 'good', onPress, onClose }) {
         style={[styles.toast, { borderLeftColor: tones[tone].text }]}
       >
         <Touchable onPress={follow} style={styles.words}>
-          <Text variant="row">{title}</Text>
-          {body ? <Text numberOfLines={3}>{body}</Text> : null}
+          {/* A notice that opens is whole where it leads. */}
+          <Text numberOfLines={onPress && 3} style={styles.lines}>
+            <Text variant="label" style={styles.lines}>
+              {title}
+            </Text>
+            {body ? `\n${body}` : null}
+          </Text>
         </Touchable>
         <IconButton icon="close" variant="plain" color="muted" label="Hide" onPress={onClose} />
       </Arriving>
@@ -46,7 +50,9 @@ const styles = StyleSheet.create({
   layer: {
     ...column,
     position: 'absolute',
-    paddingHorizontal: space.md,
+    paddingTop: 2,
+    paddingLeft: size.touch + space.sm,
+    paddingRight: space.sm,
     pointerEvents: 'box-none',
   },
   toast: {
@@ -57,5 +63,12 @@ const styles = StyleSheet.create({
     borderLeftWidth: 5,
     backgroundColor: colors.card,
   },
-  words: { flex: 1, gap: 2, padding: space.card, paddingRight: 0 },
+  lines: { fontSize: 13, lineHeight: 17 },
+  words: {
+    flex: 1,
+    minHeight: size.control,
+    justifyContent: 'center',
+    paddingVertical: 2,
+    paddingLeft: 10,
+  },
 });

@@ -1,20 +1,21 @@
 import { countOf } from '@ride/common/text.js';
 import { useUnreadMessages } from '../../hooks/rides/messages';
 import { useOpen } from '../../hooks/screen/navigation';
-import { Row } from '../ui';
+import { shadows, tones } from '../../theme';
+import { Pill } from '../ui';
 
 /** Leads to the other person's new messages, until they have been read. */
-export function UnreadRow({ ride }) {
+export function MessageAlert({ ride }) {
   const open = useOpen();
   const unread = useUnreadMessages(ride);
   if (!unread.length) return null;
+  const { text } = unread.at(-1);
   return (
-    <Row
+    <Pill
       icon="message-text"
-      tone="waiting"
-      title={countOf(unread.length, 'new message')}
-      subtitle={unread.at(-1).text}
-      lines={1}
+      label={text}
+      accessibilityLabel={`${countOf(unread.length, 'new message')}: ${text}`}
+      style={[shadows.floating, { backgroundColor: tones.waiting.fill }]}
       onPress={() => open('Messages', { rideId: ride.id })}
     />
   );
