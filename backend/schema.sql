@@ -107,7 +107,8 @@ create table files (
   owner_id uuid not null references users(id),
   content_type text not null,
   created_at timestamptz not null,
-  loose boolean not null default false
+  loose boolean not null default false,
+  megabytes float8 not null default 0
 );
 create index files_created_at_idx on files (created_at) where loose;
 create index files_owner_id_idx on files (owner_id);

@@ -68,6 +68,10 @@ export const INVITES_PER_OPERATOR = { count: 200, windowMs: HOUR_MS };
 // What one account may use
 export const REQUESTS_AT_ONCE = { running: 20, waiting: 100 };
 export const REQUEST_WAIT_MS = 5 * SECOND_MS;
+export const PLACE_SEARCHES_AT_ONCE = 2;
+export const CHANGES_PER_MINUTE = 120;
+export const CHANGES_PER_DAY = 2000;
+export const PHOTO_MB_PER_DAY = 200;
 export const DOCUMENTS_PER_DAY = 40;
 export const DOCUMENTS_PER_DAY_PER_FLEET_VEHICLE = 5;
 export const IDENTITY_SUBMISSIONS_PER_DAY = 5;

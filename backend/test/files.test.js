@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
@@ -104,6 +104,28 @@ test('progressive, CMYK, grey, 16-bit and transparent images are all accepted', 
   }
 });
 
+test('a PNG keeps its pixels, and is never stored larger than it was sent', async () => {
+  const raw = { width: 600, height: 600, channels: 1 };
+  const speckled = sharp(randomBytes(600 * 600), { raw });
+  const png = await speckled.png({ palette: true, colours: 16, effort: 1 }).toBuffer();
+  const { body } = await roundTrip(Buffer.concat([png, Buffer.from('Hidden after the end')]));
+  assert.ok(body.length <= png.length && !body.includes('Hidden'));
+  assert.ok((await sharp(body).raw().toBuffer()).equals(await sharp(png).raw().toBuffer()));
+});
+
+test('a PNG that has to be shrunk or turned becomes a JPEG, on white', async () => {
+  const wide = plain(5000, 50, 4, 'transparent');
+  const sideways = plain(80, 40, 4, 'transparent').withMetadata({ orientation: 6 });
+  for (const [picture, width] of [
+    [wide, 4096],
+    [sideways, 40],
+  ]) {
+    const { body, image } = await roundTrip(await picture.png().toBuffer());
+    assertHas(image, { format: 'jpeg', width });
+    assert.ok((await sharp(body).raw().toBuffer())[0] > 250);
+  }
+});
+
 test('a file that is not a whole JPEG or PNG is refused, and nothing of its upload remains', async () => {
   await roundTrip(PHOTO);
   const noise = { type: 'gaussian', mean: 128, sigma: 40 };
@@ -116,6 +138,7 @@ test('a file that is not a whole JPEG or PNG is refused, and nothing of its uplo
     [Buffer.alloc(0), 415, /JPEG/],
     [await cutShort(noisy.clone().jpeg()), 400, /damaged or incomplete/],
     [await cutShort(noisy.clone().png()), 400, /damaged or incomplete/],
+    [(await noisy.clone().png().toBuffer()).fill(7, 200_000, 200_100), 400, /damaged/],
     [Buffer.concat([PHOTO], 11 * 1024 * 1024), 413, /10 MB/],
     [Array(4).fill(PHOTO), 400, /at most 4 images/],
   ];

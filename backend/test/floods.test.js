@@ -194,6 +194,38 @@ test('40 uploads a day, failed ones too, and a refused one stores nothing', asyn
   assertHas(await upload(PHOTO), { status: 201 });
 });
 
+test('200 MB of photos a day, and 25 more for each fleet vehicle', async () => {
+  const operator = await people.operator();
+  const { data } = await addDocument(operator);
+  const upload = (headers) =>
+    operator.call('POST', `/documents/${data.id}/files`, multipart({ files: PHOTO }), headers);
+  const key = { 'idempotency-key': 'first' };
+  const [stored] = (await upload(key)).data.fileKeys;
+  const weigh = (megabytes) =>
+    service.sql('update files set megabytes = $1 where key = $2', [megabytes, stored]);
+
+  await weigh(200);
+  await refused(upload(), 429, /^Too many megabytes of photos: the limit is 200 in 24 hours/);
+  assertHas(await upload(key), { status: 201 });
+  await addVehicle(operator, 0, { fleetId: operator.fleet.id });
+  assertHas(await upload(), { status: 201 });
+  await weigh(225);
+  await refused(upload(), 429, /the limit is 225/);
+  service.clock.advance(DAY_MS);
+  assertHas(await upload(), { status: 201 });
+});
+
+test('two place searches run at once, and hold up nothing else', async () => {
+  const { lane } = apiRoutes.find(({ path }) => path === '/places');
+  const person = await people.passenger();
+  const underWay = times(2, () => inLane(lane, person.id, hold));
+  const third = person.get('/places?q=London&near=51.5,0').then(() => held.length);
+  await person.get('/me');
+  letAllGo();
+  await Promise.all(underWay);
+  assert.deepEqual([lane.running, await third], [2, 0]);
+});
+
 test('5 identity submissions a day', async () => {
   const person = await people.passenger();
   for (let round = 0; round < 5; round++) {

@@ -22,6 +22,8 @@ import { registerDevice } from '../services/notices/pushes.js';
 import { checkHealth, showConfig } from '../services/work/status.js';
 import { EXPORT, get, patch, post, put, streamAs } from './route.js';
 
+const LEAVING = { access: 'signedIn', isChange: false };
+
 export const accountRoutes = [
   get('/health', { access: 'public' }, checkHealth),
   get('/config', { access: 'public' }, showConfig),
@@ -31,12 +33,12 @@ export const accountRoutes = [
     sendCode,
   ),
   post('/auth/verify', { access: 'public', body: signInSchema, onRepeat: showSession }, signIn),
-  post('/auth/sign-out', { access: 'signedIn' }, signOut),
-  post('/auth/sign-out-others', { access: 'signedIn' }, signOutOthers),
+  post('/auth/sign-out', LEAVING, signOut),
+  post('/auth/sign-out-others', LEAVING, signOutOthers),
   get('/me', {}, showMe),
   patch('/me', { body: profileChangeSchema, onRepeat: showMe }, changeProfile),
   post('/me/modes', { body: modeSchema, onRepeat: showMe }, addMode),
-  post('/me/deletion-request', { access: 'signedIn', onRepeat: showMe }, requestDeletion),
+  post('/me/deletion-request', { ...LEAVING, onRepeat: showMe }, requestDeletion),
   get('/me/export', { ...EXPORT, send: streamAs('json') }, streamMyData),
   post('/devices', { body: deviceSchema }, registerDevice),
   get('/notifications', { query: pageQuery }, listNotifications),

@@ -22,6 +22,8 @@ import {
 } from '../services/driving/vehicles.js';
 import { get, post, put, remove } from './route.js';
 
+const OFFER = { body: offerSchema, isChange: ({ online }) => online, onRepeat: showMyOffer };
+
 export const drivingRoutes = [
   get('/offers', { query: offersQuery }, searchOffers),
   put(
@@ -30,7 +32,7 @@ export const drivingRoutes = [
     reportPosition,
   ),
   get('/me/offer', {}, showMyOffer),
-  put('/me/offer', { body: offerSchema, onRepeat: showMyOffer }, saveOffer),
+  put('/me/offer', OFFER, saveOffer),
   get('/me/driver-summary', {}, showDriverSummary),
   get('/me/trust-score', {}, showMyTrustScore),
   get('/drivers/:id', {}, showDriver),

@@ -4,7 +4,7 @@ import { admit, claimsOf, networkOf } from '../middleware/access.js';
 import { readInput } from '../middleware/input.js';
 import { findUse, onlyOnce, readRequestKey } from '../services/work/idempotency.js';
 import { inLane } from '../services/work/lanes.js';
-import { countAttempts, requireRoom } from '../services/work/limits.js';
+import { countAttempts, limitsOn, requireRoom } from '../services/work/limits.js';
 import { transact, withoutTransaction } from '../services/work/unit.js';
 
 // A repeat that arrives early waits for the first try to end, or both would be counted.
@@ -45,7 +45,7 @@ async function answer(parts, user, route, req, res) {
         key,
       });
 
-    const attemptLimits = route.limits.filter(({ attemptsBy }) => attemptsBy);
+    const attemptLimits = limitsOn('attemptsBy', route.limits, input);
     if (!attemptLimits.length) return run();
     const caller = { ...parts, user, now: parts.clock.now(), network: !user && networkOf(req) };
     const attempt = () => asAttempt(caller, attemptLimits, { input, key }, run);

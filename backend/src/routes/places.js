@@ -1,4 +1,4 @@
-import { SECOND_MS } from '#common/limits.js';
+import { PLACE_SEARCHES_AT_ONCE, REQUESTS_AT_ONCE, SECOND_MS } from '#common/limits.js';
 import { pageQuery } from '#common/schemas/fields.js';
 import {
   coverageQuery,
@@ -32,9 +32,11 @@ const TILE = {
   },
 };
 
+const SEARCHES = { ...REQUESTS_AT_ONCE, what: 'place searches', running: PLACE_SEARCHES_AT_ONCE };
+
 export const placeRoutes = [
   get('/tiles/:z/:x/:y.png', TILE, showTile),
-  get('/places', { query: placesQuery }, findPlaces),
+  get('/places', { query: placesQuery, lane: SEARCHES }, findPlaces),
   get('/places/coverage', { query: coverageQuery }, showCoverage),
   get('/places/recent', {}, listRecentDestinations),
   get('/saved-places', { query: pageQuery }, listSavedPlaces),

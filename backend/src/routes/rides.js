@@ -35,7 +35,7 @@ import { get, post, put, remove } from './route.js';
 
 const sendJpeg = (res, bytes) => res.type('jpeg').send(bytes);
 
-const STEP = { body: stepSchema, onRepeat: showRide };
+const STEP = { body: stepSchema, isChange: false, onRepeat: showRide };
 
 export const rideRoutes = [
   get('/rides', { query: ridesQuery }, listRides),
@@ -67,7 +67,13 @@ export const rideRoutes = [
   get('/rides/:id/reports', {}, listMyReports),
   post(
     '/rides/:id/reports',
-    { access: 'signedIn', body: reportSchema, creates: true, onRepeat: showReportStatus },
+    {
+      access: 'signedIn',
+      body: reportSchema,
+      isChange: ({ kind }) => kind !== 'safety',
+      creates: true,
+      onRepeat: showReportStatus,
+    },
     reportRide,
   ),
   get('/rides/:id/portrait', { lane: PHOTOS, send: sendJpeg }, openPortrait),

@@ -1,6 +1,6 @@
 import { pipeline } from 'node:stream/promises';
 import { MINUTE_MS } from '#common/limits.js';
-import { EXPORTS } from '../services/work/allowances.js';
+import { CHANGES, EXPORTS } from '../services/work/allowances.js';
 import { PHOTOS, PUBLIC_REQUESTS, REQUESTS } from '../services/work/lanes.js';
 
 function usualLane({ access, images }) {
@@ -8,11 +8,18 @@ function usualLane({ access, images }) {
   return images ? PHOTOS : REQUESTS;
 }
 
+function limitsOf({ access, takesKey, isChange = () => true, limits = [] }) {
+  const isCounted = takesKey && access !== 'public' && isChange;
+  const onChanges = isCounted ? CHANGES.map((limit) => ({ ...limit, when: isChange })) : [];
+  return [...onChanges, ...limits.flat()];
+}
+
 /**
  * Declares a route. Its handler is a service: `(unit, input) => data`. Options:
  * - access: public, signedIn, active, activeOrOnRide, staff or admin
  * - lane: how many such requests one caller can have under way (services/work/lanes.js)
  * - limits: how many the caller can make (services/work/allowances.js)
+ * - isChange: false, or a test of the input, for writes that the limit on changes must not stop
  * - query, body: schemas whose results join the path's ids as `input`
  * - params: reads a path whose parameters are not ids
  * - images: an imageUpload, for a multipart body
@@ -29,7 +36,7 @@ const declare = (method, defaults) => (path, options, handler) => ({
   lane: usualLane(options),
   ...defaults,
   ...options,
-  limits: options.limits?.flat() ?? [],
+  limits: limitsOf({ ...defaults, ...options }),
   handler,
 });
 

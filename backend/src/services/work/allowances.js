@@ -1,5 +1,7 @@
-// What one caller may use. Routes list these as their `limits`, and ../limits.js enforces them.
+// What one caller may use. Routes list these as their `limits`, and limits.js enforces them.
+import { isStaff } from '#common/accounts.js';
 import {
+  CHANGES_PER_DAY,
   CODES_PER_ADDRESS_WINDOW_MS,
   CODES_PER_CONTACT,
   CODES_PER_CONTACT_AND_ADDRESS,
@@ -18,8 +20,9 @@ import {
   MAX_OWN_VEHICLES,
   MESSAGES_PER_MINUTE,
   MINUTE_MS,
+  PHOTO_MB_PER_DAY,
 } from '#common/limits.js';
-import { countRows } from '../../database/rows.js';
+import { countRows, exists } from '../../database/rows.js';
 
 const byAccount = ({ user }) => user.id;
 
@@ -42,6 +45,30 @@ export const SIGN_IN_CODES = [
   { what: 'codes', ...CODES_PER_CONTACT, attemptsBy: (unit, { contact }) => contact },
 ];
 
+const verifiedOperatorsFleets = (unit) =>
+  ownRows(
+    'fleets',
+    'operatorId',
+  )(unit)
+    .innerJoin('users', 'users.id', 'operatorId')
+    .where('verificationStatus', '=', 'approved');
+
+export const CHANGES = [
+  {
+    what: 'changes',
+    count: ({ settings }) => settings.changesPerMinute,
+    windowMs: MINUTE_MS,
+    attemptsBy: byAccount,
+  },
+  {
+    what: 'changes',
+    count: CHANGES_PER_DAY,
+    windowMs: DAY_MS,
+    attemptsBy: byAccount,
+    excuses: (unit) => isStaff(unit.user) || exists(verifiedOperatorsFleets(unit)),
+  },
+];
+
 const heldVehicles = (unit) => ownRows('vehicles', 'ownerId')(unit).where('retiredAt', 'is', null);
 
 export const VEHICLES = [
@@ -60,10 +87,8 @@ export const VEHICLES = [
 ];
 
 async function documentsPerDay(unit) {
-  const fleetVehicles = heldVehicles(unit)
-    .innerJoin('users', 'users.id', 'ownerId')
-    .where('fleetId', 'is not', null)
-    .where('verificationStatus', '=', 'approved');
+  const fleetIds = verifiedOperatorsFleets(unit).select('fleets.id');
+  const fleetVehicles = heldVehicles(unit).where('fleetId', 'in', fleetIds);
   return DOCUMENTS_PER_DAY + DOCUMENTS_PER_DAY_PER_FLEET_VEHICLE * (await countRows(fleetVehicles));
 }
 
@@ -74,12 +99,20 @@ export const NEW_DOCUMENTS = {
   rows: ownRows('documents', 'ownerId'),
 };
 
-export const UPLOADS = {
-  what: 'uploads',
-  count: documentsPerDay,
-  windowMs: DAY_MS,
-  attemptsBy: byAccount,
-};
+export const UPLOADS = [
+  { what: 'uploads', count: documentsPerDay, windowMs: DAY_MS, attemptsBy: byAccount },
+  {
+    what: 'megabytes of photos',
+    count: async (unit) => (PHOTO_MB_PER_DAY * (await documentsPerDay(unit))) / DOCUMENTS_PER_DAY,
+    windowMs: DAY_MS,
+    rows: (unit) => ownRows('files', 'ownerId')(unit).where('loose', '=', false),
+    sizedBy: 'megabytes',
+    adds: (input) =>
+      Object.values(input)
+        .flat()
+        .reduce((sum, image) => sum + (image?.megabytes ?? 0), 0),
+  },
+];
 
 export const IDENTITY_SUBMISSIONS = {
   what: 'identity submissions',

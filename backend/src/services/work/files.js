@@ -8,20 +8,22 @@ import { writeAudit } from './audit.js';
 
 /*
  * Bytes are stored before the transaction that refers to them, so a slow store holds no locks.
- * The row comes first and goes last: whatever fails, there are no bytes that erasure cannot find.
+ * A file's row is written before its bytes and deleted after them, so a crash never leaves bytes
+ * that erasure cannot find.
  */
 
 /** Stores a cleaned image, which stays loose until `keepImage`. */
 export async function storeLooseImage({ db, clock, fileStore }, owner, { bytes, contentType }) {
   const key = randomUUID();
-  const row = { key, ownerId: owner.id, contentType, loose: true, createdAt: clock.now() };
-  await insertRow(db, 'files', row);
+  const megabytes = bytes.length / 2 ** 20;
+  const row = { key, ownerId: owner.id, contentType, megabytes, loose: true };
+  await insertRow(db, 'files', { ...row, createdAt: clock.now() });
   const [digest] = await Promise.all([
     subtle.digest('SHA-256', bytes),
     fileStore.write(key, bytes),
   ]);
   // A repeat is recognised by its input's JSON. The key differs each time, so that holds the digest.
-  return { key, toJSON: () => Buffer.from(digest).toString('hex') };
+  return { key, megabytes, toJSON: () => Buffer.from(digest).toString('hex') };
 }
 
 /** Gives the key, for a record in the same transaction to hold. */

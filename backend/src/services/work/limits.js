@@ -3,13 +3,16 @@ import { later } from '#common/calendar.js';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '#common/limits.js';
 import { countOf } from '#common/text.js';
 import { problem } from '../../errors.js';
+import { prepared } from '../../database/prepared.js';
 
 /*
  * A limit lets a caller have `count` of `what`: in any `windowMs`, or in all if there is none.
  * It counts in one of two ways:
  * - `rows(unit, input)` is a query for what the caller has made, each dated by its `datedBy` column.
+ *   A row counts as 1, or as its `sizedBy` column, with `adds(input)` as the size of what is new.
  * - `attemptsBy(unit, input)` names whose attempts to count, for work that leaves no row behind.
- * `count` can be a function of the unit, and `when(input)` can excuse a request.
+ * `count` can be a function of the unit. `when(input)` says which requests the limit applies to,
+ * and `excuses(unit)` lets a caller go past it.
  */
 
 const spellSpan = (ms) =>
@@ -29,39 +32,52 @@ function refusal({ what, windowMs }, count, waitMs) {
 const countFor = (unit, { count }) => (typeof count === 'function' ? count(unit) : count);
 
 async function requireRoomUnder(unit, limit, input) {
-  const { rows, windowMs, datedBy = 'createdAt' } = limit;
+  const { rows, windowMs, datedBy = 'createdAt', sizedBy } = limit;
   const count = await countFor(unit, limit);
-  // The row that fills the limit, if there are so many. Room returns when it leaves the window.
-  const last = await rows(unit, input)
-    .select(`${datedBy} as at`)
-    .$if(Boolean(windowMs), (all) => all.where(datedBy, '>', later(unit.now, -windowMs)))
-    .orderBy(datedBy, 'desc')
-    .offset(count - 1)
+  const size = sizedBy ? sql.ref(sizedBy) : sql`1::float8`;
+  const total = sql`sum(${size}) over (order by ${sql.ref(datedBy)} desc rows unbounded preceding)`;
+  const newestFirst = rows(unit, input)
+    .select([`${datedBy} as at`, total.as('total')])
+    .$if(Boolean(windowMs), (all) => all.where(datedBy, '>', later(unit.now, -windowMs)));
+  // The newest row that leaves no room for this request. Room returns when it leaves the window.
+  const last = await unit.db
+    .selectFrom(newestFirst.as('made'))
+    .select('at')
+    .where('total', '>', count - (limit.adds?.(input) ?? 1))
+    .orderBy('at', 'desc')
     .limit(1)
     .executeTakeFirst();
   if (last) throw refusal(limit, count, windowMs - (unit.now - last.at));
 }
 
+/** Those of `limits` that count in this way and apply to this request. */
+export const limitsOn = (way, limits, input) =>
+  limits.filter((limit) => limit[way] && (limit.when?.(input) ?? true));
+
 /** Checks the limits on rows, in the transaction that is about to add one. */
 export async function requireRoom(unit, limits, input) {
-  const binding = limits.filter(({ rows, when }) => rows && (when?.(input) ?? true));
+  const binding = limitsOn('rows', limits, input);
   if (!binding.length) return;
   // Or two requests could both take the last place.
   await sql`select pg_advisory_xact_lock(hashtextextended(${unit.user.id}, 0))`.execute(unit.db);
   for (const limit of binding) await requireRoomUnder(unit, limit, input);
 }
 
-async function countAttempt(unit, limit, input) {
-  const now = unit.now.getTime();
-  const key = unit.vault.hash(`${limit.what} ${limit.attemptsBy(unit, input)}`);
-  const { rows } = await sql`
-    insert into rate_limits as known values (${key}, 1, ${now + limit.windowMs})
+const addAttempt = prepared(
+  (db, { key, now, expire }) => sql`
+    insert into rate_limits as known values (${key}, 1, ${expire})
     on conflict (key) do update set
       points = case when known.expire > ${now} then known.points + 1 else 1 end,
       expire = case when known.expire > ${now} then known.expire else excluded.expire end
-    returning points, expire`.execute(unit.db);
+    returning points, expire`,
+);
+
+async function countAttempt(unit, limit, input) {
+  const now = unit.now.getTime();
+  const key = unit.vault.hash(`${limit.what} ${limit.windowMs} ${limit.attemptsBy(unit, input)}`);
+  const [{ points, expire }] = await addAttempt(unit, { key, now, expire: now + limit.windowMs });
   const count = await countFor(unit, limit);
-  if (rows[0].points > count) throw refusal(limit, count, rows[0].expire - now);
+  if (points > count && !(await limit.excuses?.(unit))) throw refusal(limit, count, expire - now);
   return key;
 }
 
