@@ -9,6 +9,14 @@ export const QUEUE_POLL_MS = 15 * SECOND_MS;
 /** How often a phone that has lost its own signal tries the server. */
 export const RETRY_MS = 3 * SECOND_MS;
 
+export const SOCKET_OPTIONS = {
+  transports: ['websocket'],
+  // A network that blocks WebSockets may just stay silent, and polling waits for this verdict.
+  timeout: 8 * SECOND_MS,
+  // The app chooses when to try again.
+  reconnection: false,
+};
+
 const RECHECK_MS = 5 * SECOND_MS;
 // A timer and the system both bring fixes, and neither is punctual.
 const MIN_REPORT_GAP_MS = FIX_EVERY_MS - SECOND_MS;
