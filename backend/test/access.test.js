@@ -6,7 +6,7 @@ import { operations } from './support/contract.js';
 import { DROPOFF, PHOTO, PICKUP, REASON } from './support/people.js';
 import { useService } from './support/suite.js';
 
-const { people } = await useService();
+const { service, people } = await useService();
 
 // Every id in a path belongs to the owner, who is none of the callers.
 const owner = await people.operator();
@@ -151,4 +151,15 @@ test('every route answers a stranger, another user, a suspended user and staff a
     }
     assert.deepEqual(statuses, expected, `${route} gave ${statuses}`);
   }
+});
+
+test('a token whose session has ended gets 401 from every route, and moves no car', async () => {
+  const driver = await people.driver();
+  await service.sql('delete from sessions where user_id = $1', [driver.id]);
+  for (const [route, expected, body] of TABLE.filter(([, [stranger]]) => stranger === 401)) {
+    const [method, path] = route.split(' ');
+    assert.equal((await driver.call(method, addressOf(path), body)).status, expected[0], route);
+  }
+  const cars = await service.sql('select lat from ride_offers where driver_id = $1', [driver.id]);
+  assert.deepEqual(cars, [{ lat: PICKUP.lat }]);
 });

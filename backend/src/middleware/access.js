@@ -7,6 +7,7 @@ import { problem } from '../errors.js';
 
 const CHECKS = {
   signedIn() {},
+  checkedInQuery() {},
   active: (parts, user) => requireActive(user),
   async activeOrOnRide(parts, user) {
     if (!isActive(user) && !(await hasRideInProgress(parts, user.id))) requireActive(user);
@@ -35,6 +36,8 @@ export function claimsOf(req, parts) {
 
 /** The caller, read afresh so that a suspension or role change holds from the next request. */
 export async function admit(parts, claims, access) {
+  const { userId, sessionId } = claims;
+  if (access === 'checkedInQuery' && userId) return { id: userId, sessionId, isUnchecked: true };
   const user = await findCaller(parts, claims);
   if (!user) throw problem('signed_out');
   await CHECKS[access](parts, user);

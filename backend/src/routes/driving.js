@@ -20,18 +20,18 @@ import {
   retireVehicle,
   showVehicle,
 } from '../services/driving/vehicles.js';
-import { get, post, put, remove } from './route.js';
+import { get, HOT, post, put, remove } from './route.js';
 
 const OFFER = { body: offerSchema, isChange: ({ online }) => online, onRepeat: showMyOffer };
 
 export const drivingRoutes = [
-  get('/offers', { query: offersQuery }, searchOffers),
+  get('/offers', { ...HOT, query: offersQuery }, searchOffers),
   put(
     '/me/position',
-    { access: 'activeOrOnRide', body: positionSchema, transaction: false, takesKey: false },
+    { ...HOT, body: positionSchema, transaction: false, takesKey: false },
     reportPosition,
   ),
-  get('/me/offer', {}, showMyOffer),
+  get('/me/offer', HOT, showMyOffer),
   put('/me/offer', OFFER, saveOffer),
   get('/me/driver-summary', {}, showDriverSummary),
   get('/me/trust-score', {}, showMyTrustScore),

@@ -26,6 +26,7 @@ function runHandler(parts, user, route, { input, key }) {
     async function work() {
       await requireRoom(unit, route.limits, input);
       const result = await route.handler(unit, input);
+      if (user?.isUnchecked) throw new Error(`${route.path} ran no query that checks its caller.`);
       if (result && route.takesKey && !route.onRepeat && !(result instanceof Error))
         throw new Error(`${route.path} answers with a record, so its route needs onRepeat.`);
       return result;

@@ -31,20 +31,20 @@ import { listMessages, sendMessage, showMessage } from '../services/rides/messag
 import { rateRide } from '../services/rides/rating.js';
 import { listMyReports, reportRide, showReportStatus } from '../services/rides/reporting.js';
 import { takeStep } from '../services/rides/steps.js';
-import { get, post, put, remove } from './route.js';
+import { get, HOT, post, put, remove } from './route.js';
 
 const sendJpeg = (res, bytes) => res.type('jpeg').send(bytes);
 
 const STEP = { body: stepSchema, isChange: false, onRepeat: showRide };
 
 export const rideRoutes = [
-  get('/rides', { query: ridesQuery }, listRides),
+  get('/rides', { ...HOT, query: ridesQuery }, listRides),
   post(
     '/rides',
     { body: bookingSchema, creates: true, limits: [RIDE_REQUESTS], onRepeat: showRide },
     bookRide,
   ),
-  get('/rides/:id', {}, showRide),
+  get('/rides/:id', HOT, showRide),
   put('/rides/:id/accept', STEP, takeStep('accept')),
   put('/rides/:id/decline', STEP, takeStep('decline')),
   put('/rides/:id/arrive', STEP, takeStep('arrive')),

@@ -16,7 +16,8 @@ function limitsOf({ access, takesKey, isChange = () => true, limits = [] }) {
 
 /**
  * Declares a route. Its handler is a service: `(unit, input) => data`. Options:
- * - access: public, signedIn, active, activeOrOnRide, staff or admin
+ * - access: public, signedIn, active, activeOrOnRide, staff or admin. checkedInQuery is signedIn
+ *   for a hot route, whose handler starts with a `preparedWithCaller` query
  * - lane: how many such requests one caller can have under way (services/work/lanes.js)
  * - limits: how many the caller can make (services/work/allowances.js)
  * - isChange: false, or a test of the input, for writes that the limit on changes must not stop
@@ -47,6 +48,8 @@ export const post = declare('post', WRITE);
 export const put = declare('put', WRITE);
 export const patch = declare('patch', WRITE);
 export const remove = declare('delete', WRITE);
+
+export const HOT = { access: 'checkedInQuery' };
 
 /** The options of a route that reads a whole history. */
 export const EXPORT = { lane: { what: 'exports', running: 1, waiting: 0 }, limits: [EXPORTS] };

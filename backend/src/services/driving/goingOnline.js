@@ -1,10 +1,12 @@
+import { sql } from 'kysely';
 import { regionOf } from '#common/countries.js';
 import { onlineChecklist } from '#common/cover.js';
 import { isMissingFix } from '#common/traffic.js';
 import { bestCover, coverIn, findVehicle } from '#common/wallet.js';
 import { presentCover } from '../../presenters/documents.js';
 import { invalidField, problem } from '../../errors.js';
-import { findRow, pick } from '../../database/rows.js';
+import { pick } from '../../database/rows.js';
+import { preparedWithCaller } from '../work/sessions.js';
 import { lockActiveCaller } from '../work/users.js';
 import { presentBar, readWallet } from '../cover/papers.js';
 import { liveRidesOf, MATCHED } from '../rides/liveRides.js';
@@ -15,28 +17,21 @@ import { isSilent, takePlate } from './plates.js';
 import { refreshStanding } from './coverChanges.js';
 import { barred, explainBar, getVehicleIn } from './vehicles.js';
 
-const NO_OFFER = {
-  id: null,
-  vehicleId: null,
-  online: false,
-  baseFare: null,
-  farePerKm: null,
-  lat: null,
-  updatedAt: null,
-};
-
 const NEEDED_ONLINE = {
   baseFare: 'Set a base fare before going online.',
   farePerKm: 'Set a rate before going online.',
   location: 'Your location is needed to go online.',
 };
 
-const readOffer = async ({ db, user }) =>
-  (await db
-    .selectFrom('rideOffers')
-    .selectAll()
-    .where('driverId', '=', user.id)
-    .executeTakeFirst()) ?? NO_OFFER;
+const selectOffer = preparedWithCaller(
+  (db, { driverId }) => sql`
+    select offer.id, vehicle_id, coalesce(online, false) as online, base_fare, fare_per_km,
+      currency, lat, lng, position_at, offer.updated_at, country_code, verification_status
+    from users left join ride_offers offer on driver_id = users.id where users.id = ${driverId}`,
+);
+
+/** The caller's offer, which is blank until they first save one, with their country and identity status. */
+const readOffer = async (unit) => (await selectOffer(unit, { driverId: unit.user.id }))[0];
 
 const locationOf = (offer) => (offer.lat === null ? null : pick(offer, ['lat', 'lng']));
 
@@ -65,13 +60,12 @@ async function barBehind(unit, { vehicle }) {
 }
 
 export async function showMyOffer(unit) {
-  const { db, now } = unit;
-  const user = await findRow(db, 'users', unit.user.id);
+  const { user, now } = unit;
   const offer = await readOffer(unit);
   const cover = await coverOnOffer(unit, offer);
   const barredBy = await barBehind(unit, cover);
   const checklist = onlineChecklist({
-    user,
+    user: offer,
     cover,
     hasVehicle: Boolean(cover.vehicle) && !barredBy,
     whyNoVehicle: barredBy ? explainBar(barredBy) : undefined,
@@ -82,7 +76,7 @@ export async function showMyOffer(unit) {
     driverId: user.id,
     online,
     silent: online && isSilent(offer, now),
-    currency: online ? offer.currency : regionOf(user.countryCode).currency,
+    currency: online ? offer.currency : regionOf(offer.countryCode).currency,
     location: locationOf(offer),
     cover: presentCover(cover, now, user.timeZone),
     checklist,

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { LIVE_STATUSES } from '#common/rideSteps.js';
 import { presentRide } from '../../presenters/rides.js';
 import { ceilingOf, pageOf } from '../../database/paging.js';
-import { prepared } from '../../database/prepared.js';
+import { preparedWithCaller } from '../work/sessions.js';
 import { liveRidesOf } from './liveRides.js';
 import { readRide, requireParticipant, rideDetails } from './records.js';
 
@@ -14,7 +14,7 @@ export const showRide = async (unit, { id }) =>
 
 /** The newest of `ridesOf` in each role, straight from that role's index, with their details. */
 const newestOf = (ridesOf) =>
-  prepared((db, { passengerId, driverId, statuses, below, rows, now }) => {
+  preparedWithCaller((db, { passengerId, driverId, statuses, below, rows, now }) => {
     const newestAs = (column, id) =>
       sql`${ridesOf({ db }, column, id)
         .select('id')

@@ -13,6 +13,7 @@ import { MAX_OFFERS, OFFER_RADIUS_KM, OFFER_SILENCE_MS, OFFERS_COMPARED } from '
 import { presentDriver, presentVehicleLook } from '../../presenters/drivers.js';
 import { Page } from '../../database/paging.js';
 import { prepared } from '../../database/prepared.js';
+import { preparedWithCaller } from '../work/sessions.js';
 
 // The radius as a straight line through a globe of radius 1.
 const REACH = 2 * Math.sin(OFFER_RADIUS_KM / EARTH_RADIUS_KM / 2);
@@ -35,7 +36,7 @@ const trustedIds = ({ passengerId }) =>
 
 /** The passenger's trusted drivers, then the best by `rank` of the nearest `compared` others. */
 const searchBy = (rank, compared) =>
-  prepared(
+  preparedWithCaller(
     (db, search) => sql`
       select listing, lat, lng, is_named as trusted
       from ${findOffers(search, trustedIds(search), compared)}

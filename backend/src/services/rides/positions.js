@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { isMissingFix } from '#common/traffic.js';
-import { prepared } from '../../database/prepared.js';
+import { preparedWithCaller } from '../work/sessions.js';
 import { transact } from '../work/unit.js';
+import { requireActive } from '../work/users.js';
 import { MATCHED } from './liveRides.js';
 import { lockRide } from './records.js';
 import { actOnPosition, changesRide } from './whereabouts.js';
@@ -17,14 +18,14 @@ const RIDE = sql`(
     'arrivalDoubted', arrival_doubted, 'safetyCheckAt', safety_check_at) ${CURRENT_RIDE})`;
 
 // The next report replaces this one, so its commit does not wait for the disk.
-const moveDriver = prepared(
-  (db, { driverId, lat, lng, now }) => sql`
+const moveDriver = preparedWithCaller(
+  (db, { driverId, lat, lng, now }, isSignedIn) => sql`
     update ride_offers set lat = ${lat}, lng = ${lng}, position_at = ${now}
-    where driver_id = ${driverId} and ${IS_TRACKED}
+    where driver_id = ${driverId} and ${IS_TRACKED} and ${isSignedIn}
     returning ${RIDE} as ride, set_config('synchronous_commit', 'off', true)`,
 );
 
-const leaveDriver = prepared(
+const leaveDriver = preparedWithCaller(
   (db, { driverId }) => sql`
     select ${RIDE} as ride from ride_offers where driver_id = ${driverId} and ${IS_TRACKED}`,
 );
@@ -39,6 +40,8 @@ export async function reportPosition(unit, { lat, lng }) {
     lng,
     now,
   });
+  // A suspended driver is offline, so they are tracked only while they finish a ride.
+  if (!offer) requireActive(user);
   if (isFix && offer?.ride) {
     const { id: rideId, passengerId } = offer.ride;
     const position = { lat, lng, at: now };

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { RIDE_COLUMNS } from '../../presenters/rideFields.js';
 import { notFound, notYours } from '../../errors.js';
 import { prepared } from '../../database/prepared.js';
+import { preparedWithCaller } from '../work/sessions.js';
 import { ACCEPTED_PAPERS, coverColumns } from '../cover/storedCover.js';
 import { LIVE } from './liveRides.js';
 import { TALLIES } from '../cover/trustScores.js';
@@ -57,7 +58,7 @@ export const rideDetails = ({ db, now }) =>
     .select([EVENTS.as('events'), LOST_ITEMS.as('lostItems')])
     .select([MARK.as('mark'), PASSENGER_BLOCKED.as('passengerBlocked')]);
 
-const selectRide = prepared((db, { id, now }) =>
+const selectRide = preparedWithCaller((db, { id, now }) =>
   rideDetails({ db, now }).where('rides.id', '=', id),
 );
 

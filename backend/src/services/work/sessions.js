@@ -1,6 +1,8 @@
 import jwt from 'jsonwebtoken';
+import { sql } from 'kysely';
 import { later } from '#common/calendar.js';
 import { MAX_SESSIONS, SESSION_LIFETIME_MS } from '#common/limits.js';
+import { problem } from '../../errors.js';
 import { prepared } from '../../database/prepared.js';
 import { insertRow } from '../../database/rows.js';
 
@@ -35,25 +37,51 @@ export async function openSession(unit, userId) {
 /** What a token of ours says, or null. One from 0.2.0 names no user, so its session is the caller. */
 export function readToken({ vault }, token) {
   try {
-    const { sid, sub = sid } = jwt.verify(token, vault.tokenKey, { algorithms: ['HS256'] });
-    return { sessionId: sid, caller: sub };
+    const { sid, sub } = jwt.verify(token, vault.tokenKey, { algorithms: ['HS256'] });
+    return { sessionId: sid, userId: sub, caller: sub ?? sid };
   } catch {
     return null;
   }
 }
 
-const selectCaller = prepared((db, { sessionId, now }) =>
+const callerOf = (db, { sessionId, now }) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'userId')
     .select(['users.id', 'status', 'staffRole', 'timeZone', 'sessions.id as sessionId'])
     .where('sessions.id', '=', sessionId)
-    .where('expiresAt', '>', now),
-);
+    .where('expiresAt', '>', now);
+
+const selectCaller = prepared(callerOf);
 
 /** An open session's user, with only what guards need, or undefined. */
 export const findCaller = async (parts, { sessionId }) =>
   (await selectCaller(parts, { sessionId, now: parts.clock.now() }))[0];
+
+/**
+ * A prepared query that saves a round trip as the first query of a `checkedInQuery` route. There
+ * it also checks the caller's session, and fills in their `status` and `timeZone`. `build` gets a
+ * third argument, the condition that the session is open, which a write must include.
+ */
+export function preparedWithCaller(build) {
+  const alone = prepared((db, values) => build(db, values, sql`true`));
+  const withCaller = prepared(
+    (db, values) => sql`
+      with caller as (${callerOf(db, values)}),
+        found as (${build(db, values, sql`exists (select from caller)`)})
+      select caller.status as caller_status, caller.time_zone as caller_zone, found.*
+      from caller left join (select true as is_found, * from found) found on true`,
+  );
+  return async (unit, values) => {
+    const { user, now } = unit;
+    if (!user?.isUnchecked) return alone(unit, values);
+    const rows = await withCaller(unit, { ...values, sessionId: user.sessionId, now });
+    if (!rows.length) throw problem('signed_out');
+    const [{ callerStatus, callerZone, isFound }] = rows;
+    Object.assign(user, { isUnchecked: false, status: callerStatus, timeZone: callerZone });
+    return isFound ? rows : [];
+  };
+}
 
 export const endSessions = (unit, column, id) => end(unit, sessionsWith(unit, column, id));
 
