@@ -292,23 +292,7 @@ paths:
       summary: Add a document
       description: Only the last four characters of the number are kept.
       parameters: [{ $ref: '#/components/parameters/Key' }]
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              required: [type, issuer, number, issueDate]
-              properties:
-                type: { $ref: '#/components/schemas/DocumentType' }
-                issuer: { type: string, maxLength: 120 }
-                number: { type: string, maxLength: 60 }
-                issueDate: { type: string, format: date }
-                expiryDate:
-                  description: Optional only for a registration, a background check or an other.
-                  type: string
-                  format: date
-                vehicleId: { $ref: '#/components/schemas/Id' }
+      requestBody: { $ref: '#/components/requestBodies/Document' }
       responses:
         '201': { $ref: '#/components/responses/DocumentDetail' }
         default: { $ref: '#/components/responses/Error' }
@@ -323,20 +307,7 @@ paths:
     put:
       tags: [Wallet]
       summary: Correct the details of a document that has no photos yet
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              required: [type, issuer, number, issueDate]
-              properties:
-                type: { $ref: '#/components/schemas/DocumentType' }
-                issuer: { type: string, maxLength: 120 }
-                number: { type: string, maxLength: 60 }
-                issueDate: { type: string, format: date }
-                expiryDate: { type: string, format: date }
-                vehicleId: { $ref: '#/components/schemas/Id' }
+      requestBody: { $ref: '#/components/requestBodies/Document' }
       responses:
         '200': { $ref: '#/components/responses/DocumentDetail' }
         default: { $ref: '#/components/responses/Error' }
@@ -1373,6 +1344,35 @@ components:
       required: true
       schema: { $ref: '#/components/schemas/Id' }
   requestBodies:
+    Document:
+      required: true
+      content:
+        application/json:
+          schema:
+            type: object
+            required: [type, issuer, number, issueDate]
+            properties:
+              type: { $ref: '#/components/schemas/DocumentType' }
+              issuer: { type: string, maxLength: 120 }
+              number: { type: string, maxLength: 60 }
+              issueDate:
+                description: For insurance, the day that cover starts.
+                type: string
+                format: date
+              expiryDate:
+                description:
+                  The last whole day. Optional only for a registration, a background check or an
+                  other.
+                type: string
+                format: date
+              vehicleId: { $ref: '#/components/schemas/Id' }
+              fleetId:
+                description: For insurance, in place of `vehicleId`. Covers every car in the caller's fleet.
+                $ref: '#/components/schemas/Id'
+              readFromPhoto:
+                description: The fields kept as a reading suggested them, for the reviewer to confirm.
+                type: array
+                items: { enum: [number, issueDate, expiryDate, vehicleId, plate] }
     Reason:
       required: true
       content:
@@ -2388,6 +2388,14 @@ components:
         endsAt: { type: [string, 'null'], format: date-time }
         approvedAt: { type: [string, 'null'], format: date-time }
         revokedAt: { type: [string, 'null'], format: date-time }
+        refusedAt:
+          description: When it was rejected or revoked.
+          type: [string, 'null']
+          format: date-time
+        fleetId:
+          description: The fleet whose every car this policy covers.
+          type: [string, 'null']
+          format: uuid
         hasPhotos: { type: boolean }
     DocumentFields:
       $ref: '#/components/schemas/DocumentDates'
@@ -2407,6 +2415,9 @@ components:
         vehicle: { $ref: '#/components/schemas/NamedVehicle' }
         issuer: { type: [string, 'null'] }
         numberMasked: { type: [string, 'null'] }
+        fleetName: { description: Null while the fleet has no cars., type: [string, 'null'] }
+        readFromPhoto: { type: array, items: { type: string } }
+        refusalReason: { description: Why it was rejected or revoked., type: [string, 'null'] }
         fileKeys: { type: array, items: { $ref: '#/components/schemas/Id' } }
         replacedById: { type: [string, 'null'], format: uuid }
         createdAt: { $ref: '#/components/schemas/Instant' }
@@ -3180,6 +3191,7 @@ components:
                   needs_photos,
                   not_started,
                   rejected,
+                  revoked,
                   expired,
                   expiring,
                   identity_unverified,

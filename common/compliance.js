@@ -1,13 +1,14 @@
 import { isVerified } from './accounts.js';
 import { dateIn, shiftDate, spellDate, startOfDate } from './calendar.js';
 import { runFrom, soonestFirst } from './cover.js';
-import { DOCUMENT_TYPES, endOf, statusAt } from './documents.js';
+import { DOCUMENT_TYPES, endOf, stateAt } from './documents.js';
 import { EXPIRING_DAYS } from './limits.js';
 import {
   bestCover,
   coverIn,
   endingDocuments,
   endsSoon,
+  failedPapers,
   isStillNeeded,
   openWallet,
   papersFor,
@@ -39,12 +40,10 @@ function paperFaultOf(wallet, { missing: [type], vehicle }) {
     const { problem, document } = whyMissing(wallet, vehicle, type);
     return { problem, type, ...whose(wallet, type, vehicle, document) };
   }
-  for (const document of wallet.documents) {
-    const problem = statusAt(document, wallet.now);
-    if (['expired', 'rejected'].includes(problem) && isStillNeeded(wallet, document))
-      return { problem, type: document.type };
-  }
-  return null;
+  const failed = failedPapers(wallet.documents, wallet.now).findLast((document) =>
+    isStillNeeded(wallet, document),
+  );
+  return failed ? { problem: stateAt(failed, wallet.now), type: failed.type } : null;
 }
 
 // Only an approval gives a public name, and a revocation leaves it in place.
@@ -138,6 +137,7 @@ const DOCUMENT_PROBLEMS = {
   pending: 'waiting for review',
   not_started: 'not started yet',
   rejected: 'rejected',
+  revoked: 'revoked',
   expired: 'expired',
 };
 

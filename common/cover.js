@@ -1,13 +1,20 @@
 import { isVerified } from './accounts.js';
 import { daysBetween } from './calendar.js';
-import { ALWAYS_REQUIRED, DOCUMENT_TYPES, endOf, isAnyCarPolicy, isPersonal } from './documents.js';
+import {
+  ALWAYS_REQUIRED,
+  DOCUMENT_TYPES,
+  endOf,
+  isAnyCarPolicy,
+  isPersonal,
+  namesCar,
+} from './documents.js';
 
 /** Whether a document, if approved and in date, counts for this driver in this vehicle. */
 export function bearsOn(document, driverId, vehicle) {
   if (isPersonal(document) || isAnyCarPolicy(document)) return document.ownerId === driverId;
   return (
     Boolean(vehicle) &&
-    document.vehicleId === vehicle.id &&
+    namesCar(document, vehicle) &&
     (document.ownerId === driverId || document.ownerId === vehicle.ownerId)
   );
 }

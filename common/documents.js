@@ -57,17 +57,32 @@ export const EXPIRABLE_STATUSES = ['pending', 'valid'];
 export const isPersonal = ({ type, vehicleId }) =>
   DOCUMENT_TYPES[type].personal || (type === 'other' && !vehicleId);
 
-export const isAnyCarPolicy = ({ type, vehicleId }) => type === 'insurance' && !vehicleId;
+export const isAnyCarPolicy = ({ type, vehicleId, fleetId }) =>
+  type === 'insurance' && !vehicleId && !fleetId;
 
 /** The id of the one vehicle that a document is about, or null. */
 export const tiedVehicleId = (document) =>
   isPersonal(document) ? null : (document.vehicleId ?? null);
 
+/** The id of the vehicle or fleet that a document is about, or null. */
+export const namedIdOf = (document) => document.fleetId ?? tiedVehicleId(document);
+
+/** Whether a document names this vehicle, or the whole fleet that the vehicle is in. */
+export const namesCar = (document, vehicle) =>
+  document.fleetId ? document.fleetId === vehicle.fleetId : tiedVehicleId(document) === vehicle.id;
+
 /** "Insurance for KX21 TRV", given the vehicle that the document names. */
-export const nameOf = (document, vehicle) =>
-  tiedVehicleId(document) && vehicle?.plate
-    ? `${DOCUMENT_TYPES[document.type].label} for ${vehicle.plate}`
-    : DOCUMENT_TYPES[document.type].label;
+export function nameOf(document, vehicle) {
+  const { label } = DOCUMENT_TYPES[document.type];
+  if (document.fleetId) return `${label} for the fleet`;
+  return tiedVehicleId(document) && vehicle?.plate ? `${label} for ${vehicle.plate}` : label;
+}
+
+/** A policy is often printed before it starts, and ends partway through a day. */
+export const dateLabelsOf = (type) =>
+  type === 'insurance'
+    ? { issueDate: 'First day of cover', expiryDate: 'Last whole day of cover' }
+    : { issueDate: 'Issue date', expiryDate: 'Expiry date' };
 
 export const maskNumber = (number) =>
   `••••${[...number.replace(/[^\p{L}\p{N}]/gu, '')].slice(-4).join('').toUpperCase()}`;
@@ -105,8 +120,9 @@ export const statusAt = (document, now) =>
 /** A reply that withholds the photos says only whether there are any. */
 export const hasPhotos = (document) => document.hasPhotos ?? document.fileKeys.length > 0;
 
-/** The status, with `needs_photos` and `not_started` told apart from it. */
+/** The status, with `needs_photos`, `not_started` and `revoked` told apart from it. */
 export function stateAt(document, now) {
+  if (document.revokedAt) return 'revoked';
   const status = statusAt(document, now);
   if (status === 'pending' && !hasPhotos(document)) return 'needs_photos';
   return status === 'valid' && new Date(document.startsAt) > now ? 'not_started' : status;

@@ -33,16 +33,26 @@ const RENEWAL_ADVICE = {
   needs_photos: 'Its renewal needs photos before it can be reviewed.',
 };
 
+/** What became of a document's renewal, or `otherwise` if there is none. */
+export function renewalAdvice(wallet, document, otherwise) {
+  const { renewal, gap } = outlookOf(wallet, document);
+  if (!renewal) return otherwise;
+  const start =
+    gap && `There is a gap until the renewal starts on ${spellDate(renewal.issueDate)}.`;
+  return (
+    [RENEWAL_ADVICE[stateAt(renewal, wallet.now)], start].filter(Boolean).join(' ') || otherwise
+  );
+}
+
 /** The title and body of a reminder about one of a wallet's ending documents. */
 export function reminderText(wallet, document) {
   const { now, zone } = wallet;
-  const { losing, renewal, gap } = outlookOf(wallet, document);
+  const { losing } = outlookOf(wallet, document);
   const name = nameOf(document, findVehicle(wallet, document.vehicleId));
   const sentences = [
     `It is valid until the end of ${spellDate(document.expiryDate)}.`,
     !document.vehicleId && losing.length > 0 && `${listPlates(losing)} will then be without it.`,
-    renewal ? RENEWAL_ADVICE[stateAt(renewal, now)] : 'Add the renewal in time for review.',
-    gap && `There is a gap until the renewal starts on ${spellDate(renewal.issueDate)}.`,
+    renewalAdvice(wallet, document, 'Add the renewal in time for review.'),
   ];
   return {
     title: `${name} ${expiryPhrase(daysLeft(document, now, zone))}`,

@@ -52,3 +52,7 @@ export const compactCode = (text) =>
     .toUpperCase();
 
 export const countOf = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** "identity, licence and insurance" */
+export const listInWords = (words) =>
+  [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');

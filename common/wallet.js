@@ -6,6 +6,8 @@ import {
   endOf,
   EXPIRABLE_STATUSES,
   isPersonal,
+  namedIdOf,
+  namesCar,
   stateAt,
   statusAt,
   tiedVehicleId,
@@ -18,7 +20,7 @@ import { foldText } from './text.js';
  * - holderId, zone, now, requiredTypes
  * - documents: their own
  * - vehicles: those that they own or may borrow. Each has `documents`, its owner's papers that
- *   name it, and `barredBy` if a fleet has barred the holder from its plate.
+ *   name it or its fleet, and `barredBy` if a fleet has barred the holder from its plate.
  */
 export function openWallet(contents) {
   const byVehicle = new Map([[null, []]]);
@@ -87,24 +89,34 @@ export function bestCover(wallet, chosenId) {
   return best;
 }
 
-const MOST_HOPEFUL_FIRST = ['not_started', 'pending', 'needs_photos', 'rejected', 'expired'];
+const ON_THEIR_WAY = ['not_started', 'pending', 'needs_photos'];
+
+/** Those of these papers that were rejected, revoked or expired, in the order that it happened. */
+export function failedPapers(papers, now) {
+  const failedAt = (paper) => +new Date(paper.refusedAt ?? paper.endsAt);
+  return papers
+    .filter((paper) => ['rejected', 'expired'].includes(statusAt(paper, now)))
+    .sort((one, other) => failedAt(one) - failedAt(other));
+}
 
 /** Why a type does not hold in a vehicle: the state of the paper that comes nearest, if any. */
 export function whyMissing(wallet, vehicle, type) {
+  const { now } = wallet;
   const papers = papersFor(wallet, vehicle, type);
-  for (const problem of MOST_HOPEFUL_FIRST) {
-    const document = papers.find((paper) => stateAt(paper, wallet.now) === problem);
-    if (document) return { problem, document };
-  }
-  return { problem: 'missing', document: null };
+  const [document = failedPapers(papers, now).at(-1) ?? null] = ON_THEIR_WAY.flatMap((state) =>
+    papers.filter((paper) => stateAt(paper, now) === state),
+  );
+  return { problem: document ? stateAt(document, now) : 'missing', document };
 }
 
 /** The vehicles in which one of the holder's documents is needed. Null stands for the holder. */
 function usesOf(wallet, document) {
-  const vehicleId = tiedVehicleId(document);
-  if (vehicleId) return wallet.vehicles.filter(({ id }) => id === vehicleId);
-  const inVehicles = wallet.vehicles.length && !DOCUMENT_TYPES[document.type].personal;
-  return inVehicles ? wallet.vehicles : [null];
+  const { fleetId, ownerId, type } = document;
+  if (!namedIdOf(document))
+    return wallet.vehicles.length && !DOCUMENT_TYPES[type].personal ? wallet.vehicles : [null];
+  const named = wallet.vehicles.filter((vehicle) => namesCar(document, vehicle));
+  // A fleet with no cars yet still needs its policy, for the first one that it adds.
+  return fleetId && !named.length ? [{ fleetId, ownerId }] : named;
 }
 
 const issuerOf = ({ ownerId, issuer }) => `${ownerId} ${foldText(issuer ?? '')}`;
@@ -113,14 +125,14 @@ const issuerOf = ({ ownerId, issuer }) => `${ownerId} ${foldText(issuer ?? '')}`
 function seriesIn(wallet, document, vehicle) {
   // An operator's own any-car policy does nothing for the members who drive a fleet's vehicle.
   const isForMembers =
-    tiedVehicleId(document) && vehicle.fleetId && vehicle.ownerId === document.ownerId;
+    namedIdOf(document) && vehicle.fleetId && vehicle.ownerId === document.ownerId;
   const counts = (paper) => bearsOn(paper, wallet.holderId, vehicle);
   return papersAround(wallet, vehicle).filter(
     (other) =>
       other.type === document.type &&
       (counts(other) || !counts(document)) &&
       (other.type !== 'other' || issuerOf(other) === issuerOf(document)) &&
-      (!isForMembers || tiedVehicleId(other)),
+      (!isForMembers || namedIdOf(other)),
   );
 }
 
@@ -137,19 +149,20 @@ function usesLeftBare(wallet, document) {
   );
 }
 
+/** Whether it names a vehicle that is removed, or no longer the holder's to drive. */
+export const isUnused = (wallet, document) => !usesOf(wallet, document).length;
+
 /** False once a document is superseded or its vehicle is gone: nobody need hear of its end. */
 export const isStillNeeded = (wallet, document) => usesLeftBare(wallet, document).length > 0;
 
 /**
  * What comes after one of the holder's documents.
- * - unused: it names a vehicle that is removed, or no longer theirs to drive
  * - superseded: approved papers follow it with no gap, wherever it is used
  * - losing: otherwise, the vehicles that will be left without it
  * - renewal: for those, the first later paper that is approved or waiting
  * - gap: the dates between the two, both included
  */
 export function outlookOf(wallet, document) {
-  const unused = !usesOf(wallet, document).length;
   const bare = usesLeftBare(wallet, document);
   const [renewal = null] = bare
     .flatMap((vehicle) => seriesIn(wallet, document, vehicle))
@@ -157,9 +170,8 @@ export function outlookOf(wallet, document) {
     .filter((other) => endOf(other) > endOf(document))
     .sort((one, other) => one.startsAt - other.startsAt);
   return {
-    unused,
-    superseded: !unused && !bare.length,
-    losing: isPersonal(document) ? [] : bare.filter(Boolean),
+    superseded: !bare.length && !isUnused(wallet, document),
+    losing: isPersonal(document) ? [] : bare.filter((vehicle) => vehicle?.id),
     renewal,
     gap: renewal && gapBetween(document, renewal),
   };

@@ -84,6 +84,7 @@ test('the wallet says which cars are covered, and a paper’s car is added in pl
 }) => {
   const owner = await people.passenger();
   await owner.post('/me/modes', { mode: 'owner_driver' });
+  await people.verify(owner);
   const { id: vehicleId } = await people.addVehicle(owner, { plate: 'KX21 TRV' });
   await people.addDocument(owner);
   await people.addDocument(owner, { type: 'insurance', vehicleId, days: 60 });

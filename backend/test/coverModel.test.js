@@ -26,6 +26,7 @@ const countingOn = ({ papers, driver }, day, car, type) =>
   papers.filter((paper) => {
     if (paper.type !== type || paper.status !== 'valid') return false;
     if (day < paper.first || paper.last < day) return false;
+    if (paper.forFleet) return car.owner === paper.holder;
     if (!paper.car) return paper.holder === driver;
     return paper.car === car && [driver, car.owner].includes(paper.holder);
   });
@@ -53,20 +54,24 @@ async function addPaper(world, paper, outcome = 'approved') {
   if (last < world.day || car?.removed || (car && holder !== car.owner && !mayUse(world, car)))
     return;
   const dates = { issueDate: dateOf(first), expiryDate: dateOf(last) };
-  const { id } = await people.addDocument(holder, { type, vehicleId: car?.id, ...dates, outcome });
+  const names = paper.forFleet ? { fleetId: holder.fleet.id } : { vehicleId: car?.id };
+  const { id } = await people.addDocument(holder, { type, ...names, ...dates, outcome });
   world.papers.push({ ...paper, id, status: outcome ? 'valid' : 'pending' });
 }
 
 function newPaper(world, pick, type, car) {
+  const days = { first: world.day - 1, last: world.day + pick([1, 3, 6, 20]) };
+  if (type === 'insurance' && car.owner === world.operator && pick([1, 0]))
+    return { type, holder: world.operator, forFleet: true, ...days };
   const named = type === 'licence' || (type === 'insurance' && pick([1, 0, 0])) ? null : car;
   const holder = pick(named ? [car.owner, car.owner, world.driver] : [world.driver]);
-  return { type, holder, car: named, first: world.day - 1, last: world.day + pick([1, 3, 6, 20]) };
+  return { type, holder, car: named, ...days };
 }
 
 /** Runs `change` on an unexpired paper with this status, most often one for the car in use. */
 const onPaper = (status, change) => (world, pick) => {
   const open = world.papers.filter((one) => one.status === status && one.last >= world.day);
-  const forCar = open.filter(({ car }) => car === world.car);
+  const forCar = open.filter(({ car, forFleet }) => forFleet || car === world.car);
   const paper = pick(pick([open, forCar, forCar])) ?? pick(open);
   return paper && change(paper, world, pick);
 };
@@ -83,7 +88,8 @@ const moveMember = (from, verb, to) => async (world) => {
 const EVENTS = {
   add(world, pick) {
     const paper = newPaper(world, pick, pick(REQUIRED), pick(world.cars));
-    const holder = paper.car ? paper.holder : pick([world.driver, world.operator]);
+    const holder =
+      paper.car || paper.forFleet ? paper.holder : pick([world.driver, world.operator]);
     return addPaper(
       world,
       { ...paper, holder, first: world.day + pick([0, 1]) },
@@ -184,6 +190,8 @@ async function checkAgainstOracle(world, pick) {
       'accept',
     );
     seen.add(`accepted ${world.online} in ${car.owner === driver ? 'own' : 'fleet'} car`);
+    const policies = countingOn(world, world.day, car, 'insurance');
+    if (world.online && policies.every(({ forFleet }) => forFleet)) seen.add('fleet-wide policy');
   }
   if (request && world.online) {
     expectedRecords.set(
@@ -255,7 +263,11 @@ test('nobody uncovered is offered, booked or accepted, and nobody covered is ref
     }
   });
   await fc.assert(property, { ...RUNS, endOnFailure: true });
-  assert.equal(seen.size, 4, `both outcomes were met in both kinds of car: ${[...seen]}`);
+  assert.equal(
+    seen.size,
+    5,
+    `both outcomes in both kinds of car, and a fleet's policy: ${[...seen]}`,
+  );
 
   const records = await readRideRecords(admin, dateOf(0), dateOf(365));
   for (const [rideId, candidates] of expectedRecords) {

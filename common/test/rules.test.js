@@ -145,7 +145,6 @@ test('the outlook names the cars that will lose cover, the renewal and the gap b
   const late = paperOf({ vehicleId: 'b', first: 9, last: 99, status: 'pending' });
   const papers = [anyCar, paperOf({ vehicleId: 'a', first: 6, last: 99 }), late];
   assert.deepEqual(outlookOf(walletOf(papers, { vehicles }), anyCar), {
-    unused: false,
     superseded: false,
     losing: [vehicles[1]],
     renewal: late,

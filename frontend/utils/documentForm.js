@@ -1,5 +1,5 @@
 import { DOCUMENT_TYPES } from '@ride/common/documents.js';
-import { documentSchema } from '@ride/common/schemas/documents.js';
+import { documentSchema, lastDay } from '@ride/common/schemas/documents.js';
 import { boolean, mixed, string } from 'yup';
 
 /** The answer "no one vehicle". A blank is no answer, so "any car" is never a default. */
@@ -27,7 +27,7 @@ export const documentFormSchema = documentSchema.shape({
     asksForVehicle(type) ? field.required('Choose which car this is for.') : field,
   ),
   expiryDate: mixed().when(['type', 'noExpiry'], ([type, noExpiry], field) =>
-    asksForExpiry(type, noExpiry) ? documentSchema.fields.expiryDate.required() : field,
+    asksForExpiry(type, noExpiry) ? lastDay(type).required() : field,
   ),
 });
 

@@ -20,6 +20,7 @@ export const DOCUMENT_STATES = {
   rejected: { label: 'Rejected', icon: 'close-circle', tone: 'bad' },
   revoked: { label: 'Revoked', icon: 'shield-remove', tone: 'bad' },
   expired: { label: 'Expired', icon: 'calendar-remove', tone: 'bad' },
+  unused: { label: 'Not in use', icon: 'car-off', tone: 'neutral' },
   archived: { label: 'Archived', icon: 'archive-outline', tone: 'neutral' },
 };
 
@@ -27,7 +28,7 @@ export const DOCUMENT_STATES = {
 export const documentAt = (document, now) => ({
   ...withInstants(document),
   status: statusAt(document, now),
-  state: document.revokedAt ? 'revoked' : stateAt(document, now),
+  state: stateAt(document, now),
 });
 
 export const typeInWords = (type) => DOCUMENT_TYPES[type].label.toLowerCase();
@@ -45,6 +46,7 @@ export const describeVehicle = ({ make, model, plate, removed }) =>
 /** Which car a document is for, if it is about a car at all. */
 export function describeScope(document) {
   if (isAnyCarPolicy(document)) return 'Any car';
+  if (document.fleetId) return `Every car in ${document.fleetName ?? 'the fleet'}`;
   return tiedVehicleId(document) && document.vehicle ? describeVehicle(document.vehicle) : null;
 }
 

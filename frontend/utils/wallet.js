@@ -1,10 +1,11 @@
 import { spellDate } from '@ride/common/calendar.js';
 import { soonestFirst } from '@ride/common/cover.js';
-import { DOCUMENT_TYPES, daysLeft, isAnyCarPolicy } from '@ride/common/documents.js';
+import { DOCUMENT_TYPES, daysLeft, isAnyCarPolicy, namesCar } from '@ride/common/documents.js';
 import {
   coverIn,
   endsSoon,
   isStillNeeded,
+  isUnused,
   openWallet,
   outlookOf,
   whyMissing,
@@ -20,9 +21,11 @@ export function walletAt({ documents, vehicles, ...holder }) {
     documents: documents.map(dated),
     vehicles: vehicles.map((vehicle) => ({ ...vehicle, documents: vehicle.documents.map(dated) })),
   });
-  const isExpiring = (one) =>
-    one.state === 'valid' && endsSoon(wallet, one) && isStillNeeded(wallet, one);
-  for (const document of wallet.documents.filter(isExpiring)) document.state = 'expiring';
+  for (const document of wallet.documents.filter(({ state }) => state === 'valid')) {
+    if (isUnused(wallet, document)) document.state = 'unused';
+    else if (endsSoon(wallet, document) && isStillNeeded(wallet, document))
+      document.state = 'expiring';
+  }
   return wallet;
 }
 
@@ -31,11 +34,18 @@ export const findDocument = (wallet, id) => wallet.documents.find((one) => one.i
 /** For a document or a vehicle: whether it is the holder's, and not their fleet's. */
 export const isOwn = ({ holderId }, { ownerId }) => ownerId === holderId;
 
+/** The holder's own papers that name a vehicle or its fleet. */
+export const papersNaming = ({ byVehicle }, vehicle) =>
+  [vehicle.id, null]
+    .flatMap((id) => byVehicle.get(id) ?? [])
+    .filter((one) => namesCar(one, vehicle));
+
 /** What a fleet's vehicle gives any member who drives it, without the operator's own papers. */
 export const asLent = (wallet, vehicle) =>
   openWallet({
     ...wallet,
-    documents: wallet.byVehicle.get(vehicle.id) ?? [],
+    unverified: false,
+    documents: papersNaming(wallet, vehicle),
     requiredTypes: wallet.requiredTypes.filter((type) => !DOCUMENT_TYPES[type].personal),
   });
 
@@ -58,33 +68,43 @@ const ON_ITS_WAY = {
   needs_photos: () => 'needs its photos',
 };
 
+const FAILED = {
+  rejected: () => 'was rejected',
+  revoked: () => 'was revoked',
+  expired: ({ expiryDate }) => `ended on ${spellDate(expiryDate)}`,
+};
+
 /** A required type that does not hold: the nearest `document`, and whether that is `onItsWay`. */
 export function shortfallOf(wallet, vehicle, type) {
   const { problem, document } = whyMissing(wallet, vehicle, type);
   const progress = ON_ITS_WAY[problem]?.(document);
-  const whose = document && isOwn(wallet, document) ? 'Your' : 'The fleet’s';
+  const own = document && isOwn(wallet, document);
+  const failure =
+    FAILED[problem] && ` ${own ? 'Yours' : 'The fleet’s'} ${FAILED[problem](document)}.`;
   return {
     type,
     document,
     onItsWay: Boolean(progress),
     sentence: progress
-      ? `${whose} ${typeInWords(type)} ${progress}.`
-      : `${DOCUMENT_TYPES[type].label} required.`,
+      ? `${own ? 'Your' : 'The fleet’s'} ${typeInWords(type)} ${progress}.`
+      : `${DOCUMENT_TYPES[type].label} required.${failure ?? ''}`,
   };
 }
 
+const NO_IDENTITY = { sentence: 'Identity verification required.' };
+
 /** Cover at a glance: a chip's props, and the shortfalls behind it. */
 export function summariseCover(wallet, { vehicle, missing, limit }) {
-  if (!limit) {
-    const shortfalls = missing.map((type) => shortfallOf(wallet, vehicle, type));
+  const shortfalls = missing.map((type) => shortfallOf(wallet, vehicle, type));
+  if (wallet.unverified) shortfalls.unshift(NO_IDENTITY);
+  if (shortfalls.length)
     return { label: 'Not covered', icon: 'shield-off', tone: 'bad', shortfalls };
-  }
   const soon = endsSoon(wallet, limit);
   return {
     label: `Covered until ${spellDate(limit.expiryDate)}`,
     icon: soon ? 'shield-alert' : 'shield-check',
     tone: soon ? 'warning' : 'good',
-    shortfalls: [],
+    shortfalls,
   };
 }
 
@@ -112,7 +132,8 @@ export function adviseOnRenewal(wallet, document) {
   const { renewal, gap, losing } = outlookOf(wallet, document);
   // A policy for any car can be followed by ones that each name a single car.
   const forAnyCar = isAnyCarPolicy(document);
-  const onlyFor = forAnyCar && renewal?.vehicle ? ` for ${renewal.vehicle.plate}` : '';
+  const onlyFor =
+    (forAnyCar || document.fleetId) && renewal?.vehicle ? ` for ${renewal.vehicle.plate}` : '';
   const delay = RENEWAL_DELAYS[renewal?.state];
   return [
     forAnyCar && losing.length < wallet.vehicles.length && `Still needed for ${listCars(losing)}.`,

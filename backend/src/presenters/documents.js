@@ -1,11 +1,12 @@
 import { daysLeft, hasPhotos, statusAt } from '#common/documents.js';
 import { pick } from '../database/rows.js';
 
-const DATES = ['issueDate', 'expiryDate', 'startsAt', 'endsAt', 'approvedAt', 'revokedAt'];
+const DATES = ['issueDate', 'expiryDate', 'startsAt', 'endsAt'];
+const DECIDED = ['approvedAt', 'revokedAt', 'refusedAt'];
 
 /** All that a fleet and its members see of each other's papers: no images, issuer or number. */
 export const presentDocumentDates = (document, now, zone) => ({
-  ...pick(document, ['id', 'type', 'ownerId', 'vehicleId', ...DATES]),
+  ...pick(document, ['id', 'type', 'ownerId', 'vehicleId', 'fleetId', ...DATES, ...DECIDED]),
   status: statusAt(document, now),
   daysLeft: daysLeft(document, now, zone),
   hasPhotos: hasPhotos(document),
@@ -14,6 +15,7 @@ export const presentDocumentDates = (document, now, zone) => ({
 export const presentDocument = (document, now, zone) => ({
   ...presentDocumentDates(document, now, zone),
   ...pick(document, ['issuer', 'numberMasked', 'fileKeys', 'replacedById', 'createdAt']),
+  ...pick(document, ['readFromPhoto', 'refusalReason']),
 });
 
 export const presentDocumentEvent = (event) =>

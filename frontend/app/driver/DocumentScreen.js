@@ -1,4 +1,5 @@
 import { isActive } from '@ride/common/accounts.js';
+import { isUnused, outlookOf } from '@ride/common/wallet.js';
 import { StoredImages } from '../../components/photos/StoredImages';
 import {
   Button,
@@ -21,9 +22,18 @@ import { useOpen } from '../../hooks/screen/navigation';
 import { describeDocumentEvent } from '../../utils/documents';
 import { findDocument } from '../../utils/wallet';
 
-function followUpTo({ id, state, status }) {
+function followUpTo(document, wallet) {
+  const { id, state, status } = document;
   if (state === 'needs_photos') {
     return { label: 'Add photos', icon: 'camera-outline', to: ['AddPhotos', { documentId: id }] };
+  }
+  const { renewal } = outlookOf(wallet, document);
+  if (renewal && status === 'expired') {
+    return {
+      label: 'Its renewal',
+      icon: 'autorenew',
+      to: ['Document', { documentId: renewal.id }],
+    };
   }
   const label = { valid: 'Renew', expired: 'Renew', rejected: 'Add again' }[status];
   return label && { label, icon: 'autorenew', to: ['AddDocument', { renews: id }] };
@@ -51,7 +61,7 @@ export function DocumentScreen({ route }) {
   }
 
   const replacement = findDocument(wallet, document.replacedById);
-  const followUp = followUpTo(document);
+  const followUp = !isUnused(wallet, document) && followUpTo(document, wallet);
   const actions = isActive(user) && document.status !== 'archived' && (
     <Inline align="stretch">
       <ArchiveButton document={document} wallet={wallet} onArchived={() => openListOf(document)} />
@@ -69,7 +79,7 @@ export function DocumentScreen({ route }) {
 
   return (
     <Screen footer={actions}>
-      <DocumentHeading document={document} wallet={wallet} events={detail.data?.events} />
+      <DocumentHeading document={document} wallet={wallet} />
       {document.fileKeys.length > 0 && <StoredImages fileKeys={document.fileKeys} />}
       <DocumentFacts document={document} />
       {replacement && (

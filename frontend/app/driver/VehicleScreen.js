@@ -29,7 +29,7 @@ import { useCanWrite } from '../../hooks/server/api';
 import { useWallet } from '../../hooks/wallet/documents';
 import { space } from '../../theme';
 import { describeCar } from '../../utils/rides';
-import { asLent, isOwn, summariseVehicle } from '../../utils/wallet';
+import { asLent, isOwn, papersNaming, summariseVehicle } from '../../utils/wallet';
 
 const GONE = {
   icon: 'car-off',
@@ -63,7 +63,11 @@ function Heading({ wallet, vehicle, lends }) {
           tone={tone}
           icon={icon}
           title={label}
-          message={lends && shortfalls.length > 0 && ONLY_SELF_COVERED}
+          message={
+            lends
+              ? shortfalls.length > 0 && ONLY_SELF_COVERED
+              : wallet.unverified && shortfalls[0].sentence
+          }
         />
       )}
     </Card>
@@ -130,7 +134,7 @@ export function VehicleScreen({ navigation, route }) {
         first={10}
         renderRow={(document) => <DocumentRow key={document.id} document={document} />}
       />
-      <DocumentSections documents={wallet.byVehicle.get(vehicleId) ?? []} />
+      <DocumentSections documents={papersNaming(wallet, vehicle)} />
       {own && <RemoveVehicleButton vehicle={vehicle} onRemoved={navigation.goBack} />}
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { DRIVER_MODES, isActive } from '@ride/common/accounts.js';
+import { listInWords } from '@ride/common/text.js';
 import { coverIn } from '@ride/common/wallet.js';
 import { Banner, Button, EmptyState, QueryState, Screen } from '../../components/ui';
 import { VehicleRow } from '../../components/vehicles/VehicleRow';
@@ -12,6 +13,7 @@ import { useOpen } from '../../hooks/screen/navigation';
 import { useCanWrite } from '../../hooks/server/api';
 import { useWallet } from '../../hooks/wallet/documents';
 import { useIdentityState } from '../../hooks/wallet/identity';
+import { typeInWords } from '../../utils/documents';
 import { isBeingChecked } from '../../utils/identity';
 import { isOwn } from '../../utils/wallet';
 
@@ -75,7 +77,7 @@ export function WalletScreen() {
               <EmptyState
                 icon="wallet-outline"
                 title="No documents yet"
-                hint="Add your licence and insurance. We will remind you before they expire."
+                hint={`Add your ${listInWords(wallet.requiredTypes.map(typeInWords))}. We will remind you before they expire.`}
                 action={addButton}
               />
             )}

@@ -1,4 +1,4 @@
-import { DRIVER_MODES, canSubmitIdentity, isActive } from '@ride/common/accounts.js';
+import { DRIVER_MODES, isActive } from '@ride/common/accounts.js';
 import { IdentityFacts } from '../../components/identity/IdentityFacts';
 import { IdentityStatus } from '../../components/identity/IdentityStatus';
 import {
@@ -13,7 +13,7 @@ import {
 } from '../../components/ui';
 import { useMode } from '../../context/mode';
 import { useUser } from '../../context/session';
-import { useVerification } from '../../hooks/wallet/identity';
+import { useIdentityState, useVerification } from '../../hooks/wallet/identity';
 import { useOpen } from '../../hooks/screen/navigation';
 import { describeIdentityEvent, isBeingChecked } from '../../utils/identity';
 
@@ -35,9 +35,9 @@ const NEEDS = [
   },
 ];
 
-function NextStep({ status }) {
+function NextStep({ status, mustSubmit }) {
   const open = useOpen();
-  return canSubmitIdentity({ verificationStatus: status }) ? (
+  return mustSubmit ? (
     <Button
       label={status === 'none' ? 'Start' : 'Submit again'}
       onPress={() => open('VerifyIdentity')}
@@ -53,13 +53,12 @@ export function IdentityScreen() {
   const open = useOpen();
   const query = useVerification();
   const status = query.data?.status;
-  const hasNextStep =
-    status &&
-    isActive(user) &&
-    (canSubmitIdentity({ verificationStatus: status }) || DRIVER_MODES.includes(mode));
+  const state = useIdentityState();
+  const mustSubmit = state !== 'approved' && !isBeingChecked(state);
+  const hasNextStep = status && isActive(user) && (mustSubmit || DRIVER_MODES.includes(mode));
 
   return (
-    <Screen footer={hasNextStep && <NextStep status={status} />}>
+    <Screen footer={hasNextStep && <NextStep status={status} mustSubmit={mustSubmit} />}>
       <QueryState query={query}>
         {({ submission, events }) => (
           <>

@@ -30,18 +30,23 @@ const WORDS = {
   },
 };
 
-/** What became of details sent by someone who is still approved under their earlier ones. */
-function Resubmission({ status, reason }) {
+/** What became of details sent after an approval, which still `stands` unless it was revoked. */
+function Resubmission({ status, reason, stands }) {
   if (isBeingChecked(status)) {
     return (
       <Banner
         icon="account-search"
         title="Your new details are being checked"
-        message="You stay verified meanwhile, under your earlier ones."
+        message={
+          stands
+            ? 'You stay verified meanwhile, under your earlier ones.'
+            : 'There is no need to send them again.'
+        }
       />
     );
   }
   return (
+    stands &&
     status === 'rejected' && (
       <Banner
         tone="bad"
@@ -57,7 +62,9 @@ export function IdentityStatus({ verification }) {
   const look = IDENTITY_STATES[state];
   return (
     <>
-      {state === 'approved' && <Resubmission {...verification.submission} />}
+      {['approved', 'revoked'].includes(state) && (
+        <Resubmission {...verification.submission} stands={state === 'approved'} />
+      )}
       <Card large style={styles.hero}>
         <IconCircle name={look.icon} tone={look.tone} size={88} />
         <Text variant="hero" heading center>

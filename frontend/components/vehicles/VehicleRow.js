@@ -12,7 +12,7 @@ function verdictOn(wallet, vehicle) {
   if (vehicle.barredBy) return { chip: BARRED, lines: [`${describeBar(vehicle.barredBy)}.`] };
   const cover = coverIn(wallet, vehicle);
   const { shortfalls, ...chip } = summariseCover(wallet, cover);
-  if (!cover.covered) return { chip, lines: shortfalls.map(({ sentence }) => sentence) };
+  if (shortfalls.length) return { chip, lines: shortfalls.map(({ sentence }) => sentence) };
   const { type, expiryDate } = cover.limit;
   return {
     chip: { ...chip, label: 'Covered' },

@@ -12,6 +12,9 @@ const areForDifferentCars = (one, other) =>
 
 function warnOfLoss(document) {
   const name = typeInWords(document.type);
+  if (document.fleetId) {
+    return 'Drivers will be set offline in any of the fleet’s cars that has no other insurance.';
+  }
   if (tiedVehicleId(document)) {
     return `This is the only valid ${name} for ${document.vehicle.plate}. Whoever relies on it will be set offline.`;
   }

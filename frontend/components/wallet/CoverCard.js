@@ -16,20 +16,27 @@ function whileCovered(wallet, limit) {
   };
 }
 
-const whileUncovered = (shortfalls) => ({
+function wayToMend(wallet, { type, document }) {
+  const name = typeInWords(type);
+  if (!document || !isOwn(wallet, document)) return { label: `Add ${name}`, params: { type } };
+  const verb = document.state === 'expired' ? 'Renew' : 'Replace';
+  return { label: `${verb} ${name}`, params: { renews: document.id } };
+}
+
+const whileUncovered = (wallet, shortfalls) => ({
   lines: shortfalls.map(({ sentence }) => sentence),
   actions: shortfalls
-    .filter(({ onItsWay }) => !onItsWay)
-    .map(({ type }) => ({ label: `Add ${typeInWords(type)}`, params: { type } })),
+    .filter(({ type, onItsWay }) => type && !onItsWay)
+    .map((shortfall) => wayToMend(wallet, shortfall)),
 });
 
 /** Whether the holder is covered in their best car, until when, and the way to put it right. */
 export function CoverCard({ wallet, onAdd }) {
   const cover = bestCover(wallet, useMyOffer().data?.vehicleId);
   const { label, icon, tone, shortfalls } = summariseCover(wallet, cover);
-  const { lines, actions } = cover.limit
-    ? whileCovered(wallet, cover.limit)
-    : whileUncovered(shortfalls);
+  const { lines, actions } = shortfalls.length
+    ? whileUncovered(wallet, shortfalls)
+    : whileCovered(wallet, cover.limit);
   return (
     <Card large style={styles.card}>
       <Inline gap={space.card}>

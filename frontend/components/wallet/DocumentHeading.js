@@ -1,6 +1,6 @@
 import { spellDate } from '@ride/common/calendar.js';
 import { DOCUMENT_TYPES } from '@ride/common/documents.js';
-import { outlookOf } from '@ride/common/wallet.js';
+import { isUnused, outlookOf } from '@ride/common/wallet.js';
 import { space } from '../../theme';
 import { DOCUMENT_STATES } from '../../utils/documents';
 import { adviseOnRenewal } from '../../utils/wallet';
@@ -12,11 +12,10 @@ const UNUSED = {
   message: 'You no longer have this vehicle, so this counts for nothing and sends no reminders.',
 };
 
-function adviceOn(document, wallet, events = []) {
-  const { state, status, issueDate } = document;
-  const { unused, superseded, renewal } = outlookOf(wallet, document);
-  const refusal = events.findLast(({ toStatus, revoked }) => revoked || toStatus === 'rejected');
-  if (unused && status === 'valid') return UNUSED;
+function adviceOn(document, wallet) {
+  const { state, issueDate, refusalReason } = document;
+  const { superseded, renewal } = outlookOf(wallet, document);
+  if (state !== 'archived' && !refusalReason && isUnused(wallet, document)) return UNUSED;
   if (['valid', 'expiring'].includes(state)) {
     const message = adviseOnRenewal(wallet, document);
     return message ? { tone: 'warning', message } : null;
@@ -25,16 +24,16 @@ function adviceOn(document, wallet, events = []) {
     needs_photos: { message: 'The details are saved. Add the photos to send it for review.' },
     pending: { message: 'A reviewer will check it. We will notify you of the decision.' },
     not_started: { message: `Approved. It counts from ${spellDate(issueDate)}.` },
-    expired: !(unused || superseded || renewal) && {
+    expired: !(superseded || renewal) && {
       message: 'This no longer counts. Add its renewal.',
     },
-    rejected: refusal && { title: 'The reviewer’s reason', message: refusal.reason },
-    revoked: refusal && { title: 'Why its approval was revoked', message: refusal.reason },
+    rejected: refusalReason && { title: 'The reviewer’s reason', message: refusalReason },
+    revoked: refusalReason && { title: 'Why its approval was revoked', message: refusalReason },
   }[state];
 }
 
-export function DocumentHeading({ document, wallet, events }) {
-  const advice = adviceOn(document, wallet, events);
+export function DocumentHeading({ document, wallet }) {
+  const advice = adviceOn(document, wallet);
   return (
     <Card>
       <Inline gap={space.card}>

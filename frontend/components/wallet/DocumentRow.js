@@ -10,11 +10,13 @@ export function DocumentStatus({ document }) {
   return (
     <Inline wrap style={styles.status}>
       <Chip {...DOCUMENT_STATES[document.state]} />
-      {document.daysLeft !== null && EXPIRABLE_STATUSES.includes(document.status) && (
-        <Text variant="meta" color="body" style={styles.days}>
-          {spellDaysLeft(document.daysLeft)}
-        </Text>
-      )}
+      {document.daysLeft !== null &&
+        document.state !== 'unused' &&
+        EXPIRABLE_STATUSES.includes(document.status) && (
+          <Text variant="meta" color="body" style={styles.days}>
+            {spellDaysLeft(document.daysLeft)}
+          </Text>
+        )}
     </Inline>
   );
 }

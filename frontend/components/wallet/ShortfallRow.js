@@ -22,7 +22,7 @@ export function ShortfallRow({ wallet, vehicle, type }) {
     ? `${DOCUMENT_STATES[document.state].label}${isFleets ? ' (the fleet’s)' : ''}`
     : `Not added yet${car ? ` for ${car.plate}` : ''}`;
   const fix =
-    onItsWay && !isFleets
+    document && !isFleets
       ? ['Document', { documentId: document.id }]
       : canWrite && ['AddDocument', { type, ...(car && { vehicleId: car.id }) }];
   return (

@@ -1,3 +1,4 @@
+import { isVerified } from '@ride/common/accounts.js';
 import { ALWAYS_REQUIRED } from '@ride/common/documents.js';
 import { MINUTE_MS } from '@ride/common/limits.js';
 import { useMemo } from 'react';
@@ -19,7 +20,9 @@ const refreshes = ['/documents', '/me', '/fleets'];
 
 /** The user's `wallet`, for the rules in common/wallet.js. It is whole once `query` has data. */
 export function useWallet() {
-  const { id: holderId, timeZone: zone } = useUser();
+  const user = useUser();
+  const { id: holderId, timeZone: zone } = user;
+  const unverified = !isVerified(user);
   const { requiredDocuments: requiredTypes = ALWAYS_REQUIRED } = useConfig();
   const documents = useWholeList('/documents', { keep: true });
   const vehicles = useVehicles();
@@ -29,12 +32,13 @@ export function useWallet() {
       walletAt({
         holderId,
         zone,
+        unverified,
         requiredTypes,
         now: new Date(now),
         documents: documents.data ?? [],
         vehicles: vehicles.data ?? [],
       }),
-    [holderId, zone, requiredTypes, now, documents.data, vehicles.data],
+    [holderId, zone, unverified, requiredTypes, now, documents.data, vehicles.data],
   );
   return { wallet, query: documents.data ? vehicles : documents };
 }

@@ -1,5 +1,5 @@
 import { useUser } from '../../context/session';
-import { standingOf } from '../../utils/identity';
+import { isBeingChecked, standingOf } from '../../utils/identity';
 import { useApiQuery } from '../server/api';
 import { useUpload } from '../server/uploads';
 
@@ -12,11 +12,13 @@ export const useVerification = () =>
     refetchInterval: ({ state }) => state.data?.submission?.status === 'pending' && PARTNER_POLL_MS,
   });
 
-/** The user's verification status, with 'revoked' told apart from 'rejected'. */
+/** The user's verification status, or that of a submission which may yet mend it. */
 export function useIdentityState() {
   const { verificationStatus } = useUser();
   const { data } = useVerification();
-  return data?.status === verificationStatus ? standingOf(data).state : verificationStatus;
+  if (data?.status !== verificationStatus) return verificationStatus;
+  const awaited = data.status !== 'approved' && isBeingChecked(data.submission?.status);
+  return awaited ? data.submission.status : standingOf(data).state;
 }
 
 export const useSubmitIdentity = (options) =>

@@ -5,7 +5,6 @@ import { discardPhotos } from './photoFiles';
 
 // Enough for small print, and quick to send on a weak signal.
 const LONGEST_SIDE = 2000;
-const FOR_A_PDF = 'For a PDF, use a screenshot or photo of each page.';
 
 /** A picture's pixels, shrunk if a side is longer than this. */
 export async function renderWithin(uri, longestSide) {
@@ -26,6 +25,12 @@ async function reencode(asset) {
   return { uri, type: `image/${format}` };
 }
 
+// Phones and Safari decode the iPhone's format, but other browsers cannot.
+const whyUnreadable = ({ mimeType, fileName }) =>
+  /[./]hei[cf]\b/i.test(`${mimeType} ${fileName}`)
+    ? 'HEIC photos cannot be opened here. Save it as a JPEG or PNG, or use a screenshot of it.'
+    : 'That file could not be read as a photo. Choose a JPEG or PNG, or use a screenshot or photo of each page.';
+
 /** `failure` is what to say if the picker itself fails. */
 async function photosFrom(picking, failure) {
   const picked = await picking.catch((cause) => {
@@ -39,7 +44,7 @@ async function photosFrom(picking, failure) {
     return photos;
   } catch (cause) {
     discardPhotos(photos);
-    throw new Error(`That file could not be read as a photo. ${FOR_A_PDF}`, { cause });
+    throw new Error(whyUnreadable(assets[photos.length]), { cause });
   } finally {
     discardPhotos(assets);
   }
@@ -65,7 +70,7 @@ export const choosePhotos = ({ limit = 1 } = {}) =>
       allowsMultipleSelection: limit > 1,
       selectionLimit: limit,
     }),
-    `No photo could be fetched from the gallery. ${FOR_A_PDF}`,
+    'No photo could be fetched from the gallery. For a PDF or HEIC file, use a screenshot or photo of each page.',
   );
 
 /** The photo that was being taken when Android killed the app to free memory. */

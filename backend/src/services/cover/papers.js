@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { statusAt, tiedVehicleId } from '#common/documents.js';
+import { namedIdOf, statusAt, tiedVehicleId } from '#common/documents.js';
 import { openWallet } from '#common/wallet.js';
 import { prepared } from '../../database/prepared.js';
 import { findRow, isAnyOf, pick } from '../../database/rows.js';
@@ -8,17 +8,21 @@ import { fleetBars } from './memberships.js';
 const DOCUMENTS = sql`
   select id, seq, owner_id, vehicle_id, type, issuer, number_masked, issue_date, expiry_date,
     starts_at, ends_at, status, file_keys, replaced_by_id, approved_at, revoked_at, archived_at,
-    created_at
+    created_at, fleet_id, read_from_photo, refused_at, refusal_reason
   from documents`;
 
 const selectHeld = prepared(
   (db, { ids }) => sql`${DOCUMENTS} where owner_id = any(${ids}::uuid[]) order by seq`,
 );
 
+// The papers of these vehicles' owners that name the vehicles or their fleets.
 const selectLent = prepared(
   (db, { ids }) => sql`
     ${DOCUMENTS} where vehicle_id = any(${ids}::uuid[])
       and owner_id = (select owner_id from vehicles where id = documents.vehicle_id)
+    union all
+    ${DOCUMENTS} where fleet_id = any(array(
+      select distinct fleet_id from vehicles where id = any(${ids}::uuid[])))
     order by seq`,
 );
 
@@ -54,7 +58,7 @@ export const documentsOf = (unit, ownerId) => selectHeld(unit, { ids: [ownerId] 
 /** A vehicle with its owner's papers, whoever may drive it. */
 export const readVehicle = async (unit, id) => ({
   ...(await findRow(unit.db, 'vehicles', id)),
-  documents: (await selectLent(unit, { ids: [id] })).filter(tiedVehicleId),
+  documents: (await selectLent(unit, { ids: [id] })).filter(namedIdOf),
 });
 
 /** Whether a reviewer has seen this record's plate on one of these papers, and it is in date. */
@@ -96,9 +100,12 @@ export async function readWallets(unit, holders, vehicleId) {
   const hasTwins = vehicles.some(({ twinFleetIds }) => twinFleetIds.length);
   const bars = hasTwins ? await fleetBars(unit, ids).execute() : [];
 
-  const papersNaming = groupBy([...held, ...lent], tiedVehicleId);
+  const papersNaming = groupBy([...held, ...lent], namedIdOf);
   for (const vehicle of vehicles)
-    vehicle.documents = papersNaming(vehicle.id).filter((one) => one.ownerId === vehicle.ownerId);
+    vehicle.documents = [vehicle.id, vehicle.fleetId]
+      .filter(Boolean)
+      .flatMap(papersNaming)
+      .filter((one) => one.ownerId === vehicle.ownerId);
 
   const heldBy = groupBy(held, ({ ownerId }) => ownerId);
   const membershipsOf = groupBy(memberships, ({ driverId }) => driverId);

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { isVerified } from '#common/accounts.js';
 import { lapsedTypes } from '#common/compliance.js';
-import { tiedVehicleId } from '#common/documents.js';
+import { namesCar } from '#common/documents.js';
 import { findDrivable, findVehicle } from '#common/wallet.js';
 import { prepared } from '../../database/prepared.js';
 import { isAnyOf } from '../../database/rows.js';
@@ -101,7 +101,14 @@ export async function borrowersOf({ db }, vehicleIds) {
     .select('driverId')
     .where(isAnyOf('vehicles.id', vehicleIds))
     .whereRef('driverId', '!=', 'ownerId');
+  // One car stands for each fleet, so that members are not joined to every car of a large one.
+  const oneOfEachFleet = db
+    .selectFrom('vehicles')
+    .distinctOn('fleetId')
+    .select('id')
+    .where(isAnyOf('id', vehicleIds));
   const borrowers = await vehicles
+    .where('vehicles.id', 'in', oneOfEachFleet)
     .innerJoin('fleetMembers', 'fleetMembers.fleetId', 'vehicles.fleetId')
     .where((eb) => eb.or([isMember(eb), isBarred(eb)]))
     .union(vehicles.innerJoin('plateHolds', 'vehicleId', 'vehicles.id'))
@@ -116,10 +123,13 @@ export async function lockAndRefresh(unit, driverIds) {
 /** Follows a change to locked owners' documents, as far as the drivers who borrow their vehicles. */
 export async function refreshAfterChanges(unit, owners, documents) {
   const wallets = await refreshStandings(unit, owners);
-  const lentIds = documents.flatMap((document) => {
-    const vehicle = findVehicle(wallets.get(document.ownerId), tiedVehicleId(document));
-    return vehicle?.fleetId && vehicle.ownerId === document.ownerId ? vehicle.id : [];
-  });
+  const lentIds = documents.flatMap((document) =>
+    wallets
+      .get(document.ownerId)
+      .vehicles.filter((car) => car.fleetId && car.ownerId === document.ownerId)
+      .filter((car) => namesCar(document, car))
+      .map(({ id }) => id),
+  );
   await lockAndRefresh(unit, await borrowersOf(unit, lentIds));
   return wallets;
 }

@@ -1,4 +1,11 @@
-import { canReplace, maskNumber, periodOf, stateAt, statusAt } from '#common/documents.js';
+import {
+  canReplace,
+  maskNumber,
+  namedIdOf,
+  periodOf,
+  stateAt,
+  statusAt,
+} from '#common/documents.js';
 import { MAX_DOCUMENT_IMAGES } from '#common/limits.js';
 import { countOf } from '#common/text.js';
 import { invalidField, notYours, problem } from '../../errors.js';
@@ -7,6 +14,7 @@ import { lockActiveCaller } from '../work/users.js';
 import { writeAudit } from '../work/audit.js';
 import { rememberNumber } from './duplicates.js';
 import { queueChecks } from './checkQueue.js';
+import { getOwnFleet } from '../cover/memberships.js';
 import { refreshAfterChanges } from '../driving/coverChanges.js';
 import { getUsableVehicle } from '../driving/vehicles.js';
 import { keepImage } from '../work/files.js';
@@ -24,9 +32,10 @@ async function finishChange(unit, owner, document) {
   return describeDocument(unit, document, wallets.get(owner.id));
 }
 
-async function columnsFrom(unit, owner, { number, expiryDate = null, vehicleId = null, ...typed }) {
-  if (vehicleId) await getUsableVehicle(unit, vehicleId);
-  const fields = { ...typed, expiryDate, vehicleId };
+async function columnsFrom(unit, owner, { number, ...typed }) {
+  const fields = { expiryDate: null, vehicleId: null, fleetId: null, readFromPhoto: [], ...typed };
+  if (fields.vehicleId) await getUsableVehicle(unit, fields.vehicleId);
+  if (fields.fleetId) await getOwnFleet(unit, fields.fleetId);
   return { ...fields, ...periodOf(fields, owner.timeZone), numberMasked: maskNumber(number) };
 }
 
@@ -55,7 +64,7 @@ export async function correctDocument(unit, { id, ...details }) {
   const columns = await columnsFrom(unit, owner, details);
   const corrected = await changeStatus(unit, document, 'pending', 'details corrected', columns);
   await rememberNumber(unit, corrected, details.number);
-  if (corrected.vehicleId !== document.vehicleId)
+  if (namedIdOf(corrected) !== namedIdOf(document))
     await refreshAfterChanges(unit, [owner], [document]);
   return finishChange(unit, owner, corrected);
 }

@@ -28,5 +28,7 @@ export async function changeStatus(unit, document, status, reason, changes) {
   });
   if (status !== 'pending')
     await unit.db.deleteFrom('reviewItems').where('id', '=', document.id).execute();
-  return updateRow(unit.db, 'documents', document.id, { status, ...changes });
+  const isRefusal = status === 'rejected' || changes?.revokedAt;
+  const refusal = isRefusal && { refusedAt: unit.now, refusalReason: reason };
+  return updateRow(unit.db, 'documents', document.id, { status, ...refusal, ...changes });
 }

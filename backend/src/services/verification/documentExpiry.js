@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { EXPIRABLE_STATUSES, nameOf, periodAfterMove, statusAt } from '#common/documents.js';
+import { renewalAdvice } from '#common/reminders.js';
 import { findVehicle, isStillNeeded } from '#common/wallet.js';
 import { prepared } from '../../database/prepared.js';
 import { updateRow } from '../../database/rows.js';
@@ -12,7 +13,7 @@ import { notifyAll } from '../notices/notifications.js';
 const recordExpiries = prepared(
   (db, { ids, statuses, now }) => sql`
     with due as (
-      select id, owner_id, vehicle_id, type, issuer, status, ends_at
+      select id, owner_id, vehicle_id, fleet_id, type, issuer, status, expiry_date, ends_at
       from unnest(${ids}::uuid[]) owner, lateral (
         select * from documents where owner_id = owner offset 0) held
       where status = any(${statuses}) and ends_at <= ${now}),
@@ -21,7 +22,7 @@ const recordExpiries = prepared(
     recorded as (
       insert into document_events (document_id, from_status, to_status, reason, created_at)
       select id, status, 'expired', 'expired automatically', ${now} from due)
-    select id, owner_id, vehicle_id, type, issuer, status, ends_at from due`,
+    select id, owner_id, vehicle_id, fleet_id, type, issuer, status, expiry_date, ends_at from due`,
 );
 
 /** Expires what is due in locked owners' wallets. `moved` are documents that changed just before. */
@@ -36,7 +37,7 @@ async function expireWallets(unit, owners, moved = []) {
       userId: document.ownerId,
       kind: 'document_expired',
       title: `${nameOf(document, findVehicle(wallet, document.vehicleId))} has expired`,
-      body: 'Add the renewed document to your wallet.',
+      body: renewalAdvice(wallet, document, 'Add the renewed document to your wallet.'),
       data: { documentId: document.id },
     };
   };

@@ -1,4 +1,5 @@
 import { isStaff } from '#common/accounts.js';
+import { namesCar } from '#common/documents.js';
 import { endsCover, findVehicle, outlookOf } from '#common/wallet.js';
 import { presentDocument } from '../../presenters/documents.js';
 import { presentNamedVehicle } from '../../presenters/drivers.js';
@@ -19,6 +20,9 @@ async function presenterOf({ db }, wallet, documents) {
     vehicle: presentNamedVehicle(
       findVehicle(wallet, document.vehicleId) ?? gone.get(document.vehicleId),
     ),
+    fleetName:
+      document.fleetId &&
+      (wallet.vehicles.find((car) => namesCar(document, car))?.fleetName ?? null),
     renewed: document.status === 'valid' && outlookOf(wallet, document).superseded,
   });
 }
