@@ -222,11 +222,12 @@ create table notifications (
   body text not null,
   data jsonb not null,
   read_at timestamptz,
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  expires_at timestamptz not null default now() + '365 days'
 );
 create index notifications_about_user_id_idx on notifications (about_user_id) where about_user_id is
   not null;
-create index notifications_user_id_idx on notifications (user_id) where read_at is null;
+create index notifications_expires_at_idx on notifications (expires_at);
 create index notifications_user_id_seq_idx on notifications (user_id, seq);
 
 -- A fleet operator's reason for an audit entry, kept apart so that erasure can delete it.
@@ -234,6 +235,25 @@ create table operator_reasons (
   entry_id uuid primary key,
   reason text not null
 );
+
+-- A push that waits to go to one device, or a mail or text that waits to go to a contact.
+create table outbox (
+  seq bigint generated always as identity primary key,
+  device_id uuid references devices(id) on delete cascade,
+  title text not null,
+  body text not null,
+  data jsonb not null default '{}',
+  created_at timestamptz not null,
+  taken boolean not null default false,
+  urgent boolean not null default false,
+  channel text not null default 'push' check (channel in ('push', 'mail', 'text')),
+  user_id uuid references users(id),
+  contact text,
+  retry_at timestamptz
+);
+create index outbox_channel_urgent_seq_idx on outbox (channel, urgent desc, seq) where not taken;
+create index outbox_device_id_idx on outbox (device_id);
+create index outbox_user_id_idx on outbox (user_id) where user_id is not null;
 
 -- A driver's block of a passenger.
 create table passenger_blocks (
@@ -274,20 +294,6 @@ create table portraits (
   user_id uuid primary key references users(id),
   sealed_image bytea not null
 );
-
--- A push that waits to go to one device.
-create table push_queue (
-  seq bigint generated always as identity primary key,
-  device_id uuid not null references devices(id) on delete cascade,
-  title text not null,
-  body text not null,
-  data jsonb not null,
-  created_at timestamptz not null,
-  taken boolean not null default false,
-  urgent boolean generated always as (data @> '{"kind": "ride_request"}') stored
-);
-create index push_queue_device_id_idx on push_queue (device_id);
-create index push_queue_urgent_seq_idx on push_queue (urgent desc, seq) where not taken;
 
 -- A count of attempts under a hashed key, and when it lapses.
 create table rate_limits (
@@ -565,7 +571,9 @@ create table users (
   erased_at timestamptz,
   created_at timestamptz not null,
   identity_id uuid references verifications(id),
-  shows_portrait boolean
+  shows_portrait boolean,
+  inbox_read_seq bigint not null default 0,
+  inbox_read_at timestamptz
 );
 create index users_status_idx on users (status) where staff_role = 'admin';
 create trigger refill_listing after update of public_name on users for each row execute function

@@ -64,6 +64,12 @@ export const LOST_ITEM_MESSAGES_MS = 24 * HOUR_MS;
 export const INVITE_LIFETIME_MS = 7 * DAY_MS;
 export const INVITE_GUESSES = { count: 10, windowMs: 15 * MINUTE_MS };
 export const INVITES_PER_OPERATOR = { count: 200, windowMs: HOUR_MS };
+export const OPERATOR_WARNING_DAYS = 14;
+
+// Notices
+export const TEXTED_NOTICES = { what: 'notices by text', count: 10, windowMs: DAY_MS };
+export const OVERDUE_WORK_MS = DAY_MS;
+export const URGENT_RENEWAL_DAYS = 3;
 
 // What one account may use
 export const REQUESTS_AT_ONCE = { running: 20, waiting: 100 };

@@ -49,7 +49,7 @@ test("a push reaches each phone once, in Gorush's format", async () => {
   assertHas(ios, { ...text, tokens: ['iphone'], platform: 1, topic: 'com.example.rides' });
   assertHas(android, { ...text, tokens: ['pixel'], platform: 2, topic: undefined });
   assertHas(android.data, { kind: 'document_decision', documentId: id });
-  assert.deepEqual(await service.sql('select from push_queue'), []);
+  assert.deepEqual(await service.sql('select from outbox'), []);
 });
 
 test('a backlog waits out a relay that is down, then drains in order', async () => {

@@ -1,21 +1,25 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import nodemailer from 'nodemailer';
 import { isEmail } from '#common/contact.js';
-import { postJson } from './postJson.js';
+import { postJson, PROXY_TIMEOUT } from './postJson.js';
 import { SendFailure } from './sendFailure.js';
 
-// Someone is waiting, and the app gives up after 15 seconds.
+// Someone is waiting for a code, and the app gives up after 15 seconds.
 const TIMEOUT_MS = 10_000;
 
 const NO_SUCH_MAILBOX = [501, 550, 551, 553];
 const BAD_NUMBER = [400, 422];
 
-function mailFailure({ code, originalCode, command, response, responseCode }) {
+function mailFailure({ code, originalCode, command, response, responseCode }, begun) {
   // A status of 5.7.x is a policy, such as no relaying, which is not the recipient's fault.
   const badRecipient =
     command === 'RCPT TO' && NO_SUCH_MAILBOX.includes(responseCode) && !/ 5\.7\./.test(response);
   const facts = [code, originalCode, command, responseCode].filter(Boolean).join(', ');
-  return new SendFailure(`The mail server took no message (${facts}).`, { badRecipient });
+  return new SendFailure(`The mail server took no message (${facts}).`, {
+    badRecipient,
+    refusedForGood: responseCode >= 500 && ['RCPT TO', 'DATA'].includes(command),
+    maybeSent: begun && !responseCode,
+  });
 }
 
 /** In production, mail is never sent unencrypted unless the address says `?requireTLS=false`. */
@@ -32,14 +36,25 @@ function mailChannel({ smtpUrl, mailFrom, production }) {
     from: mailFrom,
     headers: { 'Auto-Submitted': 'auto-generated' },
   });
+  // Its errors do not say how far it got. It opens a message only once the server has let it in.
+  transport.use('stream', ({ data, message }, done) => {
+    message.processFunc((content) => {
+      data.progress.begun = true;
+      return content;
+    });
+    done();
+  });
   // Nodemailer's own limits apply to each step, and can add up.
   const deadline = () =>
     delay(TIMEOUT_MS, null, { ref: false }).then(() => Promise.reject({ code: 'ETIMEDOUT' }));
 
-  return (to, { subject, text }) =>
-    Promise.race([transport.sendMail({ to: { address: to }, subject, text }), deadline()]).catch(
-      (error) => Promise.reject(mailFailure(error)),
+  return (to, { subject, text, code }) => {
+    const progress = { begun: false };
+    const sent = transport.sendMail({ to: { address: to }, subject, text, progress });
+    return Promise.race(code ? [sent, deadline()] : [sent]).catch((error) =>
+      Promise.reject(mailFailure(error, progress.begun)),
     );
+  };
 }
 
 function smsChannel({ smsUrl }) {
@@ -49,6 +64,7 @@ function smsChannel({ smsUrl }) {
     if (status < 300) return;
     throw new SendFailure(`${gateway.name} answered ${status}.`, {
       badRecipient: BAD_NUMBER.includes(status),
+      maybeSent: status === PROXY_TIMEOUT,
     });
   };
 }
@@ -57,8 +73,8 @@ const terminalChannel = async (to, { subject, code }) =>
   console.log(`${subject} for ${to}: ${code}`);
 
 /**
- * Sends sign-in and invite codes as `{subject, text, code}`, or throws a SendFailure. Outside
- * production, a channel that is not set up prints to the terminal.
+ * Sends `{subject, text}` to a contact, or throws a SendFailure. A sign-in or invite also has its
+ * `code`, which outside production is printed to the terminal when its channel is not set up.
  */
 export function createCodeSender(settings) {
   const local = settings.production ? null : terminalChannel;

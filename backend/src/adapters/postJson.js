@@ -3,6 +3,9 @@ import https from 'node:https';
 import { text } from 'node:stream/consumers';
 import { SendFailure } from './sendFailure.js';
 
+/** A proxy's answer when the gateway behind it took a request and never replied. */
+export const PROXY_TIMEOUT = 504;
+
 /**
  * Posts to one of the operator's own gateways, and gives the reply's `status` and `body`.
  * A user and password in `url` sign the call. With `askFirst`, the body is held back until the
@@ -22,6 +25,8 @@ export function postJson({ name, url, timeoutMs, askFirst = false }, content) {
     agent: false,
     signal,
   });
+  let maybeSent = false;
+  request.once('finish', () => (maybeSent = true));
   if (askFirst) request.once('continue', () => request.end(payload));
   else request.end(payload);
 
@@ -29,9 +34,7 @@ export function postJson({ name, url, timeoutMs, askFirst = false }, content) {
     .then(async (response) => ({ status: response.statusCode, body: await text(response) }))
     .catch(({ code }) => {
       const why = signal.aborted ? 'timed out' : code;
-      throw new SendFailure(`${name} gave no answer (${why}).`, {
-        maybeSent: request.writableEnded,
-      });
+      throw new SendFailure(`${name} gave no answer (${why}).`, { maybeSent });
     })
     .finally(() => request.destroy());
 }

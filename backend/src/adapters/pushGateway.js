@@ -1,12 +1,11 @@
 import { later } from '#common/calendar.js';
 import { ANSWER_WINDOW_MS, SECOND_MS } from '#common/limits.js';
 import { PUSH_CHANNELS } from '#common/notifications.js';
-import { postJson } from './postJson.js';
+import { postJson, PROXY_TIMEOUT } from './postJson.js';
 import { SendFailure } from './sendFailure.js';
 
 const PLATFORMS = { ios: 1, android: 2 };
 const TIMEOUT_MS = 20_000;
-const PROXY_TIMEOUT = 504;
 
 // Gorush passes on Apple's reason and Google's message. BadDeviceToken, DeviceTokenNotForTopic
 // and "SenderId mismatch" are left out: a wrongly set-up relay gets those for every good token.

@@ -4,9 +4,10 @@ import { prepared } from '../database/prepared.js';
 // The lock skips a device that is signing out, which would otherwise fail the whole insert.
 const insertPushes = prepared(
   (db, { pushes, now }) => sql`
-    insert into push_queue (device_id, title, body, data, created_at)
-    select device.id, title, body, data, ${now}::timestamptz
-    from json_to_recordset(${pushes}) as push ("userId" uuid, title text, body text, data jsonb),
+    insert into outbox (device_id, title, body, data, urgent, created_at)
+    select device.id, title, body, data, urgent is true, ${now}::timestamptz
+    from json_to_recordset(${pushes}) as push (
+        "userId" uuid, title text, body text, data jsonb, urgent boolean),
       lateral (select id from devices where user_id = "userId" for key share) device`,
 );
 

@@ -9,6 +9,8 @@ import { sweepLooseFiles } from '../services/work/files.js';
 import { clearExpiredRows, vacuumEmbedded } from '../services/work/housekeeping.js';
 import { runPartnerChecks } from '../services/verification/checkRunner.js';
 import { prepareBundledPlaces } from '../services/places/bundled.js';
+import { clearExpiredNotices } from '../services/notices/inbox.js';
+import { deliverBy } from '../services/notices/mailAndTexts.js';
 import { deliverPushes } from '../services/notices/pushes.js';
 import { enforceDeadlines } from '../services/rides/deadlines.js';
 
@@ -28,6 +30,9 @@ const JOBS = {
   places: { work: prepareBundledPlaces },
   partner: { schedule: EVERY_MINUTE, work: runPartnerChecks },
   pushes: { schedule: EVERY_SECOND, work: deliverPushes },
+  mail: { schedule: EVERY_SECOND, work: deliverBy('mail') },
+  texts: { schedule: EVERY_SECOND, work: deliverBy('text') },
+  oldNotices: { schedule: EVERY_QUARTER_HOUR, work: clearExpiredNotices },
   housekeeping: { schedule: EVERY_QUARTER_HOUR, work: clearExpiredRows },
   looseFiles: { schedule: EVERY_QUARTER_HOUR, work: sweepLooseFiles },
   vacuum: { schedule: '*/5 * * * *', work: vacuumEmbedded },

@@ -13,11 +13,7 @@ import { signOutOthers } from '../services/work/sessions.js';
 import { signOut } from '../services/accounts/signOut.js';
 import { SIGN_IN_CODES } from '../services/work/allowances.js';
 import { sendCode, showSession, signIn } from '../services/accounts/signIn.js';
-import {
-  countUnread,
-  listNotifications,
-  markInboxRead,
-} from '../services/notices/notifications.js';
+import { countUnread, listNotifications, markInboxRead } from '../services/notices/inbox.js';
 import { registerDevice } from '../services/notices/pushes.js';
 import { checkHealth, showConfig } from '../services/work/status.js';
 import { EXPORT, get, patch, post, put, streamAs } from './route.js';

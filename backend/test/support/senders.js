@@ -8,14 +8,15 @@ import { SMTPServer } from 'smtp-server';
 /** Runs a server on loopback until the test file ends, and lets a test take it away for a while. */
 async function serve(create) {
   let port = 0;
+  const sockets = new Set();
+  const cutOff = () => sockets.forEach((socket) => socket.destroy());
   async function open(server) {
-    const sockets = new Set();
     const listener = server.listen(port, '127.0.0.1');
     await once(listener, 'listening');
     listener.on('connection', (socket) => sockets.add(socket.on('error', () => {})));
     port = listener.address().port;
     return () => {
-      for (const socket of sockets) socket.destroy();
+      cutOff();
       return once(listener.close(), 'close');
     };
   }
@@ -33,7 +34,7 @@ async function serve(create) {
       close = await open(create());
     }
   }
-  return { host: `127.0.0.1:${port}`, whileDown };
+  return { host: `127.0.0.1:${port}`, whileDown, cutOff };
 }
 
 export const SMTP_LOGIN = { username: 'rides@example.com', password: 'p@ss: w/rd' };
@@ -49,7 +50,7 @@ function readMail(raw) {
 
 /** A real SMTP server that insists on STARTTLS and a login. Its certificate is self-signed. */
 export async function startMailServer(options) {
-  const mail = { inbox: [], refusal: null };
+  const mail = { inbox: [], refusal: null, beforeReply: null };
   const create = () =>
     new SMTPServer({
       disableReverseLookup: true,
@@ -65,6 +66,7 @@ export async function startMailServer(options) {
         const to = envelope.rcptTo.map(({ address }) => address);
         const from = envelope.mailFrom.address;
         mail.inbox.push({ from, to, secure, ...readMail(await text(stream)) });
+        await mail.beforeReply?.();
         done();
       },
       ...options,

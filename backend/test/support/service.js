@@ -6,6 +6,7 @@ import pg from 'pg';
 import { dateIn, later, shiftDate } from '#common/calendar.js';
 import { readSettings } from '../../env.js';
 import { startServer } from '../../server.js';
+import { createCodeSender } from '../../src/adapters/codeSender.js';
 
 /** Stands still at `start`, or keeps real time when there is none. Either way it can be moved. */
 function createMovableClock(start) {
@@ -72,6 +73,7 @@ export async function startService({
     ...env,
   };
   const settings = readSettings(variables);
+  const realSender = createCodeSender(settings);
   const adapters = {
     clock,
     logger: {
@@ -81,7 +83,8 @@ export async function startService({
     },
     codeSender: {
       canReach: () => true,
-      send: async (to, message) => void codes.push({ to, ...message }),
+      send: async (to, message) =>
+        message.code ? void codes.push({ to, ...message }) : realSender.send(to, message),
     },
     onPush: (push) => pushWatcher.record(push),
     ...(!realPartner && { partner: silentPartner }),

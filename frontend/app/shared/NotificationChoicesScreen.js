@@ -1,3 +1,4 @@
+import { isStaff } from '@ride/common/accounts.js';
 import { TOPICS } from '@ride/common/notifications.js';
 import { RowGroup, Screen, Text } from '../../components/ui';
 import { SwitchRow } from '../../components/ui/SwitchRow';
@@ -19,15 +20,17 @@ export function NotificationChoicesScreen() {
     <Screen>
       <Text>Choose what is pushed to your phone. Everything still reaches your inbox.</Text>
       <RowGroup>
-        {Object.entries(TOPICS).map(([topic, words]) => (
-          <SwitchRow
-            key={topic}
-            {...words}
-            value={!mutedTopics.includes(topic)}
-            disabled={save.disabled}
-            onChange={(wanted) => choose(topic, wanted)}
-          />
-        ))}
+        {Object.entries(TOPICS)
+          .filter(([topic]) => topic !== 'staff' || isStaff(user))
+          .map(([topic, words]) => (
+            <SwitchRow
+              key={topic}
+              {...words}
+              value={!mutedTopics.includes(topic)}
+              disabled={save.disabled}
+              onChange={(wanted) => choose(topic, wanted)}
+            />
+          ))}
       </RowGroup>
     </Screen>
   );

@@ -20,6 +20,7 @@ import { auditUser, lockUser, updateUser } from '../work/users.js';
 const OWN_ROWS = [
   ['savedPlaces', 'userId'],
   ['notifications', 'userId'],
+  ['outbox', 'userId'],
   ['requestKeys', 'caller'],
   ['deletionRequests', 'userId'],
   ['driverMarks', 'passengerId'],

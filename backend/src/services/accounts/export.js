@@ -15,7 +15,7 @@ import { showMyOffer } from '../driving/goingOnline.js';
 import { showDriverSummary } from '../driving/summary.js';
 import { showMyTrustScore } from '../driving/trustBreakdown.js';
 import { membershipsOf, rosterRows } from '../fleets/members.js';
-import { presentNotification } from '../notices/notifications.js';
+import { inboxOf, presentNotification } from '../notices/inbox.js';
 import { presentSavedPlace } from '../places/saved.js';
 import { readPortrait } from '../verification/portrait.js';
 import { showMe } from './profile.js';
@@ -75,7 +75,7 @@ function listsOf(unit, { id, contact, timeZone }) {
     memberships: [presentMembership, membershipsOf(unit, id)],
     invitesSent: [presentMember, rosterRows(unit).where('fleetId', 'in', fleetIds)],
     invitesReceived: [presentMembership, rosterRows(unit).where('contact', '=', contact)],
-    notifications: [presentNotification, mine('notifications', 'userId')],
+    notifications: [presentNotification, inboxOf(unit)],
     auditEntries: [
       presentAuditEntry,
       auditEntries(unit).where('subjectId', '=', id),

@@ -27,8 +27,8 @@ export async function registerDevice({ db, user, now }, { token, platform }) {
 /** A phone must not ring for a request that has been withdrawn, answered or missed. */
 const dropStaleRequests = ({ db, clock }) =>
   sql`
-    delete from push_queue
-    where urgent and not taken and (
+    delete from outbox
+    where channel = 'push' and urgent and not taken and data ->> 'kind' = 'ride_request' and (
       created_at <= ${later(clock.now(), -ANSWER_WINDOW_MS)}
       or (select status from rides where id = (data ->> 'rideId')::uuid) <> 'requested')`.execute(
     db,
@@ -36,11 +36,11 @@ const dropStaleRequests = ({ db, clock }) =>
 
 async function takeBatch({ db, pushGateway }) {
   const { rows } = await sql`
-    update push_queue set taken = true from devices
+    update outbox set taken = true from devices
     where devices.id = device_id and seq = any(array(
-      select seq from push_queue where not taken
+      select seq from outbox where channel = 'push' and not taken
       order by urgent desc, seq limit ${pushGateway.batchSize} for update skip locked))
-    returning push_queue.*, token, platform`.execute(db);
+    returning outbox.*, token, platform`.execute(db);
   return rows.sort((one, other) => other.urgent - one.urgent || one.seq - other.seq);
 }
 
@@ -66,10 +66,10 @@ async function sendBatch(parts, batch) {
     const fate = err.maybeSent ? 'may have gone out, so they are not repeated' : 'stay queued';
     logger.error({ err, count: batch.length }, `The push relay failed. Its pushes ${fate}`);
     if (!err.maybeSent)
-      await db.updateTable('pushQueue').set({ taken: false }).where(inBatch).execute();
+      await db.updateTable('outbox').set({ taken: false }).where(inBatch).execute();
     return false;
   }
-  await db.deleteFrom('pushQueue').where(inBatch).execute();
+  await db.deleteFrom('outbox').where(inBatch).execute();
   await actOnFailures(parts, failures);
   return true;
 }

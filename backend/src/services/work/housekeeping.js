@@ -7,7 +7,7 @@ export async function clearExpiredRows({ db, clock, live }) {
   await db.deleteFrom('signInCodes').where('expiresAt', '<', now).execute();
   await db.deleteFrom('rateLimits').where('expire', '<', dayAgo.getTime()).execute();
   await db.deleteFrom('requestKeys').where('expiresAt', '<', now).execute();
-  await db.deleteFrom('pushQueue').where('createdAt', '<', dayAgo).execute();
+  await db.deleteFrom('outbox').where('createdAt', '<', dayAgo).execute();
   const ended = await db
     .deleteFrom('sessions')
     .where('expiresAt', '<', now)

@@ -72,22 +72,36 @@ const addAttempt = prepared(
     returning points, expire`,
 );
 
-async function countAttempt(unit, limit, input) {
+const counterOf = ({ vault }, { what, windowMs }, whose) =>
+  vault.hash(`${what} ${windowMs} ${whose}`);
+
+/** Counts one more for `whose`. Gives the `points` in the limit's window, and when they `expire`. */
+export async function addPoint(unit, limit, whose) {
   const now = unit.now.getTime();
-  const key = unit.vault.hash(`${limit.what} ${limit.windowMs} ${limit.attemptsBy(unit, input)}`);
-  const [{ points, expire }] = await addAttempt(unit, { key, now, expire: now + limit.windowMs });
-  const count = await countFor(unit, limit);
-  if (points > count && !(await limit.excuses?.(unit))) throw refusal(limit, count, expire - now);
-  return key;
+  const key = counterOf(unit, limit, whose);
+  return (await addAttempt(unit, { key, now, expire: now + limit.windowMs }))[0];
 }
+
+export const takePointBack = (unit, limit, whose) =>
+  sql`
+    update rate_limits set points = points - 1 where key = ${counterOf(unit, limit, whose)}
+  `.execute(unit.db);
+
+/** Counts one more, for a limit that holds things back quietly where others refuse. */
+export const isWithin = async (unit, limit, whose) =>
+  (await addPoint(unit, limit, whose)).points <= limit.count;
 
 /**
  * Counts an attempt, and gives a function that takes it back. Call it outside a transaction, so
  * that an attempt that fails still counts.
  */
 export async function countAttempts(unit, limits, input) {
-  const keys = [];
-  for (const limit of limits) keys.push(await countAttempt(unit, limit, input));
-  return () =>
-    sql`update rate_limits set points = points - 1 where key = any(${keys})`.execute(unit.db);
+  const whose = (limit) => limit.attemptsBy(unit, input);
+  for (const limit of limits) {
+    const { points, expire } = await addPoint(unit, limit, whose(limit));
+    const count = await countFor(unit, limit);
+    if (points > count && !(await limit.excuses?.(unit)))
+      throw refusal(limit, count, expire - unit.now);
+  }
+  return () => Promise.all(limits.map((limit) => takePointBack(unit, limit, whose(limit))));
 }
