@@ -2,6 +2,7 @@ import { blurPoint, pointParam } from '@ride/common/geo.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { MessageAlert } from '../../components/messages/MessageAlert';
 import { MapStage } from '../../components/places/MapStage';
 import { PickupLine } from '../../components/places/PickupLine';
 import { PlaceList } from '../../components/places/PlaceResults';
@@ -78,6 +79,7 @@ export function HomeScreen() {
         frameKey: `${recentred} ${pickup && pointParam(blurPoint(pickup))}`,
       }}
       top={ride && <RideCard ride={ride} style={shadows.floating} />}
+      notice={ride && <MessageAlert ride={ride} />}
       corner={
         <IconButton
           icon="crosshairs-gps"
