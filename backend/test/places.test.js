@@ -30,7 +30,7 @@ describe('the first result, with nothing imported', () => {
     'London St Pancras International': ['st pancras', 'St. Pancras', 'saint pancras', 'pancr'],
     'London Heathrow Airport': ['heathrow', 'lhr', 'heathrow airport', 'heathr'],
     'Heathrow Terminal 5 Station': ['heathrow terminal 5', 'heathrow t5'],
-    'John F Kennedy International Airport': ['JFK', 'jfk airport', 'kennedy new york'],
+    'John F Kennedy International Airport': ['JFK', 'jfk airport', 'new york airport jfk'],
     'London, England': ['london', 'lon', 'london uk', '10 Downing Street, London SW1A 2AA'],
     'London Paddington Station': ['padington', 'paddingotn', 'padding ton', 'baddington station'],
     'La Guardia Airport': ['LaGuardia Airport'],
@@ -100,6 +100,33 @@ test('a name that is not on the map is not passed off as a distant one like it',
   assert.deepEqual(await search('Wall Street', NEW_YORK), []);
   assert.deepEqual(await search('14 Harrogate Road', LEEDS), []);
   assert.deepEqual(await pat.get('/places/coverage'), { addresses: false });
+});
+
+test('further than any trip, only a place that was named in full is shown', async () => {
+  const unheardOf = [
+    ['penn station', NEW_YORK],
+    ['Roundhay Park Gates', LEEDS],
+    ['kennedy new york', LONDON],
+  ];
+  for (const [q, near] of unheardOf) {
+    for (const place of await search(q, near))
+      assert.ok(greatCircleKm(near, place) <= 500, `"${q}" gave ${place.addressText}`);
+  }
+  assert.match((await search('kennedy new york', NEW_YORK))[0].name, /^John F Kennedy/);
+});
+
+test('a kind of place means the nearest of that kind', async () => {
+  const asked = { station: ['station', 'Train Station', 'nearest stn'], airport: ['airport'] };
+  for (const [kind, queries] of Object.entries(asked)) {
+    for (const q of queries) {
+      const [first, second] = await search(q, LEEDS);
+      assert.match(first.name, /^Leeds (Station|Bradford Airport)$/, q);
+      assert.deepEqual([first.kind, second.kind], [kind, kind], q);
+      assert.ok(greatCircleKm(LEEDS, first) < greatCircleKm(LEEDS, second), q);
+    }
+  }
+  assert.equal((await search('airport', NEW_YORK))[0].name, 'La Guardia Airport');
+  assert.ok((await search('station', NEW_YORK)).every(({ kind }) => kind !== 'town'));
 });
 
 test('pasted coordinates give that very point', async () => {

@@ -8,6 +8,7 @@ import { fileURLToPath } from 'node:url';
 import { greatCircleKm, pointParam } from '#common/geo.js';
 import { GROUND_COLORS } from '#common/mapColors.js';
 import { importExtract } from '../src/services/places/import.js';
+import { extractOf } from './support/extracts.js';
 import { createPeople } from './support/people.js';
 import { makeQueries, runQueries } from './support/placeQueries.js';
 import { startService } from './support/service.js';
@@ -31,6 +32,7 @@ describe('search after an import', { skip }, () => {
     pat = await createPeople(service).passenger();
     await importExtract(service.parts, NEWPORT_FILE);
     await importExtract(service.parts, BERLIN_FILE);
+    await importExtract(service.parts, path.join(SAMPLES, 'indirect-addresses.osm.pbf'));
   });
   after(() => service.stop());
 
@@ -69,6 +71,21 @@ describe('search after an import', { skip }, () => {
     const queries = ['Wittestr. 16', 'wittestrasse 16', '16 Witte Straße', 'wittestr16'];
     queries.push('Wittestraße 16, 13509 Berlin', 'wittestr 16 berlin deutschland');
     await assertFinds('Wittestraße 16, 13509 Berlin', WITTESTRASSE_16, queries, BERLIN);
+  });
+
+  test('field case: finds houses that are mapped indirectly, and other names', async () => {
+    const HOUSES = [
+      ['36 rue des Tisserands', '36 Rue des Tisserands', 50.6301, 3.0605],
+      ['20 Larkspur Road', '20 Larkspur Road', 53.8001, -1.5491],
+      ['13 Larkspur Road', '13 Larkspur Road', 53.7999, -1.5495],
+      ['200 Larkspur Road #2', '200 Larkspur Road', 53.8001, -1.54],
+      ['Flat 2/1, 200 Larkspur Road', '200 Larkspur Road', 53.8001, -1.54],
+      ['Kvarngatan 4', 'Myllykatu 4', 60.4501, 22.2605],
+      ['Ippokratous 18', 'Ιπποκράτους 18', 37.9801, 23.7305],
+    ];
+    for (const [q, address, lat, lng] of HOUSES)
+      await assertFinds(address, { lat, lng }, [q], { lat, lng });
+    assert.equal((await search('Ysbyty Brenhinol Gwent', NEWPORT))[0].name, 'Royal Gwent Hospital');
   });
 
   test('finds streets, named places and postcodes, and keeps towns in view', async () => {
@@ -172,6 +189,22 @@ describe('the import command', () => {
     await assertRefuses(runImport([file('empty.osm.pbf')]), /it is empty/);
     await assertRefuses(runImport([file('map.osm')]), /not an OpenStreetMap extract/);
     await assertRefuses(runImport([service.dataDir]), /it is a folder/);
+  });
+
+  test('refuses a valid extract that it could not read whole, and says how to convert it', async () => {
+    const node = { nodes: [{ id: 1, lat: 1, lon: 1 }] };
+    const way = { ways: [{ id: 1, refs: [1, 1, 1, 1, 1] }] };
+    const EXTRACTS = [
+      [extractOf([node], 'raw'), /not compressed with zlib\. Run `osmium cat/],
+      [extractOf([node], 'lz4_data'), /not compressed with zlib\. Run `osmium cat/],
+      [extractOf([way, node]), /not sorted\. Run `osmium sort/],
+      [extractOf([node, way]), /osmium add-locations-to-ways --keep-untagged-nodes/],
+    ];
+    const file = path.join(service.dataDir, 'unusual.osm.pbf');
+    for (const [bytes, advice] of EXTRACTS) {
+      await writeFile(file, bytes);
+      await assert.rejects(importExtract(service.parts, file), advice);
+    }
   });
 
   test('explains a database that it cannot write to', { skip }, async () => {

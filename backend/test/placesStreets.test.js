@@ -35,6 +35,7 @@ const house = (number, name, point, postcode) => ({
   tags: { 'addr:housenumber': number, 'addr:street': name, 'addr:postcode': postcode },
   point,
 });
+const named = (name, tags, point) => ({ type: 'node', tags: { name, ...tags }, point });
 
 const DISTRICT = [
   street('Commercial Street', at(2, -1), at(2, 0), at(2, 1)),
@@ -50,6 +51,15 @@ const DISTRICT = [
   house('12a', 'Parkfield Road', at(3, 2.1)),
   house('14 B', 'Parkfield Road', at(4, 2.1)),
   { type: 'node', tags: { name: 'Royal Gwent Hospital', amenity: 'hospital' }, point: at(0, 6) },
+  house('12', 'Cardiff Road', at(1, 7)),
+  house('3', 'Via Milano', at(1, 8)),
+  house('21-25', 'Hill Street', at(3, 0.1)),
+  named('Lidl', { shop: 'supermarket', 'addr:street': 'Cardiff Road' }, at(2, 7)),
+  named('Cardiff Arms', { amenity: 'pub', 'addr:street': 'Cardiff Road' }, at(2, 8)),
+  named('Deli Bach', { shop: 'deli', 'addr:street': 'High Street' }, at(3, 7)),
+  named('Bath House', { building: 'yes', 'addr:street': 'High Street' }, at(4, 7)),
+  named('Bristol Hotel', { tourism: 'hotel', 'name:cy': 'Gwesty Bryste' }, at(5, 7)),
+  named('Maindee Police Station', { amenity: 'police', 'addr:street': 'Caerleon Road' }, at(6, 7)),
   house('1', 'Sea Wall', at(1, -5.1)),
   acrossAt(18, 'King Street'),
   ...Array.from({ length: 30 }, (_, number) => ({
@@ -91,6 +101,13 @@ test('finds what people type, and does not call it partial', async () => {
     'Twenty-Third Avenue': ['23rd ave'],
     '12a Parkfield Road': ['12 a parkfield road', 'parkfield road 12 a', '12-A park field road'],
     '14 B Parkfield Road': ['14b parkfield road'],
+    '12 Cardiff Road': ['12 cardiff', '12 Cardiff Road, Newport', 'Newport, 12 Cardiff Road'],
+    '23 Hill Street': ['23 hill st'],
+    Lidl: ['lidl cardiff road', 'lidl newport', 'supermarket'],
+    'Cardiff Arms': ['cardiff arms'],
+    'Bristol Hotel': ['bristol hotel', 'gwesty bryste'],
+    'Maindee Police Station': ['police station', 'maindee police station'],
+    'Chepstow Station': ['chepstow station', 'station, chepstow'],
     'NP20 1ST': ['NP20 1ST', 'np201st'],
   };
   for (const [name, queries] of Object.entries(TYPED)) {
@@ -120,6 +137,16 @@ test('whatever is only like the typed place is partial, and says what was not fo
   const NEAREST = {
     '99 Commercial Street': ['Commercial Street', '99'],
     'Flat 2, 27 Commercial Street': ['27 Commercial Street', 'Flat 2'],
+    'Flat 2/1, 27 Commercial Street': ['27 Commercial Street', 'Flat 2/1'],
+    '27 Commercial Street #2': ['27 Commercial Street', '#2'],
+    '22 Hill Street': ['Hill Street', '22'],
+    '12 Newport Road, Cardiff': ['Cardiff', '12 Newport Road'],
+    '12 newport road cardiff': ['Cardiff', '12 newport road'],
+    'Cardiff, 12 Newport Road': ['Cardiff', '12 Newport Road'],
+    'Via Newport 3, Milano': ['Milan', 'Via Newport 3'],
+    'High Street, Bath': ['Bath', 'High Street'],
+    'Lidl, Cardiff': ['Cardiff', 'Lidl'],
+    'caerleon station': ['Caerleon', 'station'],
     '27 b Commercial Street': ['27 Commercial Street', 'b'],
     '27b Commercial Street': ['27 Commercial Street', '27b'],
     '27 Commercial Street, London': ['London', '27 Commercial Street'],
@@ -136,6 +163,25 @@ test('whatever is only like the typed place is partial, and says what was not fo
   }
 });
 
+test('a word that may be a street or a town gives both, and neither as exact', async () => {
+  for (const q of ['lidl cardiff', 'cardiff lidl']) {
+    const results = (await search(q)).map(({ name, partial }) => [name, partial]);
+    assert.deepEqual(
+      results,
+      [
+        ['Lidl', true],
+        ['Cardiff', true],
+      ],
+      q,
+    );
+  }
+});
+
+test('with no position, a partial result may lie anywhere', async () => {
+  const [first] = await pat.get('/places?q=99 Commercial Street');
+  assertHas(first, { name: 'Commercial Street', partial: true });
+});
+
 test('a partial result lies in the typed town, or else near the searcher', async () => {
   assert.deepEqual(await search('99 Commercial Street', LONDON), []);
   assert.equal(
@@ -150,6 +196,7 @@ test('says where addresses have been imported', async () => {
   const covers = async (near) =>
     (await pat.get(`/places/coverage?near=${pointParam(near)}`)).addresses;
   assert.deepEqual([await covers(at(20, 20)), await covers(LONDON)], [true, false]);
+  assert.ok(greatCircleKm((await pat.get('/places/coverage')).centre, at(0, 0)) < 1);
 });
 
 test('a tile needs no token, is sharp, may be cached, and appears with the import', async () => {

@@ -4,6 +4,7 @@ import numbers from 'number-to-words';
 import { greatCircleKm } from '#common/geo.js';
 import { isFar } from '#common/places.js';
 import { foldText } from '#common/text.js';
+import { isStreetWord } from '../../src/adapters/places/placeWords.js';
 import { fromSpot } from '../../src/adapters/tiles/geometry.js';
 
 const ON_THE_SPOT_KM = 0.04;
@@ -17,6 +18,20 @@ function createDice(seed) {
   const rolls = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: 50_000 });
   const below = (count) => rolls.pop() % count;
   return { below, oneOf: (items) => items[below(items.length)] };
+}
+
+/** "12 Newport Road, Cardiff" for 12 Cardiff Road, Newport, if the street's name has such a word. */
+function swapWithTown({ name, addressText }, separator) {
+  const town = addressText
+    .split(', ')
+    .at(-1)
+    .replace(/\S*\d\S*/g, '')
+    .trim();
+  const words = name.split(' ');
+  const isEnding = (word) => isStreetWord(foldText(word));
+  const own = words.filter((word) => /^\p{L}{4,}$/u.test(word) && !isEnding(word));
+  if (!town || own.length !== 1 || !words.some(isEnding) || name.includes(town)) return undefined;
+  return name.replace(own[0], town) + separator + own[0];
 }
 
 function cornersOf(streets) {
@@ -93,6 +108,14 @@ function kindsOf(places, corners, { below, oneOf }) {
       'Absent postcode like an ordinal': absent(having(/ \d[A-Z]{2}$/, 'postcode'), ({ name }) =>
         name.replace(/(\d)..$/, (_, digit) => numbers.toOrdinal(digit)),
       ),
+      'Street and town swapped': [
+        ofKind('street', 'address').filter((place) => swapWithTown(place, '')),
+        (place) => swapWithTown(place, oneOf([', ', ' '])),
+      ],
+      'Street in another town': [
+        ofKind('street'),
+        ({ name }) => name + oneOf([', ', ' ']) + oneOf(otherTowns),
+      ],
       'Address in another town': [
         ofKind('address'),
         ({ name }) => name + oneOf([', ', ' ']) + oneOf(otherTowns),

@@ -34,6 +34,17 @@ function invert(texts) {
   return { words, starts, ids };
 }
 
+/** Each name as one word, in every mix of its words' spellings: "stalbans", "saintalbans". */
+const joinedUp = (names) =>
+  names
+    .flatMap((name) =>
+      name
+        .split(',')
+        .map(spellingsIn)
+        .reduce((starts, next) => starts.flatMap((start) => next.map((word) => start + word))),
+    )
+    .join();
+
 const towns = readTowns();
 const surroundingsOf = surroundingsFinder(plantTree(towns), (id) => towns[id]);
 const landmarks = [...towns, ...readAirports(surroundingsOf), ...readStations(surroundingsOf)];
@@ -45,6 +56,7 @@ const idOf = (context) =>
   contextIds.get(context) ?? contextIds.set(context, contextIds.size).get(context);
 const records = places.map((place) => JSON.stringify({ ...place, context: idOf(place.context) }));
 const column = (name) => Float32Array.from(places.map((place) => place[name]));
+const flagsOf = (test) => Uint8Array.from(landmarks, test);
 const bytes = new TextEncoder().encode(records.join(''));
 
 parentPort.postMessage(
@@ -55,9 +67,16 @@ parentPort.postMessage(
     lats: column('lat'),
     lngs: column('lng'),
     weights: column('weight'),
-    townFlags: Uint8Array.from(landmarks, ({ kind }) => kind === 'town'),
+    flags: {
+      town: flagsOf(({ kind }) => kind === 'town'),
+      station: flagsOf(({ category }) => category === 'station'),
+      airport: flagsOf(({ category }) => category === 'airport'),
+    },
     treeData: plantTree(landmarks).data,
-    byName: invert(places.map(({ names }) => names.join())),
+    byName: invert(places.map(({ names, code = '' }) => [...names, code].join())),
+    byTownName: invert(
+      landmarks.map(({ kind, names }) => (kind === 'town' ? joinedUp(names) : '')),
+    ),
     byContext: invert(places.map(({ context }) => context)),
   },
   [bytes.buffer],

@@ -1,4 +1,6 @@
-import { readBlocks } from './osmFile.js';
+import { readBlocks, readCheckedBlocks } from './osmFile.js';
+import { createStreetBook, interpolatedHouses } from './osmHouses.js';
+import { isSearchable, translationsOf } from './osmPlaces.js';
 import { firstNotBelow } from './sorted.js';
 
 const OUTLINE_SAMPLES = 4;
@@ -16,6 +18,9 @@ const sampleNodes = ({ refs, tags }) =>
   refs.length > 2 && refs[0] === refs.at(-1) && !tags?.highway
     ? spreadOver(refs.slice(1), OUTLINE_SAMPLES)
     : refs.slice(refs.length >> 1, (refs.length >> 1) + 1);
+
+const isInterpolation = ({ type, tags }) =>
+  type === 'way' && Boolean(tags?.['addr:interpolation']) && !tags['addr:housenumber'];
 
 const memberWays = ({ members }) => members.filter(({ type }) => type === 'way');
 
@@ -52,14 +57,16 @@ function centreOf(points) {
 }
 
 /**
- * Yields lists of `{id, type, tags, point, paths}` for the elements that are searchable or drawn.
+ * Yields lists of `{id, type, tags, point, paths, otherStreetNames}` for what is searchable or drawn.
  * Only drawn ones have `paths`: for each way its points, with null for any outside the extract.
  *
  * A file lists nodes, then ways, then relations, and each leans on the one before. So it is read
  * three times, and only the positions that will be needed are kept. A damaged file yields nothing.
  */
-export async function* readFeatures(file, { isSearchable, isDrawn }, onProgress = () => {}) {
-  const pass = (step, withTags) => readBlocks(file, withTags, (share) => onProgress(step, share));
+export async function* readFeatures(file, isDrawn, onProgress = () => {}) {
+  const pass = (step, withTags, read = readBlocks) =>
+    read(file, withTags, (share) => onProgress(step, share));
+  const streets = createStreetBook(translationsOf);
   const passes = (test) => (element) =>
     element.tags &&
     (element.type !== 'relation' || element.tags.type === 'multipolygon') &&
@@ -68,7 +75,8 @@ export async function* readFeatures(file, { isSearchable, isDrawn }, onProgress 
   const wanted = passes((tags, type) => isSearchable(tags, type) || isDrawn(tags, type));
 
   const nodesOfMembers = new Map();
-  for await (const block of pass(1, { node: false, way: false })) {
+  for await (const block of pass(1, { node: false, way: false }, readCheckedBlocks)) {
+    block.forEach(streets.note);
     for (const relation of block.filter(wanted)) {
       const needed = drawn(relation) ? memberWays(relation) : outlineWays(relation);
       for (const { ref } of needed) nodesOfMembers.set(ref, []);
@@ -76,10 +84,15 @@ export async function* readFeatures(file, { isSearchable, isDrawn }, onProgress 
   }
 
   const nodeIds = [];
+  const tagsOfStops = new Map();
   for await (const block of pass(2, { node: false, relation: false })) {
     for (const way of block.filter(({ type }) => type === 'way')) {
+      streets.note(way);
+      streets.complete(way);
+      if (isInterpolation(way)) for (const ref of way.refs) tagsOfStops.set(ref, undefined);
       if (nodesOfMembers.has(way.id)) nodesOfMembers.set(way.id, way.refs);
-      if (nodesOfMembers.has(way.id) || drawn(way)) nodeIds.push(...way.refs);
+      if (nodesOfMembers.has(way.id) || drawn(way) || isInterpolation(way))
+        nodeIds.push(...way.refs);
       else if (wanted(way)) nodeIds.push(...sampleNodes(way));
     }
   }
@@ -99,13 +112,26 @@ export async function* readFeatures(file, { isSearchable, isDrawn }, onProgress 
     };
   }
 
+  const stopAt = (id) => ({ tags: tagsOfStops.get(id), point: pointOf(id) });
+
   for await (const block of pass(3, true)) {
-    for (const element of block) if (element.type === 'node') offer(element);
-    yield block.filter(wanted).map((element) => ({
+    block.forEach(streets.complete);
+    for (const node of block.filter(({ type }) => type === 'node')) {
+      offer(node);
+      if (tagsOfStops.has(node.id)) tagsOfStops.set(node.id, node.tags);
+    }
+    const mapped = block.filter(wanted).map((element) => ({
       id: `${element.type}/${element.id}`,
       type: element.type,
       tags: element.tags,
       ...locate(element),
+    }));
+    const implied = block
+      .filter(isInterpolation)
+      .flatMap((line) => interpolatedHouses(line, line.refs.map(stopAt)));
+    yield [...mapped, ...implied].map((feature) => ({
+      ...feature,
+      otherStreetNames: streets.otherStreetNames(feature.tags),
     }));
   }
 }

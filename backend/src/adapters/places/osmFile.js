@@ -4,6 +4,9 @@ import { OSMTransform } from 'osm-pbf-parser-node';
 import { StartupError } from '../../errors.js';
 
 const CHUNK_BYTES = 256 * 1024;
+const TYPE_ORDER = ['node', 'way', 'relation'];
+// A whole extract has nearly as many nodes as its ways have corners.
+const MOST_CORNERS_PER_NODE = 4;
 const OPEN_FAILURES = {
   ENOENT: 'there is no such file',
   EACCES: 'you may not read it',
@@ -11,6 +14,9 @@ const OPEN_FAILURES = {
 };
 
 const unreadable = (file, cause) => new StartupError(`Cannot import ${file}: ${cause}.`);
+
+const convertWith = (command, file) =>
+  `Run \`osmium ${command} "${file}" -o converted.osm.pbf\`, and import converted.osm.pbf`;
 
 /** The parser throws from inside its stream, where nothing could catch it. */
 class Parser extends OSMTransform {
@@ -23,7 +29,10 @@ class Parser extends OSMTransform {
     try {
       super._transform(chunk, encoding, done);
     } catch (error) {
-      done(unreadable(this.file, `it is damaged (${error.message}). Download it again`));
+      const cause = /^inflating .* not implemented$/.test(error.message)
+        ? `it is not compressed with zlib. ${convertWith('cat', this.file)}`
+        : `it is damaged (${error.message}). Download it again`;
+      done(unreadable(this.file, cause));
     }
   }
 
@@ -64,4 +73,26 @@ export async function* readBlocks(file, withTags, onProgress) {
     yield block;
     onProgress(bytes.bytesRead / size);
   }
+}
+
+/** `readBlocks`, refusing a valid file of which only a small part could be imported. */
+export async function* readCheckedBlocks(file, withTags, onProgress) {
+  let [reached, nodes, corners] = [0, 0, 0];
+  for await (const block of readBlocks(file, withTags, onProgress)) {
+    for (const { type, refs } of block.filter((element) => element.type)) {
+      if (TYPE_ORDER.indexOf(type) < reached)
+        throw unreadable(file, `it is not sorted. ${convertWith('sort', file)}`);
+      reached = TYPE_ORDER.indexOf(type);
+      if (type === 'node') nodes++;
+      corners += refs?.length ?? 0;
+    }
+    yield block;
+  }
+  if (corners <= nodes * MOST_CORNERS_PER_NODE) return;
+  throw unreadable(
+    file,
+    'most nodes of its ways are missing, as when locations are stored on the ways. Import the ' +
+      'extract that it was made from, or make it again with `osmium add-locations-to-ways ' +
+      '--keep-untagged-nodes ORIGINAL.osm.pbf -o converted.osm.pbf`',
+  );
 }

@@ -1,5 +1,7 @@
 import { foldText } from '#common/text.js';
+import { numbersInRange } from './osmHouses.js';
 import { placeEntry } from './placeEntry.js';
+import { isKind } from './placeKinds.js';
 import { spellContext, spellOut } from './placeWords.js';
 
 const STREET_WEIGHTS = {
@@ -22,7 +24,14 @@ const LANDMARKS = new Set(
 );
 // Towns are bundled, and nobody rides to the rest.
 const NOT_DESTINATIONS = new Set('city town county state region country information no'.split(' '));
-const NAME_KEYS = ['name', 'name:en', 'alt_name', 'short_name', 'official_name'];
+const NAME_KEYS = ['name', 'alt_name', 'short_name', 'official_name'];
+// The official and regional languages of the countries served.
+const TRANSLATION_KEYS =
+  `en bg br ca co cs cy da de el es et eu fi fr fy ga gd gl hr hsb hu it lb lt
+  lv mt nl oc pl pt ro se sk sl sv bg-Latn el-Latn`
+    .split(/\s+/)
+    .map((language) => `name:${language}`)
+    .concat('int_name');
 const NUMBER_FIRST = ['GB', 'US', 'IE', 'FR', 'LU', 'MT'];
 const WEIGHTS = { station: 4, landmark: 3.5, postcode: 2.4, place: 2, address: 2 };
 
@@ -31,7 +40,10 @@ export const isStation = ({ railway }) => railway === 'station' || railway === '
 const categoriesOf = (tags) => PLACE_KEYS.map((key) => tags[key]).filter(Boolean);
 const streetOf = (tags) => tags['addr:street'] ?? tags['addr:place'];
 const hasAddress = (tags) => Boolean(tags['addr:housenumber'] && streetOf(tags));
-const namesOf = (tags) => NAME_KEYS.flatMap((key) => tags[key]?.split(';') ?? []);
+const valuesOf = (tags, keys) => keys.flatMap((key) => tags[key]?.split(';') ?? []);
+
+export const translationsOf = (tags) =>
+  valuesOf(tags, TRANSLATION_KEYS).filter((name) => name !== tags.name);
 
 function isDestination(tags) {
   const categories = categoriesOf(tags);
@@ -48,7 +60,7 @@ const keyInSquare = (kind, name, { lat, lng }, degrees) =>
   `${kind}/${foldText(name)}/${Math.floor(lat / degrees)}/${Math.floor(lng / degrees)}`;
 
 /** The rows that one feature gives, each `{key, entry, foundBy?}`. A shop is also an address. */
-export function rowsOf({ id, type, tags, point }, surroundings) {
+export function rowsOf({ id, type, tags, point, otherStreetNames = [] }, surroundings) {
   const { country } = surroundings;
   const { 'addr:housenumber': number, 'addr:postcode': postcode } = tags;
   const town = tags['addr:city'] ?? surroundings.town;
@@ -71,7 +83,7 @@ export function rowsOf({ id, type, tags, point }, surroundings) {
     });
 
   function namedRow(name) {
-    const names = [name, ...namesOf(tags)];
+    const names = [name, ...valuesOf(tags, NAME_KEYS), ...translationsOf(tags)];
     if (isStreet(tags, type)) {
       const details = { names, within: [town], weight: STREET_WEIGHTS[tags.highway] };
       return {
@@ -82,7 +94,8 @@ export function rowsOf({ id, type, tags, point }, surroundings) {
     if (isStation(tags)) {
       const title = numberFirst && !/station/i.test(name) ? `${name} Station` : name;
       const beside = ['railway train station bahnhof gare estación stazione'];
-      return { key: id, entry: entry('station', title, { names, within: [town], beside }) };
+      const details = { names, within: [town], beside, category: 'station' };
+      return { key: id, entry: entry('station', title, details) };
     }
     const categories = categoriesOf(tags);
     const isLandmark = categories.some((category) => LANDMARKS.has(category));
@@ -90,19 +103,26 @@ export function rowsOf({ id, type, tags, point }, surroundings) {
       names,
       within: [addressLine, townLine],
       beside: [addressLine, ...categories.filter((category) => category !== 'yes')],
+      category: [tags.amenity, tags.shop, tags.tourism].find(isKind),
       weight: isLandmark ? WEIGHTS.landmark : WEIGHTS.place,
     };
     return { key: id, entry: entry('place', name, details) };
   }
 
+  function houseRow(key, houseNumber) {
+    const names = [street, ...otherStreetNames].map((name) => inOrder(houseNumber, name));
+    const details = { names, within: [townLine] };
+    return { key, entry: entry('address', names[0], details), foundBy: spellOut(houseNumber) };
+  }
+  const houseRows = () => [
+    houseRow(`address/${id}`, number),
+    ...numbersInRange(tags, country).map((each) => houseRow(`address/${id}/${each}`, `${each}`)),
+  ];
+
   const name = tags.name ?? tags['addr:housename'];
   return [
     name && namedRow(name),
-    hasAddress(tags) && {
-      key: `address/${id}`,
-      entry: entry('address', addressLine, { within: [townLine] }),
-      foundBy: spellOut(number),
-    },
+    ...(hasAddress(tags) ? houseRows() : []),
     postcode && {
       key: keyInSquare('postcode', postcode, point, 1),
       entry: entry('postcode', postcode, { within: [town] }),

@@ -11,6 +11,7 @@ const SAME_WORDS = `street st, saint st, sainte ste, sankt st, road rd, avenue a
   north n, south s, east e, west w, great gt, station stn, international intl, cross x,
   centre center ctr, university uni, strasse str, straat str, platz pl, hauptbahnhof hbf,
   bahnhof bf bhf, rue r, calle c, avenida avda av, via v, piazza pza, ulica ul, aleja al,
+  airport flughafen aeroport aeropuerto aeroporto,
   first 1st, second 2nd, third 3rd, fourth 4th, fifth 5th, sixth 6th, seventh 7th, eighth 8th,
   ninth 9th, tenth 10th`
   .split(',')

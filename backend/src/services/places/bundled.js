@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { around } from 'geokdbush';
 import { KM_PER_DEGREE } from '#common/geo.js';
+import { LONG_TRIP_KM } from '#common/limits.js';
 import { bundledIndex } from '../../adapters/places/bundled.js';
 import { isJustAStart } from '../../adapters/places/placeWords.js';
 import { firstNotBelow } from '../../adapters/places/sorted.js';
@@ -8,6 +9,9 @@ import { WORD_POINTS } from './matching.js';
 import { famePoints, nearnessPoints } from './ranking.js';
 
 const SHORTLIST = 24;
+// A shortlist needs only a few rare words, however many were typed.
+const WORDS_TALLIED = 4;
+const LONG_LIST = 20_000;
 const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
 const FAR_KM = 200;
 const FAR_POINTS = nearnessPoints(FAR_KM);
@@ -37,53 +41,61 @@ function roughKm({ lats, lngs }, id, { lat, lng }, narrowing) {
 // One search runs at a time, and arrays of this size are slow to make and to collect.
 let scratch;
 
-/** For each id, how many of the words it holds in a row, and their points. */
-function tally({ byName, byContext, weights }, words) {
-  scratch ??= [new Uint8Array(weights.length), new Uint8Array(weights.length)];
+/** The ids that hold a word, as `[ids, points]` for each way of holding it. */
+function listsFor({ byName, byContext }, word, words) {
+  // Of a word cut in two, the longer half is enough for a shortlist.
+  const longest = ({ texts }) => texts.toSorted((one, other) => other.length - one.length)[0];
+  const listsIn = (index, points) => {
+    const [whole, longer] = idsUnder(index, word.text);
+    return [
+      [whole, isJustAStart(words) ? points.start : points.whole],
+      ...word.respellings.map((form) => [
+        idsUnder(index, longest(form))[0],
+        form.isSlip ? points.slip : points.respelt,
+      ]),
+      // A letter or two start a great many words, so they count only while they are being typed.
+      ...(word.after && word.text.length <= 2 ? [] : [[longer, points.start]]),
+    ];
+  };
+  const inName = listsIn(byName, WORD_POINTS.name);
+  const all = [...inName, ...(words.length > 1 ? listsIn(byContext, WORD_POINTS.context) : [])];
+  return { inName, all, size: all.reduce((sum, [ids]) => sum + ids.length, 0) };
+}
+
+/** For each id, how many of the rarest words it holds in a row, and their points. */
+function tally(index, words) {
+  scratch ??= [new Uint8Array(index.weights.length), new Uint8Array(index.weights.length)];
   const [held, points] = scratch.map((counts) => counts.fill(0));
-  const named = [];
-  words.forEach((word, position) => {
-    const credit = (ids, amount) => {
+  const rarest = words
+    .map((word) => listsFor(index, word, words))
+    .sort((one, other) => one.size - other.size)
+    .filter(({ size }, position) => position < 2 || (position < WORDS_TALLIED && size < LONG_LIST));
+  for (const [position, { all }] of rarest.entries()) {
+    for (const [ids, amount] of all) {
       for (let at = 0; at < ids.length; at++) {
         if (held[ids[at]] !== position) continue;
         held[ids[at]]++;
         points[ids[at]] += amount;
       }
-    };
-    // Of a word cut in two, the longer half is enough for a shortlist.
-    const longest = ({ texts }) => texts.toSorted((one, other) => other.length - one.length)[0];
-    const listsIn = (index, points) => {
-      const [whole, longer] = idsUnder(index, word.text);
-      return [
-        [whole, isJustAStart(words) ? points.start : points.whole],
-        ...word.respellings.map((form) => [
-          idsUnder(index, longest(form))[0],
-          form.isSlip ? points.slip : points.respelt,
-        ]),
-        [longer, points.start],
-      ];
-    };
-    const inName = listsIn(byName, WORD_POINTS.name);
-    const inContext = words.length > 1 ? listsIn(byContext, WORD_POINTS.context) : [];
-    named.push(...inName.map(([ids]) => ids));
-    for (const list of [...inName, ...inContext]) credit(...list);
-  });
-  return { held, points, named };
+    }
+  }
+  const named = rarest.flatMap(({ inName }) => inName.map(([ids]) => ids));
+  return { held, points, named, count: rarest.length };
 }
 
-/** The likeliest places that hold every word, at least one of them in the name. */
+/** The likeliest places that hold the rarest words, at least one of them in the name. */
 export async function matchBundled({ words, near }) {
   const index = await bundledIndex();
-  const { held, points, named } = tally(index, words);
+  const { held, points, named, count } = tally(index, words);
   const narrowing = near ? narrowingAt(near) : 0;
   const best = [];
   let toBeat = -Infinity;
   for (const ids of named) {
     for (let at = 0; at < ids.length; at++) {
       const id = ids[at];
-      if (held[id] !== words.length) continue;
+      if (held[id] !== count) continue;
       held[id] = 0;
-      let score = points[id] / words.length + famePoints(index.weights[id]);
+      let score = points[id] / count + famePoints(index.weights[id]);
       if (near) {
         const km = roughKm(index, id, near, narrowing);
         // Most of a long list is far away, and out of the running before any logarithm.
@@ -98,6 +110,10 @@ export async function matchBundled({ words, near }) {
   }
   return best.map(({ id }) => index.placeAt(id));
 }
+
+/** The towns whose whole name, written as one word, is this. */
+export const townsCalled = ({ byTownName, placeAt }, name) =>
+  [...idsUnder(byTownName, name)[0]].map(placeAt);
 
 /** The words of the bundled places' names. */
 export async function bundledVocabulary() {
@@ -119,9 +135,12 @@ export async function bundledVocabulary() {
   return { has, oneSlipFrom };
 }
 
-export async function nearestBundled({ lat, lng }, count) {
-  const { tree, placeAt } = await bundledIndex();
-  return around(tree, lng, lat, count).map(placeAt);
+/** With a `kind`, only places of that kind within a long trip. */
+export async function nearestBundled({ lat, lng }, count, kind) {
+  const { tree, placeAt, flags } = await bundledIndex();
+  if (kind && !flags[kind]) return [];
+  const only = kind ? [LONG_TRIP_KM, (id) => flags[kind][id]] : [];
+  return around(tree, lng, lat, count, ...only).map(placeAt);
 }
 
 export async function notableBundled(near, radiusKm, count) {

@@ -37,8 +37,8 @@ const SAVE_SHAPES = `
 
 /** Finds the town around a point, once for each square of about a kilometre. */
 export async function createTownFinder() {
-  const { tree, placeAt, townFlags } = await bundledIndex();
-  const surroundingsOf = surroundingsFinder(tree, placeAt, (id) => townFlags[id]);
+  const { tree, placeAt, flags } = await bundledIndex();
+  const surroundingsOf = surroundingsFinder(tree, placeAt, (id) => flags.town[id]);
   const snap = (degrees) => Math.round(degrees * SQUARES_PER_DEGREE) / SQUARES_PER_DEGREE;
   const known = new Map();
   return (point) => {
@@ -122,8 +122,7 @@ export async function saveFeatures({ pool }, blocks, townFinder) {
   return { stored: await countByKind(pool), unplaced };
 }
 
-export const readExtract = (file, onProgress) =>
-  readFeatures(file, { isSearchable, isDrawn }, onProgress);
+export const readExtract = (file, onProgress) => readFeatures(file, isDrawn, onProgress);
 
 export const importExtract = (database, file, onProgress) =>
   saveFeatures(database, readExtract(file, onProgress));

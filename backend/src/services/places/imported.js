@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { EARTH_RADIUS_KM } from '#common/geo.js';
 import { isTelling } from '../../adapters/places/placeWords.js';
 import { prepared } from '../../database/prepared.js';
-import { NOTABLE_WEIGHT, queriesFor, wideningQueries } from './terms.js';
+import { NOTABLE_WEIGHT, queriesFor, termForKind, wideningQueries } from './terms.js';
 
 const NEAREST_WITHIN_KM = 1;
 const COVERED_WITHIN_KM = 10;
@@ -59,19 +59,30 @@ export async function matchImported(unit, { words, near }) {
   return found.entries;
 }
 
+export async function importedOfKind(unit, near, kind) {
+  const { all } = wideningQueries({ text: termForKind(kind) }, near, { isPhrase: true });
+  const [found] = await selectOutwards(unit, { notable: [], named: [], all, ...near });
+  return found.entries;
+}
+
 /** The imported words that are `exactly` these, and those that may be one slip from `roughly` these. */
 export const importedWordsLike = async (unit, texts) =>
   (await selectWords(unit, texts)).map(({ word }) => word);
 
-/** Whether any place has been imported around `near`, or anywhere if it is not given. */
+// The middle of the busiest square of about 10 km, in a sample that is quick to read.
+const IMPORTED_CENTRE = `
+  select avg(lat) as lat, avg(lng) as lng from (select lat, lng from imported_places limit 2000) sample
+  group by round(lat * 10), round(lng * 10) order by count(*) desc limit 1`;
+
+/** Whether any place has been imported around `near`. Without it: anywhere, and their `centre`. */
 export async function showCoverage({ pool }, { near }) {
   const { rows } = await (near
     ? pool.query(
         `${AROUND} order by spot <-> globe_point($1, $2) limit 1`,
         areaValues(near, COVERED_WITHIN_KM),
       )
-    : pool.query('select key from imported_places limit 1'));
-  return { addresses: rows.length > 0 };
+    : pool.query(IMPORTED_CENTRE));
+  return { addresses: rows.length > 0, centre: near ? undefined : rows[0] };
 }
 
 export const nearestImported = ({ pool }, near, count) =>

@@ -1,9 +1,5 @@
-import {
-  foldedWords,
-  isJustAStart,
-  isStreetWord,
-  stemOf,
-} from '../../adapters/places/placeWords.js';
+import { isJustAStart } from '../../adapters/places/placeWords.js';
+import { isMistaken, isTellingPart } from './mistakes.js';
 
 /** Points for a typed word, by where and how it is found. A query scores the mean over its words. */
 export const WORD_POINTS = {
@@ -14,7 +10,6 @@ const WHOLE_NAME_POINTS = 2;
 const IN_ORDER_POINTS = 0.3;
 // Front Street before South Front Street, even if that is the bigger road.
 const NOTHING_LEFT_POINTS = 1;
-const LONG_WORD = 8;
 
 /** The ways in which a word may be found, in the order in which they are tried. */
 export function waysToFind(word, index, words) {
@@ -60,64 +55,6 @@ function findWord(ways, parts, context) {
   return undefined;
 }
 
-const isStreetOrHouse = ({ kind }) => kind === 'street' || kind === 'address';
-
-/** Whether a word such as "Street" was found in another street's name than the typed one. */
-function isOtherStreet(index, finds, place, words) {
-  const { way, at } = finds[index];
-  if (way.where === 'name') {
-    // Park Road is not Park Hill Road.
-    return words[index - 1]?.role === 'name' && at[0] - finds[index - 1]?.at.at(-1) > 1;
-  }
-  // Mill Street is not the Mill Inn, High Street.
-  const street = foldedWords(place.addressText.replace(`${place.name}, `, '').split(',')[0]);
-  // Though "St" and "CT" may belong to a town or a state.
-  if (!street.some(isStreetWord) && words[index].text.length <= 2) return false;
-  const typed = words.flatMap(({ text, respellings }) => [
-    text,
-    ...respellings.flatMap(({ texts }) => texts),
-  ]);
-  return !street.some(
-    (part) =>
-      !isStreetWord(part) &&
-      !/^\d+$/.test(part) &&
-      [part, stemOf(part)].some((form) => typed.includes(form)),
-  );
-}
-
-/** Whether a word was found only by taking it for something else. */
-function isMistaken(index, finds, place, words) {
-  const { text, before, after, role, isKnown } = words[index];
-  const { how, where } = finds[index].way;
-  // Mill Street is not Hill Street, but long words that nearly agree are the same word.
-  if (how === 'slip') return isKnown && stemOf(text).length < LONG_WORD;
-  // Park Road is not Parkfield Road, and 27 is not 27a. Only the last word may be unfinished.
-  if (how === 'start') {
-    if (role !== 'number' && role !== 'flat') return isKnown && Boolean(after);
-    const mayGoOn = /\d/.test(text) ? place.kind === 'postcode' : where === 'name';
-    return Boolean(after) || !mayGoOn;
-  }
-  // The end of NP20 1ST is not First Avenue.
-  if (role === 'postcode' && /^\d\D/.test(text)) {
-    return !foldedWords(place.addressText).join(' ').includes(`${before} ${text}`);
-  }
-  // Balham High Street is not Clapham High Street, Balham.
-  if (
-    role === 'name' &&
-    where === 'context' &&
-    isStreetOrHouse(place) &&
-    !words[index + 1]?.startsPart
-  ) {
-    const replaced = finds[index + 1]?.at[0] - 1;
-    return replaced >= 0 && !finds.some((find) => find?.at.includes(replaced));
-  }
-  return role === 'streetWord' && how === 'whole' && isOtherStreet(index, finds, place, words);
-}
-
-/** A house number or "Road" does not say which place is meant: 14 Leeds Road is not 14 Any Road, Leeds. */
-const isTellingPart = (part) =>
-  !/^ \d+[a-z]? $/.test(part) && !isStreetWord(part.slice(1, part.indexOf(' ', 1)));
-
 function matchName(name, place, words, ways) {
   const parts = name.split(',');
   const finds = ways.map((choices) => findWord(choices, parts, place.context));
@@ -130,9 +67,10 @@ function matchName(name, place, words, ways) {
     isGuess: false,
     usesContext: false,
   };
+  const reading = { words, finds, parts, place };
   const typed = [];
   words.forEach((word, index) => {
-    if (!finds[index] || isMistaken(index, finds, place, words)) match.missing.push(word);
+    if (!finds[index] || isMistaken(reading, index)) match.missing.push(word);
     if (!finds[index]) return;
     const { way, at } = finds[index];
     const isStart = way.how === 'start';
@@ -168,7 +106,8 @@ const betterFirst = (one, other) =>
  */
 export function matchPlace(place, words, ways) {
   let best;
-  for (const name of place.names) {
+  const isCodeTyped = words.some(({ text }) => text === place.code);
+  for (const name of isCodeTyped ? [...place.names, ` ${place.code} `] : place.names) {
     const match = matchName(name, place, words, ways);
     if (match && (!best || betterFirst(match, best) < 0)) best = match;
   }

@@ -1,19 +1,22 @@
 import { greatCircleKm } from '#common/geo.js';
+import { isFar } from '#common/places.js';
 import { nearestBundled, notableBundled } from './bundled.js';
-import { nearestImported, notableImported } from './imported.js';
+import { importedOfKind, nearestImported, notableImported } from './imported.js';
 import { takeDistinct } from './ranking.js';
 
 const MAX_LABELS = 30;
 const LABEL_CANDIDATES = 200;
 const LABEL_GAPS_PER_RADIUS = 8;
 
-export async function nearestPlaces(unit, near, count) {
+/** With a `kind` from `placeKinds.js`, only places of that kind that are not far. */
+export async function nearestPlaces(unit, near, count, kind) {
   const found = await Promise.all([
-    nearestImported(unit, near, count * 2),
-    nearestBundled(near, count),
+    kind ? importedOfKind(unit, near, kind) : nearestImported(unit, near, count * 2),
+    nearestBundled(near, count, kind),
   ]);
+  const places = found.flat().filter((place) => !kind || !isFar(near, place));
   const byDistance = (one, other) => greatCircleKm(near, one) - greatCircleKm(near, other);
-  return takeDistinct(found.flat().sort(byDistance), count);
+  return takeDistinct(places.sort(byDistance), count);
 }
 
 /** Labels for a map: the most notable places within the radius, spread over it. */

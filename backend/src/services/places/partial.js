@@ -1,90 +1,40 @@
 // Finds what it can of an address that is not all on the map, and only where it could be meant.
 import { greatCircleKm } from '#common/geo.js';
 import { isFar } from '#common/places.js';
-import { spellingsIn } from '../../adapters/places/placeWords.js';
 import { spreadKm, TOWN_REACH_KM } from '../../adapters/places/surroundings.js';
-import { matchBundled } from './bundled.js';
 import { gather } from './gather.js';
-import { rank, WELL_KNOWN_WEIGHT } from './ranking.js';
-import { namesSomething, splitBefore } from './typed.js';
+import { matchImported } from './imported.js';
+import { rank } from './ranking.js';
+import { hasRole, isPlain, namesSomething, splitBefore } from './typed.js';
 
-const TOWN_AND_REGION_WORDS = 6;
 const SMALLEST_TOWN_KM = 3;
+// Each shorter reading costs as much as a whole search.
+const MOST_READINGS = 6;
+const LONGEST_READING = 8;
 const PARTS_TRIED = 2;
 const MAX_MATCHES = 8;
 
-const hasRole =
-  (...roles) =>
-  ({ role }) =>
-    roles.includes(role);
-const isStreetWord = hasRole('streetWord');
-const isPlain = hasRole('name', 'streetWord');
-
-/** The stretches that may be a town and its region. `isSetApart` by a comma, a postcode or the like. */
-function* townSpans(words) {
-  const parts = splitBefore(words, ({ startsPart }) => startsPart);
-  for (const part of parts) {
-    for (const [at, first] of part.entries()) {
-      const from = words.indexOf(first);
-      const opensQuery = from === 0 && parts.length > 1;
-      if (!isPlain(first) || first.crosses || part.slice(at + 1).some(isStreetWord)) continue;
-      if (isStreetWord(first) && at > 0 && at === part.length - 1) continue;
-      if (opensQuery) yield { words: part.filter(isPlain), isSetApart: false };
-      if (!namesSomething(words.slice(0, from))) continue;
-      const isSetApart =
-        at === 0 || hasRole('postcode', 'streetWord', at > 1 && 'number')(part[at - 1]);
-      yield {
-        words: words.slice(from).filter(isPlain).slice(0, TOWN_AND_REGION_WORDS),
-        isSetApart,
-      };
-    }
-  }
-}
-
-async function townAtStartOf({ words, isSetApart }, query) {
-  for (let count = words.length; count > 0; count--) {
-    const asked = { ...query, words: words.slice(0, count) };
-    const endsPart = words[count]?.startsPart ?? true;
-    // Most words are the name of some village, so a small town must stand clearly by itself.
-    const isMeant = ({ weight }) =>
-      (isSetApart && endsPart) || ((isSetApart || endsPart) && weight >= WELL_KNOWN_WEIGHT);
-    const town = rank(await matchBundled(asked), asked).find(
-      ({ place, isWholeName, missing }) =>
-        place.kind === 'town' && isWholeName && !missing.length && isMeant(place),
-    );
-    if (town) return { ...town, words: asked.words };
-  }
-  return undefined;
-}
-
-async function typedTown(query) {
-  const towns = await Promise.all(
-    [...townSpans(query.words)].map((span) => townAtStartOf(span, query)),
-  );
-  return towns
-    .filter(Boolean)
-    .sort((one, other) => other.words.length - one.words.length || other.points - one.points)[0];
-}
-
-function liesIn(town, place) {
+/** Within the town's likely spread, or near it and with the town in its address. */
+function liesIn(town, { place, missing }) {
   const km = greatCircleKm(town, place);
-  const isSaidTo = () =>
-    spellingsIn(town.names[0]).every((word) => place.context.includes(` ${word} `));
-  return km <= Math.max(SMALLEST_TOWN_KM, spreadKm(town)) || (km <= TOWN_REACH_KM && isSaidTo());
+  const isSaidTo = missing?.every(({ ofTown }) => !ofTown);
+  return km <= Math.max(SMALLEST_TOWN_KM, spreadKm(town)) || (isSaidTo && km <= TOWN_REACH_KM);
 }
 
 /** Ever less of an address: 12a, 12, the street, most of the street's name, the postcode. */
 function* shorterReadings(words) {
-  const numbers = words.filter(hasRole('number'));
+  const numbers = words.filter(hasRole('number')).slice(0, 2);
   const postcode = words.filter(hasRole('postcode'));
   const names = splitBefore(words, ({ startsPart, crosses }) => startsPart || crosses)
     .map((part) => part.filter(isPlain))
     .filter(namesSomething)
     .slice(0, PARTS_TRIED);
-  if (numbers.length) yield* names.map((name) => [...numbers, ...name]);
-  const bare = numbers.map((word) => ({ ...word, text: word.text.replace(/\D/, '') }));
-  if (bare.some(({ text }, index) => text !== numbers[index].text)) {
-    yield* names.map((name) => [...bare.filter(({ text }) => text), ...name]);
+  const street = names.find(([{ part }]) => part === numbers[0]?.part) ?? names[0];
+  if (street && numbers.length) {
+    yield [...numbers, ...street];
+    const bare = numbers[0].text.replace(/\D/, '');
+    if (bare && (bare !== numbers[0].text || numbers.length > 1))
+      yield [{ ...numbers[0], text: bare }, ...street];
   }
   yield* names;
   if (postcode.length) yield postcode;
@@ -92,36 +42,41 @@ function* shorterReadings(words) {
   if (postcode.length > 1) yield postcode.slice(0, 1);
 }
 
+/** Somebody who typed Harrogate Road does not want Harrogate, nor a shop for a station. */
+const isRightSort = ({ place, missing }) =>
+  !missing.some(hasRole('kind')) &&
+  (!missing.some(hasRole('streetWord')) || ['address', 'street', 'postcode'].includes(place.kind));
+
 /**
  * Matches that lack some of the words, best first, with any `doubtful` ones already found. They lie
  * in the town that was typed or, if none was, near the searcher. The town itself comes last.
  */
 export async function findPartly(unit, query, doubtful) {
-  const town = await typedTown(query);
-  const near =
-    town && !(query.near && liesIn(town.place, { ...query.near, context: '' }))
-      ? town.place
-      : query.near;
-  if (!near) return [];
-  const isInArea = ({ place }) => (town ? liesIn(town.place, place) : !isFar(near, place));
-  // Somebody who typed Harrogate Road does not want Harrogate.
-  const isRightSort = ({ place, missing }) =>
-    !missing.some(isStreetWord) || ['address', 'street', 'postcode'].includes(place.kind);
+  const { town } = query;
+  const isElsewhere = town && !(query.near && liesIn(town.place, { place: query.near }));
+  const near = isElsewhere ? town.place : query.near;
+  const isNearby = ({ place }) => !query.near || !isFar(query.near, place);
+  const isInArea = (match) => (town ? liesIn(town.place, match) : isNearby(match));
+  const rest = query.words.filter(({ ofTown }) => !ofTown);
 
+  const readings = [...shorterReadings(rest)].filter(
+    (words) => words.length <= LONGEST_READING && query.words.some((word) => !words.includes(word)),
+  );
   let matches = [];
-  for (const words of shorterReadings(query.words.filter((word) => !town?.words.includes(word)))) {
-    if (query.words.every((word) => words.includes(word))) continue;
+  for (const words of readings.slice(0, MOST_READINGS)) {
     const shorter = { ...query, words, near };
-    matches = rank(await gather(unit, shorter), shorter)
-      .filter((match) => !match.missing.length && match.hasWholeWord && isInArea(match))
-      .slice(0, MAX_MATCHES)
-      .flatMap(({ place }) => rank([place], query))
-      .filter(isRightSort);
+    const find = words.some(hasRole('number')) ? matchImported : gather;
+    matches = rank(await find(unit, shorter), shorter)
+      .filter((match) => !match.missing.length && match.hasWholeWord)
+      .slice(0, 2 * MAX_MATCHES)
+      .flatMap((match) => rank([match.place], query).map(({ missing }) => ({ ...match, missing })))
+      .filter((match) => isInArea(match) && isRightSort(match));
     if (matches.length) break;
   }
-  const townItself = town && {
-    ...town,
-    missing: query.words.filter((word) => !town.words.includes(word)),
-  };
-  return [...matches, ...doubtful.filter(isInArea), ...(town ? [townItself] : [])];
+  // "Lidl Cardiff" may mean the one on Cardiff Road, but "Lidl, Cardiff" does not.
+  const mayBeMeant = (match) =>
+    isInArea(match) || (town?.words[0].ofTown === 'beside' && isNearby(match));
+  const found = [...matches, ...doubtful.filter(isRightSort).filter(mayBeMeant)];
+  const townItself = town ? [{ place: town.place, missing: rest, isWholeName: true }] : [];
+  return [...found.slice(0, MAX_MATCHES), ...townItself];
 }

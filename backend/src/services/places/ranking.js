@@ -29,16 +29,21 @@ export function nearnessPoints(km) {
   return NEARBY_POINTS / (1 + farness * farness) - Math.log10(1 + km);
 }
 
+/** For fame, and for being near or else in the searcher's country. */
+export function likelihoodPoints(place, { near, country }) {
+  const atHome = place.country === country ? HOME_COUNTRY_POINTS : 0;
+  return famePoints(place.weight) + (near ? nearnessPoints(greatCircleKm(near, place)) : atHome);
+}
+
 /** What `matchPlace` says of each place, with points for fame and nearness, best first. */
-export function rank(places, { words, near, country }) {
+export function rank(places, query) {
+  const { words } = query;
   const ways = words.map(waysToFind);
   const ranked = [];
   for (const place of places) {
     const match = matchPlace(place, words, ways);
     if (!match) continue;
-    const atHome = place.country === country ? HOME_COUNTRY_POINTS : 0;
-    const nearness = near ? nearnessPoints(greatCircleKm(near, place)) : atHome;
-    match.points += famePoints(place.weight) + nearness;
+    match.points += likelihoodPoints(place, query);
     ranked.push(match);
   }
   return ranked.sort((one, other) => other.points - one.points);

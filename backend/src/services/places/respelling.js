@@ -8,6 +8,8 @@ import { importedWordsLike } from './imported.js';
 const HIGHEST_SPELT = 299;
 const LONGEST_SPELT = 4;
 const SHORTEST_SLIP = 3;
+// Short words have the most neighbours, so a long query corrects only its longest.
+const MOST_SUSPECTS = 4;
 const LONGEST_WORD = 40;
 // "ß" is one key but two letters, so one slip on it looks like two.
 const MISTYPED_STRASSE = /str(a[^s]?e|aess|asssse|ssae)$/;
@@ -77,7 +79,10 @@ function respacings({ text, before, after }) {
 export async function respell(unit, words) {
   const spacings = words.map(respacings);
   const texts = words.map(({ text }) => text);
-  const suspects = texts.filter((text) => maySlip(text) && !isStreetWord(text));
+  const suspects = [...new Set(texts)]
+    .filter((text) => maySlip(text) && !isStreetWord(text))
+    .sort((one, other) => other.length - one.length)
+    .slice(0, MOST_SUSPECTS);
   const imported = new Set(
     await importedWordsLike(unit, { roughly: suspects, exactly: [...texts, ...spacings.flat(2)] }),
   );

@@ -2,8 +2,8 @@ import { spellingsIn } from '../../adapters/places/placeWords.js';
 
 /*
  * What the index of imported places holds. A term is a letter and a text: `n` and the start of a
- * word of the name, `c` and the start of a word of the context, or `m` and a map square. Since
- * starts and squares are plain terms, no search has to walk the vocabulary or the whole map.
+ * word of the name, `c` and the start of a word of the context, `k` and a kind of place, or `m` and a
+ * map square. Since starts and squares are plain terms, no search has to walk the vocabulary or the whole map.
  */
 
 /** The same figure bounds a partial index. */
@@ -25,10 +25,12 @@ function startsOf(word) {
   return starts;
 }
 
+export const termForKind = (kind) => `k${kind.replace('_', '')}`;
+
 const square = (level, row, column) => `m${level}_${Math.floor(row)}_${Math.floor(column)}`;
 
 /** `foundBy` is the part of the name that a query must touch: for an address, its number. */
-export function termsOf({ names, context, lat, lng, weight }, foundBy) {
+export function termsOf({ names, context, category, lat, lng, weight }, foundBy) {
   const terms = new Set(SQUARE_DEGREES.map((size, level) => square(level, lat / size, lng / size)));
   function addStarts(letter, spelt) {
     for (const word of spellingsIn(spelt)) {
@@ -37,6 +39,7 @@ export function termsOf({ names, context, lat, lng, weight }, foundBy) {
   }
   addStarts('n', foundBy ?? names.join());
   addStarts('c', foundBy ? names.join() + context : context);
+  if (category) terms.add(termForKind(category));
   if (weight >= NOTABLE_WEIGHT) terms.add(NOTABLE);
   return [...terms].join(' ');
 }
