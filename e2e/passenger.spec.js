@@ -124,6 +124,44 @@ test('either end of a trip can be set by moving a pin', async ({ people, openPho
   expect(dropoff.lng).toBeLessThan(pickup.lng);
 });
 
+test('with location denied, the pin starts somewhere likely and is confirmed only up close', async ({
+  people,
+  openPhone,
+}) => {
+  const pat = await people.passenger();
+  const home = TOWNS.norwich.pickup;
+  await pat.post('/saved-places', { label: 'Home', location: home, addressText: '1 Elm Row' });
+  const phone = await openPhone(pat, { ...WITH_KEYS, path: '/plan?end=pickup' });
+  await phone.press('Set on the map');
+  await phone.sees('No spot chosen yet');
+  await expect(phone.button('Confirm pickup')).toBeDisabled();
+
+  await dragMap(phone, 20);
+  await phone.sees(/Norwich/);
+  await expect(phone.button('Confirm pickup')).toBeEnabled();
+
+  await phone.mouse.wheel(0, 2000);
+  await phone.sees('Zoom in to set the pin');
+  await expect(phone.button('Confirm pickup')).toBeDisabled();
+});
+
+test('each of two deleted places can be put back', async ({ people, openPhone }) => {
+  const pat = await people.passenger();
+  const labels = ['Home', 'Work'];
+  for (const label of labels)
+    await pat.post('/saved-places', { label, location: TOWNS.norwich.pickup });
+  const phone = await openPhone(pat, { path: '/places' });
+  await phone.press('Delete Work');
+  await phone.sees('Work deleted');
+  await phone.press('Delete Home');
+  await expect(phone.button('Undo')).toHaveCount(2);
+  await phone.tapOn(phone.button('Undo').last());
+  await expect(phone.button('Undo')).toHaveCount(1);
+  await phone.press('Undo');
+  await phone.seesNo(/deleted/);
+  expect((await pat.get('/saved-places')).map(({ label }) => label)).toEqual(labels);
+});
+
 test('a partial or far result is marked, and Enter takes neither', async ({
   people,
   openPhone,

@@ -12,14 +12,12 @@ import { RideCard } from '../../components/ride/RideCard';
 import { BookButton, TrustedRow } from '../../components/trusted/TrustedRow';
 import { Icon, IconButton, Section, Stack, Text, Touchable } from '../../components/ui';
 import { useToast } from '../../context/feedback';
-import { useUser } from '../../context/session';
 import { useTrustedDrivers } from '../../hooks/rides/marks';
-import { useRecentDestinations } from '../../hooks/places/places';
+import { useLikelyArea, useRecentDestinations } from '../../hooks/places/places';
 import { useCurrentRide } from '../../hooks/rides/rides';
 import { useTripPlanner } from '../../hooks/rides/trip';
 import { canOpenLocationSettings, openLocationSettings } from '../../services/location/location';
 import { colors, radius, shadows, space } from '../../theme';
-import { overviewOf } from '../../utils/overviews';
 import { toTripEnd } from '../../utils/places';
 
 const SHORTCUTS_SHOWN = 2;
@@ -46,12 +44,12 @@ const Shortcuts = ({ title, children }) => (
 
 export function HomeScreen() {
   const toast = useToast();
-  const { countryCode } = useUser();
   const planner = useTripPlanner();
   const { here, pickup, chosenPickup, begin } = planner;
   const ride = useCurrentRide();
   const recent = useRecentDestinations().data?.slice(0, SHORTCUTS_SHOWN) ?? [];
   const available = useTrustedDrivers(pickup, useIsFocused()).items.filter(({ offer }) => offer);
+  const area = useLikelyArea(Boolean(here.problem));
   const [recentred, setRecentred] = useState(0);
   const goTo = (place) => begin({ dropoff: toTripEnd(place) });
 
@@ -75,8 +73,8 @@ export function HomeScreen() {
         me: here.point,
         pickup: chosenPickup,
         cars: available.map(({ offer }) => ({ id: offer.id, ...offer.location })),
-        frame: pickup ? [pickup] : overviewOf(countryCode),
-        frameKey: `${recentred} ${pickup && pointParam(blurPoint(pickup))}`,
+        frame: pickup ? [pickup] : area,
+        frameKey: `${recentred} ${pointParam(blurPoint(pickup ?? area[0]))}`,
       }}
       top={ride && <RideCard ride={ride} style={shadows.floating} />}
       notice={ride && <MessageAlert ride={ride} />}

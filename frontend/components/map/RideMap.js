@@ -15,7 +15,8 @@ import { useFraming } from './useFraming';
  *   point, and the map follows that car until the user moves the map
  * - `onPan()`: the user has moved the map
  * - `inset`: the `{top, bottom, corner}` that overlays cover
- * - `onCentreChange(point)`: shows a fixed pin in `pinTone`, and tells where the user moved it
+ * - `onCentreChange(point, isClose)`: shows a fixed pin in `pinTone`, and tells where the user moved
+ *   it, and whether the map is close enough for that to mean one spot
  * - `tilesUrl`: streets for the web and the drawn map, as a `{z}/{x}/{y}` template
  * - `onBareView({lat, lng, radiusKm})`: this view has no streets, and needs `labels`
  * - `labels` (`{name, lat, lng}`, most important first) and `units`: for such a view
@@ -73,7 +74,10 @@ function MeasuredMap({
     if (!byUser) return;
     keep(view);
     onPan?.();
-    onCentreChange?.({ lat: view.lat, lng: view.lng });
+    onCentreChange?.(
+      { lat: view.lat, lng: view.lng },
+      view.zoom > Math.min(closest, ZOOMS.street) - 1,
+    );
   }
 
   const pins = [things.pickup, things.dropoff].filter(Boolean);

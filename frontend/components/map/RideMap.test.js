@@ -97,7 +97,7 @@ describe("the phone's own map", () => {
     fireEvent(map(), 'regionChangeComplete', animateToRegion.mock.lastCall[0], {});
     expect(onCentreChange).not.toHaveBeenCalled();
     panAway();
-    expect(onCentreChange).toHaveBeenCalledWith({ lat: 51.6, lng: 0.1 });
+    expect(onCentreChange).toHaveBeenCalledWith({ lat: 51.6, lng: 0.1 }, true);
     resize(500);
     expect(lookingAt()).toBe(51.6);
   });
@@ -170,7 +170,9 @@ if (Platform.OS === 'android') {
       touch('responderMove', 200);
       touch('responderRelease');
       // With no streets it backs out to district zoom, where 100 points are 1.19 km.
-      expect(onCentreChange.mock.calls).toEqual([[{ lat: expect.closeTo(51.5107, 4), lng: 0 }]]);
+      expect(onCentreChange.mock.calls).toEqual([
+        [{ lat: expect.closeTo(51.5107, 4), lng: 0 }, true],
+      ]);
     });
   });
 }

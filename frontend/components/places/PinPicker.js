@@ -1,9 +1,8 @@
+import { pointParam } from '@ride/common/geo.js';
 import { useState } from 'react';
-import { useUser } from '../../context/session';
 import { useFirst } from '../../hooks/places/first';
-import { usePlaceAt } from '../../hooks/places/places';
+import { useLikelyArea, usePlaceAt } from '../../hooks/places/places';
 import { space } from '../../theme';
-import { overviewOf } from '../../utils/overviews';
 import { describePlace } from '../../utils/places';
 import { Banner, Button, IconCircle, Inline, Stack, Text } from '../ui';
 import { MapStage } from './MapStage';
@@ -30,22 +29,28 @@ const Spot = ({ title, subtitle }) => (
  * `notFound` is what search could not find there.
  */
 export function PinPicker({ start: offered, notFound, tone, confirmLabel, onChoose }) {
-  const { countryCode } = useUser();
   // The phone may move on, but the pin stays where it is shown.
   const start = useFirst(offered);
-  const [moved, setMoved] = useState(null);
-  const { place, ready } = usePlaceAt(moved ?? start);
+  const area = useLikelyArea(!start);
+  const frame = start ? [start] : area;
+  const frameKey = pointParam(frame[0]);
+  const [move, setMove] = useState(null);
+  const moved = move?.frameKey === frameKey ? move : null;
+  const { place, ready } = usePlaceAt(moved ? moved.point : start);
   // A place that was chosen by name keeps that name until the pin leaves it.
   const pinned = !moved && start?.addressText ? start : place;
-  const waiting = { title: pinned ? 'Finding the address…' : 'No spot chosen yet' };
+  const unchosen = moved
+    ? { title: 'Zoom in to set the pin', subtitle: 'The map is too far out to show one spot' }
+    : { title: 'No spot chosen yet', subtitle: 'Move the map first' };
+  const waiting = pinned ? { title: 'Finding the address…' } : unchosen;
 
   return (
     <MapStage
       map={{
-        frame: start ? [start] : overviewOf(countryCode),
-        frameKey: Boolean(start),
+        frame,
+        frameKey,
         pinTone: tone,
-        onCentreChange: setMoved,
+        onCentreChange: (point, isClose) => setMove({ point: isClose ? point : null, frameKey }),
       }}
       footer={
         <Button

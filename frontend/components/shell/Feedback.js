@@ -19,7 +19,8 @@ export function FeedbackProvider({ children }) {
       toast: {
         show: (toast) => void put('toast', toast),
         error: (error) => void put('toast', { title: error.message, tone: 'bad' }),
-        undo: (snackbar) => void put('snackbar', snackbar),
+        // Each has a slot of its own, so that a second deletion leaves the first one undoable.
+        undo: (bar) => void put(`undo ${newId()}`, bar),
         clear: () => setShowing({}),
       },
       ask(question, onAnswer) {
@@ -51,6 +52,11 @@ export function useSlot(slot) {
     [slot, setShowing],
   );
   return { ...showing[slot], close };
+}
+
+export function useUndoSlots() {
+  const [showing] = useContext(ShowingContext);
+  return Object.keys(showing).filter((slot) => slot.startsWith('undo ') && showing[slot]);
 }
 
 /** Goes inside the overlay host, so that a question opens above any sheet. */

@@ -3,14 +3,19 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { column, radius } from '../../theme';
 import { Button, IconButton, Inline, Text } from '../ui';
-import { useSlot } from './Feedback';
+import { useSlot, useUndoSlots } from './Feedback';
 
 const UNDO_MS = 6000;
 // Clear of the tab bar and of a pinned button.
 const LIFT = 76;
+const BAR_HEIGHT = 60;
 
 /** Once Undo is pressed the bar stays until that has worked, or is given up. */
-function Bar({ message, onUndo, onClose }) {
+function Bar({ slot, position }) {
+  const {
+    props: { message, onUndo },
+    close: onClose,
+  } = useSlot(slot);
   const undo = useMutation({ mutationFn: () => onUndo() });
   return (
     <Snackbar
@@ -19,7 +24,7 @@ function Bar({ message, onUndo, onClose }) {
       visible
       duration={undo.isIdle ? UNDO_MS : Infinity}
       onDismiss={onClose}
-      wrapperStyle={styles.lifted}
+      wrapperStyle={[column, { bottom: LIFT + position * BAR_HEIGHT }]}
       contentStyle={styles.content}
       style={styles.snackbar}
     >
@@ -42,13 +47,10 @@ function Bar({ message, onUndo, onClose }) {
 }
 
 /** Goes after the overlay host, so that it shows above sheets and dialogs. */
-export function UndoBar() {
-  const { id, props, close } = useSlot('snackbar');
-  return id ? <Bar key={id} {...props} onClose={close} /> : null;
-}
+export const UndoBar = () =>
+  useUndoSlots().map((slot, position) => <Bar key={slot} slot={slot} position={position} />);
 
 const styles = StyleSheet.create({
-  lifted: { ...column, bottom: LIFT },
   snackbar: { borderRadius: radius.small },
   content: { marginVertical: 2, marginRight: 2 },
   message: { flex: 1, paddingVertical: 12 },

@@ -1,8 +1,10 @@
 import { blurPoint, pointParam } from '@ride/common/geo.js';
 import { isFar } from '@ride/common/places.js';
 import { keepPreviousData } from '@tanstack/react-query';
+import { useUser } from '../../context/session';
 import { apiAddress } from '../../services/server/address';
 import { api } from '../../services/server/api';
+import { overviewOf } from '../../utils/overviews';
 import { placeAt } from '../../utils/places';
 import { useApiQuery, useWholeList, useWrite } from '../server/api';
 import { useConfig } from '../server/config';
@@ -58,6 +60,16 @@ export function useMapLabels(view) {
 export const useRecentDestinations = () => useApiQuery('/places/recent', { keep: true });
 
 export const useSavedPlaces = () => useWholeList('/saved-places', { keep: true });
+
+/** Points for a map that has no position: the last place, the imported area, or the country. */
+export function useLikelyArea(enabled) {
+  const { countryCode } = useUser();
+  const lastPlace = useRecentDestinations().data?.[0];
+  const savedPlace = useSavedPlaces().data?.[0]?.location;
+  const coverage = useApiQuery('/places/coverage', { enabled, staleTime: 'static' });
+  const point = lastPlace ?? savedPlace ?? coverage.data?.centre;
+  return point ? [point] : overviewOf(countryCode);
+}
 
 export const useSavePlace = () =>
   useWrite((place) => api.post('/saved-places', place), { refreshes });
