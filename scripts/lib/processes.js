@@ -6,7 +6,8 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 export const inRoot = (...names) => path.join(ROOT, ...names);
-export const readManifest = () => JSON.parse(readFileSync(inRoot('package.json'), 'utf8'));
+export const readManifest = (folder = '') =>
+  JSON.parse(readFileSync(inRoot(folder, 'package.json'), 'utf8'));
 
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 

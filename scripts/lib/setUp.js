@@ -1,7 +1,7 @@
 // Set-up talks on standard error only, because standard output belongs to the command.
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { EXPO_ENV, fail, inRoot, npm, readManifest, ROOT } from './processes.js';
-import { isInstalled, webFingerprint } from './staleness.js';
+import { isInRange, isInstalled, webFingerprint } from './staleness.js';
 
 const FINGERPRINT_FILE = inRoot('frontend', 'dist', '.fingerprint');
 
@@ -12,10 +12,10 @@ const IS_PACKED = !existsSync(inRoot('frontend', 'package.json'));
 const INSTALL_FLAGS = ['--include=dev', '--include=optional', '--no-dry-run', '--loglevel=error'];
 
 function requireSupportedNode() {
-  const oldest = readManifest().engines.node.replace('>=', '');
-  if (process.versions.node.localeCompare(oldest, 'en', { numeric: true }) < 0) {
-    fail(`This needs Node.js ${oldest} or newer, and found ${process.versions.node}.`);
-  }
+  // Building the app needs what React Native does, which is more than the server alone.
+  const range = readManifest(IS_PACKED ? '' : 'frontend').engines.node;
+  if (!isInRange(process.versions.node, range))
+    fail(`This needs Node.js ${range}, and found ${process.versions.node}. We recommend 24.`);
 }
 
 /** With `dev: false`, missing development tools are no reason to install. */

@@ -8,6 +8,14 @@ const NOT_A_SOURCE = /^(\..*|node_modules|dist|ios|android|test|.*\.test\.js)$/;
 const packagesIn = (lockFile) =>
   existsSync(lockFile) ? JSON.parse(readFileSync(lockFile, 'utf8')).packages : {};
 
+/** For ranges such as "^22.13.0 || >=24.3.0". It runs before any package is installed. */
+export const isInRange = (version, range) =>
+  range.split(' || ').some((choice) => {
+    const oldest = choice.replace(/^\D+/, '');
+    const isNewEnough = version.localeCompare(oldest, 'en', { numeric: true }) >= 0;
+    return isNewEnough && (choice.startsWith('>=') || parseInt(version) === parseInt(oldest));
+  });
+
 /** Whether every locked package is installed at its version. `dev` includes development tools. */
 export function isInstalled(root, { dev }) {
   // npm writes this file last, so an interrupted install does not count.

@@ -5,8 +5,8 @@ import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
-import { inRoot, ROOT } from '../lib/processes.js';
-import { isInstalled, webFingerprint } from '../lib/staleness.js';
+import { inRoot, readManifest, ROOT } from '../lib/processes.js';
+import { isInRange, isInstalled, webFingerprint } from '../lib/staleness.js';
 import { judge } from '../lib/verdict.js';
 
 function scratchProject(t) {
@@ -18,6 +18,18 @@ function scratchProject(t) {
   }
   return { root, write };
 }
+
+test('a checkout accepts the Node.js versions that React Native does', () => {
+  const ranges = ['frontend', 'node_modules/react-native'].map(
+    (folder) => readManifest(folder).engines.node,
+  );
+  for (const range of ranges) {
+    for (const version of ['20.19.4', '22.13.0', '24.3.0', '26.1.0'])
+      assert.ok(isInRange(version, range), `${version} in ${range}`);
+    for (const version of ['20.19.3', '21.7.0', '22.12.0', '23.11.0', '24.2.0'])
+      assert.ok(!isInRange(version, range), `${version} outside ${range}`);
+  }
+});
 
 test('an install is needed only when a locked package is missing or at another version', (t) => {
   const { root, write } = scratchProject(t);
