@@ -8,6 +8,10 @@ import { createRelay } from './relay.js';
 
 const RELAY_EVERY_MS = 5;
 
+// A phone that hears no ping for the sum of these connects again and refetches. So a socket that
+// stalls without closing hides a request for under 20 of its 60 seconds.
+const HEARTBEAT = { pingInterval: 9 * SECOND_MS, pingTimeout: 8 * SECOND_MS };
+
 // A phone that is let in fetches its ride and offer. After a restart, letting in only a few at a
 // time means that a busy server takes everyone back more slowly, and keeps answering meanwhile.
 const JOINING = { what: 'new sockets', running: 2, waiting: Infinity, waitMs: 30 * SECOND_MS };
@@ -18,6 +22,7 @@ export function createLiveChannel(parts) {
   const io = new Server({
     transports: ['websocket'],
     serveClient: false,
+    ...HEARTBEAT,
     maxHttpBufferSize: 4096,
     allowRequest: (req, answer) =>
       answer(problem('https_required').message, arrivedSafely(settings, req)),
