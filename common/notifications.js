@@ -42,9 +42,10 @@ const STAFF = { topic: null, keptMs: YEAR_MS, refreshes: ['/waiting', '/reviews'
  * - refreshes: the API paths that it puts out of date. A ride's own events carry its changes
  * - opens: gives, from its `data`, the `[screen, params]` that a tap leads to
  * - evidentOn: the screen that shows this news by itself, and so needs no toast
+ * - followsRide: the app announces it from the ride itself, on any screen, so it needs none either
  */
 export const NOTIFICATION_KINDS = {
-  ride_request: { ...RIDE, urgent: true, icon: 'car-clock' },
+  ride_request: { ...RIDE, urgent: true, icon: 'car-clock', followsRide: true },
   ride_update: { ...RIDE, icon: 'car', evidentOn: 'Ride' },
   ride_message: {
     ...RIDE,

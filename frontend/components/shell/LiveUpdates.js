@@ -9,10 +9,10 @@ import { useNews } from '../../hooks/server/news';
 import { useSocketConnection } from '../../hooks/server/connection';
 import { onPushTapped, registerForPush } from '../../services/alerts/push';
 
-// A request rings on any screen.
-const isInView = ({ kind, data }, route) =>
-  kind === 'ride_request' ||
-  (NOTIFICATION_KINDS[kind]?.evidentOn === route.name && route.params?.rideId === data?.rideId);
+function isInView({ kind, data }, route) {
+  const { followsRide, evidentOn } = NOTIFICATION_KINDS[kind] ?? {};
+  return followsRide || (evidentOn === route.name && route.params?.rideId === data?.rideId);
+}
 
 /** Everything that listens while someone is signed in. Draws nothing. */
 export function LiveUpdates() {
