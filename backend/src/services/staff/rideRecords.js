@@ -1,11 +1,13 @@
 import { stringify } from 'csv-stringify/sync';
 import { sql } from 'kysely';
 import { endOfDate, startOfDate } from '#common/calendar.js';
+import { prepared } from '../../database/prepared.js';
 import { isAnyOf } from '../../database/rows.js';
 import { auditUser } from '../work/users.js';
 import { openSubmission, verifiedNamesOf } from '../cover/identities.js';
 
 const RIDES_AT_ONCE = 250;
+const MOST_RECORDS_KEPT = 100_000;
 
 const CSV = { record_delimiter: 'windows', quoted_match: /[\r\n;\t]/, escape_formulas: true };
 
@@ -26,6 +28,8 @@ function coverStateOf({ documentIds, acceptedAt }) {
   return acceptedAt ? 'not recorded' : 'never accepted';
 }
 
+const ofIdentity = (field) => (ride, known) => known.get(ride.identityId)?.[field];
+
 const RIDE_COLUMNS = {
   ride_id: (ride) => ride.id,
   requested_at_utc: (ride) => ride.createdAt,
@@ -34,21 +38,21 @@ const RIDE_COLUMNS = {
   ended_at_utc: (ride) => ride.endedAt,
   status: (ride) => ride.status,
   driver_id: (ride) => ride.driverId,
-  verified_name: (ride) => ride.identity?.legalName,
+  verified_name: ofIdentity('legalName'),
   plate: (ride) => ride.plate,
   pickup: (ride) => ride.pickup,
   dropoff: (ride) => ride.dropoff,
-  fare: (ride, { decimalMark }) => ride.fareEstimate.replace('.', decimalMark),
+  fare: (ride, known, { decimalMark }) => ride.fareEstimate.replace('.', decimalMark),
   currency: (ride) => ride.currency,
   cover: coverStateOf,
-  identity_id: (ride) => ride.identity?.id,
-  identity_approved_at_utc: (ride) => ride.identity?.approvedAt,
-  identity_revoked_at_utc: (ride) => ride.identity?.revokedAt,
+  identity_id: ofIdentity('id'),
+  identity_approved_at_utc: ofIdentity('approvedAt'),
+  identity_revoked_at_utc: ofIdentity('revokedAt'),
 };
 
 const PASSENGER_COLUMNS = {
   passenger_id: (ride) => ride.passengerId,
-  passenger_name: (ride) => ride.passengerName,
+  passenger_name: (ride, known) => known.get(ride.passengerId) ?? ride.passengerName,
 };
 
 const DOCUMENT_COLUMNS = {
@@ -65,12 +69,13 @@ const paperColumns = (prefix, field, count) =>
   [...Array(count).keys()].flatMap((slot) =>
     Object.entries(DOCUMENT_COLUMNS).map(([name, source]) => [
       `${prefix}_${slot + 1}_${name}`,
-      (ride) => ride[field][slot]?.[source],
+      (ride, known) => known.get(ride[field]?.[slot])?.[source],
     ]),
   );
 
 // A ride with no record of its cover names the identity that had been approved by then.
-const selectRides = (after, end) => sql`
+const selectRides = prepared(
+  (db, { exactTime, seq, end }) => sql`
   select ride.id, ride.seq, ride.created_at::text as exact_time, ride.status,
     ride.driver_id, fare_estimate, currency, passenger_id,
     (select display_name from users where id = passenger_id) as passenger_name,
@@ -80,11 +85,11 @@ const selectRides = (after, end) => sql`
     coalesce(cover.identity_id, (
       select id from verifications where user_id = ride.driver_id and approved_at <= ride.created_at
       order by seq desc limit 1)) as identity_id,
-    cover.document_ids, ${RIDE_TIMES},
-    (select document_ids from ride_covers where ride_id = ride.id and at_start) as start_document_ids
+    to_json(cover.document_ids) as document_ids, ${RIDE_TIMES},
+    (select to_json(document_ids) from ride_covers where ride_id = ride.id and at_start) as start_document_ids
   from (
     select * from rides
-    where (created_at, seq) > (${after.exactTime}::text::timestamptz, ${after.seq}) and created_at < ${end}
+    where (created_at, seq) > (${exactTime}::text::timestamptz, ${seq}) and created_at < ${end}
     order by created_at, seq limit ${sql.lit(RIDES_AT_ONCE)}) ride
   left join lateral (
     select * from ride_covers where ride_id = ride.id and not at_start offset 0) cover on true,
@@ -93,50 +98,54 @@ const selectRides = (after, end) => sql`
       min(created_at) filter (where status = 'in_progress') as started_at,
       min(created_at) filter (where status in ('completed', 'cancelled', 'declined')) as ended_at
     from ride_events where ride_id = ride.id) times
-  order by ride.created_at, ride.seq`;
+  order by ride.created_at, ride.seq`,
+);
 
-/** Documents or submissions by id, with these columns and the times of approval and revocation. */
-async function readApproved({ db }, table, columns, ids) {
-  const rows = await db
+/** Documents or submissions, with these columns and the times of approval and revocation. */
+const readApproved = ({ db }, table, columns, ids) =>
+  db
     .selectFrom(table)
     .select(['id', ...columns, utcText('approvedAt'), utcText('revokedAt')])
-    .where(isAnyOf('id', [...new Set(ids)].filter(Boolean)))
+    .where(isAnyOf('id', ids))
     .execute();
-  return new Map(rows.map((row) => [row.id, row]));
-}
 
-/** The rides with their identities, papers and passengers' verified names. */
-async function withRecords(unit, rides) {
-  const idsIn = (...fields) => fields.flatMap((field) => rides.flatMap((ride) => ride[field]));
+/** Reads into `known` those records of these rides that it lacks. Most were on earlier rides too. */
+async function learnRecords(unit, rides, known) {
+  if (known.size > MOST_RECORDS_KEPT) known.clear();
+  const newIdsIn = (...fields) =>
+    fields
+      .flatMap((field) => rides.flatMap((ride) => ride[field]))
+      .filter((id) => id && !known.has(id));
   const shown = ['type', 'numberMasked', 'expiryDate'];
-  const paperIds = idsIn('documentIds', 'startDocumentIds');
-  const documents = await readApproved(unit, 'documents', shown, paperIds);
-  const submissions = await readApproved(
+  for (const paper of await readApproved(
+    unit,
+    'documents',
+    shown,
+    newIdsIn('documentIds', 'startDocumentIds'),
+  ))
+    known.set(paper.id, paper);
+  for (const row of await readApproved(
     unit,
     'verifications',
     ['sealedFields'],
-    idsIn('identityId'),
-  );
-  const identities = new Map([...submissions].map(([id, row]) => [id, openSubmission(unit, row)]));
-  const names = await verifiedNamesOf(unit, idsIn('passengerId'));
-  const papersOf = (ids) => (ids ?? []).map((id) => documents.get(id));
-  return rides.map((ride) => ({
-    ...ride,
-    identity: identities.get(ride.identityId),
-    passengerName: names.get(ride.passengerId) ?? ride.passengerName,
-    papers: papersOf(ride.documentIds),
-    startPapers: papersOf(ride.startDocumentIds),
-  }));
+    newIdsIn('identityId'),
+  ))
+    known.set(row.id, openSubmission(unit, row));
+  const passengerIds = newIdsIn('passengerId');
+  const names = await verifiedNamesOf(unit, passengerIds);
+  for (const id of passengerIds) known.set(id, names.get(id));
 }
 
-/** Holds one batch at a time, and no connection while the reader catches up. */
+/** Holds one batch of rides at a time, and no connection while the reader catches up. */
 async function* linesOf(unit, start, end, columns, dialect) {
   const options = { ...CSV, delimiter: dialect.delimiter };
-  const cellsOf = (ride) => columns.map(([, valueOf]) => valueOf(ride, dialect));
+  const known = new Map();
+  const cellsOf = (ride) => columns.map(([, valueOf]) => valueOf(ride, known, dialect));
   yield stringify([columns.map(([name]) => name)], { ...options, bom: true });
   for (let last = { exactTime: start.toISOString(), seq: 0 }; last;) {
-    const { rows } = await selectRides(last, end).execute(unit.db);
-    yield stringify((await withRecords(unit, rows)).map(cellsOf), options);
+    const rows = await selectRides(unit, { ...last, end });
+    await learnRecords(unit, rows, known);
+    yield stringify(rows.map(cellsOf), options);
     last = rows[RIDES_AT_ONCE - 1];
   }
 }
@@ -157,9 +166,9 @@ export async function exportRideRecords(unit, { from, to, separator = 'comma' })
   const paperCount = Math.max(await mostPapers(unit, false), settings.requiredDocuments.length);
   const columns = [
     ...Object.entries(RIDE_COLUMNS),
-    ...paperColumns('document', 'papers', paperCount),
+    ...paperColumns('document', 'documentIds', paperCount),
     ...Object.entries(PASSENGER_COLUMNS),
-    ...paperColumns('start_document', 'startPapers', await mostPapers(unit, true)),
+    ...paperColumns('start_document', 'startDocumentIds', await mostPapers(unit, true)),
   ];
   const [start, end] = [startOfDate(from, user.timeZone), endOfDate(to, user.timeZone)];
   return linesOf(unit, start, end, columns, DIALECTS[separator]);
