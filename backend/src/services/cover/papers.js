@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { namedIdOf, statusAt, tiedVehicleId } from '#common/documents.js';
 import { openWallet } from '#common/wallet.js';
-import { prepared } from '../../database/prepared.js';
+import { asJson, fromJson, prepared } from '../../database/prepared.js';
 import { findRow, isAnyOf, pick } from '../../database/rows.js';
+import { preparedWithCaller } from '../work/sessions.js';
 import { fleetBars } from './memberships.js';
 
 const DOCUMENTS = sql`
@@ -11,9 +12,9 @@ const DOCUMENTS = sql`
     created_at, fleet_id, read_from_photo, refused_at, refusal_reason
   from documents`;
 
-const selectHeld = prepared(
-  (db, { ids }) => sql`${DOCUMENTS} where owner_id = any(${ids}::uuid[]) order by seq`,
-);
+const documentsHeldBy = (ids) => sql`${DOCUMENTS} where owner_id = any(${ids}) order by seq`;
+
+const selectHeld = prepared((db, { ids }) => documentsHeldBy(ids));
 
 // The papers of these vehicles' owners that name the vehicles or their fleets.
 const selectLent = prepared(
@@ -36,14 +37,19 @@ const VEHICLES = sql`
   from vehicles where retired_at is null`;
 
 const usableBy = (ids) => sql`(
-  owner_id = any(${ids}::uuid[]) or fleet_id = any(array(
-    select fleet_id from fleet_members where driver_id = any(${ids}::uuid[]) and status = 'active')))`;
+  owner_id = any(${ids}) or fleet_id = any(array(
+    select fleet_id from fleet_members where driver_id = any(${ids}) and status = 'active')))`;
 
-const selectUsable = prepared((db, { ids }) => sql`${VEHICLES} and ${usableBy(ids)} order by seq`);
+const walletsWith = (vehicles) =>
+  preparedWithCaller((db, values) => {
+    // If PostgreSQL could see how many ids there are, it would plan the query again for every call.
+    const ids = sql`(select ${values.ids}::uuid[])::uuid[]`;
+    const usable = sql`${VEHICLES} and ${vehicles(values)} and ${usableBy(ids)} order by seq`;
+    return sql`select ${asJson(documentsHeldBy(ids))} as held, ${asJson(usable)} as vehicles`;
+  });
 
-const selectIfUsable = prepared(
-  (db, { ids, vehicleId }) => sql`${VEHICLES} and id = ${vehicleId} and ${usableBy(ids)}`,
-);
+const selectWithEveryVehicle = walletsWith(() => sql`true`);
+const selectWithOneVehicle = walletsWith(({ vehicleId }) => sql`id = ${vehicleId}`);
 
 /** Gives a function from a key to its rows. */
 function groupBy(rows, keyOf) {
@@ -89,8 +95,9 @@ export const activeMemberships = ({ db }, ids) =>
  */
 export async function readWallets(unit, holders, vehicleId) {
   const ids = holders.map(({ id }) => id);
-  const held = await selectHeld(unit, { ids });
-  const vehicles = await (vehicleId ? selectIfUsable : selectUsable)(unit, { ids, vehicleId });
+  const select = vehicleId ? selectWithOneVehicle : selectWithEveryVehicle;
+  const [found] = await select(unit, { ids, vehicleId });
+  const [held, vehicles] = [fromJson(found.held), fromJson(found.vehicles)];
 
   // Most drivers have no fleet's vehicle or plate, and need no more queries.
   const inFleets = vehicles.filter(({ fleetId }) => fleetId);

@@ -13,10 +13,11 @@ import { pageOf } from '../../database/paging.js';
 import { prepared } from '../../database/prepared.js';
 import { getRow, pick } from '../../database/rows.js';
 import { notify } from '../notices/notifications.js';
+import { preparedWithCaller } from '../work/sessions.js';
 import { lockRide, requireParticipant } from './records.js';
 
 // A ride with no messages still gives one row, which says who may read them.
-const selectMessages = prepared((db, { id, userId, after, rows }) =>
+const selectMessages = preparedWithCaller((db, { id, userId, after, rows }) =>
   db
     .selectFrom('rides')
     .leftJoinLateral(
