@@ -51,7 +51,7 @@ export const rideRoutes = [
   put('/rides/:id/start', STEP, takeStep('start')),
   put('/rides/:id/complete', { ...STEP, access: 'signedIn' }, takeStep('complete')),
   put('/rides/:id/cancel', STEP, takeStep('cancel')),
-  get('/rides/:id/messages', { query: pageQuery }, listMessages),
+  get('/rides/:id/messages', { ...HOT, query: pageQuery }, listMessages),
   post(
     '/rides/:id/messages',
     {

@@ -6,7 +6,7 @@ import { inLane, REQUESTS } from '../services/work/lanes.js';
 import { problem } from '../errors.js';
 import { createRelay } from './relay.js';
 
-const RELAY_EVERY_MS = 5;
+const RELAY_EVERY_MS = 20;
 
 // A phone that hears no ping for the sum of these connects again and refetches. So a socket that
 // stalls without closing hides a request for under 20 of its 60 seconds.
