@@ -29,4 +29,7 @@ const SYMBOLS = { GBP: '£', USD: '$', EUR: '€' };
 
 export const currencySymbol = (currency) => SYMBOLS[currency];
 
-export const formatMoney = (amount, currency) => `${SYMBOLS[currency]}${Big(amount).toFixed(2)}`;
+const THOUSANDS = /\B(?=(\d{3})+\.)/g;
+
+export const formatMoney = (amount, currency) =>
+  SYMBOLS[currency] + Big(amount).toFixed(2).replace(THOUSANDS, ',');

@@ -16,6 +16,7 @@ const VISITS = {
     Driver: 'Identity approved',
     Ride: 'Your rating',
     RideReport: 'What is it about?',
+    Answers: LONG.words,
     Messages: LONG.words,
     Rides: DRIVER_NAME,
     Trusted: 'Available,',

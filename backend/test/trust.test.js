@@ -142,6 +142,20 @@ test('a trusted row says whether the driver is available, covered and verified',
   assertHas((await rowFrom(trip.pickup)).driver, { verified: true, covered: false });
   await people.suspend(driver);
   assertHas((await rowFrom(trip.pickup)).driver, { verified: false });
+  assertHas((await rider.get(`/drivers/${driver.id}`)).checks, { identity: true });
+});
+
+test('a blocked driver stays on the list when their identity is revoked, though their profile goes', async () => {
+  const { driver, rider } = await meet(people, 'completed');
+  await rider.put(`/blocked-drivers/${driver.id}`);
+  const { submission } = await driver.get('/me/verification');
+  await (
+    await people.admin()
+  ).put(`/reviews/${submission.id}/revoke`, { reason: 'The ID was forged.' });
+  assertHas((await rider.get('/blocked-drivers'))[0].driver, { displayName: 'Dana S.' });
+  await refused(rider.call('GET', `/drivers/${driver.id}`), 404);
+  await rider.delete(`/blocked-drivers/${driver.id}`);
+  assert.deepEqual(await rider.get('/blocked-drivers'), []);
 });
 
 test('blocking removes trust and hides the driver until they are unblocked', async () => {

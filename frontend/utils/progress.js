@@ -1,6 +1,7 @@
 import { firstNameOf } from '@ride/common/accounts.js';
 import { greatCircleKm, travelMinutes } from '@ride/common/geo.js';
 import { MINUTE_MS } from '@ride/common/limits.js';
+import { isRecent } from '@ride/common/whereabouts.js';
 import { formatAge, formatClock } from './dates';
 import { describeCar, otherPartyOf, spellMinutes, spellTimer } from './rides';
 
@@ -15,8 +16,31 @@ function minutesToNextStop(ride) {
   return ride.status === 'in_progress' ? travelMinutes(ride.distanceKm) : null;
 }
 
+/** What a passenger is told in place of the status, when the car's position does not bear it out. */
+function describeDoubt(ride, now, distance) {
+  const { driver, driverPosition: position, status } = ride;
+  if (ride.role === 'driver' || status === 'requested') return null;
+  if (!position) return { title: `No position from ${driver.displayName}`, hint: 'Try a message.' };
+
+  const stop = status === 'in_progress' ? 'drop-off' : 'pickup';
+  const away = `${distance(greatCircleKm(position, nextStopOf(ride)))} from the ${stop}`;
+  if (!isRecent(position, now)) {
+    const silence = spellMinutes(Math.floor((now - new Date(position.at)) / MINUTE_MS));
+    return {
+      title: `No position from ${driver.displayName} for ${silence}`,
+      hint: `Last seen ${away}`,
+    };
+  }
+  const isDoubted = status === 'arrived' && ride.arrivalDoubted;
+  return (
+    isDoubted && { title: `The car is ${away}`, hint: 'Give your PIN only once you are in it.' }
+  );
+}
+
 /** What is happening and what comes next, as `{title, hint}` for whoever is looking. */
-export function describeProgress(ride, now) {
+export function describeProgress(ride, now, distance) {
+  const doubt = describeDoubt(ride, now, distance);
+  if (doubt) return doubt;
   const name = otherPartyOf(ride).displayName;
   const minutes = minutesToNextStop(ride);
   const estimate = minutes ? `About ${spellMinutes(minutes)}` : 'No estimate yet';
@@ -35,7 +59,10 @@ export function describeProgress(ride, now) {
     driver: {
       requested: [`${name} wants a ride`, 'Declining does not affect your score.'],
       accepted: ['Drive to the pickup', `${estimate} away`],
-      arrived: [`Wait for ${firstNameOf(ride.passenger)}`, waited],
+      arrived: [
+        `Wait for ${firstNameOf(ride.passenger)}`,
+        ride.pinAdded ? 'We cannot see you at the pickup, so you need their PIN.' : waited,
+      ],
       in_progress: ['Drive to the drop-off', `${estimate} to go`],
     },
   }[ride.role][ride.status];
@@ -58,15 +85,21 @@ export function describePositionAge(position, now) {
   return { icon: 'access-point-off', tone: 'warning', label: `Last seen ${ago}` };
 }
 
+function describeCompany({ role, status, driver, passenger }) {
+  const [other, waiting, riding, ended] = {
+    passenger: [driver, 'I am waiting for', 'I am riding with', 'I rode with'],
+    driver: [passenger, 'I am picking up', 'I am driving', 'I drove'],
+  }[role];
+  return `${{ in_progress: riding, completed: ended }[status] ?? waiting} ${other.displayName}`;
+}
+
 /** The trip in words, for someone who does not have the app. */
 export function describeTrip(ride, now) {
-  const { driver, passenger, vehicle, driverPosition: position } = ride;
+  const { vehicle, driverPosition: position } = ride;
   const minutes = ride.status === 'in_progress' && minutesToNextStop(ride);
   return [
-    ride.role === 'passenger'
-      ? `I am riding with ${driver.displayName}`
-      : `I am driving ${passenger.displayName}`,
-    `Car: ${describeCar(vehicle)}, ${vehicle.plate}`,
+    describeCompany(ride),
+    `Car: ${[describeCar(vehicle), vehicle.plate].filter(Boolean).join(', ')}`,
     `From: ${ride.pickup.addressText}`,
     `To: ${ride.dropoff.addressText}`,
     minutes && `Expected at about ${formatClock(now + minutes * MINUTE_MS)}`,

@@ -31,6 +31,7 @@ export const wasLetDown = (ride) =>
   lastEventOf(ride).actor !== 'passenger';
 
 export function statusChipOf(ride) {
+  if (ride.status === 'arrived' && ride.arrivalDoubted) return STATUS_CHIPS.accepted;
   const chip = STATUS_CHIPS[ride.status];
   const byOther = ride.status === 'cancelled' && lastEventOf(ride).actor !== ride.role;
   return byOther ? { ...chip, tone: 'ended' } : chip;
@@ -47,7 +48,7 @@ export function describeRideEvent(ride, { step, status, actor, reason, createdAt
     request: `${who} requested the ride`,
     accept: `${who} accepted`,
     decline: `${who} declined`,
-    arrive: `${who} arrived at the pickup`,
+    arrive: `${who} ${reason ? 'reported arriving' : 'arrived'} at the pickup`,
     start: 'The ride started',
     complete: `${who} ended the ride`,
     cancel: `${who} cancelled`,

@@ -23,7 +23,7 @@ export const papersCovering = ({ coverRuns, coverAsOf }) =>
 
 /** What was checked for the vehicle, as yes or no: never a number, a date or an image. */
 export const presentChecks = (row) => ({
-  identity: row.verified,
+  identity: row.verificationStatus === 'approved',
   ...Object.fromEntries(papersCovering(row).map(([type, paper]) => [type, Boolean(paper)])),
 });
 

@@ -1,3 +1,4 @@
+import { reportObstacle } from '@ride/common/reports.js';
 import { isMatched } from '@ride/common/rideSteps.js';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
@@ -7,7 +8,9 @@ import { Composer } from '../../components/messages/Composer';
 import { EmptyState, QueryState, Screen, Text } from '../../components/ui';
 import { useUser } from '../../context/session';
 import { useMessages, useOutbox, useUnreadMessages } from '../../hooks/rides/messages';
+import { useOwnReports } from '../../hooks/rides/reports';
 import { useRide } from '../../hooks/rides/rides';
+import { serverNow } from '../../services/server/clock';
 import { space } from '../../theme';
 import { formatClock, formatMoment } from '../../utils/dates';
 import { otherPartyOf } from '../../utils/rides';
@@ -18,14 +21,21 @@ function DeliveredBubble({ message: { senderId, text, createdAt } }) {
   return <Bubble mine={mine} text={text} caption={mine ? `Sent ${time}` : time} />;
 }
 
+function WhyClosed({ ride }) {
+  const reports = useOwnReports(ride.id).data;
+  const canReopen =
+    reports?.every(({ kind }) => kind !== 'lost_item') &&
+    !ride.hasClosingAccount &&
+    !reportObstacle(ride, 'lost_item', new Date(serverNow()));
+  return (
+    <Text color="muted" center>
+      {`Messages are open from acceptance until the ride ends.${canReopen ? ' Reporting a lost item reopens them for a day.' : ''}`}
+    </Text>
+  );
+}
+
 function Footer({ ride, onSend }) {
-  if (!ride.messagesOpen) {
-    return (
-      <Text color="muted" center>
-        Messages are open from acceptance until the ride ends. Reporting a lost item reopens them.
-      </Text>
-    );
-  }
+  if (!ride.messagesOpen) return <WhyClosed ride={ride} />;
   return (
     <>
       {!isMatched(ride) && (

@@ -1,10 +1,12 @@
+import { isActive } from '@ride/common/accounts.js';
 import { REPORT_KINDS, reportObstacle } from '@ride/common/reports.js';
 import { reportSchema } from '@ride/common/schemas/rides.js';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { REPORT_ICONS } from '../../components/reports/ReportCard';
 import { ChoiceRow, QueryState, Screen, SubmitBar, Text, TextField } from '../../components/ui';
-import { useScreenForm } from '../../hooks/forms/saving';
+import { useUser } from '../../context/session';
+import { completing, useScreenForm } from '../../hooks/forms/saving';
 import { useOwnReports, useReportRide } from '../../hooks/rides/reports';
 import { useRide } from '../../hooks/rides/rides';
 import { serverNow } from '../../services/server/clock';
@@ -12,15 +14,23 @@ import { otherPartyOf } from '../../utils/rides';
 
 function ReportForm({ ride }) {
   const reports = useOwnReports(ride.id).data ?? [];
+  const name = otherPartyOf(ride).displayName;
+  const canMessage = isActive(useUser()) && !ride.hasClosingAccount;
+  const isMessage = (kind) => kind === 'lost_item' && canMessage;
   const form = useScreenForm({
     schema: reportSchema,
-    write: useReportRide(ride.id),
+    write: completing(useReportRide(ride.id), (report) => ({
+      ...report,
+      asMessage: isMessage(report.kind),
+    })),
     defaultValues: { kind: '', text: '' },
   });
   const chosen = useWatch({ control: form.control, name: 'kind' });
   const hints = {
     safety: `If anyone is in danger now, call ${ride.emergencyNumber}.`,
-    lost_item: 'You can message each other again for a day.',
+    lost_item: canMessage
+      ? 'You can message each other again for a day.'
+      : `You cannot message ${name}, so our staff will help.`,
   };
   const obstacleTo = (kind) =>
     reports.some((report) => report.kind === kind)
@@ -50,7 +60,11 @@ function ReportForm({ ride }) {
         name="text"
         label="What happened?"
         multiline
-        hint={`Only our staff read this. ${otherPartyOf(ride).displayName} never sees it.`}
+        hint={
+          isMessage(chosen)
+            ? `${name} gets this as a message, and our staff can read it.`
+            : `Only our staff read this. ${name} never sees it.`
+        }
       />
     </Screen>
   );

@@ -22,6 +22,7 @@ jest.mock('../../services/server/socket', () => ({ socket: new (require('node:ev
 jest.mock('../../hooks/screen/navigation', () => ({ useOpen: () => () => {} }));
 jest.mock('@react-navigation/native', () => ({
   useNavigation: () => ({ getState() {}, navigate() {} }),
+  useRoute: () => ({ params: {} }),
 }));
 jest.mock('../../components/ui/Icon', () => ({ Icon: () => null, IconCircle: () => null }));
 jest.mock(
@@ -100,14 +101,14 @@ describe.each(MAPS)('on %s', (_map, hasMapsKey) => {
   beforeEach(() => Object.assign(Constants.expoConfig.extra, { hasMapsKey }));
 
   test.each(['passenger', 'driver'])(
-    'a position update re-renders only the %s’s marker and estimate',
+    'a position update re-renders only the %s’s marker and headline',
     async (role) => {
       await openRide({ ...RIDE, role });
       expect(screen.getByText(/About 9 min/)).toBeOnTheScreen();
 
       const rendered = await rendersDuring(() => pushPosition(NEAR));
       expect(screen.getByText(/About 8 min/)).toBeOnTheScreen();
-      expect(new Set(rendered)).toEqual(new Set(['DriverMarker', 'Car', 'Estimate']));
+      expect(new Set(rendered)).toEqual(new Set(['DriverMarker', 'Car', 'Headline']));
       expect(rendered.filter((name) => name === 'DriverMarker')).toHaveLength(1);
     },
   );
@@ -123,7 +124,7 @@ test('so does a position that comes by asking, when the socket is blocked', asyn
     await wait(100);
   });
   expect(screen.getByText(/About 8 min/)).toBeOnTheScreen();
-  expect(new Set(rendered)).toEqual(new Set(['DriverMarker', 'Car', 'Estimate']));
+  expect(new Set(rendered)).toEqual(new Set(['DriverMarker', 'Car', 'Headline']));
 });
 
 test('a ride asks the server for nothing while the socket is up', async () => {

@@ -1,6 +1,8 @@
 import { useConfirm, useToast } from '../../context/feedback';
 import { useSession } from '../../context/session';
 import { useSignOutOthers } from '../../hooks/account/account';
+import { useCurrentRide } from '../../hooks/rides/rides';
+import { useOpen } from '../../hooks/screen/navigation';
 import { space } from '../../theme';
 import { Button, Stack } from '../ui';
 
@@ -11,6 +13,8 @@ export function SignOutButtons() {
   const signOutOthers = useSignOutOthers();
   const confirm = useConfirm();
   const toast = useToast();
+  const open = useOpen();
+  const ride = useCurrentRide();
 
   async function askAboutOthers() {
     const agreed = await confirm({
@@ -22,7 +26,18 @@ export function SignOutButtons() {
     signOutOthers.run(undefined, () => toast.show({ title: 'Other devices are signed out' }));
   }
 
+  async function sendBackToRide() {
+    const agreed = await confirm({
+      icon: 'car',
+      title: 'Finish your ride first',
+      message: `${ride.passenger.displayName} is relying on you. Complete or cancel the ride, and then sign out.`,
+      confirmLabel: 'Go to the ride',
+    });
+    if (agreed) open('Ride', { rideId: ride.id });
+  }
+
   async function askAboutThisOne() {
+    if (ride?.role === 'driver') return sendBackToRide();
     const agreed = await confirm({
       ...QUESTION,
       title: 'Sign out?',

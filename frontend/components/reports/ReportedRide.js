@@ -12,7 +12,7 @@ const ROLE_LABELS = { passenger: 'Passenger', driver: 'Driver' };
 function Message({ ride, message: { senderId, text, createdAt, withheld } }) {
   const fromDriver = senderId === ride.driver.id;
   const { displayName } = fromDriver ? ride.driver : ride.passenger;
-  const caption = [displayName, formatMoment(createdAt), withheld && 'Not delivered: blocked'];
+  const caption = [displayName, formatMoment(createdAt), withheld && 'Reached only staff'];
   return <Bubble mine={fromDriver} text={text} caption={caption.filter(Boolean).join(' · ')} />;
 }
 

@@ -28,6 +28,7 @@ import { CarLine, OtherParty } from './OtherParty';
 import { RatingCard } from './RatingCard';
 import { RideHelp } from './RideHelp';
 import { RideTimeline } from './RideTimeline';
+import { SafetyCheck } from './SafetyCheck';
 
 /** The fare. While it is `due`, this says who is to hand it over. */
 function FareBar({ ride, due }) {
@@ -91,6 +92,7 @@ export function EndedRide({ ride }) {
 
   return (
     <Screen footer={footer}>
+      <SafetyCheck ride={ride} />
       {completed ? <FareBar ride={ride} due={isFresh} /> : <Outcome ride={ride} />}
       {needsDriver && <NextDriver ride={ride} />}
       <Card>

@@ -1,5 +1,5 @@
 import { firstNameOf } from '@ride/common/accounts.js';
-import { canTakeStep, isMatched } from '@ride/common/rideSteps.js';
+import { isMatched } from '@ride/common/rideSteps.js';
 import { useState } from 'react';
 import { useConfirm } from '../../context/feedback';
 import { useOpen } from '../../hooks/screen/navigation';
@@ -14,11 +14,12 @@ import { Banner, Button, Divider, IconButton, Inline, Section, Stack, Text } fro
 import { CancelSheet } from './CancelSheet';
 import { CarLine, OtherParty } from './OtherParty';
 import { RideTimeline } from './RideTimeline';
+import { UnsafeDialog } from './UnsafeDialog';
 
 function WayOut({ ride }) {
   const confirm = useConfirm();
   const write = useRideStep(ride.id);
-  const [cancelling, setCancelling] = useState(false);
+  const [askedWith, setAskedWith] = useState(null);
 
   async function endEarly() {
     const agreed = await confirm({
@@ -34,17 +35,19 @@ function WayOut({ ride }) {
   if (ride.role === 'passenger' && ride.status === 'in_progress') {
     return <Button small variant="grey" label="End ride" write={write} onPress={endEarly} />;
   }
-  if (!isMatched(ride) || !canTakeStep('cancel', ride.role, ride.status)) return null;
+  if (!isMatched(ride)) return null;
+  const [label, Question] =
+    ride.status === 'in_progress' ? ['Felt unsafe', UnsafeDialog] : ['Cancel ride', CancelSheet];
   return (
     <>
       <Button
         small
         variant="grey"
-        label="Cancel ride"
+        label={label}
         disabled={write.disabled}
-        onPress={() => setCancelling(true)}
+        onPress={() => setAskedWith(label)}
       />
-      {cancelling && <CancelSheet ride={ride} onClose={() => setCancelling(false)} />}
+      {askedWith === label && <Question ride={ride} onClose={() => setAskedWith(null)} />}
     </>
   );
 }

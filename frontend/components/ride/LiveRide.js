@@ -3,17 +3,16 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useToast } from '../../context/feedback';
 import { driverPositionNow } from '../../hooks/rides/rides';
-import { serverNow } from '../../services/server/clock';
 import { openInMaps } from '../../services/otherApps/handoff';
-import { shadows, space } from '../../theme';
-import { describeProgress, nextStopOf } from '../../utils/progress';
+import { shadows } from '../../theme';
+import { nextStopOf } from '../../utils/progress';
 import { MessageAlert } from '../messages/MessageAlert';
 import { MapStage } from '../places/MapStage';
-import { IconButton, Inline, Pill, Stack, Text } from '../ui';
-import { Countdown } from './Countdown';
+import { IconButton, Inline, Pill } from '../ui';
 import { LiveDetails } from './LiveDetails';
-import { DriverMarker, Estimate } from './LiveProgress';
+import { DriverMarker, Headline } from './LiveProgress';
 import { NextStep } from './NextStep';
+import { SafetyCheck } from './SafetyCheck';
 import { SafetySheet } from './SafetySheet';
 
 // Any narrower, and two pills would cover the car.
@@ -27,16 +26,6 @@ function MapButton(props) {
     <IconButton variant="floating" {...props} />
   );
 }
-
-const Headline = ({ ride }) => (
-  <Stack gap={space.xs}>
-    <Text variant="header" numberOfLines={2} heading aria-live="polite">
-      {describeProgress(ride, serverNow()).title}
-    </Text>
-    <Estimate ride={ride} />
-    {ride.status === 'requested' && <Countdown ride={ride} />}
-  </Stack>
-);
 
 export function LiveRide({ ride }) {
   const toast = useToast();
@@ -75,6 +64,7 @@ export function LiveRide({ ride }) {
         header={<Headline ride={ride} />}
         footer={<NextStep ride={ride} onSafety={showSafety} />}
       >
+        <SafetyCheck ride={ride} />
         <LiveDetails ride={ride} />
       </MapStage>
       {showingSafety && <SafetySheet ride={ride} onClose={() => setShowingSafety(false)} />}

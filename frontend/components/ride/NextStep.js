@@ -1,4 +1,5 @@
 import { greatCircleKm } from '@ride/common/geo.js';
+import { ARRIVAL_RADIUS_KM } from '@ride/common/limits.js';
 import { useState } from 'react';
 import { useConfirm } from '../../context/feedback';
 import { useOpen } from '../../hooks/screen/navigation';
@@ -8,13 +9,20 @@ import { nextStopOf } from '../../utils/progress';
 import { Button } from '../ui';
 import { PinDialog } from './PinDialog';
 
-// Further than this from the stop, a tap is more likely a slip than an arrival.
-const AT_THE_STOP_KM = 0.5;
-
 const DRIVER_STEPS = {
-  accepted: { step: 'arrive', label: 'I have arrived', stop: 'pickup' },
+  accepted: {
+    step: 'arrive',
+    label: 'I have arrived',
+    stop: 'pickup',
+    warning: 'The passenger will be told so, and you will need their PIN to start.',
+  },
   arrived: { step: 'start', label: 'Start ride' },
-  in_progress: { step: 'complete', label: 'Complete ride', stop: 'drop-off' },
+  in_progress: {
+    step: 'complete',
+    label: 'Complete ride',
+    stop: 'drop-off',
+    warning: 'This step cannot be undone.',
+  },
 };
 
 function DriverStep({ ride }) {
@@ -22,7 +30,7 @@ function DriverStep({ ride }) {
   const { distance } = useRegion();
   const write = useRideStep(ride.id);
   const [askingPin, setAskingPin] = useState(false);
-  const { step, label, stop } = DRIVER_STEPS[ride.status];
+  const { step, label, stop, warning } = DRIVER_STEPS[ride.status];
 
   async function proceed() {
     if (step === 'start' && ride.pinRequired) return setAskingPin(true);
@@ -30,12 +38,12 @@ function DriverStep({ ride }) {
     const kmAway = stop && position ? greatCircleKm(position, nextStopOf(ride)) : 0;
     const question = {
       title: `Not at the ${stop} yet?`,
-      message: `You seem to be ${distance(kmAway)} from it. This step cannot be undone.`,
+      message: `You seem to be ${distance(kmAway)} from it. ${warning}`,
       icon: 'map-marker-question-outline',
       confirmLabel: label,
       cancelLabel: 'Not yet',
     };
-    if (kmAway <= AT_THE_STOP_KM || (await confirm(question))) write.run({ step });
+    if (kmAway <= ARRIVAL_RADIUS_KM || (await confirm(question))) write.run({ step });
   }
 
   return (

@@ -43,7 +43,8 @@ export function RideHelp({ ride }) {
       {canBlock && (
         <BlockRow
           whom={ride.role === 'driver' ? 'passenger' : 'driver'}
-          name={other.displayName}
+          person={other}
+          trusted={ride.role === 'passenger' && ride.trusted}
           blocked={ride.blocked}
           disabled={marks.disabled}
           onChange={(on) => marks.set('blocked', on)}

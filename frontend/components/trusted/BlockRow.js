@@ -1,4 +1,5 @@
 import { useConfirm } from '../../context/feedback';
+import { useCurrentRide } from '../../hooks/rides/rides';
 import { Row } from '../ui';
 
 const EFFECTS = {
@@ -7,13 +8,20 @@ const EFFECTS = {
 };
 
 /** Blocks a `driver` or `passenger` after asking, or lifts the block. */
-export function BlockRow({ whom, name, blocked, disabled, onChange }) {
+export function BlockRow({ whom, person, trusted, blocked, disabled, onChange }) {
   const confirm = useConfirm();
+  const isRidingWith = useCurrentRide()?.[whom].id === person.id;
 
   async function block() {
+    const effects = [
+      `${EFFECTS[whom]}, and they are not told.`,
+      trusted && 'They leave your trusted drivers.',
+      isRidingWith && 'Your ride with them goes on until it is ended or cancelled.',
+      'You can unblock them under Account.',
+    ];
     const agreed = await confirm({
-      title: `Block ${name}?`,
-      message: `${EFFECTS[whom]}, and they are not told. You can undo this under Account.`,
+      title: `Block ${person.displayName}?`,
+      message: effects.filter(Boolean).join(' '),
       confirmLabel: 'Block',
       icon: 'account-cancel-outline',
       destructive: true,

@@ -26,7 +26,8 @@ export function MarkActions({ driver }) {
       )}
       <BlockRow
         whom="driver"
-        name={driver.displayName}
+        person={driver}
+        trusted={driver.trusted}
         blocked={driver.blocked}
         disabled={disabled}
         onChange={setter('blocked')}

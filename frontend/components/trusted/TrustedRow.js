@@ -5,7 +5,8 @@ import { tones } from '../../theme';
 import { Avatar, Button, Icon, Inline, Row, Text } from '../ui';
 
 function availabilityOf({ driver, offer }, pickup, distance) {
-  if (!driver.verified) return { tone: 'bad', icon: 'alert-circle', words: 'No longer verified' };
+  if (!driver.verified)
+    return { tone: 'bad', icon: 'alert-circle', words: 'Cannot take rides now' };
   if (!driver.covered) return { tone: 'bad', icon: 'alert-circle', words: 'Documents not current' };
   if (!offer) {
     const words = pickup ? 'Not available near you now' : 'Set a pickup to see if they are near';

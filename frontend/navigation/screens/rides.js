@@ -14,6 +14,7 @@ import { SavedPlacesScreen } from '../../app/passenger/SavedPlacesScreen';
 import { TripSearchScreen } from '../../app/passenger/TripSearchScreen';
 import { TrustedScreen } from '../../app/passenger/TrustedScreen';
 import { MessagesScreen } from '../../app/shared/MessagesScreen';
+import { ReportAnswersScreen } from '../../app/shared/ReportAnswersScreen';
 import { RideReportScreen } from '../../app/shared/RideReportScreen';
 import { RideScreen } from '../../app/shared/RideScreen';
 import { RidesScreen } from '../../app/shared/RidesScreen';
@@ -43,6 +44,7 @@ export const screens = [
     title: 'Report a problem',
     path: 'rides/:rideId/report',
   },
+  { name: 'Answers', component: ReportAnswersScreen, title: 'Our answer', path: 'answers/:rideId' },
   { name: 'SavedPlaces', component: SavedPlacesScreen, title: 'Saved places', path: 'places' },
   { name: 'AddPlace', component: AddPlaceScreen, title: 'Save a place', path: 'places/add' },
   { name: 'Drive', component: DriveScreen, title: 'Drive', path: 'drive', icon: 'steering' },

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { notFound } from '../../errors.js';
 import { driverColumns } from './records.js';
 
-/** Drivers whose profile others may see, with the caller's history with each. */
+/** Drivers whom the caller may see, with their history together. A block stays listed until it is lifted. */
 export const visibleDrivers = ({ db, user, now }) =>
   db
     .selectFrom('users as driver')
@@ -14,14 +14,14 @@ export const visibleDrivers = ({ db, user, now }) =>
         .onRef('driverMarks.driverId', '=', 'driver.id')
         .on('driverMarks.passengerId', '=', user.id),
     )
-    .select([...driverColumns(now), 'driver.id as driverId', 'mark'])
+    .select([...driverColumns(now), 'driver.id as driverId', 'driver.verificationStatus', 'mark'])
     .select(
       sql`(select count(*) from rides
         where passenger_id = ${user.id} and driver_id = driver.id and completed_at is not null)`.as(
         'ridesTogether',
       ),
     )
-    .where('driver.verificationStatus', '=', 'approved')
+    .where((eb) => eb.or({ 'driver.verificationStatus': 'approved', mark: 'blocked' }))
     .where('driver.status', '!=', 'deletion_requested');
 
 export async function getVisibleDriver(unit, id) {
@@ -29,6 +29,6 @@ export async function getVisibleDriver(unit, id) {
     .select(['rideOffers.vehicleId', 'driver.createdAt'])
     .where('driver.id', '=', id)
     .executeTakeFirst();
-  if (!driver) throw notFound('driver');
+  if (driver?.verificationStatus !== 'approved') throw notFound('driver');
   return driver;
 }

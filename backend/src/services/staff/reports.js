@@ -66,7 +66,7 @@ export async function showReport(unit, { id }) {
 }
 
 export async function closeReport(unit, { id, reason }) {
-  const { ride } = await getReportToHandle(unit, id);
+  await getReportToHandle(unit, id);
   const report = await unit.db
     .updateTable('rideReports')
     .set({ reason, closedAt: unit.now })
@@ -87,7 +87,6 @@ export async function closeReport(unit, { id, reason }) {
     title: `Your report has an answer: ${REPORT_KINDS[report.kind]}`,
     body: reason,
     data: { rideId: report.rideId, reportId: id },
-    aboutUserId: report.reporterId === ride.driverId ? ride.passengerId : ride.driverId,
   });
   return presentReport(report);
 }
