@@ -35,6 +35,8 @@ async function applyNew({ connection }) {
       [name, checksumOf(text)],
     );
   }
+  // Keeps people's details out of the query planner's statistics, where erasure cannot reach.
+  await connection.query('select stop_sampling()');
 }
 
 /** Applies the SQL files that this database has not seen, all or none. */
