@@ -196,12 +196,15 @@ test("the export is whole, and erasure leaves a person's details in no table and
   const auditOf = async () =>
     fieldOf(await admin.get(`/audit-entries?subjectId=${person.id}`), 'id');
   const audit = await auditOf();
+  await service.sql('analyze');
 
   await person.post('/me/deletion-request');
   assert.equal((await erase(person)).status, 200);
 
+  const samples = JSON.stringify(await service.sql('select pg_stats::text from pg_stats'));
   for (const detail of PERSONAL_DETAILS) {
     assert.deepEqual(await tablesHolding(service, detail), [], detail);
+    assert.ok(!samples.includes(detail), `pg_stats holds ${detail}`);
   }
   for (const table of await tablesHolding(service, person.id)) {
     assert.ok(PERSONAL_TABLES[table]?.keepsBareId, `${table} is not erased`);
@@ -232,6 +235,20 @@ test("the export is whole, and erasure leaves a person's details in no table and
   const newcomer = await people.signIn(person.contact);
   assert.notEqual(newcomer.id, person.id);
   assert.deepEqual(await newcomer.get('/documents'), []);
+});
+
+test('of thousands of notices about a person, the newest lose their words and the rest go', async () => {
+  const [reader, leaver] = [await people.passenger(), await people.passenger()];
+  await service.sql(
+    `insert into notifications (user_id, about_user_id, kind, title, body, data, created_at)
+    select $1, $2, 'ride_message', 'From Ignatius', n, '{}', $3 from generate_series(1, 1500) n`,
+    [reader.id, leaver.id, service.clock.now()],
+  );
+  await leaver.post('/me/deletion-request');
+  const left = 'select title, count(*) from notifications where user_id = $1 group by title';
+  assert.deepEqual(await service.sql(left, [reader.id]), [
+    { title: 'Details removed', count: 1000 },
+  ]);
 });
 
 test("erasing an operator tells their members, and leaves other people's rides and notices alone", async () => {

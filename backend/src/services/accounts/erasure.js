@@ -74,8 +74,16 @@ async function eraseVehicles({ db, now }, userId) {
 
 // Either side's words can name the person, so all the free text of their rides goes.
 async function eraseRides({ db }, userId) {
-  await blank(db, 'rides', 'passengerId', userId, blanksFor('passenger'));
-  await blank(db, 'rides', 'driverId', userId, blanksFor('driver'));
+  for (const role of ['passenger', 'driver']) {
+    const blanks = blanksFor(role);
+    await db
+      .updateTable('rides')
+      .set(blanks)
+      .where(`${role}Id`, '=', userId)
+      // Most of a busy driver's rides hold nothing to remove.
+      .where((eb) => eb.or(Object.keys(blanks).map((name) => eb(name, 'is not', null))))
+      .execute();
+  }
   await sql`
     with theirs as (select id from rides where ${userId} in (passenger_id, driver_id)),
     reports as (update ride_reports set text = null where ride_id in (select id from theirs))

@@ -64,12 +64,22 @@ export async function notifyAll(unit, notices) {
 
 export const notify = (unit, userId, notice) => notifyAll(unit, [{ ...notice, userId }]);
 
-/** Takes a person's name and words out of everyone's inbox, and out of the pushes still queued. */
-export const removeMentionsOf = ({ db }, userId) =>
-  sql`
-    with mentions as (
-      update notifications
-      set title = 'Details removed', body = 'The other person has closed their account.'
-      where about_user_id = ${userId} returning id)
-    delete from outbox where (data ->> 'notificationId')::uuid in (select id from mentions)
+// Rewriting a notice takes many times longer than deleting it.
+const MOST_MENTIONS_REWRITTEN = 1000;
+
+/** Takes a person's name and words out of everyone's inbox, and out of what waits to be sent. */
+export async function removeMentionsOf({ db }, userId) {
+  await sql`
+    delete from outbox where ${userId} = (
+      select about_user_id from notifications where id = (outbox.data ->> 'notificationId')::uuid)
   `.execute(db);
+  await sql`
+    delete from notifications where about_user_id = ${userId} and seq <= (
+      select seq from notifications where about_user_id = ${userId}
+      order by seq desc offset ${MOST_MENTIONS_REWRITTEN} limit 1)`.execute(db);
+  await db
+    .updateTable('notifications')
+    .set({ title: 'Details removed', body: 'The other person has closed their account.' })
+    .where('aboutUserId', '=', userId)
+    .execute();
+}
