@@ -1,4 +1,3 @@
-import { stringify } from 'csv-stringify/sync';
 import { sql } from 'kysely';
 import { endOfDate, startOfDate } from '#common/calendar.js';
 import { prepared } from '../../database/prepared.js';
@@ -9,13 +8,21 @@ import { openSubmission, verifiedNamesOf } from '../cover/identities.js';
 const RIDES_AT_ONCE = 250;
 const MOST_RECORDS_KEPT = 100_000;
 
-const CSV = { record_delimiter: 'windows', quoted_match: /[\r\n;\t]/, escape_formulas: true };
-
 // Where a comma marks decimals, a spreadsheet expects semicolons between cells.
 const DIALECTS = {
-  comma: { delimiter: ',', decimalMark: '.' },
-  semicolon: { delimiter: ';', decimalMark: ',' },
+  comma: { delimiter: ',', decimalMark: '.', needsQuotes: /["\r\n\t;,]/ },
+  semicolon: { delimiter: ';', decimalMark: ',', needsQuotes: /["\r\n\t;]/ },
 };
+
+// A spreadsheet would run a cell that starts with one of these as a formula.
+const FORMULA = /^[=+\-@\t\r＝＋－＠]/;
+
+// A month has millions of cells, and a CSV library took several times as long over them.
+function asCell(value, { needsQuotes }) {
+  if (!value) return '';
+  const text = FORMULA.test(value) ? `'${value}` : value;
+  return needsQuotes.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
+}
 
 // A spreadsheet reads this form as a time, which it does not do with a "T" or a zone.
 const utcText = (column) =>
@@ -138,14 +145,16 @@ async function learnRecords(unit, rides, known) {
 
 /** Holds one batch of rides at a time, and no connection while the reader catches up. */
 async function* linesOf(unit, start, end, columns, dialect) {
-  const options = { ...CSV, delimiter: dialect.delimiter };
+  const lineOf = (cells) => `${cells.join(dialect.delimiter)}\r\n`;
   const known = new Map();
-  const cellsOf = (ride) => columns.map(([, valueOf]) => valueOf(ride, known, dialect));
-  yield stringify([columns.map(([name]) => name)], { ...options, bom: true });
+  const cellsOf = (ride) =>
+    columns.map(([, valueOf]) => asCell(valueOf(ride, known, dialect), dialect));
+  // The first character tells a spreadsheet that the file is in UTF-8.
+  yield `\ufeff${lineOf(columns.map(([name]) => name))}`;
   for (let last = { exactTime: start.toISOString(), seq: 0 }; last;) {
     const rows = await selectRides(unit, { ...last, end });
     await learnRecords(unit, rows, known);
-    yield stringify(rows.map(cellsOf), options);
+    yield rows.map(cellsOf).map(lineOf).join('');
     last = rows[RIDES_AT_ONCE - 1];
   }
 }
