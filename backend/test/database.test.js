@@ -52,7 +52,8 @@ test('a prepared query takes null, and refuses a value that is missing or misspe
   }
 });
 
-test('a transaction that loses a deadlock is undone and runs again, three times at most', async () => {
+test('a transaction that loses a deadlock is undone, logged and run again, three times at most', async (t) => {
+  const warn = t.mock.method(service.parts.logger, 'warn');
   await service.sql('create table tries (n integer)');
   const DEADLOCK = sql`do $$ begin raise deadlock_detected; end $$`;
   const followUps = [];
@@ -68,6 +69,7 @@ test('a transaction that loses a deadlock is undone and runs again, three times 
   await assert.rejects(deadlocking(3), { code: '40P01' });
   assert.deepEqual(await service.sql('select n from tries'), [{ n: 3 }]);
   assert.deepEqual(followUps, [3]);
+  assert.equal(warn.mock.callCount(), 4);
 });
 
 test('batches hold every row once, in order', async () => {

@@ -10,6 +10,7 @@ import { dropSilentDrivers } from '../src/services/driving/goingOffline.js';
 import { refreshDueStandings } from '../src/services/driving/coverChanges.js';
 import { notify } from '../src/services/notices/notifications.js';
 import { enforceDeadlines } from '../src/services/rides/deadlines.js';
+import { takeStep } from '../src/services/rides/steps.js';
 import { transact } from '../src/services/work/unit.js';
 import { REASON } from './support/people.js';
 import { assertHas, fieldOf, meet, pushesTo, reread, step, useService } from './support/suite.js';
@@ -189,4 +190,14 @@ test('two admins who demote each other at once leave one admin', async () => {
     actor.call('PUT', `/users/${id}/role`, { staffRole: 'none', reason: REASON });
   await Promise.all([demote(admin, other), demote(other, admin)]);
   assert.equal((await service.sql(`select from users where staff_role = 'admin'`)).length, 1);
+});
+
+test('an accept that waits for a lock is judged by the time at which it gets it', async () => {
+  const { driver, ride } = await meet(people, 'requested');
+  const input = { id: ride.id };
+  const accepting = transact(service.parts, { id: driver.id, status: 'active' }, (unit) => {
+    service.clock.advance(MINUTE_MS);
+    return takeStep('accept')(unit, input);
+  });
+  await assert.rejects(accepting, { code: 'illegal_step' });
 });

@@ -123,10 +123,10 @@ export async function previewInvite(unit, { inviteCode }) {
 }
 
 export async function acceptInvite(unit, { inviteCode }) {
-  const { db, now } = unit;
   const { operatorId } = await getInvite(inviteWithCode(unit, inviteCode));
   // The operator too, so that joining cannot cross their suspension or a change to their papers.
   const [driver, operator] = await lockUsers(unit, [unit.user.id, operatorId]);
+  const { db, now } = unit;
   requireActive(driver);
   const invite = await getInvite(inviteWithCode(unit, inviteCode).forUpdate('fleetMembers'));
   requireUsable(invite, driver, operator, now);

@@ -7,6 +7,7 @@ import { presentRide } from '../../presenters/rides.js';
 import { notFound, problem } from '../../errors.js';
 import { prepared } from '../../database/prepared.js';
 import { countryAt } from '../../adapters/places/country.js';
+import { readClockAgain } from '../work/unit.js';
 import { requireActive } from '../work/users.js';
 import { LIVE } from './liveRides.js';
 import { bookableOffers } from './offerSearch.js';
@@ -54,8 +55,9 @@ function confirmFare(offer, distanceKm, { expectedFare, expectedCurrency = offer
 }
 
 export async function bookRide(unit, booking) {
+  const locked = await lockBothSides(unit, { passengerId: unit.user.id, offerId: booking.offerId });
+  readClockAgain(unit);
   const { user, now } = unit;
-  const locked = await lockBothSides(unit, { passengerId: user.id, offerId: booking.offerId });
   if (!locked.length) throw notFound('offer');
   const { driverId } = locked[0];
   requireActive(locked.find(({ id }) => id === user.id));

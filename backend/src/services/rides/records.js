@@ -4,6 +4,7 @@ import { notFound, notYours } from '../../errors.js';
 import { prepared } from '../../database/prepared.js';
 import { preparedWithCaller } from '../work/sessions.js';
 import { ACCEPTED_PAPERS, coverColumns } from '../cover/storedCover.js';
+import { readClockAgain } from '../work/unit.js';
 import { LIVE } from './liveRides.js';
 import { TALLIES } from '../cover/trustScores.js';
 
@@ -103,6 +104,7 @@ export const readForStep = async (unit, id) =>
  */
 export async function lockRide(unit, id) {
   await lockParticipants(unit, { id, userId: unit.user?.id ?? null });
+  readClockAgain(unit);
   const ride = await readForStep(unit, id);
   return unit.user ? requireParticipant(ride, unit.user) : ride;
 }

@@ -107,8 +107,8 @@ const STEPS = { accept, decline: applyStep, arrive, start, cancel, complete };
 
 // Refusals are returned rather than thrown where a deadline or a wrong PIN has to be kept.
 export const takeStep = (step) => async (unit, input) => {
-  const { user, now } = unit;
   const ride = await catchUp(unit, await lockRide(unit, input.id));
+  const { user, now } = unit;
   const actor = roleIn(ride, user.id);
   const latest = ride.events.at(-1);
   if (latest.step === step && latest.actor === actor) return presentRide(ride, user.id, now);

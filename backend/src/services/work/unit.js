@@ -7,7 +7,8 @@ import { inLane } from './lanes.js';
 /*
  * A service takes a unit of work: the server's parts, plus `user` (null for the server itself)
  * and `now`. In a transaction, `db` is that transaction, and the unit has its `connection`
- * and `afterCommit`. A job's parts have `stopping`, a signal that the server is shutting down.
+ * and `afterCommit`. Winning a lock moves `now` on, so read it after locking.
+ * A job's parts have `stopping`, a signal that the server is shutting down.
  */
 
 const DEADLOCK_DETECTED = '40P01';
@@ -15,6 +16,11 @@ const TRIES = 3;
 
 // An account's changes queue for the lock on its row. Queuing here, they hold no connections.
 const CHANGES = { what: 'changes', running: 2, waiting: 2 * REQUESTS_AT_ONCE.running };
+
+/** Call after waiting for a lock, since a deadline may have passed meanwhile. */
+export function readClockAgain(unit) {
+  unit.now = unit.clock.now();
+}
 
 export const withoutTransaction = (parts, user, work) =>
   work({ ...parts, user, now: parts.clock.now() });
@@ -49,6 +55,7 @@ async function attempt(parts, user, work) {
 export const transact = (parts, user, work, triesLeft = TRIES) =>
   attempt(parts, user, work).catch((error) => {
     if (error.code !== DEADLOCK_DETECTED || triesLeft === 1) throw error;
+    parts.logger.warn({ err: error }, 'A transaction lost a deadlock, and runs again');
     return transact(parts, user, work, triesLeft - 1);
   });
 

@@ -5,6 +5,7 @@ import { foldText } from '#common/text.js';
 import { notFound, problem } from '../../errors.js';
 import { exists, updateRow } from '../../database/rows.js';
 import { writeAudit } from './audit.js';
+import { readClockAgain } from './unit.js';
 
 export function requireActive(user) {
   if (!isActive(user)) throw problem(user.status);
@@ -16,16 +17,17 @@ export function requireVerified(user) {
 
 /**
  * Every change to a person's documents, offer or rides first locks their row, which puts such
- * changes in a line. Several rows are locked in id order, so that no two transactions deadlock.
+ * changes in a line. Several rows are locked in id order, or two such changes could deadlock.
  */
-export async function lockUsers({ db }, ids) {
-  const users = await db
+export async function lockUsers(unit, ids) {
+  const users = await unit.db
     .selectFrom('users')
     .selectAll()
     .where('id', 'in', ids)
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
+  readClockAgain(unit);
   return ids.map((id) => users.find((user) => user.id === id));
 }
 
@@ -35,9 +37,9 @@ export async function lockUser(unit, id) {
   return user;
 }
 
-/** The caller, locked, and checked again in case a suspension got in first. */
-export async function lockActiveCaller(unit) {
-  const user = await lockUser(unit, unit.user.id);
+/** The caller, locked with any others, and checked again in case a suspension got in first. */
+export async function lockActiveCaller(unit, otherIds = []) {
+  const [user] = await lockUsers(unit, [unit.user.id, ...otherIds]);
   requireActive(user);
   return user;
 }
