@@ -46,7 +46,7 @@ const STAFF = { topic: null, keptMs: YEAR_MS, refreshes: ['/waiting', '/reviews'
  */
 export const NOTIFICATION_KINDS = {
   ride_request: { ...RIDE, urgent: true, icon: 'car-clock', followsRide: true },
-  ride_update: { ...RIDE, icon: 'car', evidentOn: 'Ride' },
+  ride_update: { ...RIDE, icon: 'car', followsRide: true },
   ride_message: {
     ...RIDE,
     topic: 'messages',

@@ -117,6 +117,7 @@ test.describe('with the clock moved', () => {
     service.clock.advance(OFFER_SILENCE_MS + 1000);
     const phone = await openPhone(dana, { mode: 'driver', permissions: [] });
     await phone.sees('Passengers cannot see you');
+    await phone.seesNo('can book you');
 
     await dana.put('/me/position', LAND_END);
     await phone.reload();

@@ -89,6 +89,53 @@ test('when the chosen driver is taken, the next is offered with the same note, b
   await expect(passenger.button(/^Book/)).toHaveCount(0);
 });
 
+test('choosing again offers every free driver, marks who said no, and keeps the note', async ({
+  people,
+  openPhone,
+}) => {
+  const { town, dana, pat } = await meet(people);
+  const rival = (legalName, km) => people.driver({ legalName, location: town.north(km) });
+  const [bob, cy] = [await rival('Bob Sample', 1), await rival('Cy Sample', 2)];
+  // Bob was busy when Pat asked a moment ago, and is free again.
+  await people.ride(pat, bob, 'requested', tripIn(town));
+  await people.ride(await people.passenger(), bob, 'completed', tripIn(town));
+  await people.ride(pat, dana, 'requested', { ...tripIn(town), note: 'Two bags' });
+  const driver = await openPhone(bob, driving(town.north(1)));
+  const passenger = await openPhone(pat, { location: town.pickup });
+  await seesHeading(passenger, 'Waiting for Dana S.');
+
+  await dana.put(`/rides/${(await pat.get('/rides'))[0].id}/decline`);
+  await passenger.sees('Dana S. declined');
+  await passenger.press(/^Book Bob S\. for/);
+  await driver.sees('Two bags');
+  await driver.press('Accept');
+  await driver.press('Cancel ride');
+  const cancel = driver.getByRole('dialog').getByRole('button', { name: 'Cancel ride' });
+  await expect(cancel).toBeDisabled();
+  await driver.choose('Problem with the vehicle');
+  await driver.tapOn(cancel);
+  await passenger.sees('Bob S. cancelled');
+  await passenger.sees(/Problem with the vehicle/);
+  await expect(passenger.button(/^Book Cy S\. for/)).toBeVisible();
+  await passenger.expectAccessible();
+
+  await passenger.press('See all drivers');
+  await expect(offerCards(passenger)).toHaveText([
+    /Cy S\./,
+    /Dana S\..*Declined your request/,
+    /Bob S\..*Cancelled your ride/,
+  ]);
+  const note = passenger.field('Note for the driver (optional)');
+  await passenger.press('Choose Cy S.');
+  await expect(note).toHaveValue('Two bags');
+  await passenger.press(/^Book for/);
+  await passenger.press('Cancel request');
+  await passenger.press('Book again');
+  await passenger.press('Choose Cy S.');
+  await expect(note).toHaveValue('Two bags');
+  expect(await cy.get('/rides')).toMatchObject([{ status: 'cancelled' }]);
+});
+
 test('a trip past 100 km is confirmed first, and one past 500 km is refused', async ({
   people,
   openPhone,

@@ -33,7 +33,7 @@ const VISITS = {
     JoinFleet: 'What the fleet will see',
   },
   driver: {
-    Drive: 'Waiting for requests',
+    Drive: 'Passengers nearby can book you',
     Wallet: LONG.issuer,
     Document: 'Needs photos',
     AddDocument: 'Photos (0 of 4)',

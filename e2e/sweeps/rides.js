@@ -103,7 +103,7 @@ export const stories = [
       await phone.press('Message your driver');
       await write('POST /rides/:id/messages', phone.button('Coming now'), SETTLES);
       await expect(phone.text(/^Sent \d/)).toHaveCount(1);
-      await expect(phone.button('Retry')).toHaveCount(0);
+      await expect(phone.button('Discard')).toHaveCount(0);
       expect(await dana.get(`${ride}/messages`)).toHaveLength(1);
       await phone.goBack();
       for (const step of ['arrive', 'start', 'complete']) await dana.put(`${ride}/${step}`);

@@ -1,20 +1,13 @@
 import { formatMoney, ratePerUnit } from '@ride/common/fare.js';
 import { countOf } from '@ride/common/text.js';
 import { OnlineCard } from '../../components/driving/OnlineCard';
+import { MessageAlert } from '../../components/messages/MessageAlert';
 import { PortraitQuestion } from '../../components/portrait/PortraitChoice';
 import { RingSwitch } from '../../components/requests/RingSwitch';
 import { RideCard } from '../../components/ride/RideCard';
-import {
-  Banner,
-  Chip,
-  Inline,
-  QueryState,
-  Row,
-  RowGroup,
-  Screen,
-  Section,
-} from '../../components/ui';
+import { Chip, Inline, QueryState, Row, RowGroup, Screen, Section } from '../../components/ui';
 import { CoverWarning } from '../../components/wallet/CoverWarning';
+import { useOnline } from '../../context/connectivity';
 import { useRegion } from '../../hooks/account/region';
 import { useDrivenVehicle, useDriverSummary, useMyOffer } from '../../hooks/rides/driving';
 import { useCurrentRide } from '../../hooks/rides/rides';
@@ -24,18 +17,34 @@ import { describeCar } from '../../utils/rides';
 const COVERED = { tone: 'good', icon: 'shield-check', label: 'Covered today' };
 const UNCOVERED = { tone: 'bad', icon: 'shield-alert', label: 'Not covered' };
 
-const Waiting = () => (
-  <Section title="Requests">
-    <RowGroup>
-      <Row
-        icon="radar"
-        title="Waiting for requests"
-        subtitle="One opens over any screen, and you have a minute to answer."
-      />
-      <RingSwitch />
-    </RowGroup>
-  </Section>
-);
+const BOOKABLE = {
+  icon: 'access-point',
+  tone: 'good',
+  title: 'You are online',
+  subtitle: 'Passengers nearby can book you. A request opens over any screen.',
+};
+
+/** Whether passengers can book this driver right now and, if not, why. */
+function statusOf(offer, { connected, ride }) {
+  const unseen = { icon: 'access-point-off', tone: 'bad' };
+  if (!offer.online) {
+    const subtitle = offer.farePerKm
+      ? 'Go online to receive requests.'
+      : 'Set your fares, then go online.';
+    return { icon: 'power', tone: 'neutral', title: 'You are offline', subtitle };
+  }
+  if (!connected)
+    return {
+      ...unseen,
+      title: 'No connection',
+      subtitle: 'Requests cannot reach you until it is back.',
+    };
+  if (offer.silent) {
+    const subtitle = 'Your position is not reaching us. Check that location is on and allowed.';
+    return { ...unseen, title: 'Passengers cannot see you', subtitle };
+  }
+  return ride ? { ...BOOKABLE, subtitle: 'Nobody can book you until this ride ends.' } : BOOKABLE;
+}
 
 const describeStanding = ({ trustScore, trustedByCount }) =>
   `${trustScore} of 100${trustedByCount ? `, trusted by ${countOf(trustedByCount, 'passenger')}` : ''}`;
@@ -84,29 +93,30 @@ function OfferRows({ offer: { baseFare, farePerKm, currency, cover } }) {
 export function DriveScreen() {
   const ride = useCurrentRide();
   const query = useMyOffer();
+  const connected = useOnline();
 
   return (
     <Screen>
       <QueryState query={query}>
         {(offer) => (
           <>
-            <OnlineCard key={offer.cover.vehicleId} offer={offer} />
-            {offer.silent && (
-              <Banner
-                tone="bad"
-                title="Passengers cannot see you"
-                message="Your position is not reaching us. Check that location is on and allowed."
-              />
-            )}
+            <OnlineCard
+              key={offer.cover.vehicleId}
+              offer={offer}
+              status={statusOf(offer, { connected, ride })}
+            />
             {ride && (
               <Section title="Current ride">
                 <RideCard large selected ride={ride} />
+                <MessageAlert ride={ride} />
               </Section>
             )}
             {offer.online && !ride && (
               <>
                 <PortraitQuestion />
-                <Waiting />
+                <RowGroup>
+                  <RingSwitch />
+                </RowGroup>
               </>
             )}
             <CoverWarning vehicleId={offer.cover.vehicleId} />

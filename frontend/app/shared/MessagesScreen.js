@@ -51,11 +51,11 @@ function Footer({ ride, onSend }) {
 function Conversation({ ride }) {
   const navigation = useNavigation();
   const query = useMessages(ride);
-  const { unsent, send, retry, discard } = useOutbox(ride.id, query.data);
+  const { unsent, send, discard } = useOutbox(ride);
   const scroller = useRef(null);
   const title = otherPartyOf(ride).displayName;
   const count = (query.data?.length ?? 0) + unsent.length;
-  const failures = unsent.filter(({ sending }) => !sending).length;
+  const failures = unsent.filter(({ delayed, refusal }) => delayed || refusal).length;
   useUnreadMessages(ride, { reading: useIsFocused() && isMatched(ride) });
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
@@ -86,12 +86,7 @@ function Conversation({ ride }) {
         }
       </QueryState>
       {unsent.map((message) => (
-        <UnsentBubble
-          key={message.id}
-          message={message}
-          onRetry={ride.messagesOpen && (() => retry(message))}
-          onDiscard={() => discard(message)}
-        />
+        <UnsentBubble key={message.id} message={message} onDiscard={() => discard(message)} />
       ))}
     </Screen>
   );

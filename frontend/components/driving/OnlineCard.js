@@ -48,8 +48,11 @@ function FleetBar({ bar }) {
   );
 }
 
-/** The switch for a driver who may go online, and the checklist for one who may not yet. */
-export function OnlineCard({ offer }) {
+/**
+ * The switch for a driver who may go online, and the checklist for one who may not yet.
+ * `status` is the switch's icon, tone and words.
+ */
+export function OnlineCard({ offer, status }) {
   const open = useOpen();
   const user = useUser();
   const vehicle = useDrivenVehicle();
@@ -75,9 +78,6 @@ export function OnlineCard({ offer }) {
   const refusalBanner = refusal && isStillTrue && (
     <Banner tone="bad" message={refusal.message} onPress={remedies[refusal.code]} />
   );
-  const resting = offer.farePerKm
-    ? 'Go online to receive requests.'
-    : 'Set your fares, then go online.';
 
   return (
     <Card large>
@@ -95,16 +95,8 @@ export function OnlineCard({ offer }) {
         <>
           <SwitchRow
             label="Online"
-            icon={offer.online ? 'access-point' : 'power'}
-            tone={offer.online ? 'good' : 'neutral'}
-            title={offer.online ? 'You are online' : 'You are offline'}
-            subtitle={
-              setOnline.pending
-                ? 'One moment…'
-                : offer.online
-                  ? 'Passengers nearby can book you.'
-                  : resting
-            }
+            {...status}
+            {...(setOnline.pending && { subtitle: 'One moment…' })}
             value={offer.online}
             disabled={setOnline.disabled}
             onChange={switchTo}

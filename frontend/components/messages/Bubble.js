@@ -15,34 +15,24 @@ export const Bubble = ({ text, caption, mine, style }) => (
   </View>
 );
 
-/** A message of the outbox. Without `onRetry` it can only be discarded. */
-export function UnsentBubble({ message: { text, sending, error }, onRetry, onDiscard }) {
-  const online = useOnline();
-  const failure = error?.status < 500 ? 'Not sent' : 'Not confirmed';
+/** Says why a message of the outbox is still there, or nothing while it is simply on its way. */
+export function describeUnsent({ refusal, delayed }, online) {
+  if (refusal) return 'Not sent';
+  return delayed || !online ? 'Not sent yet' : null;
+}
+
+export function UnsentBubble({ message, onDiscard }) {
+  const trouble = describeUnsent(message, useOnline());
   return (
     <Stack gap={space.xs} align="flex-end">
-      <Bubble mine text={text} caption={sending ? 'Sending…' : failure} style={styles.unsent} />
-      {!sending && (
-        <>
-          {error && (
-            <Text variant="meta" color="danger" role="alert" style={styles.cause}>
-              {error.message}
-            </Text>
-          )}
-          <Inline>
-            <Button small variant="plain" label="Discard" onPress={onDiscard} />
-            {onRetry && (
-              <Button
-                small
-                variant="secondary"
-                icon="refresh"
-                label="Retry"
-                disabled={!online}
-                onPress={onRetry}
-              />
-            )}
-          </Inline>
-        </>
+      <Bubble mine text={message.text} caption={trouble ?? 'Sending…'} style={styles.unsent} />
+      {trouble && (
+        <Inline>
+          <Text variant="meta" color="danger" role="alert" style={styles.cause}>
+            {message.refusal ?? 'It will go by itself as soon as it can.'}
+          </Text>
+          <Button small variant="plain" label="Discard" onPress={onDiscard} />
+        </Inline>
       )}
     </Stack>
   );
@@ -59,5 +49,5 @@ const styles = StyleSheet.create({
   },
   mine: { alignSelf: 'flex-end', backgroundColor: colors.ink },
   unsent: { backgroundColor: colors.body },
-  cause: { maxWidth: '82%', textAlign: 'right' },
+  cause: { flexShrink: 1, textAlign: 'right' },
 });

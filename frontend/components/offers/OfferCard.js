@@ -34,6 +34,7 @@ export function OfferCard({ offer, selected, onPress }) {
         </Stack>
       </Inline>
       <Inline wrap gap={6}>
+        {offer.letDown && <Tag icon="account-cancel" tone="ended" label={offer.letDown} />}
         {offer.trusted && <Tag icon="heart" tone="done" label="Trusted" />}
         <Tag icon="car-side" label={describeCar(vehicle)} />
         <Tag icon="seat-passenger" label={countOf(vehicle.seats, 'seat')} />

@@ -19,6 +19,7 @@ import {
   statusChipOf,
   wasLetDown,
 } from '../../utils/rides';
+import { MessageAlert } from '../messages/MessageAlert';
 import { LabelledMap } from '../places/LabelledMap';
 import { RouteDots } from '../places/RouteDots';
 import { OwnReports } from '../reports/OwnReports';
@@ -83,7 +84,9 @@ export function EndedRide({ ride }) {
     const { pickup, dropoff, driver } = ride;
     const sameDriver =
       completed && !ride.blocked && !driver.gone && !(ride.rating && isLowRating(ride.rating));
-    repeatTrip({ pickup, dropoff }, sameDriver ? driver : undefined);
+    // A note belongs to a journey that is still to be made.
+    const note = completed ? undefined : ride.note;
+    repeatTrip({ pickup, dropoff, note }, sameDriver ? driver : undefined);
   }
 
   const footer = isPassenger
@@ -94,6 +97,7 @@ export function EndedRide({ ride }) {
     <Screen footer={footer}>
       <SafetyCheck ride={ride} />
       {completed ? <FareBar ride={ride} due={isFresh} /> : <Outcome ride={ride} />}
+      <MessageAlert ride={ride} />
       {needsDriver && <NextDriver ride={ride} />}
       <Card>
         <Inline justify="space-between">

@@ -2,28 +2,19 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useBooking } from '../../hooks/rides/booking';
 import { useOffers } from '../../hooks/rides/offers';
-import { useCurrentRide, useRideHistory } from '../../hooks/rides/rides';
+import { useCurrentRide } from '../../hooks/rides/rides';
 import { useRepeatTrip } from '../../hooks/rides/trip';
-import { serverNow } from '../../services/server/clock';
-import { endedJustNow, fareOf, wasLetDown } from '../../utils/rides';
+import { fareOf, lastEventOf } from '../../utils/rides';
 import { NoDrivers } from '../offers/NoDrivers';
 import { BookButton, Quote } from '../offers/Quote';
-import { Button, Card, Loading, QueryState, Text } from '../ui';
-
-/** Drivers who have just turned this passenger down, and would only do so again. Null until known. */
-function useLetDownBy(ride) {
-  const history = useRideHistory({ role: 'passenger', status: 'not_completed' });
-  if (!history.isFetchedAfterMount) return null;
-  const now = serverNow();
-  const recent = history.items.filter((past) => wasLetDown(past) && endedJustNow(past, now));
-  return [ride, ...recent].map(({ driverId }) => driverId);
-}
+import { Button, Card, QueryState, Text } from '../ui';
 
 function Rebooking({ ride, first, offers }) {
   const navigation = useNavigation();
   const onBooked = (rideId) => navigation.replace('Ride', { rideId });
   const booking = useBooking({ first, offers, onBooked });
-  const { pickup, dropoff, note, pinRequired: requirePin } = ride;
+  const { pickup, dropoff, note } = ride;
+  const requirePin = ride.pinRequired && !ride.pinAdded;
   const { quote } = booking;
   const current = useCurrentRide();
   if (current && current.id !== ride.id)
@@ -44,8 +35,8 @@ function Rebooking({ ride, first, offers }) {
 export function NextDriver({ ride }) {
   const repeatTrip = useRepeatTrip();
   const query = useOffers(ride, useIsFocused());
-  const letDownBy = useLetDownBy(ride);
-  const offers = letDownBy && query.data?.filter(({ driver }) => !letDownBy.includes(driver.id));
+  const saidNo = lastEventOf(ride).actor === 'driver' && ride.driverId;
+  const offers = query.data?.filter(({ driver }) => driver.id !== saidNo);
   const [first, setFirst] = useState(null);
   if (!first && offers?.length) setFirst(offers[0]);
 
@@ -55,11 +46,9 @@ export function NextDriver({ ride }) {
         Next best driver
       </Text>
       <QueryState query={query}>
-        {() => {
-          if (!offers) return <Loading />;
-          if (!first) return <NoDrivers other />;
-          return <Rebooking ride={ride} first={first} offers={offers} />;
-        }}
+        {() =>
+          first ? <Rebooking ride={ride} first={first} offers={offers} /> : <NoDrivers other />
+        }
       </QueryState>
       <Button variant="secondary" label="See all drivers" onPress={() => repeatTrip(ride)} />
     </Card>

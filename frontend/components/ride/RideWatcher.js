@@ -2,13 +2,14 @@ import { DRIVER_MODES } from '@ride/common/accounts.js';
 import { isLive, isMatched } from '@ride/common/rideSteps.js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { useToast } from '../../context/feedback';
 import { useUser } from '../../context/session';
 import { useDemoLocation } from '../../hooks/places/here';
 import { useMyOffer } from '../../hooks/rides/driving';
-import { refreshMessages } from '../../hooks/rides/messages';
+import { showMessage, useOutboxSender } from '../../hooks/rides/messages';
 import {
   isWaitingRequest,
-  liveRidesNow,
+  knownRide,
   showRide,
   useCurrentRide,
   useLiveRides,
@@ -19,6 +20,8 @@ import { useSocketEvent } from '../../hooks/server/socket';
 import { keepScreenAwake } from '../../services/alerts/awake';
 import { buzzForStep } from '../../services/alerts/haptics';
 import { startTracking, stopTracking } from '../../services/location/tracking';
+import { serverNow } from '../../services/server/clock';
+import { describeProgress } from '../../utils/progress';
 import { lastEventOf } from '../../utils/rides';
 
 // What the end of a ride changes for each role, besides the ride.
@@ -27,40 +30,52 @@ const CHANGED_BY_ENDING = {
   passenger: ['/trusted-drivers', '/drivers'],
 };
 
-function useRideEvents(openRide) {
-  const navigation = useNavigation();
-  const isInView = ({ id }) => navigation.getState()?.routes.at(-1).params?.rideId === id;
-
-  useSocketEvent('ride:changed', (ride) => {
-    const before = liveRidesNow().find(({ id }) => id === ride.id);
-    showRide(ride);
-    const isNewStep = before && before.status !== ride.status;
-    if (!isNewStep || lastEventOf(ride).actor === ride.role) return;
-    buzzForStep();
-    // The passenger now has a fare to pay, or needs another driver.
-    if (ride.role === 'passenger' && !isLive(ride) && !isInView(ride)) openRide(ride.id);
-  });
+function useRideEvents() {
+  useSocketEvent('ride:changed', showRide);
   useSocketEvent('ride:position', ({ rideId, ...driverPosition }) =>
     setCached(`/rides/${rideId}`, (ride) =>
       ride && isMatched(ride) ? { ...ride, driverPosition } : ride,
     ),
   );
-  useSocketEvent('ride:message', ({ rideId }) => refreshMessages(rideId));
+  useSocketEvent('ride:message', showMessage);
+  useSocketEvent('offer:changed', () => refresh('/me/offer'));
 }
 
-/** Acts on acceptances and endings, whether a reply, the socket or asking brought the news. */
-function useRideOutcomes(openRide) {
+/**
+ * Announces each difference between the live rides that were known and those that there are now.
+ * So it makes no difference whether a reply, the socket or a refetch brought the news.
+ */
+function useRideChanges(openRide) {
+  const navigation = useNavigation();
+  const toast = useToast();
   const rides = useLiveRides({ live: true }).data;
-  const earlier = useRef(rides);
+  const earlier = useRef();
 
-  const compare = useEffectEvent((before) => {
-    const ride = rides?.find(({ id }) => id === before.id);
-    if (isWaitingRequest(before)) {
-      if (ride && isMatched(ride)) openRide(ride.id);
-    } else if (!ride) refresh(...CHANGED_BY_ENDING[before.role]);
+  const announce = useEffectEvent((before) => {
+    const { id, role } = before;
+    const live = rides?.find((ride) => ride.id === id);
+    if (live?.status === before.status) return;
+    // A request that goes unaccepted says so where it was ringing.
+    if (isWaitingRequest(before)) return live && openRide(id);
+
+    const latest = live ?? knownRide(id);
+    const isStepKnown = Boolean(live) || (latest && !isLive(latest));
+    if (!live) refresh(...CHANGED_BY_ENDING[role], ...(isStepKnown ? [] : [`/rides/${id}`]));
+    if (isStepKnown && lastEventOf(latest).actor === role) return;
+
+    buzzForStep();
+    const { name, params } = navigation.getState()?.routes.at(-1) ?? {};
+    // An ending leaves a fare to pay or a journey to stop, which a toast is too brief for.
+    if (!live && params?.rideId !== id) return openRide(id);
+    if (name === 'Ride' && params.rideId === id) return;
+    const { title, hint } = live
+      ? describeProgress(live, serverNow())
+      : { title: 'The ride has ended' };
+    toast.show({ title, body: hint, tone: 'waiting', onPress: () => openRide(id) });
   });
+
   useEffect(() => {
-    earlier.current?.forEach((before) => compare(before));
+    earlier.current?.forEach((before) => announce(before));
     earlier.current = rides;
   }, [rides]);
 }
@@ -71,13 +86,10 @@ function useReopenRide(openRide) {
   const { data, isFetching } = useLiveRides();
   const rideId = useCurrentRide()?.id;
   const settled = Boolean(data) && !isFetching;
-  const rememberedId = useRef(rideId);
   const reopened = useRef(false);
 
   const reopen = useEffectEvent(() => {
-    // The remembered ride may have ended meanwhile, and its ending is worth seeing too.
-    const id = rideId ?? rememberedId.current;
-    if (id && (navigation.getState()?.routes.length ?? 1) === 1) openRide(id);
+    if (rideId && (navigation.getState()?.routes.length ?? 1) === 1) openRide(rideId);
   });
   useEffect(() => {
     if (!settled || reopened.current) return;
@@ -111,8 +123,9 @@ function useDeviceAtWork() {
 export function RideWatcher() {
   const open = useOpen();
   const openRide = (rideId) => open('Ride', { rideId });
-  useRideEvents(openRide);
-  useRideOutcomes(openRide);
+  useRideEvents();
+  useRideChanges(openRide);
+  useOutboxSender();
   useReopenRide(openRide);
   useDeviceAtWork();
   return null;

@@ -1,9 +1,14 @@
+import { SECOND_MS } from '@ride/common/limits.js';
 import { isLive } from '@ride/common/rideSteps.js';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { api } from '../../services/server/api';
+import { serverNow } from '../../services/server/clock';
 import { toPlace } from '../../utils/places';
-import { refresh, useWrite } from '../server/api';
+import { refresh, useApiQuery, useWrite } from '../server/api';
 import { showRide, useCurrentRide } from './rides';
+
+// The phone knows the server's time only roughly.
+const CLOCK_SLACK_MS = 5 * SECOND_MS;
 
 const book = ({ quote, pickup, dropoff, note, requirePin }) =>
   api.post(
@@ -19,6 +24,18 @@ const book = ({ quote, pickup, dropoff, note, requirePin }) =>
     },
     { isOver: (ride) => !isLive(ride) },
   );
+
+/** The ride that a try with no reply did make, even if it has been declined since. */
+function useRideMadeBy(unansweredTry) {
+  const [latest] =
+    useApiQuery('/rides', {
+      params: { role: 'passenger', limit: 1 },
+      enabled: Boolean(unansweredTry),
+      gcTime: 0,
+    }).data ?? [];
+  if (!latest || latest.driverId !== unansweredTry?.quote.driver.id) return undefined;
+  return new Date(latest.createdAt) > unansweredTry.at - CLOCK_SLACK_MS ? latest : undefined;
+}
 
 /**
  * Booking one driver out of `offers`, starting with `first`. The `quote` never changes by itself.
@@ -42,8 +59,9 @@ export function useBooking({ first, offers, onBooked }) {
   });
 
   // The ride itself is the proof of a booking, since the reply can be lost.
-  const ride = useCurrentRide();
-  const bookedId = write.input && ride?.id;
+  const current = useCurrentRide();
+  const found = useRideMadeBy(refusal?.unsure ? write.input : undefined);
+  const bookedId = write.input && (current ?? found)?.id;
   const finish = useEffectEvent(onBooked);
   useEffect(() => {
     if (bookedId) finish(bookedId);
@@ -66,7 +84,7 @@ export function useBooking({ first, offers, onBooked }) {
     },
     async attempt(details) {
       setRefusal(null);
-      await write.attempt({ ...details, quote }).catch(() => {});
+      await write.attempt({ ...details, quote, at: serverNow() }).catch(() => {});
     },
   };
 }

@@ -1,11 +1,26 @@
+import { useEffect } from 'react';
 import { api, ApiError } from '../../services/server/api';
 import { locate } from '../../services/location/location';
+import { useToday } from '../screen/time';
 import { setCached, useApiQuery, useWrite } from '../server/api';
 import { useVehicles } from '../wallet/vehicles';
 
 export const useMyOffer = (options) => useApiQuery('/me/offer', { keep: true, ...options });
 
-export const useDriverSummary = () => useApiQuery('/me/driver-summary', { keep: true });
+/** The totals hold for the day on which they were fetched, and are not shown on a later one. */
+export function useDriverSummary() {
+  const day = useToday();
+  const query = useApiQuery('/me/driver-summary', {
+    queryFn: async () => ({ ...(await api.get('/me/driver-summary')), day }),
+    keep: true,
+  });
+  const { data, refetch } = query;
+  const isOld = Boolean(data) && data.day !== day;
+  useEffect(() => {
+    if (isOld) refetch({ cancelRefetch: false });
+  }, [isOld, refetch]);
+  return isOld ? { ...query, data: undefined } : query;
+}
 
 export const useTrustScore = () => useApiQuery('/me/trust-score', { keep: true });
 

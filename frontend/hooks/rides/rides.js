@@ -12,7 +12,7 @@ const withoutPosition = ({ driverPosition, ...ride }) => ({
 });
 const onlyPosition = (ride) => ride.driverPosition;
 
-const knownRide = (id) => queryClient.getQueryData(keyOf(`/rides/${id}`));
+export const knownRide = (id) => queryClient.getQueryData(keyOf(`/rides/${id}`));
 
 /** A ride without the driver's position, so that it stays the same object while the car moves. */
 export const useRide = (id) =>
@@ -41,7 +41,7 @@ export const useCurrentRide = () => useLiveRides().data?.find((ride) => !isWaiti
 
 export const useRideHistory = (params) => usePagedQuery('/rides', { params, keep: true });
 
-function overwrite(queryKey, data) {
+export function overwrite(queryKey, data) {
   queryClient.setQueryData(queryKey, data);
   // A reply that is still on its way may be older than this, and must not replace it.
   queryClient.invalidateQueries({ queryKey, exact: true, fetchStatus: 'fetching' });
