@@ -311,6 +311,30 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/DocumentDetail' }
         default: { $ref: '#/components/responses/Error' }
+  /document-readings:
+    post:
+      tags: [Wallet]
+      summary: Read a paper's fields from its photos
+      description: >-
+        Gives only the fields that were clearly read, and stores nothing. It answers within 20
+        seconds of the upload, or else with 429. It ignores Idempotency-Key.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [type, files]
+              properties:
+                type: { $ref: '#/components/schemas/DocumentType' }
+                files:
+                  type: array
+                  items: { type: string, format: binary }
+                  minItems: 1
+                  maxItems: 4
+      responses:
+        '200': { $ref: '#/components/responses/Reading' }
+        default: { $ref: '#/components/responses/Error' }
   /documents/{id}/files:
     parameters: [{ $ref: '#/components/parameters/PathId' }]
     post:
@@ -1068,6 +1092,9 @@ paths:
               required: [outcome, reason]
               properties:
                 outcome: { enum: [approved, rejected] }
+                confirm:
+                  description: Needed to approve a policy whose `hire_use` check differs, else 409.
+                  type: boolean
                 reason: { $ref: '#/components/schemas/Reason' }
       responses:
         '200': { $ref: '#/components/responses/Decision' }
@@ -1507,6 +1534,26 @@ components:
             properties:
               next: { type: [string, 'null'] }
               data: { type: array, items: { $ref: '#/components/schemas/Document' } }
+    Reading:
+      description: What was read
+      content:
+        application/json:
+          schema:
+            type: object
+            required: [data]
+            properties:
+              data:
+                type: object
+                additionalProperties: false
+                properties:
+                  number: { type: string }
+                  issueDate: { description: The first day of cover., type: string, format: date }
+                  expiryDate: { description: The last whole day., type: string, format: date }
+                  plate: { description: As printed., type: string }
+                  hireUse:
+                    description: For insurance, whether it covers carrying passengers for payment.
+                    enum: [matches, differs, unreadable]
+                  hireUseWords: { description: The words that say so., type: string }
     DocumentDetail:
       description: The document detail.
       content:
@@ -2288,6 +2335,7 @@ components:
               document_expired,
               identity_decision,
               document_decision,
+              review_warning,
               account,
               offer,
               fleet,
@@ -2302,6 +2350,7 @@ components:
           properties:
             rideId: { $ref: '#/components/schemas/Id' }
             documentId: { $ref: '#/components/schemas/Id' }
+            reviewId: { $ref: '#/components/schemas/Id' }
             fleetId: { $ref: '#/components/schemas/Id' }
             memberId: { $ref: '#/components/schemas/Id' }
             rosterId: { description: 'The fleet, for its operator.', type: string, format: uuid }
@@ -2492,14 +2541,21 @@ components:
         result: { enum: [matches, differs, unreadable] }
         typed: { description: What was looked for. Not in lists., type: string }
         read: { description: What was read in its place. Not in lists., type: string }
+        printed:
+          description: For a paper that ends before its last day is out. Not in lists.
+          type: object
+          additionalProperties: false
+          properties: { date: { type: string, format: date }, time: { type: string } }
     Duplicate:
       type: object
       additionalProperties: false
       required: [subject, reviewId, owner]
       properties:
         subject:
-          description: What is shared. `identity` is the legal name with the birth date.
-          enum: [identity, number, photo]
+          description: >-
+            What is shared. `identity` is the legal name with the birth date, and `id_number` the
+            issuing state and number in an ID's machine-readable zone.
+          enum: [identity, id_number, number, photo]
         reviewId: { $ref: '#/components/schemas/Id' }
         owner:
           type: object

@@ -81,9 +81,15 @@ create table documents (
   archived_at timestamptz,
   created_at timestamptz not null,
   revoked_at timestamptz,
-  check (expiry_date >= issue_date)
+  fleet_id uuid references fleets(id),
+  read_from_photo text[] not null default '{}',
+  refused_at timestamptz,
+  refusal_reason text,
+  check (expiry_date >= issue_date),
+  check (fleet_id is null or vehicle_id is null)
 );
 create index documents_ends_at_idx on documents (ends_at) where status in ('pending', 'valid');
+create index documents_fleet_id_idx on documents (fleet_id) where fleet_id is not null;
 create index documents_owner_id_seq_idx on documents (owner_id, seq);
 create index documents_vehicle_id_idx on documents (vehicle_id) where vehicle_id is not null;
 create trigger never_deleted before delete or truncate on documents for each statement execute
@@ -184,7 +190,7 @@ create table item_hashes (
   item_id uuid not null,
   hash text not null,
   owner_id uuid not null references users(id),
-  subject text not null check (subject in ('identity', 'number', 'photo')),
+  subject text not null check (subject in ('identity', 'id_number', 'number', 'photo')),
   primary key (item_id, hash)
 );
 create index item_hashes_hash_owner_id_idx on item_hashes (hash, owner_id);

@@ -54,7 +54,7 @@ export const firstNameOf = ({ displayName }) => namesIn(displayName)[0] ?? displ
 const isInCapitals = (word) => word.length > 2 && /\p{Lu}{2}/u.test(word) && !/\p{Ll}/u.test(word);
 
 /** Documents put the surname first, and mark it with a comma or by capitals. */
-function splitName(legalName) {
+export function splitName(legalName) {
   const [words, ...afterCommas] = legalName
     .split(',')
     .map(namesIn)

@@ -78,6 +78,8 @@ export const PLACE_SEARCHES_AT_ONCE = 2;
 export const CHANGES_PER_MINUTE = 120;
 export const CHANGES_PER_DAY = 2000;
 export const PHOTO_MB_PER_DAY = 200;
+/** How long a form waits for its photos to be read. */
+export const READING_MS = 20 * SECOND_MS;
 export const DOCUMENTS_PER_DAY = 40;
 export const DOCUMENTS_PER_DAY_PER_FLEET_VEHICLE = 5;
 export const IDENTITY_SUBMISSIONS_PER_DAY = 5;

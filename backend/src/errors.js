@@ -59,6 +59,10 @@ const CATALOGUE = {
   ride_under_way: [409, 'This person is on a ride. Try again once it has finished.'],
   verification_open: [409, 'Your identity is already being checked.'],
   already_decided: [409, 'This item has already been decided or withdrawn.'],
+  hire_use_unconfirmed: [
+    409,
+    'This policy seems not to cover carrying passengers for payment. Confirm to approve it anyway.',
+  ],
   not_ready: [409, 'This item is not ready for review yet.'],
   document_expired: [409, 'This document is past its expiry date.'],
   images_locked: [409, 'Images can only be added while a document is waiting for review.'],

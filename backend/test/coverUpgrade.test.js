@@ -104,7 +104,7 @@ test('cover after an upgrade from 0.2.0', async (t) => {
   );
 
   await t.test('a public name that 0.2.0 shortened badly is corrected', async () => {
-    await service.runJob('partner');
+    await service.runJob('paperChecks');
     assertHas(await driver.get('/me'), { publicName: 'Łukasz Ż.' });
   });
 

@@ -11,15 +11,27 @@ import { promisify } from 'node:util';
 import fc from 'fast-check';
 import { DateTime } from 'luxon';
 import sharp from 'sharp';
+import { maskNumber } from '#common/documents.js';
 import { MINUTE_MS } from '#common/limits.js';
 import { compareNumber, comparePlate } from '../src/adapters/documentReader/codes.js';
-import { compareBirthDate, compareExpiryDate } from '../src/adapters/documentReader/dates.js';
+import {
+  compareBirthDate,
+  compareExpiryDate,
+  compareStartDate,
+} from '../src/adapters/documentReader/dates.js';
+import { checkHireUse } from '../src/adapters/documentReader/hireUse.js';
 import { createImagePartner } from '../src/adapters/documentReader/index.js';
 import { compareName } from '../src/adapters/documentReader/names.js';
-import { createReader } from '../src/adapters/documentReader/reader.js';
-import { judgeDocument, judgeIdentity } from '../src/adapters/documentReader/verdicts.js';
+import { createReader, RANKS } from '../src/adapters/documentReader/reader.js';
+import {
+  judgeDocument,
+  judgeIdentity,
+  suggestFields,
+} from '../src/adapters/documentReader/verdicts.js';
+import { checkDigit, readZone } from '../src/adapters/documentReader/zone.js';
 import { drawIdCard, drawPassport, drawSelfie } from '../src/seeds/specimens.js';
 import { drawLayout, LAYOUTS, linesOf } from './documentReader/layouts.js';
+import { COVERING, EXCLUDING, UNCLEAR } from './documentReader/wordings.js';
 
 const today = '2027-01-06';
 const holder = {
@@ -84,8 +96,23 @@ describe('reading images', () => {
   test('a page of small print is read, whichever of the photos it is', async () => {
     const layout = LAYOUTS['a UK insurance certificate'];
     const images = [selfie, await drawLayout(layout)];
-    const { checks } = await partner.check({ kind: 'document', today, images, ...layout.document });
-    assert.deepEqual(Object.values(resultsOf(checks)), Array(4).fill('matches'));
+    const typed = { ...layout.document, numberMasked: maskNumber(layout.document.number) };
+    const { checks } = await partner.check({ kind: 'document', today, images, ...typed });
+    assert.deepEqual(Object.values(resultsOf(checks)), Array(6).fill('matches'));
+  });
+
+  test('an exclusion is found at the end of a long line of close small print', async () => {
+    const filler = 'Nothing in this sample affects the right of a third party to make a claim, and';
+    const rows = [
+      `${filler} its terms are set out in full in the booklet that goes with it.`,
+      `${filler} this policy does not cover the carriage of passengers for hire or reward.`,
+      `${filler} all of its details should be checked with care as soon as it arrives.`,
+    ];
+    const page = { width: 1300, height: 1600, left: 40, size: 14, pitch: 17, paper: '#FFF' };
+    const images = [await drawLayout({ ...page, rows })];
+    const { hireUse, hireUseWords } = await partner.suggest({ type: 'insurance', today, images });
+    assert.equal(hireUse, 'differs');
+    assert.match(hireUseWords, /does not cover the carriage of passengers/);
   });
 
   test('blurred photos are unreadable', async () => {
@@ -138,6 +165,17 @@ describe('the reading process', { timeout: 2 * MINUTE_MS }, () => {
     while (isRunning()) await nextTurn(null, { signal: t.signal });
   });
 
+  test('an identity overtakes a page that is being read, and no page is read twice', async (t) => {
+    const reader = createReader();
+    t.after(reader.close);
+    await reader.load();
+    const paper = await drawLayout(LAYOUTS['a private-hire badge']);
+    const slow = reader.read(paper, 'first');
+    const urgent = reader.read(passport, 'first', { rank: RANKS.identity });
+    assert.equal(await Promise.race([slow, urgent]), await urgent);
+    assert.equal(await slow, await reader.read(Buffer.from(paper), 'first', { rank: RANKS.form }));
+  });
+
   test('closing rejects the reading under way and those that wait', async () => {
     const reader = createReader();
     const refusals = [1, 2].map(() => assert.rejects(reader.read(passport, 'first')));
@@ -171,14 +209,26 @@ describe('UK, US and EU papers', () => {
     test(`${name} matches its own details, and differs from others`, () => {
       const pages = [linesOf(rows.map(asRead))];
       const judge = (how, typed) => distinctResults(how({ today, countryCode, ...typed }, pages));
+      const { type, coversHire, number, ...typed } = document;
       const others = {
-        holderName: 'Mary Jones',
+        issueDate: '2001-01-01',
+        holderName: document.holderName && 'Mary Jones',
         expiryDate: document.expiryDate.replace(/^\d+/, (year) => Number(year) + 1),
         numberMasked: '••••6H42',
         plate: document.plate && 'YD70 PLM',
       };
-      assert.deepEqual(judge(judgeDocument, document), ['matches']);
+      assert.deepEqual(judge(judgeDocument, { ...typed, numberMasked: maskNumber(number) }), [
+        'matches',
+      ]);
       assert.deepEqual(judge(judgeDocument, others), ['differs']);
+
+      const { plate, ...suggested } = suggestFields({ type, today, countryCode }, pages);
+      const hireUse = { true: 'matches', false: 'differs', undefined: 'unreadable' }[coversHire];
+      assert.deepEqual(
+        [suggested.number, suggested.issueDate, suggested.expiryDate, suggested.hireUse],
+        [number, typed.issueDate, typed.expiryDate, type === 'insurance' ? hireUse : undefined],
+      );
+      assert.equal(plate?.replace(/\W/g, ''), typed.plate?.toUpperCase().replace(/\W/g, ''));
       if (!identity) return;
       assert.deepEqual(judge(judgeIdentity, identity), ['matches']);
       const stranger = { legalName: 'Mary Jones', dateOfBirth: '1990-07-01' };
@@ -191,7 +241,13 @@ describe('UK, US and EU papers', () => {
     const row = fc.oneof(fc.constantFrom(...words), fc.string());
     const typed = fc.string({ unit: 'grapheme', minLength: 1 });
     const property = fc.property(fc.array(row), typed, (rows, text) => {
-      const details = { holderName: text, numberMasked: text, plate: text, expiryDate: today };
+      const details = {
+        holderName: text,
+        numberMasked: text,
+        plate: text,
+        issueDate: today,
+        expiryDate: today,
+      };
       const checks = judgeDocument({ today, ...details }, [linesOf(rows, { surely: 0.6 })]);
       return checks.every(({ result }) => result !== 'differs');
     });
@@ -221,6 +277,15 @@ describe('names', () => {
     ['Anna Smith Jones', 'SMITH-JONES, ANNA', 'matches'],
     ['Jane Mary Smith', 'JANE MARY // P<GBRSMITH<<JANE<<<<<<', 'matches'],
     ['Jane Smith', 'SMITH // P<GBRSMITN<<JANE<<<<<<', 'matches'],
+    ['Wouter Claes', 'C LAES<<WOUTER<<<<<<<<<<<<<<<<', 'matches'],
+    ['Wouter Laes', 'C LAES<<WOUTER<<<<<<<<<<<<<<<<', 'unreadable'],
+    ['Nasrullah', 'P<PAKNASRULLAH<<<<<<<<<<<<<<<<', 'matches'],
+    ['Nasrullah', 'NASRULLAH<<<<<<<<<<<<<<<<<<<<<', 'matches'],
+    ['Harjinder', 'P<PAKNASRULLAH<<<<<<<<<<<<<<<<', 'differs'],
+    ['Dennis Whitlock Jr.', 'P<USAWHITLOCK<JR<<DENNIS<<<<<<', 'matches'],
+    ['Dennis Whitlock III', 'P<USAWHITLOCK<III<<DENNIS<<<<<', 'matches'],
+    ['Paul Martin', '1. NARTLN // 2. Paul // D1FRA13AA000026181231MARTIN<<9', 'matches'],
+    ['Paul Dupont', '1. NARTLN // 2. Paul // D1FRA13AA000026181231MARTIN<<9', 'differs'],
     ['Peter Smith', '1. SMITH // 2. JANE', 'differs'],
     ['Jane Brown', 'P<GBRSMITH<<JANE<<<<<<', 'differs'],
     ['Mary Jones', 'DRIVING LICENCE // PETER BROWN // 12.03.1985 // AB123456', 'differs'],
@@ -243,6 +308,9 @@ describe('names', () => {
     ['Jane Mary Smith', 'Policyholder: Mrs Jane Smith', 'matches'],
     ['Jane Smith', 'Policyholder: Peter Brown // Also insured to drive is Jane Smith', 'matches'],
     ['Jane Smith', '1. Index Mark // 2. Name of policyholder // Jane Smith', 'matches'],
+    ['Harjinder', 'Policyholder: Mr Harjinder', 'matches'],
+    ['Gurpreet', 'Policyholder: Mr Harjinder', 'differs'],
+    ['Harjinder', 'Policyholder: Mr Harjinder Singh', 'unreadable'],
     ['Jane Smith', 'Policyholder: Mrs J Smith', 'unreadable'],
     ['Jane Smith', 'MOT test certificate // TOYOTA PRIUS // Pass // Sample Garage', 'unreadable'],
     ['Jane Smith', 'Name of insurer: Sample Mutual // Insured vehicle: Toyota Prius', 'unreadable'],
@@ -289,6 +357,31 @@ describe('dates', () => {
       ['Expires Sept. 1st, 2027', 'matches'],
       ['Expiry date|01-Sep-27', 'matches'],
       ['02.09.2026 // 01.09.2027', 'matches'],
+      ['Date of expiry: 23:59 on 1 September 2027', 'matches'],
+      ['Date of expiry // 23.59 hrs on Wednesday 1st September 2027', 'matches'],
+      ['Expires at midnight on 01/09/2027', 'matches'],
+      ['Expires 01/09/2027 11:59 PM', 'matches'],
+      ['From 02/09/2026 00:01 to 01/09/2027', 'matches'],
+      ['From 00:01 on 2 September 2026 to 1 September 2027', 'matches'],
+      ['Start: 2 September 2026 // Start time: 12:01 am // End: 1 September 2027', 'matches'],
+      ['Expires at noon on 2 September 2027', 'matches'],
+      ['Expires 02/09/2027 12:00', 'matches'],
+      ['Expiration date|September 2, 2027 at 12:01 a.m.', 'matches'],
+      ['2027. szeptember 1.', 'matches'],
+      ['2027 m. rugsejo 1 d.', 'matches'],
+      [
+        '4b. 07.O9.2O2T // D1FRA13AA000026270901MARTIN<<' +
+          checkDigit('D1FRA13AA000026270901MARTIN<<'),
+        'matches',
+      ],
+      ['Date of expiry: 23:59 on 1 September 2026', 'differs'],
+      ['Expires at 12 noon on 1 September 2027', 'differs'],
+      ['Expires 1200 hrs on 1 September 2027', 'differs'],
+      ['Expiry date: 1 September 2027|Time: 12:00', 'differs'],
+      ['Expires 1 September 2027 // All cover ends at noon.', 'differs'],
+      ['From 12:01 AM March 1, 2027 to September 1, 2027', 'differs'],
+      ['Effective 03/01/2027|Expiration 09/01/2027 // 12:01 A.M. standard time', 'differs'],
+      ['Valid until 2 September 2027', 'differs'],
       ['Valid from|Valid until // 1 September 2027|31 August 2028', 'differs'],
       ['Valid until 1 September 2026', 'differs'],
       ['Expires 09/01/2027', 'unreadable'],
@@ -296,6 +389,39 @@ describe('dates', () => {
       ['4b. 14.02.2027 // Categories // B 01.09.27', 'unreadable'],
     ]),
   );
+
+  testCases(compareExpiryDate, { countryCode: 'GB', isInsurance: true }, [
+    ['2027-11-28', '2027. november 28.', 'matches'],
+    ['2027-12-10', '2027 m. gruodzio 10 d.', 'matches'],
+    ['2028-01-04', '4. Janner 2028', 'matches'],
+    ['2027-10-04', 'Until 4 0ctober 2027', 'matches'],
+    ['2027-10-04', 'Until 0ctober 4, 2027', 'matches'],
+    ['2027-09-01', 'Valid until 2 September 2027', 'unreadable'],
+  ]);
+
+  test('an end before the day is out gives the last whole day, and what was printed', () => {
+    const pages = [...pagesOf('Ends at noon on 1 July 2027'), ...pagesOf('Expiry: 1 July 2027')];
+    assert.deepEqual(compareExpiryDate('2027-07-01', pages, { today }), {
+      result: 'differs',
+      read: '2027-06-30',
+      printed: { date: '2027-07-01', time: '12:00' },
+    });
+  });
+
+  const CERTIFICATE = 'Date of issue: 15 February 2027 // Cover starts: 10 March 2027';
+  testCases(compareStartDate, { countryCode: 'GB', isInsurance: true }, [
+    ['2027-03-10', CERTIFICATE, 'matches'],
+    ['2027-03-20', CERTIFICATE, 'matches'],
+    ['2027-02-15', CERTIFICATE, 'differs'],
+    ['2027-02-15', '15 February 2027 // Period: 10/03/2027 - 09/03/2028', 'differs'],
+    [
+      '2027-02-15',
+      'Effective date of the commencement of // insurance for the purposes of the law // 10 March 2027',
+      'differs',
+    ],
+    ['2027-02-15', 'Date of issue: 15 February 2027', 'unreadable'],
+    ['2027-03-10', 'Effective 03/10/2027', 'unreadable'],
+  ]);
 
   test('a printed date matches itself and no other', () => {
     const day = fc
@@ -323,6 +449,8 @@ describe('numbers and plates', () => {
   testCases(comparePlate, {}, [
     ['KX21 TRV', 'Vehicle: Toyota Prius (KX21TRV)', 'matches'],
     ['KX21 TRV', 'Registration: KX21 TRW', 'differs'],
+    ['LM19 WOZ', '1. Registration mark of vehicle: KX21 TRV', 'differs'],
+    ['LM19 WOZ', 'Index mark and registration number of the vehicle|KX21 TRV', 'differs'],
     ['KX21 TRV', 'Vehicle: YD70 PLM', 'differs'],
     ['X21 TRV', 'KX21 TRV', 'unreadable'],
     ['KX21 TRV', 'VIN JTDKN3DU5A0123456', 'unreadable'],
@@ -330,6 +458,41 @@ describe('numbers and plates', () => {
 
   test('no more of a number is given back than its last four characters', () => {
     assert.equal(compareNumber('••••1234', pagesOf('Policy no. AB123456')).read, '••••3456');
+  });
+});
+
+describe('use for hire', () => {
+  const pagesIn = (wording, options) =>
+    wording.split(' //// ').flatMap((page) => pagesOf(page, options));
+  const givingOther = (wordings, results) =>
+    wordings.filter((wording) => !results.includes(checkHireUse(pagesIn(wording)).result));
+
+  test('grants match', () => assert.deepEqual(givingOther(COVERING, ['matches']), []));
+  test('exclusions differ', () => assert.deepEqual(givingOther(EXCLUDING, ['differs']), []));
+  test('nothing else matches', () => {
+    assert.deepEqual(givingOther(UNCLEAR, ['unreadable', 'differs']), []);
+  });
+
+  test('the words that were read include the heading that governs them', () => {
+    const { read } = checkHireUse(pagesIn("What's not covered: // Racing // Hire or reward"));
+    assert.equal(read, "What's not covered: Hire or reward");
+  });
+
+  test('an exclusion never passes, whichever line is skipped, garbled or loses its spaces', () => {
+    const harms = [
+      () => ({ text: '', sure: [], skipped: true }),
+      ({ text }) => ({ text: text.replace(/(.)./g, '$1'), sure: [...text].map(() => 0.7) }),
+      ({ text }) => ({ text: text.replaceAll(' ', '') }),
+    ];
+    for (const wording of EXCLUDING) {
+      const pages = pagesIn(wording);
+      for (const [harmed, harm] of pages.flat().flatMap((line) => harms.map((it) => [line, it]))) {
+        const read = pages.map((lines) =>
+          lines.map((line) => (line === harmed ? { ...line, ...harm(line) } : line)),
+        );
+        assert.notEqual(checkHireUse(read).result, 'matches', `${wording}: ${harm(harmed).text}`);
+      }
+    }
   });
 });
 
@@ -350,6 +513,44 @@ describe('machine-readable zones', () => {
         readings.flatMap((zone) => pagesOf(zone)),
       ),
     );
+
+  const zoneOf = (printed) => readZone(pagesOf(printed)[0]);
+  const checked = (field) => field + checkDigit(field);
+
+  function cardZone(top, birth, optional) {
+    const [born, expiry] = [birth, '120415'].map(checked);
+    const last = checkDigit(top.slice(5) + born + expiry + optional);
+    return `${top} // ${born}F${expiry}UTO${optional}${last} // ERIKSSON<<ANNA<<<<<<<<<<<<<<<<`;
+  }
+
+  test('a second line with no filler, or with half a birth date, is still checked', () => {
+    const top = 'I<UTOD231458907<<<<<<<<<<<<<<<';
+    const full = judge([cardZone(top, '740812', '74081212345')]);
+    assert.deepEqual(Object.values(full), Array(4).fill('matches'));
+    const partial = cardZone(top, '74<<<<', '<'.repeat(11));
+    for (const reading of [partial, partial.replace('74<<<<', '74<<<')]) {
+      assert.deepEqual(Object.values(judge([reading])), [
+        'matches',
+        'unreadable',
+        'matches',
+        'matches',
+      ]);
+    }
+  });
+
+  test('the state and number are given where they add up, even with a stray space', () => {
+    const { idNumber } = zoneOf(ZONES.passport);
+    assert.match(idNumber, /^UT. .898902C3$/);
+    assert.deepEqual(zoneOf(ZONES.passport.replace('L8', 'L8 ')), zoneOf(ZONES.passport));
+    assert.equal(zoneOf(ZONES.passport.replace('L8', 'L7')).idNumber, undefined);
+    assert.notEqual(zoneOf(ZONES.passport.replace('P<UTO', 'P<GBR')).idNumber, idNumber);
+    assert.equal(
+      zoneOf(ZONES['two-line card']).idNumber,
+      zoneOf(ZONES['three-line card']).idNumber,
+    );
+    const long = `IDBEL590123456<789${checkDigit('590123456<789')}`.padEnd(30, '<');
+    assert.match(zoneOf(cardZone(long, '740812', '74081212345')).idNumber, / 590123456789$/);
+  });
 
   for (const [kind, zone] of Object.entries(ZONES)) {
     test(`a ${kind} passes until the end of its last day, even with fillers miscounted`, () => {

@@ -53,6 +53,8 @@ export const documentSchema = form({
   ),
 });
 
+export const readingSchema = documentSchema.pick(['type']);
+
 export const archiveSchema = form({ replacedById: id('Replacement'), confirm: flag('Confirm') });
 
 export const rideRecordsQuery = form({

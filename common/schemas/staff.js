@@ -1,9 +1,10 @@
 import { AUDIT_ACTIONS, OUTCOMES, STAFF_ROLES } from '../accounts.js';
-import { choice, form, line, pageFields, reasonSchema } from './fields.js';
+import { choice, flag, form, line, pageFields, reasonSchema } from './fields.js';
 import { idOrShortId } from './ids.js';
 
 export const decisionSchema = reasonSchema.shape({
   outcome: choice('Outcome', OUTCOMES).required(),
+  confirm: flag('Confirm'),
 });
 
 export const roleSchema = reasonSchema.shape({ staffRole: choice('Role', STAFF_ROLES).required() });

@@ -7,7 +7,7 @@ import { dropSilentDrivers } from '../services/driving/goingOffline.js';
 import { refreshDueStandings } from '../services/driving/coverChanges.js';
 import { sweepLooseFiles } from '../services/work/files.js';
 import { clearExpiredRows, vacuumEmbedded } from '../services/work/housekeeping.js';
-import { runPartnerChecks } from '../services/verification/checkRunner.js';
+import { checkIdentities, checkPapers, loadReader } from '../services/verification/checkRunner.js';
 import { prepareBundledPlaces } from '../services/places/bundled.js';
 import { clearExpiredNotices } from '../services/notices/inbox.js';
 import { deliverBy } from '../services/notices/mailAndTexts.js';
@@ -28,7 +28,9 @@ const JOBS = {
   deadlines: { schedule: EVERY_SECOND, catchUp: true, work: enforceDeadlines },
   silence: { schedule: EVERY_MINUTE, catchUp: true, work: dropSilentDrivers },
   places: { work: prepareBundledPlaces },
-  partner: { schedule: EVERY_MINUTE, work: runPartnerChecks },
+  reader: { work: loadReader },
+  partner: { schedule: EVERY_MINUTE, work: checkIdentities },
+  paperChecks: { schedule: EVERY_MINUTE, work: checkPapers },
   pushes: { schedule: EVERY_SECOND, work: deliverPushes },
   mail: { schedule: EVERY_SECOND, work: deliverBy('mail') },
   texts: { schedule: EVERY_SECOND, work: deliverBy('text') },

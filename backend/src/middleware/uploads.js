@@ -48,19 +48,17 @@ function explain(error, expected) {
   });
 }
 
-async function storeOne(parts, user, name, { read }) {
-  const image = await cleanImage(await read()).catch((error) => {
+const cleanOne = async (name, { read }) =>
+  cleanImage(await read()).catch((error) => {
     throw beside(name, error);
   });
-  return storeLooseImage(parts, user, image);
-}
 
 /**
  * Reads a multipart body with the images in `expected`, a list of `{name, label, maxCount}`.
  * `work` gets `storeImages`, which gives them by field name. Those that it does not keep are
- * removed again.
+ * removed again. With `inMemory` nothing is stored, and it gives their `bytes`.
  */
-export function imageUpload(expected) {
+export function imageUpload(expected, { inMemory = false } = {}) {
   const parse = promisify(receiver.fields(expected));
 
   return async (req, res, parts, user, work) => {
@@ -72,6 +70,11 @@ export function imageUpload(expected) {
     if (req.destroyed) throw problem('malformed_request');
 
     const stored = [];
+    async function storeOne(name, file) {
+      const image = await storeLooseImage(parts, user, await cleanOne(name, file));
+      stored.push(image.key);
+      return image;
+    }
     async function storeImages() {
       const missing = expected.find(({ name }) => !req.files[name]);
       if (missing) throw invalidField(missing.name, `${missing.label} is required.`);
@@ -79,9 +82,7 @@ export function imageUpload(expected) {
       for (const { name } of expected) {
         images[name] = [];
         for (const file of req.files[name]) {
-          const image = await inTurn(storeOne, parts, user, name, file);
-          stored.push(image.key);
-          images[name].push(image);
+          images[name].push(await inTurn(inMemory ? cleanOne : storeOne, name, file));
         }
       }
       return images;

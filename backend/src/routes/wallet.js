@@ -1,5 +1,5 @@
 import { MAX_DOCUMENT_IMAGES } from '#common/limits.js';
-import { archiveSchema, documentSchema } from '#common/schemas/documents.js';
+import { archiveSchema, documentSchema, readingSchema } from '#common/schemas/documents.js';
 import { coverQuery } from '#common/schemas/driving.js';
 import { pageQuery } from '#common/schemas/fields.js';
 import { identitySchema } from '#common/schemas/identity.js';
@@ -10,9 +10,15 @@ import {
   archiveDocument,
   correctDocument,
 } from '../services/verification/documentChanges.js';
+import { readDocument } from '../services/verification/documentReadings.js';
 import { listDocuments, showDocument } from '../services/verification/wallet.js';
 import { showCover } from '../services/driving/goingOnline.js';
-import { IDENTITY_SUBMISSIONS, NEW_DOCUMENTS, UPLOADS } from '../services/work/allowances.js';
+import {
+  IDENTITY_SUBMISSIONS,
+  NEW_DOCUMENTS,
+  READINGS,
+  UPLOADS,
+} from '../services/work/allowances.js';
 import { openFile } from '../services/work/files.js';
 import { PHOTOS } from '../services/work/lanes.js';
 import {
@@ -26,9 +32,7 @@ const identityImages = imageUpload([
   { name: 'idImage', label: 'A photo of your ID', maxCount: 1 },
   { name: 'selfie', label: 'A selfie', maxCount: 1 },
 ]);
-const documentImages = imageUpload([
-  { name: 'files', label: 'At least one image', maxCount: MAX_DOCUMENT_IMAGES },
-]);
+const FILES = [{ name: 'files', label: 'At least one image', maxCount: MAX_DOCUMENT_IMAGES }];
 
 const sendImage = (res, { contentType, bytes }) => res.type(contentType).send(bytes);
 
@@ -48,13 +52,26 @@ export const walletRoutes = [
   ),
   get('/me/verification', {}, showMyVerification),
   get('/me/cover', { query: coverQuery }, showCover),
+  post(
+    '/document-readings',
+    {
+      body: readingSchema,
+      images: imageUpload(FILES, { inMemory: true }),
+      // A form asks again when its photos change, before the earlier answer has come.
+      lane: { what: 'readings', running: 3, waiting: 0 },
+      limits: [READINGS],
+      transaction: false,
+      takesKey: false,
+    },
+    readDocument,
+  ),
   get('/documents', { query: pageQuery }, listDocuments),
   post('/documents', { ...DOCUMENT, creates: true, limits: [NEW_DOCUMENTS] }, addDocument),
   get('/documents/:id', {}, showDocument),
   put('/documents/:id', DOCUMENT, correctDocument),
   post(
     '/documents/:id/files',
-    { images: documentImages, creates: true, limits: [UPLOADS], onRepeat: showDocument },
+    { images: imageUpload(FILES), creates: true, limits: [UPLOADS], onRepeat: showDocument },
     addImages,
   ),
   put('/documents/:id/archive', { body: archiveSchema, onRepeat: showDocument }, archiveDocument),

@@ -27,7 +27,13 @@ export const LAYOUTS = {
       '9. AM/A/B1/B/f/k/p/q',
     ],
     identity: { legalName: 'Maren Adaeze Okafor', dateOfBirth: '1976-03-11' },
-    document: { holderName: 'Maren Okafor', expiryDate: '2033-01-18', numberMasked: '••••A9KJ' },
+    document: {
+      holderName: 'Maren Okafor',
+      type: 'licence',
+      issueDate: '2023-01-19',
+      expiryDate: '2033-01-18',
+      number: 'OKAFO753116MA9KJ',
+    },
     countryCode: 'GB',
   },
   'a US driver license': {
@@ -45,7 +51,13 @@ export const LAYOUTS = {
       'SEX M|ISS 07/02/2025',
     ],
     identity: { legalName: 'Diego Luis Álvarez', dateOfBirth: '1987-08-04' },
-    document: { holderName: 'Diego Álvarez', expiryDate: '2030-08-04', numberMasked: '••••1937' },
+    document: {
+      holderName: 'Diego Álvarez',
+      type: 'licence',
+      issueDate: '2025-07-02',
+      expiryDate: '2030-08-04',
+      number: 'D4821937',
+    },
     countryCode: 'US',
   },
   'an EU driving licence': {
@@ -63,8 +75,10 @@ export const LAYOUTS = {
     identity: { legalName: 'Jürgen Weiß-Müller', dateOfBirth: '1964-08-12' },
     document: {
       holderName: 'Jürgen Weiß-Müller',
+      type: 'licence',
+      issueDate: '2021-03-19',
       expiryDate: '2036-03-18',
-      numberMasked: '••••2F55',
+      number: 'B072RRE2F55',
     },
     countryCode: 'DE',
   },
@@ -77,12 +91,16 @@ export const LAYOUTS = {
       'Name of policyholder|Mrs Maren Okafor',
       'Effective date|00:01 on 2nd September 2026',
       'Date of expiry of insurance|23:59 on 1st September 2027',
+      'Limitations as to use|Private hire, but not public hire.',
       ...SMALL_PRINT,
     ],
     document: {
       holderName: 'Maren Adaeze Okafor',
+      type: 'insurance',
+      coversHire: true,
+      issueDate: '2026-09-02',
       expiryDate: '2027-09-01',
-      numberMasked: '••••7730',
+      number: 'PH/2291-7730',
       plate: 'kx21trv',
     },
     countryCode: 'GB',
@@ -101,8 +119,10 @@ export const LAYOUTS = {
     ],
     document: {
       holderName: 'Diego Luis Álvarez',
+      type: 'insurance',
+      issueDate: '2026-11-05',
       expiryDate: '2027-05-11',
-      numberMasked: '••••9655',
+      number: '4402 18 96 55',
       plate: '7ABC 123',
     },
     countryCode: 'US',
@@ -119,11 +139,121 @@ export const LAYOUTS = {
     ],
     document: {
       holderName: 'Jürgen Weiß-Müller',
+      type: 'insurance',
+      issueDate: '2027-01-01',
       expiryDate: '2027-12-31',
-      numberMasked: '••••9284',
+      number: 'K 55.019.284',
       plate: 'B JW 4821',
     },
     countryCode: 'DE',
+  },
+  'an Irish insurance certificate': {
+    ...SHEET,
+    rows: [
+      'Certificate of Motor Insurance',
+      'Date of issue: 15/02/2027|Policy No. MPC 0048213',
+      'Insured: Aoife Brennan|Vehicle Reg. No: 191-D-20417',
+      'Period of cover: from 12:00 on 10/03/2027 to noon on 10/03/2028',
+      'Limitations as to use',
+      'Use for social, domestic and pleasure purposes.',
+      'The policy does not cover:',
+      'Use for racing, pacemaking or speed testing',
+      'Use for the carriage of passengers for hire or reward',
+    ],
+    document: {
+      holderName: 'Aoife Brennan',
+      type: 'insurance',
+      coversHire: false,
+      issueDate: '2027-03-10',
+      expiryDate: '2028-03-09',
+      number: 'MPC 0048213',
+      plate: '191-D-20417',
+    },
+    countryCode: 'IE',
+  },
+  'a US declarations page': {
+    ...SHEET,
+    rows: [
+      'COMMERCIAL AUTO DECLARATIONS',
+      'Named insured: Dennis Whitlock Jr.|Policy number: CA-7730412',
+      'Columbus, OH 43215|NAIC 10001',
+      'Policy period: 01/07/2027 to 07/07/2027',
+      'This policy begins and ends at 12:01 A.M. standard time.',
+      '2022 Toyota Camry|License plate: JKT 4821',
+      'Vehicle use: Livery',
+    ],
+    document: {
+      holderName: 'Dennis Whitlock',
+      type: 'insurance',
+      coversHire: true,
+      issueDate: '2027-01-07',
+      expiryDate: '2027-07-06',
+      number: 'CA-7730412',
+      plate: 'JKT 4821',
+    },
+    countryCode: 'GB',
+  },
+  'an MOT certificate': {
+    ...SHEET,
+    rows: [
+      'MOT test certificate',
+      'Vehicle identification number',
+      'JTDKN3DU5A0123456',
+      'Registration number|Country of registration',
+      'KX21TRV|GB',
+      'Date of the test|Expiry date',
+      '04.06.2026|03.06.2027',
+      'To preserve the anniversary of the expiry date, the earliest you can',
+      'present your vehicle for test is 04.05.2027.',
+      'MOT test number',
+      '4821 7730 9914',
+    ],
+    document: {
+      type: 'vehicle_inspection',
+      issueDate: '2026-06-04',
+      expiryDate: '2027-06-03',
+      number: '4821 7730 9914',
+      plate: 'KX21 TRV',
+    },
+    countryCode: 'GB',
+  },
+  'a private-hire vehicle licence': {
+    ...SHEET,
+    rows: [
+      'Sample City Council',
+      'PRIVATE HIRE VEHICLE LICENCE',
+      'Licence No: PHV/20417|Plate No: 0417',
+      'Vehicle registration: LM19 WOZ|Date of first registration: 01/03/2019',
+      'This licence is in force from 5 May 2026 and, unless revoked, until',
+      '4 May 2027.',
+    ],
+    document: {
+      type: 'vehicle_licence',
+      issueDate: '2026-05-05',
+      expiryDate: '2027-05-04',
+      number: 'PHV/20417',
+      plate: 'LM19 WOZ',
+    },
+    countryCode: 'GB',
+  },
+  'a private-hire badge': {
+    ...CARD,
+    rows: [
+      'PRIVATE HIRE DRIVER',
+      'Name: Maren Okafor',
+      'Badge number: PD48213',
+      'Issued: 02/11/2025',
+      'Expires: 01/11/2028',
+      'Sample City Council',
+    ],
+    document: {
+      holderName: 'Maren Okafor',
+      type: 'hire_licence',
+      issueDate: '2025-11-02',
+      expiryDate: '2028-11-01',
+      number: 'PD48213',
+    },
+    countryCode: 'US',
   },
 };
 
@@ -131,7 +261,8 @@ export const LAYOUTS = {
 export function linesOf(rows, { surely = 0.99, ...shape } = {}) {
   const page = { ...SHEET, ...shape };
   return rows.flatMap((row, down) =>
-    row.split('|').map((text, across) => {
+    row.split('|').flatMap((text, across) => {
+      if (!text) return [];
       const start = page.left + (across * (page.width - page.left)) / 2;
       return {
         text,
@@ -147,7 +278,7 @@ export function linesOf(rows, { surely = 0.99, ...shape } = {}) {
 
 /** A stand-in for the engine, which sees the rows in `printed` in every photo. */
 export function createScriptedReader() {
-  const reader = { printed: [], read: async () => linesOf(reader.printed), close() {} };
+  const reader = { printed: [], read: async () => linesOf(reader.printed), load() {}, close() {} };
   return reader;
 }
 

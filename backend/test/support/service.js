@@ -35,7 +35,12 @@ export async function createScratchDatabase(serverUrl, onDisk) {
 }
 
 // For tests that are not about the partner, which takes seconds to read an image.
-const silentPartner = { check: async () => ({ reference: 'test', checks: [] }), close() {} };
+const silentPartner = {
+  check: async () => ({ reference: 'test', checks: [] }),
+  suggest: async () => ({}),
+  async load() {},
+  close() {},
+};
 
 /**
  * The real server on a free port, with codes, pushes and logged errors recorded.

@@ -30,11 +30,12 @@ export async function unpack(t, name) {
 export const runPostgresTool = (name, ...args) =>
   execFileSync(path.join(findPostgres(), name), args);
 
-/** `now`, without the fields that a later version has added. */
+/** `now`, without the fields that a later version has added, or the first checks of an item. */
 function asOf(then, now) {
   if (!then || !now || typeof then !== 'object') return now;
   if (Array.isArray(then)) return now.map((item, index) => asOf(then[index], item));
-  return Object.fromEntries(Object.keys(then).map((name) => [name, asOf(then[name], now[name])]));
+  const known = then.checks?.length === 0 ? { ...now, checks: [] } : now;
+  return Object.fromEntries(Object.keys(then).map((name) => [name, asOf(then[name], known[name])]));
 }
 
 /** The world in `folder` reads as it did when it was stored, and life in it goes on. */
@@ -42,6 +43,8 @@ export async function assertOpensWhole(folder, env) {
   const world = JSON.parse(readFileSync(path.join(folder, 'world.json')));
   const service = await startService({ now: world.now, postgresUrl: null, env });
   try {
+    // An upgrade has stored items hashed again, and papers in review read again.
+    await service.runJob('paperChecks');
     for (const { token, address, body } of world.replies) {
       const reply = await createClient(service, token).call('GET', address);
       assert.deepEqual(asOf(body, JSON.parse(JSON.stringify(reply.body))), body, address);

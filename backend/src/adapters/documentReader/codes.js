@@ -1,17 +1,44 @@
 // A document's number and a vehicle's plate.
 import { maskNumber } from '#common/documents.js';
 import { foldText } from '#common/text.js';
-import { anyOf, certaintyOf, disproves, distance, matchedPiece, valuesOf } from './lines.js';
+import {
+  anyOf,
+  certaintyOf,
+  disproves,
+  distance,
+  isClear,
+  matchedPiece,
+  valuesOf,
+} from './lines.js';
 import { matchDates } from './printedDates.js';
+import { licenceZoneIn } from './zone.js';
 
 const NUMBER_WORD = String.raw`(?:number|num\b|no\b|no(?=\d)|nr\b|#)`;
 const NUMBERED = 'policy|certificate|licen[cs]e|document|reference|badge|test|permit|card|driver';
-const NUMBER_LABEL = anyOf(String.raw`(?:${NUMBERED}) ${NUMBER_WORD}, ^${NUMBER_WORD}(?! of| plate),
-  ^5[.](?!\d\d?[.]), ^5\s(?!DD), ^(?:4d\W*)?dln?(?![a-z]{2}), scheinn(?:ummer|r), polisnummer,
-  de (?:police|contrat|poliza), polizza n\w*, numer polisy`);
-const PLATE_LABEL = anyOf(String.raw`reg(?:istration|\W)? (?:mark|plate|${NUMBER_WORD}),
-  ^(?:vehicle )?reg(?:istration)?\b, ^vehicle(?=:|$), plate(?: ${NUMBER_WORD})?, \bvr[mn]\b, kennzeichen,
+const numberOf = (things) => `(?:${things}) ${NUMBER_WORD}`;
+const ON_LICENCE = String.raw`^5[.](?!\d\d?[.]), ^5\s(?!DD), ^(?:4d\W*)?dln?(?![a-z]{2})(?: ${NUMBER_WORD})?`;
+const ON_POLICY = String.raw`scheinn(?:ummer|r), polisnummer, de (?:police|contrat|poliza), polizza n\w*, numer polisy`;
+const BARE_NUMBER = `^${NUMBER_WORD}(?! of| plate)`;
+const NUMBER_LABEL = anyOf([numberOf(NUMBERED), BARE_NUMBER, ON_LICENCE, ON_POLICY].join(', '));
+
+// A paper bears several numbers. These are the labels of its own, likeliest first.
+const OWN_NUMBER_LABELS = {
+  licence: [ON_LICENCE, numberOf('licen[cs]e|lic\\W?|driver')],
+  insurance: [`${numberOf('policy')}, ${ON_POLICY}`],
+  hire_licence: [numberOf('(?<!driving.?|dvla.?|operator.{0,3})licen[cs]e'), numberOf('badge')],
+  vehicle_licence: [numberOf('(?<!operator.{0,3})licen[cs]e'), numberOf('plate')],
+  vehicle_inspection: [numberOf('test|inspection')],
+  vehicle_registration: [numberOf('reference|ref\\W?')],
+};
+const ANY_OWN_NUMBER = [numberOf('certificate|permit|document'), BARE_NUMBER];
+
+const OF_VEHICLE = String.raw`(?: of(?: the| your| insured| motor)* (?:vehicle|car)(?:s|\(s\))?)?`;
+const PLATE_LABEL =
+  anyOf(String.raw`reg(?:istration|\W)? (?:mark|plate|${NUMBER_WORD})${OF_VEHICLE},
+  ^\W*(?:vehicle |car )?reg(?:istration)?\b(?!\W*(?:mark|plate|${NUMBER_WORD})), (?:^|insured |of )vehicles?(?=:|$),
+  index mark(?! and)${OF_VEHICLE}, (?:plate|\btag)(?: ${NUMBER_WORD})?, \bvr[mn]\b, kennzeichen,
   immatriculation, matricula, targa, kenteken, rejestracyjny`);
+const BRITISH_PLATE = /\b[A-Z]{2}\d\d ?[A-Z]{3}\b/;
 
 const LOOK_ALIKES = { o: 0, q: 0, i: 1 };
 const MODEL_YEAR = /^20[0-4]\d/;
@@ -23,7 +50,7 @@ const shapeOf = (text) =>
     .replace(/./g, (sign) => LOOK_ALIKES[sign] ?? sign);
 
 /** The groups of letters and digits in a line, leaving out its dates. */
-function groupsIn({ text }) {
+function groupsIn(text) {
   const written = matchDates(text).filter(({ match }) => /[^\d ]/.test(match[0]));
   return (
     written
@@ -37,25 +64,31 @@ function groupsIn({ text }) {
 }
 
 /** Every run of whole groups, since people and printers space a code in different ways. */
-const runsIn = (line) =>
-  groupsIn(line).flatMap((_, from, groups) =>
+const runsIn = (text) =>
+  groupsIn(text).flatMap((_, from, groups) =>
     [1, 2, 3, 4].map((count) => groups.slice(from, from + count).join('')),
   );
 
-/** The code that a piece starts with. */
+/** The code that a piece starts with, short of any word or a UK licence's issue number after it. */
 function codeIn(piece) {
-  const match = /(?<=^\W*)[A-Z\d]+(?:[ ./-]{1,3}[A-Z\d]+)*\b/.exec(piece.text);
+  const match =
+    /(?<=^\W*)(?:[A-Z9]{5}\d{6}\w{5}(?=\d\d\b)|[A-Z\d]{16,}\b(?=\W\d\d$)|[A-Z\d]+(?:(?! [A-Z]{4,}\b)[ ./-]{1,3}[A-Z\d]+)*\b)/.exec(
+      piece.text,
+    );
   const isCode = match && /\d/.test(match[0]) && shapeOf(match[0]).length >= PLATE_LENGTHS.min;
   return (
     isCode && matchDates(piece.text)[0]?.match.index !== match.index && matchedPiece(piece, match)
   );
 }
 
+const codesAt = (label, pages) => pages.flatMap((lines) => valuesOf(label, lines, codeIn));
+
 function compareCode(wanted, pages, { label, fits, keyOf, show }) {
-  const runs = pages.flat().flatMap(runsIn);
+  const runs = pages
+    .flat()
+    .flatMap(({ text, secondText = '' }) => [text, secondText].flatMap(runsIn));
   const gapTo = ({ text }) => distance(keyOf(shapeOf(text)), wanted);
-  const [stated] = pages
-    .flatMap((lines) => valuesOf(label, lines, codeIn))
+  const [stated] = codesAt(label, pages)
     .filter(({ text }) => fits(shapeOf(text)))
     .sort((a, b) => gapTo(a) - gapTo(b) || certaintyOf(b) - certaintyOf(a));
   if (runs.some((run) => keyOf(run) === wanted)) {
@@ -67,6 +100,9 @@ function compareCode(wanted, pages, { label, fits, keyOf, show }) {
   const differs = !mayBeMisread && disproves(stated, keyOf(shapeOf(stated.text)), wanted);
   return { result: differs ? 'differs' : 'unreadable', read: show(stated.text) };
 }
+
+const isPlate = (shape) =>
+  shape.length <= PLATE_LENGTHS.max && /[a-z]/.test(shape) && !MODEL_YEAR.test(shape);
 
 const isLatin = (shape) => /^[a-z\d]+$/.test(shape);
 
@@ -86,9 +122,35 @@ export function comparePlate(plate, pages) {
   if (!isLatin(shapeOf(plate))) return { result: 'unreadable' };
   return compareCode(shapeOf(plate), pages, {
     label: PLATE_LABEL,
-    fits: (shape) =>
-      shape.length <= PLATE_LENGTHS.max && /[a-z]/.test(shape) && !MODEL_YEAR.test(shape),
+    fits: isPlate,
     keyOf: (shape) => shape,
     show: (text) => text,
   });
+}
+
+/** The code, where both readings of its line clearly give it and no other code is in its place. */
+function agreedCode(pieces) {
+  const clear = pieces.filter(
+    (piece) =>
+      isClear(piece) && shapeOf(piece.secondText ?? piece.text).includes(shapeOf(piece.text)),
+  );
+  const shapes = new Set(clear.map(({ text }) => shapeOf(text)));
+  return shapes.size === 1 ? clear[0].text : undefined;
+}
+
+export function printedNumberOf(pages, type) {
+  const inZone = licenceZoneIn(pages.flat())?.number;
+  const labelled = [...(OWN_NUMBER_LABELS[type] ?? []), ...ANY_OWN_NUMBER]
+    .map((label) => codesAt(anyOf(label), pages))
+    .find((pieces) => pieces.length > 0);
+  return inZone ?? agreedCode(labelled ?? []);
+}
+
+export function printedPlateOf(pages) {
+  const labelled = codesAt(PLATE_LABEL, pages).filter(({ text }) => isPlate(shapeOf(text)));
+  const british = pages.flat().flatMap((line) => {
+    const match = BRITISH_PLATE.exec(line.text);
+    return match ? matchedPiece(line, match) : [];
+  });
+  return agreedCode(british.length > 0 ? british : labelled);
 }

@@ -24,13 +24,22 @@ export const certaintyOf = (piece) => Math.min(1, ...oddsOf(piece));
 export const meanCertaintyOf = (piece) =>
   oddsOf(piece).reduce((mean, odds, _, all) => mean + odds / all.length, 0);
 
+export const isLegible = (line) => meanCertaintyOf(line) >= CLEAR_ABOVE;
+
 export const isClear = (piece) => certaintyOf(piece) >= CLEAR_ABOVE;
 
 /** Whether a piece, read as `read`, shows `typed` to be wrong. One character is easily misread. */
 export const disproves = (piece, read, typed) =>
   certaintyOf(piece) >= (distance(read, typed) > 1 ? CLEAR_ABOVE : CERTAIN_ABOVE);
 
-const isLevelWith = (line, other) => Math.abs(other.y - line.y) < 0.5 * line.height;
+/**
+ * Whether a line of print was skipped or garbled, and so could say anything. Signatures, stamps and
+ * logos read badly too, but are not as long.
+ */
+export const isLost = (line) =>
+  line.skipped || (line.right - line.left > 6 * line.height && !isLegible(line));
+
+export const isLevelWith = (line, other) => Math.abs(other.y - line.y) < 0.5 * line.height;
 
 /** The nearest line beside this one, and the nearest over (-1) or under (1) it, where they exist. */
 export function neighboursOf(line, lines, direction) {

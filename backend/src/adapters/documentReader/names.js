@@ -8,7 +8,7 @@ import {
   unlabelledNames,
   wordsOf,
 } from './printedNames.js';
-import { zoneNamesIn } from './zone.js';
+import { licenceZoneIn, zoneNamesIn } from './zone.js';
 
 // Without accents; the two ways of a zone (ICAO 9303 part 3); and as the engine sees the letter.
 const SPELLINGS = [
@@ -73,7 +73,10 @@ function overlap(parts, words) {
 const allIn = (items, ...sets) => items.every((item) => sets.some((set) => set.has(item)));
 
 /** A zone's name as a field. Its `keyWords` are those that no typed name may leave out. */
-function toField({ surname, given, certainty }) {
+function toField({ certainty, ...name }) {
+  const [surname, given] = [name.surname, name.given].map((words) =>
+    words.filter((text) => !isTitle(lettersOf(text))),
+  );
   const words = [...given, ...surname].map((text) => ({
     text,
     letters: lettersOf(text),
@@ -146,10 +149,13 @@ function isPrinted(parts, { pages, zones, labelled }) {
   if (isOutvoted(parts, [...zones, ...lines.map(nameIn).filter(Boolean)])) return false;
   if (zones.length > 0) return zones.some((zone) => agreesWithZone(parts, zone, lines));
 
+  if (parts.length === 1) {
+    const stated = Object.values(labelled).flat();
+    return stated.length > 0 && allIn(stated, overlap(parts, stated));
+  }
   const agrees = (words) =>
     words.length === 0 || words.some(({ letters }) => isRoughlyTyped(letters, parts));
   return (
-    parts.length > 1 &&
     !parts.every(([plain]) => isFormWord(plain) || plain.length === 1) &&
     [labelled.surname, labelled.given].every(agrees) &&
     pages.some((page) => standsTogether(parts, page))
@@ -184,12 +190,33 @@ function statedName(parts, { pages, zones, labelled }, mustBearName) {
   return { words, another: inFields || whole.some(isOther) };
 }
 
+/** A licence's zone has the first eight letters of the surname, and the print has the other names. */
+function compareWithLicenceZone(parts, ends, zone, lines) {
+  const letters = lettersOf(zone.surname);
+  const isCut = !zone.surname.endsWith('<');
+  const spells = (run) =>
+    SPELLINGS.map((_, way) => run.map((part) => part[way]).join('')).some((typed) =>
+      isCut ? typed.startsWith(letters) : typed === letters,
+    );
+  const runs = [1, 2, 3].flatMap((count) => parts.map((_, at) => parts.slice(at, at + count)));
+  const surname = runs.find(spells);
+  const read = zone.surname.replaceAll('<', ' ').trim();
+  if (!surname) return { result: isRoughlyTyped(letters, parts) ? 'unreadable' : 'differs', read };
+  const given = ends.filter((part) => !surname.includes(part));
+  const printed = lines.map((line) => overlap(parts, wordsOf(line)));
+  return given.length > 0 && allIn(given, ...printed) && { result: 'matches' };
+}
+
 /**
  * Looks for a legal name. On a paper (`isPaper`) middle names may be left out. `mustBearName` says
  * that this kind of document always names its holder.
  */
 export function compareName(legalName, allPages, { isPaper = false, mustBearName = true } = {}) {
-  const parts = partsOf(legalName);
+  const names = legalName
+    .split(' ')
+    .map(partsOf)
+    .filter((some) => some.length > 0);
+  const parts = names.flat();
   const zones = allPages
     .flatMap(zoneNamesIn)
     .filter(({ certainty }) => certainty >= LEGIBLE_ZONE)
@@ -202,14 +229,14 @@ export function compareName(legalName, allPages, { isPaper = false, mustBearName
   const isLatin = parts.length > 0 && parts.every(([plain]) => /^[a-z]+$/.test(plain));
   if (!isLatin) return { result: 'unreadable', read };
 
-  const names = legalName
-    .split(' ')
-    .map(partsOf)
-    .filter((some) => some.length > 0);
   const ends = [...new Set([names[0], names.at(legalName.includes(',') ? 1 : -1) ?? []])].flat();
   if (isPrinted(parts, document) || (isPaper && isPrinted(ends, document))) {
     return { result: 'matches' };
   }
+  const licenceZone = licenceZoneIn(allPages.flat());
+  const byZone =
+    licenceZone && compareWithLicenceZone(parts, isPaper ? ends : parts, licenceZone, pages.flat());
+  if (byZone) return byZone;
   const differs = stated.another && ends.some((part) => isAbsent(part, pages.flat(), zones));
   return { result: differs ? 'differs' : 'unreadable', read };
 }

@@ -39,7 +39,9 @@ const FORM_WORDS = new Set(
   signature state states surname taxi test the type union united until usa valid vehicle vorname
   vornamen`.split(/\s+/),
 );
-const TITLES = new Set('mr mrs ms miss mx dr prof sir herr frau mme jr sr'.split(' '));
+const TITLES = new Set(
+  'mr mrs ms miss mx dr prof sir herr frau mme jr jnr sr snr ii iii iv'.split(' '),
+);
 
 export const isFormWord = (letters) => FORM_WORDS.has(letters);
 export const isTitle = (letters) => TITLES.has(letters);

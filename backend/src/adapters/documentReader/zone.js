@@ -5,12 +5,16 @@ import { isClear, meanCertaintyOf, pieceOf } from './lines.js';
 const AS_DIGIT = { O: 0, Q: 0, D: 0, I: 1, L: 1, Z: 2, S: 5, G: 6, B: 8 };
 const AS_LETTER = { 0: 'O', 1: 'I', 2: 'Z', 5: 'S', 6: 'G', 8: 'B' };
 const CHECKED_DATE = `[\\d${Object.keys(AS_DIGIT).join('')}]{7}`;
+// The unknown parts of a birth date are fillers.
+const PART_OF_BIRTH = /(?<!\d)((?:\d\d){0,2})<{2,}(?=\d[MFX]\d{7})/;
 const DATES = new RegExp(
-  `(?=(?<birth>${CHECKED_DATE})(?<sex>[MFXHNEK<])(?<expiry>${CHECKED_DATE}))`,
+  `(?=(?<birth>${CHECKED_DATE}|[\\d<]{4}<<\\d)(?<sex>[MFXHNEK<])(?<expiry>${CHECKED_DATE}))`,
   'g',
 );
 const DATES_LENGTH = 15;
 const NAME_LINE = /^(?=.*<<)(?=.{14})(?!(.*\d){5}).*[A-Z]{2}.*<[A-Z]/;
+const ONE_NAME_LINE = /^(?=.{14})(?:.<)?(?:D<<)?[A-Z]{3,}<{3,}$/;
+const FRENCH_LICENCE = /^D[1I]FRA(?<number>\w{9})\d(?<expiry>\d{6})(?<surname>[A-Z<]+)\d$/;
 // The document's code and its country.
 const HEADING = 5;
 const NUMBER = 10;
@@ -27,7 +31,10 @@ const addsUp = (field) => checkDigit(field.slice(0, -1)) === swap(field.slice(-1
 
 /** Without spaces, or a stray mark that was read from the card's edge. */
 function compact(whole) {
-  const line = pieceOf(whole, /^\w\w? (?=\w)/.exec(whole.text)?.[0].length);
+  // The engine also puts spaces inside a line, but is sure of the characters before them.
+  const [start = ''] = /^\w\w? (?=\w)/.exec(whole.text) ?? [];
+  const isStray = /[a-z]/.test(start) || !isClear(pieceOf(whole, 0, start.length));
+  const line = pieceOf(whole, isStray ? start.length : 0);
   return {
     ...line,
     text: line.text.replace(/[^a-z\d<]/gi, '').toUpperCase(),
@@ -39,10 +46,12 @@ function compact(whole) {
 const fitted = (text, length) =>
   text.replace(/<+(?=[^<]*$)/, (run) => '<'.repeat(Math.max(1, run.length + length - text.length)));
 
-const isDate = (digits) => /^\d\d(0[1-9]|1[0-2])(0[1-9]|[12]\d|3[01])/.test(digits);
+const isDate = (digits) => /^..(0[1-9]|1[0-2]|<<)(0[1-9]|[12]\d|3[01]|<<)/.test(digits);
 
 /** Other numbers on a line can have the dates' pattern, so the likeliest place is taken. */
-function dataIn(line) {
+function dataIn(read) {
+  const text = read.text.replace(PART_OF_BIRTH, (_, known) => known.padEnd(6, '<'));
+  const line = { ...read, text };
   const places = Array.from(line.text.matchAll(DATES), ({ index, groups }) => ({
     y: line.y,
     before: line.text.slice(0, index),
@@ -60,7 +69,7 @@ function dataIn(line) {
 }
 
 const zoneLinesIn = (lines) =>
-  lines.map(compact).filter(({ text }) => text.includes('<') || text.length > CARD_LINE);
+  lines.map(compact).filter(({ text }) => text.includes('<') || text.length >= CARD_LINE);
 
 function dataLinesIn(lines) {
   const found = zoneLinesIn(lines).flatMap(dataIn);
@@ -94,9 +103,38 @@ function isSound(data, texts) {
   );
 }
 
+/** The issuing state and the document's number, in a form that look-alike signs do not change. */
+function idNumberIn(readings, texts) {
+  const numbers = readings
+    .flatMap((data) => wholeReadings(data, texts))
+    .map(([number, all]) =>
+      // The rest of a long number, and its check digit, follow the filler.
+      number.endsWith('<') ? number + (/^\w+/.exec(all?.slice(NUMBER)) ?? '') : number,
+    );
+  const number = numbers.find(
+    (field) =>
+      /\d/.test(field) && [field, field.replace('<', ''), field.replaceAll('O', '0')].some(addsUp),
+  );
+  // On a three-line card the heading comes before the number, and otherwise before the name.
+  const isFirstLine = (text) =>
+    readings[0].before.length < NUMBER ? text.startsWith(number, HEADING) : /^\D{14}/.test(text);
+  const heading = texts.findLast((text) => /^[PVIAC].*</.test(text) && isFirstLine(text));
+  if (!number || !heading) return undefined;
+  return swap(`${heading.slice(2, HEADING)} ${number.slice(0, -1)}`, AS_DIGIT).replaceAll('<', '');
+}
+
+/** The one line on a French driving licence: its `number`, `expiry` and the start of the `surname`. */
+export function licenceZoneIn(lines) {
+  for (const { text } of zoneLinesIn(lines)) {
+    const zone = FRENCH_LICENCE.exec(text)?.groups;
+    if (zone && addsUp(fitted(text.replace('DI', 'D1'), CARD_LINE))) return zone;
+  }
+  return null;
+}
+
 /**
  * Null where there is no zone. Else the result for its check `digits`, and its `birth` and `expiry`
- * dates as YYMMDD where their own digits add up.
+ * dates as YYMMDD and its `idNumber`, where their own digits add up.
  */
 export function readZone(lines) {
   const readings = dataLinesIn(lines);
@@ -121,6 +159,7 @@ export function readZone(lines) {
     digits: sound ? 'matches' : doubt,
     birth: trusted('birth'),
     expiry: trusted('expiry'),
+    idNumber: idNumberIn(sound ? [sound] : readings, texts),
   };
 }
 
@@ -155,7 +194,10 @@ function splitName(text) {
 /** Each reading of the holder's name: the words of the `surname`, and the `given` names. */
 export function zoneNamesIn(lines) {
   const [data] = dataLinesIn(lines);
-  const readings = zoneLinesIn(lines).filter(({ text }) => NAME_LINE.test(text));
+  const like = (pattern) => zoneLinesIn(lines).filter(({ text }) => pattern.test(text));
+  // Some people have one name only.
+  const [pattern, fewestWords] = like(NAME_LINE).length > 0 ? [NAME_LINE, 2] : [ONE_NAME_LINE, 1];
+  const readings = like(pattern);
   const inLetters = readings.filter(({ text }) => !/\d/.test(text));
   return (inLetters.length > 0 ? inLetters : readings)
     .flatMap((line) =>
@@ -164,5 +206,5 @@ export function zoneNamesIn(lines) {
         certainty: meanCertaintyOf(line),
       })),
     )
-    .filter(({ surname, given }) => surname.length + given.length > 1);
+    .filter(({ surname, given }) => surname.length + given.length >= fewestWords);
 }

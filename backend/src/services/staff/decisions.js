@@ -3,6 +3,7 @@ import { problem } from '../../errors.js';
 import { findRow } from '../../database/rows.js';
 import { lockUser } from '../work/users.js';
 import { writeAudit } from '../work/audit.js';
+import { excludesPassengers } from '../verification/checkQueue.js';
 import { decideDocument, revokeDocument } from '../verification/documentVerdicts.js';
 import { decideIdentity, revokeIdentity } from '../verification/identityVerdicts.js';
 import { getReviewed, nextReviewId } from './reviewQueue.js';
@@ -12,8 +13,12 @@ const KINDS = {
   document: { targetType: 'document', decision: decideDocument, revoke: revokeDocument },
 };
 
-async function whyUndecidable({ db }, row, owner) {
-  if ((await findRow(db, 'reviewItems', row.id))?.ready) return null;
+async function whyUndecidable({ db }, row, owner, { outcome, confirm }) {
+  if ((await findRow(db, 'reviewItems', row.id))?.ready) {
+    if (outcome !== 'approved' || confirm || row.type !== 'insurance') return null;
+    const checked = await findRow(db, 'itemChecks', row.id);
+    return excludesPassengers(checked?.results) && 'hire_use_unconfirmed';
+  }
   if (owner.status === 'deletion_requested') return 'account_closing';
   return { pending: 'not_ready', expired: 'document_expired' }[row.status] ?? 'already_decided';
 }
@@ -31,7 +36,7 @@ const staffAction =
     if (ownerId === unit.user.id) throw problem('own_record');
     const owner = await lockUser(unit, ownerId);
     const { kind, row } = await getReviewed(unit, id);
-    const obstacle = await whyNot(unit, row, owner);
+    const obstacle = await whyNot(unit, row, owner, verdict);
     if (obstacle) throw problem(obstacle);
 
     const status = await KINDS[kind][action](unit, row, owner, verdict);

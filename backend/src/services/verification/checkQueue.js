@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { countRows, isAnyOf, pick } from '../../database/rows.js';
+import { countRows, findRow, isAnyOf, pick } from '../../database/rows.js';
+import { holderNameOn, URGENT } from './checkQuestions.js';
 
 const rowsOf = (db, ownerId) =>
   db.selectFrom('itemChecks').where('itemChecks.ownerId', '=', ownerId);
@@ -7,8 +8,8 @@ const rowsOf = (db, ownerId) =>
 /** Identities come first, since their owners wait. Documents are then taken in turn by owner. */
 const priorityOf = async (db, kind, ownerId) =>
   kind === 'identity'
-    ? 1
-    : 2 + (await countRows(rowsOf(db, ownerId).where('state', '=', 'waiting')));
+    ? URGENT
+    : URGENT + 1 + (await countRows(rowsOf(db, ownerId).where('state', '=', 'waiting')));
 
 /** Has an item checked, or checked again, once the transaction commits. */
 export async function queueChecks(unit, { id, kind, ownerId }) {
@@ -24,7 +25,7 @@ export async function queueChecks(unit, { id, kind, ownerId }) {
     .values({ id, kind, ownerId, ...fresh })
     .onConflict((conflict) => conflict.column('id').doUpdateSet({ ...fresh, seq: sql`default` }))
     .execute();
-  unit.afterCommit(() => void unit.jobs.run('partner'));
+  unit.afterCommit(() => void unit.jobs.run(kind === 'identity' ? 'partner' : 'paperChecks'));
 }
 
 /** A row's checks, each with what was `typed` and `read` where it has them. */
@@ -33,12 +34,16 @@ export function openChecks({ vault }, { results, sealedReadings }) {
   return results.map((result, index) => ({ ...result, ...readings[index] }));
 }
 
-/** The id of the most urgent item that is not among these. */
-export async function nextToCheck({ db }, passedIds) {
+/** Whether these checks found that a policy does not cover carrying passengers. */
+export const excludesPassengers = (checks = []) =>
+  checks.some(({ name, result }) => name === 'hire_use' && result === 'differs');
+
+/** The id of the first item that is not among these, of the `urgent` ones or of the rest. */
+export async function nextToCheck({ db }, urgent, passedIds) {
   const next = await db
     .selectFrom('itemChecks')
     .select('id')
-    .where('priority', 'is not', null)
+    .where('priority', urgent ? '=' : '>', URGENT)
     .where((eb) => eb.not(isAnyOf('id', passedIds)))
     .orderBy('priority')
     .orderBy('seq')
@@ -62,7 +67,9 @@ function outcomeOf({ vault }, answer) {
   return {
     state: 'done',
     results: JSON.stringify(answer.checks, ['name', 'result']),
-    sealedReadings: vault.seal(JSON.stringify(answer.checks, ['typed', 'read'])),
+    sealedReadings: vault.seal(
+      JSON.stringify(answer.checks, ['typed', 'read', 'printed', 'date', 'time']),
+    ),
   };
 }
 
@@ -78,8 +85,9 @@ export async function finishChecks(unit, { id, seq, state }, answer) {
   return Boolean(finished);
 }
 
-/** Checks again the person's papers in review that were not compared with this name. */
-export async function recheckPapers(unit, ownerId, legalName) {
+/** Checks again the person's papers in review that were not compared with their present name. */
+export async function recheckPapers(unit, ownerId) {
+  const owner = await findRow(unit.db, 'users', ownerId);
   const inReview = await rowsOf(unit.db, ownerId)
     .selectAll('itemChecks')
     .innerJoin('reviewItems', 'reviewItems.id', 'itemChecks.id')
@@ -87,7 +95,8 @@ export async function recheckPapers(unit, ownerId, legalName) {
     .execute();
   for (const row of inReview) {
     const compared = openChecks(unit, row).find(({ name }) => name === 'name')?.typed;
-    if (compared !== legalName) await queueChecks(unit, row);
+    const name = await holderNameOn(unit, await findRow(unit.db, 'documents', row.id), owner);
+    if (name && name !== compared) await queueChecks(unit, row);
   }
 }
 

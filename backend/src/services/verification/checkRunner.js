@@ -1,11 +1,12 @@
 import { shortenLegalName } from '#common/accounts.js';
 import { unlessClaimed } from '../../database/open.js';
 import { findRow } from '../../database/rows.js';
+import { notify } from '../notices/notifications.js';
 import { lockUser, updateUser } from '../work/users.js';
 import { rememberIdentity, rememberPhotos } from './duplicates.js';
 import { findCopies } from './photoCopies.js';
 import { prepareQuestion } from './checkQuestions.js';
-import { beginTry, finishChecks, nextToCheck } from './checkQueue.js';
+import { beginTry, excludesPassengers, finishChecks, nextToCheck } from './checkQueue.js';
 import { openSubmission } from '../cover/identities.js';
 import { transact } from '../work/unit.js';
 import { recordVerification } from './identitySubmissions.js';
@@ -22,7 +23,9 @@ async function examine(parts, item) {
     for (const [key, image] of photos) {
       findings.photoKeys.push(key, ...(await findCopies(parts, key, image)));
     }
-    if (item.state === 'waiting') findings.answer = await parts.partner.check(question);
+    // An ID that an earlier release checked is read again for its number, which was not kept then.
+    if (item.state === 'waiting' || item.kind === 'identity')
+      findings.answer = await parts.partner.check(question);
   } catch (err) {
     // Nobody waits for an old item's hashes, so they are tried again at the next run.
     if (item.state !== 'waiting') throw err;
@@ -52,15 +55,34 @@ async function correctPublicName(unit, user, { legalName }) {
   if (publicName !== user.publicName) await updateUser(unit, user, { publicName });
 }
 
+/** A policy can be approved before its checks end. */
+async function warnApprover(unit, { id }) {
+  const { status } = await findRow(unit.db, 'documents', id);
+  if (status !== 'valid') return;
+  const approval = await unit.db
+    .selectFrom('documentEvents')
+    .select('actorId')
+    .where((eb) => eb.and({ documentId: id, fromStatus: 'pending', toStatus: 'valid' }))
+    .orderBy('seq', 'desc')
+    .executeTakeFirstOrThrow();
+  await notify(unit, approval.actorId, {
+    kind: 'review_warning',
+    title: 'A policy that you approved may exclude passengers',
+    body: 'Its automatic checks ended after your approval. Read its use again, and revoke it if it does not cover hire.',
+    data: { reviewId: id },
+  });
+}
+
 async function record(unit, item, { photoKeys, answer }) {
   const owner = await lockUser(unit, item.ownerId);
   if (!(await finishChecks(unit, item, answer))) return;
   await rememberPhotos(unit, item, photoKeys);
-  if (item.kind !== 'identity') return;
+  if (item.kind !== 'identity')
+    return excludesPassengers(answer?.checks) && warnApprover(unit, item);
 
   const submission = await findRow(unit.db, 'verifications', item.id);
   const identity = openSubmission(unit, submission);
-  await rememberIdentity(unit, item, identity);
+  await rememberIdentity(unit, item, { ...identity, idNumber: answer?.idNumber });
   if (owner.identityId === item.id) await correctPublicName(unit, owner, identity);
   if (submission.status === 'pending') await passToReviewers(unit, owner, submission, answer);
 }
@@ -72,11 +94,11 @@ async function check(parts, id) {
   if (!parts.stopping.aborted) await transact(parts, null, (unit) => record(unit, item, findings));
 }
 
-/** Checks every queued item. Whatever the partner says, or fails to, a person then decides. */
-export async function runPartnerChecks(parts) {
+/** Whatever the partner says, or fails to, a person then decides. */
+async function checkQueued(parts, { urgent }) {
   const withOtherServers = new Set();
   while (!parts.stopping.aborted) {
-    const id = await nextToCheck(parts, [...withOtherServers]);
+    const id = await nextToCheck(parts, urgent, [...withOtherServers]);
     if (!id) return;
     withOtherServers.add(id);
     await unlessClaimed(parts.database, id, () => {
@@ -85,3 +107,16 @@ export async function runPartnerChecks(parts) {
     });
   }
 }
+
+// Two jobs, so that no identity waits for a paper to be finished.
+export const checkIdentities = (parts) => checkQueued(parts, { urgent: true });
+export const checkPapers = (parts) => checkQueued(parts, { urgent: false });
+
+export const loadReader = ({ partner, logger, stopping }) =>
+  partner.load().catch((err) => {
+    if (stopping.aborted) return;
+    logger.error(
+      { err },
+      'The document reader cannot load, so no photo will be checked or read. It needs glibc on Linux (not Alpine), and the Visual C++ runtime on Windows.',
+    );
+  });

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { splitName } from '#common/accounts.js';
 import { foldText } from '#common/text.js';
 
 const ACCOUNTS_PER_HASH = 5;
@@ -28,11 +29,32 @@ export async function rememberNumber(unit, document, number) {
 /** Give the keys of the item's own photos and of their copies, which other items then share. */
 export const rememberPhotos = (unit, item, fileKeys) => remember(unit, item, 'photo', fileKeys);
 
-/** A name counts as the same with its words in another order, or divided another way. */
-export function rememberIdentity(unit, item, { legalName, dateOfBirth }) {
-  const words = foldText(legalName).split(' ');
-  const forms = [words, words.toSorted()].map((form) => `${dateOfBirth} ${form.join('')}`);
-  return remember(unit, item, 'identity', forms);
+/** One spelling for Müller, Mueller, Muxxller and Muller: the ways of ICAO 9303 part 3. */
+const sharedSpelling = (name) =>
+  foldText(name)
+    .replaceAll('þ', 'th')
+    .replaceAll('dj', 'd')
+    .replace(/([nu])xx|([aou])[ae]+/g, '$1$2');
+
+/** A name counts as the same in another order, divided another way, or without middle names. */
+function formsOf(legalName) {
+  const [given, surname = ['']] = splitName(legalName)
+    .filter(Boolean)
+    .map((name) => name.split(/[\p{Pd}'’]/u).map(sharedSpelling));
+  const ends = [given[0], given.join('')].flatMap((first) =>
+    [surname.at(-1), surname.join('')].map((last) => [first, last].sort()),
+  );
+  const whole = [foldText, sharedSpelling].map((spell) => spell(legalName).split(' '));
+  return [...whole, ...whole.map((words) => words.toSorted()), ...ends].map((form) =>
+    form.join(''),
+  );
+}
+
+/** The `idNumber` is the issuing state and number in the ID's machine-readable zone, if read. */
+export async function rememberIdentity(unit, item, { legalName, dateOfBirth, idNumber }) {
+  const forms = formsOf(legalName).map((form) => `${dateOfBirth} ${form}`);
+  await remember(unit, item, 'identity', forms);
+  await remember(unit, item, 'id_number', idNumber ? [idNumber] : []);
 }
 
 /** For each of the items, the other accounts that share a hash with it, and its `subject`. */

@@ -4,7 +4,7 @@ import { problem } from '../../errors.js';
 import { readPage } from '../../database/paging.js';
 import { findRow, getRow, insertRow, pick, updateRow } from '../../database/rows.js';
 import { lockActiveCaller, updateUser } from '../work/users.js';
-import { queueChecks } from './checkQueue.js';
+import { queueChecks, recheckPapers } from './checkQueue.js';
 import { latestSubmission, openSubmission, submissionsOf } from '../cover/identities.js';
 import { keepImage } from '../work/files.js';
 import { changeAndRelocate } from './relocation.js';
@@ -73,6 +73,7 @@ export async function submitIdentity(unit, { idImage, selfie, ...fields }) {
     createdAt: now,
   });
   await queueChecks(unit, { id: submission.id, kind: 'identity', ownerId: user.id });
+  await recheckPapers(unit, user.id);
   return pick(submission, ['id', 'status']);
 }
 

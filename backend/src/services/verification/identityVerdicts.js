@@ -43,7 +43,7 @@ async function approve(unit, submission, user, event) {
   await withdrawPortrait(unit, user.id);
   if (doubtful) await returnToReview(unit, verified);
   await refreshStanding(unit, verified);
-  await recheckPapers(unit, user.id, identity.legalName);
+  await recheckPapers(unit, user.id);
 }
 
 /** Gives the submission's new status. */

@@ -114,6 +114,13 @@ export const UPLOADS = [
   },
 ];
 
+export const READINGS = {
+  what: 'readings',
+  count: documentsPerDay,
+  windowMs: DAY_MS,
+  attemptsBy: byAccount,
+};
+
 export const IDENTITY_SUBMISSIONS = {
   what: 'identity submissions',
   count: IDENTITY_SUBMISSIONS_PER_DAY,

@@ -7,7 +7,7 @@ import { cutOut } from './picture.js';
 
 const DETECTOR_STEP = 32;
 const LINE_HEIGHT = 48;
-const MAX_LINE_WIDTH = 2400;
+const MAX_LINE_WIDTH = 4000;
 // The model learnt mostly Chinese, and seldom thinks a space the likeliest sign.
 const SPACE_ABOVE = 0.08;
 
@@ -42,8 +42,11 @@ export async function findLines(picture, region, pixels, contrast) {
   return boxesIn({ scores, width, height }, view);
 }
 
-/** A line's `text` in ASCII, and how `sure` the model is of each character, from 0 to 1. */
-export async function readLine(picture, box, allowed = LATIN_SIGNS) {
+/**
+ * A line's `text` in ASCII, and how `sure` the model is of each character, from 0 to 1. A `boost`
+ * above 1 brings out signs that the model saw only faintly.
+ */
+export async function readLine(picture, box, { allowed = LATIN_SIGNS, boost = 1 } = {}) {
   const width = Math.round((LINE_HEIGHT * box.width) / box.height);
   const fitted = Math.max(LINE_HEIGHT / 2, Math.min(MAX_LINE_WIDTH, width));
   const steps = await run(recogniser, cutOut(picture, box, fitted, LINE_HEIGHT));
@@ -52,7 +55,8 @@ export async function readLine(picture, box, allowed = LATIN_SIGNS) {
   let [previous, spaced] = [0, false];
   for (let at = 0; at < steps.length; at += SIGNS.length) {
     const odds = steps.subarray(at, at + SIGNS.length);
-    const best = allowed.reduce((most, index) => (odds[index] > odds[most] ? index : most), 0);
+    const sign = allowed.reduce((most, index) => (odds[index] > odds[most] ? index : most));
+    const best = boost * odds[sign] > odds[0] ? sign : 0;
     // A sign lasts for several steps, and a blank parts two of the same.
     if (best && best === previous) sure.push(Math.max(sure.pop(), odds[best]));
     else if (best) {

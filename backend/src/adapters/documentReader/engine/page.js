@@ -1,20 +1,36 @@
 import { boxAround, grow, mainDirection, pointIn } from './boxes.js';
 import { findLines, readLine, ZONE_LETTERS, ZONE_SIGNS } from './models.js';
 import { openPicture, turnPoint } from './picture.js';
-import { zoneRowsAround } from './zoneRows.js';
+import { trimToPrint, zoneRowsAround } from './rows.js';
 
 // Work is bounded in pixels and never in time, so that a busy machine gives the same answer.
 // The looks differ in contrast and in how tightly a line is cut, so that they err differently.
+// `print` is the length of all the lines that are read, in line heights of about three characters.
 const LOOKS = {
-  first: { searchPixels: 450_000, pagePixels: 600_000, contrast: 1, lineHeight: 1 },
-  closer: { searchPixels: 900_000, pagePixels: 1_000_000, contrast: 2, lineHeight: 0.88 },
+  first: {
+    searchPixels: 450_000,
+    pagePixels: 600_000,
+    contrast: 1,
+    lineHeight: 1,
+    codeHeight: 1.3,
+    print: 1500,
+  },
+  closer: {
+    searchPixels: 900_000,
+    pagePixels: 1e6,
+    contrast: 2,
+    lineHeight: 0.88,
+    codeHeight: 1.6,
+    print: 5000,
+  },
 };
-// The length of all the lines that are read, in line heights: about 4,000 characters.
-const MAX_PRINT = 1500;
+// In line heights.
+const LONG_LINE = 10;
 const LINES_TO_TELL_UP = 4;
 // In characters read surely.
 const DECISIVE_LEAD = 20;
 const NAME_WITH_DIGITS = /^\D*(\d\D*){1,5}$/;
+const WITH_CODE = /^(?=[^<]{4,70}$).*([A-Z]\d|\d[A-Z]|\d{5})/;
 const PIECE_OF_ZONE = /<<|\w{5}<\w{2}/;
 
 const areaOf = ({ width, height }) => width * height;
@@ -43,8 +59,10 @@ async function setUpright(picture, boxes, angle) {
   const forwards = boxes
     .filter((box) => Math.abs(Math.cos(box.angle - angle)) > Math.SQRT1_2)
     .map((box) => (Math.cos(box.angle - angle) > 0 ? box : turnOver(box)));
-  const clarityOf = async (box) =>
-    (await readLine(picture, box)).sure.reduce((total, odds) => total + odds ** 4, 0);
+  async function clarityOf(box) {
+    const middle = { ...box, width: Math.min(box.width, 2 * LONG_LINE * box.height) };
+    return (await readLine(picture, middle)).sure.reduce((total, odds) => total + odds ** 4, 0);
+  }
   let lead = 0;
   for (const box of forwards.toSorted((a, b) => b.width - a.width).slice(0, LINES_TO_TELL_UP)) {
     if (Math.abs(lead) < DECISIVE_LEAD)
@@ -55,14 +73,6 @@ async function setUpright(picture, boxes, angle) {
     : forwards.map((box) => ({ ...turnOver(box), pageAngle: angle + Math.PI }));
 }
 
-/** On a dense page the long lines are left out: they are small print, and the facts are short. */
-function withinBudget(boxes) {
-  let used = 0;
-  return boxes
-    .toSorted((a, b) => lengthOf(a) - lengthOf(b))
-    .filter((box) => (used += lengthOf(box)) <= MAX_PRINT);
-}
-
 function placeOnPage({ box, ...reading }) {
   const { x, y } = turnPoint(box, -box.pageAngle);
   return { ...reading, left: x - box.width / 2, right: x + box.width / 2, y, height: box.height };
@@ -70,26 +80,42 @@ function placeOnPage({ box, ...reading }) {
 
 /**
  * The lines of print in an image, top to bottom: `{text, sure, left, right, y, height}`, placed
- * as on the upright page. The lines of a machine-readable zone come twice, read in two ways.
+ * as on the upright page. The lines of a machine-readable zone come twice, read in two ways,
+ * and a line with a code in it has a `secondText`.
+ * The longest lines of a very dense page are `skipped`, and have no text. Reading pauses between
+ * lines for as long as `giveWay` takes.
  */
-export async function readPage(image, lookName) {
+export async function readPage(image, lookName, giveWay) {
   const look = LOOKS[lookName];
   const picture = await openPicture(image);
   const page = await findPage(picture, picture, look);
   if (!page) return [];
-  const found = await findLines(picture, page, look.pagePixels, look.contrast);
+  await giveWay();
+  const found = (await findLines(picture, page, look.pagePixels, look.contrast)).map((box) =>
+    lengthOf(box) > LONG_LINE ? trimToPrint(picture, box) : box,
+  );
   // The facing page of a passport often has more print, running across.
-  const boxes = withinBudget([
+  const boxes = [
     ...(await setUpright(picture, found, page.angle)),
     ...(await setUpright(picture, found, page.angle + Math.PI / 2)),
-  ]);
+  ].sort((a, b) => lengthOf(a) - lengthOf(b));
 
   const lines = [];
-  async function read(box, signs) {
+  async function read(box, allowed) {
+    await giveWay();
     const cut = { ...box, height: box.height * look.lineHeight };
-    return { box, ...(await readLine(picture, cut, signs)) };
+    return { box, ...(await readLine(picture, cut, { allowed })) };
   }
-  for (const box of boxes) lines.push(await read(box));
+  let print = 0;
+  for (const box of boxes) {
+    print += lengthOf(box);
+    lines.push(print <= look.print ? await read(box) : { box, text: '', sure: [], skipped: true });
+  }
+  // A narrow letter is easily dropped, which in a code cannot be told from the letters around it.
+  for (const line of lines.filter(({ text }) => WITH_CODE.test(text))) {
+    const loose = { ...line.box, height: look.codeHeight * line.box.height };
+    line.secondText = (await readLine(picture, loose, { boost: 4 })).text;
+  }
   // Shortest first, so this is the longest piece.
   const piece = lines.findLast(({ text }) => PIECE_OF_ZONE.test(text));
   for (const row of piece ? zoneRowsAround(picture, page, piece.box) : []) {
@@ -97,7 +123,7 @@ export async function readPage(image, lookName) {
     lines.push(NAME_WITH_DIGITS.test(line.text) ? await read(row, ZONE_LETTERS) : line);
   }
   return lines
-    .filter(({ text }) => text)
+    .filter(({ text, skipped }) => text || skipped)
     .map(placeOnPage)
     .sort((a, b) => a.y - b.y);
 }

@@ -1,0 +1,129 @@
+// The English in which UK, Irish and US policies say what a vehicle may be used for.
+// Patterns are for lower case. Only a space written as \s is required, since the engine drops some.
+import { anyOf, distance } from './lines.js';
+
+const AND = String.raw`(?:and\W*or|and|or|&|/)`;
+const HIRE = String.raw`hire ${AND} (?:for )?reward`;
+const PAY = String.raw`(?:${HIRE}|hire|reward|(?:an? )?(?:fee|fare|charge)s?\b|payment|pay\b|compensation|money|profit)`;
+const PEOPLE = '(?:passengers?|persons?|people)';
+const GOODS = String.raw`(?:goods|parcels?|food|property|freight|cargo|courier|haulage|deliver(?:y|ies|ing))`;
+const STREET = String.raw`(?:public hire|hackney|ply(?:ing)? for hire|street (?:hail|hire|pick)|taxi rank|hailed)`;
+
+/** Kinds of use. Where two start at the same word, the earlier kind is meant. */
+export const USES = {
+  // Not uses at all, or somebody else's.
+  unrelated:
+    anyOf(String.raw`hire purchase, self.? drive hire, (?:let(?:ting)?|out) (?:out )?(?:on|for) hire(?: ${AND} reward)?,
+    hir(?:e|ed|ing) (?:out|car|to you), (?:car|credit) hire, tow(?:ing)?\b[^.;]{0,70}?(?:${HIRE}|reward),
+    (?:tuition|instruction) for ${PAY}, ${PEOPLE} (?:in excess|exceeding|in a trailer), taxi (?:fare|home)`),
+  // What names a paper, a firm or a licence grants nothing.
+  name: anyOf(
+    String.raw`(?:(?:private|public) hire|taxi|${HIRE}|ride.? share|livery) (?:motor |car |vehicle |driver.?.? |operator.?.? )?(?:insur(?:ance|ers?)|polic[yi]|certificate|licen[cs]|badge|plate|ltd|limited(?! to)|services ltd|schedule|association|endorsement|exclusion)`,
+  ),
+  street: anyOf(
+    String.raw`(?:(?:carr\w+ (?:of )?)?${PEOPLE} for )?(?:${HIRE}\W*(?:(?:on|as|by|under|when|while|whilst|from|an?|way of|used) )*)?${STREET}(?: carriage)?`,
+  ),
+  passengers: anyOf(String.raw`private (?:${AND} public )?hire, mini.? cab, chauffeur,
+    ${PEOPLE}(?: ${AND} (?:their |of )?(?:${GOODS}|luggage))? for (?:private )?${PAY}, (?:fare.? )?paying ${PEOPLE}, paid (?:rides|${PEOPLE}),
+    ${GOODS} ${AND} (?:of )?${PEOPLE} for ${PAY}, ${HIRE}\W*(?:of |carriage of )?${PEOPLE}, livery, ride.? (?:shar|hail|sourc),
+    transportation network, \btnc\b, for.hire (?:vehicle|use|passenger|transport), black car, limousine,
+    small public service, \bspsv\b, \buber\b(?! eats), \blyft\b`),
+  taxi: anyOf('taxi'),
+  goods:
+    anyOf(String.raw`${GOODS}(?: ${AND} ${GOODS})? (?:only )?for ${PAY}, (?:carr\w+|transport\w*) (?:of )?(?:own )?goods(?! ${AND} (?:of )?${PEOPLE})(?: (?:only )?for ${PAY})?,
+    goods, parcel, food, courier, haulage, freight, deliver(?:y|ies|ing)`),
+  hire: anyOf(String.raw`${HIRE}, for.(?!${HIRE})(?:hire|reward|a fee|compensation), hiring`),
+  // Carrying people, with no word of payment. Excluding it counts, and allowing it grants nothing.
+  riders:
+    anyOf(String.raw`(?:carr\w+|transport\w*) (?:of )?(?:any )?${PEOPLE}(?!s? (?:for|${AND} \w+ for|in excess|exceeding|in a trailer))(?!s), no passengers,
+    passengers? (?:is|are) (?:not|excluded|in\b|occupying|on board), (?:excluding|not) passengers(?! for), accept\w* an? (?:ride|trip|request), pre.?arranged ride`),
+  private:
+    anyOf(String.raw`social\W*domestic, domestic\W*(?:and )?pleasure, \bsd\W*p\b, pleasure, commut(?:e|ing),
+    (?:personal|private|business) use`),
+};
+
+const ALLOWED = '(?:covered|insured|included|permitted|allowed)';
+
+/** They deny what follows them. */
+export const DENIAL =
+  anyOf(String.raw`not(?!ic|if|e[sd]?\b|with|her|t[i]| exceed| more than| limited| only), n't, n\st\b, \b(?:isnt|arent|wont|dont|doesnt|cant)\b,
+  \bno\b(?!\W*\w*\d| claim), \bno (?:passenger|cover|use|hire), \bnor\b, neither, never, e?xclu, exceptions?\b(?! of| to), prohibit, forbid, without, uninsured use, restricted from, outside`);
+/** They deny what comes before them. */
+export const DENIAL_AFTER =
+  anyOf(String.raw`(?:\bis|\bare|will|shall|would) (?:\w+ly )?(?:not(?! exceed)|never|n't|excluded|prohibited),
+  not (?:be )?(?:${ALLOWED}|appl|selected|purchased|provided|available|in force|taken), invalid, \bvoid, forbidden,
+  (?:excluded|prohibited|declined|removed|deleted|cancell?ed|withdrawn|suspended)(?! ?:? ?(?:use|rac)), ceases, \bends\b, \b(?:no|none|nil|n/a)\W*$, \bno cover`);
+export const EXCEPTION = anyOf(
+  String.raw`other than, except(?!ion), exception of, apart from, \bsave\b, \bbar(?:ring)?\b, aside from, unless`,
+);
+/** What follows an exception that gives back some of the use. */
+export const LIFTED = anyOf(
+  String.raw`pre.?booked, (?:stated|shown|described|permitted|specified|provided) above`,
+);
+export const TWO_DENIALS = anyOf(
+  String.raw`not exclude, exclusion[^.]*(?:not apply|deleted|removed|waived|amended)`,
+);
+
+/** They make a mention a question, a condition or an offer. */
+export const HEDGE =
+  anyOf(String.raw`\?, \bif\b, whether, should you, unless, optional, option\b, available, upgrade, \badd\b, added, extra, quot[ea],
+  contact, \bcall\b, tell us, inform us, notify, \bneed, requir, \bmust\b, \bwish, \bwant, appl(?:y|ied) for, request, pending, previous, \bmeans\b, defin, example,
+  \btick, \bwe (?:also )?(?:offer|sell|arrange), specialist, separate, occupation, waiting, period (?:1|one), logged, until, \bbefore\b, (?:^|\s)[xv](?:\W*$|\s)`);
+
+/** They make a mention a grant, even with no heading. */
+export const GRANT =
+  anyOf(String.raw`^use[ds]?\b, \buse[ds]? (?:for|as|in connection), ^(?:for )?(?:the )?carr(?:iage|ying), social\W*domestic, cover(?:s|ed)\b,
+  cover(?:age)? (?:is provided|includes|applies|extends|for), (?:provides?|extended to) (?:cover|include), insured (?:for|to), includ(?:es|ing|ed),
+  permit(?:s|ted), allow(?:s|ed), \byes\W*$, \buse\W*$, \bonly\W*$`);
+/** The set form of a certificate, whose sentence may then list anything. */
+export const LIST_OF_USES = anyOf(
+  String.raw`^use (?:only )?(?:for|by|in connection), ^(?:for )?social\W*domestic`,
+);
+const GRANT_WORDS = `a all also and any applies are as at auto being booked both business by can car
+  carriage carry carrying class classification commercial commuting company connection cover coverage
+  covered covers description domestic driver drivers during extended extends fare for goods hire in
+  include included includes including insurance insured is it licensed limitation limitations
+  limited may be motor named of on only operating or parcels passenger passengers permits permitted
+  allowed allows pleasure plus policy policyholder pre primary private provide provided provides
+  providing public purpose purposes re restricted s service services social solely the this to
+  transport transporting transportation type under usage use used uses using vehicle vehicles we
+  when while whilst will with within work yes you your certificate tnc carriage basis via through
+  endorsement journeys trips rides conveyance operator comprehensive`.split(/\s+/);
+/** A word of which grants are made, or several of them run together. */
+export const GRANT_WORD = new RegExp(`^(?:${GRANT_WORDS.join('|')}){1,4}$`);
+/** Something else is said of the use, as in "private hire is at your own risk". */
+export const OTHER_VERB = new RegExp(
+  String.raw`\b(?:is|are|will|would|may|can|shall)\b(?! ?(?:also |be )?${ALLOWED})`,
+);
+/** After "but" or a semicolon, they end a denial. */
+export const FRESH_GRANT = anyOf(
+  String.raw`(?:is|are) ${ALLOWED}, ^\W*(?:includ(?:es|ing)|covers|does cover)`,
+);
+
+export const GRANTS_HEADING =
+  anyOf(String.raw`limitations? (?:as to|on|of|to) use, (?:class|classes|type|description|purposes?) of (?:use|cover),
+  (?:permitted|insured|covered|vehicle|primary|business) us(?:es?|age)\W*$, ^us(?:e|age)(?: class| type| of (?:the )?(?:vehicle|car))?\W*$, use classification,
+  ^(?:what\W*i?s|you\W*a?re) ${ALLOWED}(?: for| to)?\W*$, ^${ALLOWED}\W*$, ^(?:the|this|your) (?:policy|insurance|certificate) covers\W*$, ^cover(?:age)?\W*$`);
+
+/** For words that hold a denial: whether they open a list. */
+export const DENIALS_HEADING = anyOf(
+  String.raw`^(?:\w+ )?exclusions, following, \bbelow, (?:xclu\w+|cover|${ALLOWED}|\bfor|\buses?|apply)[^\w.]*$, ^(?:what.{0,8})?n.?t ${ALLOWED}`,
+);
+/** What is listed under these is neither granted nor plainly denied. */
+export const OTHER_HEADING = anyOf(
+  'void, invalid, restrict, warning, refus, option, extra, available, tell us',
+);
+
+const KEY_WORDS = `excluding excluded excludes exclusion except covered passenger reward
+  private public pleasure domestic carriage livery prohibited limitation`.split(/\s+/);
+
+const SOUND_WORD = new RegExp([...KEY_WORDS, 'covers', 'exclude$', 'deliver'].join('|'));
+
+/** Lower case, with slips put right in the words that matter. */
+export const tidied = (text) =>
+  text.toLowerCase().replace(/[a-z01]{3,}/g, (word) => {
+    if (/^n[o0][tl1]$/.test(word)) return 'not';
+    if (/^h[il1]re$/.test(word)) return 'hire';
+    if (word.length < 5 || SOUND_WORD.test(word)) return word;
+    return KEY_WORDS.find((key) => distance(key, word) === 1) ?? word;
+  });
