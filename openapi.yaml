@@ -47,6 +47,7 @@ info:
     | `ride:changed` | Ride, as that user would get it |
     | `ride:position` | RidePosition |
     | `ride:message` | Message |
+    | `offer:changed` | OfferChange, to a driver who went online or offline |
     | `score:changed` | ScoreChange, to a driver who was rated |
     | `notification` | Notification |
 servers: [{ url: /api }]
@@ -3096,6 +3097,11 @@ components:
         operatorId: { $ref: '#/components/schemas/Id' }
         name: { type: string }
         createdAt: { $ref: '#/components/schemas/Instant' }
+    OfferChange:
+      type: object
+      additionalProperties: false
+      required: [online]
+      properties: { online: { type: boolean } }
     ScoreChange:
       type: object
       additionalProperties: false

@@ -43,6 +43,21 @@ test("field case: the passenger sees a driver's cancellation at once, and can bo
   assert.equal(ofOutsider.events.length, 1);
 });
 
+test('a driver’s other phone hears the switch go off and on, and a sign-out', async (t) => {
+  const { driver, trip } = await meet(people);
+  const { token } = await people.signIn(driver.contact);
+  const { events, heard } = await listenAs(t, service, token);
+  await driver.put('/me/offer', { online: false });
+  await driver.put('/me/offer', { online: true, location: trip.pickup });
+  await heard('offer:changed', ({ online }) => online);
+  assert.deepEqual(
+    events.splice(0).map(({ payload }) => payload.online),
+    [false, true],
+  );
+  await driver.post('/auth/sign-out');
+  assert.deepEqual(await heard('offer:changed'), { online: false });
+});
+
 test('a position of 0,0 moves no car, and positions leave other commits waiting for the disk', async (t) => {
   const { driver, rider, ride, trip } = await meet(people, 'accepted');
   const { heard } = await listenAs(t, service, rider.token);

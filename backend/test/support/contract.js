@@ -71,6 +71,7 @@ const EVENT_SCHEMAS = {
   'ride:changed': 'Ride',
   'ride:position': 'RidePosition',
   'ride:message': 'Message',
+  'offer:changed': 'OfferChange',
   'score:changed': 'ScoreChange',
   notification: 'Notification',
 };

@@ -22,6 +22,10 @@ const OFFLINE = { kind: 'offer', title: 'You are offline' };
 export const tellOffline = (unit, driverId, notice) =>
   notify(unit, driverId, { ...OFFLINE, ...notice });
 
+/** A driver can be signed in on more phones than the one on which they flipped the switch. */
+export const tellOwnPhones = (unit, driverId, change) =>
+  unit.afterCommit(() => unit.live.tell(driverId, 'offer:changed', change));
+
 /**
  * `setOffline` in one statement, for those of many locked drivers who have no ride or request to
  * end. Gives their ids.
@@ -56,6 +60,7 @@ export async function setOffline(unit, driverId, cause) {
     .returning('id')
     .executeTakeFirst();
   if (!wasOnline) return false;
+  tellOwnPhones(unit, driverId, { online: false });
   await declineWaiting(unit, driverId, 'driver_offline');
   await forgetIdlePosition(unit, driverId);
   if (OFFLINE_NOTICES[cause]) await tellOffline(unit, driverId, { body: OFFLINE_NOTICES[cause] });

@@ -12,7 +12,7 @@ import { presentBar, readWallet } from '../cover/papers.js';
 import { liveRidesOf, MATCHED } from '../rides/liveRides.js';
 import { fleetBars } from '../cover/memberships.js';
 import { declineWaiting } from '../rides/transitions.js';
-import { setOffline } from './goingOffline.js';
+import { setOffline, tellOwnPhones } from './goingOffline.js';
 import { isSilent, takePlate } from './plates.js';
 import { refreshStanding } from './coverChanges.js';
 import { barred, explainBar, getVehicleIn } from './vehicles.js';
@@ -141,6 +141,7 @@ export async function saveOffer(unit, { online, location, ...input }) {
   if (online) {
     await requireReady(unit, user, cover, { ...wanted, location: fix ?? locationOf(stored) });
     await takePlate(unit, user, cover.vehicle, save);
+    if (!stored.online) tellOwnPhones(unit, user.id, { online });
   } else {
     await setOffline(unit, user.id);
     await save();
