@@ -652,3 +652,20 @@ describe('proof', () => {
     }
   });
 });
+
+// Requests overlap only on PostgreSQL.
+test('two drivers swap fleet cars at the same moment with no deadlock', async (t) => {
+  const { operator, member, car } = await fleetWithCar();
+  const colleague = await licensed();
+  await people.join(operator, colleague);
+  const cars = [car, await people.addVehicle(operator, { fleetId: operator.fleet.id })];
+  for (const one of cars) await insure(operator, one);
+  const retries = t.mock.method(service.parts.logger, 'warn');
+
+  for (let shift = 0; shift < 4; shift++) {
+    await Promise.all([member, colleague].map((driver, at) => mayDrive(driver, cars[at])));
+    for (const driver of [member, colleague]) await park(driver);
+    cars.reverse();
+  }
+  assert.equal(retries.mock.callCount(), 0);
+});

@@ -107,10 +107,23 @@ async function changeVehicle(unit, vehicleId) {
   await declineWaiting(unit, driverId, 'vehicle_unavailable');
 }
 
+/** Whoever holds the plate of this vehicle or, with none given, of the one on the caller's offer. */
+async function holdersOfPlate({ db, user }, vehicleId = null) {
+  const { rows } = await sql`
+    select driver_id from vehicles join plate_holds using (plate_key)
+    where vehicles.id = coalesce(
+      ${vehicleId}, (select vehicle_id from ride_offers where driver_id = ${user.id}))`.execute(db);
+  return rows.map(({ driverId }) => driverId);
+}
+
 /** Fields that are left out keep their stored values. */
 export async function saveOffer(unit, { online, location, ...input }) {
+  // Locked together with the caller, or two drivers who swap cars would deadlock.
+  const user = await lockActiveCaller(
+    unit,
+    online ? await holdersOfPlate(unit, input.vehicleId) : [],
+  );
   const { db, now } = unit;
-  const user = await lockActiveCaller(unit);
   const stored = await readOffer(unit);
   const wanted = {
     vehicleId: input.vehicleId ?? stored.vehicleId,

@@ -57,8 +57,8 @@ export const showMessage = async ({ db }, { id }) =>
   presentMessage(await getRow(db, 'rideMessages', id, 'message'));
 
 export async function sendMessage(unit, { id, text, clientId = randomUUID() }) {
-  const { user, now, live } = unit;
   const ride = await lockRide(unit, id);
+  const { user, now, live } = unit;
   if (!canSendMessages(ride, user.id, now)) throw problem('messages_closed');
 
   const readerId = user.id === ride.driverId ? ride.passengerId : ride.driverId;
