@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useToast } from '../../context/feedback';
 import { useUser } from '../../context/session';
+import { useRegion } from '../../hooks/account/region';
 import { useDemoLocation } from '../../hooks/places/here';
 import { useMyOffer } from '../../hooks/rides/driving';
 import { showMessage, useOutboxSender } from '../../hooks/rides/messages';
@@ -48,12 +49,19 @@ function useRideEvents() {
 function useRideChanges(openRide) {
   const navigation = useNavigation();
   const toast = useToast();
+  const { distance } = useRegion();
   const rides = useLiveRides({ live: true }).data;
   const earlier = useRef();
 
   const announce = useEffectEvent((before) => {
     const { id, role } = before;
     const live = rides?.find((ride) => ride.id === id);
+    const { name, params } = navigation.getState()?.routes.at(-1) ?? {};
+    const tell = ({ title, hint }) =>
+      (name !== 'Ride' || params.rideId !== id) &&
+      toast.show({ title, body: hint, tone: 'waiting', onPress: () => openRide(id) });
+
+    if (live?.safetyCheckAt && !before.safetyCheckAt) return tell({ title: 'Are you all right?' });
     if (live?.status === before.status) return;
     // A request that goes unaccepted says so where it was ringing.
     if (isWaitingRequest(before)) return live && openRide(id);
@@ -64,14 +72,10 @@ function useRideChanges(openRide) {
     if (isStepKnown && lastEventOf(latest).actor === role) return;
 
     buzzForStep();
-    const { name, params } = navigation.getState()?.routes.at(-1) ?? {};
+    if (live) return tell(describeProgress(live, serverNow(), distance));
     // An ending leaves a fare to pay or a journey to stop, which a toast is too brief for.
-    if (!live && params?.rideId !== id) return openRide(id);
-    if (name === 'Ride' && params.rideId === id) return;
-    const { title, hint } = live
-      ? describeProgress(live, serverNow())
-      : { title: 'The ride has ended' };
-    toast.show({ title, body: hint, tone: 'waiting', onPress: () => openRide(id) });
+    if (params?.rideId !== id) return openRide(id);
+    tell({ title: 'The ride has ended' });
   });
 
   useEffect(() => {

@@ -1,6 +1,6 @@
 // The widest gaps, in time and on the screen, between the two halves of a double tap.
 export const DOUBLE_TAP_MS = 450;
-export const DOUBLE_TAP_POINTS = 24;
+const DOUBLE_TAP_POINTS = 24;
 
 let lastTap = null;
 
