@@ -153,7 +153,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     patch:
       tags: [Account]
-      summary: Change the profile or silence pushes
+      summary: Change the profile or mute topics
       requestBody:
         required: true
         content:
@@ -165,6 +165,12 @@ paths:
                 countryCode: { $ref: '#/components/schemas/CountryCode' }
                 timeZone: { type: string }
                 mutedTopics: { type: array, items: { $ref: '#/components/schemas/Topic' } }
+                mute:
+                  {
+                    $ref: '#/components/schemas/Topic',
+                    description: Leaves the others as they are.,
+                  }
+                unmute: { $ref: '#/components/schemas/Topic' }
       responses:
         '200': { $ref: '#/components/responses/User' }
         default: { $ref: '#/components/responses/Error' }
@@ -1198,6 +1204,13 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/RideRecords' }
         default: { $ref: '#/components/responses/Error' }
+  /waiting:
+    get:
+      tags: [Staff]
+      summary: How much waits for the caller, without their own records and rides
+      responses:
+        '200': { $ref: '#/components/responses/Waiting' }
+        default: { $ref: '#/components/responses/Error' }
   /deletion-requests:
     get:
       tags: [Staff]
@@ -1441,6 +1454,15 @@ components:
             additionalProperties: false
             required: [data]
             properties: { data: { $ref: '#/components/schemas/Config' } }
+    Waiting:
+      description: The counts.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties: { data: { $ref: '#/components/schemas/Waiting' } }
     Done:
       description: Done.
       content:
@@ -2094,7 +2116,7 @@ components:
     Currency: { enum: [GBP, USD, EUR] }
     Mode: { enum: [passenger, driver, owner_driver, fleet_operator] }
     StaffRole: { enum: [none, reviewer, admin] }
-    Topic: { enum: [rides, messages, reminders, reviews, account] }
+    Topic: { enum: [rides, messages, reminders, reviews, account, staff] }
     Platform: { enum: [ios, android, web] }
     VerificationStatus: { enum: [none, pending, in_review, approved, rejected] }
     DocumentType:
@@ -2208,6 +2230,7 @@ components:
         requiredDocuments: { type: array, items: { $ref: '#/components/schemas/DocumentType' } }
         supportContact: { type: [string, 'null'], description: An e-mail address or E.164 number. }
         mapTilesUrl: { type: [string, 'null'] }
+        signInByMail: { type: boolean }
         demo:
           type: [object, 'null']
           additionalProperties: false
@@ -2340,6 +2363,10 @@ components:
               account,
               offer,
               fleet,
+              fleet_cover,
+              fleet_invite,
+              safety_report,
+              work_waiting,
             ]
         title: { type: string }
         body: { type: string }
@@ -2354,6 +2381,8 @@ components:
             reviewId: { $ref: '#/components/schemas/Id' }
             fleetId: { $ref: '#/components/schemas/Id' }
             memberId: { $ref: '#/components/schemas/Id' }
+            inviteCode: { type: string }
+            tab: { enum: [Queue, Reports, Deletions] }
             rosterId: { description: 'The fleet, for its operator.', type: string, format: uuid }
             reportId: { $ref: '#/components/schemas/Id' }
     Count:
@@ -2597,6 +2626,9 @@ components:
       properties:
         documentType:
           oneOf: [{ $ref: '#/components/schemas/DocumentType' }, { type: 'null' }]
+        oldPaperExpiry:
+          description: For a renewal whose old paper ends within three days, that paper's expiry date.
+          type: [string, 'null']
         owner:
           type: object
           additionalProperties: false
@@ -3128,6 +3160,18 @@ components:
         verifiedName: { $ref: '#/components/schemas/VerifiedName' }
     Participant: { $ref: '#/components/schemas/ParticipantFields', unevaluatedProperties: false }
     ReportKind: { enum: [safety, lost_item, fare, other] }
+    Waiting:
+      type: object
+      additionalProperties: false
+      required: [reviews, reports, deletions, safetyReportIds]
+      properties:
+        reviews: { type: integer }
+        reports: { type: integer }
+        deletions: { type: integer }
+        safetyReportIds:
+          description: The open safety reports, oldest first, and at most 100.
+          type: array
+          items: { $ref: '#/components/schemas/Id' }
     ReportFields:
       type: object
       required: [id, rideId, kind, text, status, reason, createdAt, closedAt]
@@ -3137,6 +3181,9 @@ components:
         kind: { $ref: '#/components/schemas/ReportKind' }
         text: { description: Null once either participant is erased., type: [string, 'null'] }
         status: { enum: [open, closed] }
+        receipt:
+          description: For a safety report, what the reporter is told about who has been alerted.
+          type: [string, 'null']
         reason: { description: What staff answered., type: [string, 'null'] }
         createdAt: { $ref: '#/components/schemas/Instant' }
         closedAt: { type: [string, 'null'], format: date-time }
@@ -3182,6 +3229,7 @@ components:
             distanceKm: { type: number }
             note: { type: [string, 'null'] }
             endNote: { type: [string, 'null'] }
+            driverPosition: { $ref: '#/components/schemas/RideFields/properties/driverPosition' }
             vehicle: { $ref: '#/components/schemas/RideFields/properties/vehicle' }
             events: { $ref: '#/components/schemas/RideFields/properties/events' }
             passenger: { $ref: '#/components/schemas/Participant' }

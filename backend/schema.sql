@@ -133,6 +133,7 @@ create table fleet_members (
   invited_at timestamptz not null,
   joined_at timestamptz,
   not_sent_reason text,
+  cover_sources jsonb,
   compliance text,
   compliance_cause jsonb,
   next_expiry jsonb
@@ -426,6 +427,7 @@ case kind
 end) stored,
   created_at timestamptz not null,
   closed_at timestamptz,
+  receipt text,
   unique (ride_id, reporter_id, kind)
 );
 create index ride_reports_queue_position_idx on ride_reports (queue_position) where closed_at is
@@ -581,6 +583,7 @@ create table users (
   inbox_read_seq bigint not null default 0,
   inbox_read_at timestamptz
 );
+create index users_staff_role_idx on users (staff_role) where staff_role <> 'none';
 create index users_status_idx on users (status) where staff_role = 'admin';
 create trigger refill_listing after update of public_name on users for each row execute function
   refill_listing('id');
@@ -836,4 +839,34 @@ begin
     results := results || overlay(word placing '' from place for 1);
   end loop;
   return results;
+end $$;
+
+create function stop_sampling()
+ returns void
+ language plpgsql
+as $$
+declare
+  target record;
+begin
+  for target in
+    select relname, attname, format_type(atttypid, atttypmod) as type, exists (
+      select from pg_stats
+      where (schemaname, tablename, pg_stats.attname) = (current_schema, relname, col.attname)
+    ) as sampled
+    from pg_attribute col join pg_class on pg_class.oid = attrelid
+    where relnamespace = current_schema::regnamespace and relkind = 'r'
+      and attstattarget is distinct from 0 and not attisdropped
+      and atttypid = any('{text, text[], jsonb, bytea}'::regtype[])
+      and relname not in ('imported_places', 'map_shapes', 'place_words')
+      -- These hold only states and ids, and queries are planned by them.
+      and attname not in (
+        'action', 'actor', 'after', 'channel', 'compliance', 'currency', 'data', 'kind', 'mark',
+        'staff_role', 'state', 'status', 'step', 'target_type', 'type', 'verification_status')
+  loop
+    -- Setting the same type again drops the samples. It needs no superuser, and rewrites no rows.
+    if target.sampled then
+      execute format('alter table %I alter %I type %s', target.relname, target.attname, target.type);
+    end if;
+    execute format('alter table %I alter %I set statistics 0', target.relname, target.attname);
+  end loop;
 end $$;

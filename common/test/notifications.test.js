@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { test } from 'node:test';
+import { parse } from 'yaml';
 import { NOTIFICATION_KINDS, TOPICS } from '../notifications.js';
 
 // The app's files need its bundler, so the names of its screens are read as text.
@@ -13,11 +14,15 @@ const screens = readdirSync(registry)
 const glyphs = createRequire(registry)(
   '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json',
 );
+const api = parse(readFileSync(new URL('../../openapi.yaml', import.meta.url), 'utf8'));
+const documentedKinds = api.components.schemas.Notification.properties.kind.enum;
 
 for (const [kind, row] of Object.entries(NOTIFICATION_KINDS)) {
-  test(`${kind} has a topic, an icon, paths to refresh and screens that exist`, () => {
+  test(`${kind} has every column, names screens that exist, and is in the API's description`, () => {
     assert.ok(row.topic === null || row.topic in TOPICS, 'topic');
     assert.ok(row.icon in glyphs, 'icon');
+    assert.ok(row.keptMs > 0, 'keptMs');
+    assert.ok(documentedKinds.includes(kind), 'openapi.yaml');
     assert.ok(Array.isArray(row.refreshes), 'refreshes');
     for (const screen of [row.opens?.({})[0], row.evidentOn].filter(Boolean))
       assert.ok(screens.includes(screen), screen);

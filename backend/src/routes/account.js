@@ -15,6 +15,7 @@ import { SIGN_IN_CODES } from '../services/work/allowances.js';
 import { sendCode, showSession, signIn } from '../services/accounts/signIn.js';
 import { countUnread, listNotifications, markInboxRead } from '../services/notices/inbox.js';
 import { registerDevice } from '../services/notices/pushes.js';
+import { showWaiting } from '../services/staff/waiting.js';
 import { checkHealth, showConfig } from '../services/work/status.js';
 import { EXPORT, get, patch, post, put, streamAs } from './route.js';
 
@@ -38,6 +39,7 @@ export const accountRoutes = [
   get('/me/export', { ...EXPORT, send: streamAs('json') }, streamMyData),
   post('/devices', { body: deviceSchema }, registerDevice),
   get('/notifications', { query: pageQuery }, listNotifications),
+  get('/waiting', { access: 'staff' }, showWaiting),
   get('/notifications/unread', {}, countUnread),
   put('/notifications/read', { access: 'signedIn' }, markInboxRead),
 ];
