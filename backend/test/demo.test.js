@@ -164,6 +164,16 @@ describe('the demo', { timeout: 300_000 }, () => {
     assert.ok(queue.some(({ kind }) => kind === 'document'));
   });
 
+  test('queues a policy that excludes passengers, and is right in all else', async () => {
+    await demo.parts.jobs.run('paperChecks');
+    const queue = await as.reviewer.get('/reviews');
+    const { checks } = queue.find(({ documentType }) => documentType === 'insurance');
+    assert.deepEqual(
+      checks.filter(({ result }) => result !== 'matches'),
+      [{ name: 'hire_use', result: 'differs' }],
+    );
+  });
+
   test('has a fleet in every state, its own policy, an open invite and a deletion request', async () => {
     const [fleet] = await as.fleet_operator.get('/fleets');
     const { counts } = await as.fleet_operator.get(`/fleets/${fleet.id}/compliance`);

@@ -12,6 +12,8 @@ const ISSUERS = {
   background_check: 'Sample Disclosure Service',
 };
 
+const FOR_HIRE = 'Social, domestic and pleasure, and private hire.';
+
 const APPROVALS = {
   identity: 'The name, date of birth and selfie all match the passport.',
   licence: 'The licence is legible, in date and in your name.',
@@ -31,6 +33,7 @@ export function createPaperwork({ dateIn, jobs, reviewer, identities }) {
     holder: 'A sample driver',
     issuer: 'Sample Authority',
     number: 'SAMPLE',
+    use: FOR_HIRE,
     issueDate: dateIn(-400),
     expiryDate: dateIn(400),
   }).then((image) => sharp(image).resize(560).toBuffer());
@@ -58,6 +61,7 @@ export function createPaperwork({ dateIn, jobs, reviewer, identities }) {
       ...fields,
     };
     const printed = {
+      use: type === 'insurance' && FOR_HIRE,
       ...document,
       title: DOCUMENT_TYPES[type].label,
       holder: legalNameOf(person.name),

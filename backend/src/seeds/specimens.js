@@ -116,15 +116,19 @@ export async function drawIdCard({ legalName, dateOfBirth }) {
   );
 }
 
-export async function drawDocument({ title, holder, issuer, number, issueDate, expiryDate }) {
+/** A policy has the words of its `use`, and a vehicle's paper its `plate`. */
+export async function drawDocument({ title, holder, issuer, number, plate, use, ...dates }) {
+  const height = use ? 1010 : 880;
   return drawCard(
-    { height: 880, title, ink: '#14532D', paper: '#F5FAF4' },
+    { height, title, ink: '#14532D', paper: '#F5FAF4' },
     `${field(80, 244, 'Holder', holder, 1240)}
     ${field(80, 370, 'Issued by', issuer, 1240)}
-    ${field(80, 496, 'Number', number, 1240)}
-    ${field(80, 622, 'Valid from', formatDate(issueDate, 'd MMMM yyyy'))}
-    ${field(720, 622, 'Valid until', formatDate(expiryDate, 'd MMMM yyyy'))}
-    ${footnote(790)}`,
+    ${field(80, 496, 'Number', number, plate ? 600 : 1240)}
+    ${plate ? field(720, 496, 'Registration', plate) : ''}
+    ${field(80, 622, 'Valid from', formatDate(dates.issueDate, 'd MMMM yyyy'))}
+    ${field(720, 622, 'Valid until', formatDate(dates.expiryDate, 'd MMMM yyyy'))}
+    ${use ? field(80, 748, 'Limitations as to use', use, 1440) : ''}
+    ${footnote(height - 90)}`,
   );
 }
 

@@ -105,6 +105,9 @@ async function fillReviewQueue({ join, paperwork, people, dateIn: dayFromToday }
     await paperwork.submitIdentity(await join(name, { mode: 'driver' }));
   }
   await paperwork.submitDocument(people[MATCHING_APPLICANT], 'licence', 1500);
+  await paperwork.submitDocument(people[MATCHING_APPLICANT], 'insurance', 300, {
+    use: 'Social, domestic and pleasure only. Excluding hire or reward.',
+  });
   await paperwork.submitDocument({ ...people[LAPSED_MEMBER], extra: false }, 'licence', 3650, {
     issueDate: dayFromToday(-1),
   });
@@ -190,5 +193,6 @@ export async function playStory({ clock, jobs, signIn, identities }) {
   await people[DRIVER].put('/me/offer', { online: false });
   await people[PASSENGER].put('/notifications/read');
   await jobs.run('partner');
+  await jobs.run('paperChecks');
   return people;
 }

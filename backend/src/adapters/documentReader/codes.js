@@ -8,6 +8,7 @@ import {
   distance,
   isClear,
   matchedPiece,
+  pieceOf,
   valuesOf,
 } from './lines.js';
 import { matchDates } from './printedDates.js';
@@ -128,11 +129,23 @@ export function comparePlate(plate, pages) {
   });
 }
 
-/** The code, where both readings of its line clearly give it and no other code is in its place. */
+const isContradicted = ({ text, secondText = text }) =>
+  !shapeOf(secondText).includes(shapeOf(text));
+
+/** Two readings that agree make up for some doubt, but not between signs that look alike. */
+const isReliable = (piece) =>
+  isClear(piece) ||
+  (piece.secondText?.includes(piece.text) &&
+    piece.sure.every(
+      (odds, at) =>
+        odds > 0.5 && (isClear(pieceOf(piece, at, at + 1)) || !/[O0I1]/.test(piece.text[at])),
+    ));
+
+/** The code, where it was reliably read and no other code is in its place. */
 function agreedCode(pieces) {
+  const doubted = pieces.filter(isContradicted).map(({ text }) => shapeOf(text));
   const clear = pieces.filter(
-    (piece) =>
-      isClear(piece) && shapeOf(piece.secondText ?? piece.text).includes(shapeOf(piece.text)),
+    (piece) => isReliable(piece) && !doubted.includes(shapeOf(piece.text)),
   );
   const shapes = new Set(clear.map(({ text }) => shapeOf(text)));
   return shapes.size === 1 ? clear[0].text : undefined;

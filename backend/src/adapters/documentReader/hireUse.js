@@ -12,7 +12,6 @@ import {
   GRANTS_HEADING,
   HEDGE,
   LIFTED,
-  LIST_OF_USES,
   OTHER_VERB,
   tidied,
   TWO_DENIALS,
@@ -23,7 +22,7 @@ import { statementsIn } from './statements.js';
 
 const MAX_QUOTE = 240;
 const SENTENCE_END =
-  /(?<=[a-z)]{2}[.!?])(?<!\b(?:no|inc|incl|excl|etc)\.) ?(?=[a-z(])(?!yes\W*$|no\W*$)/i;
+  /(?<=[a-z)]{2}[.!?])(?<!(?:\bno|incl?|excl?|\bex|etc)\.) ?(?=[a-z(])(?!yes\W*$|no\W*$)/i;
 const CLAUSE_END =
   /;|\bbut\b|(?<=only|covered|permitted),|,(?= ?public hire (?:is )?(?:not|excl))|\((?=[^)]*(?:public|hackney|street))/;
 const LABEL_WORDS = 3;
@@ -55,13 +54,14 @@ function exceptedAtStart(text) {
 /** There are endless ways to deny, so a grant may use only known words around what it grants. */
 function isPlainGrant(before, after) {
   const wordsIn = (text) => text.replace(ANY_USE, ' use ').match(/[a-z]+/g) ?? [];
-  const lead = LIST_OF_USES.test(before.trim()) ? [] : wordsIn(before);
   const [next] = after
     .replace(/^[a-z]+/, '')
     .split(DENIAL)[0]
     .split(EXCEPTION);
   const trail = wordsIn(next.split(/[,(]/)[0]).slice(0, 2);
-  return [...lead, ...trail].every((word) => GRANT_WORD.test(word)) && !OTHER_VERB.test(next);
+  return (
+    [...wordsIn(before), ...trail].every((word) => GRANT_WORD.test(word)) && !OTHER_VERB.test(next)
+  );
 }
 
 /** `granted`, `denied`, `lifted` (denied, but for an exception), `named` or `doubtful`. */

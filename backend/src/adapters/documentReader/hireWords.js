@@ -13,7 +13,7 @@ const STREET = String.raw`(?:public hire|hackney|ply(?:ing)? for hire|street (?:
 export const USES = {
   // Not uses at all, or somebody else's.
   unrelated:
-    anyOf(String.raw`hire purchase, self.? drive hire, (?:let(?:ting)?|out) (?:out )?(?:on|for) hire(?: ${AND} reward)?,
+    anyOf(String.raw`hire purchase, self.? drive hire, (?:private )?hire[^.;]{0,25}without (?:a )?driver, (?:let(?:ting)?|out) (?:out )?(?:on|for) hire(?: ${AND} reward)?,
     hir(?:e|ed|ing) (?:out|car|to you), (?:car|credit) hire, tow(?:ing)?\b[^.;]{0,70}?(?:${HIRE}|reward),
     (?:tuition|instruction) for ${PAY}, ${PEOPLE} (?:in excess|exceeding|in a trailer), taxi (?:fare|home)`),
   // What names a paper, a firm or a licence grants nothing.
@@ -39,7 +39,7 @@ export const USES = {
     passengers? (?:is|are) (?:not|excluded|in\b|occupying|on board), (?:excluding|not) passengers(?! for), accept\w* an? (?:ride|trip|request), pre.?arranged ride`),
   private:
     anyOf(String.raw`social\W*domestic, domestic\W*(?:and )?pleasure, \bsd\W*p\b, pleasure, commut(?:e|ing),
-    (?:personal|private|business) use`),
+    (?:personal|private|business) use, to\W*(?:and )?from work, use for (?:the )?(?:\S+ )?business`),
 };
 
 const ALLOWED = '(?:covered|insured|included|permitted|allowed)';
@@ -47,7 +47,7 @@ const ALLOWED = '(?:covered|insured|included|permitted|allowed)';
 /** They deny what follows them. */
 export const DENIAL =
   anyOf(String.raw`not(?!ic|if|e[sd]?\b|with|her|t[i]| exceed| more than| limited| only), n't, n\st\b, \b(?:isnt|arent|wont|dont|doesnt|cant)\b,
-  \bno\b(?!\W*\w*\d| claim), \bno (?:passenger|cover|use|hire), \bnor\b, neither, never, e?xclu, exceptions?\b(?! of| to), prohibit, forbid, without, uninsured use, restricted from, outside`);
+  \bno\b(?!\W*\w*\d| claim), \bno (?:passenger|cover|use|hire), \bnor\b, neither, never, e?xclu, excl?\b, \bex\b, \bnon\b, exceptions?\b(?! of| to), prohibit, forbid, without, uninsured use, restricted from, outside`);
 /** They deny what comes before them. */
 export const DENIAL_AFTER =
   anyOf(String.raw`(?:\bis|\bare|will|shall|would) (?:\w+ly )?(?:not(?! exceed)|never|n't|excluded|prohibited),
@@ -75,22 +75,22 @@ export const GRANT =
   anyOf(String.raw`^use[ds]?\b, \buse[ds]? (?:for|as|in connection), ^(?:for )?(?:the )?carr(?:iage|ying), social\W*domestic, cover(?:s|ed)\b,
   cover(?:age)? (?:is provided|includes|applies|extends|for), (?:provides?|extended to) (?:cover|include), insured (?:for|to), includ(?:es|ing|ed),
   permit(?:s|ted), allow(?:s|ed), \byes\W*$, \buse\W*$, \bonly\W*$`);
-/** The set form of a certificate, whose sentence may then list anything. */
-export const LIST_OF_USES = anyOf(
-  String.raw`^use (?:only )?(?:for|by|in connection), ^(?:for )?social\W*domestic`,
-);
-const GRANT_WORDS = `a all also and any applies are as at auto being booked both business by can car
-  carriage carry carrying class classification commercial commuting company connection cover coverage
-  covered covers description domestic driver drivers during extended extends fare for goods hire in
-  include included includes including insurance insured is it licensed limitation limitations
-  limited may be motor named of on only operating or parcels passenger passengers permits permitted
-  allowed allows pleasure plus policy policyholder pre primary private provide provided provides
-  providing public purpose purposes re restricted s service services social solely the this to
-  transport transporting transportation type under usage use used uses using vehicle vehicles we
-  when while whilst will with within work yes you your certificate tnc carriage basis via through
-  endorsement journeys trips rides conveyance operator comprehensive`.split(/\s+/);
+const GRANT_WORDS =
+  `a accordance all allowed allows also and any applies are as at authority auto basis be being
+  booked both business by can car carriage carry carrying certificate class classification
+  commercial commuting company comprehensive connected connection conveyance council cover
+  coverage covered covers description domestic driver drivers during employer endorsement
+  extended extends fare fares fee for from goods her him hire his in include included includes
+  including individual insurance insured is it its journeys licence licensed limitation
+  limitations limited may more motor named network of on one only operating operator or parcels
+  partner passenger passengers paying permanent permits permitted person persons place pleasure
+  plus policy policyholder pre primary private profession provide provided provides providing
+  public purpose purposes re restricted rides service services social solely spouse study terms
+  the their this through tnc to trade transport transportation transporting travel travelling
+  trips type under usage use used uses using vehicle vehicles via we when while whilst will with
+  within work yes you your`.split(/\s+/);
 /** A word of which grants are made, or several of them run together. */
-export const GRANT_WORD = new RegExp(`^(?:${GRANT_WORDS.join('|')}){1,4}$`);
+export const GRANT_WORD = new RegExp(`^(?:${GRANT_WORDS.join('|')}){1,4}$|^s$`);
 /** Something else is said of the use, as in "private hire is at your own risk". */
 export const OTHER_VERB = new RegExp(
   String.raw`\b(?:is|are|will|would|may|can|shall)\b(?! ?(?:also |be )?${ALLOWED})`,
@@ -103,7 +103,8 @@ export const FRESH_GRANT = anyOf(
 export const GRANTS_HEADING =
   anyOf(String.raw`limitations? (?:as to|on|of|to) use, (?:class|classes|type|description|purposes?) of (?:use|cover),
   (?:permitted|insured|covered|vehicle|primary|business) us(?:es?|age)\W*$, ^us(?:e|age)(?: class| type| of (?:the )?(?:vehicle|car))?\W*$, use classification,
-  ^(?:what\W*i?s|you\W*a?re) ${ALLOWED}(?: for| to)?\W*$, ^${ALLOWED}\W*$, ^(?:the|this|your) (?:policy|insurance|certificate) covers\W*$, ^cover(?:age)?\W*$`);
+  ^(?:what\W*i?s|you\W*a?re) ${ALLOWED}(?: for| to)?\W*$, ^${ALLOWED}\W*$, ^(?:the|this|your) (?:policy|insurance|certificate) covers\W*$, ^cover(?:age)?\W*$,
+  ^you (?:can|may) use (?:the|your) (?:car|vehicle)(?: for)?\W*$`);
 
 /** For words that hold a denial: whether they open a list. */
 export const DENIALS_HEADING = anyOf(

@@ -1,7 +1,8 @@
 // Turns a page's lines into the statements that a person would read, column by column.
 import { isLegible, isLevelWith } from './lines.js';
 
-const BULLET = /^(?:[^\w("]+|[oe0] (?=[A-Z])|\(?(?:[a-z]|[ivx]+|\d\d?)\) ?|\d\d?\. ?(?=\D))/;
+const BULLET =
+  /^(?:[^\w("]+|[oe0] (?=[A-Z])|\(?(?:[a-z]|[ivx]+|\d\d?)\) ?|(?:\d\d?|[A-Za-z])\. ?(?=[A-Za-z]{2}))/;
 const UNFINISHED =
   /(?:[,(&/-]|\b(?:for|or|and|of|the|an?|as|to|in|with|by|any|than|but|nor|use|used|is|are|private|public))$/i;
 const RUN_TOGETHER = /[a-z]{25}/i;

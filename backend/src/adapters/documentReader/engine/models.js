@@ -7,9 +7,10 @@ import { cutOut } from './picture.js';
 
 const DETECTOR_STEP = 32;
 const LINE_HEIGHT = 48;
+const STRETCH = 1.5;
 const MAX_LINE_WIDTH = 4000;
-// The model learnt mostly Chinese, and seldom thinks a space the likeliest sign.
-const SPACE_ABOVE = 0.08;
+// The model learnt mostly Chinese, and seldom thinks a space or a thin letter the likeliest sign.
+const FAINT_ABOVE = 0.08;
 
 // One core: rides need the rest, and further threads would spin while they wait.
 const options = { intraOpNumThreads: 1 };
@@ -21,6 +22,7 @@ const dictionary = (await readFile(files.dictionaryPath, 'utf8')).trimEnd().norm
 const SIGNS = ['', ...dictionary.replace(/\p{M}/gu, '').split('\n'), ' '];
 const signsLike = (pattern) => [...SIGNS.keys()].filter((index) => pattern.test(SIGNS[index]));
 const LATIN_SIGNS = signsLike(/^[!-~]$/);
+const THIN_SIGNS = signsLike(/^[I1]$/);
 export const ZONE_LETTERS = signsLike(/^[A-Z<]$/);
 export const ZONE_SIGNS = signsLike(/^[A-Z0-9<]$/);
 
@@ -43,11 +45,11 @@ export async function findLines(picture, region, pixels, contrast) {
 }
 
 /**
- * A line's `text` in ASCII, and how `sure` the model is of each character, from 0 to 1. A `boost`
- * above 1 brings out signs that the model saw only faintly.
+ * A line's `text` in ASCII, and how `sure` the model is of each character, from 0 to 1. With
+ * `thinSigns`, the line is stretched, and an I or a 1 counts even where it was seen only faintly.
  */
-export async function readLine(picture, box, { allowed = LATIN_SIGNS, boost = 1 } = {}) {
-  const width = Math.round((LINE_HEIGHT * box.width) / box.height);
+export async function readLine(picture, box, { allowed = LATIN_SIGNS, thinSigns } = {}) {
+  const width = Math.round(((thinSigns ? STRETCH : 1) * LINE_HEIGHT * box.width) / box.height);
   const fitted = Math.max(LINE_HEIGHT / 2, Math.min(MAX_LINE_WIDTH, width));
   const steps = await run(recogniser, cutOut(picture, box, fitted, LINE_HEIGHT));
 
@@ -55,8 +57,9 @@ export async function readLine(picture, box, { allowed = LATIN_SIGNS, boost = 1 
   let [previous, spaced] = [0, false];
   for (let at = 0; at < steps.length; at += SIGNS.length) {
     const odds = steps.subarray(at, at + SIGNS.length);
-    const sign = allowed.reduce((most, index) => (odds[index] > odds[most] ? index : most));
-    const best = boost * odds[sign] > odds[0] ? sign : 0;
+    const likeliest = allowed.reduce((most, index) => (odds[index] > odds[most] ? index : most), 0);
+    const faint = thinSigns && THIN_SIGNS.find((index) => odds[index] > FAINT_ABOVE);
+    const best = likeliest || faint || 0;
     // A sign lasts for several steps, and a blank parts two of the same.
     if (best && best === previous) sure.push(Math.max(sure.pop(), odds[best]));
     else if (best) {
@@ -67,7 +70,7 @@ export async function readLine(picture, box, { allowed = LATIN_SIGNS, boost = 1 
       signs.push(SIGNS[best]);
       sure.push(odds[best]);
     }
-    spaced = !best && (spaced || odds.at(-1) > SPACE_ABOVE);
+    spaced = !best && (spaced || odds.at(-1) > FAINT_ABOVE);
     previous = best;
   }
   return { text: signs.join(''), sure };

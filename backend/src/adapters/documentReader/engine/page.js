@@ -7,22 +7,8 @@ import { trimToPrint, zoneRowsAround } from './rows.js';
 // The looks differ in contrast and in how tightly a line is cut, so that they err differently.
 // `print` is the length of all the lines that are read, in line heights of about three characters.
 const LOOKS = {
-  first: {
-    searchPixels: 450_000,
-    pagePixels: 600_000,
-    contrast: 1,
-    lineHeight: 1,
-    codeHeight: 1.3,
-    print: 1500,
-  },
-  closer: {
-    searchPixels: 900_000,
-    pagePixels: 1e6,
-    contrast: 2,
-    lineHeight: 0.88,
-    codeHeight: 1.6,
-    print: 5000,
-  },
+  first: { searchPixels: 450_000, pagePixels: 600_000, contrast: 1, lineHeight: 1, print: 1500 },
+  closer: { searchPixels: 900_000, pagePixels: 1e6, contrast: 2, lineHeight: 0.88, print: 5000 },
 };
 // In line heights.
 const LONG_LINE = 10;
@@ -30,7 +16,7 @@ const LINES_TO_TELL_UP = 4;
 // In characters read surely.
 const DECISIVE_LEAD = 20;
 const NAME_WITH_DIGITS = /^\D*(\d\D*){1,5}$/;
-const WITH_CODE = /^(?=[^<]{4,70}$).*([A-Z]\d|\d[A-Z]|\d{5})/;
+const WITH_CODE = /^(?=[^<]{4,90}$).*([A-Z]\d|\d[A-Z]|\d{5})/;
 const PIECE_OF_ZONE = /<<|\w{5}<\w{2}/;
 
 const areaOf = ({ width, height }) => width * height;
@@ -101,10 +87,10 @@ export async function readPage(image, lookName, giveWay) {
   ].sort((a, b) => lengthOf(a) - lengthOf(b));
 
   const lines = [];
-  async function read(box, allowed) {
+  async function read(box, how) {
     await giveWay();
     const cut = { ...box, height: box.height * look.lineHeight };
-    return { box, ...(await readLine(picture, cut, { allowed })) };
+    return { box, ...(await readLine(picture, cut, how)) };
   }
   let print = 0;
   for (const box of boxes) {
@@ -113,14 +99,15 @@ export async function readPage(image, lookName, giveWay) {
   }
   // A narrow letter is easily dropped, which in a code cannot be told from the letters around it.
   for (const line of lines.filter(({ text }) => WITH_CODE.test(text))) {
-    const loose = { ...line.box, height: look.codeHeight * line.box.height };
-    line.secondText = (await readLine(picture, loose, { boost: 4 })).text;
+    line.secondText = (await read(line.box, { thinSigns: true })).text;
   }
   // Shortest first, so this is the longest piece.
   const piece = lines.findLast(({ text }) => PIECE_OF_ZONE.test(text));
   for (const row of piece ? zoneRowsAround(picture, page, piece.box) : []) {
-    const line = await read(row, ZONE_SIGNS);
-    lines.push(NAME_WITH_DIGITS.test(line.text) ? await read(row, ZONE_LETTERS) : line);
+    const line = await read(row, { allowed: ZONE_SIGNS });
+    lines.push(
+      NAME_WITH_DIGITS.test(line.text) ? await read(row, { allowed: ZONE_LETTERS }) : line,
+    );
   }
   return lines
     .filter(({ text, skipped }) => text || skipped)
