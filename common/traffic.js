@@ -50,3 +50,6 @@ export const rejoinDelay = (onRide) => between(SECOND_MS, (onRide ? 5 : 15) * SE
 
 /** How long after that a phone asks whether it missed any news. */
 export const catchUpDelay = () => between(20 * SECOND_MS, 2 * MINUTE_MS);
+
+/** Failed tries at the socket before polling, which would slow a server that has just restarted. */
+export const TRIES_BEFORE_POLLING = 2;

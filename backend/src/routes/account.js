@@ -17,7 +17,7 @@ import { countUnread, listNotifications, markInboxRead } from '../services/notic
 import { registerDevice } from '../services/notices/pushes.js';
 import { showWaiting } from '../services/staff/waiting.js';
 import { checkHealth, showConfig } from '../services/work/status.js';
-import { EXPORT, get, patch, post, put, streamAs } from './route.js';
+import { EXPORT, get, HOT, patch, post, put, streamAs } from './route.js';
 
 const LEAVING = { access: 'signedIn', isChange: false };
 
@@ -40,6 +40,6 @@ export const accountRoutes = [
   post('/devices', { body: deviceSchema }, registerDevice),
   get('/notifications', { query: pageQuery }, listNotifications),
   get('/waiting', { access: 'staff' }, showWaiting),
-  get('/notifications/unread', {}, countUnread),
+  get('/notifications/unread', HOT, countUnread),
   put('/notifications/read', { access: 'signedIn' }, markInboxRead),
 ];

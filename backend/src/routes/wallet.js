@@ -26,7 +26,7 @@ import {
   showSubmissionStatus,
   submitIdentity,
 } from '../services/verification/identitySubmissions.js';
-import { get, post, put } from './route.js';
+import { get, HOT, post, put } from './route.js';
 
 const identityImages = imageUpload([
   { name: 'idImage', label: 'A photo of your ID', maxCount: 1 },
@@ -65,7 +65,7 @@ export const walletRoutes = [
     },
     readDocument,
   ),
-  get('/documents', { query: pageQuery }, listDocuments),
+  get('/documents', { ...HOT, query: pageQuery }, listDocuments),
   post('/documents', { ...DOCUMENT, creates: true, limits: [NEW_DOCUMENTS] }, addDocument),
   get('/documents/:id', {}, showDocument),
   put('/documents/:id', DOCUMENT, correctDocument),

@@ -1,4 +1,4 @@
-import { catchUpDelay } from '@ride/common/traffic.js';
+import { catchUpDelay, TRIES_BEFORE_POLLING } from '@ride/common/traffic.js';
 import { useEffect } from 'react';
 import { setSocketDown, useOnline } from '../../context/connectivity';
 import { recheckConnection } from '../../services/server/network';
@@ -14,9 +14,6 @@ import { socket } from '../../services/server/socket';
 import { liveRidesNow } from '../rides/rides';
 import { keyOf, refresh } from './api';
 import { refreshIfNewsWasMissed } from './news';
-
-// Polling would add to the load of a server that is still taking everyone back.
-const TRIES_BEFORE_POLLING = 2;
 
 function refreshRidesAndOffer() {
   queryClient.invalidateQueries({ queryKey: keyOf('/rides', { live: true }) });

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { readPage } from '../../database/paging.js';
-import { countRows, pick } from '../../database/rows.js';
+import { pick } from '../../database/rows.js';
+import { preparedWithCaller } from '../work/sessions.js';
 
 const FIELDS = ['id', 'kind', 'title', 'body', 'data', 'readAt', 'createdAt'];
 
@@ -24,10 +25,14 @@ export const inboxOf = (unit) =>
 export const listNotifications = async (unit, page) =>
   (await readPage(inboxOf(unit), page)).map(presentNotification);
 
-export async function countUnread(unit) {
-  const marker = sql`(select inbox_read_seq from users where id = ${unit.user.id})`;
-  return { count: await countRows(ownNotices(unit).where('seq', '>', marker)) };
-}
+const selectUnread = preparedWithCaller(
+  (db, { id }) => sql`
+    select count(*) from notifications
+    where user_id = ${id} and seq > (select inbox_read_seq from users where id = ${id})`,
+);
+
+export const countUnread = async (unit) =>
+  pick((await selectUnread(unit, { id: unit.user.id }))[0], ['count']);
 
 export async function markInboxRead({ db, user, now }) {
   await sql`
