@@ -5,6 +5,7 @@ import { normaliseContact } from '#common/contact.js';
 import { ALWAYS_REQUIRED, DOCUMENT_TYPES } from '#common/documents.js';
 import { CHANGES_PER_MINUTE, CODE_DIGITS } from '#common/limits.js';
 import { settingsReader } from './settingsReader.js';
+import { readTextCountries } from './textCountries.js';
 
 const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost', '::1'];
 const LOG_LEVELS = ['trace', 'debug', 'info', 'warn', 'error', 'fatal', 'silent'];
@@ -123,6 +124,8 @@ export function readSettings(env) {
     smtpUrl: url('SMTP_URL', 'smtps://', 'smtp://'),
     mailFrom: text('MAIL_FROM'),
     smsUrl: url('SMS_URL', ...WEB),
+    smsCountries: readTextCountries(reader),
+    smsPerHour: whole('SMS_PER_HOUR', 100, 1_000_000_000),
     pushGatewayUrl: url('PUSH_GATEWAY_URL', ...WEB),
 
     iosBundleId: text('IOS_BUNDLE_ID'),

@@ -32,6 +32,8 @@ export const profileSchema = form({
   countryCode: countryCode().required(),
 });
 
+const topic = () => choice('Topic', Object.keys(TOPICS));
+
 export const profileChangeSchema = form({
   displayName: displayName().test(
     'not blank',
@@ -40,7 +42,9 @@ export const profileChangeSchema = form({
   ),
   countryCode: countryCode(),
   timeZone: timeZone(),
-  mutedTopics: listOf('Muted topics', choice('Topic', Object.keys(TOPICS))),
+  mutedTopics: listOf('Muted topics', topic()),
+  mute: topic(),
+  unmute: topic(),
 });
 
 export const modeSchema = form({ mode: choice('Mode', MODES).required() });

@@ -57,10 +57,12 @@ function mailChannel({ smtpUrl, mailFrom, production }) {
   };
 }
 
-function smsChannel({ smsUrl }) {
+function smsChannel({ smsUrl }, lastText) {
   const gateway = { name: 'The SMS gateway', url: smsUrl, timeoutMs: TIMEOUT_MS };
   return async (to, { text }) => {
+    const began = performance.now();
     const { status } = await postJson(gateway, { to, text });
+    lastText.tookMs = performance.now() - began;
     if (status < 300) return;
     throw new SendFailure(`${gateway.name} answered ${status}.`, {
       badRecipient: BAD_NUMBER.includes(status),
@@ -79,11 +81,13 @@ const terminalChannel = async (to, { subject, code }) =>
 export function createCodeSender(settings) {
   const local = settings.production ? null : terminalChannel;
   const mail = settings.smtpUrl ? mailChannel(settings) : local;
-  const sms = settings.smsUrl ? smsChannel(settings) : local;
+  const lastText = { tookMs: 0 };
+  const sms = settings.smsUrl ? smsChannel(settings, lastText) : local;
   const channelFor = (contact) => (isEmail(contact) ? mail : sms);
   return {
     printsCodes: [mail, sms].includes(terminalChannel),
     canReach: (contact) => Boolean(channelFor(contact)),
     send: (contact, message) => channelFor(contact)(contact, message),
+    takeAsLongAsAText: () => delay(lastText.tookMs),
   };
 }

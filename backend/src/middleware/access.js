@@ -20,11 +20,11 @@ const CHECKS = {
   },
 };
 
-/** One home has a whole /64 of IPv6 addresses, so those count as one network. */
-export function networkOf({ ip = '' }) {
+/** One home has at least a /64 of IPv6 addresses, so the first `bits` of one name a network. */
+export function networkOf({ ip = '' }, bits = 64) {
   if (!ip.includes(':') || !ipaddr.isValid(ip)) return ip;
   const parsed = ipaddr.process(ip);
-  return parsed.kind() === 'ipv6' ? parsed.parts.slice(0, 4).join(':') : parsed.toString();
+  return parsed.kind() === 'ipv6' ? parsed.parts.slice(0, bits / 16).join(':') : parsed.toString();
 }
 
 export function claimsOf(req, parts) {

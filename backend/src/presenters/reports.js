@@ -1,10 +1,11 @@
 import { roundKm } from '#common/geo.js';
+import { isMatched } from '#common/rideSteps.js';
 import { pick } from '../database/rows.js';
 import { presentVehicleLook } from './drivers.js';
-import { presentEvents, presentTrip, roleIn, trueNamesOf } from './rides.js';
+import { driverPositionOf, presentEvents, presentTrip, roleIn, trueNamesOf } from './rides.js';
 
 export const presentReport = (report) => ({
-  ...pick(report, ['id', 'rideId', 'kind', 'text', 'reason', 'createdAt', 'closedAt']),
+  ...pick(report, ['id', 'rideId', 'kind', 'text', 'receipt', 'reason', 'createdAt', 'closedAt']),
   status: report.closedAt ? 'closed' : 'open',
 });
 
@@ -16,7 +17,7 @@ export function presentReportToStaff(report, ride) {
   };
 }
 
-/** A row of `rideDetails` as the staff on a report see it: no PIN, position, rating or block. */
+/** A row of `rideDetails` as the staff on a report see it: no PIN, rating or block. */
 export function presentReportedRide(ride) {
   const names = trueNamesOf(ride);
   return {
@@ -26,5 +27,6 @@ export function presentReportedRide(ride) {
     passenger: { id: ride.passengerId, displayName: names.passenger },
     driver: { id: ride.driverId, displayName: names.driver },
     events: presentEvents(ride),
+    driverPosition: isMatched(ride) ? driverPositionOf(ride) : null,
   };
 }

@@ -7,6 +7,9 @@ import { inLane } from '../services/work/lanes.js';
 import { countAttempts, limitsOn, requireRoom } from '../services/work/limits.js';
 import { transact, withoutTransaction } from '../services/work/unit.js';
 
+// One subscriber can be given a whole IPv6 /48.
+const SIGN_IN_NETWORK_BITS = 48;
+
 // A repeat that arrives early waits for the first try to end, or both would be counted.
 const SAME_KEY = { what: 'repeats', running: 1, waiting: 10, waitMs: MINUTE_MS };
 
@@ -48,7 +51,8 @@ async function answer(parts, user, route, req, res) {
 
     const attemptLimits = limitsOn('attemptsBy', route.limits, input);
     if (!attemptLimits.length) return run();
-    const caller = { ...parts, user, now: parts.clock.now(), network: !user && networkOf(req) };
+    const network = !user && networkOf(req, SIGN_IN_NETWORK_BITS);
+    const caller = { ...parts, user, now: parts.clock.now(), network };
     const attempt = () => asAttempt(caller, attemptLimits, { input, key }, run);
     return key ? inLane(SAME_KEY, key.caller + key.key, attempt) : attempt();
   }

@@ -87,6 +87,7 @@ export async function startService({
       error: (details, message) => loggedErrors.push({ ...details, message }),
     },
     codeSender: {
+      ...realSender,
       canReach: () => true,
       send: async (to, message) =>
         message.code ? void codes.push({ to, ...message }) : realSender.send(to, message),

@@ -1,5 +1,6 @@
 import { DRIVER_MODES, isActive } from '#common/accounts.js';
 import { DAY_MS, INVITE_LIFETIME_MS } from '#common/limits.js';
+import { SERVICE_NAME } from '#common/notifications.js';
 import { INVITE_CODE_LENGTH } from '#common/schemas/fleets.js';
 import { inviteExpiry, presentMember } from '../../presenters/fleets.js';
 import { notFound, problem } from '../../errors.js';
@@ -13,6 +14,8 @@ import {
   requireVerified,
 } from '../work/users.js';
 import { deliverCode } from '../notices/codes.js';
+import { notify } from '../notices/notifications.js';
+import { goesByGateway, holdBackText } from '../notices/textCeilings.js';
 import { refreshStanding } from '../driving/coverChanges.js';
 import { tellOperator } from '../cover/operatorNotices.js';
 import { readRosterRow, showMembership } from './members.js';
@@ -23,7 +26,7 @@ const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 
 function invitation({ publicUrl }, fleet, code) {
   const link = publicUrl ? `, or open ${new URL(`/join/${code}`, publicUrl)}` : '';
-  const text = `${fleet.name} invites you to drive with them on Driver Verification Ride. Enter the code ${code} in the app within ${INVITE_LIFETIME_MS / DAY_MS} days${link}`;
+  const text = `${fleet.name} invites you to drive with them on ${SERVICE_NAME}. Enter the code ${code} in the app within ${INVITE_LIFETIME_MS / DAY_MS} days${link}`;
   return { subject: 'Fleet invite code', text, code };
 }
 
@@ -62,12 +65,13 @@ export async function inviteDriver(unit, { id, contact }) {
 
   await revokeOpenInvites(unit, sameContact);
   const inviteCode = randomText(CODE_ALPHABET, INVITE_CODE_LENGTH);
+  const heldBack = goesByGateway(unit, contact) ? await holdBackText(unit, contact) : null;
   const invite = await insertRow(db, 'fleetMembers', {
     ...sameContact,
     inviteCode,
     status: 'invited',
     invitedAt: now,
-    notSentReason: problem('code_not_sent').message,
+    notSentReason: heldBack ?? problem('code_not_sent').message,
   });
   const invitee = await db
     .selectFrom('users')
@@ -75,7 +79,17 @@ export async function inviteDriver(unit, { id, contact }) {
     .where('contact', '=', contact)
     .executeTakeFirst();
   await auditMember(unit, { action: 'fleet_invite', inviteeId: invitee?.id }, invite);
+  if (invitee) {
+    await notify(unit, invitee.id, {
+      kind: 'fleet_invite',
+      title: `${fleet.name} invites you to drive with them`,
+      body: `You can accept within ${INVITE_LIFETIME_MS / DAY_MS} days.`,
+      data: { inviteCode },
+      aboutUserId: fleet.operatorId,
+    });
+  }
   const reply = await showInvite(unit, invite);
+  if (heldBack) return reply;
   unit.afterCommit(async () => {
     const failure = await deliverCode(unit, contact, invitation(unit.settings, fleet, inviteCode));
     const notSentReason = failure?.message ?? null;

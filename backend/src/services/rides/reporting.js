@@ -16,6 +16,7 @@ import { notify } from '../notices/notifications.js';
 import { sendMessage } from './messages.js';
 import { sendRide } from './notices.js';
 import { lockRide, readRide, requireParticipant } from './records.js';
+import { alertStaff } from './safetyAlerts.js';
 
 const insertReport = ({ db, user, now }, report) =>
   db.insertInto('rideReports').values({ ...report, reporterId: user.id, createdAt: now });
@@ -57,7 +58,8 @@ async function reopenMessages(unit, { id, text, asMessage }) {
 }
 
 export async function reportRide(unit, { id, kind, text, asMessage }) {
-  const obstacle = reportObstacle(await lockRide(unit, id), kind, unit.now);
+  const ride = await lockRide(unit, id);
+  const obstacle = reportObstacle(ride, kind, unit.now);
   if (obstacle) throw problem('cannot_report', { message: obstacle });
   const report = await insertReport(unit, { rideId: id, kind, text })
     .onConflict((conflict) => conflict.doNothing())
@@ -65,13 +67,13 @@ export async function reportRide(unit, { id, kind, text, asMessage }) {
     .executeTakeFirst();
   if (!report) throw problem('already_reported');
   if (kind === 'lost_item') await reopenMessages(unit, { id, text, asMessage });
-  return presentReport(report);
+  return presentReport(kind === 'safety' ? await alertStaff(unit, ride, report) : report);
 }
 
 /** If the driver has already made a safety report on this ride, this adds to it and reopens it. */
-export function reportFeelingUnsafe(unit, rideId, note) {
+export async function reportFeelingUnsafe(unit, ride, note) {
   const text = [REASON_LABELS.felt_unsafe, note].filter(Boolean).join(': ');
-  return insertReport(unit, { rideId, kind: 'safety', text })
+  const report = await insertReport(unit, { rideId: ride.id, kind: 'safety', text })
     .onConflict((conflict) =>
       conflict.columns(['rideId', 'reporterId', 'kind']).doUpdateSet({
         text: sql`ride_reports.text || ${`\n\n${text}`}`,
@@ -79,5 +81,7 @@ export function reportFeelingUnsafe(unit, rideId, note) {
         closedAt: null,
       }),
     )
-    .execute();
+    .returning('id')
+    .executeTakeFirst();
+  await alertStaff(unit, ride, report);
 }

@@ -88,7 +88,7 @@ async function start(unit, found, taken, { pin }) {
 async function end(unit, ride, ending) {
   if (ending.reason !== 'felt_unsafe') return applyStep(unit, ride, ending);
   await addBlock(unit, ride);
-  await reportFeelingUnsafe(unit, ride.id, ending.note);
+  await reportFeelingUnsafe(unit, ride, ending.note);
   return applyStep(unit, { ...ride, passengerBlocked: true }, ending);
 }
 

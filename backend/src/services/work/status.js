@@ -6,6 +6,7 @@ export async function checkHealth({ pool }) {
 export const showConfig = ({ settings }) => ({
   mapTilesUrl: settings.mapTilesUrl ?? null,
   supportContact: settings.supportContact ?? null,
+  signInByMail: Boolean(settings.smtpUrl) || !settings.production,
   requiredDocuments: settings.requiredDocuments,
   demo: settings.demo ?? null,
 });
