@@ -135,5 +135,5 @@ export const NOTIFICATION_KINDS = {
 /** Android's notification channels. A request's sound is a file that is built into the app. */
 export const PUSH_CHANNELS = {
   general: { id: 'default', name: 'Rides and documents' },
-  request: { id: 'ride_requests', name: 'Ride requests', sound: 'ride_request.wav' },
+  request: { id: 'ride_request_alarms', name: 'Ride requests', sound: 'ride_request.wav' },
 };

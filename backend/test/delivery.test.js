@@ -85,7 +85,7 @@ test('a ride request leaves through the push relay ringing, and lapses with its 
     priority: 'high',
     android: {
       ttl: '45s',
-      notification: { channel_id: 'ride_requests', sound: 'ride_request.wav' },
+      notification: { channel_id: 'ride_request_alarms', sound: 'ride_request.wav' },
     },
   });
   assertHas(sentTo('pixel').data, { kind: 'ride_request', rideId: ride.id });

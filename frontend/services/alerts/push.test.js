@@ -13,7 +13,7 @@ test('the device’s own token is registered, and requests ring on their own And
   ]);
   const channels = Notifications.setNotificationChannelAsync.mock.calls;
   expect(Object.fromEntries(channels.map(([id, { sound }]) => [id, sound ?? null]))).toEqual(
-    Platform.OS === 'android' ? { default: null, ride_requests: 'ride_request.wav' } : {},
+    Platform.OS === 'android' ? { default: null, ride_request_alarms: 'ride_request.wav' } : {},
   );
 });
 
