@@ -39,7 +39,7 @@ const CATALOGUE = {
   own_record: [403, 'You cannot decide on your own records.'],
   identity_required: [403, 'Identity verification required'],
   not_eligible: [403, 'You cannot go online yet.'],
-  passenger_only: [403, 'Only the passenger can rate a ride.'],
+  passenger_only: [403, 'Only the ride’s passenger can do this.'],
   fleet_suspension: [403, 'This fleet has suspended you, so you cannot use its vehicles.'],
   invite_for_someone_else: [
     403,
@@ -80,6 +80,7 @@ const CATALOGUE = {
   illegal_step: [409, 'That step is not possible now.'],
   no_show_too_soon: [409, 'You cannot report a no-show yet.'],
   too_many_pins: [409, 'Too many wrong PINs, so the ride was cancelled.'],
+  cannot_follow: [409, 'A link can be made from acceptance until the ride ends.'],
   messages_closed: [409, 'Messages can be sent from acceptance until the ride ends.'],
   ride_not_completed: [409, 'Only a completed ride can be rated.'],
   already_rated: [409, 'You have already rated this ride.'],
