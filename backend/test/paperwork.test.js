@@ -138,3 +138,55 @@ describe('why a type is missing', () => {
     assert.equal(await told(idle), 'Add the renewed document to your wallet.');
   });
 });
+
+describe('a car', () => {
+  test('is corrected in offers and past rides, but not in its plate or during a ride', async () => {
+    const trip = freshTrip();
+    const driver = await people.driver({ location: trip.pickup });
+    const rider = await people.passenger();
+    const address = `/vehicles/${driver.vehicle.id}`;
+    const ride = await people.ride(rider, driver, 'requested', trip);
+    for (const next of ['accept', 'arrive', 'start', 'complete']) {
+      await refused(driver.call('PATCH', address, { colour: 'Red' }), 409, 'vehicle_in_use');
+      await driver.put(`/rides/${ride.id}/${next}`);
+    }
+
+    assertHas(await driver.patch(address, { colour: ' Red ', seats: '6', plate: 'NEW 1' }), {
+      ...driver.vehicle,
+      colour: 'Red',
+      seats: 6,
+    });
+    await driver.put('/me/position', trip.pickup);
+    const [offer] = await people.offersFor(rider, trip.pickup, trip.dropoff);
+    assertHas(offer.vehicle, { colour: 'Red', seats: 6 });
+    assertHas((await rider.get(`/rides/${ride.id}`)).vehicle, { colour: 'Red' });
+    await refused(driver.call('PATCH', address, { seats: 0 }), 400);
+    assertHas(await driver.patch(address, { make: ' ' }), { make: 'Toyota' });
+  });
+
+  test('is corrected only by its owner', async () => {
+    const { member, car } = await smallFleet();
+    await refused(member.call('PATCH', `/vehicles/${car.id}`, { colour: 'Red' }), 403);
+  });
+
+  test('takes its waiting papers out of the queue when it is removed, for good', async () => {
+    const { operator, member, car } = await smallFleet();
+    const vehicleId = car.id;
+    const approved = await insure(member, { vehicleId });
+    const waiting = [
+      await insure(operator, { vehicleId, outcome: null }),
+      await insure(member, { vehicleId, outcome: null }),
+    ];
+    const licence = await people.addDocument(member, { vehicleId, outcome: null });
+    await operator.delete(`/vehicles/${vehicleId}`);
+    await people.verify(member, { dateOfBirth: '1986-01-01' });
+
+    const isOpen = async ({ id }) => (await admin.get(`/reviews/${id}`)).open;
+    const papers = [...waiting, approved, licence];
+    assert.deepEqual(await Promise.all(papers.map(isOpen)), [false, false, false, true]);
+    assertHas((await member.get(`/documents/${waiting[1].id}`)).events.at(-1), {
+      toStatus: 'archived',
+      reason: 'its vehicle was removed',
+    });
+  });
+});

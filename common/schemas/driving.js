@@ -28,6 +28,11 @@ export const vehicleSchema = form({
   fleetId: id('Fleet'),
 });
 
+/** The plate is what papers and passengers know a car by, so it cannot be corrected. */
+export const vehicleChangeSchema = vehicleSchema
+  .pick(['make', 'model', 'colour', 'seats'])
+  .partial();
+
 export const vehiclesQuery = form({ ...pageFields, fleetId: id('Fleet') });
 export const coverQuery = form({ vehicleId: id('Vehicle') });
 export const plateQuery = form({ ...pageFields, q: plate() });

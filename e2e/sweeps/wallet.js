@@ -7,7 +7,12 @@ const [ADD, UPLOAD] = ['POST /documents', 'POST /documents/:id/files'];
 export const stories = [
   {
     name: 'a driver’s identity and vehicle',
-    routes: ['POST /verifications', 'POST /vehicles', 'DELETE /vehicles/:id'],
+    routes: [
+      'POST /verifications',
+      'POST /vehicles',
+      'PATCH /vehicles/:id',
+      'DELETE /vehicles/:id',
+    ],
     async play({ people, openPhone, write }) {
       const dana = await people.passenger();
       await dana.post('/me/modes', { mode: 'driver' });
@@ -29,6 +34,11 @@ export const stories = [
       await write('POST /vehicles', phone.button('Save vehicle'));
       await phone.press('Open LM19 WOZ');
       expect(await dana.get('/vehicles')).toHaveLength(1);
+
+      await phone.press('Correct its details');
+      await phone.fillIn({ Colour: 'Green' });
+      await write('PATCH /vehicles/:id', phone.button('Save'));
+      await phone.sees('Green Kia Niro');
 
       await phone.press('Remove LM19 WOZ');
       await write('DELETE /vehicles/:id', answerButton(phone, 'Remove'), { retry: false });

@@ -2,6 +2,7 @@ import {
   offerSchema,
   positionSchema,
   setOfflineSchema,
+  vehicleChangeSchema,
   vehicleSchema,
   vehiclesQuery,
 } from '#common/schemas/driving.js';
@@ -16,11 +17,12 @@ import { showDriverSummary } from '../services/driving/summary.js';
 import { showMyTrustScore } from '../services/driving/trustBreakdown.js';
 import {
   addVehicle,
+  correctVehicle,
   listVehicles,
-  retireVehicle,
   showVehicle,
 } from '../services/driving/vehicles.js';
-import { get, HOT, post, put, remove } from './route.js';
+import { removeVehicle } from '../services/verification/documentChanges.js';
+import { get, HOT, patch, post, put, remove } from './route.js';
 
 const OFFER = { body: offerSchema, isChange: ({ online }) => online, onRepeat: showMyOffer };
 
@@ -44,5 +46,6 @@ export const drivingRoutes = [
   ),
   get('/vehicles/:id', {}, showVehicle),
   put('/vehicles/:id/set-offline', { body: setOfflineSchema }, setHolderOffline),
-  remove('/vehicles/:id', {}, retireVehicle),
+  patch('/vehicles/:id', { body: vehicleChangeSchema, onRepeat: showVehicle }, correctVehicle),
+  remove('/vehicles/:id', {}, removeVehicle),
 ];

@@ -17,6 +17,7 @@ import {
   Stack,
   Text,
 } from '../../components/ui';
+import { CorrectVehicleButton } from '../../components/vehicles/CorrectVehicleButton';
 import { PlateHolder } from '../../components/vehicles/PlateHolder';
 import { RemoveVehicleButton } from '../../components/vehicles/RemoveVehicleButton';
 import { DocumentRow } from '../../components/wallet/DocumentRow';
@@ -135,6 +136,7 @@ export function VehicleScreen({ navigation, route }) {
         renderRow={(document) => <DocumentRow key={document.id} document={document} />}
       />
       <DocumentSections documents={papersNaming(wallet, vehicle)} />
+      {own && <CorrectVehicleButton vehicle={vehicle} />}
       {own && <RemoveVehicleButton vehicle={vehicle} onRemoved={navigation.goBack} />}
     </Screen>
   );

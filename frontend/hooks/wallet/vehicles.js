@@ -13,6 +13,11 @@ export const useAddVehicle = () =>
     refreshes,
   });
 
+export const useCorrectVehicle = (id) =>
+  useWrite((changes) => api.patch(`/vehicles/${id}`, changes), {
+    refreshes: [...refreshes, '/rides'],
+  });
+
 export const useRemoveVehicle = () =>
   useWrite((id) => api.delete(`/vehicles/${id}`), { refreshes });
 

@@ -1,13 +1,14 @@
 import { describeBar, findVehicle } from '#common/wallet.js';
 import { notFound, notYours, problem } from '../../errors.js';
 import { pageOf, readPage } from '../../database/paging.js';
-import { exists, findRow, getRow, insertRow, updateRow } from '../../database/rows.js';
+import { exists, findRow, getRow, insertRow, isAnyOf, updateRow } from '../../database/rows.js';
 import { presentDocumentDates } from '../../presenters/documents.js';
 import { presentVehicle } from '../../presenters/drivers.js';
 import { lockActiveCaller, lockUsers } from '../work/users.js';
 import { batchesOf } from '../cover/batches.js';
 import { readWallet } from '../cover/papers.js';
 import { fleetBars, getOwnFleet } from '../cover/memberships.js';
+import { liveRides } from '../rides/liveRides.js';
 import { hasPlate, holdersOf, vehicleRecords } from './plates.js';
 import { borrowersOf, lockAndRefresh } from './coverChanges.js';
 
@@ -82,16 +83,37 @@ export async function addVehicle(unit, fields) {
   return showVehicle(unit, { id });
 }
 
-export async function retireVehicle(unit, { id }) {
+/** Locks the caller's vehicle against going online or being booked, by locking all who may drive it. */
+async function lockOwnVehicle(unit, id) {
   const owner = await lockActiveCaller(unit);
   const vehicle = await getUsableVehicle(unit, id);
   if (vehicle.ownerId !== owner.id) throw notYours('vehicle');
-
-  // Locked before the check, so that none of them goes online in it meanwhile.
   const borrowerIds = await borrowersOf(unit, [id]);
   for (const ids of batchesOf(borrowerIds)) await lockUsers(unit, ids);
-  if ((await holdersOf(unit, [vehicle]))(vehicle)) throw problem('vehicle_in_use');
+  return { vehicle, driverIds: [owner.id, ...borrowerIds] };
+}
 
+export async function correctVehicle(unit, { id, ...changes }) {
+  const { driverIds } = await lockOwnVehicle(unit, id);
+  const rides = liveRides(unit).where(isAnyOf('driverId', driverIds)).where('vehicleId', '=', id);
+  if (await exists(rides))
+    throw problem('vehicle_in_use', {
+      message: 'This vehicle has a ride under way. Correct it once that has ended.',
+    });
+  if (Object.keys(changes).length) await updateRow(unit.db, 'vehicles', id, changes);
+  // A trigger makes each emptied listing again, with the new details.
+  await unit.db
+    .updateTable('rideOffers')
+    .set({ listing: null })
+    .where(isAnyOf('driverId', driverIds))
+    .where('vehicleId', '=', id)
+    .execute();
+  return showVehicle(unit, { id });
+}
+
+export async function retireVehicle(unit, { id }) {
+  const { vehicle, driverIds } = await lockOwnVehicle(unit, id);
+  if ((await holdersOf(unit, [vehicle]))(vehicle)) throw problem('vehicle_in_use');
   await updateRow(unit.db, 'vehicles', id, { retiredAt: unit.now });
-  await lockAndRefresh(unit, [owner.id, ...borrowerIds]);
+  await lockAndRefresh(unit, driverIds);
 }

@@ -5,18 +5,19 @@ import {
   periodOf,
   stateAt,
   statusAt,
+  tiedVehicleId,
 } from '#common/documents.js';
 import { MAX_DOCUMENT_IMAGES } from '#common/limits.js';
 import { countOf } from '#common/text.js';
 import { invalidField, notYours, problem } from '../../errors.js';
 import { getRow, insertRow } from '../../database/rows.js';
-import { lockActiveCaller } from '../work/users.js';
+import { lockActiveCaller, lockUsers } from '../work/users.js';
 import { writeAudit } from '../work/audit.js';
 import { rememberNumber } from './duplicates.js';
 import { queueChecks } from './checkQueue.js';
 import { getOwnFleet } from '../cover/memberships.js';
 import { refreshAfterChanges } from '../driving/coverChanges.js';
-import { getUsableVehicle } from '../driving/vehicles.js';
+import { getUsableVehicle, retireVehicle } from '../driving/vehicles.js';
 import { keepImage } from '../work/files.js';
 import { changeStatus, queueForReview, writeDocumentEvent } from './documentEvents.js';
 import { describeDocument } from './wallet.js';
@@ -116,4 +117,21 @@ export async function archiveDocument(unit, { id, replacedById, confirm }) {
     after: { status: 'archived', replacedById },
   });
   return finishChange(unit, owner, archived);
+}
+
+/** Retires a vehicle, and archives its papers that still wait, so that nobody reviews them. */
+export async function removeVehicle(unit, { id }) {
+  await retireVehicle(unit, { id });
+  const waiting = unit.db
+    .selectFrom('documents')
+    .selectAll()
+    .where((eb) => eb.and({ vehicleId: id, status: 'pending' }));
+  // A former member of its fleet may hold one, and is not locked yet.
+  const ownerIds = (await waiting.execute()).map(({ ownerId }) => ownerId);
+  if (!ownerIds.length) return;
+  await lockUsers(unit, ownerIds);
+  for (const document of (await waiting.execute()).filter(tiedVehicleId))
+    await changeStatus(unit, document, 'archived', 'its vehicle was removed', {
+      archivedAt: unit.now,
+    });
 }

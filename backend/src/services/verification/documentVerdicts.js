@@ -1,6 +1,6 @@
-import { nameOf, statusAt } from '#common/documents.js';
+import { nameOf, statusAt, tiedVehicleId } from '#common/documents.js';
 import { problem } from '../../errors.js';
-import { findRow } from '../../database/rows.js';
+import { findRow, findRows } from '../../database/rows.js';
 import { documentsOf } from '../cover/papers.js';
 import { refreshAfterChanges } from '../driving/coverChanges.js';
 import { notify } from '../notices/notifications.js';
@@ -46,7 +46,10 @@ export async function revokeDocument(unit, document, owner, { reason }) {
 /** Sends a locked owner's valid documents back to the queue, where they count for nothing. */
 export async function returnToReview(unit, owner) {
   const wallet = await documentsOf(unit, owner.id);
-  const valid = wallet.filter((document) => statusAt(document, unit.now) === 'valid');
+  const cars = await findRows(unit.db, 'vehicles', wallet.map(tiedVehicleId).filter(Boolean));
+  const valid = wallet.filter(
+    (one) => statusAt(one, unit.now) === 'valid' && !cars.get(tiedVehicleId(one))?.retiredAt,
+  );
   if (!valid.length) return;
   for (const document of valid) {
     await changeStatus(unit, document, 'pending', 'returned to review with a new identity');
