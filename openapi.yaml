@@ -430,9 +430,27 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/Vehicle' }
         default: { $ref: '#/components/responses/Error' }
+    patch:
+      tags: [Driving]
+      summary: Correct the caller's own vehicle, but never its plate
+      description: 409 while it has a live ride. Past rides show the correction.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                make: { type: string, maxLength: 40 }
+                model: { type: string, maxLength: 40 }
+                colour: { type: string, maxLength: 30 }
+                seats: { type: integer, minimum: 1, maximum: 16 }
+      responses:
+        '200': { $ref: '#/components/responses/Vehicle' }
+        default: { $ref: '#/components/responses/Error' }
     delete:
       tags: [Driving]
-      summary: Retire a vehicle that is not in use
+      summary: Retire a vehicle that is not in use, and archive its papers that wait for review
       responses:
         '200': { $ref: '#/components/responses/Done' }
         default: { $ref: '#/components/responses/Error' }
@@ -1265,6 +1283,27 @@ paths:
               required: [staffRole, reason]
               properties:
                 staffRole: { $ref: '#/components/schemas/StaffRole' }
+                reason: { $ref: '#/components/schemas/Reason' }
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Error' }
+  /users/{id}/contact:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    put:
+      tags: [Admin]
+      summary: Move an account to a new e-mail address or phone number
+      description:
+        Its sessions end, and both contacts are told. 409 for a staff account, one that asked for
+        deletion, or a contact that is in use.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [contact, reason]
+              properties:
+                contact: { description: A phone number needs its country code., type: string }
                 reason: { $ref: '#/components/schemas/Reason' }
       responses:
         '200': { $ref: '#/components/responses/User' }
@@ -2155,6 +2194,7 @@ components:
       enum:
         [
           role_change,
+          contact_change,
           suspend,
           reinstate,
           decision,

@@ -5,6 +5,7 @@ export const OUTCOMES = ['approved', 'rejected'];
 
 export const AUDIT_ACTIONS = [
   'role_change',
+  'contact_change',
   'suspend',
   'reinstate',
   'decision',

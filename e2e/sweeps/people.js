@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { answerButton } from '../support/journeys.js';
 
 const AUDITED_AS = {
+  contact: 'contact_change',
   role: 'role_change',
   suspend: 'suspend',
   reinstate: 'reinstate',
@@ -26,6 +27,14 @@ export const stories = [
         expect(await admin.get(`/audit-entries?${filter}`)).toHaveLength(1);
       }
 
+      const contact = `moved-${pat.id.slice(0, 8)}@example.com`;
+      await phone.press('Change contact');
+      await phone.fillIn({ 'New e-mail or phone number': contact, 'Type it again': pat.contact });
+      await phone.answer('Move');
+      await phone.sees('The two do not match.');
+      await phone.fillIn({ 'Type it again': contact.toUpperCase() });
+      await confirm('contact', 'Move', contact);
+
       await phone.press('Change role');
       await phone.choose('Reviewer');
       await confirm('role', 'Change', /^Reviewer$/);
@@ -34,7 +43,7 @@ export const stories = [
       await phone.press('Reinstate account');
       await confirm('reinstate', 'Reinstate', /^Active$/);
 
-      await pat.post('/me/deletion-request');
+      await (await people.signIn(contact)).post('/me/deletion-request');
       await phone.reload();
       await phone.press('Erase account');
       await confirm('erase', 'Erase', 'Erased account');

@@ -2,6 +2,7 @@ import { UUID } from '@ride/common/schemas/fields.js';
 
 export const ACTION_LOOKS = {
   role_change: { label: 'Role change', icon: 'shield-account-outline' },
+  contact_change: { label: 'Contact changed', icon: 'account-switch-outline' },
   suspend: { label: 'Suspension', icon: 'account-lock-outline', tone: 'bad' },
   reinstate: { label: 'Reinstatement', icon: 'account-check-outline', tone: 'good' },
   decision: { label: 'Review decision', icon: 'gavel' },

@@ -1,3 +1,4 @@
+import { contactMoveSchema } from '#common/schemas/contactMove.js';
 import { rideRecordsQuery } from '#common/schemas/documents.js';
 import { plateQuery } from '#common/schemas/driving.js';
 import { pageQuery, reasonSchema } from '#common/schemas/fields.js';
@@ -14,6 +15,7 @@ import { eraseUser } from '../services/accounts/erasure.js';
 import { showReportStatus } from '../services/rides/reporting.js';
 import { listAuditEntries } from '../services/staff/auditLog.js';
 import { closeReport, listOpenReports, showReport } from '../services/staff/reports.js';
+import { moveContact } from '../services/staff/contactMove.js';
 import { decide, revoke, showVerdict } from '../services/staff/decisions.js';
 import { listReviews, showReview } from '../services/staff/reviewQueue.js';
 import { listMyDecisions } from '../services/staff/pastDecisions.js';
@@ -59,6 +61,7 @@ export const staffRoutes = [
   get('/users/:id/comments', STAFF_LIST, listComments),
   get('/users/:id/rides', { access: 'admin', query: pageQuery }, listRidesOfUser),
   put('/users/:id/role', { ...ACCOUNT_CHANGE, body: roleSchema }, changeRole),
+  put('/users/:id/contact', { ...ACCOUNT_CHANGE, body: contactMoveSchema }, moveContact),
   put('/users/:id/suspend', ACCOUNT_CHANGE, suspendUser),
   put('/users/:id/reinstate', ACCOUNT_CHANGE, reinstateUser),
   put('/users/:id/erase', ACCOUNT_CHANGE, eraseUser),

@@ -67,6 +67,7 @@ export function scenesIn({ roles, trip, stageRide }, service, people) {
     'get /tiles/:z/:x/:y.png': () => ({ refusal: 'No such tile.' }),
     'post /saved-places': withNewcomer(),
     'patch /saved-places/:id': () => ({ values: { label: 'Work' } }),
+    'patch /vehicles/:id': onOwn(people.addVehicle),
     'delete /vehicles/:id': onOwn(people.addVehicle),
     'put /vehicles/:id/set-offline': async () => ({
       caller: roles.admin,
@@ -116,6 +117,11 @@ export function scenesIn({ roles, trip, stageRide }, service, people) {
     ),
 
     'put /users/:id/role': onPerson(null, { staffRole: 'reviewer' }),
+    'put /users/:id/contact': withNewcomer(({ id }) => ({
+      caller: roles.admin,
+      ids: [id],
+      values: { contact: `${id}@example.org` },
+    })),
     'put /users/:id/suspend': onPerson(),
     'put /users/:id/reinstate': onPerson(people.suspend),
     'put /users/:id/erase': onPerson((person) => person.post('/me/deletion-request')),

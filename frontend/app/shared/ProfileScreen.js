@@ -1,17 +1,28 @@
 import { DRIVER_MODES } from '@ride/common/accounts.js';
 import { profileSchema } from '@ride/common/schemas/account.js';
 import { useFormState } from 'react-hook-form';
-import { CountryField, Fact, RowGroup, Screen, SubmitBar, TextField } from '../../components/ui';
+import { SupportRow } from '../../components/account/SupportRow';
+import {
+  CountryField,
+  Fact,
+  RowGroup,
+  Screen,
+  SubmitBar,
+  Text,
+  TextField,
+} from '../../components/ui';
 import { useToast } from '../../context/feedback';
 import { useUser } from '../../context/session';
 import { useSaveProfile } from '../../hooks/account/account';
 import { useApiForm } from '../../hooks/forms/forms';
 import { useLeaveGuard } from '../../hooks/forms/leaveGuard';
+import { useConfig } from '../../hooks/server/config';
 import { formatContact } from '../../utils/contact';
 
 export function ProfileScreen() {
   const user = useUser();
   const toast = useToast();
+  const { supportContact } = useConfig();
   const form = useApiForm({
     schema: profileSchema,
     defaultValues: { displayName: user.displayName, countryCode: user.countryCode },
@@ -46,6 +57,10 @@ export function ProfileScreen() {
         {user.publicName && <Fact label="Passengers see" value={user.publicName} />}
         <Fact label="Time zone" value={user.timeZone.replaceAll('_', ' ')} />
       </RowGroup>
+      <Text color="muted">
+        {`New phone number or e-mail address? Ask ${supportContact ? 'support' : 'an admin of this service'} to move your account to it. You keep everything.`}
+      </Text>
+      <SupportRow outlined />
     </Screen>
   );
 }
