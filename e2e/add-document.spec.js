@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { drawDocument } from '../backend/src/seeds/specimens.js';
 import { PHOTO } from '../backend/test/support/people.js';
 import { expect, test as base } from './support/fixtures.js';
 import { fillInDocument, sendWithoutPhotos } from './support/journeys.js';
@@ -36,6 +37,9 @@ test('bad input is named beside its field, and the form keeps what was typed', a
 
   await phone.givePhotos('Gallery', Buffer.from('%PDF-1.7 not a photo'));
   await phone.sees('screenshot or photo');
+  const heic = { name: 'IMG_2.HEIC', mimeType: 'image/heic', buffer: Buffer.from('ftypheic') };
+  await phone.givePhotos('Gallery', heic);
+  await phone.sees('HEIC photos cannot be opened here. Save it as a JPEG or PNG');
   await phone.givePhotos('Gallery', PHOTO, PHOTO, PHOTO, PHOTO, PHOTO);
   await phone.sees('A document takes up to 4 photos');
   await phone.sees('Photos (4 of 4)');
@@ -140,7 +144,11 @@ test('a document left without photos is finished from the wallet', async ({
   await fillInDocument(phone, service);
   await sendWithoutPhotos(phone);
 
+  // A browser keeps no photos across a reload.
   await phone.goto('/wallet');
+  await phone.sees('Sample Authority · 0 photos');
+  await phone.press('Discard');
+  await phone.answer('Discard');
   await phone.press(/Needs photos/);
   await phone.press('Add photos');
   await phone.givePhotos('Gallery', PHOTO, PHOTO);
@@ -148,4 +156,128 @@ test('a document left without photos is finished from the wallet', async ({
   await phone.press('Send for review');
   await expect(phone.button('Zoom in on Photo 2')).toBeVisible();
   expect(await owner.get('/documents')).toHaveLength(1);
+});
+
+const heldBy = async (owner) =>
+  (await owner.get('/documents')).map((one) => [one.type, one.status, one.fileKeys.length]);
+
+test('after a cut upload and Back, the wallet has the paper and its photos, and sends it once', async ({
+  owner,
+  phone,
+  service,
+}) => {
+  await phone.goto('/wallet');
+  await phone.press('Add document');
+  await fillInDocument(phone, service, { type: 'Licence', photos: [PHOTO, PHOTO] });
+  await sendWithoutPhotos(phone);
+  await phone.press('Back');
+
+  await phone.sees('Not sent');
+  await expect(phone.getByAltText('Unsent photo 2')).toBeVisible();
+  await phone.seesNo('Needs photos');
+  await phone.expectAccessible();
+  await phone.press('Send again');
+  await phone.sees('Pending review');
+  await phone.seesNo('Not sent');
+  expect(await heldBy(owner)).toEqual([['licence', 'pending', 2]]);
+});
+
+test('after a lost reply, the next paper starts blank and leaves the first alone', async ({
+  owner,
+  people,
+  phone,
+  service,
+}) => {
+  await people.addVehicle(owner);
+  await phone.goto('/wallet');
+  await phone.press('Add document');
+  await fillInDocument(phone, service, { type: 'Insurance', vehicle: /^Toyota/ });
+  await phone.route('**/api/documents/*', (route) => route.abort());
+  await loseReply('POST /documents/:id/files', phone.button('Send for review'), { retry: false });
+  await expect(phone.button('Try again')).toBeEnabled();
+  await phone.unrouteAll();
+  await phone.press('Back');
+  await phone.sees('Pending review');
+  await phone.seesNo('Not sent');
+
+  await phone.press('Add document');
+  await phone.sees('Photos (0 of 4)');
+  await fillInDocument(phone, service, { type: /^Vehicle inspection/, vehicle: /^Toyota/ });
+  await phone.press('Send for review');
+  await expect
+    .poll(() => heldBy(owner))
+    .toEqual([
+      ['vehicle_inspection', 'pending', 1],
+      ['insurance', 'pending', 1],
+    ]);
+});
+
+test('a reading fills only what is blank, warns of a social policy, and is never waited for', async ({
+  owner,
+  people,
+  phone,
+  service,
+}) => {
+  await people.addVehicle(owner, { plate: 'kx21-trv' });
+  const dates = { issueDate: service.dateIn(-9), expiryDate: service.dateIn(355) };
+  const use = { hireUse: 'differs', hireUseWords: 'Excluding hire or reward' };
+  const asked = [];
+  await phone.route('**/api/document-readings', (route) => asked.push(route));
+  await phone.goto('/wallet/add?type=insurance');
+  await phone.sees('It must cover carrying passengers for payment');
+  await phone.givePhotos('Gallery', PHOTO);
+  await phone.sees('Reading your photos');
+  await phone.fillIn({ Issuer: 'Sample Mutual', Number: 'TYPED 1' });
+  await phone.field('First day of cover').pressSequentially('01');
+
+  await asked[0].fulfill({
+    json: { data: { number: 'READ 2', plate: 'KX21 TRV', ...dates, ...use } },
+  });
+  await phone.sees('It says: “Excluding hire or reward”');
+  await expect(phone.button('Vehicle: Toyota Prius, KX21-TRV')).toBeVisible();
+  await expect(phone.field('Last whole day of cover')).toHaveValue(dates.expiryDate);
+  await expect(phone.field('Number')).toHaveValue('TYPED 1');
+  await expect(phone.field('First day of cover')).toHaveValue('');
+  await expect(phone.text('Read from the photo')).toHaveCount(2);
+  await phone.expectAccessible();
+
+  await phone.fillIn({ 'First day of cover': service.dateIn(-1) });
+  await phone.givePhotos('Gallery', PHOTO);
+  await phone.sees('Reading your photos');
+  await phone.press('Send for review');
+  await phone.sees('Pending review');
+  expect((await owner.get('/documents'))[0]).toMatchObject({
+    numberMasked: '••••PED1',
+    readFromPhoto: ['expiryDate', 'vehicleId'],
+  });
+});
+
+test.describe(() => {
+  test.use({ ownService: { realPartner: true } });
+
+  test('a clearly read renewal needs no typing, and stays for any car', async ({
+    owner,
+    people,
+    phone,
+    service,
+  }) => {
+    await expect(phone.field('Issuer')).toHaveValue('DVLA');
+    const issuer = 'Sample Mutual';
+    const old = await people.addDocument(owner, { type: 'insurance', issuer, days: 9 });
+    const dates = { issueDate: service.dateIn(10), expiryDate: service.dateIn(374) };
+    const printed = { title: 'Insurance', holder: 'Pat Sample', issuer, number: 'PH 4471 902' };
+
+    await phone.goto(`/documents/${old.id}`);
+    await phone.press('Renew');
+    await phone.givePhotos('Gallery', await drawDocument({ ...printed, ...dates }));
+    await expect(phone.field('Number')).toHaveValue(/1 ?902$/, { timeout: 20_000 });
+    await phone.press('Send for review');
+    await phone.sees('Its renewal is still waiting for review.');
+    expect((await owner.get('/documents'))[0]).toMatchObject({
+      ...dates,
+      issuer,
+      vehicleId: null,
+      readFromPhoto: ['number', 'issueDate', 'expiryDate'],
+    });
+  });
 });

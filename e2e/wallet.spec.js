@@ -15,6 +15,7 @@ test('check 1: a new account’s wallet says "No documents yet"', async ({ openP
   await phone.openTab('Account');
   await phone.press('Document wallet');
   await phone.sees('No documents yet');
+  await phone.sees('Add your licence and insurance.');
   await expect(phone.button('Add document')).toBeEnabled();
   await phone.expectAccessible();
 });
@@ -125,6 +126,72 @@ test('the wallet says which cars are covered, and a paper’s car is added in pl
     expiryDate: null,
     vehicle: { plate: 'LM19 WOZ' },
   });
+});
+
+test('Drive leads to why a paper was revoked, which the wallet also has offline', async ({
+  openPhone,
+  people,
+}) => {
+  const driver = await people.driver({ online: false });
+  const reason = 'The insurer says that it was cancelled.';
+  await (await people.admin()).put(`/reviews/${driver.insurance.id}/revoke`, { reason });
+  const phone = await openPhone(driver, WALLET);
+  await phone.sees('Insurance required. Yours was revoked.');
+  await phone.openTab('Drive');
+  await expect(phone.button(/^Insurance.*Revoked/)).toBeVisible();
+  await phone.context().setOffline(true);
+  await phone.press(/^Insurance.*Revoked/);
+  await phone.sees(reason);
+});
+
+test('a revoked identity ends cover, and is not asked for again while a new one waits', async ({
+  openPhone,
+  people,
+}) => {
+  const driver = await people.driver({ online: false });
+  const { submission } = await driver.get('/me/verification');
+  await people.submitIdentity(driver);
+  const reason = 'The passport was reported stolen.';
+  await (await people.admin()).put(`/reviews/${submission.id}/revoke`, { reason });
+  const phone = await openPhone(driver, WALLET);
+  await phone.sees('Identity verification required.');
+  await phone.seesNo(/^Covered/);
+  await phone.press(/^Your identity is being checked/);
+  await phone.sees('Your new details are being checked');
+  await phone.sees(reason);
+  await phone.seesNo('Submit again');
+});
+
+test('a removed car’s policy no longer shows as valid', async ({ openPhone, people }) => {
+  const owner = await people.passenger();
+  const { id: vehicleId } = await people.addVehicle(owner);
+  await people.addDocument(owner, { type: 'insurance', vehicleId });
+  await owner.delete(`/vehicles/${vehicleId}`);
+  const phone = await openPhone(owner, { path: '/wallet' });
+  await phone.press(/removed.*Not in use/);
+  await phone.sees('You no longer have this vehicle');
+  await expect(phone.button('Renew')).toHaveCount(0);
+});
+
+test('an operator enters one policy for every car, and renews it the same way', async ({
+  openPhone,
+  people,
+  service,
+}) => {
+  const operator = await people.operator();
+  const fleetId = operator.fleet.id;
+  for (const plate of ['F1', 'F2']) await people.addVehicle(operator, { fleetId, plate });
+  const phone = await openPhone(operator, { mode: 'fleet_operator', path: '/fleet/vehicles' });
+  await phone.press(/^Add one policy for every car/);
+  await fillInDocument(phone, service);
+  await phone.press('Send for review');
+  await expect(phone.text('Your insurance is waiting for review.')).toHaveCount(2);
+
+  await people.decide((await operator.get('/documents'))[0].id);
+  await expect(phone.button(/F[12].*Covered/)).toHaveCount(2);
+  await phone.press(/^Insurance.*Every car in Sample Cars/);
+  await phone.press('Renew');
+  await expect(phone.button('Vehicle: Every car in the fleet')).toBeVisible();
 });
 
 test('a photo zooms', async ({ openPhone, people }) => {

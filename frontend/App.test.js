@@ -152,6 +152,48 @@ test('Wallet: killed while the camera is open, the app comes back to the form wi
   expect(screen.getByLabelText('Issuer')).toHaveDisplayValue('Sample Mutual');
 });
 
+test('Wallet: killed during an upload, the app still has the photos, and sends one document', async () => {
+  const details = { number: 'AB 9876', issueDate: '2020-01-01', expiryDate: '2099-01-01' };
+  const added = { ...LICENCE, id: 'd2', status: 'pending', hasPhotos: false };
+  const requestsTo = (route) => mockPhone.requests.filter((request) => request.route === route);
+  Object.assign(mockPhone.replies, {
+    'POST /document-readings': { data: details },
+    'POST /documents': { data: added },
+    'GET /documents/d2': { data: added },
+    'POST /documents/d2/files': () => new Promise(() => {}),
+  });
+  ImagePicker.launchImageLibraryAsync.mockResolvedValueOnce({
+    assets: [1, 2, 3].map((page) => ({ uri: `file:///cache/ImagePicker/${page}.jpg` })),
+  });
+  launch();
+  await press('Add document');
+  await press('Type: not chosen');
+  await fire(screen.findByRole('radio', { name: 'Licence' }), 'press');
+  await press('Gallery');
+  await screen.findByDisplayValue(details.number);
+  await press('Send for review');
+  await waitFor(() => expect(requestsTo('POST /documents/d2/files')).toHaveLength(1));
+  screen.unmount();
+  queryClient.clear();
+
+  // The system may also clear part of the cache folder while the app is dead.
+  const [cleared, ...kept] = mockPhone.files;
+  mockPhone.files.delete(cleared);
+  mockPhone.replies['GET /documents'] = { data: [added, LICENCE] };
+  mockPhone.replies['POST /documents/d2/files'] = { data: { ...added, fileKeys: ['a', 'b'] } };
+  const append = jest.spyOn(FormData.prototype, 'append');
+  launch();
+  expect(await screen.findByText('Sample Authority · 2 photos')).toBeOnTheScreen();
+  await press('Send again');
+
+  expect(await screen.findByText('Sent for review')).toBeOnTheScreen();
+  const lastSent = append.mock.calls.slice(-2).map(([, { uri }]) => uri);
+  expect(lastSent).toEqual(kept);
+  expect(requestsTo('POST /documents')).toHaveLength(1);
+  expect(mockPhone.files.size).toBe(0);
+  await waitFor(() => expect(screen.queryByText('Not sent')).toBeNull());
+});
+
 test('the back button closes a sheet', async () => {
   const listen = jest.spyOn(BackHandler, 'addEventListener');
   launch();

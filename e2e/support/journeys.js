@@ -25,6 +25,12 @@ export async function sendIdentityPhotos(phone, idImage = PHOTO, selfie = PHOTO)
   await phone.press('Submit');
 }
 
+// A policy's dates have labels of their own.
+const DATE_LABELS = {
+  'Issue date': /^(Issue date|First day of cover)$/,
+  'Expiry date': /^(Expiry date|Last whole day of cover)$/,
+};
+
 export async function fillInDocument(
   phone,
   service,
@@ -38,13 +44,15 @@ export async function fillInDocument(
     await phone.press(/^Vehicle:/);
     await phone.choose(vehicle);
   }
-  await phone.fillIn({
+  const values = {
     Issuer: 'Sample Authority',
     Number: 'AB 123456',
     'Issue date': service.dateIn(-100),
     'Expiry date': service.dateIn(365),
     ...fields,
-  });
+  };
+  for (const [label, value] of Object.entries(values))
+    await phone.field(DATE_LABELS[label] ?? label).fill(value);
   await phone.givePhotos('Gallery', ...photos);
   await expect(phone.button('Remove photo 1')).toBeVisible();
 }

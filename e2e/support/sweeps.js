@@ -17,7 +17,12 @@ const routes = apiRoutes
 export const WRITE_ROUTES = routes.map(({ name }) => name);
 
 /** The app makes these by itself, so there is no tap to repeat, and they are safe to repeat. */
-export const UNASKED_ROUTES = ['PUT /me/position', 'POST /devices', 'PUT /notifications/read'];
+export const UNASKED_ROUTES = [
+  'PUT /me/position',
+  'POST /devices',
+  'POST /document-readings',
+  'PUT /notifications/read',
+];
 
 function routeAt(method, url) {
   const line = `${method} ${new URL(url).pathname.replace(/^\/api/, '')}`;

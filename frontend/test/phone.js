@@ -4,7 +4,7 @@ export const mockPhone = { keychain: new Map(), files: new Set(), requests: [], 
 
 beforeEach(() => {
   jest.clearAllMocks();
-  Object.assign(mockPhone, { requests: [], replies: {} });
+  Object.assign(mockPhone, { requests: [], replies: {}, saved: 0 });
   mockPhone.files.clear();
 });
 
@@ -57,14 +57,15 @@ jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: jest.fn(async () => null),
 }));
 
-// Every picture is 3000 by 4000. A saved copy's name records its size and format.
+// Every picture is 3000 by 4000. Like the real module, this saves each copy in the cache under a
+// new name, which here also records its size and format.
 jest.mock('expo-image-manipulator', () => {
   const editor = (source, size) => ({
     resize: ({ height }) => editor(source, { width: height * 0.75, height }),
     async renderAsync() {
       if (source.endsWith('.pdf')) throw new Error('Could not decode');
       async function saveAsync({ format }) {
-        const uri = `file:///cache/ImageManipulator/${size.width}x${size.height}.${format}`;
+        const uri = `file:///cache/ImageManipulator/${++mockPhone.saved}-${size.width}x${size.height}.${format}`;
         mockPhone.files.add(uri);
         return { uri };
       }

@@ -1,9 +1,18 @@
-import { DOCUMENT_TYPES } from '@ride/common/documents.js';
+import { DOCUMENT_TYPES, isAnyCarPolicy, isPersonal } from '@ride/common/documents.js';
 import { documentSchema, lastDay } from '@ride/common/schemas/documents.js';
+import { foldText } from '@ride/common/text.js';
+import { findVehicle } from '@ride/common/wallet.js';
 import { boolean, mixed, string } from 'yup';
 
 /** The answer "no one vehicle". A blank is no answer, so "any car" is never a default. */
 export const NO_VEHICLE = 'none';
+
+const FLEET = 'fleet:';
+
+/** The answer "every car in this fleet". */
+export const fleetChoice = (fleetId) => FLEET + fleetId;
+
+export const isFleetChoice = (answer) => answer.startsWith(FLEET);
 
 export const BLANK_DOCUMENT = {
   type: '',
@@ -14,7 +23,48 @@ export const BLANK_DOCUMENT = {
   expiryDate: '',
   noExpiry: false,
   photos: [],
+  // What the app, and not the person, last put in each field.
+  suggested: {},
 };
+
+const READ_FIELDS = ['number', 'issueDate', 'expiryDate', 'vehicleId'];
+
+export const isAsSuggested = (values, field) =>
+  Boolean(values[field]) && values[field] === values.suggested?.[field];
+
+/** Whether a draft holds any of the person's own work. */
+export const isBegun = (values) =>
+  Boolean(values?.photos?.length) ||
+  ['issuer', 'number', 'issueDate', 'expiryDate'].some(
+    (field) => values?.[field] && !isAsSuggested(values, field),
+  );
+
+/** A renewal is of the same type, and for the same cars. */
+export function presetFrom(wallet, document) {
+  const { type, fleetId, vehicleId } = document;
+  if (fleetId) return { type, vehicleId: fleetChoice(fleetId) };
+  if (isAnyCarPolicy(document) || isPersonal(document)) return { type, vehicleId: NO_VEHICLE };
+  return { type, vehicleId: findVehicle(wallet, vehicleId)?.id ?? '' };
+}
+
+const lettersAndDigits = (plate) => foldText(plate).replaceAll(' ', '');
+
+export const vehicleWithPlate = ({ vehicles }, plate) =>
+  vehicles.find((vehicle) => lettersAndDigits(vehicle.plate) === lettersAndDigits(plate));
+
+/** A value, or a blank, for each field that a reading can fill. */
+export function suggestionsFrom(wallet, reading) {
+  const vehicleId = reading.plate && vehicleWithPlate(wallet, reading.plate)?.id;
+  const found = { ...reading, vehicleId };
+  return Object.fromEntries(READ_FIELDS.map((field) => [field, found[field] ?? '']));
+}
+
+/** The issuer of the paper being renewed, or of the last of its type, or the UK's licensing agency. */
+export function likelyIssuer({ documents }, { type, renewed, countryCode }) {
+  const isLike = (one) => one.type === type && type !== 'other';
+  const last = renewed?.type === type ? renewed : documents.find(isLike);
+  return last?.issuer ?? (type === 'licence' && countryCode === 'GB' ? 'DVLA' : '');
+}
 
 export const asksForVehicle = (type) => Boolean(type) && !DOCUMENT_TYPES[type].personal;
 
@@ -23,6 +73,7 @@ export const asksForExpiry = (type, noExpiry) => !(noExpiry && DOCUMENT_TYPES[ty
 /** The server's rules, but with no vehicle and no expiry each said outright. */
 export const documentFormSchema = documentSchema.shape({
   noExpiry: boolean(),
+  suggested: mixed(),
   vehicleId: string().when('type', ([type], field) =>
     asksForVehicle(type) ? field.required('Choose which car this is for.') : field,
   ),
@@ -32,11 +83,19 @@ export const documentFormSchema = documentSchema.shape({
 });
 
 /** What is sent for the form's values. An answer whose field is no longer shown is left out. */
-export function detailsOf({ vehicleId, expiryDate, noExpiry, ...values }) {
+export function detailsOf(values) {
+  const { vehicleId, expiryDate, noExpiry, suggested, ...rest } = values;
   const { type } = values;
-  return {
-    ...values,
-    ...(asksForVehicle(type) && vehicleId !== NO_VEHICLE && { vehicleId }),
+  const cars = isFleetChoice(vehicleId)
+    ? { fleetId: vehicleId.slice(FLEET.length) }
+    : { vehicleId };
+  const details = {
+    ...rest,
+    ...(asksForVehicle(type) && vehicleId !== NO_VEHICLE && cars),
     ...(asksForExpiry(type, noExpiry) && { expiryDate }),
   };
+  const readFromPhoto = READ_FIELDS.filter((field) =>
+    isAsSuggested({ ...details, suggested }, field),
+  );
+  return { ...details, ...(readFromPhoto.length > 0 && { readFromPhoto }) };
 }

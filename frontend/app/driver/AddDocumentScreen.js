@@ -1,24 +1,42 @@
 import { spellDate } from '@ride/common/calendar.js';
 import { findVehicle } from '@ride/common/wallet.js';
+import { useEffect } from 'react';
 import { QueryState, Screen } from '../../components/ui';
 import { DocumentForm } from '../../components/wallet/DocumentForm';
 import { useToast } from '../../context/feedback';
 import { useDraft } from '../../hooks/forms/drafts';
 import { useOpenListOf, useWallet } from '../../hooks/wallet/documents';
+import { newDraftName } from '../../hooks/wallet/unsent';
+import { fleetChoice, presetFrom } from '../../utils/documentForm';
 import { findDocument } from '../../utils/wallet';
 
 const SENT = { title: 'Sent for review', body: 'We will notify you of the decision.' };
 // A reviewer can decide a document while its sender is still trying again.
 const ALREADY_DECIDED = { tone: 'waiting', title: 'This had arrived, and has been reviewed' };
 
-/** Starts blank, from a `type` and `vehicleId`, or from the document that it `renews`. */
-export function AddDocumentScreen({ route }) {
-  const { renews, type = '', vehicleId = '' } = route.params ?? {};
+function noticeAbout({ status, expiryDate, refusalReason }) {
+  if (refusalReason) return `The last one was refused: ${refusalReason}`;
+  if (status !== 'valid' || !expiryDate) return null;
+  return `Your current one keeps counting until the end of ${spellDate(expiryDate)}, whatever happens to this one.`;
+}
+
+/**
+ * Starts blank, from a `type` with a `vehicleId` or `fleetId`, or from the document that it
+ * `renews`. Or it resumes a `draft`, which `send` sends at once.
+ */
+export function AddDocumentScreen({ navigation, route }) {
+  const { draft: name, send, renews, type = '', vehicleId, fleetId } = route.params ?? {};
   const openListOf = useOpenListOf();
   const toast = useToast();
   const { query, wallet } = useWallet();
-  const draft = useDraft(`document.${renews ?? type + vehicleId}`);
+  const draft = useDraft(name);
   const current = findDocument(wallet, renews);
+
+  // The route names the draft, so that a reload or a return from the camera finds it again.
+  useEffect(() => {
+    if (!name) navigation.setParams({ draft: newDraftName() });
+    else if (draft && send) navigation.setParams({ send: undefined });
+  }, [name, draft, send, navigation]);
 
   if ((renews || vehicleId) && !query.data) {
     return (
@@ -34,20 +52,16 @@ export function AddDocumentScreen({ route }) {
     openListOf(document);
   }
 
-  const lastDay = current?.status === 'valid' && current.expiryDate;
+  const car = fleetId ? fleetChoice(fleetId) : findVehicle(wallet, vehicleId)?.id;
   return (
     <DocumentForm
       key={draft.name}
       draft={draft}
-      preset={{
-        type: current?.type ?? type,
-        issuer: current?.issuer ?? '',
-        vehicleId: findVehicle(wallet, current?.vehicleId ?? vehicleId)?.id ?? '',
-      }}
-      notice={
-        lastDay &&
-        `Your current one keeps counting until the end of ${spellDate(lastDay)}, whatever happens to this one.`
-      }
+      wallet={wallet}
+      renewed={current}
+      preset={current ? presetFrom(wallet, current) : { type, vehicleId: car ?? '' }}
+      notice={current && noticeAbout(current)}
+      sendsAtOnce={Boolean(send)}
       onDone={finish}
     />
   );

@@ -18,13 +18,21 @@ import { DocumentRow } from '../../components/wallet/DocumentRow';
 import { useOnline } from '../../context/connectivity';
 import { useUser } from '../../context/session';
 import { useDocument, useOpenListOf, useWallet } from '../../hooks/wallet/documents';
+import { useUnsent } from '../../hooks/wallet/unsent';
 import { useOpen } from '../../hooks/screen/navigation';
 import { describeDocumentEvent } from '../../utils/documents';
 import { findDocument } from '../../utils/wallet';
 
-function followUpTo(document, wallet) {
+function followUpTo(document, wallet, unsent) {
   const { id, state, status } = document;
   if (state === 'needs_photos') {
+    const { draft } = unsent.find(({ documentId }) => documentId === id) ?? {};
+    if (draft)
+      return {
+        label: 'Send again',
+        icon: 'upload',
+        to: ['AddDocument', { draft: draft.name, send: true }],
+      };
     return { label: 'Add photos', icon: 'camera-outline', to: ['AddPhotos', { documentId: id }] };
   }
   const { renewal } = outlookOf(wallet, document);
@@ -48,6 +56,7 @@ export function DocumentScreen({ route }) {
   const detail = useDocument(documentId);
   // The wallet has all but the history, so a document never opened before still shows offline.
   const { query, wallet } = useWallet();
+  const { unsent } = useUnsent(wallet);
   const document = query.data && findDocument(wallet, documentId);
 
   if (!document) {
@@ -61,7 +70,7 @@ export function DocumentScreen({ route }) {
   }
 
   const replacement = findDocument(wallet, document.replacedById);
-  const followUp = !isUnused(wallet, document) && followUpTo(document, wallet);
+  const followUp = !isUnused(wallet, document) && followUpTo(document, wallet, unsent);
   const actions = isActive(user) && document.status !== 'archived' && (
     <Inline align="stretch">
       <ArchiveButton document={document} wallet={wallet} onArchived={() => openListOf(document)} />

@@ -24,10 +24,12 @@ import { DocumentRow } from '../../components/wallet/DocumentRow';
 import { DocumentSections } from '../../components/wallet/DocumentSections';
 import { FoldedSection } from '../../components/wallet/FoldedSection';
 import { ShortfallRow } from '../../components/wallet/ShortfallRow';
+import { UnsentDocuments } from '../../components/wallet/UnsentDocuments';
 import { useMode } from '../../context/mode';
 import { useOpen } from '../../hooks/screen/navigation';
 import { useCanWrite } from '../../hooks/server/api';
 import { useWallet } from '../../hooks/wallet/documents';
+import { useUnsent } from '../../hooks/wallet/unsent';
 import { space } from '../../theme';
 import { describeCar } from '../../utils/rides';
 import { asLent, isOwn, papersNaming, summariseVehicle } from '../../utils/wallet';
@@ -104,6 +106,7 @@ export function VehicleScreen({ navigation, route }) {
   const { mode } = useMode();
   const { query, wallet } = useWallet();
   const vehicle = findVehicle(wallet, vehicleId);
+  const drafts = useUnsent(wallet);
 
   if (!vehicle || !query.data) {
     return (
@@ -121,6 +124,11 @@ export function VehicleScreen({ navigation, route }) {
   return (
     <Screen footer={<Button label="Add document" icon="plus" disabled={!canWrite} onPress={add} />}>
       <Heading wallet={judged} vehicle={vehicle} lends={lends} />
+      <UnsentDocuments
+        wallet={wallet}
+        {...drafts}
+        unsent={drafts.unsent.filter(({ values }) => values.vehicleId === vehicleId)}
+      />
       {lends && (
         <Card>
           <PlateHolder vehicle={vehicle} />

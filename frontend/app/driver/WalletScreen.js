@@ -7,12 +7,14 @@ import { CoverCard } from '../../components/wallet/CoverCard';
 import { DocumentSections } from '../../components/wallet/DocumentSections';
 import { EndsNext } from '../../components/wallet/EndsNext';
 import { FoldedSection } from '../../components/wallet/FoldedSection';
+import { UnsentDocuments } from '../../components/wallet/UnsentDocuments';
 import { useMode } from '../../context/mode';
 import { useUser } from '../../context/session';
 import { useOpen } from '../../hooks/screen/navigation';
 import { useCanWrite } from '../../hooks/server/api';
 import { useWallet } from '../../hooks/wallet/documents';
 import { useIdentityState } from '../../hooks/wallet/identity';
+import { useUnsent } from '../../hooks/wallet/unsent';
 import { typeInWords } from '../../utils/documents';
 import { isBeingChecked } from '../../utils/identity';
 import { isOwn } from '../../utils/wallet';
@@ -59,10 +61,16 @@ export function WalletScreen() {
   const open = useOpen();
   const canWrite = useCanWrite();
   const { query, wallet } = useWallet();
+  const drafts = useUnsent(wallet);
+  // A document whose photos never arrived shows once, as its draft.
+  const documents = wallet.documents.filter(
+    ({ id, state }) =>
+      state !== 'needs_photos' || !drafts.unsent.some((one) => one.documentId === id),
+  );
 
   const add = (params) => open('AddDocument', params);
   const addButton = { label: 'Add document', icon: 'plus', disabled: !canWrite, onPress: add };
-  const isEmpty = !wallet.documents.length;
+  const isEmpty = !documents.length && !drafts.unsent.length;
   // An operator keeps papers for others to drive on, and needs no cover of their own.
   const showsCover = mode !== 'fleet_operator';
 
@@ -71,6 +79,7 @@ export function WalletScreen() {
       <QueryState query={query}>
         {() => (
           <>
+            <UnsentDocuments wallet={wallet} {...drafts} />
             {showsCover && !isEmpty && <CoverCard wallet={wallet} onAdd={canWrite && add} />}
             {DRIVER_MODES.includes(mode) && isActive(user) && <IdentityNotice />}
             {isEmpty && (
@@ -83,7 +92,7 @@ export function WalletScreen() {
             )}
             {showsCover && <Cars wallet={wallet} />}
             <EndsNext wallet={wallet} />
-            <DocumentSections documents={wallet.documents} />
+            <DocumentSections documents={documents} />
           </>
         )}
       </QueryState>

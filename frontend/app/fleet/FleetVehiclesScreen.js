@@ -1,4 +1,5 @@
 import { WithFleet } from '../../components/fleet/WithFleet';
+import { FleetPolicy } from '../../components/wallet/FleetPolicy';
 import { VehicleList } from '../../components/vehicles/VehicleList';
 import { VehicleRow } from '../../components/vehicles/VehicleRow';
 import { useOpen } from '../../hooks/screen/navigation';
@@ -18,7 +19,9 @@ function FleetVehicles({ fleet }) {
           onPress={() => open('Vehicle', { vehicleId: vehicle.id })}
         />
       )}
-    />
+    >
+      <FleetPolicy fleetId={fleet.id} />
+    </VehicleList>
   );
 }
 

@@ -15,7 +15,7 @@ export function DateInput({ label, value, onChange, onSubmitEditing, error, hint
       label={label}
       error={error && impossible ? `${label} must be a real date.` : error}
       // Browsers disagree on whether the day or the month comes first, so say what was understood.
-      hint={isCalendarDate(value) ? spellDate(value) : hint}
+      hint={[isCalendarDate(value) && spellDate(value), hint].filter(Boolean).join('\n')}
       style={style}
     >
       <InputBox focused={focused} invalid={Boolean(error)}>
@@ -26,6 +26,8 @@ export function DateInput({ label, value, onChange, onSubmitEditing, error, hint
           aria-invalid={Boolean(error)}
           value={impossible ? '' : (value ?? '')}
           onChange={report}
+          // A half-typed date raises no change, and must not pass for an empty field.
+          onKeyUp={report}
           onKeyDown={({ key }) => key === 'Enter' && onSubmitEditing?.()}
           onFocus={() => setFocused(true)}
           onBlur={(event) => {

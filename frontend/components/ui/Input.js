@@ -16,7 +16,7 @@ export function Labelled({ label, error, hint, children, style }) {
     <Stack gap={6} style={style}>
       {label && <Text variant="label">{label}</Text>}
       {children}
-      {(error || hint) && (
+      {Boolean(error || hint) && (
         <Text
           variant="meta"
           role={error ? 'alert' : undefined}

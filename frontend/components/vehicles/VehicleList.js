@@ -5,7 +5,7 @@ import { useCanWrite } from '../../hooks/server/api';
 import { useWallet } from '../../hooks/wallet/documents';
 import { describeCar } from '../../utils/rides';
 import { ListControls } from '../account/ListControls';
-import { Button, RowGroup, Screen, Text } from '../ui';
+import { Button, RowGroup, Screen, Stack, Text } from '../ui';
 import { PagedList } from '../ui/PagedList';
 
 const SEARCH_FROM = 9;
@@ -20,9 +20,9 @@ const squeezed = (text) => foldText(text).replaceAll(' ', '');
 
 /**
  * A whole screen of vehicles: one fleet's, or all that the user can drive. `lead` is said above
- * them, and `emptyHint` when there are none. `renderRow` gets a vehicle and the wallet.
+ * them with any `children`, and `emptyHint` when there are none. `renderRow` gets a vehicle and the wallet.
  */
-export function VehicleList({ fleetId, lead, emptyHint, renderRow }) {
+export function VehicleList({ fleetId, lead, emptyHint, renderRow, children }) {
   const open = useOpen();
   const canWrite = useCanWrite();
   const { query, wallet } = useWallet();
@@ -46,7 +46,14 @@ export function VehicleList({ fleetId, lead, emptyHint, renderRow }) {
       )}
       <PagedList
         query={{ ...query, items }}
-        header={items.length ? <Text>{lead}</Text> : undefined}
+        header={
+          items.length ? (
+            <Stack>
+              <Text>{lead}</Text>
+              {children}
+            </Stack>
+          ) : undefined
+        }
         empty={vehicles.length ? NO_MATCH : none}
         renderItem={(vehicle) => <RowGroup>{renderRow(vehicle, wallet)}</RowGroup>}
       />

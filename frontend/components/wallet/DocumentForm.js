@@ -1,10 +1,11 @@
 import { shiftDate } from '@ride/common/calendar.js';
-import { DOCUMENT_TYPES } from '@ride/common/documents.js';
-import { useState } from 'react';
+import { dateLabelsOf, DOCUMENT_TYPES } from '@ride/common/documents.js';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDraftForm } from '../../hooks/forms/drafts';
 import { useToday } from '../../hooks/screen/time';
 import { useAddDocument } from '../../hooks/wallet/documents';
+import { useSuggestions } from '../../hooks/wallet/suggestions';
 import { sendAsNew } from '../../services/server/documents';
 import {
   BLANK_DOCUMENT,
@@ -12,6 +13,8 @@ import {
   asksForExpiry,
   asksForVehicle,
   documentFormSchema,
+  isAsSuggested,
+  isFleetChoice,
 } from '../../utils/documentForm';
 import { PhotoField, photosRule } from '../photos/PhotoField';
 import { UploadBar } from '../photos/UploadBar';
@@ -19,11 +22,25 @@ import { Banner, Bound, Button, Inline, Screen, Select, Text, TextField } from '
 import { DateField } from '../ui/DateField';
 import { SwitchRow } from '../ui/SwitchRow';
 import { EarlierVersionDialog } from './EarlierVersionDialog';
+import { ReadingNotes } from './ReadingNotes';
 import { VehicleChoice } from './VehicleChoice';
 
 const schema = documentFormSchema.shape({ photos: photosRule });
 
 const TYPES = Object.entries(DOCUMENT_TYPES).map(([value, type]) => ({ value, ...type }));
+
+const POLICY_HINTS = {
+  issueDate: 'The day that cover starts, which may be after the day it was issued.',
+  expiryDate:
+    'If it ends at noon or 12:01 a.m. on 1 July, enter 30 June. If it ends at 23:59 or midnight, enter that day.',
+};
+
+const WHAT_A_POLICY_NEEDS = {
+  icon: 'shield-car',
+  title: 'It must cover carrying passengers for payment',
+  message:
+    'Look for “hire and reward”, “private hire” or “rideshare”, and photograph that page. Social, commuting or delivery use is not enough.',
+};
 
 const TypeField = ({ form }) => (
   <Bound form={form} name="type">
@@ -34,8 +51,9 @@ const TypeField = ({ form }) => (
         value={value}
         error={error}
         onChange={(type) => {
-          // "Not for a vehicle" must not turn into "Any car I drive".
-          if (type !== value && form.getValues('vehicleId') === NO_VEHICLE) {
+          // "Not for a vehicle" must not turn into "Any car I drive", and only a policy has a fleet.
+          const cars = form.getValues('vehicleId');
+          if (type !== value && (cars === NO_VEHICLE || isFleetChoice(cars))) {
             form.setValue('vehicleId', '');
           }
           form.clearErrors(['vehicleId', 'expiryDate']);
@@ -61,7 +79,7 @@ const NoExpirySwitch = ({ form }) => (
   </Bound>
 );
 
-export function DocumentForm({ draft, preset, notice, onDone }) {
+export function DocumentForm({ draft, wallet, renewed, preset, notice, sendsAtOnce, onDone }) {
   const today = useToday();
   const [earlier, setEarlier] = useState();
   const form = useDraftForm(draft, {
@@ -71,7 +89,22 @@ export function DocumentForm({ draft, preset, notice, onDone }) {
     write: useAddDocument(draft, { onError: (error) => setEarlier(error.earlier) }),
     onDone,
   });
-  const [type, noExpiry] = useWatch({ control: form.control, name: ['type', 'noExpiry'] });
+  const values = useWatch({ control: form.control });
+  const { type, noExpiry } = values;
+  const reading = useSuggestions({ form, draft, wallet, renewed });
+  const start = useEffectEvent(() => sendsAtOnce && form.submit());
+  useEffect(() => void start(), []);
+
+  const isPolicy = type === 'insurance';
+  const hintFor = (field, usual) =>
+    [isAsSuggested(values, field) && 'Read from the photo. Check it.', usual]
+      .filter(Boolean)
+      .join('\n');
+  const dateProps = (name) => ({
+    name,
+    label: dateLabelsOf(type)[name],
+    hint: hintFor(name, isPolicy && POLICY_HINTS[name]),
+  });
 
   async function sendAnyway(replaces) {
     setEarlier(undefined);
@@ -89,12 +122,26 @@ export function DocumentForm({ draft, preset, notice, onDone }) {
         </Inline>
       )}
       <TypeField form={form} />
-      {asksForVehicle(type) && <VehicleChoice form={form} type={type} />}
+      {isPolicy && <Banner {...WHAT_A_POLICY_NEEDS} />}
+      <PhotoField form={form} />
+      <ReadingNotes reading={reading} />
+      {asksForVehicle(type) && (
+        <VehicleChoice
+          form={form}
+          type={type}
+          wallet={wallet}
+          plateRead={reading.data?.plate}
+          hint={hintFor('vehicleId')}
+        />
+      )}
       <TextField
         form={form}
         name="issuer"
         label="Issuer"
         placeholder={DOCUMENT_TYPES[type]?.issuer}
+        hint={
+          isAsSuggested(values, 'issuer') ? 'Our guess. Change it if yours is another.' : undefined
+        }
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="next"
@@ -104,25 +151,24 @@ export function DocumentForm({ draft, preset, notice, onDone }) {
         form={form}
         name="number"
         label="Number"
-        hint="Only the last four characters are kept on record."
+        hint={hintFor('number', 'Only the last four characters are kept on record.')}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
       />
-      <DateField form={form} name="issueDate" label="Issue date" />
+      <DateField form={form} {...dateProps('issueDate')} />
       {DOCUMENT_TYPES[type]?.mayNotExpire && <NoExpirySwitch form={form} />}
       {asksForExpiry(type, noExpiry) && (
         <DateField
           form={form}
-          name="expiryDate"
-          label="Expiry date"
+          {...dateProps('expiryDate')}
           startAt={shiftDate(today, { years: 1 })}
         />
       )}
-      <PhotoField form={form} />
       {earlier && (
         <EarlierVersionDialog
           earlier={earlier}
+          type={type}
           onSend={sendAnyway}
           onCancel={() => setEarlier(undefined)}
         />

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { ChoiceRow, Dialog } from '../ui';
 
 /** For a form that was changed after its reply was lost. `onSend` gets the id to archive, if any. */
-export function EarlierVersionDialog({ earlier, onSend, onCancel }) {
+export function EarlierVersionDialog({ earlier, type, onSend, onCancel }) {
   const { id, status, issuer, numberMasked, fileKeys, vehicle } = earlier;
   const counts = status === 'valid';
-  const [replace, setReplace] = useState(!counts);
+  const [replace, setReplace] = useState(!counts && earlier.type === type);
   return (
     <Dialog
       visible

@@ -6,9 +6,9 @@ import { useApiForm } from './forms';
 export function useDraft(name) {
   const [draft, setDraft] = useState(null);
   useEffect(() => {
-    openDraft(name).then(setDraft);
+    if (name) openDraft(name).then(setDraft);
   }, [name]);
-  return draft?.name === name ? draft : null;
+  return name && draft?.name === name ? draft : null;
 }
 
 /** A `useApiForm` that starts from a draft, saves every change to it, and discards it once sent. */
@@ -29,7 +29,7 @@ export function useDraftForm(draft, { defaultValues, onDone, ...options }) {
       subscribe({
         formState: { values: true },
         // Only a change to a field has a name; a submit or a reset has none.
-        callback: ({ name, values }) => name && draft.update({ values }),
+        callback: ({ name, values }) => name && draft.update({ values, sentAsIs: false }),
       }),
     [subscribe, draft],
   );

@@ -49,10 +49,11 @@ export const useDocument = (id) => useApiQuery(`/documents/${id}`, { keep: true 
 export function useOpenListOf() {
   const open = useOpen();
   const { mode } = useMode();
-  return ({ vehicle }) =>
-    mode === 'fleet_operator' && vehicle && !vehicle.removed
-      ? open('Vehicle', { vehicleId: vehicle.id })
-      : open('Wallet');
+  return ({ vehicle, fleetId }) => {
+    if (mode !== 'fleet_operator') return open('Wallet');
+    if (vehicle && !vehicle.removed) return open('Vehicle', { vehicleId: vehicle.id });
+    return open(fleetId ? 'FleetVehicles' : 'Wallet');
+  };
 }
 
 export const useAddDocument = (draft, options) =>

@@ -7,7 +7,7 @@ import { openDraft } from '../storage/drafts';
 import { choosePhotos, recoverPhotos, takePhoto } from './photos';
 import { thumbnailOf } from './thumbnail';
 
-const REENCODED = { uri: 'file:///cache/ImageManipulator/1500x2000.jpeg', type: 'image/jpeg' };
+const REENCODED = { uri: 'file:///cache/ImageManipulator/1-1500x2000.jpeg', type: 'image/jpeg' };
 
 function picks(launcher, ...assets) {
   assets.forEach(({ uri }) => mockPhone.files.add(uri));

@@ -1,3 +1,4 @@
+import { maskNumber } from '@ride/common/documents.js';
 import { api, ApiError } from './api';
 import { newId } from './ids';
 
@@ -5,6 +6,7 @@ import { newId } from './ids';
 // before it is sent, and the next try, even after a restart, starts from what the server holds:
 // - record: `{details, idempotencyKey, id?}`
 // - upload: `{uris, idempotencyKey}`, with every photo that was sent to the record, in order
+// - sentAsIs: the form has not been changed since its photos set off
 // - replaces: the id of an earlier version that its owner has chosen to archive
 
 const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
@@ -48,6 +50,7 @@ export async function sendPhotos(document, photos, draft, upload) {
   if (!isSame(uris, draft.read().upload?.uris)) {
     await draft.update({ upload: { uris, idempotencyKey: newId() } });
   }
+  await draft.update({ sentAsIs: true });
   const { idempotencyKey } = draft.read().upload;
   try {
     return await upload(`/documents/${document.id}/files`, { files }, { idempotencyKey });
@@ -100,3 +103,20 @@ export async function sendDocument({ photos, ...details }, draft, upload) {
 
 /** After `earlier_version_arrived`: the next try adds a document, and archives `replaces` if given. */
 export const sendAsNew = (draft, replaces) => draft.update({ record: null, replaces });
+
+/** Whether a document is the one that this draft made, even if the reply with its id was lost. */
+export function isMadeFrom(document, draft) {
+  const { id, details } = draft.read().record ?? {};
+  if (id || !details) return id === document.id;
+  return (
+    !document.hasPhotos &&
+    document.numberMasked === maskNumber(details.number) &&
+    ['type', 'issuer', 'issueDate'].every((field) => document[field] === details[field])
+  );
+}
+
+/** Whether a draft has nothing left to send to its document, though no reply ever said so. */
+export function hasArrived(document, draft) {
+  const { sentAsIs, upload, replaces } = draft.read();
+  return Boolean(sentAsIs && !replaces && document.fileKeys.length === upload?.uris.length);
+}

@@ -1,6 +1,8 @@
 import { deviceStore } from './deviceStore';
 import { discardPhotos, photoExists } from '../photos/photoFiles';
 
+const PREFIX = 'draft.';
+
 // In a draft's values, every array is a list of photos.
 const photoListsIn = (values = {}) =>
   Object.entries(values).filter(([, value]) => Array.isArray(value));
@@ -14,7 +16,7 @@ async function dropLostPhotos(values) {
 
 /** A half-filled form that outlives the app being closed or killed. */
 export async function openDraft(name) {
-  const key = `draft.${name}`;
+  const key = PREFIX + name;
   let contents = (await deviceStore.read(key)) ?? {};
   await dropLostPhotos(contents.values);
   return {
@@ -30,4 +32,10 @@ export async function openDraft(name) {
       return deviceStore.removeItem(key);
     },
   };
+}
+
+/** Every draft whose name starts like this. */
+export async function openDrafts(start) {
+  const keys = (await deviceStore.names()).filter((key) => key.startsWith(PREFIX + start));
+  return Promise.all(keys.map((key) => openDraft(key.slice(PREFIX.length))));
 }

@@ -57,6 +57,7 @@ export const shelf = {
     AsyncStorage.setItem(PREFIX + name, await seal(text, await keyInUse())),
   ),
   removeItem: inTurn((name) => AsyncStorage.removeItem(PREFIX + name)),
+  names: inTurn(async () => (await storedNames()).map((name) => name.slice(PREFIX.length))),
   /** The key goes too, so whatever the disk still holds cannot be read. */
   clear: inTurn(async () => {
     openKey = undefined;

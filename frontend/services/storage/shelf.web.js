@@ -28,5 +28,7 @@ export const shelf = {
   getItem: using('getItem'),
   setItem: using('setItem'),
   removeItem: using('removeItem'),
+  names: () =>
+    openShelf().then(() => namesIn(sessionStorage).map((name) => name.slice(PREFIX.length))),
   clear: async () => [localStorage, sessionStorage].forEach(empty),
 };

@@ -1,0 +1,24 @@
+import { Banner } from '../ui';
+
+/** How the reading of a form's photos is going, and what it warns of. */
+export function ReadingNotes({ reading: { data, isFetching, isError } }) {
+  if (isFetching) {
+    return <Banner icon="text-recognition" message="Reading your photos. You need not wait." />;
+  }
+  if (data?.hireUse === 'differs') {
+    const words = data.hireUseWords ? `It says: “${data.hireUseWords}”\n` : '';
+    return (
+      <Banner
+        tone="bad"
+        title="This policy does not seem to cover paying passengers"
+        message={`${words}It is likely to be rejected. Ask your insurer for private-hire or rideshare cover.`}
+      />
+    );
+  }
+  const isBlank = data && !(data.number || data.issueDate || data.expiryDate);
+  return (
+    (isError || isBlank) && (
+      <Banner tone="neutral" message="We could not read the details. Type them in below." />
+    )
+  );
+}
