@@ -54,6 +54,8 @@ const CATALOGUE = {
   last_admin: [409, 'This is the last active admin. Make someone else an admin first.'],
   no_change: [409, 'That is already so.'],
   limit_reached: [409, 'You have as many of these as an account can hold.'],
+  staff_contact: [409, 'A staff account cannot be moved. Take away its role first.'],
+  contact_in_use: [409, 'An account already uses this contact. It must be erased first.'],
   account_closing: [409, 'This person has asked for their account to be deleted.'],
   deletion_not_requested: [409, 'This person has not asked for deletion.'],
   ride_under_way: [409, 'This person is on a ride. Try again once it has finished.'],

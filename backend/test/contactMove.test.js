@@ -38,12 +38,12 @@ test('an account moves whole to a new contact, and the old one is shut out', asy
 
 test('it is refused for staff, a closing account or a contact in use, and changes nothing', async () => {
   const [person, other] = [await people.passenger(), await people.passenger()];
-  await refused(move(await people.staff(), newNumber()), 409);
-  await refused(move(person, ` ${other.contact.toUpperCase()}`), 409);
-  await refused(move(person, person.contact), 409);
+  await refused(move(await people.staff(), newNumber()), 409, 'staff_contact');
+  await refused(move(person, ` ${other.contact.toUpperCase()}`), 409, 'contact_in_use');
+  await refused(move(person, person.contact), 409, 'contact_in_use');
   await refused(move(person, '07400 123456'), 400);
   await other.post('/me/deletion-request');
   await refused(move(other, newNumber()), 409, 'account_closing');
-  await refused(move(person, other.contact), 409);
+  await refused(move(person, other.contact), 409, 'contact_in_use');
   assertHas(await person.get('/me'), { authId: person.contact });
 });

@@ -15,16 +15,12 @@ const TO_THE_NEW = 'An account now signs in here. If you did not ask for this, c
 export async function moveContact(unit, { id, contact, reason }) {
   const user = await lockUser(unit, id);
   if (user.status === 'deletion_requested') throw problem('account_closing');
-  if (user.staffRole !== 'none')
-    throw problem('no_change', { message: 'A staff account cannot be moved.' });
-  if (user.contact === contact)
-    throw problem('no_change', { message: 'An account already uses this contact.' });
+  if (user.staffRole !== 'none') throw problem('staff_contact');
+  if (user.contact === contact) throw problem('contact_in_use');
   if (!unit.codeSender.canReach(contact)) throw problem('channel_unavailable');
 
   const moved = await updateUser(unit, user, { contact }).catch((error) => {
-    throw error.constraint === 'users_contact_key'
-      ? problem('no_change', { message: 'An account already uses this contact.' })
-      : error;
+    throw error.constraint === 'users_contact_key' ? problem('contact_in_use') : error;
   });
   await unit.db.updateTable('fleetMembers').set({ contact }).where('driverId', '=', id).execute();
   await auditUser(unit, user, {
