@@ -67,7 +67,7 @@ test.describe(() => {
 
     await phone.sees('The name differs');
     for (const words of ['Peter Brown', '1 Sep 2030', '1 Sep 2031']) await phone.sees(words);
-    await phone.sees('Does this policy cover any car they drive?');
+    await phone.sees('The last day must be covered in full');
     await phone.expectNoOverflow();
     await phone.press('Reject');
     await phone.press('Other name');
@@ -90,6 +90,81 @@ test.describe(() => {
     await phone.sees('It was 12 March 1985.');
     await expect(phone.button('Zoom in on Earlier selfie')).toBeVisible();
   });
+});
+
+test.describe(() => {
+  test.use({
+    ownService: { overrides: { partner: createImagePartner(reader) }, now: '2030-03-12T12:00:00Z' },
+  });
+
+  test('Review: a policy is approved only with its ticks, and with a second step if it seems to exclude passengers', async ({
+    people,
+    openPhone,
+  }) => {
+    const peter = await people.passenger();
+    const use = 'Social, domestic and pleasure only. Excluding use for hire or reward';
+    reader.printed = [
+      'Cover starts: 10 March 2030',
+      'Expires: 12:01 a.m. on 1 September 2030',
+      use,
+    ];
+    const { id } = await people.addDocument(peter, {
+      ...policy,
+      type: 'insurance',
+      readFromPhoto: ['number'],
+      files: await drawDocument(policy),
+      outcome: null,
+    });
+    const phone = await openPhone(await people.staff(), { mode: 'staff', path: `/reviews/${id}` });
+    await phone.sees('The policy does not cover carrying passengers for payment');
+    await phone.sees(/Excluding use for hire or reward/);
+    await phone.sees('It starts later than was typed');
+    await phone.sees('so the day before is its last whole day');
+    await phone.sees('Read from the photo: number');
+    await phone.sees(/^Not checked: name/);
+    await phone.seesNo(/^All \d+ checks/);
+
+    await phone.press('Reject');
+    await phone.press('No hire cover');
+    await expect(phone.field('Reason')).toHaveValue(/carrying passengers for payment/);
+    await phone.answer('Close');
+
+    await phone.press('Approve');
+    await phone.press('All matches');
+    for (const name of ['It covers carrying passengers', 'It covers any car']) {
+      await expect(phone.button('Submit approval')).toBeDisabled();
+      await phone.tapOn(phone.getByRole('checkbox', { name }));
+    }
+    await phone.expectAccessible();
+    await phone.press('Submit approval');
+    await phone.answer('Cancel');
+    expect((await peter.get(`/documents/${id}`)).status).toBe('pending');
+    await phone.press('Submit approval');
+    await phone.answer('Approve anyway');
+    await phone.sees('Insurance approved');
+    expect((await peter.get(`/documents/${id}`)).status).toBe('valid');
+  });
+});
+
+test('Review: a reviewer whom a colleague beats is told, and an older approval says what revoking it does', async ({
+  people,
+  openPhone,
+}) => {
+  const dana = await people.passenger();
+  const { id } = await people.submitIdentity(dana);
+  const phone = await openPhone(await people.staff(), { mode: 'staff', path: `/reviews/${id}` });
+  await phone.press('Reject');
+  await phone.press('Face differs');
+  await people.decide(id);
+  await phone.press('Submit rejection');
+  await phone.sees('your rejection is not recorded');
+  await expect(phone.field('Reason')).toHaveValue(/could not match your selfie/);
+
+  await people.verify(dana);
+  await phone.reload();
+  await phone.sees('A later approval has replaced it.');
+  await phone.press('Revoke approval');
+  await phone.sees('does not stop them driving');
 });
 
 test('Wallet: a blurred photo is pointed out before it is sent, and a PDF is refused with a way on', async ({

@@ -19,7 +19,7 @@ export const stories = [
       await phone.press('Approve');
       await phone.press('All matches');
       await write('PUT /reviews/:id/decide', phone.button('Submit approval'), { retry: false });
-      await phone.sees(/^Licence approved|^Approved \w/);
+      await phone.sees(/^Licence approved|^It is already approved/);
       expect(await changes()).toEqual(['valid']);
 
       await phone.goto(`/reviews/${id}`);

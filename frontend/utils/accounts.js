@@ -17,10 +17,13 @@ const ACCOUNT_STATES = {
 export const accountStateOf = ({ status, erasedAt }) =>
   ACCOUNT_STATES[erasedAt ? 'erased' : status];
 
-/** Only admins are given the contact, and a new account has no name yet. */
-export function accountName({ displayName, authId, erasedAt }) {
+/**
+ * What staff call an account. Anyone can edit their profile name, so the verified one comes first.
+ * A new account has neither, and only admins are given its contact.
+ */
+export function accountName({ verifiedName, displayName, authId, erasedAt }) {
   if (erasedAt) return 'Erased account';
-  return displayName ?? (authId ? formatContact(authId) : 'Unnamed account');
+  return verifiedName ?? displayName ?? (authId ? formatContact(authId) : 'Unnamed account');
 }
 
 /** What tells two accounts of one name apart, in an admin's lists. */

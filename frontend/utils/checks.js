@@ -7,6 +7,7 @@ import { DOCUMENT_STATES } from './documents';
 const shortDate = (date) => spellDate(date).replace(/(?<=[a-z]{3})[a-z]+/i, '');
 
 const detail = (noun, show) => ({
+  noun,
   matches: `The ${noun} matches`,
   differs: `The ${noun} differs`,
   unreadable: `The ${noun} could not be confirmed`,
@@ -21,27 +22,42 @@ const sharpness = (noun) => ({
 const CHECKS = {
   name: detail('name'),
   date_of_birth: detail('date of birth', shortDate),
+  start_date: {
+    ...detail('start date', shortDate),
+    matches: 'It starts by the date that was typed',
+    differs: 'It starts later than was typed',
+  },
   expiry_date: detail('expiry date', shortDate),
   number: detail('number'),
   plate: detail('plate'),
+  hire_use: {
+    noun: 'use for hire',
+    matches: 'The policy covers carrying passengers for payment',
+    differs: 'The policy does not cover carrying passengers for payment',
+    unreadable: 'Cover for paying passengers could not be confirmed',
+    show: (words) => `“${words}”`,
+  },
   id_sharpness: sharpness('ID photo'),
   selfie_sharpness: sharpness('selfie'),
   passport_zone: {
+    noun: 'ID’s check digits',
     matches: 'The ID’s check digits add up',
     differs: 'The ID’s check digits are wrong, so it may have been altered',
     unreadable: 'The ID’s check digits could not be read',
   },
   passport_expiry: {
+    noun: 'ID’s expiry date',
     matches: 'The ID is in date',
     differs: 'The ID has expired',
     unreadable: 'The ID’s expiry date could not be read',
     show: shortDate,
   },
-  duplicate: { matches: 'Not seen on another account' },
+  duplicate: { noun: 'use on other accounts', matches: 'Not seen on another account' },
 };
 
 const SHARED = {
   identity: 'name and date of birth',
+  id_number: 'ID number',
   number: 'document number',
   photo: 'photo',
 };
@@ -71,10 +87,13 @@ export const UNCHECKED = {
 export const subjectOf = ({ document, documentType = document?.type }) =>
   DOCUMENT_TYPES[documentType]?.label ?? 'Identity';
 
-function describeCheck({ name, result, typed, read }) {
+function describeCheck({ name, result, typed, read, printed }) {
   const { show = String, [result]: title = `${name}: ${result}` } = CHECKS[name] ?? {};
   const tone = { matches: 'good', differs: 'bad', unreadable: 'warning' }[result];
-  return { key: name, tone, title, typed: typed && show(typed), read: read && show(read) };
+  const message =
+    printed &&
+    `It ends at ${printed.time} on ${spellDate(printed.date)}, so the day before is its last whole day.`;
+  return { key: name, tone, title, message, typed: typed && show(typed), read: read && show(read) };
 }
 
 /** One warning for each other account, naming all that it shares. */
@@ -93,7 +112,45 @@ const describeDuplicates = (duplicates) =>
 const withResult = (checks, wanted) =>
   checks.filter(({ result }) => result === wanted).map(describeCheck);
 
-export const passedChecksOf = ({ checks }) => withResult(checks, 'matches');
+export const hireUseOf = ({ checks }) => checks.find(({ name }) => name === 'hire_use');
+
+const CHECK_OF_FIELD = {
+  number: 'number',
+  issueDate: 'start_date',
+  expiryDate: 'expiry_date',
+  vehicleId: 'plate',
+  plate: 'plate',
+};
+
+/** The checks of values that the reader itself suggested, where its agreeing proves nothing. */
+const suggestedIn = ({ document }) => [
+  ...new Set(document?.readFromPhoto?.map((field) => CHECK_OF_FIELD[field])),
+];
+
+const nounsOf = (names) => names.map((name) => CHECKS[name].noun).join(', ');
+
+function checksThatApplyTo({ document, vehicle }) {
+  if (!document) return ['name', 'date_of_birth', 'passport_zone', 'passport_expiry', 'duplicate'];
+  return [
+    'name',
+    'number',
+    'start_date',
+    document.expiryDate && 'expiry_date',
+    vehicle && 'plate',
+    document.type === 'insurance' && 'hire_use',
+    'duplicate',
+  ].filter(Boolean);
+}
+
+/** The checks that `passed`, and in words whatever was `notChecked`. */
+export function passedChecksOf(review) {
+  const suggested = suggestedIn(review);
+  const made = review.checks.filter(
+    ({ name, result }) => result !== 'matches' || !suggested.includes(name),
+  );
+  const skipped = checksThatApplyTo(review).filter((one) => !made.some(({ name }) => name === one));
+  return { passed: withResult(made, 'matches'), notChecked: nounsOf(skipped) };
+}
 
 /** What a waiting resubmission changes about the identity that was approved before it. */
 function describeEarlier({ open, earlier, submission }) {
@@ -146,17 +203,47 @@ export function describeDecision({ action, status }) {
     : { ...DOCUMENT_STATES.valid, label: 'Approved' };
 }
 
-/** What an approval vouches for that no check can, or null. */
-export function questionFor({ anyCar, publicName }) {
-  if (anyCar) {
-    return {
-      title: 'Does this policy cover any car they drive?',
-      message: 'Approving counts them as insured in every car. If it names a car, reject it.',
-    };
-  }
-  if (!publicName) return null;
-  return {
-    title: `Passengers will see “${publicName}”`,
-    message: 'Check that this is their given name and initial, and that the two faces match.',
-  };
+const LAST_DAY = {
+  title: 'The last day must be covered in full',
+  message:
+    'A policy that ends at noon or at 12:01 a.m. on 1 July has 30 June as its last day. One that ends at 23:59 or midnight on a day has that day.',
+};
+
+/** What a reviewer must look for, since no check can tell. Each is a Banner's props. */
+export function adviceFor(review) {
+  const { document, publicName } = review;
+  const suggested = nounsOf(suggestedIn(review));
+  return [
+    suggested && {
+      icon: 'eye-outline',
+      title: `Read from the photo: ${suggested}`,
+      message: 'The app filled this in and they kept it. Confirm it by eye.',
+    },
+    document?.type === 'insurance' && LAST_DAY,
+    publicName && {
+      title: `Passengers will see “${publicName}”`,
+      message: 'Check that this is their given name and initial, and that the two faces match.',
+    },
+  ].filter(Boolean);
+}
+
+/** What a reviewer ticks before approving a policy. Each is a Row's props. */
+export function promisesFor(review) {
+  const { document, anyCar, fleet } = review;
+  if (document?.type !== 'insurance') return [];
+  const words = hireUseOf(review)?.read;
+  return [
+    {
+      title: 'It covers carrying passengers for payment',
+      subtitle: words ? `Read: “${words}”` : 'Look for “private hire” or “hire and reward”.',
+    },
+    anyCar && {
+      title: 'It covers any car that they drive',
+      subtitle: 'If it names a car, reject it.',
+    },
+    fleet && {
+      title: `It covers every car in ${fleet.name}`,
+      subtitle: 'That includes cars added later. If it lists its cars, reject it.',
+    },
+  ].filter(Boolean);
 }

@@ -2,51 +2,30 @@ import { reasonSchema } from '@ride/common/schemas/fields.js';
 import { countOf } from '@ride/common/text.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useConfirm } from '../../context/feedback';
 import { useApiForm } from '../../hooks/forms/forms';
 import { useDecide } from '../../hooks/staff/reviews';
-import { questionFor, subjectOf, warningsOf } from '../../utils/checks';
-import { Banner, Button, Inline, Pill, ReasonField, Sheet, SubmitBar } from '../ui';
+import { adviceFor, hireUseOf, promisesFor, subjectOf, warningsOf } from '../../utils/checks';
+import { usualReasonsFor } from '../../utils/usualReasons';
+import { Banner, Icon, Inline, Pill, ReasonField, Row, RowGroup, Sheet, SubmitBar } from '../ui';
 
-const LOOKS = {
-  approved: { verb: 'Approve', icon: 'check', variant: 'primary', submit: 'Submit approval' },
-  rejected: { verb: 'Reject', icon: 'close', variant: 'destructive', submit: 'Submit rejection' },
+export const OUTCOME_LOOKS = {
+  rejected: { verb: 'Reject', noun: 'rejection', icon: 'close', variant: 'destructive' },
+  approved: { verb: 'Approve', noun: 'approval', icon: 'check', variant: 'primary' },
 };
 
-const UNREADABLE = 'The photo is too blurred or dark to read. Please take it again in good light.';
-
-// A reviewer starts from one of these and edits it.
-const USUAL_REASONS = {
-  identity: {
-    approved: { 'All matches': 'Your details and selfie match your ID.' },
-    rejected: {
-      Unreadable: UNREADABLE,
-      'Details differ': 'The name or date of birth that you typed differs from your ID.',
-      'Face differs': 'We could not match your selfie to the photo on your ID.',
-      'ID expired': 'Your ID has expired. Please use a current one.',
-    },
-  },
-  document: {
-    approved: { 'All matches': 'The document is current and matches your details.' },
-    rejected: {
-      Unreadable: UNREADABLE,
-      'Details differ': 'The number or dates that you typed differ from the document.',
-      'Page missing': 'A side or page is missing. Please photograph all of it.',
-      'Other name': 'The document is not in your name.',
-    },
-  },
+const OVERRULE = {
+  title: 'Approve a policy that seems to exclude passengers?',
+  message:
+    'Every passenger will be told that the ride is insured. Go on only if you have read on the paper that it covers carrying passengers for payment.',
+  confirmLabel: 'Approve anyway',
+  destructive: true,
 };
-
-function carReasons({ anyCar, vehicle }) {
-  if (anyCar) {
-    return { 'Not any car': 'This policy does not cover every car. Add it again for its own car.' };
-  }
-  return vehicle && { 'Other car': 'The document is for another car than the one you chose.' };
-}
 
 /** The warnings again, and what an approval vouches for, at the moment of giving it. */
-function BeforeApproving({ review }) {
+function BeforeApproving({ review, ticked, onTick }) {
   const warnings = warningsOf(review);
-  const question = questionFor(review);
+  const promises = promisesFor(review);
   return (
     <>
       {warnings.length > 0 && (
@@ -56,56 +35,94 @@ function BeforeApproving({ review }) {
           message={warnings.map(({ title }) => `${title}.`).join(' ')}
         />
       )}
-      {question && <Banner {...question} />}
+      {promises.length > 0 && (
+        <RowGroup outlined>
+          {promises.map(({ title, subtitle }) => (
+            <Row
+              key={title}
+              role="checkbox"
+              aria-checked={Boolean(ticked[title])}
+              left={
+                <Icon
+                  name={ticked[title] ? 'checkbox-marked' : 'checkbox-blank-outline'}
+                  size={26}
+                />
+              }
+              right={null}
+              title={title}
+              subtitle={subtitle}
+              onPress={() => onTick({ ...ticked, [title]: !ticked[title] })}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {adviceFor(review).map((advice) => (
+        <Banner key={advice.title} {...advice} />
+      ))}
     </>
   );
 }
 
-/** The button for one outcome, and the sheet that asks for its reason. */
-export function Decision({ review, outcome, onDecided }) {
-  const [asking, setAsking] = useState(false);
-  const { verb, icon, variant, submit } = LOOKS[outcome];
-  const usualReasons = {
-    ...USUAL_REASONS[review.kind][outcome],
-    ...(outcome === 'rejected' && carReasons(review)),
-  };
-  const form = useApiForm({
+function describeLateness({ status, revocable }, outcome) {
+  const title = 'This is no longer waiting';
+  if (outcome === 'rejected' && revocable) {
+    const message =
+      'A colleague approved it first, so your rejection is not recorded. If you disagree, close this and revoke the approval.';
+    return { title, message };
+  }
+  const state = status === 'valid' ? 'approved' : status;
+  return { title, message: `It is already ${state}. Close this to read its history.` };
+}
+
+/** The sheet that asks for one outcome's reason. It stays open if a colleague decides first. */
+export function Decision({ review, outcome, visible, onClose, onDecided }) {
+  const { verb, noun, variant } = OUTCOME_LOOKS[outcome];
+  const approving = outcome === 'approved';
+  const overrules = approving && hireUseOf(review)?.result === 'differs';
+  const [ticked, setTicked] = useState({});
+  const confirm = useConfirm();
+  const unguarded = useApiForm({
     schema: reasonSchema,
     defaultValues: { reason: '' },
-    write: useDecide(review.id, outcome),
+    write: useDecide(review.id, { outcome, confirm: overrules }),
     onDone(result) {
-      setAsking(false);
+      onClose();
       onDecided(outcome, result);
     },
   });
-  const hasReason = reasonSchema.isValidSync({
-    reason: useWatch({ control: form.control, name: 'reason' }),
-  });
+  const reason = useWatch({ control: unguarded.control, name: 'reason' });
+  const ready =
+    review.open &&
+    reasonSchema.isValidSync({ reason }) &&
+    (!approving || promisesFor(review).every(({ title }) => ticked[title]));
+
+  // The keyboard can submit too, so the button is not the only guard.
+  async function submit() {
+    if (ready && (!overrules || (await confirm(OVERRULE)))) unguarded.submit();
+  }
+  const form = { ...unguarded, submit };
+  const isLate = !review.open && !form.write.pending;
 
   return (
-    <>
-      <Button
-        grow
-        variant={variant}
-        icon={icon}
-        label={verb}
-        disabled={form.write.disabled}
-        onPress={() => setAsking(true)}
-      />
-      <Sheet
-        title={`${verb} ${subjectOf(review).toLowerCase()}`}
-        visible={asking}
-        onClose={() => setAsking(false)}
-        footer={<SubmitBar form={form} variant={variant} label={submit} disabled={!hasReason} />}
-      >
-        {outcome === 'approved' && <BeforeApproving review={review} />}
-        <Inline wrap>
-          {Object.entries(usualReasons).map(([label, reason]) => (
-            <Pill key={label} label={label} onPress={() => form.setValue('reason', reason)} />
-          ))}
-        </Inline>
-        <ReasonField form={form} />
-      </Sheet>
-    </>
+    <Sheet
+      title={`${verb} ${subjectOf(review).toLowerCase()}`}
+      visible={visible}
+      onClose={onClose}
+      footer={
+        isLate ? (
+          <Banner tone="bad" {...describeLateness(review, outcome)} />
+        ) : (
+          <SubmitBar form={form} variant={variant} label={`Submit ${noun}`} disabled={!ready} />
+        )
+      }
+    >
+      {approving && <BeforeApproving review={review} ticked={ticked} onTick={setTicked} />}
+      <Inline wrap>
+        {Object.entries(usualReasonsFor(review, outcome)).map(([label, words]) => (
+          <Pill key={label} label={label} onPress={() => form.setValue('reason', words)} />
+        ))}
+      </Inline>
+      <ReasonField form={form} />
+    </Sheet>
   );
 }

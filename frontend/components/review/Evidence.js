@@ -1,5 +1,6 @@
+import { accountName } from '../../utils/accounts';
 import { formatMoment } from '../../utils/dates';
-import { questionFor, subjectOf } from '../../utils/checks';
+import { adviceFor, subjectOf } from '../../utils/checks';
 import { describeDocumentEvent } from '../../utils/documents';
 import { IDENTITY_STATES, describeIdentityEvent } from '../../utils/identity';
 import { IdentityFacts } from '../identity/IdentityFacts';
@@ -11,10 +12,8 @@ import { PassedChecks } from './PassedChecks';
 import { ReviewPhoto } from './ReviewPhoto';
 import { Warnings } from './Warnings';
 
-function Question({ review }) {
-  const question = review.open && questionFor(review);
-  return question ? <Banner {...question} /> : null;
-}
+const Advice = ({ review }) =>
+  review.open && adviceFor(review).map((advice) => <Banner key={advice.title} {...advice} />);
 
 const History = ({ items }) => (
   <Section title="History">
@@ -37,7 +36,7 @@ function IdentityEvidence({ review }) {
       <>
         <Section title="What they typed">
           <IdentityFacts {...submission} />
-          <Question review={review} />
+          <Advice review={review} />
         </Section>
         {earlier && (
           <Section title="Approved before">
@@ -69,7 +68,7 @@ function DocumentEvidence({ review }) {
             right={<Chip {...IDENTITY_STATES[owner.verificationStatus]} />}
           />
         </RowGroup>
-        <Question review={review} />
+        <Advice review={review} />
       </Section>
       <History items={events.map(describeDocumentEvent)} />
     </Columns>
@@ -78,18 +77,19 @@ function DocumentEvidence({ review }) {
 
 /** Everything that a decision rests on, on one page, with what is wrong first. */
 export function Evidence({ review, onOpenOwner }) {
-  const { kind, owner, fileKeys, createdAt } = review;
+  const { kind, owner, fileKeys, createdAt, openedBy } = review;
   const Details = kind === 'identity' ? IdentityEvidence : DocumentEvidence;
   return (
     <>
       <RowGroup>
         <Row
-          left={<Avatar name={owner.displayName} />}
-          title={`${subjectOf(review)}: ${owner.displayName ?? 'no name given'}`}
+          left={<Avatar name={accountName(owner)} />}
+          title={`${subjectOf(review)}: ${accountName(owner)}`}
           subtitle={`Sent ${formatMoment(createdAt)}`}
           onPress={onOpenOwner}
         />
       </RowGroup>
+      {openedBy && <Banner icon="account-eye" message={`${openedBy} also has this open.`} />}
       <Outcome review={review} />
       {fileKeys.length > 0 && <Warnings review={review} />}
       <PassedChecks review={review} />

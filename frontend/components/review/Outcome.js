@@ -1,7 +1,13 @@
 import { formatMoment } from '../../utils/dates';
 import { Banner } from '../ui';
 
-function describeOutcome({ revocation, document, submission, status }) {
+const SINCE = {
+  expired: 'It has since expired.',
+  archived: 'It has since been archived.',
+  approved: 'A later approval has replaced it.',
+};
+
+function describeOutcome({ revocation, document, submission, status, stillCounts }) {
   const { approvedAt } = document ?? submission;
   if (revocation) {
     const title = `Revoked ${formatMoment(revocation.createdAt)}`;
@@ -11,8 +17,11 @@ function describeOutcome({ revocation, document, submission, status }) {
   if (!approvedAt) {
     return { message: 'This is not waiting for a decision. Its history says what happened.' };
   }
-  const message = { expired: 'It has since expired.', archived: 'It has since been archived.' };
-  return { tone: 'done', title: `Approved ${formatMoment(approvedAt)}`, message: message[status] };
+  return {
+    tone: 'done',
+    title: `Approved ${formatMoment(approvedAt)}`,
+    message: !stillCounts && SINCE[status],
+  };
 }
 
 /** What became of an item that has left the queue. */

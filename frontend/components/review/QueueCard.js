@@ -1,4 +1,5 @@
 import { DOCUMENT_TYPES } from '@ride/common/documents.js';
+import { accountName } from '../../utils/accounts';
 import { subjectOf } from '../../utils/checks';
 import { useOpen } from '../../hooks/screen/navigation';
 import { PersonCard } from '../account/PersonCard';
@@ -7,14 +8,19 @@ const OWN = { tone: 'ended', icon: 'account-lock', label: 'Your own' };
 
 /** A waiting or decided `item`, which opens its review. `chip` is its state, and `time` in words. */
 export function QueueCard({ item, time, chip }) {
-  const { id, owner, documentType, own } = item;
+  const { id, owner, documentType, own, openedBy } = item;
   const open = useOpen();
   const icon = DOCUMENT_TYPES[documentType]?.icon ?? 'account-box-outline';
   return (
     <PersonCard
-      name={owner.displayName ?? 'No name given'}
+      name={accountName(owner)}
       detail={time}
-      chips={[{ icon, label: subjectOf(item) }, chip, own && OWN]}
+      chips={[
+        { icon, label: subjectOf(item) },
+        chip,
+        own && OWN,
+        openedBy && { icon: 'account-eye', label: `${openedBy} has it open` },
+      ]}
       onPress={() => open('Review', { reviewId: id })}
     />
   );

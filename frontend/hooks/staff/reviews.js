@@ -10,13 +10,15 @@ export const useReviewQueue = () => usePagedQuery('/reviews', { refetchInterval:
 
 export const useMyDecisions = () => usePagedQuery('/me/decisions');
 
-export const useReview = (id) =>
-  useApiQuery(`/reviews/${id}`, {
-    refetchInterval: ({ state }) => state.data?.checksState === 'waiting' && CHECKS_POLL_MS,
-  });
+// Asking again brings a colleague's decision, and tells the server that the item is still open.
+const pollingOf = (review) =>
+  review?.checksState === 'waiting' ? CHECKS_POLL_MS : Boolean(review?.open) && QUEUE_POLL_MS;
 
-export const useDecide = (id, outcome) =>
-  useWrite(({ reason }) => api.put(`/reviews/${id}/decide`, { outcome, reason }), { refreshes });
+export const useReview = (id) =>
+  useApiQuery(`/reviews/${id}`, { refetchInterval: ({ state }) => pollingOf(state.data) });
+
+export const useDecide = (id, verdict) =>
+  useWrite(({ reason }) => api.put(`/reviews/${id}/decide`, { ...verdict, reason }), { refreshes });
 
 export const useRevoke = (id) =>
   useWrite(({ reason }) => api.put(`/reviews/${id}/revoke`, { reason }), { refreshes });

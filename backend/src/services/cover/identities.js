@@ -53,3 +53,10 @@ export async function verifiedNamesOf(unit, userIds) {
     .execute();
   return new Map(approved.map((row) => [row.userId, openSubmission(unit, row).legalName]));
 }
+
+/** Gives each of these people, who have an `id`, their `verifiedName` or null. */
+export async function addVerifiedNames(unit, people) {
+  const ids = people.map(({ id }) => id);
+  const names = await verifiedNamesOf(unit, ids);
+  for (const person of people) person.verifiedName = names.get(person.id) ?? null;
+}

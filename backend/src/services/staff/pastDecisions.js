@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 import { readPage } from '../../database/paging.js';
 import { pick } from '../../database/rows.js';
+import { addVerifiedNames } from '../cover/identities.js';
 
 /** What the caller has decided or revoked, newest first. Each `id` opens the item's review. */
-export async function listMyDecisions({ db, user }, page) {
+export async function listMyDecisions(unit, page) {
+  const { db, user } = unit;
   const query = db
     .selectFrom('auditEntries')
     .selectAll()
@@ -13,7 +15,7 @@ export async function listMyDecisions({ db, user }, page) {
     ])
     .where('actorId', '=', user.id)
     .where('action', 'in', ['decision', 'revoke']);
-  return (await readPage(query, page)).map((entry) => ({
+  const decisions = (await readPage(query, page)).map((entry) => ({
     id: entry.targetId,
     entryId: entry.id,
     kind: entry.targetType === 'document' ? 'document' : 'identity',
@@ -21,4 +23,7 @@ export async function listMyDecisions({ db, user }, page) {
     owner: { id: entry.subjectId, displayName: entry.ownerName },
     ...pick(entry, ['documentType', 'action', 'reason', 'createdAt']),
   }));
+  const owners = decisions.data.map(({ owner }) => owner);
+  await addVerifiedNames(unit, owners);
+  return decisions;
 }

@@ -1,5 +1,8 @@
+import { sql } from 'kysely';
 import { shortenLegalName } from '#common/accounts.js';
+import { later } from '#common/calendar.js';
 import { canRevoke, isAnyCarPolicy } from '#common/documents.js';
+import { MINUTE_MS } from '#common/limits.js';
 import { presentDocument } from '../../presenters/documents.js';
 import { presentVehicle } from '../../presenters/drivers.js';
 import { notFound } from '../../errors.js';
@@ -7,7 +10,7 @@ import { readPage } from '../../database/paging.js';
 import { findRow, pick } from '../../database/rows.js';
 import { findingsOn } from '../verification/checkFindings.js';
 import { claimedNameOf } from '../verification/checkQuestions.js';
-import { openSubmission, submissionsOf } from '../cover/identities.js';
+import { openSubmission, submissionsOf, addVerifiedNames } from '../cover/identities.js';
 import { documentEventsOf } from '../verification/documentEvents.js';
 import { verificationEventsOf } from '../verification/identitySubmissions.js';
 
@@ -17,35 +20,72 @@ const waitingItems = (db) => db.selectFrom('reviewItems').where('ready', '=', tr
 const lookUp = (eb, table, column, key) =>
   eb.selectFrom(table).select(column).whereRef(`${table}.id`, '=', `reviewItems.${key}`);
 
+// An open review screen asks for its item more often than this, which keeps the item open.
+const KEPT_OPEN_MS = 2 * MINUTE_MS;
+
+const openingBy = ({ user, now }) => ({ openedBy: user.id, openedUntil: later(now, KEPT_OPEN_MS) });
+
+const isOpenToColleague = ({ user, now }) =>
+  sql`coalesce(opened_by <> ${user.id} and opened_until > ${now}, false)`;
+
+const withColleague = (unit, items) =>
+  items.selectAll().select(
+    sql`(select coalesce(display_name, 'A colleague') from users
+      where id = opened_by and ${isOpenToColleague(unit)})`.as('colleague'),
+  );
+
+/** Items that the caller may decide, and that no colleague has open. */
+const freeItems = (unit) =>
+  waitingItems(unit.db)
+    .select('id')
+    .where('ownerId', '!=', unit.user.id)
+    .where((eb) => eb.not(isOpenToColleague(unit)));
+
+/** Notes that the caller has the first of these items open, and gives its id. */
+async function openFirstOf(unit, items) {
+  const opened = await unit.db
+    .updateTable('reviewItems')
+    .set(openingBy(unit))
+    .where('id', '=', items.orderBy('seq').limit(1).forUpdate().skipLocked())
+    .returning('id')
+    .executeTakeFirst();
+  return opened?.id ?? null;
+}
+
+export const nextReviewId = (unit) => openFirstOf(unit, freeItems(unit));
+
+/** A reviewer has one item open at a time. */
+async function turnTo(unit, id) {
+  await unit.db
+    .updateTable('reviewItems')
+    .set({ openedBy: null })
+    .where('openedBy', '=', unit.user.id)
+    .where('id', '!=', id)
+    .execute();
+  await openFirstOf(unit, freeItems(unit).where('id', '=', id));
+}
+
+const peopleIn = ({ owner, duplicates }) => [owner, ...duplicates.map((other) => other.owner)];
+
 export async function listReviews(unit, page) {
-  const query = waitingItems(unit.db)
-    .selectAll()
-    .select((eb) => [
-      lookUp(eb, 'users', 'displayName', 'ownerId').as('ownerName'),
-      lookUp(eb, 'documents', 'type', 'id').as('documentType'),
-    ]);
+  const query = withColleague(unit, waitingItems(unit.db)).select((eb) => [
+    lookUp(eb, 'users', 'displayName', 'ownerId').as('ownerName'),
+    lookUp(eb, 'documents', 'type', 'id').as('documentType'),
+  ]);
   const items = await readPage(query, page, { order: 'asc' });
   const findings = await findingsOn(
     unit,
     items.data.map(({ id }) => id),
   );
-  return items.map((item, index) => ({
+  const reviews = items.map((item, index) => ({
     ...pick(item, ['id', 'kind', 'documentType', 'createdAt']),
     owner: { id: item.ownerId, displayName: item.ownerName },
     own: item.ownerId === unit.user.id,
+    openedBy: item.colleague,
     ...findings[index],
   }));
-}
-
-/** The oldest item that the caller may decide. */
-export async function nextReviewId({ db, user }) {
-  const item = await waitingItems(db)
-    .select('id')
-    .where('ownerId', '!=', user.id)
-    .orderBy('seq')
-    .limit(1)
-    .executeTakeFirst();
-  return item?.id ?? null;
+  await addVerifiedNames(unit, reviews.data.flatMap(peopleIn));
+  return reviews;
 }
 
 /** The submission or document that an id names, whether or not it is still in the queue. */
@@ -83,6 +123,7 @@ async function describeIdentity(unit, row, owner) {
   const submission = openSubmission(unit, row);
   return {
     status: row.status,
+    stillCounts: owner.identityId === row.id,
     fileKeys: [row.idImageKey, row.selfieKey].filter(Boolean),
     submission,
     publicName: submission.legalName && shortenLegalName(submission.legalName),
@@ -97,6 +138,7 @@ async function describeDocumentItem(unit, row, owner) {
   const events = await documentEventsOf(unit, row.id);
   return {
     status: document.status,
+    stillCounts: document.status === 'valid',
     fileKeys: row.fileKeys,
     document,
     vehicle: row.vehicleId && presentVehicle(await findRow(unit.db, 'vehicles', row.vehicleId)),
@@ -109,12 +151,15 @@ async function describeDocumentItem(unit, row, owner) {
 export async function showReview(unit, { id }) {
   const { kind, ownerId, row } = await getReviewed(unit, id);
   const owner = await findRow(unit.db, 'users', ownerId);
-  const item = await findRow(unit.db, 'reviewItems', id);
+  await turnTo(unit, id);
+  const queued = unit.db.selectFrom('reviewItems').where('id', '=', id);
+  const item = await withColleague(unit, queued).executeTakeFirst();
   const [findings] = await findingsOn(unit, [id], { withReadings: true });
-  return {
+  const review = {
     id,
     kind,
     open: item?.ready ?? false,
+    openedBy: item?.colleague ?? null,
     revocable: canRevoke(row),
     own: ownerId === unit.user.id,
     createdAt: (item ?? row).createdAt,
@@ -125,4 +170,6 @@ export async function showReview(unit, { id }) {
     ...findings,
     ...(await (kind === 'identity' ? describeIdentity : describeDocumentItem)(unit, row, owner)),
   };
+  await addVerifiedNames(unit, peopleIn(review));
+  return review;
 }
