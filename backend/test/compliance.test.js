@@ -72,6 +72,16 @@ test("another fleet's papers neither count nor show", async () => {
   assert.deepEqual(states, ['non_compliant', 'expiring']);
 
   await people.addDocument(theirs);
+  const forAll = await people.addDocument(theirs, {
+    type: 'insurance',
+    fleetId: theirs.fleet.id,
+    days: 25,
+  });
+  assertHas((await overviewOf(theirs)).expiring[0], {
+    id: forAll.id,
+    driverId: null,
+    vehicle: null,
+  });
   await people.join(ours, theirs);
   const { compliance, documents } = await rowIn(ours);
   assert.deepEqual([compliance, fieldOf(documents, 'type')], ['non_compliant', ['licence']]);

@@ -1,5 +1,5 @@
 import { AUDIT_ACTIONS, OUTCOMES, STAFF_ROLES } from '../accounts.js';
-import { choice, flag, form, line, pageFields, reasonSchema } from './fields.js';
+import { choice, flag, form, id, line, pageFields, reasonSchema } from './fields.js';
 import { idOrShortId } from './ids.js';
 
 export const decisionSchema = reasonSchema.shape({
@@ -10,6 +10,12 @@ export const decisionSchema = reasonSchema.shape({
 export const roleSchema = reasonSchema.shape({ staffRole: choice('Role', STAFF_ROLES).required() });
 
 export const usersQuery = form({ ...pageFields, q: line('Search', 254) });
+
+export const reportsQuery = form({
+  ...pageFields,
+  status: choice('Status', ['open', 'closed']),
+  userId: id('User'),
+});
 
 export const auditQuery = form({
   ...pageFields,

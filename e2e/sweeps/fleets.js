@@ -36,6 +36,19 @@ export const stories = [
     },
   },
   {
+    name: 'renaming a fleet',
+    routes: ['PATCH /fleets/:id'],
+    async play({ people, openPhone, write }) {
+      const olive = await people.operator();
+      const phone = await openPhone(olive, { ...OPERATOR, path: '/fleet/compliance' });
+      await phone.press('Rename fleet');
+      await phone.fillIn({ 'Fleet name': 'Harbour Cars' });
+      await write('PATCH /fleets/:id', phone.button('Save name'));
+      await expect(phone.button('Rename fleet')).toBeVisible();
+      expect((await olive.get('/fleets')).map(({ name }) => name)).toEqual(['Harbour Cars']);
+    },
+  },
+  {
     name: 'an operator’s steps against a member',
     routes: [
       'PUT /vehicles/:id/set-offline',

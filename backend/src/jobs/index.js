@@ -8,6 +8,7 @@ import { refreshDueStandings } from '../services/driving/coverChanges.js';
 import { sweepLooseFiles } from '../services/work/files.js';
 import { clearExpiredRows, vacuumEmbedded } from '../services/work/housekeeping.js';
 import { checkIdentities, checkPapers, loadReader } from '../services/verification/checkRunner.js';
+import { hashEarlierNames } from '../services/verification/nameSearch.js';
 import { prepareBundledPlaces } from '../services/places/bundled.js';
 import { clearExpiredNotices } from '../services/notices/inbox.js';
 import { deliverBy } from '../services/notices/mailAndTexts.js';
@@ -27,6 +28,7 @@ const JOBS = {
   reminders: { schedule: EVERY_QUARTER_HOUR, catchUp: true, work: sendReminders },
   deadlines: { schedule: EVERY_SECOND, catchUp: true, work: enforceDeadlines },
   silence: { schedule: EVERY_MINUTE, catchUp: true, work: dropSilentDrivers },
+  names: { work: hashEarlierNames },
   places: { work: prepareBundledPlaces },
   reader: { work: loadReader },
   partner: { schedule: EVERY_MINUTE, work: checkIdentities },

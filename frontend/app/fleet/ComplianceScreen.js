@@ -1,10 +1,19 @@
 import { spellDate } from '@ride/common/calendar.js';
-import { COMPLIANCE_STATES } from '@ride/common/compliance.js';
+import { COMPLIANCE_STATES, describeCause } from '@ride/common/compliance.js';
 import { DOCUMENT_TYPES, nameOf } from '@ride/common/documents.js';
 import { EXPIRING_DAYS } from '@ride/common/limits.js';
 import { PersonCard } from '../../components/account/PersonCard';
 import { WithFleet } from '../../components/fleet/WithFleet';
-import { Card, Inline, Screen, Section, Stack, StatTile, Text } from '../../components/ui';
+import {
+  Card,
+  IconButton,
+  Inline,
+  Screen,
+  Section,
+  Stack,
+  StatTile,
+  Text,
+} from '../../components/ui';
 import { PagedList } from '../../components/ui/PagedList';
 import { useCompliance } from '../../hooks/fleets/fleets';
 import { useOpen } from '../../hooks/screen/navigation';
@@ -24,9 +33,16 @@ function Counts({ fleet, counts }) {
   const open = useOpen();
   return (
     <Card>
-      <Text variant="section" heading>
-        {fleet.name}
-      </Text>
+      <Inline>
+        <Text variant="section" heading style={{ flex: 1 }}>
+          {fleet.name}
+        </Text>
+        <IconButton
+          icon="pencil-outline"
+          label="Rename fleet"
+          onPress={() => open('RenameFleet')}
+        />
+      </Inline>
       <Stack gap={space.sm}>
         {TILE_ROWS.map((states) => (
           <Inline key={states[0]}>
@@ -49,11 +65,12 @@ function Counts({ fleet, counts }) {
 function ExpiringDocument({ document }) {
   const open = useOpen();
   const { id, type, driverId, legalName, vehicle, expiryDate, daysLeft } = document;
+  const owner = vehicle ? describeVehicle(vehicle) : 'Every car in the fleet';
   const subject = driverId ? nameOf(document, vehicle) : DOCUMENT_TYPES[type].label;
   return (
     <PersonCard
       icon={DOCUMENT_TYPES[type].icon}
-      name={driverId ? memberName(document) : describeVehicle(vehicle)}
+      name={driverId ? memberName(document) : owner}
       detail={`${subject} expires ${spellDate(expiryDate)}`}
       chips={[
         { ...DOCUMENT_STATES.expiring, label: spellDaysLeft(daysLeft) },
@@ -64,21 +81,40 @@ function ExpiringDocument({ document }) {
   );
 }
 
+function UncoveredVehicle({ vehicle }) {
+  const open = useOpen();
+  return (
+    <PersonCard
+      icon="car-off"
+      name={describeVehicle(vehicle)}
+      detail={vehicle.causes.map(describeCause).join('\n')}
+      chips={[{ label: 'Not covered by the fleet', icon: 'shield-off', tone: 'bad' }]}
+      onPress={() => open('Vehicle', { vehicleId: vehicle.id })}
+    />
+  );
+}
+
+function Entry({ item }) {
+  if (item.title) return <Section title={item.title} style={{ marginTop: space.xs }} />;
+  return item.causes ? <UncoveredVehicle vehicle={item} /> : <ExpiringDocument document={item} />;
+}
+
+const underTitle = (title, items = []) => (items.length ? [{ id: title, title }, ...items] : []);
+
 function Compliance({ fleet }) {
   const query = useCompliance(fleet.id);
-  const { counts, expiring = [] } = query.data ?? {};
+  const { counts, uncoveredVehicles, expiring } = query.data ?? {};
+  const items = [
+    ...underTitle('Cars that are not covered', uncoveredVehicles),
+    ...underTitle(`Expiring within ${EXPIRING_DAYS} days`, expiring),
+  ];
   return (
     <Screen scroll={false}>
       <PagedList
-        query={{ ...query, items: expiring }}
+        query={{ ...query, items }}
         empty={NOTHING_EXPIRING}
-        header={
-          <Stack gap={space.gutter}>
-            <Counts fleet={fleet} counts={counts} />
-            {expiring.length > 0 && <Section title={`Expiring within ${EXPIRING_DAYS} days`} />}
-          </Stack>
-        }
-        renderItem={(document) => <ExpiringDocument document={document} />}
+        header={<Counts fleet={fleet} counts={counts} />}
+        renderItem={(item) => <Entry item={item} />}
       />
     </Screen>
   );

@@ -59,8 +59,6 @@ export function AuditScreen() {
           action: { label: 'Clear filters', onPress: () => setChosen({}) },
         }}
         renderItem={(entry) => <AuditCard entry={entry} />}
-        // Its rows hold no controls, so a keyboard needs the list itself to scroll it.
-        tabIndex={0}
       />
       {choosing === 'action' ? (
         <OptionSheet visible options={ACTIONS} {...picker} />

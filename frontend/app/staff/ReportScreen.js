@@ -4,6 +4,7 @@ import { ReportedRide } from '../../components/reports/ReportedRide';
 import { QueryState, Screen, Text } from '../../components/ui';
 import { useCloseReport, useReport } from '../../hooks/rides/reports';
 import { useOpen } from '../../hooks/screen/navigation';
+import { accountName } from '../../utils/accounts';
 
 function AnswerButton({ report }) {
   const open = useOpen();
@@ -13,7 +14,7 @@ function AnswerButton({ report }) {
       question={{
         icon: 'reply',
         title: 'Close this report?',
-        message: `${report.reporter.displayName} reads your answer. The other person does not.`,
+        message: `${accountName(report.reporter)} reads your answer. The other person does not.`,
         confirmLabel: 'Close report',
       }}
       reasonField={{ label: 'Answer' }}

@@ -1,27 +1,44 @@
 import { QUEUE_POLL_MS } from '@ride/common/traffic.js';
 import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { ReportCard } from '../../components/reports/ReportCard';
-import { Screen, Text } from '../../components/ui';
+import { Screen, Segments, Text } from '../../components/ui';
 import { PagedList } from '../../components/ui/PagedList';
-import { useOpenReports } from '../../hooks/rides/reports';
+import { useReports } from '../../hooks/rides/reports';
 import { useOpen } from '../../hooks/screen/navigation';
+import { space } from '../../theme';
 
-const EMPTY = {
-  icon: 'check-all',
-  title: 'No open reports',
-  hint: 'What passengers and drivers report about a ride appears here.',
-};
+const LISTS = [
+  { value: 'open', label: 'Open' },
+  { value: 'closed', label: 'Closed' },
+];
+const ORDERS = { open: 'safety first', closed: 'newest first' };
 
-export function ReportsScreen() {
+/** Every report, or with a `userId` those on one person's rides. */
+export function ReportsScreen({ route }) {
+  const userId = route.params?.userId;
+  const [status, setStatus] = useState('open');
   const open = useOpen();
-  const query = useOpenReports({ refetchInterval: useIsFocused() && QUEUE_POLL_MS });
-  const waiting = `${query.items.length}${query.hasNextPage ? '+' : ''} open, safety first`;
+  const refetchInterval = useIsFocused() && QUEUE_POLL_MS;
+  const query = useReports({ params: { status, userId }, refetchInterval });
+  const count = `${query.items.length}${query.hasNextPage ? '+' : ''} ${status}, ${ORDERS[status]}`;
   return (
     <Screen scroll={false}>
+      <Segments
+        label="Show"
+        options={LISTS}
+        value={status}
+        onChange={setStatus}
+        style={{ margin: space.gutter, marginBottom: 0 }}
+      />
       <PagedList
         query={query}
-        empty={EMPTY}
-        header={query.items.length ? <Text variant="eyebrow">{waiting}</Text> : null}
+        empty={{
+          icon: 'check-all',
+          title: `No ${status} reports`,
+          hint: `What is reported about ${userId ? 'their rides' : 'a ride'} appears here, unless you were on it.`,
+        }}
+        header={query.items.length ? <Text variant="eyebrow">{count}</Text> : null}
         renderItem={(report) => (
           <ReportCard
             report={report}

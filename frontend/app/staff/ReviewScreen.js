@@ -19,7 +19,9 @@ function Buttons({ review, onChoose }) {
     return <Button variant="secondary" label="Back to the queue" onPress={() => open('Queue')} />;
   }
   if (review.own) {
-    return <Banner message="This is your own record, so another reviewer must decide it." />;
+    return (
+      <Banner message="This is your own record, so another reviewer must decide it. An admin can make one under Users." />
+    );
   }
   if (review.revocable) return <RevokeButton review={review} />;
   return (

@@ -19,8 +19,8 @@ export function RideRecordsScreen() {
   return (
     <Screen white footer={<SubmitBar form={form} icon="download" label="Download CSV" />}>
       <Text>
-        A spreadsheet for a licensing officer or an insurer. Each ride has its driver, plate, route
-        and fare, and the documents that covered it.
+        A spreadsheet for a licensing officer or an insurer. Each ride has its driver, passenger,
+        plate, route and fare, and the documents that covered it.
       </Text>
       <DateField form={form} name="from" label="From" />
       <DateField form={form} name="to" label="To" />

@@ -34,7 +34,7 @@ function Heading({ account }) {
   return (
     <Card style={styles.heading}>
       {account.displayName ? (
-        <Avatar name={account.displayName} size={AVATAR_SIZE} />
+        <Avatar name={accountName(account)} size={AVATAR_SIZE} />
       ) : (
         <IconCircle name="account-outline" size={AVATAR_SIZE} />
       )}
@@ -66,16 +66,21 @@ export function UserScreen({ route }) {
             <AccountNotices account={account} />
             <AccountFacts account={account} />
             <HeldRecords userId={userId} />
-            {isAdmin(viewer) && (
-              <RowGroup>
+            <RowGroup>
+              <Row
+                icon="flag-outline"
+                title="Reports on their rides"
+                onPress={() => open('UserReports', { userId })}
+              />
+              {isAdmin(viewer) && (
                 <Row
                   icon="history"
                   title="Their rides"
                   subtitle="Opening them goes in the audit log."
                   onPress={() => open('UserRides', { userId })}
                 />
-              </RowGroup>
-            )}
+              )}
+            </RowGroup>
             {drives(account) && <DrivingRecord account={account} own={account.id === viewer.id} />}
           </>
         )}

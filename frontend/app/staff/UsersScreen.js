@@ -10,7 +10,7 @@ import { ADMIN_TOOLS } from '../../utils/accounts';
 const NO_MATCH = {
   icon: 'account-search-outline',
   title: 'Nobody matches',
-  hint: 'Try part of a name, an e-mail address or a phone number.',
+  hint: 'Try part of a profile name or contact, or whole words of a verified name.',
 };
 
 export function UsersScreen() {

@@ -1,10 +1,11 @@
 import { STAFF_ROLES } from '@ride/common/accounts.js';
 import { MIN_REASON_LENGTH } from '@ride/common/limits.js';
 import { roleSchema } from '@ride/common/schemas/staff.js';
+import { countOf } from '@ride/common/text.js';
 import { useAccountStep } from '../../hooks/staff/admin';
 import { ROLE_LABELS, accountName } from '../../utils/accounts';
 import { ReasonButton } from '../account/ReasonButton';
-import { Bound, Inline, Segments } from '../ui';
+import { Banner, Bound, Inline, Segments } from '../ui';
 
 const ROLES = STAFF_ROLES.map((value) => ({ value, label: ROLE_LABELS[value] }));
 
@@ -15,6 +16,23 @@ const roleField = (form) => (
     )}
   </Bound>
 );
+
+function describeLosses({ openReports, fleets, fleetMembers, rides }) {
+  const losses = [
+    openReports > 0 &&
+      `${countOf(openReports, 'open report')} by other people will lose the text and messages. Answer them first.`,
+    fleets.length > 0 &&
+      `${fleets.join(', ')} will close, and ${countOf(fleetMembers, 'member')} will lose the vehicles.`,
+    rides > 0 &&
+      `The records of ${countOf(rides, 'ride')} will lose this person’s details. If your licence requires them, download the ride records first.`,
+  ];
+  return losses.filter(Boolean).join('\n\n');
+}
+
+function lossesToOthers(form, { erasureEffects }) {
+  const message = erasureEffects && describeLosses(erasureEffects);
+  return message ? <Banner tone="warning" title="What others will lose" message={message} /> : null;
+}
 
 const STEPS = {
   role: {
@@ -27,7 +45,7 @@ const STEPS = {
       confirmLabel: 'Change',
     },
     schema: roleSchema,
-    children: roleField,
+    extra: roleField,
   },
   suspend: {
     label: 'Suspend account',
@@ -62,6 +80,7 @@ const STEPS = {
       confirmLabel: 'Erase',
       destructive: true,
     },
+    extra: lossesToOthers,
     reasonField: {
       hint: `At least ${MIN_REASON_LENGTH} characters. It stays on record, so leave personal details out.`,
     },
@@ -75,7 +94,7 @@ const STEPS_BY_STATUS = {
 };
 
 function StepButton({ account, step }) {
-  const { title, question, ...options } = STEPS[step];
+  const { title, question, extra, ...options } = STEPS[step];
   return (
     <ReasonButton
       {...options}
@@ -83,7 +102,9 @@ function StepButton({ account, step }) {
       question={{ ...question, title: title(accountName(account)) }}
       defaultValues={{ staffRole: account.staffRole }}
       write={useAccountStep(account.id, step)}
-    />
+    >
+      {(form) => extra?.(form, account)}
+    </ReasonButton>
   );
 }
 

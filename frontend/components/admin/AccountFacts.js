@@ -1,3 +1,4 @@
+import { isVerified } from '@ride/common/accounts.js';
 import { spellDate } from '@ride/common/calendar.js';
 import { COUNTRY_NAMES } from '@ride/common/countries.js';
 import { formatContact } from '../../utils/contact';
@@ -42,7 +43,8 @@ export function AccountFacts({ account }) {
   const facts = {
     Contact: account.authId && formatContact(account.authId),
     Identity: IDENTITY_STATES[account.verificationStatus].label,
-    'Verified name': account.publicName,
+    [isVerified(account) ? 'Verified name' : 'Name on revoked ID']: account.verifiedName,
+    'Profile name': account.displayName,
     Country: COUNTRY_NAMES[account.countryCode],
     Modes: account.modes.map((mode) => MODE_DETAILS[mode].label).join(', '),
     Joined: formatDay(account.createdAt),

@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, space } from '../../theme';
+import { useOpen } from '../../hooks/screen/navigation';
+import { colors, radius, size, space } from '../../theme';
 import { ACTION_LOOKS, actorOf, describeState, targetOf } from '../../utils/audit';
 import { formatMoment } from '../../utils/dates';
-import { Card, IconCircle, Inline, Stack, Text } from '../ui';
+import { Card, Icon, IconCircle, Inline, Stack, Text, Touchable } from '../ui';
 
 const Line = ({ label, children }) => (
   <Text>
@@ -10,6 +11,20 @@ const Line = ({ label, children }) => (
     {children}
   </Text>
 );
+
+/** A line that leads to an account, if it names one. */
+function PersonLine({ userId, ...line }) {
+  const open = useOpen();
+  if (!userId) return <Line {...line} />;
+  return (
+    <Touchable style={styles.person} onPress={() => open('User', { userId })}>
+      <Stack grow>
+        <Line {...line} />
+      </Stack>
+      <Icon name="chevron-right" color="muted" />
+    </Touchable>
+  );
+}
 
 const State = ({ label, state }) => (
   <Stack grow gap={2} style={styles.state}>
@@ -31,8 +46,12 @@ export function AuditCard({ entry }) {
         </Stack>
       </Inline>
       <Stack gap={2}>
-        <Line label="Actor">{actorOf(entry)}</Line>
-        <Line label="Target">{targetOf(entry)}</Line>
+        <PersonLine label="Actor" userId={entry.actorId}>
+          {actorOf(entry)}
+        </PersonLine>
+        <PersonLine label="Target" userId={entry.subjectId}>
+          {targetOf(entry)}
+        </PersonLine>
         {fleetName && <Line label="Fleet">{fleetName}</Line>}
         {reason && <Line label="Reason">{reason}</Line>}
       </Stack>
@@ -47,5 +66,6 @@ export function AuditCard({ entry }) {
 }
 
 const styles = StyleSheet.create({
+  person: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center' },
   state: { padding: 10, borderRadius: radius.inset, backgroundColor: colors.canvas },
 });

@@ -1,7 +1,7 @@
 import { useMemberStep } from '../../hooks/fleets/fleets';
 import { memberName } from '../../utils/fleets';
 import { ReasonButton } from '../account/ReasonButton';
-import { Inline } from '../ui';
+import { Banner, Inline } from '../ui';
 
 const STEPS = {
   suspend: {
@@ -10,7 +10,8 @@ const STEPS = {
     done: 'suspended',
     icon: 'account-lock-outline',
     destructive: true,
-    message: 'They cannot use your vehicles until you reinstate them.',
+    message:
+      'They cannot use your vehicles until you reinstate them. A ride in one that has not started is cancelled.',
   },
   reinstate: {
     label: 'Reinstate',
@@ -25,14 +26,28 @@ const STEPS = {
     done: 'removed',
     icon: 'account-remove-outline',
     destructive: true,
-    message: 'They leave the roster and lose your vehicles. Coming back takes a new invite.',
+    message:
+      'They leave the roster and lose your vehicles. A ride in one that has not started is cancelled. Coming back takes a new invite.',
   },
 };
 
 const STEPS_BY_STATUS = { active: ['remove', 'suspend'], suspended: ['remove', 'reinstate'] };
 
+const RIDE_CANCELLED = {
+  tone: 'warning',
+  title: 'A passenger is waiting for them now',
+  message: 'That ride will be cancelled, and the passenger will have to book again.',
+};
+const RIDE_FINISHES = { title: 'They have a passenger aboard', message: 'That ride will finish.' };
+const RIDE_WARNINGS = {
+  accepted: RIDE_CANCELLED,
+  arrived: RIDE_CANCELLED,
+  in_progress: RIDE_FINISHES,
+};
+
 function StepButton({ member, step, onDone }) {
   const { label, verb, done, ...question } = STEPS[step];
+  const warning = question.destructive && RIDE_WARNINGS[member.rideStatus];
   const name = memberName(member);
   return (
     <ReasonButton
@@ -42,7 +57,9 @@ function StepButton({ member, step, onDone }) {
       write={useMemberStep(member, step)}
       done={`${name} is ${done}`}
       onDone={onDone}
-    />
+    >
+      {() => warning && <Banner {...warning} />}
+    </ReasonButton>
   );
 }
 

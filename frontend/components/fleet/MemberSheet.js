@@ -52,7 +52,7 @@ export function MemberSheet({ member, now, onClose }) {
           tone={NOT_VERIFIED.tone}
           icon={NOT_VERIFIED.icon}
           title={NOT_VERIFIED.label}
-          message="Nobody has checked this name, and they cannot go online."
+          message="This is a profile name, which they can edit. They cannot go online."
         />
       )}
       <RowGroup outlined>

@@ -4,10 +4,9 @@ import { formatDay } from '../../utils/dates';
 import { describeCompliance } from '../../utils/fleets';
 import { Banner, Button, Card, Row } from '../ui';
 
-const WALLET_CAN_MEND = ['expiring', 'non_compliant'];
-
 export function MembershipCard({ membership, onOpenWallet }) {
-  const { fleetId, fleetName, joinedAt, compliance } = membership;
+  const { fleetId, fleetName, joinedAt, complianceCause } = membership;
+  const isMine = complianceCause?.type && !complianceCause.ofFleet;
   const toast = useToast();
   const confirm = useConfirm();
   const leave = useLeaveFleet(fleetId);
@@ -15,7 +14,8 @@ export function MembershipCard({ membership, onOpenWallet }) {
   async function askToLeave() {
     const agreed = await confirm({
       title: `Leave ${fleetName}?`,
-      message: 'You lose the use of its vehicles, and will need a new invite to come back.',
+      message:
+        'You lose its vehicles, and a ride in one that has not started is cancelled. You will need a new invite to come back.',
       icon: 'exit-run',
       confirmLabel: 'Leave',
       cancelLabel: 'Stay',
@@ -31,10 +31,7 @@ export function MembershipCard({ membership, onOpenWallet }) {
         title={fleetName}
         subtitle={`Joined ${formatDay(joinedAt)}`}
       />
-      <Banner
-        {...describeCompliance(membership)}
-        onPress={WALLET_CAN_MEND.includes(compliance) ? onOpenWallet : undefined}
-      />
+      <Banner {...describeCompliance(membership)} onPress={isMine ? onOpenWallet : undefined} />
       <Button
         small
         variant="secondary"

@@ -1,7 +1,6 @@
 import { spellDate } from '@ride/common/calendar.js';
-import { describeCause } from '@ride/common/compliance.js';
+import { describeCause, namePaper } from '@ride/common/compliance.js';
 import { formatDay } from '../../utils/dates';
-import { typeInWords } from '../../utils/documents';
 import {
   COMPLIANCE_LOOKS,
   MEMBERSHIP_LOOKS,
@@ -16,7 +15,7 @@ function lookOfMember({ status, compliance, complianceCause, legalName, nextExpi
   const next =
     nextExpiry &&
     compliance !== 'expiring' &&
-    `Next expiry: ${typeInWords(nextExpiry.type)}, ${spellDate(nextExpiry.expiryDate)}`;
+    `Next expiry: ${namePaper(nextExpiry).toLowerCase()}, ${spellDate(nextExpiry.expiryDate)}`;
   return {
     detail: [describeCause(complianceCause), next].filter(Boolean).join('\n'),
     chips: [

@@ -1,10 +1,13 @@
-import { canSubmitIdentity, isActive, isVerified } from '@ride/common/accounts.js';
+import { canSubmitIdentity, isActive, isStaff, isVerified } from '@ride/common/accounts.js';
 import { StyleSheet, View } from 'react-native';
 import { useUser } from '../../context/session';
 import { useOwnFleets } from '../../hooks/fleets/fleets';
 import { useOpen } from '../../hooks/screen/navigation';
 import { colors, column, space } from '../../theme';
 import { EmptyState, QueryState, Screen, Select } from '../ui';
+
+const NEEDS_COLLEAGUE =
+  'Nobody can approve their own identity, so a second member of staff must. If there is none, have someone sign in, and make them a reviewer under Users.';
 
 function firstStepFor(user) {
   if (isVerified(user)) {
@@ -20,7 +23,7 @@ function firstStepFor(user) {
   return {
     icon: 'card-account-details-outline',
     title: waiting ? 'Your identity is being checked' : 'Verify your identity first',
-    hint: 'You can create a fleet and invite drivers once it is approved.',
+    hint: `You can create a fleet and invite drivers once it is approved.${isStaff(user) ? ` ${NEEDS_COLLEAGUE}` : ''}`,
     label: waiting ? 'See the status' : 'Verify identity',
     screen: 'Identity',
   };

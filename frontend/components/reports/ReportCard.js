@@ -1,4 +1,5 @@
 import { REPORT_KINDS } from '@ride/common/reports.js';
+import { accountName } from '../../utils/accounts';
 import { formatMoment } from '../../utils/dates';
 import { Banner, Card, Chip, IconCircle, Inline, Stack, Text } from '../ui';
 
@@ -29,7 +30,7 @@ export function ReportCard({ report, lines, ...card }) {
       </Inline>
       {text ? <Text numberOfLines={lines}>{text}</Text> : null}
       {reporter && (
-        <Text variant="meta">{`From ${reporter.displayName}, the ${reporter.role}`}</Text>
+        <Text variant="meta">{`From ${accountName(reporter)}, the ${reporter.role}`}</Text>
       )}
       {reason && <Banner tone="neutral" icon="reply" title="Our answer" message={reason} />}
     </Card>

@@ -1,4 +1,5 @@
 import { useOpen } from '../../hooks/screen/navigation';
+import { accountName } from '../../utils/accounts';
 import { formatMoment } from '../../utils/dates';
 import { fareOf, statusChipOf } from '../../utils/rides';
 import { Bubble } from '../messages/Bubble';
@@ -11,8 +12,8 @@ const ROLE_LABELS = { passenger: 'Passenger', driver: 'Driver' };
 
 function Message({ ride, message: { senderId, text, createdAt, withheld } }) {
   const fromDriver = senderId === ride.driver.id;
-  const { displayName } = fromDriver ? ride.driver : ride.passenger;
-  const caption = [displayName, formatMoment(createdAt), withheld && 'Reached only staff'];
+  const name = accountName(fromDriver ? ride.driver : ride.passenger);
+  const caption = [name, formatMoment(createdAt), withheld && 'Reached only staff'];
   return <Bubble mine={fromDriver} text={text} caption={caption.filter(Boolean).join(' · ')} />;
 }
 
@@ -26,8 +27,8 @@ export function ReportedRide({ ride, messages }) {
           {Object.entries(ROLE_LABELS).map(([role, label]) => (
             <Row
               key={role}
-              left={<Avatar name={ride[role].displayName} />}
-              title={ride[role].displayName}
+              left={<Avatar name={accountName(ride[role])} />}
+              title={accountName(ride[role])}
               subtitle={label}
               onPress={() => open('User', { userId: ride[role].id })}
             />

@@ -23,6 +23,9 @@ export const useCreateFleet = () =>
     onSuccess: () => refresh('/fleets'),
   });
 
+export const useRenameFleet = (id) =>
+  useWrite((fleet) => api.patch(`/fleets/${id}`, fleet), OPERATOR);
+
 export const useRoster = (fleetId, typed, compliance) =>
   useSearchedList(`/fleets/${fleetId}/roster`, typed, { params: { compliance }, keep: true });
 

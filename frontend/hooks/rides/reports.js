@@ -14,7 +14,7 @@ export function useReportRide(rideId) {
   });
 }
 
-export const useOpenReports = (options) => usePagedQuery('/reports', options);
+export const useReports = (options) => usePagedQuery('/reports', options);
 
 // Every read is an audit entry, so coming back to the app does not repeat it.
 export const useReport = (id) => useApiQuery(`/reports/${id}`, { refetchOnWindowFocus: false });

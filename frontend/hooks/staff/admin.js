@@ -1,4 +1,5 @@
 import { foldText } from '@ride/common/text.js';
+import { csvSeparator } from '../../services/locale/locale';
 import { saveDownload } from '../../services/otherApps/download';
 import { api } from '../../services/server/api';
 import { useSettled } from '../screen/time';
@@ -34,8 +35,12 @@ export const useAccountStep = (userId, step) =>
 /** Resolves to whether the file was saved. */
 export const useDownloadRideRecords = () =>
   useWrite((period) =>
-    saveDownload('/ride-records', period, {
-      name: `ride-records-${period.from}-to-${period.to}.csv`,
-      mimeType: 'text/csv',
-    }),
+    saveDownload(
+      '/ride-records',
+      { ...period, separator: csvSeparator() },
+      {
+        name: `ride-records-${period.from}-to-${period.to}.csv`,
+        mimeType: 'text/csv',
+      },
+    ),
   );

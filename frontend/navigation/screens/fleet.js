@@ -1,5 +1,5 @@
 import { ComplianceScreen } from '../../app/fleet/ComplianceScreen';
-import { CreateFleetScreen } from '../../app/fleet/CreateFleetScreen';
+import { CreateFleetScreen, RenameFleetScreen } from '../../app/fleet/FleetNameScreen';
 import { FleetVehiclesScreen } from '../../app/fleet/FleetVehiclesScreen';
 import { InviteDriverScreen } from '../../app/fleet/InviteDriverScreen';
 import { JoinFleetScreen } from '../../app/fleet/JoinFleetScreen';
@@ -29,6 +29,7 @@ export const screens = [
     icon: 'car-multiple',
   },
   { name: 'CreateFleet', component: CreateFleetScreen, title: 'Create a fleet', path: 'fleet/new' },
+  { name: 'RenameFleet', component: RenameFleetScreen, title: 'Rename', path: 'fleet/name' },
   {
     name: 'InviteDriver',
     component: InviteDriverScreen,

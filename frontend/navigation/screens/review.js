@@ -12,6 +12,12 @@ export const screens = [
     icon: 'clipboard-check',
   },
   { name: 'Reports', component: ReportsScreen, title: 'Reports', path: 'reports', icon: 'flag' },
+  {
+    name: 'UserReports',
+    component: ReportsScreen,
+    title: 'Reports',
+    path: 'users/:userId/reports',
+  },
   { name: 'Report', component: ReportScreen, title: 'Report', path: 'reports/:reportId' },
   { name: 'Review', component: ReviewScreen, title: 'Review', path: 'reviews/:reviewId' },
 ];

@@ -1,11 +1,11 @@
 import { presentUser } from '../../presenters/users.js';
-import { readPage } from '../../database/paging.js';
-import { findRows, insertRow } from '../../database/rows.js';
+import { Page, readPage } from '../../database/paging.js';
+import { insertRow } from '../../database/rows.js';
 import { withdrawFromRides } from '../driving/goingOffline.js';
 import { leaveEveryFleet } from '../fleets/members.js';
 import { tellMembersOfStatus } from '../fleets/operators.js';
 import { removeMentionsOf } from '../notices/notifications.js';
-import { presenterFor } from '../staff/directory.js';
+import { presentAccounts } from '../staff/directory.js';
 import { auditUser, lockAdmins, lockUser, refuseIfLastAdmin, updateUser } from '../work/users.js';
 
 export async function requestDeletion(unit) {
@@ -32,14 +32,15 @@ export async function requestDeletion(unit) {
 }
 
 /** Oldest first, which is soonest due. */
-export async function listDeletionRequests({ db, user }, page) {
-  const requests = await readPage(db.selectFrom('deletionRequests').selectAll(), page, {
+export async function listDeletionRequests(unit, page) {
+  const requests = unit.db
+    .selectFrom('deletionRequests')
+    .innerJoin('users', 'users.id', 'userId')
+    .selectAll('users')
+    .select('deletionRequests.seq');
+  const { data, next } = await readPage(requests, page, {
+    by: 'deletionRequests.seq',
     order: 'asc',
   });
-  const users = await findRows(
-    db,
-    'users',
-    requests.data.map(({ userId }) => userId),
-  );
-  return requests.map(({ userId }) => presenterFor(user)(users.get(userId)));
+  return new Page(await presentAccounts(unit, data), next);
 }

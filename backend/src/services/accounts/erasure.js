@@ -53,6 +53,7 @@ async function eraseWallet(unit, user) {
 async function eraseIdentity(unit, userId) {
   await blank(unit.db, 'verifications', 'userId', userId, {
     sealedFields: null,
+    nameHashes: null,
     idImageKey: null,
     selfieKey: null,
   });

@@ -7,6 +7,7 @@ import { findRow, getRow, isAnyOf, pick } from '../../database/rows.js';
 import { presentVehicle } from '../../presenters/drivers.js';
 import { lockUsers } from '../work/users.js';
 import { writeAudit } from '../work/audit.js';
+import { verifiedNamesOf } from '../cover/identities.js';
 import { isVouchedFor } from '../cover/papers.js';
 import { MATCHED } from '../rides/liveRides.js';
 import { setOffline, tellOffline } from './goingOffline.js';
@@ -100,9 +101,11 @@ export async function findPlate(unit, { q, ...page }) {
     .where('retiredAt', 'is', null);
   const records = await readPage(query, page, { order: 'asc' });
   const holderOf = await holdersOf(unit, records.data);
+  const ownerIds = records.data.map(({ ownerId }) => ownerId);
+  const verified = await verifiedNamesOf(unit, ownerIds);
   return records.map((vehicle) => ({
     ...presentVehicle(vehicle),
-    ownerName: vehicle.ownerName,
+    ownerName: verified.get(vehicle.ownerId) ?? vehicle.ownerName,
     holder: holderOf(vehicle),
   }));
 }

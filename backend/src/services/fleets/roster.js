@@ -36,8 +36,8 @@ async function searchFor(unit, fleetId, typed) {
 }
 
 // A member may run a fleet too, and hold its papers.
-const FLEET_OF_PAPER = sql`(
-  select fleet_id from vehicles where id = documents.vehicle_id and owner_id = documents.owner_id)`;
+const FLEET_OF_PAPER = sql`coalesce(documents.fleet_id, (
+  select fleet_id from vehicles where id = documents.vehicle_id and owner_id = documents.owner_id))`;
 
 /** What the roster shows of each driver, by id. Of vehicles, that is only the fleet's own. */
 async function readDrivers(unit, fleetId, driverIds) {

@@ -3,6 +3,7 @@ import { SHORT_ID } from '#common/schemas/ids.js';
 import { readPage } from '../../database/paging.js';
 import { exists, pick } from '../../database/rows.js';
 import { AUDIT_REASON } from '../work/audit.js';
+import { verifiedNamesOf } from '../cover/identities.js';
 import { isRideOf } from '../rides/records.js';
 import { startsWithShortId } from './directory.js';
 
@@ -77,5 +78,12 @@ export async function listAuditEntries(unit, { cursor, limit, action, ...ids }) 
   for (const [column, typed] of Object.entries(ids)) {
     if (typed) query = query.where(await filterBy(unit, column, typed));
   }
-  return (await readPage(query, { cursor, limit })).map((entry) => pick(entry, LOG_FIELDS));
+  const entries = await readPage(query, { cursor, limit });
+  const partyIds = entries.data.flatMap(({ actorId, subjectId }) => [actorId, subjectId]);
+  const verified = await verifiedNamesOf(unit, partyIds);
+  return entries.map((entry) => ({
+    ...pick(entry, LOG_FIELDS),
+    actorName: verified.get(entry.actorId) ?? entry.actorName,
+    subjectName: verified.get(entry.subjectId) ?? entry.subjectName,
+  }));
 }

@@ -9,14 +9,14 @@ import { problem } from '../../errors.js';
 import { readPage } from '../../database/paging.js';
 import { getRow, isAnyOf } from '../../database/rows.js';
 import { writeAudit } from '../work/audit.js';
+import { addVerifiedNames } from '../cover/identities.js';
 import { notify } from '../notices/notifications.js';
 import { hasAboard, isRideOf, readRide, rideDetails } from '../rides/records.js';
 
-const openReports = ({ db }) =>
-  db
-    .selectFrom('rideReports')
-    .innerJoin('rides', 'rides.id', 'rideId')
-    .where('closedAt', 'is', null);
+const reportsWithRides = ({ db }) =>
+  db.selectFrom('rideReports').innerJoin('rides', 'rides.id', 'rideId');
+
+export const openReports = (unit) => reportsWithRides(unit).where('closedAt', 'is', null);
 
 /** Staff never learn of a report on a ride of their own. */
 export const notOnRideOf = (userId) => (eb) => eb.not(isRideOf(userId)(eb));
@@ -24,16 +24,27 @@ export const notOnRideOf = (userId) => (eb) => eb.not(isRideOf(userId)(eb));
 export const openSafetyReportsOn = (unit, userId) =>
   openReports(unit).where('kind', '=', 'safety').where(isRideOf(userId));
 
-export async function listOpenReports(unit, page) {
-  const query = openReports(unit)
+const LISTS = {
+  open: { closed: 'is', by: 'queuePosition', order: 'asc' },
+  closed: { closed: 'is not', by: 'rideReports.seq', order: 'desc' },
+};
+
+export async function listOpenReports(unit, { status = 'open', userId, ...page }) {
+  const { closed, by, order } = LISTS[status];
+  const query = reportsWithRides(unit)
     .select(['rideReports.id', 'rideId', 'reporterId', 'kind', 'text', 'reason', 'closedAt'])
-    .select(['rideReports.createdAt', 'queuePosition as seq'])
-    .where(notOnRideOf(unit.user.id));
-  const reports = await readPage(query, page, { by: 'queuePosition', order: 'asc' });
+    .select(['rideReports.createdAt', `${by} as seq`])
+    .where('closedAt', closed, null)
+    .where(notOnRideOf(unit.user.id))
+    .$if(Boolean(userId), (all) => all.where(isRideOf(userId)));
+  const reports = await readPage(query, page, { by, order });
   const rideIds = reports.data.map(({ rideId }) => rideId);
   const rides = await rideDetails(unit).where(isAnyOf('rides.id', rideIds)).execute();
   const rideOf = ({ rideId }) => rides.find(({ id }) => id === rideId);
-  return reports.map((report) => presentReportToStaff(report, rideOf(report)));
+  const listed = reports.map((report) => presentReportToStaff(report, rideOf(report)));
+  const reporters = listed.data.map(({ reporter }) => reporter);
+  await addVerifiedNames(unit, reporters);
+  return listed;
 }
 
 async function getReportToHandle(unit, id) {
@@ -62,7 +73,13 @@ export async function showReport(unit, { id }) {
     .where('rideId', '=', ride.id)
     .orderBy('seq')
     .execute();
-  return { ...presentReportToStaff(report, ride), ride: presentReportedRide(ride), messages };
+  const shown = {
+    ...presentReportToStaff(report, ride),
+    ride: presentReportedRide(ride),
+    messages,
+  };
+  await addVerifiedNames(unit, [shown.reporter, shown.ride.passenger, shown.ride.driver]);
+  return shown;
 }
 
 export async function closeReport(unit, { id, reason }) {

@@ -5,6 +5,7 @@ import { lastApprovalOf, openSubmission, submissionsOf } from '../cover/identiti
 import { returnToReview } from './documentVerdicts.js';
 import { refreshStanding } from '../driving/coverChanges.js';
 import { notify } from '../notices/notifications.js';
+import { hashWordsOf } from './nameSearch.js';
 import { withdrawPortrait } from './portrait.js';
 import { recordVerification, verificationEventsOf } from './identitySubmissions.js';
 
@@ -37,7 +38,7 @@ async function approve(unit, submission, user, event) {
     user,
     submission,
     event,
-    submissionChanges: { approvedAt: unit.now },
+    submissionChanges: { approvedAt: unit.now, nameHashes: hashWordsOf(unit, identity.legalName) },
     userChanges: { identityId: submission.id, publicName: shortenLegalName(identity.legalName) },
   });
   await withdrawPortrait(unit, user.id);
