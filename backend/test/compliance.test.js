@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, MINUTE_MS } from '#common/limits.js';
 import { readRideRecords, revoker } from './support/cover.js';
-import { assertHas, fieldOf, freshTrip, meet, refused, step, useService } from './support/suite.js';
+import { useNews } from './support/news.js';
+import { assertHas, fieldOf, freshTrip, meet, refused, step } from './support/suite.js';
 
-const { service, people } = await useService();
+const { service, people, sentTo } = await useNews();
 const admin = await people.admin();
 const revoke = revoker(admin);
 
@@ -52,6 +53,9 @@ test('a member is compliant only while their identity is approved, and the opera
   });
   const told = await faultsToldTo(operator);
   assert.deepEqual([told.length, told[0]], [2, 'Identity approval revoked.']);
+  const mailed = (await sentTo(operator)).filter((text) => /no longer compliant/.test(text));
+  assert.equal(mailed.length, 2);
+  assert.doesNotMatch(mailed.join(), /Dana|revoked/);
 });
 
 test("another fleet's papers neither count nor show", async () => {
