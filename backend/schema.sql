@@ -342,8 +342,11 @@ create table review_items (
   kind text not null check (kind in ('identity', 'document')),
   owner_id uuid not null references users(id),
   ready boolean not null,
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  opened_by uuid references users(id),
+  opened_until timestamptz
 );
+create index review_items_opened_by_idx on review_items (opened_by) where opened_by is not null;
 
 -- The identity and papers that covered a ride when it was accepted. A second row, with at_start,
 -- holds any papers that had taken over by its start. Append-only.
@@ -430,6 +433,7 @@ end) stored,
   receipt text,
   unique (ride_id, reporter_id, kind)
 );
+create index closed_reports on ride_reports (seq) where closed_at is not null;
 create index ride_reports_queue_position_idx on ride_reports (queue_position) where closed_at is
   null;
 create index ride_reports_reporter_id_seq_idx on ride_reports (reporter_id, seq);
@@ -635,10 +639,14 @@ create table verifications (
   selfie_key uuid,
   created_at timestamptz not null,
   approved_at timestamptz,
-  revoked_at timestamptz
+  revoked_at timestamptz,
+  name_hashes text[]
 );
+create index names_to_hash on verifications (seq) where approved_at is not null and sealed_fields is
+  not null and name_hashes is null;
 create unique index one_open_verification on verifications (user_id) where status in ('pending',
   'in_review');
+create index verifications_name_hashes_idx on verifications using gin (name_hashes);
 create index verifications_seq_idx on verifications (seq) where status = 'pending';
 create index verifications_user_id_seq_idx on verifications (user_id, seq);
 

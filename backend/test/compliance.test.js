@@ -45,6 +45,7 @@ test('a member is compliant only while their identity is approved, and the opera
   const identity = await people.verify(member);
   assertHas(await rowIn(operator), { compliance: 'compliant' });
   await revoke(policy);
+  service.clock.advance(MINUTE_MS);
   await revoke(identity);
   assertHas(await rowIn(operator), {
     compliance: 'non_compliant',
