@@ -41,6 +41,10 @@ export default defineConfig([
     rules: { 'no-empty-pattern': 'off' },
   },
   {
+    files: ['backend/followPage/*.js'],
+    languageOptions: { globals: { ...globals.browser, L: 'readonly' } },
+  },
+  {
     files: ['frontend/**/*.js'],
     extends: [js.configs.recommended, expo],
     rules: houseRules,

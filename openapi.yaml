@@ -826,6 +826,36 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/Done' }
         default: { $ref: '#/components/responses/Error' }
+  /rides/{id}/follow-link:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    post:
+      tags: [Rides]
+      summary: The passenger's link that follows a ride, from acceptance to the end
+      description: Asking again gives the same link. The driver is not told.
+      responses:
+        '201': { $ref: '#/components/responses/FollowLink' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      tags: [Rides]
+      summary: Withdraw the link
+      responses:
+        '200': { $ref: '#/components/responses/Done' }
+        default: { $ref: '#/components/responses/Error' }
+  /followed-ride:
+    get:
+      tags: [Rides]
+      summary: What the holder of a link sees
+      description: For an hour after the end, only `status`. Any other token gets 404.
+      security: []
+      parameters:
+        - { name: token, in: query, schema: { type: string } }
+        - name: Follow-Token
+          in: header
+          description: In place of `token`, to keep it out of a proxy's access log.
+          schema: { type: string }
+      responses:
+        '200': { $ref: '#/components/responses/FollowedRide' }
+        default: { $ref: '#/components/responses/Error' }
   /rides/{id}/portrait:
     parameters: [{ $ref: '#/components/parameters/PathId' }]
     get:
@@ -1887,6 +1917,51 @@ components:
             properties:
               next: { type: [string, 'null'] }
               data: { type: array, items: { $ref: '#/components/schemas/BlockedPassenger' } }
+    FollowLink:
+      description: The link. Both fields are null when a key is repeated after its withdrawal.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties:
+              data:
+                type: object
+                additionalProperties: false
+                required: [token, url]
+                properties:
+                  token: { type: [string, 'null'] }
+                  url: { type: [string, 'null'] }
+    FollowedRide:
+      description: The ride, as the holder of its link sees it.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [data]
+            properties:
+              data:
+                type: object
+                additionalProperties: false
+                required: [status]
+                properties:
+                  status: { $ref: '#/components/schemas/RideStatus' }
+                  driver:
+                    type: object
+                    additionalProperties: false
+                    properties: { displayName: { type: string } }
+                  vehicle:
+                    type: object
+                    additionalProperties: false
+                    properties:
+                      colour: { type: string }
+                      make: { type: string }
+                      model: { type: string }
+                      plate: { type: [string, 'null'] }
+                  position: { $ref: '#/components/schemas/RideFields/properties/driverPosition' }
+                  dropoff: { $ref: '#/components/schemas/RidePlace' }
     Report:
       description: The report.
       content:
@@ -2945,8 +3020,19 @@ components:
     TrustScore:
       type: object
       additionalProperties: false
-      required: [driverId, baseline, score, computedAt, factors]
+      required: [driverId, baseline, score, computedAt, factors, tallies]
       properties:
+        tallies:
+          description: The counts that the factors are worked out from.
+          type: object
+          additionalProperties: false
+          properties:
+            ridesAccepted: { type: integer }
+            ridesCompleted: { type: integer }
+            cancellations: { type: integer }
+            ratingCount: { type: integer }
+            ratingSum: { type: integer }
+            lapsedTypeCount: { type: integer }
         driverId: { $ref: '#/components/schemas/Id' }
         baseline: { type: integer }
         score: { type: integer, minimum: 0, maximum: 100 }

@@ -1,6 +1,7 @@
 import cors from 'cors';
 import express from 'express';
 import { answerError, answerUnknownRoute } from './src/middleware/errors.js';
+import { followPage } from './src/middleware/followPage.js';
 import { privacyPage } from './src/middleware/privacyPage.js';
 import { apiHeaders, requireHttps } from './src/middleware/security.js';
 import { webApp } from './src/middleware/webApp.js';
@@ -18,6 +19,7 @@ export function buildApp(parts, { extraRoutes, servesWeb }) {
   mountRoutes(app, [...apiRoutes, ...extraRoutes], parts);
   app.use('/api', answerUnknownRoute);
   app.get('/privacy', privacyPage(settings, { servesWeb }));
+  app.use('/follow', followPage(settings));
   if (servesWeb) app.use(webApp(settings));
   app.use(answerUnknownRoute);
   app.use(answerError(parts.logger));

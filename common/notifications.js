@@ -61,7 +61,6 @@ export const NOTIFICATION_KINDS = {
     icon: 'shield-alert-outline',
     tone: 'bad',
     opens: ({ rideId }) => ['Ride', { rideId, safety: true }],
-    evidentOn: 'Ride',
   },
   report_closed: {
     ...RIDE,
@@ -69,6 +68,7 @@ export const NOTIFICATION_KINDS = {
     subject: 'Your report has an answer',
     icon: 'flag-checkered',
     refreshes: ['/rides'],
+    opens: ({ rideId }) => ['Answers', { rideId }],
   },
   document_reminder: {
     ...PAPER,

@@ -34,7 +34,13 @@ export const PRIVACY_NOTICE = {
       icon: 'map-marker-outline',
       title: 'Location',
       subtitle:
-        'Your saved places, pickups and drop-offs, to arrange rides. Of a driver’s positions we keep only the latest. Passengers nearby see it to about 100 m, and only the one on the ride sees it exactly.',
+        'Your saved places, pickups and drop-offs, to arrange rides. Of a driver’s positions we keep only the latest. Passengers nearby see it to about 100 m, and the one on the ride sees it exactly. We compare it with the pickup and the drop-off, to keep the passenger safe.',
+    },
+    {
+      icon: 'link-variant',
+      title: 'A link that follows a ride',
+      subtitle:
+        'From acceptance to the end of a ride, its passenger can share a link. Anyone who holds it sees the driver’s public name, the car, its plate and exact position, and the destination. The driver is not told of it.',
     },
     {
       icon: 'car-outline',

@@ -158,10 +158,10 @@ test('acceptance check 9: a new driver sees a score of 70 with each factor liste
   await expect(phone.getByRole('row')).toHaveText([
     'FactorValueWeightContribution',
     'Baseline70.0',
-    'Rides00.150.0',
-    'Rating4.00150.0',
-    'Documents0 lapsed−150.0',
-    'Cancellations0%−600.0',
+    'Rides00.150.0Counts from 5 completed rides',
+    'RatingNone150.00 ratings, and 20 counted as 4: (4 − 4) × 15',
+    'Documents0 lapsed−150.00 × −15',
+    'Cancellations0 of 0−600.0Counted out of 20 until you have accepted that many: 0 ÷ 20 × −60',
     'Score70',
   ]);
   await phone.expectAccessible();

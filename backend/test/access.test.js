@@ -91,6 +91,8 @@ const TABLE = [
   ['DELETE /trusted-drivers/:driverId', WRITE],
   ...each(OWNER, 'GET /rides/:id/reports', 'GET /rides/:id/portrait'),
   ['POST /rides/:id/reports', OWNER, { kind: 'fare', text: 'Charged twice' }],
+  ...each(OWNER, 'POST /rides/:id/follow-link', 'DELETE /rides/:id/follow-link'),
+  ['GET /followed-ride?token=guessed', [404, 404, 404, 404]],
   ['PUT /me/portrait', WRITE, { show: false }],
   ['GET /blocked-passengers', READ],
   ['PUT /blocked-passengers/:passengerId', writeRefusedWith(404)],

@@ -139,6 +139,23 @@ export const stories = [
     },
   },
   {
+    name: 'sharing a ride',
+    routes: ['POST /rides/:id/follow-link', 'DELETE /rides/:id/follow-link'],
+    async play({ people, openPhone, write }) {
+      const { pat, ride } = await meet(people, 'in_progress');
+      const phone = await openPhone(pat, { permissions: ['clipboard-write'] });
+      const isShared = async () => (await pat.get(`/rides/${ride.id}`)).hasFollowLink;
+
+      await phone.press('Safety');
+      await write('POST /rides/:id/follow-link', inPanel(phone, /^Share trip/));
+      await phone.sees('Trip details copied');
+      expect(await isShared()).toBe(true);
+      await write('DELETE /rides/:id/follow-link', inPanel(phone, /^Stop sharing/), SETTLES);
+      await phone.seesNo('Stop sharing');
+      expect(await isShared()).toBe(false);
+    },
+  },
+  {
     name: 'closing a report',
     routes: ['PUT /reports/:id/close'],
     async play({ people, openPhone, write }) {

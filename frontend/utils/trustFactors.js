@@ -1,4 +1,6 @@
+import { countOf } from '@ride/common/text.js';
 import {
+  averageRating,
   MAX_PENALTY,
   MAX_RIDES_CREDIT,
   NEUTRAL_RATING,
@@ -6,36 +8,55 @@ import {
   SETTLING_COUNT,
 } from '@ride/common/trustScore.js';
 
-const trimmed = (value, decimals) => String(Number(value.toFixed(decimals)));
-
 export const withMinus = (number) => String(number).replace('-', '−');
 
 export const spellContribution = (points) =>
   `${points > 0 ? '+' : ''}${withMinus(points.toFixed(1))}`;
 
+function explainRating({ ratingCount }, { value, weight }) {
+  const sum = `(${value} − ${NEUTRAL_RATING}) × ${weight}`;
+  const missing = SETTLING_COUNT - ratingCount;
+  if (missing <= 0) return `${countOf(ratingCount, 'rating')}: ${sum}`;
+  return `${countOf(ratingCount, 'rating')}, and ${missing} counted as ${NEUTRAL_RATING}: ${sum}`;
+}
+
+function explainCancellations({ cancellations, ridesAccepted }, { weight }) {
+  const sum = `${cancellations} ÷ ${Math.max(SETTLING_COUNT, ridesAccepted)} × ${withMinus(weight)}`;
+  if (ridesAccepted >= SETTLING_COUNT) return `Out of the rides you accepted: ${sum}`;
+  return `Counted out of ${SETTLING_COUNT} until you have accepted that many: ${sum}`;
+}
+
+/** From a driver's tallies, `spell` gives a factor's real figure and `explain` its arithmetic. */
 export const TRUST_FACTORS = {
   rides: {
     label: 'Rides',
     icon: 'car',
-    spell: String,
+    spell: ({ ridesCompleted }) => String(ridesCompleted),
+    explain: ({ ridesCompleted }, { weight }) =>
+      ridesCompleted < RIDES_BEFORE_CREDIT
+        ? `Counts from ${RIDES_BEFORE_CREDIT} completed rides`
+        : `${ridesCompleted} × ${weight}, up to +${MAX_RIDES_CREDIT}`,
     moves: `From your ${RIDES_BEFORE_CREDIT}th completed ride, every ride counts, up to +${MAX_RIDES_CREDIT}.`,
   },
   rating: {
     label: 'Rating',
     icon: 'star-outline',
-    spell: (value) => value.toFixed(2),
-    moves: `An average above ${NEUTRAL_RATING} adds and one below takes away; until you have ${SETTLING_COUNT} ratings, the missing ones count as ${NEUTRAL_RATING}.`,
+    spell: (tallies) => averageRating(tallies)?.toFixed(2) ?? 'None',
+    explain: explainRating,
+    moves: `An average above ${NEUTRAL_RATING} adds, and one below costs up to ${MAX_PENALTY}. Until you have ${SETTLING_COUNT} ratings, the missing ones count as ${NEUTRAL_RATING}.`,
   },
   documents: {
     label: 'Documents',
     icon: 'file-document-outline',
-    spell: (value) => `${value} lapsed`,
+    spell: ({ lapsedTypeCount }) => `${lapsedTypeCount} lapsed`,
+    explain: ({ lapsedTypeCount }, { weight }) => `${lapsedTypeCount} × ${withMinus(weight)}`,
     moves: 'A required document that has lapsed costs points until its renewal is approved.',
   },
   cancellations: {
     label: 'Cancellations',
     icon: 'close-circle-outline',
-    spell: (value) => `${trimmed(value * 100, 1)}%`,
-    moves: `Cancelling rides that you accepted costs up to ${MAX_PENALTY}; declines, missed requests and no-shows are free.`,
+    spell: ({ cancellations, ridesAccepted }) => `${cancellations} of ${ridesAccepted}`,
+    explain: explainCancellations,
+    moves: `Cancelling rides that you accepted costs up to ${MAX_PENALTY}. Declines, missed requests, no-shows and “Felt unsafe” are free.`,
   },
 };

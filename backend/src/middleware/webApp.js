@@ -23,6 +23,13 @@ function policyFor({ mapTilesUrl }) {
   };
 }
 
+/** For every page with scripts. Among them is `Referrer-Policy: no-referrer`. */
+export const pageHeaders = (settings) =>
+  helmet({
+    contentSecurityPolicy: { useDefaults: false, directives: policyFor(settings) },
+    strictTransportSecurity: false,
+  });
+
 /** The web build. Any other page address gets the app, whose navigation reads it. */
 export function webApp(settings) {
   const setHeaders = (res) =>
@@ -34,10 +41,7 @@ export function webApp(settings) {
   return express
     .Router()
     .use(
-      helmet({
-        contentSecurityPolicy: { useDefaults: false, directives: policyFor(settings) },
-        strictTransportSecurity: false,
-      }),
+      pageHeaders(settings),
       appLinks(settings),
       packedScripts(settings.webDir, setHeaders),
       compression(),

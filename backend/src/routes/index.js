@@ -1,6 +1,7 @@
 import { accountRoutes } from './account.js';
 import { drivingRoutes } from './driving.js';
 import { fleetRoutes } from './fleets.js';
+import { followingRoutes } from './following.js';
 import { placeRoutes } from './places.js';
 import { rideRoutes } from './rides.js';
 import { staffRoutes } from './staff.js';
@@ -10,6 +11,7 @@ import { walletRoutes } from './wallet.js';
 export const apiRoutes = [
   ...drivingRoutes,
   ...rideRoutes,
+  ...followingRoutes,
   ...placeRoutes,
   ...accountRoutes,
   ...walletRoutes,

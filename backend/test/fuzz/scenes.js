@@ -99,6 +99,12 @@ export function scenesIn({ roles, trip, stageRide }, service, people) {
       await driver.put('/me/portrait', { show: true });
       return { caller, ids: [id] };
     },
+    'post /rides/:id/follow-link': onRide('accepted', 'passenger'),
+    'delete /rides/:id/follow-link': onRide('accepted', 'passenger'),
+    'get /followed-ride': async () => {
+      const [id, passenger] = await stageRide('accepted');
+      return { values: { token: (await passenger.post(`/rides/${id}/follow-link`)).token } };
+    },
     'put /reports/:id/close': onReport,
 
     'post /fleets': async () => ({ caller: operator }),

@@ -22,7 +22,9 @@ const CAN_FAIL_WITH = {
   401: (operation) => needsSession(operation) || operation.path === '/auth/verify',
   403: needsSession,
   404: (operation) =>
-    operation.path.includes('{') || (needsSession(operation) && takesInput(operation)),
+    operation.path.includes('{') ||
+    operation.path === '/followed-ride' ||
+    (needsSession(operation) && takesInput(operation)),
   409: (operation) => needsSession(operation) && isWrite(operation),
   413: isWrite,
   415: isWrite,

@@ -8,7 +8,7 @@ const COLUMN_SHARES = [1.7, 1.1, 0.9, 1.5];
 // The columns just fit a phone this wide, so their text grows only as far as the width allows.
 const NARROWEST = 320;
 
-function TableRow({ cells, role = 'cell', variant = 'body', lastColor = 'ink', style }) {
+function TableRow({ cells, working, role = 'cell', variant = 'body', lastColor = 'ink', style }) {
   const { width } = useWindowDimensions();
   const last = cells.length - 1;
   return (
@@ -27,6 +27,11 @@ function TableRow({ cells, role = 'cell', variant = 'body', lastColor = 'ink', s
           {cell}
         </Text>
       ))}
+      {working && (
+        <Text role="cell" variant="meta" style={styles.working}>
+          {working}
+        </Text>
+      )}
     </View>
   );
 }
@@ -34,7 +39,7 @@ function TableRow({ cells, role = 'cell', variant = 'body', lastColor = 'ink', s
 const colorOf = (points) => (points ? tones[points > 0 ? 'good' : 'bad'].text : 'ink');
 
 /** The sum, line by line, from the baseline to the score. */
-export function FactorTable({ baseline, factors, score }) {
+export function FactorTable({ baseline, factors, score, tallies }) {
   const total = exactTotal(factors);
   return (
     <Card role="table" aria-label="How your score adds up" style={styles.table}>
@@ -50,10 +55,11 @@ export function FactorTable({ baseline, factors, score }) {
           key={name}
           cells={[
             TRUST_FACTORS[name].label,
-            TRUST_FACTORS[name].spell(value),
+            TRUST_FACTORS[name].spell(tallies),
             withMinus(weight),
             spellContribution(contribution),
           ]}
+          working={TRUST_FACTORS[name].explain(tallies, { value, weight })}
           lastColor={colorOf(contribution)}
         />
       ))}
@@ -75,6 +81,7 @@ const styles = StyleSheet.create({
   table: { gap: 0, paddingVertical: space.xs },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     paddingVertical: space.md,
     borderTopWidth: 1,
@@ -82,6 +89,7 @@ const styles = StyleSheet.create({
   },
   head: { borderTopWidth: 0 },
   total: { borderTopWidth: 1.5, borderTopColor: colors.ink },
+  working: { width: '100%', paddingTop: 2 },
   cell: { flexBasis: 0, minWidth: 'auto' },
   number: { paddingLeft: space.xs, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

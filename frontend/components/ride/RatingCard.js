@@ -1,5 +1,6 @@
 import { isActive } from '@ride/common/accounts.js';
 import { RATING_TAGS } from '@ride/common/rating.js';
+import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useUser } from '../../context/session';
 import { useStored } from '../../hooks/screen/stored';
@@ -14,7 +15,8 @@ export function RatingCard({ ride }) {
   const user = useUser();
   const [askedAbout, setAskedAbout, loaded] = useStored('askedToRate', null);
   const [requested, setRequested] = useState(false);
-  const due = loaded && askedAbout !== ride.id && endedJustNow(ride, serverNow());
+  const { safety } = useRoute().params;
+  const due = loaded && !safety && askedAbout !== ride.id && endedJustNow(ride, serverNow());
 
   function close() {
     setRequested(false);

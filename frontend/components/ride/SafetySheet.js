@@ -1,6 +1,7 @@
+import { isMatched } from '@ride/common/rideSteps.js';
 import { useToast } from '../../context/feedback';
 import { useDriverPosition } from '../../hooks/rides/rides';
-import { useShareTrip } from '../../hooks/rides/sharing';
+import { useFollowLink, useShareTrip } from '../../hooks/rides/sharing';
 import { useOpen } from '../../hooks/screen/navigation';
 import { dial } from '../../services/otherApps/handoff';
 import { serverNow } from '../../services/server/clock';
@@ -16,6 +17,15 @@ export function SafetySheet({ ride, onClose }) {
   const { emergencyNumber } = ride;
   const driverPosition = useDriverPosition(ride.id);
   const trip = describeTrip({ ...ride, driverPosition }, serverNow());
+
+  const link = useFollowLink(ride.id);
+  const offersLink = ride.role === 'passenger' && isMatched(ride);
+
+  // With no signal the words still go, by text message for instance.
+  async function shareTrip() {
+    const made = offersLink && !link.disabled && (await link.attempt('post').catch(toast.error));
+    share(made?.url ? `${trip}\nFollow the ride: ${made.url}` : trip);
+  }
 
   async function call() {
     if (!(await dial(emergencyNumber)))
@@ -42,7 +52,23 @@ export function SafetySheet({ ride, onClose }) {
       }
     >
       <RowGroup outlined>
-        <Row icon="share-variant-outline" title="Share trip" onPress={() => share(trip)} />
+        <Row
+          icon="share-variant-outline"
+          title="Share trip"
+          subtitle={offersLink && 'With a link that follows the car. The driver is not told.'}
+          disabled={link.pending}
+          onPress={shareTrip}
+        />
+        {offersLink && ride.hasFollowLink && (
+          <Row
+            icon="link-off"
+            title="Stop sharing"
+            subtitle="The link stops working for everyone."
+            right={null}
+            disabled={link.disabled}
+            onPress={() => link.run('delete')}
+          />
+        )}
         <Row icon="flag-outline" title="Report a problem" onPress={report} />
       </RowGroup>
       <Card outlined>
