@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { REASON } from './support/people.js';
-import { assertHas, fieldOf, meet, useService } from './support/suite.js';
+import { assertHas, fieldOf, meet, readAll, refused, useService } from './support/suite.js';
 
 const { service, people } = await useService();
 const admin = await people.admin();
@@ -67,6 +67,29 @@ test('an admin finds a person by the words of any name that was approved, until 
   await erase(person);
   await service.runJob('names');
   assert.deepEqual(await idsFound('oneill'), []);
+});
+
+test("staff list closed reports and those on one person's rides, but never on their own", async () => {
+  const [one, other] = [await meet(people, 'completed'), await meet(people, 'completed')];
+  const closed = [];
+  for (const kind of ['safety', 'fare', 'other'])
+    closed.unshift(await report(one.rider, one.ride, kind));
+  for (const filed of closed) await close(filed);
+  const open = await report(one.rider, one.ride, 'lost_item');
+  const elsewhere = await report(other.rider, other.ride, 'fare');
+  const listed = async (query, reader = admin) =>
+    fieldOf(await readAll(reader, `/reports?${query}`, 2), 'id');
+
+  const aboutDriver = `userId=${one.driver.id}`;
+  assert.deepEqual(await listed(aboutDriver), [open.id]);
+  assert.deepEqual(await listed(`status=closed&${aboutDriver}`), fieldOf(closed, 'id'));
+  assert.deepEqual(await listed('status=open'), [open.id, elsewhere.id]);
+  await refused(admin.call('GET', '/reports?status=lost'), 400);
+
+  await admin.put(`/users/${one.driver.id}/role`, { staffRole: 'reviewer', reason: REASON });
+  for (const query of [aboutDriver, `status=closed&${aboutDriver}`])
+    assert.deepEqual(await listed(query, one.driver), []);
+  assert.ok(!(await listed('status=closed', one.driver)).includes(closed[0].id));
 });
 
 test('before an erasure, an admin reads what others will lose', async () => {

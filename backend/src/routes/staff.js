@@ -2,7 +2,13 @@ import { contactMoveSchema } from '#common/schemas/contactMove.js';
 import { rideRecordsQuery } from '#common/schemas/documents.js';
 import { plateQuery } from '#common/schemas/driving.js';
 import { pageQuery, reasonSchema } from '#common/schemas/fields.js';
-import { auditQuery, decisionSchema, roleSchema, usersQuery } from '#common/schemas/staff.js';
+import {
+  auditQuery,
+  decisionSchema,
+  reportsQuery,
+  roleSchema,
+  usersQuery,
+} from '#common/schemas/staff.js';
 import {
   changeRole,
   reinstateUser,
@@ -14,7 +20,7 @@ import { findUsers, listComments, listRidesOfUser, showUser } from '../services/
 import { eraseUser } from '../services/accounts/erasure.js';
 import { showReportStatus } from '../services/rides/reporting.js';
 import { listAuditEntries } from '../services/staff/auditLog.js';
-import { closeReport, listOpenReports, showReport } from '../services/staff/reports.js';
+import { closeReport, listReports, showReport } from '../services/staff/reports.js';
 import { moveContact } from '../services/staff/contactMove.js';
 import { decide, revoke, showVerdict } from '../services/staff/decisions.js';
 import { listReviews, showReview } from '../services/staff/reviewQueue.js';
@@ -45,7 +51,7 @@ export const staffRoutes = [
     revoke,
   ),
   get('/me/decisions', STAFF_LIST, listMyDecisions),
-  get('/reports', STAFF_LIST, listOpenReports),
+  get('/reports', { access: 'staff', query: reportsQuery }, listReports),
   get('/reports/:id', { access: 'staff' }, showReport),
   put(
     '/reports/:id/close',

@@ -29,7 +29,7 @@ const LISTS = {
   closed: { closed: 'is not', by: 'rideReports.seq', order: 'desc' },
 };
 
-export async function listOpenReports(unit, { status = 'open', userId, ...page }) {
+export async function listReports(unit, { status = 'open', userId, ...page }) {
   const { closed, by, order } = LISTS[status];
   const query = reportsWithRides(unit)
     .select(['rideReports.id', 'rideId', 'reporterId', 'kind', 'text', 'reason', 'closedAt'])
