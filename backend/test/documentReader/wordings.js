@@ -4,6 +4,7 @@ const USE = 'Limitations as to use // ';
 const SDP = 'Use for social, domestic and pleasure purposes';
 
 export const COVERING = [
+  'Excluded drivers: // None // Vehicle use: Livery',
   `${USE}Use for social domestic and pleasure purposes and for the carriage of passengers for hire or // reward in connection with the Policyholder's business as a Private Hire driver.`,
   `${USE}Social, Domestic & Pleasure and Private Hire (pre-booked only).`,
   `${USE}Use for Private Hire purposes only. The Policy does not cover use for Public Hire.`,
@@ -112,6 +113,8 @@ export const COVERING = [
 ];
 
 export const EXCLUDING = [
+  "What's not covered: // Business use // Private hire",
+  'Exclusions // Use // For hire or reward',
   `${USE}Use for social, domestic and pleasure purposes including travel to and from a permanent place of work. // The Policy does not cover: Use for hiring, the carriage of passengers or goods for hire or reward.`,
   `${USE}Use only for social, domestic and pleasure purposes. No business use.`,
   `${USE}Class 1 business use. Excludes taxi, private hire and delivery work.`,
@@ -219,6 +222,8 @@ export const EXCLUDING = [
 
 /** They settle nothing, or only a person could tell. None may pass. */
 export const UNCLEAR = [
+  'The policy does not cover // Use: // a) for hire or reward',
+  'The policy does not cover // Use: for hire or reward',
   'Public or Livery Conveyance Exclusion Endorsement applies',
   `${USE}Use for self-drive hire only.`,
   `${USE}Use for private hire of the vehicle without a driver.`,

@@ -4,7 +4,6 @@ import {
   DENIAL,
   DENIAL_AFTER,
   DENIALS_HEADING,
-  OTHER_HEADING,
   EXCEPTION,
   FRESH_GRANT,
   GRANT,
@@ -12,9 +11,11 @@ import {
   GRANTS_HEADING,
   HEDGE,
   LIFTED,
+  OTHER_HEADING,
   OTHER_VERB,
   tidied,
   TWO_DENIALS,
+  USE_LABEL,
   USES,
 } from './hireWords.js';
 import { isLost } from './lines.js';
@@ -64,7 +65,10 @@ function isPlainGrant(before, after) {
   );
 }
 
-/** `granted`, `denied`, `lifted` (denied, but for an exception), `named` or `doubtful`. */
+/**
+ * What a clause does with a use: it is `granted`, `denied`, `lifted` (denied, but for an exception),
+ * only `named`, or `doubtful`, which casts doubt on grants elsewhere too.
+ */
 function stanceOn({ kind, before, words, after }, clause, heading, previous) {
   if (TWO_DENIALS.test(clause)) return 'doubtful';
   const isException = EXCEPTION.test(before);
@@ -116,7 +120,10 @@ function mentionsIn(sentence, heading) {
   return mentions;
 }
 
-/** What a sentence, or a label before a colon, makes of the lines after it. */
+/**
+ * What a sentence, or a label before a colon, makes of the uses listed after it: `granted`,
+ * `denied`, `doubtful`, or `unknown`, which only keeps them from being grants.
+ */
 function headingAfter(text, heading) {
   const hasColon = text.endsWith(':');
   const isShort = text.split(' ').length <= HEADING_WORDS;
@@ -124,6 +131,8 @@ function headingAfter(text, heading) {
   const isBare = usesIn(text).length === 0;
   const denies = DENIAL.test(text) || EXCEPTION.test(text);
   if (!denies && GRANTS_HEADING.test(text) && (isShort || hasColon)) return 'granted';
+  if (USE_LABEL.test(text) && (hasColon || !heading))
+    return heading === 'denied' ? 'doubtful' : 'granted';
   if (heading === 'denied' || (denies && (hasColon || (isBare && DENIALS_HEADING.test(text))))) {
     return 'denied';
   }
@@ -143,7 +152,8 @@ function readStatement({ text, legible }, { heading, title }) {
   for (const printed of text.split(SENTENCE_END)) {
     const sentence = tidied(printed);
     const [label] = sentence.split(/(?<=:)/);
-    if (label !== sentence && headingAfter(label) === 'granted') heading = 'granted';
+    if (label !== sentence && headingAfter(label) === 'granted')
+      heading = headingAfter(label, heading);
     const found = mentionsIn(sentence, legible ? heading : 'doubtful');
     const quote = heading === 'denied' && title ? `${title} ${printed}` : printed;
     const isOnly = /only|solely|limited to|restricted to/.test(sentence);

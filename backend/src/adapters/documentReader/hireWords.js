@@ -47,7 +47,7 @@ const ALLOWED = '(?:covered|insured|included|permitted|allowed)';
 /** They deny what follows them. */
 export const DENIAL =
   anyOf(String.raw`not(?!ic|if|e[sd]?\b|with|her|t[i]| exceed| more than| limited| only), n't, n\st\b, \b(?:isnt|arent|wont|dont|doesnt|cant)\b,
-  \bno\b(?!\W*\w*\d| claim), \bno (?:passenger|cover|use|hire), \bnor\b, neither, never, e?xclu, excl?\b, \bex\b, \bnon\b, exceptions?\b(?! of| to), prohibit, forbid, without, uninsured use, restricted from, outside`);
+  \bno\b(?!\W*\w*\d| claim), \bno (?:passenger|cover|use|hire), \bnor\b, neither, never, e?xclu(?!ded (?:driver|operator)), excl?\b, \bex\b, \bnon\b, exceptions?\b(?! of| to), prohibit, forbid, without, uninsured use, restricted from, outside`);
 /** They deny what comes before them. */
 export const DENIAL_AFTER =
   anyOf(String.raw`(?:\bis|\bare|will|shall|would) (?:\w+ly )?(?:not(?! exceed)|never|n't|excluded|prohibited),
@@ -100,11 +100,16 @@ export const FRESH_GRANT = anyOf(
   String.raw`(?:is|are) ${ALLOWED}, ^\W*(?:includ(?:es|ing)|covers|does cover)`,
 );
 
+/** They open a list of what is covered, and end any list of what is not. */
 export const GRANTS_HEADING =
   anyOf(String.raw`limitations? (?:as to|on|of|to) use, (?:class|classes|type|description|purposes?) of (?:use|cover),
-  (?:permitted|insured|covered|vehicle|primary|business) us(?:es?|age)\W*$, ^us(?:e|age)(?: class| type| of (?:the )?(?:vehicle|car))?\W*$, use classification,
-  ^(?:what\W*i?s|you\W*a?re) ${ALLOWED}(?: for| to)?\W*$, ^${ALLOWED}\W*$, ^(?:the|this|your) (?:policy|insurance|certificate) covers\W*$, ^cover(?:age)?\W*$,
-  ^you (?:can|may) use (?:the|your) (?:car|vehicle)(?: for)?\W*$`);
+  ^(?:permitted|insured|covered|vehicle|primary) us(?:es?|age)\W*$,
+  ^use (?:class|classification|type|of (?:the )?(?:vehicle|car))\W*$, ^(?:what\W*i?s|you\W*a?re) ${ALLOWED}(?: for| to)?\W*$,
+  ^(?:the|this|your) (?:policy|insurance|certificate) covers\W*$, ^you (?:can|may) use (?:the|your) (?:car|vehicle)(?: for)?\W*$`);
+/** They label a form's field for the use, but could also be items in a list of exclusions. */
+export const USE_LABEL = anyOf(
+  String.raw`^(?:(?:business )?use:|use|usage|cover|coverage|${ALLOWED})\W*$`,
+);
 
 /** For words that hold a denial: whether they open a list. */
 export const DENIALS_HEADING = anyOf(

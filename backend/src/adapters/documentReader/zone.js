@@ -118,9 +118,15 @@ function idNumberIn(readings, texts) {
   // On a three-line card the heading comes before the number, and otherwise before the name.
   const isFirstLine = (text) =>
     readings[0].before.length < NUMBER ? text.startsWith(number, HEADING) : /^\D{14}/.test(text);
-  const heading = texts.findLast((text) => /^[PVIAC].*</.test(text) && isFirstLine(text));
-  if (!number || !heading) return undefined;
-  return swap(`${heading.slice(2, HEADING)} ${number.slice(0, -1)}`, AS_DIGIT).replaceAll('<', '');
+  const states = texts
+    .filter((text) => /^[PVIAC].*</.test(text) && isFirstLine(text))
+    .map((text) => text.slice(2, HEADING));
+  // No check digit covers the state, but it is nearly always the holder's nationality too.
+  const isNationality = (code) =>
+    readings.some(({ before, after }) => before.endsWith(code) || after.startsWith(code));
+  const state = states.find(isNationality) ?? states.at(-1);
+  if (!number || !state) return undefined;
+  return swap(`${state} ${number.slice(0, -1)}`, AS_DIGIT).replaceAll('<', '');
 }
 
 /** The one line on a French driving licence: its `number`, `expiry` and the start of the `surname`. */
