@@ -58,13 +58,19 @@ export const PRIVACY_NOTICE = {
       icon: 'flag-outline',
       title: 'Reports and blocks',
       subtitle:
-        'Staff who handle a report see that ride and its messages. The other person is never shown a report or a block.',
+        'Staff who handle a report see that ride and its messages, and the car’s last position while the ride is live. The other person is never shown a report or a block.',
     },
     {
       icon: 'account-group-outline',
       title: 'Fleets',
       subtitle:
         'A fleet that you join sees your verified legal name and contact, the type, status and dates of your documents, and which of its cars you are online in.',
+    },
+    {
+      icon: 'email-outline',
+      title: 'Mail, texts and pushes',
+      subtitle:
+        'Reminders, decisions, suspensions, answers to reports and urgent fleet news also go to your contact: by e-mail, or by text when no push can reach you. These give only the kind of news and a document’s type and date. Pushes pass through Apple or Google. You choose the topics under Notifications.',
     },
     {
       icon: 'history',

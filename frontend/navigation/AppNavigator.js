@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 import { useEffect, useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Header } from '../components/shell/Header';
+import { SafetyStrip } from '../components/shell/SafetyStrip';
 import { AccountStrip } from '../components/shell/Strips';
 import { useMode } from '../context/mode';
 import { linkingFor } from './linking';
@@ -53,6 +54,7 @@ export function AppNavigator() {
       onReady={() => setReady(true)}
     >
       <AccountStrip />
+      <SafetyStrip />
       <Stack.Navigator screenLayout={hostScreen} screenOptions={{ header: StackHeader }}>
         <Stack.Screen name="Tabs" component={ModeTabs} options={{ headerShown: false }} />
         {screens.map(({ name, component, title, path, options }) => (

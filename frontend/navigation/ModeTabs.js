@@ -7,6 +7,7 @@ import { ModeSwitcher } from '../components/shell/ModeSwitcher';
 import { Icon, Touchable } from '../components/ui';
 import { useMode } from '../context/mode';
 import { InTabContext } from '../context/tabs';
+import { useWaiting } from '../hooks/staff/waiting';
 import { colors, column, space } from '../theme';
 import { HiddenUnlessFocused } from './HiddenUnlessFocused';
 import { ScreenHost } from './ScreenHost';
@@ -15,6 +16,10 @@ import { screensNamed } from './screens';
 const BAR_HEIGHT = 60;
 // With more than this, a small phone would cut their labels short.
 const ROOM_FOR_TABS = 5;
+
+const MOST_IN_A_BADGE = 99;
+
+const badgeOf = (count) => (count > MOST_IN_A_BADGE ? `${MOST_IN_A_BADGE}+` : count || undefined);
 
 const Tabs = createBottomTabNavigator();
 
@@ -40,6 +45,8 @@ const tabButton = (props) => <Touchable {...props} href={undefined} />;
 
 export function ModeTabs() {
   const { tabs } = useMode();
+  const { reviews, reports, deletions } = useWaiting();
+  const counts = { Queue: reviews, Reports: reports, Deletions: deletions };
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
@@ -50,6 +57,7 @@ export function ModeTabs() {
         tabBarButton: tabButton,
         tabBarActiveTintColor: colors.ink,
         tabBarInactiveTintColor: colors.muted,
+        tabBarBadgeStyle: styles.badge,
         tabBarHideOnKeyboard: true,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: [styles.label, tabs.length > ROOM_FOR_TABS && styles.tight],
@@ -64,6 +72,7 @@ export function ModeTabs() {
           options={{
             title,
             tabBarLabel: tabLabel,
+            tabBarBadge: badgeOf(counts[name]),
             tabBarAccessibilityLabel: tabLabel,
             tabBarIcon: ({ color }) => <Icon name={icon} size={24} color={color} />,
             ...options,
@@ -90,5 +99,6 @@ const styles = StyleSheet.create({
     marginHorizontal: -5,
     maxWidth: '125%',
   },
+  badge: { fontSize: 11, fontWeight: '700', backgroundColor: colors.danger },
   tight: { fontSize: 10, letterSpacing: -0.4 },
 });

@@ -79,8 +79,9 @@ export function shortfallOf(wallet, vehicle, type) {
   const { problem, document } = whyMissing(wallet, vehicle, type);
   const progress = ON_ITS_WAY[problem]?.(document);
   const own = document && isOwn(wallet, document);
+  const fate = FAILED[problem]?.(document);
   const failure =
-    FAILED[problem] && ` ${own ? 'Yours' : 'The fleet’s'} ${FAILED[problem](document)}.`;
+    fate && (own ? ` Yours ${fate}.` : ` The fleet’s ${fate}. Ask ${vehicle.fleetName} about it.`);
   return {
     type,
     document,

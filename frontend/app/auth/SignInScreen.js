@@ -5,7 +5,7 @@ import { ContactStep } from '../../components/auth/ContactStep';
 export function SignInScreen() {
   const [{ typed, codeSent }, setStep] = useState({});
   return codeSent ? (
-    <CodeStep typed={typed} onBack={() => setStep({ typed })} />
+    <CodeStep typed={typed} onBack={() => setStep({ typed })} onUseMail={() => setStep({})} />
   ) : (
     <ContactStep earlier={typed} onSent={(sentTo) => setStep({ typed: sentTo, codeSent: true })} />
   );

@@ -1,24 +1,23 @@
 import { isStaff } from '@ride/common/accounts.js';
+import { isEmail } from '@ride/common/contact.js';
 import { TOPICS } from '@ride/common/notifications.js';
 import { RowGroup, Screen, Text } from '../../components/ui';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useUser } from '../../context/session';
 import { useSaveProfile } from '../../hooks/account/account';
+import { formatContact } from '../../utils/contact';
 
 export function NotificationChoicesScreen() {
   const user = useUser();
   const save = useSaveProfile();
   // A switch moves at once, and moves back if the save fails.
-  const { mutedTopics } = save.pending ? save.input : user;
-
-  function choose(topic, wanted) {
-    const others = mutedTopics.filter((muted) => muted !== topic);
-    save.run({ mutedTopics: wanted ? others : [...others, topic] });
-  }
+  const { mute, unmute } = save.pending ? save.input : {};
+  const isOn = (topic) => topic === unmute || (topic !== mute && !user.mutedTopics.includes(topic));
+  const contact = formatContact(user.authId);
 
   return (
     <Screen>
-      <Text>Choose what is pushed to your phone. Everything still reaches your inbox.</Text>
+      <Text>Choose what is sent to you. Everything still reaches your inbox.</Text>
       <RowGroup>
         {Object.entries(TOPICS)
           .filter(([topic]) => topic !== 'staff' || isStaff(user))
@@ -26,12 +25,15 @@ export function NotificationChoicesScreen() {
             <SwitchRow
               key={topic}
               {...words}
-              value={!mutedTopics.includes(topic)}
+              value={isOn(topic)}
               disabled={save.disabled}
-              onChange={(wanted) => choose(topic, wanted)}
+              onChange={(wanted) => save.run(wanted ? { unmute: topic } : { mute: topic })}
             />
           ))}
       </RowGroup>
+      <Text variant="meta">
+        {`Each topic is pushed to the phones that you are signed in on. Reminders, decisions, suspensions, answers to reports and urgent fleet news are also ${isEmail(user.authId) ? `e-mailed to ${contact}` : `texted to ${contact} if no push can reach you`}. Safety alerts cannot be switched off.`}
+      </Text>
     </Screen>
   );
 }

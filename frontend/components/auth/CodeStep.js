@@ -6,12 +6,14 @@ import { StyleSheet } from 'react-native';
 import { useToast } from '../../context/feedback';
 import { useRequestCode, useVerifyCode } from '../../hooks/account/account';
 import { useApiForm } from '../../hooks/forms/forms';
+import { useConfig } from '../../hooks/server/config';
 import { formatContact } from '../../utils/contact';
-import { Button, Inline, Screen, SubmitBar, TextField } from '../ui';
+import { Banner, Button, Inline, Screen, SubmitBar, TextField } from '../ui';
 import { Intro } from './Intro';
 
-export function CodeStep({ typed, onBack }) {
+export function CodeStep({ typed, onBack, onUseMail }) {
   const { contact } = contactSchema.cast(typed);
+  const { signInByMail } = useConfig();
   const toast = useToast();
   const resend = useRequestCode();
   const form = useApiForm({
@@ -53,6 +55,14 @@ export function CodeStep({ typed, onBack }) {
           onPress={onBack}
         />
       </Inline>
+      {!isEmail(contact) && signInByMail && (
+        <Banner
+          icon="email-outline"
+          title="No text? Use e-mail instead"
+          message="Texts do not reach every number."
+          onPress={onUseMail}
+        />
+      )}
     </Screen>
   );
 }

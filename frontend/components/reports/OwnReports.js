@@ -10,11 +10,13 @@ export function OwnReports({ rideId, outlined }) {
     return <Banner tone="warning" message={message} onPress={refetch} />;
   }
   if (!reports?.length) return null;
+  const receipt = reports.find((report) => report.receipt && report.status === 'open')?.receipt;
   return (
     <Section title="Your reports">
       {reports.map((report) => (
         <ReportCard key={report.id} report={report} outlined={outlined} />
       ))}
+      {receipt && <Banner tone="warning" icon="shield-alert-outline" message={receipt} />}
     </Section>
   );
 }

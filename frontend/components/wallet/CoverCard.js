@@ -18,7 +18,8 @@ function whileCovered(wallet, limit) {
 
 function wayToMend(wallet, { type, document }) {
   const name = typeInWords(type);
-  if (!document || !isOwn(wallet, document)) return { label: `Add ${name}`, params: { type } };
+  if (!document) return { label: `Add ${name}`, params: { type } };
+  if (!isOwn(wallet, document)) return [];
   const verb = document.state === 'expired' ? 'Renew' : 'Replace';
   return { label: `${verb} ${name}`, params: { renews: document.id } };
 }
@@ -27,7 +28,7 @@ const whileUncovered = (wallet, shortfalls) => ({
   lines: shortfalls.map(({ sentence }) => sentence),
   actions: shortfalls
     .filter(({ type, onItsWay }) => type && !onItsWay)
-    .map((shortfall) => wayToMend(wallet, shortfall)),
+    .flatMap((shortfall) => wayToMend(wallet, shortfall)),
 });
 
 /** Whether the holder is covered in their best car, until when, and the way to put it right. */

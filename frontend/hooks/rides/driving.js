@@ -51,7 +51,9 @@ const LOCATION_PROBLEMS = {
 
 async function goOnline({ eligible, vehicleId }) {
   // Someone who cannot go online is told why, without first being asked for their location.
-  const { point, problem } = eligible ? await locate({ precise: true }) : {};
+  // What the screen shows may be out of date, so the server has the last word on that.
+  const mayGo = eligible || (await api.get('/me/offer')).eligible;
+  const { point, problem } = mayGo ? await locate({ precise: true }) : {};
   if (problem) throw new ApiError({ code: 'no_location', message: LOCATION_PROBLEMS[problem] });
   return saveOffer({ online: true, vehicleId, location: point });
 }

@@ -1,0 +1,20 @@
+import { countOf } from '@ride/common/text.js';
+import { useOpen } from '../../hooks/screen/navigation';
+import { useWaiting } from '../../hooks/staff/waiting';
+import { Banner } from '../ui';
+
+/** Above every screen of a member of staff, until each safety report has been closed. */
+export function SafetyStrip() {
+  const open = useOpen();
+  const { safetyReportIds: ids } = useWaiting();
+  if (!ids?.length) return null;
+  return (
+    <Banner
+      tone="bad"
+      icon="shield-alert"
+      title={countOf(ids.length, 'open safety report')}
+      onPress={() => (ids.length > 1 ? open('Reports') : open('Report', { reportId: ids[0] }))}
+      style={{ borderRadius: 0 }}
+    />
+  );
+}
