@@ -257,6 +257,7 @@ test('the operator is told once when a member becomes non-compliant, and once wh
   assert.deepEqual(newsFor(operator), [
     'Dana S. joined your fleet',
     'Dana S. is no longer compliant',
+    'Dana S. has been suspended',
     'Dana S. left your fleet',
   ]);
   assertHas(pushesTo(service, operator, 'fleet')[1], { body: 'Insurance expired.' });

@@ -13,6 +13,7 @@ import { prepareBundledPlaces } from '../services/places/bundled.js';
 import { clearExpiredNotices } from '../services/notices/inbox.js';
 import { deliverBy } from '../services/notices/mailAndTexts.js';
 import { deliverPushes } from '../services/notices/pushes.js';
+import { remindStaff } from '../services/staff/waiting.js';
 import { enforceDeadlines } from '../services/rides/deadlines.js';
 
 const EVERY_SECOND = '* * * * * *';
@@ -36,6 +37,7 @@ const JOBS = {
   pushes: { schedule: EVERY_SECOND, work: deliverPushes },
   mail: { schedule: EVERY_SECOND, work: deliverBy('mail') },
   texts: { schedule: EVERY_SECOND, work: deliverBy('text') },
+  waitingWork: { schedule: EVERY_QUARTER_HOUR, work: remindStaff },
   oldNotices: { schedule: EVERY_QUARTER_HOUR, work: clearExpiredNotices },
   housekeeping: { schedule: EVERY_QUARTER_HOUR, work: clearExpiredRows },
   looseFiles: { schedule: EVERY_QUARTER_HOUR, work: sweepLooseFiles },

@@ -7,6 +7,7 @@ import { RouteDots } from '../places/RouteDots';
 import { CarLine } from '../ride/OtherParty';
 import { RideTimeline } from '../ride/RideTimeline';
 import { Avatar, Card, Chip, Divider, Inline, Row, RowGroup, Section, Text } from '../ui';
+import { CarPosition } from './CarPosition';
 
 const ROLE_LABELS = { passenger: 'Passenger', driver: 'Driver' };
 
@@ -22,6 +23,7 @@ export function ReportedRide({ ride, messages }) {
   const open = useOpen();
   return (
     <>
+      {ride.driverPosition && <CarPosition ride={ride} />}
       <Section title="People">
         <RowGroup>
           {Object.entries(ROLE_LABELS).map(([role, label]) => (

@@ -1,3 +1,4 @@
+import { spellDate } from '@ride/common/calendar.js';
 import { DOCUMENT_TYPES } from '@ride/common/documents.js';
 import { accountName } from '../../utils/accounts';
 import { subjectOf } from '../../utils/checks';
@@ -11,6 +12,11 @@ export function QueueCard({ item, time, chip }) {
   const { id, owner, documentType, own, openedBy } = item;
   const open = useOpen();
   const icon = DOCUMENT_TYPES[documentType]?.icon ?? 'account-box-outline';
+  const urgent = item.oldPaperExpiry && {
+    tone: 'warning',
+    icon: 'calendar-alert',
+    label: `Old paper ends ${spellDate(item.oldPaperExpiry)}`,
+  };
   return (
     <PersonCard
       name={accountName(owner)}
@@ -19,6 +25,7 @@ export function QueueCard({ item, time, chip }) {
         { icon, label: subjectOf(item) },
         chip,
         own && OWN,
+        urgent,
         openedBy && { icon: 'account-eye', label: `${openedBy} has it open` },
       ]}
       onPress={() => open('Review', { reviewId: id })}

@@ -9,8 +9,12 @@ export function useReportRide(rideId) {
   return useWrite((report) => api.post(`/rides/${rideId}/reports`, report), {
     whileInactive: true,
     refreshes: [`/rides/${rideId}`],
-    onSuccess: () =>
-      toast.show({ title: 'Report sent', body: 'We will answer on the ride and in your inbox.' }),
+    onSuccess: ({ receipt }) =>
+      toast.show({
+        title: 'Report sent',
+        ...(receipt && { tone: 'warning' }),
+        body: receipt ?? 'We will answer on the ride and in your inbox.',
+      }),
   });
 }
 
@@ -21,5 +25,6 @@ export const useReport = (id) => useApiQuery(`/reports/${id}`, { refetchOnWindow
 
 export const useCloseReport = (id) =>
   useWrite((answer) => api.put(`/reports/${id}/close`, answer), {
+    refreshes: ['/waiting'],
     onSuccess: (closed) => setCached(`/reports/${id}`, (report) => ({ ...report, ...closed })),
   });

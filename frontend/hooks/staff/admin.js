@@ -29,7 +29,7 @@ export const useAuditEntries = (params) => usePagedQuery('/audit-entries', { par
 /** `step` is 'role', 'suspend', 'reinstate' or 'erase'. */
 export const useAccountStep = (userId, step) =>
   useWrite((change) => api.put(`/users/${userId}/${step}`, change), {
-    refreshes: ['/users', '/deletion-requests', '/audit-entries', '/me'],
+    refreshes: ['/users', '/deletion-requests', '/waiting', '/audit-entries', '/me'],
   });
 
 /** Resolves to whether the file was saved. */

@@ -3,7 +3,7 @@ import { api } from '../../services/server/api';
 import { useApiQuery, usePagedQuery, useWrite } from '../server/api';
 
 const CHECKS_POLL_MS = 2000;
-const refreshes = ['/reviews', '/me/decisions', '/users'];
+const refreshes = ['/reviews', '/waiting', '/me/decisions', '/users'];
 
 // Staff are not notified of new items.
 export const useReviewQueue = () => usePagedQuery('/reviews', { refetchInterval: QUEUE_POLL_MS });

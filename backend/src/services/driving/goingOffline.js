@@ -10,7 +10,7 @@ import { cancelUnstarted, declineWaiting } from '../rides/transitions.js';
 import { transactEach } from '../work/unit.js';
 
 const OFFLINE_NOTICES = {
-  cover_lapsed: 'Your documents no longer cover you in this vehicle.',
+  cover_lapsed: 'You are no longer covered in this vehicle.',
   identity_revoked: 'The approval of your identity was revoked.',
   vehicle_unavailable: 'You can no longer use that fleet vehicle.',
   plate_taken: 'Another driver has gone online in a vehicle with your plate.',

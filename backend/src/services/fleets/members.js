@@ -85,6 +85,7 @@ const operatorStep =
       notify(unit, driverId, {
         kind: 'fleet',
         title: `${fleet.name} has ${verb} you`,
+        subject: `A fleet has ${verb} you`,
         body: reason,
         data: { fleetId: id },
         aboutUserId: fleet.operatorId,

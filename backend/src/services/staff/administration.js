@@ -41,7 +41,12 @@ async function changeAccount(unit, id, { action, field, changes, reason, unchang
     before: pick(user, [field]),
     after: pick(changed, [field]),
   });
-  await notify(unit, id, { kind: 'account', title, body: reason });
+  await notify(unit, id, {
+    kind: 'account',
+    title,
+    body: reason,
+    subject: field === 'status' && title,
+  });
   if (field === 'status') await followStatus(unit, changed);
   return presentUser(changed);
 }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { shortenLegalName } from '#common/accounts.js';
 import { later } from '#common/calendar.js';
 import { canRevoke, isAnyCarPolicy } from '#common/documents.js';
-import { MINUTE_MS } from '#common/limits.js';
+import { DAY_MS, MINUTE_MS, URGENT_RENEWAL_DAYS } from '#common/limits.js';
 import { presentDocument } from '../../presenters/documents.js';
 import { presentVehicle } from '../../presenters/drivers.js';
 import { notFound } from '../../errors.js';
@@ -67,10 +67,20 @@ async function turnTo(unit, id) {
 
 const peopleIn = ({ owner, duplicates }) => [owner, ...duplicates.map((other) => other.owner)];
 
+// The last day of the approved papers that a waiting one renews, if that is near.
+const oldPaperExpiry = ({ now }) => sql`(
+  select max(old.expiry_date) from documents renewal join documents old using (owner_id, type)
+  where renewal.id = review_items.id and old.status = 'valid' and old.ends_at > ${now}
+    and coalesce(old.vehicle_id = renewal.vehicle_id, true)
+    and coalesce(old.fleet_id = renewal.fleet_id, true)
+    and old.ends_at < coalesce(renewal.ends_at, 'infinity')
+  having max(old.ends_at) <= ${later(now, (URGENT_RENEWAL_DAYS + 1) * DAY_MS)})`;
+
 export async function listReviews(unit, page) {
   const query = withColleague(unit, waitingItems(unit.db)).select((eb) => [
     lookUp(eb, 'users', 'displayName', 'ownerId').as('ownerName'),
     lookUp(eb, 'documents', 'type', 'id').as('documentType'),
+    oldPaperExpiry(unit).as('oldPaperExpiry'),
   ]);
   const items = await readPage(query, page, { order: 'asc' });
   const findings = await findingsOn(
@@ -78,7 +88,7 @@ export async function listReviews(unit, page) {
     items.data.map(({ id }) => id),
   );
   const reviews = items.map((item, index) => ({
-    ...pick(item, ['id', 'kind', 'documentType', 'createdAt']),
+    ...pick(item, ['id', 'kind', 'documentType', 'oldPaperExpiry', 'createdAt']),
     owner: { id: item.ownerId, displayName: item.ownerName },
     own: item.ownerId === unit.user.id,
     openedBy: item.colleague,

@@ -39,6 +39,7 @@ async function expireWallets(unit, owners, moved = []) {
       title: `${nameOf(document, findVehicle(wallet, document.vehicleId))} has expired`,
       body: renewalAdvice(wallet, document, 'Add the renewed document to your wallet.'),
       data: { documentId: document.id },
+      paper: document,
     };
   };
   await notifyAll(unit, expired.flatMap(noticeOf));

@@ -4,6 +4,7 @@ import { REMINDER_HOUR } from '#common/limits.js';
 import { daysToNextThreshold, dueThresholds, reminderText } from '#common/reminders.js';
 import { endingDocuments } from '#common/wallet.js';
 import { visitInBatches } from '../cover/batches.js';
+import { warnOperators } from '../cover/operatorNotices.js';
 import { saveReminderTimes } from '../cover/storedCover.js';
 import { readWallets } from '../cover/papers.js';
 import { notifyAll } from '../notices/notifications.js';
@@ -53,8 +54,15 @@ async function remindOwners(unit, owners) {
     kind: 'document_reminder',
     ...reminderText(walletOf(document), document),
     data: { documentId: document.id },
+    paper: document,
   });
   await notifyAll(unit, ending.filter(({ id }) => dueIds.has(id)).map(reminderOf));
+  await warnOperators(
+    unit,
+    plans.flatMap(({ owner, ending: papers }) =>
+      papers.map((paper) => ({ driver: owner, wallet: walletOf(paper), paper })),
+    ),
+  );
   await saveReminderTimes(
     unit,
     plans.map(({ owner, dueAt }) => ({ ownerId: owner.id, dueAt })),

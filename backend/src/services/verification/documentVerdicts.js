@@ -15,6 +15,8 @@ async function announce(unit, document, owner, verb, reason) {
     title: `${nameOf(document, vehicle)} ${verb}`,
     body: reason,
     data: { documentId: document.id },
+    subject: `A document of yours was ${verb}`,
+    paper: document,
   });
 }
 

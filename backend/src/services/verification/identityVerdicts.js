@@ -10,7 +10,12 @@ import { withdrawPortrait } from './portrait.js';
 import { recordVerification, verificationEventsOf } from './identitySubmissions.js';
 
 const announce = (unit, user, verb, reason) =>
-  notify(unit, user.id, { kind: 'identity_decision', title: `Identity ${verb}`, body: reason });
+  notify(unit, user.id, {
+    kind: 'identity_decision',
+    title: `Identity ${verb}`,
+    subject: `Identity ${verb}`,
+    body: reason,
+  });
 
 async function hasClaimedSeveralIdentities(unit, userId) {
   const claims = (await submissionsOf(unit, userId).execute())
