@@ -25,6 +25,10 @@ test('120 changes in a minute, and a repeat costs nothing', async () => {
   const refusal = await rename(person);
   await refused(refusal, 429, /^Too many changes: the limit is 120 in 1 minute/);
   assert.equal(refusal.headers.get('retry-after'), '60');
+  const counters = () => service.sql('select * from rate_limits order by key');
+  const before = await counters();
+  await refused(rename(person), 429);
+  assert.deepEqual(await counters(), before, 'further refusals write nothing');
   assertHas(await rename(person, key), { status: 200 });
   assertHas(await rename(bystander), { status: 200 });
   service.clock.advance(MINUTE_MS);

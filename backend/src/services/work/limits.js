@@ -64,22 +64,30 @@ export async function requireRoom(unit, limits, input) {
 }
 
 const addAttempt = prepared(
-  (db, { key, now, expire }) => sql`
-    insert into rate_limits as known values (${key}, 1, ${expire})
-    on conflict (key) do update set
-      points = case when known.expire > ${now} then known.points + 1 else 1 end,
-      expire = case when known.expire > ${now} then known.expire else excluded.expire end
-    returning points, expire`,
+  (db, { key, now, expire, most }) => sql`
+    with past as (
+      select points, expire from rate_limits
+      where key = ${key} and expire > ${now} and points > ${most}::bigint),
+    added as (
+      insert into rate_limits as known select ${key}, 1, ${expire} where not exists (select from past)
+      on conflict (key) do update set
+        points = case when known.expire > ${now} then known.points + 1 else 1 end,
+        expire = case when known.expire > ${now} then known.expire else excluded.expire end
+      returning points, expire)
+    table past union all table added`,
 );
 
 const counterOf = ({ vault }, { what, windowMs }, whose) =>
   vault.hash(`${what} ${windowMs} ${whose}`);
 
-/** Counts one more for `whose`. Gives the `points` in the limit's window, and when they `expire`. */
-export async function addPoint(unit, limit, whose) {
+/**
+ * Counts one more for `whose`. Gives the `points` in the limit's window, and when they `expire`.
+ * Counting stops once past `most`, so that a flood of refused requests writes nothing to disk.
+ */
+export async function addPoint(unit, limit, whose, most = Number.MAX_SAFE_INTEGER) {
   const now = unit.now.getTime();
   const key = counterOf(unit, limit, whose);
-  return (await addAttempt(unit, { key, now, expire: now + limit.windowMs }))[0];
+  return (await addAttempt(unit, { key, now, most, expire: now + limit.windowMs }))[0];
 }
 
 export const takePointBack = (unit, limit, whose) =>
@@ -98,8 +106,8 @@ export const isWithin = async (unit, limit, whose) =>
 export async function countAttempts(unit, limits, input) {
   const whose = (limit) => limit.attemptsBy(unit, input);
   for (const limit of limits) {
-    const { points, expire } = await addPoint(unit, limit, whose(limit));
     const count = await countFor(unit, limit);
+    const { points, expire } = await addPoint(unit, limit, whose(limit), count);
     if (points > count && !(await limit.excuses?.(unit)))
       throw refusal(limit, count, expire - unit.now);
   }
