@@ -16,6 +16,7 @@ import { middleOf, shift, ZOOMS } from './camera';
 import { createLandLayer } from './landLayer';
 import { ROUTE_WIDTH } from './mapStyle';
 import { Marks } from './Marks';
+import { retryTile } from './tileRetries';
 
 // Leaflet stacks markers by their height on the screen plus an offset.
 const LAYER_OFFSET = 100_000;
@@ -90,6 +91,10 @@ function useLeaflet({ tilesUrl, isBare, onBare }) {
     if (!map) return undefined;
     const streets = tileLayer(tilesUrl, { zIndex: 2, updateWhenIdle: false }).addTo(map);
     streets.on('load', () => onBare(!streets.getContainer().querySelector('.leaflet-tile-loaded')));
+    streets.on('tileerror', ({ tile }) => {
+      tile.failures = (tile.failures ?? 0) + 1;
+      retryTile(tile.failures, () => tile.isConnected && tile.setAttribute('src', tile.src));
+    });
     return () => streets.off('load').remove();
   }, [map, tilesUrl, onBare]);
   return { map, attach };

@@ -158,6 +158,21 @@ if (Platform.OS === 'android') {
       expect(tiles()[0].props.source.uri).toContain('/17/');
     });
 
+    test('asks again for a tile that failed, three times at most', () => {
+      showKeyless();
+      const [loaded, refused] = [0, 1].map((at) => () => tiles()[at]);
+      const firstLoaded = loaded();
+      fireEvent(firstLoaded, 'load');
+      const askedAgain = [1, 2, 3, 4].map(() => {
+        const image = refused();
+        fireEvent(image, 'error');
+        act(() => jest.advanceTimersByTime(60_000));
+        return refused() !== image;
+      });
+      expect(askedAgain).toEqual([true, true, true, false]);
+      expect(loaded() === firstLoaded).toBe(true);
+    });
+
     test('with no streets, shows names and lets the pin be moved', () => {
       const [onCentreChange, onCarPress] = [jest.fn(), jest.fn()];
       showKeyless({ dropoff, cars: [car], onCentreChange, onCarPress });

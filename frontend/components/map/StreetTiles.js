@@ -1,9 +1,35 @@
 import { useEffect, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { tilesIn } from './camera';
+import { retryTile } from './tileRetries';
 
 const addressOf = (template, tile) =>
   template.replace(/\{(\w+)\}/g, (_, name) => ({ s: 'a', r: '@2x', ...tile })[name]);
+
+function Tile({ uri, box, onSettle }) {
+  const [failures, setFailures] = useState(0);
+  const [tries, setTries] = useState(1);
+  useEffect(() => {
+    const timer = retryTile(failures, () => setTries(failures + 1));
+    return () => clearTimeout(timer);
+  }, [failures]);
+
+  function fail() {
+    setFailures(tries);
+    onSettle(false);
+  }
+  return (
+    <Image
+      key={tries}
+      testID="street-tile"
+      source={{ uri }}
+      fadeDuration={0}
+      style={[styles.tile, box]}
+      onLoad={() => onSettle(true)}
+      onError={fail}
+    />
+  );
+}
 
 /** The tiles in view, for the drawn map. Calls `onBare(true)` if the server has none of them. */
 export function StreetTiles({ tilesUrl, view, area, onBare }) {
@@ -16,7 +42,7 @@ export function StreetTiles({ tilesUrl, view, area, onBare }) {
     if (isKnown) onBare(isBare);
   }, [isKnown, isBare, onBare]);
 
-  const note = (settled, outcome) => () =>
+  const note = (settled) => (outcome) =>
     setLoaded((last) =>
       Object.fromEntries(tiles.map(({ uri }) => [uri, uri === settled ? outcome : last[uri]])),
     );
@@ -24,15 +50,7 @@ export function StreetTiles({ tilesUrl, view, area, onBare }) {
   return (
     <View aria-hidden style={styles.tiles}>
       {tiles.map(({ uri, box }) => (
-        <Image
-          key={uri}
-          testID="street-tile"
-          source={{ uri }}
-          fadeDuration={0}
-          style={[styles.tile, box]}
-          onLoad={note(uri, true)}
-          onError={note(uri, false)}
-        />
+        <Tile key={uri} uri={uri} box={box} onSettle={note(uri)} />
       ))}
     </View>
   );
