@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { PUSH_CHANNELS } from '@ride/common/notifications.js';
 
@@ -51,7 +51,10 @@ test('a ride request may be time-sensitive, and the sound that its push names is
   expect(ios.entitlements['com.apple.developer.usernotifications.time-sensitive']).toBe(true);
   const [, { sounds }] = config.plugins.find((plugin) => plugin?.[0] === 'expo-notifications');
   expect(sounds).toEqual([`./assets/${PUSH_CHANNELS.request.sound}`]);
-  expect(existsSync(path.join(__dirname, sounds[0]))).toBe(true);
+  const wav = readFileSync(path.join(__dirname, sounds[0]));
+  const seconds = wav.readUInt32LE(40) / wav.readUInt32LE(28);
+  // iOS will not play one of 30 seconds or more.
+  expect(Math.floor(seconds)).toBe(29);
 });
 
 test('iOS has our own sentence for each permission that its libraries can ask for', () => {

@@ -1,9 +1,11 @@
-// Remakes the sound of a ride request. Run with `node frontend/scripts/make-ringtone.mjs`.
+// Remakes the sounds of a ride request. Run with `node frontend/scripts/make-ringtone.mjs`.
 import { Buffer } from 'node:buffer';
 import { writeFileSync } from 'node:fs';
 
 const SAMPLE_RATE = 16_000;
 const SECONDS = 3;
+// iOS plays its usual sound in place of one that lasts 30 seconds or more.
+const PUSH_SECONDS = 29.5;
 const NOTE_SECONDS = 0.7;
 const NOTE_GAP_SECONDS = 0.14;
 
@@ -49,7 +51,14 @@ const format = [
 ];
 const samples = wave.map((level) => littleEndian(Math.round((30_000 * level) / peak), 2));
 
-writeFileSync(
-  new URL('../assets/ride_request.wav', import.meta.url),
-  chunk('RIFF', [Buffer.from('WAVE'), chunk('fmt ', format), chunk('data', samples)]),
-);
+function writeSound(name, seconds) {
+  const data = Buffer.alloc(seconds * SAMPLE_RATE * 2, Buffer.concat(samples));
+  writeFileSync(
+    new URL(`../assets/${name}`, import.meta.url),
+    chunk('RIFF', [Buffer.from('WAVE'), chunk('fmt ', format), chunk('data', [data])]),
+  );
+}
+
+// The app plays the first in a loop. A push's sound is played only once.
+writeSound('chime.wav', SECONDS);
+writeSound('ride_request.wav', PUSH_SECONDS);

@@ -18,10 +18,11 @@ jest.mock('axios', () => {
       status = 200,
       headers = {},
       failure,
+      body,
       ...data
     } = typeof reply === 'function' ? await reply() : reply;
     if (failure) throw new axios.AxiosError('No reply', failure);
-    const response = { status, headers, data };
+    const response = { status, headers, data: body ?? data };
     if (status >= 400) throw new axios.AxiosError('Refused', undefined, request, null, response);
     return response;
   }
@@ -39,6 +40,9 @@ jest.mock('expo-crypto', () => require('./crypto'));
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
+  AndroidAudioUsage: { ALARM: 4 },
+  deleteNotificationChannelAsync: jest.fn(async () => {}),
+  getPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
   setNotificationChannelAsync: jest.fn(async () => {}),
   setNotificationHandler: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),

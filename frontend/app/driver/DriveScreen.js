@@ -3,6 +3,7 @@ import { countOf } from '@ride/common/text.js';
 import { OnlineCard } from '../../components/driving/OnlineCard';
 import { MessageAlert } from '../../components/messages/MessageAlert';
 import { PortraitQuestion } from '../../components/portrait/PortraitChoice';
+import { PushWarning } from '../../components/requests/PushWarning';
 import { RingSwitch } from '../../components/requests/RingSwitch';
 import { RideCard } from '../../components/ride/RideCard';
 import { Chip, Inline, QueryState, Row, RowGroup, Screen, Section } from '../../components/ui';
@@ -113,6 +114,7 @@ export function DriveScreen() {
             )}
             {offer.online && !ride && (
               <>
+                <PushWarning />
                 <PortraitQuestion />
                 <RowGroup>
                   <RingSwitch />

@@ -2,7 +2,7 @@ import { reportObstacle } from '@ride/common/reports.js';
 import { isMatched } from '@ride/common/rideSteps.js';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Bubble, UnsentBubble } from '../../components/messages/Bubble';
 import { Composer } from '../../components/messages/Composer';
 import { EmptyState, QueryState, Screen, Text } from '../../components/ui';
@@ -65,6 +65,12 @@ function Conversation({ ride }) {
     const frame = requestAnimationFrame(() => scroller.current?.scrollToEnd());
     return () => cancelAnimationFrame(frame);
   }, [count, failures]);
+
+  // The keyboard shortens the list from the bottom, where the newest messages are.
+  useEffect(() => {
+    const opening = Keyboard.addListener('keyboardDidShow', () => scroller.current?.scrollToEnd());
+    return () => opening.remove();
+  }, []);
 
   return (
     <Screen

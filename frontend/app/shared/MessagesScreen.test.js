@@ -2,6 +2,7 @@ import { mockPhone } from '../../test/phone';
 import { RETRY_MS } from '@ride/common/traffic.js';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, ScrollView } from 'react-native';
 import { RideWatcher } from '../../components/ride/RideWatcher';
 import { FeedbackProvider } from '../../components/shell/Feedback';
 import { UserProvider } from '../../context/session';
@@ -122,4 +123,12 @@ test('a refused message says why, is not tried again, and holds up no other', as
   fireEvent.press(screen.getByLabelText('Discard'));
   await wait(100);
   expect(screen.queryByText(error.message)).toBeNull();
+});
+
+test('the newest messages stay in view when the keyboard opens', async () => {
+  await launch(MESSAGES);
+  const { scrollToEnd } = ScrollView.prototype;
+  scrollToEnd.mockClear();
+  DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } });
+  expect(scrollToEnd).toHaveBeenCalledTimes(1);
 });

@@ -4,7 +4,8 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { dismissAllNotificationsAsync } from 'expo-notifications';
+import { AccessibilityInfo, AppState, Platform } from 'react-native';
 import { RideScreen } from './RideScreen';
 import { UserProvider } from '../../context/session';
 import { refresh } from '../../hooks/server/api';
@@ -90,7 +91,10 @@ async function pushPosition(position) {
 }
 
 jest.useFakeTimers({ now: new Date(AT) });
-beforeEach(() => queryClient.clear());
+beforeEach(() => {
+  queryClient.clear();
+  AppState.currentState = 'active';
+});
 
 const MAPS = [
   ['the phone’s own map', true],
@@ -139,9 +143,13 @@ test('a driver with many rides and no rating is not called new', async () => {
   expect(screen.getByText('No ratings yet')).toBeOnTheScreen();
 });
 
-test('a request rings until its deadline, even if no word comes from the server', async () => {
+function openRequest() {
   const deadlineAt = new Date(Date.now() + 5000).toISOString();
-  await openRide({ ...RIDE, role: 'driver', status: 'requested', pickupKm: 1, deadlineAt });
+  return openRide({ ...RIDE, role: 'driver', status: 'requested', pickupKm: 1, deadlineAt });
+}
+
+test('a request rings until its deadline, even if no word comes from the server', async () => {
+  await openRequest();
   const player = createAudioPlayer.mock.results.at(-1).value;
   expect(screen.getByText('Accept')).toBeOnTheScreen();
   expect(player.playing).toBe(true);
@@ -149,6 +157,44 @@ test('a request rings until its deadline, even if no word comes from the server'
   await wait(5000);
   expect(screen.queryByText('Accept')).toBeNull();
   expect(player.playing).toBe(false);
+});
+
+test('a request rings only while the app is active, where it takes over from its push', async () => {
+  const become = (state) =>
+    act(async () => {
+      AppState.currentState = state;
+      for (const [event, listener] of [...AppState.addEventListener.mock.calls])
+        if (event === 'change') listener(state);
+    });
+  AppState.currentState = 'background';
+  await openRequest();
+  expect(createAudioPlayer).not.toHaveBeenCalled();
+  expect(dismissAllNotificationsAsync).not.toHaveBeenCalled();
+
+  await become('active');
+  const player = createAudioPlayer.mock.results.at(-1).value;
+  expect(player.playing).toBe(true);
+  expect(dismissAllNotificationsAsync).toHaveBeenCalled();
+  await become('background');
+  expect(player.playing).toBe(false);
+});
+
+const announced = () =>
+  AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([words]) => words);
+
+test('a screen reader hears of a request', async () => {
+  await openRequest();
+  expect(announced()).toContain('Ride request');
+});
+
+test('a screen reader hears each step once', async () => {
+  await openRide({ ...RIDE, role: 'driver' });
+  const events = [...RIDE.events, { step: 'arrive', status: 'arrived', createdAt: AT }];
+  const arrived = { ...RIDE, role: 'driver', status: 'arrived', arrivedAt: AT, events };
+  mockPhone.replies['GET /rides/r1'] = { data: arrived };
+  socket.emit('ride:changed', arrived);
+  await wait(5000);
+  expect(announced()).toEqual(['Drive to the pickup', 'Wait for Pat']);
 });
 
 test('the first position puts the car on the map', async () => {

@@ -12,8 +12,8 @@ export function RingSwitch() {
       title="Ring for requests"
       subtitle={
         aloud
-          ? 'Rings and vibrates until you answer.'
-          : 'Only vibrates in the app. Its notification follows your phone’s settings.'
+          ? 'The open app rings until you answer, even on silent.'
+          : 'The open app only vibrates. In the background, a request’s notification still rings.'
       }
       value={aloud}
       onChange={setAloud}

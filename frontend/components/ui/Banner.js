@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, size, space, tones } from '../../theme';
+import { Announcement } from './Announcement';
 import { Icon } from './Icon';
 import { Stack } from './layout';
 import { Text } from './Text';
@@ -35,6 +36,7 @@ export function Banner({ tone = 'waiting', icon, title, message, onPress, style 
         {message && <Text color={text}>{message}</Text>}
       </Stack>
       {onPress && <Icon name="chevron-right" color={text} />}
+      {tone === 'bad' && <Announcement words={[title, message].filter(Boolean).join('. ')} />}
     </Frame>
   );
 }

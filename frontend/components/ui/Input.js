@@ -69,6 +69,8 @@ export function Input({ label, error, hint, icon, prefix, suffix, style, inputSt
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.muted}
           cursorColor={colors.ink}
+          // A multiline field grows instead. If it scrolled, iOS would leave it under the keyboard.
+          scrollEnabled={false}
           {...props}
           onFocus={(event) => {
             setFocused(true);

@@ -10,31 +10,33 @@ import { Crashed } from './EmptyState';
 import { unlessDoubleTap } from './tapGuard';
 import { useModalKeys } from './useModalKeys';
 
-const OpenCountContext = createContext(null);
+// The overlays that are open, each as a number. A higher one was opened later, and is drawn on top.
+const OpenContext = createContext(null);
+let lastNumber = 0;
 
 /** Where overlays are drawn. While one is open, a phone's screen reader skips what it covers. */
 export function OverlayHost({ children }) {
-  const [openCount, setOpenCount] = useState(0);
-  const covered = Platform.OS !== 'web' && openCount > 0;
+  const [open, setOpen] = useState([]);
+  const covers = (number) => Platform.OS !== 'web' && open.some((other) => other > number);
   return (
-    <OpenCountContext value={setOpenCount}>
+    <OpenContext value={{ covers, setOpen }}>
       <Portal.Host>
-        <View aria-hidden={covered} collapsable={false} style={styles.fill}>
+        <View aria-hidden={covers(0)} collapsable={false} style={styles.fill}>
           {children}
         </View>
       </Portal.Host>
-    </OpenCountContext>
+    </OpenContext>
   );
 }
 
 /** Takes the keys and the screen reader from whatever is beneath, for as long as it is mounted. */
-function HoldAttention({ panel, onClose }) {
-  const setOpenCount = useContext(OpenCountContext);
+function HoldAttention({ number, panel, onClose }) {
+  const { setOpen } = useContext(OpenContext);
   useModalKeys(panel, onClose);
   useLayoutEffect(() => {
-    setOpenCount((count) => count + 1);
-    return () => setOpenCount((count) => count - 1);
-  }, [setOpenCount]);
+    setOpen((open) => [...open, number]);
+    return () => setOpen((open) => open.filter((other) => other !== number));
+  }, [number, setOpen]);
   return null;
 }
 
@@ -42,13 +44,16 @@ function Layer({ role, label, onClose, arrival = 'fade', placement, style, child
   const { top } = useSafeAreaInsets();
   const inView = useContext(InViewContext);
   const panel = useRef(null);
+  const [number] = useState(() => ++lastNumber);
+  const isCovered = useContext(OpenContext).covers(number);
 
   const showCrash = ({ resetErrorBoundary }) => (
     <Crashed onRetry={resetErrorBoundary} wayOut={{ label: 'Close', onPress: onClose }} />
   );
   return (
     <View
-      accessibilityViewIsModal={inView}
+      aria-hidden={isCovered}
+      accessibilityViewIsModal={inView && !isCovered}
       onAccessibilityEscape={onClose}
       style={inView ? StyleSheet.absoluteFill : styles.hidden}
     >
@@ -68,7 +73,7 @@ function Layer({ role, label, onClose, arrival = 'fade', placement, style, child
           <ErrorBoundary fallbackRender={showCrash}>{children}</ErrorBoundary>
         </Arriving>
       </View>
-      {inView && <HoldAttention panel={panel} onClose={onClose} />}
+      {inView && <HoldAttention number={number} panel={panel} onClose={onClose} />}
     </View>
   );
 }

@@ -1,5 +1,7 @@
+import { Children } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { colors, type } from '../../theme';
+import { Announcement } from './Announcement';
 
 // These are large already, so they grow less with the phone's text size.
 const LARGE = ['display', 'hero', 'header'];
@@ -9,8 +11,10 @@ const LARGE = ['display', 'hero', 'header'];
  * - variant: a name from the theme's `type`
  * - color: a name from its `colors`, or a tone's text colour
  * - heading: lets a screen reader jump to it
+ * - aria-live, or role="alert": has a screen reader say it when it appears or changes
  */
-export function Text({ variant = 'body', color, center, heading, style, ...props }) {
+export function Text({ variant = 'body', color, center, heading, style, children, ...props }) {
+  const isSpoken = props['aria-live'] || props.role === 'alert';
   return (
     <NativeText
       role={heading ? 'heading' : undefined}
@@ -23,7 +27,10 @@ export function Text({ variant = 'body', color, center, heading, style, ...props
         style,
       ]}
       {...props}
-    />
+    >
+      {children}
+      {isSpoken && <Announcement words={Children.toArray(children).join('')} />}
+    </NativeText>
   );
 }
 

@@ -1,10 +1,12 @@
 import { PUSH_CHANNELS } from '@ride/common/notifications.js';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { isCoveredBySystem } from '../otherApps/systemSheet';
 import { api } from '../server/api';
 import { socket } from '../server/socket';
 
-const RINGING_BUZZ_MS = [0, 600, 300, 600, 300, 600];
+// A pause and a buzz, for as long as the sound lasts.
+const RINGING_BUZZ_MS = Array(20).fill([900, 600]).flat();
 
 async function createChannels() {
   const { general, request } = PUSH_CHANNELS;
@@ -14,19 +16,23 @@ async function createChannels() {
     name: request.name,
     importance,
     sound: request.sound,
+    // An alarm has its own volume, and sounds on a silenced phone.
+    audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
     vibrationPattern: RINGING_BUZZ_MS,
   });
+  // A channel's sound cannot be changed, so the one above replaced this.
+  await Notifications.deleteNotificationChannelAsync('ride_requests');
 }
 
-/** With the app open, the socket brings the same news, so a push shows only while that is down. */
+/** An open app shows the socket's news itself, so a push shows only when it cannot. */
 export const handleForegroundPushes = () =>
   Notifications.setNotificationHandler({
     async handleNotification() {
-      const show = !socket.connected;
+      const show = !socket.connected || isCoveredBySystem();
       return {
         shouldShowBanner: show,
         shouldShowList: show,
-        shouldPlaySound: show,
+        shouldPlaySound: !socket.connected,
         shouldSetBadge: false,
       };
     },
@@ -48,12 +54,15 @@ export async function registerForPush() {
   }
 }
 
+export const arePushesRefused = async () =>
+  (await Notifications.getPermissionsAsync()).status === 'denied';
+
+/** Clears this app's pushes from the phone. The inbox still has them. */
+export const dismissPushes = () => Notifications.dismissAllNotificationsAsync().catch(() => {});
+
 /** Works even when the server could not be told, so the next person sees none of these pushes. */
 export const stopPush = () =>
-  Promise.allSettled([
-    Notifications.unregisterForNotificationsAsync(),
-    Notifications.dismissAllNotificationsAsync(),
-  ]);
+  Promise.allSettled([Notifications.unregisterForNotificationsAsync(), dismissPushes()]);
 
 /** Calls back with `{kind, data}` for each tapped push, including one that opened the app. */
 export function onPushTapped(listener) {

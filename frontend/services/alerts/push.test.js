@@ -1,6 +1,8 @@
 import { mockPhone } from '../../test/phone';
+import * as ImagePicker from 'expo-image-picker';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { choosePhotos } from '../photos/photos';
 import { socket } from '../server/socket';
 import { handleForegroundPushes, onPushTapped, registerForPush } from './push';
 
@@ -12,8 +14,14 @@ test('the device’s own token is registered, and requests ring on their own And
     { token: 'device-token', platform: Platform.OS },
   ]);
   const channels = Notifications.setNotificationChannelAsync.mock.calls;
-  expect(Object.fromEntries(channels.map(([id, { sound }]) => [id, sound ?? null]))).toEqual(
-    Platform.OS === 'android' ? { default: null, ride_request_alarms: 'ride_request.wav' } : {},
+  const alarm = { sound: 'ride_request.wav', audioAttributes: { usage: 4 } };
+  expect(channels).toEqual(
+    Platform.OS === 'android'
+      ? [
+          ['default', expect.not.objectContaining({ sound: expect.anything() })],
+          ['ride_request_alarms', expect.objectContaining(alarm)],
+        ]
+      : [],
   );
 });
 
@@ -28,6 +36,19 @@ test.each([
     shouldShowBanner: shown,
     shouldPlaySound: shown,
   });
+});
+
+test('a push shows over the photo picker, which hides the app, and not once that closes', async () => {
+  handleForegroundPushes();
+  socket.connected = true;
+  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+  let close;
+  ImagePicker.launchImageLibraryAsync.mockReturnValueOnce(new Promise((done) => (close = done)));
+  const picking = choosePhotos();
+  expect(await handleNotification()).toMatchObject({ shouldShowBanner: true });
+  close({ canceled: true, assets: null });
+  await picking;
+  expect(await handleNotification()).toMatchObject({ shouldShowBanner: false });
 });
 
 test('the app carries on when permission is refused or there is no token to give', async () => {

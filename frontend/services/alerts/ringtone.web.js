@@ -1,4 +1,4 @@
-import sound from '../../assets/ride_request.wav';
+import sound from '../../assets/chime.wav';
 
 /** Loops the sound of a request. Returns a way to stop. */
 export function startRinging() {

@@ -1,10 +1,11 @@
 import { mailLink, phoneLink } from '@ride/common/contactLinks.js';
 import { Linking, Platform, Share } from 'react-native';
 import { appleMapsLink, geoLink } from './handoffLinks';
+import { whileSystemShows } from './systemSheet';
 
 /** Resolves 'shared' or 'dismissed'. Android does not tell them apart, and says 'shared'. */
 export async function shareText(text) {
-  const { action } = await Share.share({ message: text });
+  const { action } = await whileSystemShows(Share.share({ message: text }));
   return action === Share.dismissedAction ? 'dismissed' : 'shared';
 }
 

@@ -1,13 +1,14 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { whileSystemShows } from './systemSheet';
 
 // The share sheet has "Save to Files", and is done with the copy when it closes.
 async function share(bytes, { name }) {
   const copy = new File(Paths.cache, name);
   try {
     copy.write(bytes);
-    await shareAsync(copy.uri);
+    await whileSystemShows(shareAsync(copy.uri));
     return false;
   } finally {
     if (copy.exists) copy.delete();

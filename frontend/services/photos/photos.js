@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { whileSystemShows } from '../otherApps/systemSheet';
 import { api } from '../server/api';
 import { discardPhotos } from './photoFiles';
 
@@ -33,7 +34,7 @@ const whyUnreadable = ({ mimeType, fileName }) =>
 
 /** `failure` is what to say if the picker itself fails. */
 async function photosFrom(picking, failure) {
-  const picked = await picking.catch((cause) => {
+  const picked = await whileSystemShows(picking).catch((cause) => {
     throw new Error(failure, { cause });
   });
   const assets = picked?.assets ?? [];
