@@ -222,6 +222,9 @@ async function checkAgainstOracle(world, pick) {
   });
 }
 
+let worldsMade = 0;
+
+/** Histories start in the fleet's car and in the driver's own by turns. */
 async function newWorld() {
   service.clock.set(start);
   const [driver, rider, operator] = [
@@ -244,7 +247,8 @@ async function newWorld() {
   for (const owner of [operator, driver, driver]) await addCar(world, owner);
   await EVENTS.join(world);
   await driver.put('/me/offer', { online: false, baseFare: '2', farePerKm: '1' });
-  return { ...world, car: world.cars[0], booking: await people.bookingFor(driver, world.trip) };
+  const car = world.cars[worldsMade++ % 2];
+  return { ...world, car, booking: await people.bookingFor(driver, world.trip) };
 }
 
 test('nobody uncovered is offered, booked or accepted, and nobody covered is refused', async () => {

@@ -50,7 +50,7 @@ async function sendAndRepeat(route, request) {
   const keyed = { ...request, headers: { ...request.headers, 'idempotency-key': 'twice' } };
   const first = await send(route, keyed);
   // Uploads are checked in the background, which moves an identity on to review.
-  await service.runJob('partner');
+  for (const job of ['partner', 'paperChecks']) await service.runJob(job);
   if (route.path === '/verifications') first.data.status = 'in_review';
   const rows = await readEveryRow();
   const { status, body } = await send(route, keyed);

@@ -80,6 +80,7 @@ export async function buildWorld(service, people) {
     to: [service.dateIn(0), '2999-12-31'],
     issueDate: ['1900-01-01', service.dateIn(0)],
     expiryDate: [service.dateIn(1), '2999-12-31'],
+    readFromPhoto: [['number', 'expiryDate'], []],
     vehicleId: idsOf('vehicles'),
     fleetId: idsOf('fleets'),
     clientId: [home.id, done.id],

@@ -1,6 +1,7 @@
 import { DRIVER_MODES, isAdmin } from '@ride/common/accounts.js';
 import { StyleSheet } from 'react-native';
 import { AccountActions } from '../../components/admin/AccountActions';
+import { MoveContactButton } from '../../components/admin/MoveContactButton';
 import { AccountFacts, AccountNotices } from '../../components/admin/AccountFacts';
 import { DrivingRecord } from '../../components/admin/DrivingRecord';
 import { HeldRecords } from '../../components/admin/HeldRecords';
@@ -65,6 +66,7 @@ export function UserScreen({ route }) {
             <Heading account={account} />
             <AccountNotices account={account} />
             <AccountFacts account={account} />
+            {canAct && <MoveContactButton account={account} />}
             <HeldRecords userId={userId} />
             <RowGroup>
               <Row
