@@ -7,10 +7,10 @@ const COUNTED_MS = 15_000;
 
 test.use({ ownService: { onDisk: true } });
 
-/** Gives the list of API paths that the phone asks for from now on. */
+/** Gives the API paths of the phone's requests that reach the server from now on. */
 function watchRequests(phone) {
   const paths = [];
-  phone.on('request', (request) => paths.push(new URL(request.url()).pathname));
+  phone.on('response', (response) => paths.push(new URL(response.url()).pathname));
   return () => paths.filter((path) => path.startsWith('/api/') && !path.includes('/tiles/'));
 }
 
