@@ -13,7 +13,7 @@ export function RingSwitch() {
       subtitle={
         aloud
           ? 'The open app rings until you answer, even on silent.'
-          : 'The open app only vibrates. In the background, a request’s notification still rings.'
+          : 'The open app only vibrates. This does not mute notifications.'
       }
       value={aloud}
       onChange={setAloud}
