@@ -95,7 +95,7 @@ test('a passenger and a driver go from "where to?" to arrived, side by side', as
 
   await passenger.press('Safety');
   await expect(passenger.button('Emergency: call 999')).toBeVisible();
-  await passenger.press('Share trip');
+  await passenger.press(/^Share trip With/);
   await passenger.sees('Trip details copied');
   expect(await passenger.evaluate(() => navigator.clipboard.readText())).toContain(
     `Silver Toyota Prius, ${dana.vehicle.plate}`,

@@ -39,17 +39,17 @@ const MORE_HISTORY = `
   from fleet_members where status = 'active';
   update fleet_members set status = 'left' where status = 'active'`;
 
-async function openStoredWorld(t) {
+async function openStoredWorld(t, release, history) {
   const postgresUrl = process.env.TEST_DATABASE_URL;
-  const folder = await unpack(t, `0.2.0-${postgresUrl ? 'postgres' : 'embedded'}.tar.br`);
+  const folder = await unpack(t, `${release}-${postgresUrl ? 'postgres' : 'embedded'}.tar.br`);
   const { url, drop } = await createScratchDatabase(postgresUrl, true);
   t.after(drop);
   if (url) {
     runPostgresTool('psql', '--set=ON_ERROR_STOP=1', `--file=${folder}/dump.sql`, url);
-    runPostgresTool('psql', `--command=${MORE_HISTORY}`, url);
+    runPostgresTool('psql', `--command=${history}`, url);
   } else {
     const pool = await openEmbeddedPool(folder, {});
-    await pool.query(MORE_HISTORY).finally(() => pool.end());
+    await pool.query(history).finally(() => pool.end());
   }
   const { now, tokens } = JSON.parse(readFileSync(`${folder}/world.json`));
   const env = { DATA_DIR: folder, DATABASE_URL: url };
@@ -57,7 +57,7 @@ async function openStoredWorld(t) {
 }
 
 test('from 0.2.0, "Felt unsafe" is hidden and free, and a suspension holds until erasure hides its reason', async (t) => {
-  const { service, tokens } = await openStoredWorld(t);
+  const { service, tokens } = await openStoredWorld(t, '0.2.0', MORE_HISTORY);
   try {
     const [driver, rider] = [tokens.driver, tokens.rider].map((token) =>
       createClient(service, token),
@@ -85,6 +85,39 @@ test('from 0.2.0, "Felt unsafe" is hidden and free, and a suspension holds until
     await driver.post('/me/deletion-request');
     await admin.put(`/users/${id}/erase`, { reason: 'Requested by the account holder.' });
     assert.deepEqual(await reasons(), [null]);
+  } finally {
+    await service.stop();
+  }
+});
+
+// What 0.3.0 wrote for a declined request, and for an answer once the other person had left.
+const OLD_NOTICES = `
+  insert into rides (passenger_id, driver_id, vehicle_id, pickup, dropoff, distance_km, status,
+    fare_estimate, currency, note, created_at, updated_at)
+  select passenger_id, driver_id, vehicle_id, pickup || '{"addressText": "9 Larkspur Walk"}', dropoff,
+    distance_km, 'declined', fare_estimate, currency, 'Larkspur gate', created_at, updated_at
+  from rides where status = 'in_progress';
+  insert into ride_events (ride_id, step, status, actor, created_at)
+  select id, 'decline', status, 'driver', created_at from rides where note = 'Larkspur gate';
+  insert into notifications (user_id, kind, title, body, data, created_at)
+  select driver_id, 'ride_request', 'Ride request', E'£7.44, from Flat 2,\\n9 Larkspur Walk',
+    jsonb_build_object('rideId', id), created_at from rides where note = 'Larkspur gate';
+
+  with report as (
+    insert into ride_reports (ride_id, reporter_id, kind, text, reason, created_at, closed_at)
+    select id, driver_id, 'other', 'Rude', 'We have warned them.', created_at, created_at
+    from rides where note = 'Larkspur gate' returning *)
+  insert into notifications (user_id, kind, title, body, data, created_at)
+  select reporter_id, 'report_closed', 'Details removed', 'The other person has closed their account.',
+    jsonb_build_object('rideId', ride_id, 'reportId', id), created_at from report`;
+
+test("from 0.3.0, a declined request loses its address, and staff's answer comes back", async (t) => {
+  const { service, tokens } = await openStoredWorld(t, '0.3.0', OLD_NOTICES);
+  try {
+    const driver = createClient(service, tokens.driver);
+    const bodies = fieldOf(await driver.get('/notifications?limit=2'), 'body');
+    assert.deepEqual(bodies, ['We have warned them.', '£7.44']);
+    assert.doesNotMatch(JSON.stringify(await driver.get('/me/export')), /Larkspur/);
   } finally {
     await service.stop();
   }

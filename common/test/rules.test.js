@@ -4,7 +4,8 @@ import fc from 'fast-check';
 import { shiftDate, startOfDate } from '../calendar.js';
 import { complianceOf } from '../compliance.js';
 import { periodAfterMove, periodOf } from '../documents.js';
-import { estimateFare } from '../fare.js';
+import { estimateFare, formatMoney } from '../fare.js';
+import { travelMinutes } from '../geo.js';
 import { daysToNextThreshold, dueThresholds } from '../reminders.js';
 import { trustScoreOf } from '../trustScore.js';
 import { coverIn, openWallet, outlookOf } from '../wallet.js';
@@ -20,6 +21,29 @@ test('a fare is exact decimal arithmetic, rounded half up once', () => {
     const expected = (Math.floor((millionths + 5000) / 10_000) / 100).toFixed(2);
     assert.equal(estimateFare(rates, tenthsOfKm / 10), expected);
   });
+});
+
+test('money has thousands separators, and loses no digit', () => {
+  assert.equal(formatMoney('1234567.5', 'GBP'), '£1,234,567.50');
+  holds(upTo(2 ** 31), (cents) => {
+    const expected = (cents / 100).toLocaleString('en-US', { style: 'currency', currency: 'USD' });
+    assert.equal(formatMoney((cents / 100).toFixed(2), 'USD'), expected);
+  });
+});
+
+test('an estimate speeds up with distance, and a longer trip never takes less time', () => {
+  const roadKm = [0, 5, 20, 110];
+  assert.deepEqual(
+    roadKm.map((km) => travelMinutes(km / 1.3)),
+    [1, 10, 26, 86],
+  );
+  // Newport to Heathrow.
+  assert.equal(travelMinutes(175), 165);
+  holds(
+    upTo(5000),
+    upTo(100),
+    (tenths, more) => travelMinutes((tenths + more) / 10) >= travelMinutes(tenths / 10),
+  );
 });
 
 test('the trust score stays in 0-100, equals its table, and never falls for a completed ride', () => {

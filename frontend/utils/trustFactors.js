@@ -1,7 +1,6 @@
 import { countOf } from '@ride/common/text.js';
 import {
   averageRating,
-  MAX_PENALTY,
   MAX_RIDES_CREDIT,
   NEUTRAL_RATING,
   RIDES_BEFORE_CREDIT,
@@ -30,33 +29,25 @@ function explainCancellations({ cancellations, ridesAccepted }, { weight }) {
 export const TRUST_FACTORS = {
   rides: {
     label: 'Rides',
-    icon: 'car',
     spell: ({ ridesCompleted }) => String(ridesCompleted),
     explain: ({ ridesCompleted }, { weight }) =>
       ridesCompleted < RIDES_BEFORE_CREDIT
         ? `Counts from ${RIDES_BEFORE_CREDIT} completed rides`
         : `${ridesCompleted} × ${weight}, up to +${MAX_RIDES_CREDIT}`,
-    moves: `From your ${RIDES_BEFORE_CREDIT}th completed ride, every ride counts, up to +${MAX_RIDES_CREDIT}.`,
   },
   rating: {
     label: 'Rating',
-    icon: 'star-outline',
     spell: (tallies) => averageRating(tallies)?.toFixed(2) ?? 'None',
     explain: explainRating,
-    moves: `An average above ${NEUTRAL_RATING} adds, and one below costs up to ${MAX_PENALTY}. Until you have ${SETTLING_COUNT} ratings, the missing ones count as ${NEUTRAL_RATING}.`,
   },
   documents: {
     label: 'Documents',
-    icon: 'file-document-outline',
     spell: ({ lapsedTypeCount }) => `${lapsedTypeCount} lapsed`,
     explain: ({ lapsedTypeCount }, { weight }) => `${lapsedTypeCount} × ${withMinus(weight)}`,
-    moves: 'A required document that has lapsed costs points until its renewal is approved.',
   },
   cancellations: {
     label: 'Cancellations',
-    icon: 'close-circle-outline',
     spell: ({ cancellations, ridesAccepted }) => `${cancellations} of ${ridesAccepted}`,
     explain: explainCancellations,
-    moves: `Cancelling rides that you accepted costs up to ${MAX_PENALTY}. Declines, missed requests, no-shows and “Felt unsafe” are free.`,
   },
 };

@@ -1,18 +1,9 @@
+import { MAX_PENALTY } from '@ride/common/trustScore.js';
 import { StyleSheet, View } from 'react-native';
 import { FactorTable } from '../../components/driving/FactorTable';
-import {
-  Card,
-  Inline,
-  QueryState,
-  Row,
-  RowGroup,
-  Screen,
-  Section,
-  Text,
-} from '../../components/ui';
+import { Card, Inline, QueryState, Screen, Section, Text } from '../../components/ui';
 import { useTrustScore } from '../../hooks/rides/driving';
 import { colors, radius } from '../../theme';
-import { TRUST_FACTORS } from '../../utils/trustFactors';
 
 const ScoreCard = ({ score, baseline }) => (
   <Card large>
@@ -40,13 +31,9 @@ export function TrustScoreScreen() {
             <Section title="How it adds up">
               <FactorTable {...trust} />
             </Section>
-            <Section title="What moves it">
-              <RowGroup>
-                {Object.values(TRUST_FACTORS).map(({ label, icon, moves }) => (
-                  <Row key={label} prose icon={icon} title={label} subtitle={moves} />
-                ))}
-              </RowGroup>
-            </Section>
+            <Text color="muted">
+              {`Ratings and cancellations can each cost at most ${MAX_PENALTY}. A lapsed document costs points until its renewal is approved. Declines, missed requests, no-shows and “Felt unsafe” are free.`}
+            </Text>
           </>
         )}
       </QueryState>
