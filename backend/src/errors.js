@@ -39,7 +39,7 @@ const CATALOGUE = {
   own_record: [403, 'You cannot decide on your own records.'],
   identity_required: [403, 'Identity verification required'],
   not_eligible: [403, 'You cannot go online yet.'],
-  passenger_only: [403, 'Only the ride’s passenger can do this.'],
+  passenger_only: [403, 'Only the passenger can do this.'],
   fleet_suspension: [403, 'This fleet has suspended you, so you cannot use its vehicles.'],
   invite_for_someone_else: [
     403,

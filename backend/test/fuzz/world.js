@@ -63,7 +63,7 @@ export async function buildWorld(service, people) {
   const plausible = {
     ...each('displayName legalName name label issuer make model colour', ['Zoë Żółć', 'A']),
     ...each('number plate token addressText note text comment', ['AB 12', '🚕 “quoted” 100%']),
-    ...each('confirm online requirePin live show', [true, false]),
+    ...each('confirm online requirePin live show asMessage', [true, false]),
     ...each('actorId targetId subjectId driverId userId', idsOf('users')),
     ...each('idImage selfie files', [PHOTO]),
     ...each('baseFare farePerKm', ['1,50', '0', '100']),
