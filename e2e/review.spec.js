@@ -33,10 +33,16 @@ test.describe(() => {
     await people.suspend(first);
     const maren = await people.passenger({ displayName: 'Maren' });
     await people.submitIdentity(maren, { ...holder, ...photos });
-    reader.printed = ['Holder: Peter Brown', `Number: ${policy.number}`, 'Until 1 September 2030'];
+    reader.printed = [
+      'Holder: Peter Brown',
+      `Number: ${policy.number}`,
+      'From 2 September 2029',
+      'Until 1 September 2030',
+      'Use for private hire.',
+    ];
     const typed = { type: 'insurance', number: policy.number, expiryDate: '2031-09-01' };
     await people.addDocument(maren, { ...typed, files: await drawDocument(policy), outcome: null });
-    await service.runJob('partner');
+    await service.runJob('paperChecks');
 
     const phone = await openPhone(await people.staff(), { mode: 'staff', path: '/reviews' });
     await expect(phone.button(/Insurance.*2 warnings/)).toBeVisible();

@@ -63,6 +63,7 @@ test('an admin in France traces a driver from the records to their reports, and 
   await phone.sees(report.text);
 
   await phone.goto('/audit');
+  await phone.sees('Actor: Dana Żółć');
   await phone.seesNo('Tom Innocent');
   await phone.tapOn(phone.button('Actor: Dana Żółć').first());
   await expect(phone).toHaveURL(new RegExp(dana.id));

@@ -175,7 +175,10 @@ function describeEarlier({ open, earlier, submission }) {
 
 /** The gravest first. */
 export function warningsOf({ checks, duplicates, ...review }) {
-  const read = checks.filter(({ name }) => name !== 'duplicate');
+  const isUse = ({ name }) => name === 'hire_use';
+  const read = checks
+    .filter(({ name }) => name !== 'duplicate')
+    .sort((one, other) => isUse(other) - isUse(one));
   return [
     ...describeEarlier(review),
     ...describeDuplicates(duplicates),
@@ -203,7 +206,7 @@ export function describeDecision({ action, status }) {
     : { ...DOCUMENT_STATES.valid, label: 'Approved' };
 }
 
-const LAST_DAY = {
+export const LAST_DAY = {
   title: 'The last day must be covered in full',
   message:
     'A policy that ends at noon or at 12:01 a.m. on 1 July has 30 June as its last day. One that ends at 23:59 or midnight on a day has that day.',
@@ -211,7 +214,7 @@ const LAST_DAY = {
 
 /** What a reviewer must look for, since no check can tell. Each is a Banner's props. */
 export function adviceFor(review) {
-  const { document, publicName } = review;
+  const { publicName } = review;
   const suggested = nounsOf(suggestedIn(review));
   return [
     suggested && {
@@ -219,7 +222,6 @@ export function adviceFor(review) {
       title: `Read from the photo: ${suggested}`,
       message: 'The app filled this in and they kept it. Confirm it by eye.',
     },
-    document?.type === 'insurance' && LAST_DAY,
     publicName && {
       title: `Passengers will see “${publicName}”`,
       message: 'Check that this is their given name and initial, and that the two faces match.',

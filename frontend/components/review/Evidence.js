@@ -1,6 +1,6 @@
 import { accountName } from '../../utils/accounts';
 import { formatMoment } from '../../utils/dates';
-import { adviceFor, subjectOf } from '../../utils/checks';
+import { LAST_DAY, adviceFor, subjectOf } from '../../utils/checks';
 import { describeDocumentEvent } from '../../utils/documents';
 import { IDENTITY_STATES, describeIdentityEvent } from '../../utils/identity';
 import { IdentityFacts } from '../identity/IdentityFacts';
@@ -69,6 +69,7 @@ function DocumentEvidence({ review }) {
           />
         </RowGroup>
         <Advice review={review} />
+        {review.open && document.type === 'insurance' && <Banner {...LAST_DAY} />}
       </Section>
       <History items={events.map(describeDocumentEvent)} />
     </Columns>
