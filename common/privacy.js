@@ -46,7 +46,7 @@ export const PRIVACY_NOTICE = {
       icon: 'car-outline',
       title: 'Rides',
       subtitle:
-        'Vehicles, fares, messages and ratings, for your history and a driver’s trust score. Staff can read rating comments. Admins can see a ride’s plate, addresses and covering documents, and export them as proof of cover.',
+        'Vehicles, fares, messages and ratings, for your history and a driver’s trust score. Staff can read rating comments. Admins can see a ride’s passenger, plate, addresses and covering documents, and export them as proof of cover.',
     },
     {
       icon: 'face-man-outline',

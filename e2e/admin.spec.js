@@ -4,7 +4,10 @@ import { expect, test } from './support/fixtures.js';
 import { giveReason } from './support/journeys.js';
 
 // Tests share a server, so each person needs a name that no other test has.
-const uniqueName = (first) => `${first} ${randomUUID().slice(0, 8)}`;
+const uniqueName = (first) =>
+  `${first} ${randomUUID()
+    .slice(0, 8)
+    .replace(/\d/g, (digit) => 'ghijklmnop'[digit])}`;
 
 const entries = (phone, name) => phone.getByRole('article', { name }).filter({ visible: true });
 
@@ -79,7 +82,7 @@ test('a reviewer reads rating comments and due dates, but cannot act', async ({
   people,
 }) => {
   const name = uniqueName('Dana');
-  const [rider, driver] = [await people.passenger(), await people.driver({ displayName: name })];
+  const [rider, driver] = [await people.passenger(), await people.driver({ legalName: name })];
   const { id } = await people.ride(rider, driver, 'completed');
   await rider.post(`/rides/${id}/rating`, {
     rating: 2,

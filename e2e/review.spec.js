@@ -63,7 +63,7 @@ test.describe(() => {
     expect((await boxOf('Selfie')).y).toBe((await boxOf('ID photo')).y);
     await phone.setViewportSize({ width: 320, height: 640 });
 
-    await phone.press(/Maren Before.*Suspended/);
+    await phone.press(/Maren Okafor.*Suspended/);
     await expect(phone).toHaveURL(new RegExp(first.id));
     await phone.press('Back');
     await phone.press('Approve');

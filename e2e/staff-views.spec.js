@@ -65,7 +65,7 @@ test('an admin in France traces a driver from the records to their reports, and 
   await phone.goto('/audit');
   await phone.sees('Actor: Dana Żółć');
   await phone.seesNo('Tom Innocent');
-  await phone.tapOn(phone.button('Actor: Dana Żółć').first());
+  await phone.tapOn(phone.getByRole('link', { name: 'Actor: Dana Żółć' }).first());
   await expect(phone).toHaveURL(new RegExp(dana.id));
 
   await phone.goto(`/users/${olive.id}`);

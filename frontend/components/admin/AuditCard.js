@@ -17,7 +17,7 @@ function PersonLine({ userId, ...line }) {
   const open = useOpen();
   if (!userId) return <Line {...line} />;
   return (
-    <Touchable style={styles.person} onPress={() => open('User', { userId })}>
+    <Touchable role="link" style={styles.person} onPress={() => open('User', { userId })}>
       <Stack grow>
         <Line {...line} />
       </Stack>

@@ -1,4 +1,4 @@
-import { findRow, findRows, isAnyOf, pick } from '../../database/rows.js';
+import { findRow, isAnyOf, pick } from '../../database/rows.js';
 
 const NO_FIELDS = { legalName: null, dateOfBirth: null, countryCode: null };
 const PLAIN_FIELDS = [
@@ -33,10 +33,9 @@ export const approvedIdentityOf = async (unit, { identityId }) =>
   identityId && openSubmission(unit, await findRow(unit.db, 'verifications', identityId));
 
 /** The legal name of each of these users who is verified, by their id. */
-export async function legalNamesOf(unit, users) {
-  const ids = [...users].map(({ identityId }) => identityId).filter(Boolean);
-  const approved = [...(await findRows(unit.db, 'verifications', ids)).values()];
-  return new Map(approved.map((row) => [row.userId, openSubmission(unit, row).legalName]));
+export function legalNamesOf(unit, users) {
+  const verifiedIds = [...users].filter(({ identityId }) => identityId).map(({ id }) => id);
+  return verifiedNamesOf(unit, verifiedIds);
 }
 
 /**
