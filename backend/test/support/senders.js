@@ -65,7 +65,9 @@ export async function startMailServer(options) {
       async onData(stream, { envelope, secure }, done) {
         const to = envelope.rcptTo.map(({ address }) => address);
         const from = envelope.mailFrom.address;
-        mail.inbox.push({ from, to, secure, ...readMail(await text(stream)) });
+        const raw = await text(stream).catch(() => null);
+        if (raw === null) return done(new Error('The sender died in mid-message'));
+        mail.inbox.push({ from, to, secure, ...readMail(raw) });
         await mail.beforeReply?.();
         done();
       },

@@ -23,7 +23,7 @@ export function CarPosition({ ride: { pickup, dropoff, driverPosition } }) {
           />
         </View>
         <Text variant="row" selectable>{`${lat.toFixed(5)}, ${lng.toFixed(5)}`}</Text>
-        <Text variant="meta">{`${formatAge(at, now)}. Pull down to update.`}</Text>
+        <Text variant="meta">{`${formatAge(at, now)}. Open the report again for a newer one.`}</Text>
       </Card>
     </Section>
   );

@@ -1,5 +1,5 @@
-import { spellDate } from '@ride/common/calendar.js';
 import { DOCUMENT_TYPES } from '@ride/common/documents.js';
+import { URGENT_RENEWAL_DAYS } from '@ride/common/limits.js';
 import { accountName } from '../../utils/accounts';
 import { subjectOf } from '../../utils/checks';
 import { useOpen } from '../../hooks/screen/navigation';
@@ -15,7 +15,7 @@ export function QueueCard({ item, time, chip }) {
   const urgent = item.oldPaperExpiry && {
     tone: 'warning',
     icon: 'calendar-alert',
-    label: `Old paper ends ${spellDate(item.oldPaperExpiry)}`,
+    label: `Old one ends within ${URGENT_RENEWAL_DAYS} days`,
   };
   return (
     <PersonCard

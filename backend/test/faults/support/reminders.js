@@ -1,7 +1,7 @@
 import { DAY_MS } from '#common/limits.js';
 
 /** A zone where it is about noon, since reminders wait for the owner's morning. */
-function zoneAtNoon() {
+export function zoneAtNoon() {
   const hoursBehind = new Date().getUTCHours() - 12;
   return `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
 }
