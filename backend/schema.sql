@@ -592,7 +592,7 @@ create index users_status_idx on users (status) where staff_role = 'admin';
 create trigger refill_listing after update of public_name on users for each row execute function
   refill_listing('id');
 
--- A car, and its owner or fleet. It is retired, never edited.
+-- A car, and its owner or fleet. Its plate never changes, and it is retired, not deleted.
 create table vehicles (
   id uuid default gen_random_uuid() primary key,
   seq bigint generated always as identity,

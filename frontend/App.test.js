@@ -152,6 +152,23 @@ test('Wallet: killed while the camera is open, the app comes back to the form wi
   expect(screen.getByLabelText('Issuer')).toHaveDisplayValue('Sample Mutual');
 });
 
+test('Wallet: killed at the camera with only the type chosen, the form keeps that too', async () => {
+  ImagePicker.launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
+  launch();
+  await press('Add document');
+  await press('Type: not chosen');
+  await fire(screen.findByRole('radio', { name: 'Insurance' }), 'press');
+  await press('Camera');
+  screen.unmount();
+
+  launch();
+  expect(await screen.findByLabelText('Type: Insurance')).toBeOnTheScreen();
+  const drafts = async () => (await deviceStore.names()).filter((name) => /^draft/.test(name));
+  expect(await drafts()).toHaveLength(1);
+  await press('Back');
+  expect(await drafts()).toEqual([]);
+});
+
 test('Wallet: killed during an upload, the app still has the photos, and sends one document', async () => {
   const details = { number: 'AB 9876', issueDate: '2020-01-01', expiryDate: '2099-01-01' };
   const added = { ...LICENCE, id: 'd2', status: 'pending', hasPhotos: false };

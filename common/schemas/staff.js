@@ -1,5 +1,5 @@
 import { AUDIT_ACTIONS, OUTCOMES, STAFF_ROLES } from '../accounts.js';
-import { choice, flag, form, id, line, pageFields, reasonSchema } from './fields.js';
+import { choice, contact, flag, form, id, line, pageFields, reasonSchema } from './fields.js';
 import { idOrShortId } from './ids.js';
 
 export const decisionSchema = reasonSchema.shape({
@@ -8,6 +8,8 @@ export const decisionSchema = reasonSchema.shape({
 });
 
 export const roleSchema = reasonSchema.shape({ staffRole: choice('Role', STAFF_ROLES).required() });
+
+export const contactMoveSchema = reasonSchema.shape({ contact: contact() });
 
 export const usersQuery = form({ ...pageFields, q: line('Search', 254) });
 

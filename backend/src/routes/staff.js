@@ -1,9 +1,9 @@
-import { contactMoveSchema } from '#common/schemas/contactMove.js';
 import { rideRecordsQuery } from '#common/schemas/documents.js';
 import { plateQuery } from '#common/schemas/driving.js';
 import { pageQuery, reasonSchema } from '#common/schemas/fields.js';
 import {
   auditQuery,
+  contactMoveSchema,
   decisionSchema,
   reportsQuery,
   roleSchema,

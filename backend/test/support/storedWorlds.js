@@ -51,6 +51,14 @@ export async function assertOpensWhole(folder, env) {
     }
     await assert.rejects(service.sql('delete from audit_entries'), /not allowed/);
 
+    const refused = await service.sql(
+      "select refusal_reason from documents where status = 'rejected' or revoked_at is not null",
+    );
+    assert.ok(
+      refused.length && refused.every((row) => row.refusal_reason),
+      'refusals keep a reason',
+    );
+
     const people = createPeople(service);
     const driver = createClient(service, world.tokens.driver);
     const rider = createClient(service, world.tokens.rider);

@@ -7,7 +7,7 @@ import { useToast } from '../../context/feedback';
 import { useDraft } from '../../hooks/forms/drafts';
 import { useOpenListOf, useWallet } from '../../hooks/wallet/documents';
 import { newDraftName } from '../../hooks/wallet/unsent';
-import { fleetChoice, presetFrom } from '../../utils/documentForm';
+import { fleetChoice, isBegun, presetFrom } from '../../utils/documentForm';
 import { findDocument } from '../../utils/wallet';
 
 const SENT = { title: 'Sent for review', body: 'We will notify you of the decision.' };
@@ -37,6 +37,15 @@ export function AddDocumentScreen({ navigation, route }) {
     if (!name) navigation.setParams({ draft: newDraftName() });
     else if (draft && send) navigation.setParams({ send: undefined });
   }, [name, draft, send, navigation]);
+
+  useEffect(
+    () =>
+      navigation.addListener(
+        'beforeRemove',
+        () => isBegun(draft?.read().values) || draft?.discard(),
+      ),
+    [draft, navigation],
+  );
 
   if ((renews || vehicleId) && !query.data) {
     return (

@@ -1,5 +1,5 @@
 import { normaliseContact } from '@ride/common/contact.js';
-import { contactMoveSchema } from '@ride/common/schemas/contactMove.js';
+import { contactMoveSchema } from '@ride/common/schemas/staff.js';
 import { string } from 'yup';
 import { completing } from '../../hooks/forms/saving';
 import { useAccountStep } from '../../hooks/staff/admin';

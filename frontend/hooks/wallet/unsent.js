@@ -11,14 +11,14 @@ const PREFIX = 'document.';
 /** Each paper gets a draft of its own, so that adding one never touches another. */
 export const newDraftName = () => PREFIX + newId();
 
-/** Discards the drafts that have nothing left to send, and gives the rest. */
+/** Discards the drafts that have arrived, and gives those that hold something to send. */
 async function sortOutDrafts(documents) {
   const unsent = [];
   for (const draft of await openDrafts(PREFIX)) {
     const { values } = draft.read();
     const document = documents.find((one) => isMadeFrom(one, draft));
-    if (!isBegun(values) || (document && hasArrived(document, draft))) await draft.discard();
-    else unsent.push({ draft, values, documentId: document?.id });
+    if (document && hasArrived(document, draft)) await draft.discard();
+    else if (isBegun(values)) unsent.push({ draft, values, documentId: document?.id });
   }
   return unsent;
 }

@@ -1,3 +1,0 @@
-import { contact, reasonSchema } from './fields.js';
-
-export const contactMoveSchema = reasonSchema.shape({ contact: contact() });
