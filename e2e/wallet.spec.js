@@ -187,7 +187,11 @@ test('an operator enters one policy for every car, and renews it the same way', 
   await phone.press('Send for review');
   await expect(phone.text('Your insurance is waiting for review.')).toHaveCount(2);
 
-  await people.decide((await operator.get('/documents'))[0].id);
+  const [policy] = await operator.get('/documents');
+  const desk = await openPhone(await people.admin(), { path: `/reviews/${policy.id}` });
+  await desk.press('Approve');
+  await desk.sees('It covers every car in Sample Cars');
+  await people.decide(policy.id);
   await expect(phone.button(/F[12].*Covered/)).toHaveCount(2);
   await phone.press(/^Insurance.*Every car in Sample Cars/);
   await phone.press('Renew');

@@ -14,6 +14,7 @@ import { forgetToken, saveToken } from './services/storage/token';
 
 jest.mock('./navigation/screens/rides', () => ({ screens: [] }));
 jest.mock('./navigation/screens/fleet', () => ({ screens: [] }));
+jest.mock('./navigation/screens/review', () => ({ screens: [] }));
 jest.mock('./navigation/screens/admin', () => ({ screens: [] }));
 jest.mock(
   'react-native-safe-area-context',
