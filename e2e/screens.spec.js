@@ -52,6 +52,7 @@ const VISITS = {
     Compliance: '12 days left',
     FleetVehicles: 'FL33 TAA',
     CreateFleet: 'Fleet name',
+    RenameFleet: 'Fleet name',
     InviteDriver: LONG.fleet,
   },
   admin: {
@@ -61,6 +62,7 @@ const VISITS = {
     Report: 'On my way',
     Users: 'Lee Leaver',
     User: LONG.words,
+    UserReports: LONG.words,
     UserRides: LONG.address,
     Plates: 'Who holds a plate?',
     RideRecords: 'Both days are included',

@@ -59,6 +59,8 @@ export async function fillInDocument(
 
 export async function decide(phone, verb, reason) {
   await phone.press(verb);
+  await phone.field('Reason').waitFor();
+  for (const tick of await phone.getByRole('checkbox').all()) await phone.tapOn(tick);
   await giveReason(phone, /^Submit/, reason);
 }
 
