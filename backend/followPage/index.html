@@ -17,6 +17,8 @@
       <dd id="driver"></dd>
       <dt>Car</dt>
       <dd id="car"></dd>
+      <dt>Plate</dt>
+      <dd id="plate"></dd>
       <dt>Going to</dt>
       <dd id="dropoff"></dd>
     </dl>

@@ -16,7 +16,7 @@ function fill(texts) {
 }
 
 function showOnly(status, hint) {
-  fill({ status, hint, driver: '', car: '', dropoff: '' });
+  fill({ status, hint, driver: '', car: '', plate: '', dropoff: '' });
   element('map').hidden = element('facts').hidden = true;
 }
 
@@ -48,7 +48,8 @@ async function showRide({ status, driver, vehicle, position, dropoff }, now) {
     status: HEADLINES[status],
     hint: describePosition(position, now),
     driver: driver.displayName,
-    car: `${vehicle.colour} ${vehicle.make} ${vehicle.model}, ${vehicle.plate}`,
+    car: `${vehicle.colour} ${vehicle.make} ${vehicle.model}`,
+    plate: vehicle.plate,
     dropoff: dropoff.addressText,
   });
   element('map').hidden = element('facts').hidden = false;
