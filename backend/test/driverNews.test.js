@@ -93,7 +93,7 @@ test("members hear when the fleet's policy lapses, is renewed and is revoked", a
   assert.deepEqual(titlesFor(members[1], 'fleet_cover'), [stopped]);
   await passDays(2);
   await revoke(renewal);
-  await insure();
+  await insure({ vehicleId: undefined, fleetId: operator.fleet.id });
   for (const member of members)
     assert.deepEqual(titlesFor(member, 'fleet_cover'), [stopped, started, stopped, started]);
   assert.deepEqual(titlesFor(ownCar, 'fleet_cover'), []);
