@@ -90,6 +90,7 @@ function describeCompany({ role, status, driver, passenger }) {
     passenger: [driver, 'I am waiting for', 'I am riding with', 'I rode with'],
     driver: [passenger, 'I am picking up', 'I am driving', 'I drove'],
   }[role];
+  if (status === 'cancelled') return `My ride with ${other.displayName} was cancelled`;
   return `${{ in_progress: riding, completed: ended }[status] ?? waiting} ${other.displayName}`;
 }
 

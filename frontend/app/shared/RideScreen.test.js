@@ -23,6 +23,7 @@ jest.mock('../../services/server/socket', () => ({ socket: new (require('node:ev
 jest.mock('../../hooks/screen/navigation', () => ({ useOpen: () => () => {} }));
 jest.mock('@react-navigation/native', () => ({
   useNavigation: () => ({ getState() {}, navigate() {} }),
+  useIsFocused: () => true,
   useRoute: () => ({ params: {} }),
 }));
 jest.mock('../../components/ui/Icon', () => ({ Icon: () => null, IconCircle: () => null }));
@@ -57,16 +58,18 @@ const RIDE = {
 
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-async function openRide(ride) {
+async function openRide(ride, user = USER) {
   Object.assign(mockPhone.replies, {
     'GET /rides/r1': { data: ride },
     'GET /rides': { data: [ride] },
     'GET /rides/r1/messages': { data: [] },
+    'GET /rides/r1/reports': { data: [] },
+    'GET /offers': { data: [] },
     'GET /places': { data: [] },
   });
   render(
     <QueryClientProvider client={queryClient}>
-      <UserProvider value={USER}>
+      <UserProvider value={user}>
         <FeedbackProvider>
           <OverlayHost>
             <RideWatcher />
@@ -195,6 +198,29 @@ test('a screen reader hears each step once', async () => {
   socket.emit('ride:changed', arrived);
   await wait(5000);
   expect(announced()).toEqual(['Drive to the pickup', 'Wait for Pat']);
+});
+
+test.each([
+  ['in_progress', 'complete', 'completed', /I rode with Dana S\./],
+  ['arrived', 'cancel', 'cancelled', /My ride with Dana S\. was cancelled/],
+])('Safety stays open if the driver ends a ride that is %s', async (from, step, status, words) => {
+  const ride = { ...RIDE, role: 'passenger', status: from, emergencyNumber: '999' };
+  await openRide(ride, { ...USER, status: 'active' });
+  fireEvent.press(screen.getByLabelText('Safety'));
+  await wait(100);
+
+  const updatedAt = new Date().toISOString();
+  const events = [...RIDE.events, { step, status, actor: 'driver', createdAt: updatedAt }];
+  const ended = { ...ride, status, events, createdAt: AT, updatedAt, driverPosition: null };
+  Object.assign(mockPhone.replies, {
+    'GET /rides/r1': { data: ended },
+    'GET /rides': { data: [] },
+  });
+  socket.emit('ride:changed', ended);
+  await wait(1000);
+  expect(screen.getByText('Emergency: call 999')).toBeOnTheScreen();
+  expect(screen.getByText(words)).toBeOnTheScreen();
+  expect(screen.queryByText('How was your ride?')).toBeNull();
 });
 
 test('the first position puts the car on the map', async () => {

@@ -69,7 +69,7 @@ function RouteCard({ ride }) {
   );
 }
 
-export function EndedRide({ ride }) {
+export function EndedRide({ ride, safety }) {
   const open = useOpen();
   const repeatTrip = useRepeatTrip();
   const hasMessages = useMessages(ride).data?.length > 0;
@@ -95,7 +95,7 @@ export function EndedRide({ ride }) {
 
   return (
     <Screen footer={footer}>
-      <SafetyCheck ride={ride} />
+      <SafetyCheck safety={safety} />
       {completed ? <FareBar ride={ride} due={isFresh} /> : <Outcome ride={ride} />}
       <MessageAlert ride={ride} />
       {needsDriver && <NextDriver ride={ride} />}
@@ -121,7 +121,7 @@ export function EndedRide({ ride }) {
           onPress={openMessages}
         />
       )}
-      {completed && isPassenger && <RatingCard ride={ride} />}
+      {completed && isPassenger && <RatingCard ride={ride} mayAsk={!safety.isOpen} />}
       <OwnReports rideId={ride.id} />
       <RideHelp ride={ride} />
       <Section title="Route">

@@ -1,5 +1,4 @@
 import { isMatched } from '@ride/common/rideSteps.js';
-import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useToast } from '../../context/feedback';
 import { driverPositionNow } from '../../hooks/rides/rides';
@@ -13,7 +12,6 @@ import { LiveDetails } from './LiveDetails';
 import { DriverMarker, Headline } from './LiveProgress';
 import { NextStep } from './NextStep';
 import { SafetyCheck } from './SafetyCheck';
-import { SafetySheet } from './SafetySheet';
 
 // Any narrower, and two pills would cover the car.
 const ROOM_FOR_WORDS = 360;
@@ -27,12 +25,10 @@ function MapButton(props) {
   );
 }
 
-export function LiveRide({ ride }) {
+export function LiveRide({ ride, safety }) {
   const toast = useToast();
-  const [showingSafety, setShowingSafety] = useState(false);
   const { pickup, dropoff, hasPosition } = ride;
   const car = hasPosition && (() => driverPositionNow(ride.id));
-  const showSafety = () => setShowingSafety(true);
 
   async function navigate() {
     if (!(await openInMaps(nextStopOf(ride))))
@@ -40,34 +36,31 @@ export function LiveRide({ ride }) {
   }
 
   return (
-    <>
-      <MapStage
-        share={0.66}
-        map={{
-          pickup,
-          dropoff,
-          movingMark: (Anchor) => <DriverMarker Anchor={Anchor} rideId={ride.id} />,
-          frame: ride.status === 'accepted' && car ? [pickup, car] : [pickup, dropoff, car],
-          frameKey: `${ride.status} ${hasPosition}`,
-        }}
-        notice={<MessageAlert ride={ride} />}
-        corner={
-          isMatched(ride) && (
-            <Inline>
-              <MapButton icon="shield-outline" label="Safety" onPress={showSafety} />
-              {ride.role === 'driver' && (
-                <MapButton icon="navigation-variant" label="Navigate" onPress={navigate} />
-              )}
-            </Inline>
-          )
-        }
-        header={<Headline ride={ride} />}
-        footer={<NextStep ride={ride} onSafety={showSafety} />}
-      >
-        <SafetyCheck ride={ride} />
-        <LiveDetails ride={ride} />
-      </MapStage>
-      {showingSafety && <SafetySheet ride={ride} onClose={() => setShowingSafety(false)} />}
-    </>
+    <MapStage
+      share={0.66}
+      map={{
+        pickup,
+        dropoff,
+        movingMark: (Anchor) => <DriverMarker Anchor={Anchor} rideId={ride.id} />,
+        frame: ride.status === 'accepted' && car ? [pickup, car] : [pickup, dropoff, car],
+        frameKey: `${ride.status} ${hasPosition}`,
+      }}
+      notice={<MessageAlert ride={ride} />}
+      corner={
+        isMatched(ride) && (
+          <Inline>
+            <MapButton icon="shield-outline" label="Safety" onPress={safety.open} />
+            {ride.role === 'driver' && (
+              <MapButton icon="navigation-variant" label="Navigate" onPress={navigate} />
+            )}
+          </Inline>
+        )
+      }
+      header={<Headline ride={ride} />}
+      footer={<NextStep ride={ride} onSafety={safety.open} />}
+    >
+      <SafetyCheck safety={safety} />
+      <LiveDetails ride={ride} />
+    </MapStage>
   );
 }

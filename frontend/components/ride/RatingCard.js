@@ -1,6 +1,5 @@
 import { isActive } from '@ride/common/accounts.js';
 import { RATING_TAGS } from '@ride/common/rating.js';
-import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useUser } from '../../context/session';
 import { useStored } from '../../hooks/screen/stored';
@@ -10,13 +9,12 @@ import { Button, Card, Inline, Tag, Text } from '../ui';
 import { RatingSheet } from './RatingSheet';
 import { Stars } from './Stars';
 
-/** The passenger's rating of a completed ride. The sheet opens by itself once, and then on request. */
-export function RatingCard({ ride }) {
+/** The passenger's rating of a completed ride. The sheet opens by itself once, when it `mayAsk`. */
+export function RatingCard({ ride, mayAsk }) {
   const user = useUser();
   const [askedAbout, setAskedAbout, loaded] = useStored('askedToRate', null);
   const [requested, setRequested] = useState(false);
-  const { safety } = useRoute().params;
-  const due = loaded && !safety && askedAbout !== ride.id && endedJustNow(ride, serverNow());
+  const due = loaded && mayAsk && askedAbout !== ride.id && endedJustNow(ride, serverNow());
 
   function close() {
     setRequested(false);
