@@ -2764,6 +2764,10 @@ components:
           type: boolean
         revocation: { $ref: '#/components/schemas/ReviewRevocation' }
         anyCar: { description: A policy that would cover its holder in any car., type: boolean }
+        fleet:
+          description: The fleet whose every car this policy would cover.
+          type: [object, 'null']
+          properties: { id: { $ref: '#/components/schemas/Id' }, name: { type: string } }
         publicName:
           description: The name that passengers see once this identity is approved.
           type: [string, 'null']

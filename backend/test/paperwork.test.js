@@ -43,7 +43,10 @@ describe('one policy for a fleet', () => {
     const { operator, member, fleetId, car } = await smallFleet();
     const policy = await insure(operator, { fleetId });
     assertHas(policy, { fleetId, fleetName: 'Sample Cars', vehicleId: null });
-    assertHas(await admin.get(`/reviews/${policy.id}`), { anyCar: false });
+    assertHas(await admin.get(`/reviews/${policy.id}`), {
+      anyCar: false,
+      fleet: { id: fleetId, name: 'Sample Cars' },
+    });
 
     const later = await people.addVehicle(operator, { fleetId });
     const second = { ...operator, fleet: await operator.post('/fleets', { name: 'Second' }) };

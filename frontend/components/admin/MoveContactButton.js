@@ -21,7 +21,9 @@ export function MoveContactButton({ account }) {
   const write = useAccountStep(account.id, 'contact');
   if (account.staffRole !== 'none' || account.status === 'deletion_requested') return null;
   return (
+    // The key closes the dialog once the move shows, even if its reply was lost.
     <ReasonButton
+      key={account.authId}
       label="Change contact"
       done="Contact changed"
       question={{

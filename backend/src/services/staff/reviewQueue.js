@@ -153,6 +153,7 @@ async function describeDocumentItem(unit, row, owner) {
     document,
     vehicle: row.vehicleId && presentVehicle(await findRow(unit.db, 'vehicles', row.vehicleId)),
     anyCar: isAnyCarPolicy(row),
+    fleet: row.fleetId && pick(await findRow(unit.db, 'fleets', row.fleetId), ['id', 'name']),
     revocation: reasonAndTime(events.find(({ revoked }) => revoked)),
     events,
   };
