@@ -1,7 +1,7 @@
 openapi: 3.1.0
 info:
   title: Driver Verification Ride API
-  version: 0.3.0
+  version: 0.4.0
   description: |
     Send `Authorization: Bearer TOKEN`, with the token from `/auth/verify`. Bodies are JSON, and
     unknown fields are dropped. Money is a decimal string, and a date is `YYYY-MM-DD`.
