@@ -73,7 +73,10 @@ const HASH = '(?<![A-Za-z0-9_-])[A-Za-z0-9_-]{43}(?![A-Za-z0-9_-])';
 
 /** The tables that hold `text` anywhere, in any case. */
 export async function tablesHolding(service, text) {
-  const tables = await service.sql(`select tablename from pg_tables where schemaname = 'public'`);
+  // Events on their way to other servers pass through a table, which Socket.IO empties each minute.
+  const tables = await service.sql(`
+    select tablename from pg_tables
+    where schemaname = 'public' and tablename <> 'socket_io_attachments'`);
   const searches = tables.map(
     ({ tablename }) => `
       select '${tablename}' as name from ${tablename} whole_row
