@@ -4,6 +4,7 @@ const USE = 'Limitations as to use // ';
 const SDP = 'Use for social, domestic and pleasure purposes';
 
 export const COVERING = [
+  'Use for the carriage of passengers for hire and reward by prior booking only.',
   'Excluded drivers: // None // Vehicle use: Livery',
   `${USE}Use for social domestic and pleasure purposes and for the carriage of passengers for hire or // reward in connection with the Policyholder's business as a Private Hire driver.`,
   `${USE}Social, Domestic & Pleasure and Private Hire (pre-booked only).`,
@@ -222,6 +223,11 @@ export const EXCLUDING = [
 
 /** They settle nothing, or only a person could tell. None may pass. */
 export const UNCLEAR = [
+  'Permitted uses // [x] Social, domestic and pleasure // [ ] Private hire',
+  'Permitted uses // X Social, domestic and pleasure // Private hire',
+  'Permitted uses // Commuting|V // Private hire',
+  'Permitted uses // Commuting (x) // Private hire ( )',
+  'Class of use (tick one) // Commuting // Private hire',
   'The policy does not cover // Use: // a) for hire or reward',
   'The policy does not cover // Use: for hire or reward',
   'Public or Livery Conveyance Exclusion Endorsement applies',

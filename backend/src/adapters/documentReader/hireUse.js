@@ -1,6 +1,7 @@
 // Whether a policy covers carrying passengers for payment. Saying so wrongly is the worst mistake,
 // so a grant needs plain words, and any doubt gives `unreadable`.
 import {
+  ASKS_FOR_TICK,
   DENIAL,
   DENIAL_AFTER,
   DENIALS_HEADING,
@@ -13,12 +14,13 @@ import {
   LIFTED,
   OTHER_HEADING,
   OTHER_VERB,
+  TICK_BOX,
   tidied,
   TWO_DENIALS,
   USE_LABEL,
   USES,
 } from './hireWords.js';
-import { isLost } from './lines.js';
+import { isLevelWith, isLost } from './lines.js';
 import { statementsIn } from './statements.js';
 
 const MAX_QUOTE = 240;
@@ -194,6 +196,15 @@ function mentionsOn(pages) {
     .flatMap(({ mentions }) => mentions);
 }
 
+/** The engine cannot tell which boxes are ticked, and often drops the empty ones. */
+function hasTickBoxes(lines) {
+  const uses = lines.filter(({ text }) => usesIn(tidied(text)).length > 0);
+  const isByUse = (line) => uses.some((use) => isLevelWith(use, line));
+  return lines.some(
+    (line) => ASKS_FOR_TICK.test(line.text) || (TICK_BOX.test(line.text) && isByUse(line)),
+  );
+}
+
 function verdict(result, mentions) {
   const words = [...new Set(mentions.map(({ quote }) => quote))].join(' … ');
   if (!words) return { result };
@@ -215,7 +226,7 @@ export function checkHireUse(pages) {
   // Couriers' policies say "hire and reward" too.
   const isForGoods = [...find('granted', 'goods'), ...find('named', 'goods')].length > 0;
   const grants = find('granted', 'passengers', 'taxi', 'street', !isForGoods && 'hire');
-  const isWhole = !pages.flat().some(isLost);
+  const isWhole = !pages.flat().some(isLost) && !pages.some(hasTickBoxes);
 
   const refusals = find('denied', 'passengers', 'riders', 'name');
   if (refusals.length > 0) return verdict('differs', refusals);

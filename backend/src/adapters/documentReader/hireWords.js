@@ -70,6 +70,10 @@ export const HEDGE =
   contact, \bcall\b, tell us, inform us, notify, \bneed, requir, \bmust\b, \bwish, \bwant, appl(?:y|ied) for, request, pending, previous, \bmeans\b, defin, example,
   \btick, \bwe (?:also )?(?:offer|sell|arrange), specialist, separate, occupation, waiting, period (?:1|one), logged, until, \bbefore\b, (?:^|\s)[xv](?:\W*$|\s)`);
 
+/** A box, tick or cross at either end of a line, as the engine reads them, or a request for one. */
+export const TICK_BOX = /^(?:\[.?\]?|\( ?x? ?\)|\W*[xv](?: |\W*$))|(?:\[.?\]|\( ?x? ?\))$/i;
+export const ASKS_FOR_TICK = anyOf(String.raw`\btick(?:ed)?\b, check (?:one|all|box), marked with`);
+
 /** They make a mention a grant, even with no heading. */
 export const GRANT =
   anyOf(String.raw`^use[ds]?\b, \buse[ds]? (?:for|as|in connection), ^(?:for )?(?:the )?carr(?:iage|ying), social\W*domestic, cover(?:s|ed)\b,
@@ -77,7 +81,7 @@ export const GRANT =
   permit(?:s|ted), allow(?:s|ed), \byes\W*$, \buse\W*$, \bonly\W*$`);
 const GRANT_WORDS =
   `a accordance all allowed allows also and any applies are as at authority auto basis be being
-  booked both business by can car carriage carry carrying certificate class classification
+  booked booking bookings prior advance both business by can car carriage carry carrying certificate class classification
   commercial commuting company comprehensive connected connection conveyance council cover
   coverage covered covers description domestic driver drivers during employer endorsement
   extended extends fare fares fee for from goods her him hire his in include included includes
