@@ -57,13 +57,13 @@ export function AppNavigator() {
       <SafetyStrip />
       <Stack.Navigator screenLayout={hostScreen} screenOptions={{ header: StackHeader }}>
         <Stack.Screen name="Tabs" component={ModeTabs} options={{ headerShown: false }} />
-        {screens.map(({ name, component, title, path, options }) => (
+        {screens.map(({ name, component, title, path }) => (
           <Stack.Screen
             key={name}
             name={name}
             component={component}
             getId={idFromPath(path)}
-            options={{ title, ...options }}
+            options={{ title }}
           />
         ))}
       </Stack.Navigator>

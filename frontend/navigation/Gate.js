@@ -2,7 +2,7 @@ import { useIsRestoring } from '@tanstack/react-query';
 import { Suspense, lazy, useDeferredValue, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SignInScreen } from '../app/auth/SignInScreen';
-import { Stage } from '../components/shell/Stage';
+import { Stage } from '../components/shell/Frame';
 import { Crashed, Loading, QueryState } from '../components/ui';
 import { useSession, useUserQuery } from '../context/session';
 

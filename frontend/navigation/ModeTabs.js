@@ -64,7 +64,7 @@ export function ModeTabs() {
         tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
       }}
     >
-      {screensNamed(tabs).map(({ name, component, title, icon, tabLabel = title, options }) => (
+      {screensNamed(tabs).map(({ name, component, title, icon, tabLabel = title }) => (
         <Tabs.Screen
           key={name}
           name={name}
@@ -75,7 +75,6 @@ export function ModeTabs() {
             tabBarBadge: badgeOf(counts[name]),
             tabBarAccessibilityLabel: tabLabel,
             tabBarIcon: ({ color }) => <Icon name={icon} size={24} color={color} />,
-            ...options,
           }}
         />
       ))}

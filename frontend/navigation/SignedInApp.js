@@ -1,6 +1,6 @@
 import { isActive } from '@ride/common/accounts.js';
 import { WelcomeScreen } from '../app/auth/WelcomeScreen';
-import { Stage } from '../components/shell/Stage';
+import { Stage } from '../components/shell/Frame';
 import { UndoBar } from '../components/shell/UndoBar';
 import { ModeProvider } from '../context/mode';
 import { UserProvider } from '../context/session';

@@ -1,3 +1,4 @@
+import { firstNameOf } from '@ride/common/accounts.js';
 import { formatMoney } from '@ride/common/fare.js';
 import { spellDistance } from '@ride/common/geo.js';
 import { MINUTE_MS } from '@ride/common/limits.js';
@@ -73,8 +74,7 @@ export const awaitsRating = (ride) =>
 /** "Pay £8.33 to Alan". No money moves through the app, so nothing says that it has been paid. */
 export function spellPaymentDue(ride) {
   if (ride.role === 'driver') return `Collect ${fareOf(ride)}`;
-  const { gone, displayName } = ride.driver;
-  return `Pay ${fareOf(ride)} to ${gone ? 'your driver' : displayName.split(' ')[0]}`;
+  return `Pay ${fareOf(ride)} to ${ride.driver.gone ? 'your driver' : firstNameOf(ride.driver)}`;
 }
 
 /** A driver who has changed country can have earned in two currencies. */

@@ -1,4 +1,4 @@
-import { isActive } from '@ride/common/accounts.js';
+import { firstNameOf, isActive } from '@ride/common/accounts.js';
 import { describeBar } from '@ride/common/wallet.js';
 import { useState } from 'react';
 import { useUser } from '../../context/session';
@@ -59,6 +59,7 @@ export function OnlineCard({ offer, status }) {
   const setOnline = useSetOnline();
   const [refusal, setRefusal] = useState(null);
   const eligible = offer.eligible && isActive(user);
+  // A refusal is hidden once the switch has moved anyway, or the item that it named has been met.
   const isStillTrue =
     offer.online !== setOnline.input?.online &&
     !offer.checklist.some(({ item, met }) => met && item === refusal?.item);
@@ -85,7 +86,7 @@ export function OnlineCard({ offer, status }) {
         <Text
           variant="hero"
           heading
-        >{`Hello, ${user.displayName?.split(' ')[0] ?? 'driver'}`}</Text>
+        >{`Hello, ${user.displayName ? firstNameOf(user) : 'driver'}`}</Text>
         {!offer.eligible && (
           <Text color="muted">{`To take rides${vehicle ? ` in ${vehicle.plate}` : ''}, you need all of these.`}</Text>
         )}

@@ -6,45 +6,25 @@ import { scaleOf } from './camera';
 import { declutter, LABEL_BOX } from './declutter';
 import { LAYERS, mapColors } from './mapStyle';
 
-// In lengths of the scale bar.
-const RING_RADII = [2, 1];
-
-function Rings({ Anchor, point, step }) {
-  const square = (steps) => ({ width: 2 * steps * step, height: 2 * steps * step });
-  return (
-    <Anchor point={point} box={square(RING_RADII[0])} layer={LAYERS.rings}>
-      {RING_RADII.map((steps) => (
-        <View key={steps} style={[styles.ring, square(steps)]} />
-      ))}
-    </Anchor>
-  );
-}
-
-/** The names of places, and rings of distance around the user when no trip is shown. */
+/** The names of places. */
 export function Bearings({ Anchor, scene, view, area }) {
-  const { pickup, dropoff, me, cars, labels, holdsPin, units } = scene;
+  const { pickup, dropoff, me, cars, labels, holdsPin } = scene;
   const marks = [pickup, dropoff, me, holdsPin && view, ...cars].filter(Boolean);
   const route = pickup && dropoff && [pickup, dropoff];
-  const origin = !dropoff && (pickup ?? me);
-  return (
-    <>
-      {origin && <Rings Anchor={Anchor} point={origin} step={scaleOf(view, units).width} />}
-      {declutter(labels, { marks, route }, view, area).map((label) => (
-        <Anchor key={label.name} point={label} box={LABEL_BOX} layer={LAYERS.label}>
-          <View style={styles.dot} />
-          <Text
-            aria-hidden
-            variant="meta"
-            numberOfLines={1}
-            allowFontScaling={false}
-            style={styles.name}
-          >
-            {label.name}
-          </Text>
-        </Anchor>
-      ))}
-    </>
-  );
+  return declutter(labels, { marks, route }, view, area).map((label) => (
+    <Anchor key={label.name} point={label} box={LABEL_BOX} layer={LAYERS.label}>
+      <View style={styles.dot} />
+      <Text
+        aria-hidden
+        variant="meta"
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={styles.name}
+      >
+        {label.name}
+      </Text>
+    </Anchor>
+  ));
 }
 
 /** The data credit, and a scale bar if there are no streets, just above the sheet. */
@@ -68,13 +48,6 @@ export function MapFoot({ view, area, scene: { units, isBare } }) {
 }
 
 const styles = StyleSheet.create({
-  ring: {
-    position: 'absolute',
-    borderRadius: radius.pill,
-    borderWidth: 1.5,
-    borderColor: `${colors.route}26`,
-    backgroundColor: `${colors.route}08`,
-  },
   dot: { width: 6, height: 6, borderRadius: radius.pill, backgroundColor: colors.faint },
   name: {
     position: 'absolute',

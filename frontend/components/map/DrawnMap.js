@@ -6,13 +6,12 @@ import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { Bearings, MapFoot } from './Bearings';
 import { clampZoom, middleOf, shift, toScreen } from './camera';
-import { centredOn, mapColors, ROUTE_WIDTH } from './mapStyle';
+import { centredOn, GRID_STEP, mapColors, ROUTE_WIDTH } from './mapStyle';
 import { Marks } from './Marks';
 import { StreetTiles } from './StreetTiles';
 
 export const ZOOM_BUTTONS_WIDTH = size.touch;
 
-const GRID_STEP = 64;
 const ZOOM_BUTTONS = [
   { label: 'Zoom in', icon: 'plus', by: 1 },
   { label: 'Zoom out', icon: 'minus', by: -1 },

@@ -1,7 +1,7 @@
 import { project, TILE_SIZE as TILE } from '@ride/common/mercator.js';
 import { bounds, GridLayer, point, PolyUtil } from 'leaflet';
 import { kmPerPoint } from './camera';
-import { mapColors } from './mapStyle';
+import { GRID_STEP, mapColors } from './mapStyle';
 
 // The coastline can be a kilometre or two out. So land is widened by that much, and the sea fades
 // away as the map closes in: a seafront street must never appear to be under water.
@@ -16,10 +16,9 @@ const ATLASES = {
 };
 const FINE_FROM_ZOOM = 7;
 
-const GRID = [
-  { step: 32, width: 1, opacity: 0.75 },
-  { step: 128, width: 2, opacity: 1 },
-];
+// With no streets, a grid shows that the map is moving.
+const gridLines = (towards) => `linear-gradient(to ${towards}, ${mapColors.grid} 2px, #0000 0)`;
+const GRID = `${gridLines('right')} 0 0 / ${GRID_STEP}px, ${gridLines('bottom')} 0 0 / 100% ${GRID_STEP}px`;
 
 /** The atlas lets a ring jump across the date line, which would draw a stripe round the world. */
 function unwrap(ring) {
@@ -77,10 +76,10 @@ function drawSea(context, rings, { x, y, z }, lat) {
   context.globalAlpha = Math.min(1, (SEA_FADES.to - z) / (SEA_FADES.to - SEA_FADES.from));
   context.fillStyle = mapColors.water;
   context.fillRect(0, 0, TILE, TILE);
+  // The land is cut out of the sea, and shows the map's own background.
   Object.assign(context, {
     globalAlpha: 1,
-    fillStyle: mapColors.land,
-    strokeStyle: mapColors.land,
+    globalCompositeOperation: 'destination-out',
     lineWidth: 2 * widening,
     lineJoin: 'round',
   });
@@ -88,18 +87,7 @@ function drawSea(context, rings, { x, y, z }, lat) {
   context.stroke(land);
 }
 
-function drawGrid(context) {
-  context.fillStyle = mapColors.grid;
-  for (const { step, width, opacity } of GRID) {
-    context.globalAlpha = opacity;
-    for (let at = 0; at < TILE; at += step) {
-      context.fillRect(at, 0, width, TILE);
-      context.fillRect(0, at, TILE, width);
-    }
-  }
-}
-
-/** Land and sea, behind the street tiles. With no streets, a grid shows that the map is moving. */
+/** Land and sea, behind the street tiles. */
 export function createLandLayer(map, hasGrid) {
   const Layer = GridLayer.extend({
     createTile(coords) {
@@ -107,15 +95,12 @@ export function createLandLayer(map, hasGrid) {
       canvas.width = canvas.height = Math.round(TILE * devicePixelRatio);
       const context = canvas.getContext('2d');
       context.scale(canvas.width / TILE, canvas.width / TILE);
-      if (hasGrid) drawGrid(context);
+      if (hasGrid) canvas.style.background = GRID;
       if (coords.z >= SEA_FADES.to) return canvas;
 
       const { lat } = map.unproject(coords.multiplyBy(TILE), coords.z);
       loadCoasts(coords.z).then((rings) => {
-        if (!rings || !canvas.isConnected) return;
-        context.clearRect(0, 0, TILE, TILE);
-        drawSea(context, rings, coords, lat);
-        if (hasGrid) drawGrid(context);
+        if (rings && canvas.isConnected) drawSea(context, rings, coords, lat);
       });
       return canvas;
     },

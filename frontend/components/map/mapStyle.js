@@ -6,9 +6,10 @@ export const mapColors = { ...GROUND_COLORS, grid: colors.card };
 export const PIN_BOX = { width: 36, height: 84 };
 
 export const ROUTE_WIDTH = 4;
+export const GRID_STEP = 64;
 
 /** Marks in stacking order. */
-export const LAYERS = { rings: 0, label: 1, me: 2, car: 3, selectedCar: 4, pin: 5 };
+export const LAYERS = { label: 1, me: 2, car: 3, selectedCar: 4, pin: 5 };
 
 export const centredOn = ({ x, y }, { width, height }) => ({
   position: 'absolute',

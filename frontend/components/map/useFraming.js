@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
 import { fitView, showsClearly } from './camera';
 
-// The map moves once a followed car is this many points into a margin, or it could close in this much.
+// The map follows a car once that is `SLACK` points too near an edge, or the trip would still fit
+// with `ZOOM_SLACK` more zoom.
 const SLACK = 6;
 const ZOOM_SLACK = 0.75;
 
@@ -28,7 +29,8 @@ export function useFraming({ frame, frameKey, area, holdsPin, closest }) {
   const [state, setState] = useState(framed);
   const held = useRef(false);
 
-  // A wider view may bring streets back into sight, so only backing out is automatic.
+  // The map zooms out by itself where it has no streets, but never back in: zooming out can bring
+  // streets into sight, and it would then bounce between the two views.
   const isTooClose = closest < state.closest && !state.chosen;
   if (subject !== state.subject || isTooClose) setState(framed());
   else if (size !== state.size || cover !== state.cover) {

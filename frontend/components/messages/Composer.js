@@ -1,10 +1,10 @@
 import { messageSchema } from '@ride/common/schemas/rides.js';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useOnline } from '../../context/connectivity';
 import { useApiForm } from '../../hooks/forms/forms';
 import { useLeaveGuard } from '../../hooks/forms/leaveGuard';
 import { space } from '../../theme';
-import { IconButton, Pill, TextField } from '../ui';
+import { IconButton, Pill, PillStrip, TextField } from '../ui';
 
 const QUICK_REPLIES = {
   passenger: ['I am at the pickup', 'Coming now', 'Two minutes, please', 'Where are you?'],
@@ -24,16 +24,11 @@ export function Composer({ ride, onSend }) {
   return (
     <>
       {['accepted', 'arrived'].includes(ride.status) && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.replies}
-        >
+        <PillStrip>
           {QUICK_REPLIES[ride.role].map((text) => (
             <Pill key={text} label={text} disabled={disabled} onPress={() => onSend(text)} />
           ))}
-        </ScrollView>
+        </PillStrip>
       )}
       <TextField
         form={form}
@@ -59,7 +54,4 @@ export function Composer({ ride, onSend }) {
   );
 }
 
-const styles = StyleSheet.create({
-  replies: { gap: space.sm },
-  send: { marginRight: -space.sm },
-});
+const styles = StyleSheet.create({ send: { marginRight: -space.sm } });

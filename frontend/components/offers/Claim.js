@@ -4,7 +4,7 @@ import { size, space, tones } from '../../theme';
 import { spellLapsed, spellPassed } from '../../utils/claim';
 import { Banner, Icon, Text, Touchable } from '../ui';
 
-/** That a driver's checks hold in this car, with the list a tap away, or which no longer do. */
+/** Says that the driver and car pass every check, with the list a tap away, or names those that lapsed. */
 export function Claim({ checks }) {
   const [listed, setListed] = useState(false);
   const passed = spellPassed(checks);

@@ -3,10 +3,10 @@ import { space, tones } from '../../theme';
 import { spellRating } from '../../utils/rides';
 import { Icon, Inline, Text } from '../ui';
 
-export function DriverName({ driver, variant = 'row' }) {
+export function DriverName({ driver }) {
   return (
     <Inline gap={space.xs}>
-      <Text variant={variant} numberOfLines={1} style={styles.name}>
+      <Text variant="row" numberOfLines={1} style={styles.name}>
         {driver.displayName}
       </Text>
       {driver.verified && (

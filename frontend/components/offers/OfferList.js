@@ -5,7 +5,7 @@ import { spellPassed } from '../../utils/claim';
 import { Stack, Text } from '../ui';
 import { OfferCard } from './OfferCard';
 
-/** The drivers to choose from, with why they stand in this `order` and what is true of them all. */
+/** The drivers to choose from, with notes on their `order` and on what was checked. */
 export function OfferList({ offers, order, selected, onSelect }) {
   const { distance } = useRegion();
   const [leader] = offers;

@@ -1,4 +1,4 @@
-// The parts of a `useBooking`.
+// What the confirm sheet and the next best driver's card both show. `booking` is a `useBooking`.
 import { fareOf } from '../../utils/rides';
 import { Banner, Button } from '../ui';
 import { Claim } from './Claim';

@@ -1,21 +1,14 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useOpen } from '../../hooks/screen/navigation';
 import { useSavedPlaces } from '../../hooks/places/places';
-import { space } from '../../theme';
 import { iconOfLabel } from '../../utils/places';
-import { Pill } from '../ui';
+import { Pill, PillStrip } from '../ui';
 
 export function SavedPills({ onChoose }) {
   const open = useOpen();
   const places = useSavedPlaces().data ?? [];
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.pills}
-    >
+    <PillStrip>
       {places.map((place) => (
         <Pill
           key={place.id}
@@ -26,12 +19,8 @@ export function SavedPills({ onChoose }) {
         />
       ))}
       <Pill label="Save a place" icon="plus" onPress={() => open('AddPlace')} />
-    </ScrollView>
+    </PillStrip>
   );
 }
 
-const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  saved: { maxWidth: 200 },
-  pills: { gap: space.sm },
-});
+const styles = StyleSheet.create({ saved: { maxWidth: 200 } });

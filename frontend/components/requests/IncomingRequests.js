@@ -59,7 +59,7 @@ export function IncomingRequests() {
   const requests = (useLiveRides().data ?? [])
     .filter((ride) => isWaitingRequest(ride) && new Date(ride.deadlineAt) > serverNow())
     .sort((one, other) => new Date(one.deadlineAt) - new Date(other.deadlineAt));
-  // Accepting one request closes the rest, which needs no telling.
+  // Accepting one request closes the rest, so the driver is not shown each of them going.
   const isDriving = useCurrentRide()?.role === 'driver';
   const wantedId = isDriving ? undefined : (heldId ?? requests[0]?.id);
   if (wantedId !== heldId) hold(wantedId);

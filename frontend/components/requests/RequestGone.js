@@ -5,6 +5,7 @@ import { useRide } from '../../hooks/rides/rides';
 import { describeRideEvent, lastEventOf } from '../../utils/rides';
 import { EmptyState } from '../ui';
 
+// Long enough to read why the request has gone.
 const READ_MS = 4000;
 
 /** Takes the place of a request that has ended. With no others `waiting`, it leaves by itself. */

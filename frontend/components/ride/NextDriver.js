@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useFirst } from '../../hooks/places/first';
 import { useBooking } from '../../hooks/rides/booking';
 import { useOffers } from '../../hooks/rides/offers';
 import { useCurrentRide } from '../../hooks/rides/rides';
@@ -37,8 +37,7 @@ export function NextDriver({ ride }) {
   const query = useOffers(ride, useIsFocused());
   const saidNo = lastEventOf(ride).actor === 'driver' && ride.driverId;
   const offers = query.data?.filter(({ driver }) => driver.id !== saidNo);
-  const [first, setFirst] = useState(null);
-  if (!first && offers?.length) setFirst(offers[0]);
+  const first = useFirst(offers?.[0]);
 
   return (
     <Card>

@@ -63,7 +63,7 @@ function useRideChanges(openRide) {
 
     if (live?.safetyCheckAt && !before.safetyCheckAt) return tell({ title: 'Are you all right?' });
     if (live?.status === before.status) return;
-    // A request that goes unaccepted says so where it was ringing.
+    // `RequestGone` tells a driver of a request that ended without being accepted.
     if (isWaitingRequest(before)) return live && openRide(id);
 
     const latest = live ?? knownRide(id);
@@ -102,7 +102,10 @@ function useReopenRide(openRide) {
   }, [settled]);
 }
 
-/** While a driver works their position flows. The screen stays on for that, and for any ride. */
+/**
+ * Reports a driver's position while they are online or driving.
+ * Keeps the screen on then, and on any ride.
+ */
 function useDeviceAtWork() {
   useDemoLocation();
   const drives = useUser().modes.some((mode) => DRIVER_MODES.includes(mode));

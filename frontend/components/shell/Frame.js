@@ -2,6 +2,8 @@ import { useMemo } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme';
+import { OverlayHost } from '../ui';
+import { Question } from './Feedback';
 import { ServiceStrips } from './Strips';
 
 /** Keeps everything inside clear of the keyboard, sheets and dialogs included. */
@@ -11,15 +13,18 @@ export const KeyboardFrame = ({ children }) => (
   </KeyboardAvoidingView>
 );
 
-/** Takes care of the status bar once, so that no screen has to. */
-export function StatusFrame({ children }) {
+/** Keeps screens clear of the status bar, and draws sheets and dialogs over all of them. */
+export function Stage({ children }) {
   const insets = useSafeAreaInsets();
   const remaining = useMemo(() => ({ ...insets, top: 0 }), [insets]);
   return (
-    <View style={[styles.fill, { paddingTop: insets.top }]}>
-      <ServiceStrips />
-      <SafeAreaInsetsContext value={remaining}>{children}</SafeAreaInsetsContext>
-    </View>
+    <OverlayHost>
+      <View style={[styles.fill, { paddingTop: insets.top }]}>
+        <ServiceStrips />
+        <SafeAreaInsetsContext value={remaining}>{children}</SafeAreaInsetsContext>
+      </View>
+      <Question />
+    </OverlayHost>
   );
 }
 

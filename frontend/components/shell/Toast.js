@@ -32,7 +32,7 @@ export function Toast({ title, body, tone = 'good', onPress, onClose }) {
         style={[styles.toast, { borderLeftColor: tones[tone].text }]}
       >
         <Touchable onPress={follow} style={styles.words}>
-          {/* A notice that opens is whole where it leads. */}
+          {/* One that can be tapped may be cut short, since the screen that it opens says it all. */}
           <Text numberOfLines={onPress && 3} style={styles.lines}>
             <Text variant="label" style={styles.lines}>
               {title}

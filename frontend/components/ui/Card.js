@@ -29,9 +29,9 @@ export function Card({ onPress, selected, large, outlined, style, ...props }) {
 export const Divider = () => <PaperDivider bold />;
 
 /** A card of rows with hairlines between them. */
-export function RowGroup({ outlined, children, style }) {
+export function RowGroup({ outlined, children }) {
   return (
-    <View style={[styles.card, styles.group, outlined && styles.outlined, style]}>
+    <View style={[styles.card, styles.group, outlined && styles.outlined]}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}
@@ -49,7 +49,6 @@ export function Section({ title, children, style }) {
       <Text variant="eyebrow" heading style={styles.eyebrow}>
         {title}
       </Text>
-
       {children}
     </Stack>
   );

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, size, space, tones } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -18,7 +18,7 @@ export function Chip({ label, icon, tone = 'neutral', style }) {
 }
 
 /** A small grey fact, such as a seat count. */
-export const Tag = ({ style, ...props }) => <Chip style={[styles.tag, style]} {...props} />;
+export const Tag = (props) => <Chip style={styles.tag} {...props} />;
 
 /**
  * A small rounded button.
@@ -42,6 +42,19 @@ export function Pill({ label, icon, menu, selected, accessibilityLabel, style, .
     </Touchable>
   );
 }
+
+/** One line of pills, which scrolls sideways. */
+export const PillStrip = ({ children }) => (
+  <ScrollView
+    horizontal
+    showsHorizontalScrollIndicator={false}
+    keyboardShouldPersistTaps="handled"
+    style={styles.strip}
+    contentContainerStyle={styles.pills}
+  >
+    {children}
+  </ScrollView>
+);
 
 const styles = StyleSheet.create({
   badge: {
@@ -70,5 +83,7 @@ const styles = StyleSheet.create({
   selected: { backgroundColor: colors.ink, borderColor: colors.ink },
   faded: { opacity: 0.5 },
   chevron: { marginLeft: -2, marginRight: -6 },
+  strip: { flexGrow: 0, flexShrink: 0 },
+  pills: { gap: space.sm },
   shrink: { flexShrink: 1 },
 });

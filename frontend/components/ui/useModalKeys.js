@@ -5,7 +5,7 @@ import { BackHandler, Keyboard } from 'react-native';
 export function useModalKeys(_panel, onClose) {
   const close = useEffectEvent(onClose);
 
-  // The keyboard belonged to a field that is now covered.
+  // The field that opened the keyboard is now covered.
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {

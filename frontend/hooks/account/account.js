@@ -49,7 +49,7 @@ export function useTimeZoneSync() {
     if (!due || told.current === timeZone) return;
     told.current = timeZone;
     api.patch('/me', { timeZone }, { bestEffort: true }).then(
-      () => refresh(),
+      () => refresh('/'),
       () => (told.current = null),
     );
   }, [due, timeZone]);

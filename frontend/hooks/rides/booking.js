@@ -25,7 +25,7 @@ const book = ({ quote, pickup, dropoff, note, requirePin }) =>
     { isOver: (ride) => !isLive(ride) },
   );
 
-/** The ride that a try with no reply did make, even if it has been declined since. */
+/** If a booking got no reply but did make a ride, that ride, even if it has since been declined. */
 function useRideMadeBy(unansweredTry) {
   const [latest] =
     useApiQuery('/rides', {

@@ -37,7 +37,7 @@ const offerWrite = {
   refreshes: ['/me/offer'],
 };
 
-/** For the vehicle or fares. Pass `online` as it stands. */
+/** Changes the vehicle or fares. The input must also hold the offer's current `online`. */
 export const useChangeOffer = () => useWrite(saveOffer, offerWrite);
 
 const LOCATION_PROBLEMS = {

@@ -1,3 +1,4 @@
+// A mark is one person's choice to trust or to block another.
 import { blurPoint, pointParam } from '@ride/common/geo.js';
 import { SEARCH_AGAIN_MS } from '@ride/common/traffic.js';
 import { keepPreviousData } from '@tanstack/react-query';
@@ -6,7 +7,7 @@ import { otherPartyOf } from '../../utils/rides';
 import { setCached, usePagedQuery, useWrite } from '../server/api';
 import { showRide } from './rides';
 
-// Where each role keeps its marks on the other.
+// By the role of the person who chooses.
 const LISTS = {
   passenger: { trusted: '/trusted-drivers', blocked: '/blocked-drivers' },
   driver: { blocked: '/blocked-passengers' },

@@ -41,6 +41,7 @@ export const useCurrentRide = () => useLiveRides().data?.find((ride) => !isWaiti
 
 export const useRideHistory = (params) => usePagedQuery('/rides', { params, keep: true });
 
+/** Puts news that has just arrived into the cache. */
 export function overwrite(queryKey, data) {
   queryClient.setQueryData(queryKey, data);
   // A reply that is still on its way may be older than this, and must not replace it.
@@ -71,7 +72,7 @@ async function takeStep(rideId, { step, ...details }) {
 /** Takes `{step}` with any of `pin`, `reason` and `note`. */
 export const useRideStep = (rideId) =>
   useWrite((input) => takeStep(rideId, input), {
-    // The only ride left to such an account is one under way, which it may finish.
+    // A suspended or closing account may finish a ride that is under way.
     whileInactive: true,
     onSuccess(ride) {
       showRide(ride);

@@ -25,7 +25,7 @@ function useChosenPickup({ pickup }) {
   return useNow(MINUTE_MS) - pickup?.chosenAt < CHOICE_LASTS_MS ? pickup : undefined;
 }
 
-/** The last fix that showed a real move. It outlasts a lost signal. */
+/** The phone's position, ignoring small wobbles. The last one is kept if the signal is lost. */
 function useSteadyFix({ point, approximate }) {
   const [steady, setSteady] = useState({ point, approximate });
   const isSameFix = () =>

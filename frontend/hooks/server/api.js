@@ -17,16 +17,15 @@ export const keyOf = (path, params = {}) => [...segmentsOf(path), params];
 // A query that needs no network reads the device, such as its location.
 const isFromServer = ({ options }) => options.networkMode !== 'always';
 
-/** Refetches whatever is shown from these paths or below them; with no path, everything. */
+/** Refetches whatever is shown from these paths or below them. So '/' is everything. */
 export const refresh = (...paths) =>
   Promise.all(
-    (paths.length ? paths : ['/']).map((path) =>
+    paths.map((path) =>
       queryClient.invalidateQueries({ queryKey: segmentsOf(path), predicate: isFromServer }),
     ),
   );
 
-export const setCached = (path, data, params) =>
-  queryClient.setQueryData(keyOf(path, params), data);
+export const setCached = (path, data) => queryClient.setQueryData(keyOf(path), data);
 
 /**
  * Every query is refetched when its screen comes into view or is pulled. Beside TanStack's options:
@@ -85,8 +84,8 @@ export function useCanWrite({ whileInactive } = {}) {
 
 /**
  * A change on the server, made by `send(input)`. `run(input, onDone)` shows a failure as a toast,
- * and `attempt(input)` throws it. Both keep the `send` of their own render, so an answer does what
- * its question asked. Beside TanStack's options:
+ * and `attempt(input)` throws it. Both use the `send` of the render that made them, so a dialog
+ * that was opened earlier still does what it said. Beside TanStack's options:
  * - refreshes: the paths that it puts out of date
  * - whileInactive: a suspended or closing account may make it too
  */
@@ -98,9 +97,8 @@ export function useWrite(send, { refreshes = [], whileInactive, ...options } = {
     ...options,
     mutationFn: (intent) => intent.send(intent.input),
     onSuccess: (result, { input }) => options.onSuccess?.(result, input),
-    onError: (error, { input }) => options.onError?.(error, input),
     // Also after a failure: the write may have arrived, or the screen was out of date.
-    onSettled: () => refreshes.forEach((path) => refresh(path)),
+    onSettled: () => void refresh(...refreshes),
   });
   const attempt = (input) => mutation.mutateAsync({ send, input });
 

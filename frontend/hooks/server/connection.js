@@ -33,7 +33,7 @@ function keepConnected() {
       refreshRidesAndOffer();
       clearTimeout(catchUpTimer);
       catchUpTimer = setTimeout(refreshIfNewsWasMissed, catchUpDelay());
-    } else refresh();
+    } else refresh('/');
     noteSocketOpened();
   }
 

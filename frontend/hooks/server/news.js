@@ -27,7 +27,7 @@ function addToInbox(notification) {
 export async function refreshIfNewsWasMissed() {
   const known = unreadNow();
   await refresh('/notifications/unread');
-  if (unreadNow() !== known) refresh();
+  if (unreadNow() !== known) refresh('/');
 }
 
 /** While the socket is down, finds new notifications by asking the inbox for its latest. */
@@ -47,7 +47,7 @@ function usePolledNews(onNews) {
     known.current = data;
     if (!before || !latest || latest.id === before[0]?.id) return;
     // Other news may have come between two polls, with no event to say what changed.
-    refresh();
+    refresh('/');
     tell(latest);
   }, [data]);
 }
@@ -58,7 +58,7 @@ export function useNews(onNews) {
   useSocketEvent('score:changed', () => refresh('/me/driver-summary', '/me/trust-score'));
   useSocketEvent('notification', (notification) => {
     addToInbox(notification);
-    (NOTIFICATION_KINDS[notification.kind]?.refreshes ?? ['/']).forEach((path) => refresh(path));
+    refresh(...(NOTIFICATION_KINDS[notification.kind]?.refreshes ?? ['/']));
     onNews(notification);
   });
 }

@@ -7,7 +7,7 @@ import * as settings from './settings';
 import * as wallet from './wallet';
 
 /**
- * Each area lists its `screens` as `{name, component, title, path, icon?, tabLabel?, options?}`,
+ * Each area lists its `screens` as `{name, component, title, path, icon?, tabLabel?}`,
  * and may list `overlays`: components that stay mounted while someone is signed in.
  */
 const AREAS = [account, wallet, review, rides, fleet, admin, settings];

@@ -1,11 +1,9 @@
 import { AddVehicleScreen } from '../../app/driver/AddVehicleScreen';
-import { BlockedPassengersScreen } from '../../app/driver/BlockedPassengersScreen';
 import { DriveScreen } from '../../app/driver/DriveScreen';
 import { FaresScreen } from '../../app/driver/FaresScreen';
 import { TrustScoreScreen } from '../../app/driver/TrustScoreScreen';
 import { VehiclesScreen } from '../../app/driver/VehiclesScreen';
 import { AddPlaceScreen } from '../../app/passenger/AddPlaceScreen';
-import { BlockedScreen } from '../../app/passenger/BlockedScreen';
 import { DriverScreen } from '../../app/passenger/DriverScreen';
 import { HomeScreen } from '../../app/passenger/HomeScreen';
 import { OffersScreen } from '../../app/passenger/OffersScreen';
@@ -13,6 +11,7 @@ import { PinScreen } from '../../app/passenger/PinScreen';
 import { SavedPlacesScreen } from '../../app/passenger/SavedPlacesScreen';
 import { TripSearchScreen } from '../../app/passenger/TripSearchScreen';
 import { TrustedScreen } from '../../app/passenger/TrustedScreen';
+import { BlockedDriversScreen, BlockedPassengersScreen } from '../../app/shared/BlockedScreen';
 import { MessagesScreen } from '../../app/shared/MessagesScreen';
 import { ReportAnswersScreen } from '../../app/shared/ReportAnswersScreen';
 import { RideReportScreen } from '../../app/shared/RideReportScreen';
@@ -31,7 +30,7 @@ export const screens = [
   { name: 'Messages', component: MessagesScreen, title: 'Messages', path: 'messages/:rideId' },
   { name: 'Rides', component: RidesScreen, title: 'Rides', path: 'rides', icon: 'history' },
   { name: 'Trusted', component: TrustedScreen, title: 'Trusted', path: 'trusted', icon: 'heart' },
-  { name: 'Blocked', component: BlockedScreen, title: 'Blocked drivers', path: 'blocked' },
+  { name: 'Blocked', component: BlockedDriversScreen, title: 'Blocked drivers', path: 'blocked' },
   {
     name: 'BlockedPassengers',
     component: BlockedPassengersScreen,

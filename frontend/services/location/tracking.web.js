@@ -1,10 +1,4 @@
 import { createReporter } from './trackingReports';
 
-// A browser gives positions only to a page that is in view.
-const reporter = createReporter();
-
-export async function startTracking(options) {
-  reporter.start(options);
-}
-
-export const stopTracking = reporter.stop;
+// A browser gives positions only to a page that is in view, so there is no background task.
+export const { start: startTracking, stop: stopTracking } = createReporter();

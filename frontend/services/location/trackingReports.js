@@ -13,8 +13,9 @@ const newRun = () => ({ timer: null, sampling: false, sending: false, onRide: fa
 const refreshOffer = () => queryClient.invalidateQueries({ queryKey: ['me', 'offer'] });
 
 /**
- * Takes a fix on a beat, and reports those that are worth it, so reports end when fixes do.
- * `onActive(boolean)` is called on every beat and on stopping.
+ * Reads the position at intervals, and sends those that `isWorthReporting`. An old one is never sent
+ * again, so a phone that loses its position falls silent. `onActive(true)` is called at every
+ * interval, and `onActive(false)` on stopping.
  */
 export function createReporter(onActive = () => {}) {
   // Not null at first: the system can start the app just to deliver a position.

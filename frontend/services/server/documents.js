@@ -36,7 +36,8 @@ async function findEarlier(draft) {
   }
 }
 
-// An upload arrives whole or not at all, and adds to the end. So those held were the first sent.
+// An upload arrives whole or not at all, and its photos go last. So a document with two files
+// holds the first two photos that were sent.
 const heldPhotos = ({ fileKeys }, draft) =>
   fileKeys.map((_key, index) => draft.read().upload?.uris[index]);
 

@@ -17,7 +17,7 @@ const EARLIER_TRY_ARRIVED = {
 /** The writes that the server may or may not have made, as `{method, path, key, at}`. */
 let doubts = [];
 
-/** Whether `next` may undo a doubtful write, after which the same request is a new intent. */
+/** Whether `next` may undo an unconfirmed write. If so, sending that again is no longer a retry. */
 const overtakes = (next, { method, path }) => method !== 'post' || next.path.startsWith(`${path}/`);
 
 async function repeatUntilAnswered(send, [delay, ...laterDelays], deadline) {

@@ -34,7 +34,7 @@ async function loadKey() {
 let openKey;
 const keyInUse = async () => (openKey ??= await loadKey());
 
-// Encrypting takes time, so without turns an earlier write could land after a later one.
+// Calls run one at a time. Encrypting is slow, so an earlier write could land after a later one.
 let lastTurn = Promise.resolve();
 const inTurn =
   (work) =>
@@ -51,7 +51,7 @@ async function read(name) {
 }
 
 export const shelf = {
-  // What a lost key sealed is gone, and the app starts without it.
+  // If the key has been lost, the text cannot be decrypted, and counts as missing.
   getItem: inTurn((name) => read(name).catch(() => null)),
   setItem: inTurn(async (name, text) =>
     AsyncStorage.setItem(PREFIX + name, await seal(text, await keyInUse())),

@@ -1,10 +1,17 @@
-import { Avatar, Button, Row, RowGroup, Screen } from '../ui';
-import { PagedList } from '../ui/PagedList';
+import { Avatar, Button, Row, RowGroup, Screen } from '../../components/ui';
+import { PagedList } from '../../components/ui/PagedList';
 import { useBlockedBy, useSetMark } from '../../hooks/rides/marks';
 import { formatDay } from '../../utils/dates';
 
-/** The people whom the user has blocked in `role`. `hint` says how to block one. */
-export function BlockedList({ role, hint }) {
+const HINTS = {
+  driver:
+    'A driver whom you block is never offered to you. You can block one from their profile or after a low rating.',
+  passenger:
+    'A passenger whom you block can never book you, and is not told. To block one, open their ride or request under Rides.',
+};
+
+/** The people whom the user has blocked in `role`. */
+function BlockedList({ role }) {
   const setMark = useSetMark(role);
   const whom = role === 'passenger' ? 'driver' : 'passenger';
   return (
@@ -34,9 +41,12 @@ export function BlockedList({ role, hint }) {
         empty={{
           icon: 'account-cancel-outline',
           title: `No blocked ${whom}s`,
-          hint,
+          hint: HINTS[whom],
         }}
       />
     </Screen>
   );
 }
+
+export const BlockedDriversScreen = () => <BlockedList role="passenger" />;
+export const BlockedPassengersScreen = () => <BlockedList role="driver" />;
