@@ -200,17 +200,9 @@ test('a screen reader hears each step once', async () => {
   expect(announced()).toEqual(['Drive to the pickup', 'Wait for Pat']);
 });
 
-test.each([
-  ['in_progress', 'complete', 'completed', /I rode with Dana S\./],
-  ['arrived', 'cancel', 'cancelled', /My ride with Dana S\. was cancelled/],
-])('Safety stays open if the driver ends a ride that is %s', async (from, step, status, words) => {
-  const ride = { ...RIDE, role: 'passenger', status: from, emergencyNumber: '999' };
-  await openRide(ride, { ...USER, status: 'active' });
-  fireEvent.press(screen.getByLabelText('Safety'));
-  await wait(100);
-
+async function endRide(ride, step, status) {
   const updatedAt = new Date().toISOString();
-  const events = [...RIDE.events, { step, status, actor: 'driver', createdAt: updatedAt }];
+  const events = [...ride.events, { step, status, actor: 'driver', createdAt: updatedAt }];
   const ended = { ...ride, status, events, createdAt: AT, updatedAt, driverPosition: null };
   Object.assign(mockPhone.replies, {
     'GET /rides/r1': { data: ended },
@@ -218,8 +210,26 @@ test.each([
   });
   socket.emit('ride:changed', ended);
   await wait(1000);
+}
+
+test.each([
+  ['in_progress', 'complete', 'completed', /I rode with Dana S\./],
+  ['arrived', 'cancel', 'cancelled', /My ride with Dana S\. was cancelled/],
+])('Safety stays open if the driver ends a ride that is %s', async (from, step, status, words) => {
+  const ride = { ...RIDE, role: 'passenger', status: from, emergencyNumber: '999' };
+  await openRide(ride, { ...USER, status: 'active' });
+  fireEvent.press(screen.getByLabelText('Safety'));
+  await endRide(ride, step, status);
   expect(screen.getByText('Emergency: call 999')).toBeOnTheScreen();
   expect(screen.getByText(words)).toBeOnTheScreen();
+  expect(screen.queryByText('How was your ride?')).toBeNull();
+});
+
+test('the rating sheet does not cover “Are you all right?” after a ride ends far away', async () => {
+  const ride = { ...RIDE, role: 'passenger', status: 'in_progress' };
+  await openRide(ride, { ...USER, status: 'active' });
+  await endRide({ ...ride, safetyCheckAt: AT }, 'complete', 'completed');
+  expect(screen.getByText('Are you all right?')).toBeOnTheScreen();
   expect(screen.queryByText('How was your ride?')).toBeNull();
 });
 

@@ -1,7 +1,6 @@
 import { DOCUMENT_TYPES } from '@ride/common/documents.js';
 import { findVehicle } from '@ride/common/wallet.js';
 import { View } from 'react-native';
-import { useMyOffer } from '../../hooks/rides/driving';
 import { useOpen } from '../../hooks/screen/navigation';
 import { useCanWrite } from '../../hooks/server/api';
 import { useWallet } from '../../hooks/wallet/documents';
@@ -23,10 +22,9 @@ function UnmetIdentity() {
   );
 }
 
-function UnmetVehicle() {
+function UnmetVehicle({ offer: { barredBy } }) {
   const open = useOpen();
   const canWrite = useCanWrite();
-  const barredBy = useMyOffer().data?.barredBy;
   return (
     <UnmetRow
       title="Vehicle"
@@ -36,9 +34,9 @@ function UnmetVehicle() {
   );
 }
 
-function UnmetDocument({ type }) {
+function UnmetDocument({ type, offer }) {
   const { wallet } = useWallet();
-  const vehicle = findVehicle(wallet, useMyOffer().data?.cover.vehicleId);
+  const vehicle = findVehicle(wallet, offer.cover.vehicleId);
   return <ShortfallRow wallet={wallet} vehicle={vehicle} type={type} />;
 }
 
@@ -54,14 +52,14 @@ const documentItem = (type) => ({
 });
 
 /** What going online needs. Each unmet row leads to where it is put right. */
-export const Checklist = ({ checklist }) => (
+export const Checklist = ({ offer }) => (
   <View>
-    {checklist.map(({ item, met }) => {
+    {offer.checklist.map(({ item, met }) => {
       const { title, done, Unmet } = ITEMS[item] ?? documentItem(item);
       return met ? (
         <Row key={item} icon="check" tone="good" title={title} subtitle={done} />
       ) : (
-        <Unmet key={item} type={item} />
+        <Unmet key={item} type={item} offer={offer} />
       );
     })}
   </View>

@@ -107,7 +107,7 @@ export function OnlineCard({ offer, status }) {
         </>
       ) : (
         <>
-          <Checklist checklist={offer.checklist} />
+          <Checklist offer={offer} />
           {refusalBanner}
           <Button label="Go online" write={setOnline} onPress={() => switchTo(true)} />
         </>

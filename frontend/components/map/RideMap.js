@@ -1,5 +1,7 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useRegion } from '../../hooks/account/region';
+import { useMapLabels, useTilesUrl } from '../../hooks/places/places';
 import { areaOf, middleOf, radiusKmOf, ZOOMS } from './camera';
 import { fareSideOf } from './declutter';
 import { controlsWidth, MapSurface } from './MapSurface';
@@ -17,9 +19,6 @@ import { useFraming } from './useFraming';
  * - `inset`: the `{top, bottom, corner}` that overlays cover
  * - `onCentreChange(point, isClose)`: shows a fixed pin in `pinTone`, and tells where the user moved
  *   it, and whether the map is close enough for that to mean one spot
- * - `tilesUrl`: streets for the web and the drawn map, as a `{z}/{x}/{y}` template
- * - `onBareView({lat, lng, radiusKm})`: this view has no streets, and needs `labels`
- * - `labels` (`{name, lat, lng}`, most important first) and `units`: for such a view
  */
 export function RideMap({ inset, ...props }) {
   const [size, setSize] = useState(null);
@@ -40,11 +39,7 @@ function MeasuredMap({
   frameKey,
   onCentreChange,
   onPan,
-  onBareView,
   pinTone = 'pickup',
-  tilesUrl,
-  units = 'km',
-  labels = [],
   cars = [],
   ...things
 }) {
@@ -62,12 +57,11 @@ function MeasuredMap({
     closest,
   });
 
-  const askForLabels = useEffectEvent((view) =>
-    onBareView?.({ lat: view.lat, lng: view.lng, radiusKm: radiusKmOf(view, area) }),
+  const tilesUrl = useTilesUrl();
+  const { units } = useRegion();
+  const labels = useMapLabels(
+    isBare && settled ? { ...settled, radiusKm: radiusKmOf(settled, area) } : null,
   );
-  useEffect(() => {
-    if (isBare && settled) askForLabels(settled);
-  }, [isBare, settled]);
 
   function settle(view, byUser) {
     setSettled(view);

@@ -9,6 +9,11 @@ import { RideMap } from './RideMap';
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
 jest.mock('../ui/Icon', () => ({ Icon: () => null }));
+jest.mock('../../hooks/account/region', () => ({ useRegion: () => ({ units: 'km' }) }));
+jest.mock('../../hooks/places/places', () => ({
+  useTilesUrl: () => 'https://example.com/{z}/{x}/{y}.png',
+  useMapLabels: (view) => (view ? [{ name: 'Leamouth', lat: 51.49, lng: 0.012 }] : []),
+}));
 jest.mock('react-native-maps', () => {
   const { useImperativeHandle } = require('react');
   const { View } = require('react-native');
@@ -129,10 +134,8 @@ describe("the phone's own map", () => {
 
 if (Platform.OS === 'android') {
   describe('the keyless map', () => {
-    const tilesUrl = 'https://example.com/{z}/{x}/{y}.png';
     const hidden = { includeHiddenElements: true };
     const tiles = () => screen.getAllByTestId('street-tile', hidden);
-    const labels = [{ name: 'Leamouth', lat: 51.49, lng: 0.012 }];
     const touch = (name, ...heights) =>
       fireEvent(screen.getByTestId('drawn-map'), name, {
         nativeEvent: { touches: heights.map((pageY) => ({ pageX: 100, pageY })) },
@@ -141,7 +144,7 @@ if (Platform.OS === 'android') {
     function showKeyless(props, inExpoGo = false) {
       isRunningInExpoGo.mockReturnValue(inExpoGo);
       Constants.expoConfig.extra.hasMapsKey = inExpoGo;
-      show({ frame: [pickup], tilesUrl, labels, ...props });
+      show({ frame: [pickup], ...props });
     }
 
     test("is used in Expo Go even with a key, shows the server's streets, and pinches", () => {

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, column, radius, shadows, size, space } from '../../theme';
 import { MIN_OPEN_HEIGHT } from '../map/camera';
+import { RideMap } from '../map/RideMap';
 import { IconButton, Stack, useBottomInset } from '../ui';
-import { LabelledMap } from './LabelledMap';
 
 // On a short phone, or with large text, the sheet needs the room more than the map does.
 const CRAMPED_HEIGHT = 700;
@@ -39,7 +39,7 @@ export function MapStage({ map, top, notice, corner, header, footer, children, .
 
   return (
     <View style={styles.stage}>
-      <LabelledMap
+      <RideMap
         {...map}
         frameKey={frameKey}
         inset={{ ...covered, corner: corner ? covered.corner : undefined }}

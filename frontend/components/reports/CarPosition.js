@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/screen/time';
 import { radius } from '../../theme';
 import { formatAge } from '../../utils/dates';
-import { LabelledMap } from '../places/LabelledMap';
+import { RideMap } from '../map/RideMap';
 import { Card, Section, Text } from '../ui';
 
 /** Where the car of a live ride was last seen, with figures to read out to the emergency services. */
@@ -14,7 +14,7 @@ export function CarPosition({ ride: { pickup, dropoff, driverPosition } }) {
     <Section title="The car’s last position">
       <Card>
         <View style={styles.map}>
-          <LabelledMap
+          <RideMap
             pickup={pickup}
             dropoff={dropoff}
             cars={[{ id: 'car', lat, lng, selected: true }]}

@@ -19,8 +19,8 @@ import {
   statusChipOf,
   wasLetDown,
 } from '../../utils/rides';
+import { RideMap } from '../map/RideMap';
 import { MessageAlert } from '../messages/MessageAlert';
-import { LabelledMap } from '../places/LabelledMap';
 import { RouteDots } from '../places/RouteDots';
 import { OwnReports } from '../reports/OwnReports';
 import { Banner, Button, Card, Chip, IconButton, Inline, Screen, Section, Text } from '../ui';
@@ -60,7 +60,7 @@ function RouteCard({ ride }) {
     <Card>
       {pickup.lat !== null && (
         <View style={styles.map}>
-          <LabelledMap pickup={pickup} dropoff={dropoff} frame={[pickup, dropoff]} />
+          <RideMap pickup={pickup} dropoff={dropoff} frame={[pickup, dropoff]} />
         </View>
       )}
       <RouteDots trip={ride} lines={0} />
@@ -121,7 +121,9 @@ export function EndedRide({ ride, safety }) {
           onPress={openMessages}
         />
       )}
-      {completed && isPassenger && <RatingCard ride={ride} mayAsk={!safety.isOpen} />}
+      {completed && isPassenger && (
+        <RatingCard ride={ride} mayAsk={!safety.isOpen && !safety.needsAsking} />
+      )}
       <OwnReports rideId={ride.id} />
       <RideHelp ride={ride} />
       <Section title="Route">

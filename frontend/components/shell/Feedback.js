@@ -1,34 +1,36 @@
-import { createContext, useCallback, useContext, useMemo, useState } from 'react';
+import { createContext, useContext, useMemo, useState } from 'react';
 import { FeedbackContext } from '../../context/feedback';
 import { newId } from '../../services/server/ids';
 import { Dialog } from '../ui';
 import { Toast } from './Toast';
 
-const ShowingContext = createContext(null);
+const ShowingContext = createContext([]);
 
 export function FeedbackProvider({ children }) {
-  const [showing, setShowing] = useState({});
+  const [showing, setShowing] = useState([]);
 
   const feedback = useMemo(() => {
-    const put = (slot, props) => {
+    function show(kind, props) {
       const id = newId();
-      setShowing((others) => ({ ...others, [slot]: { id, props } }));
-      return () => setShowing((all) => (all[slot]?.id === id ? { ...all, [slot]: null } : all));
-    };
+      const onClose = () => setShowing((all) => all.filter((other) => other.id !== id));
+      // Undo bars pile up, so that a second deletion leaves the first one undoable.
+      const stays = (other) => other.kind !== kind || kind === 'undo';
+      setShowing((all) => [...all.filter(stays), { id, kind, props: { ...props, onClose } }]);
+      return onClose;
+    }
     return {
       toast: {
-        show: (toast) => void put('toast', toast),
-        error: (error) => void put('toast', { title: error.message, tone: 'bad' }),
-        // Each has a slot of its own, so that a second deletion leaves the first one undoable.
-        undo: (bar) => void put(`undo ${newId()}`, bar),
-        clear: () => setShowing({}),
+        show: (toast) => void show('toast', toast),
+        error: (error) => void show('toast', { title: error.message, tone: 'bad' }),
+        undo: (bar) => void show('undo', bar),
+        clear: () => setShowing([]),
       },
       ask(question, onAnswer) {
         const answerWith = (agreed) => () => {
-          remove();
+          close();
           onAnswer(agreed);
         };
-        const remove = put('question', {
+        const close = show('question', {
           ...question,
           onConfirm: answerWith(true),
           onCancel: answerWith(false),
@@ -40,33 +42,18 @@ export function FeedbackProvider({ children }) {
 
   return (
     <FeedbackContext value={feedback}>
-      <ShowingContext value={[showing, setShowing]}>{children}</ShowingContext>
+      <ShowingContext value={showing}>{children}</ShowingContext>
     </FeedbackContext>
   );
 }
 
-export function useSlot(slot) {
-  const [showing, setShowing] = useContext(ShowingContext);
-  const close = useCallback(
-    () => setShowing((others) => ({ ...others, [slot]: null })),
-    [slot, setShowing],
-  );
-  return { ...showing[slot], close };
-}
-
-export function useUndoSlots() {
-  const [showing] = useContext(ShowingContext);
-  return Object.keys(showing).filter((slot) => slot.startsWith('undo ') && showing[slot]);
-}
+/** Whatever is showing of one kind ('toast', 'undo' or 'question'), each as `{id, props}`. */
+export const useShowing = (kind) => useContext(ShowingContext).filter((one) => one.kind === kind);
 
 /** Goes inside the overlay host, so that a question opens above any sheet. */
-export function Question() {
-  const { id, props } = useSlot('question');
-  return id ? <Dialog key={id} visible {...props} /> : null;
-}
+export const Question = () =>
+  useShowing('question').map(({ id, props }) => <Dialog key={id} visible {...props} />);
 
 /** Goes after the overlay host, so that notices show above sheets and dialogs. */
-export function Notices() {
-  const { id, props, close } = useSlot('toast');
-  return id ? <Toast key={id} {...props} onClose={close} /> : null;
-}
+export const Notices = () =>
+  useShowing('toast').map(({ id, props }) => <Toast key={id} {...props} />);

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, column, shadows, space } from '../../theme';
 import { IconButton, Inline, Text } from '../ui';
-import { useSlot } from './Feedback';
+import { useShowing } from './Feedback';
 
 export function Header({ title, onBack, children }) {
-  const isUnderToast = Boolean(useSlot('toast').id);
+  const isUnderToast = useShowing('toast').length > 0;
   return (
     <View style={styles.bar}>
       <Inline style={[styles.content, onBack && styles.withBack]}>

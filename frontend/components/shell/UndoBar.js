@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { column, radius } from '../../theme';
 import { Button, IconButton, Inline, Text } from '../ui';
-import { useSlot, useUndoSlots } from './Feedback';
+import { useShowing } from './Feedback';
 
 const UNDO_MS = 6000;
 // Clear of the tab bar and of a pinned button.
@@ -11,11 +11,7 @@ const LIFT = 76;
 const BAR_HEIGHT = 60;
 
 /** Once Undo is pressed the bar stays until that has worked, or is given up. */
-function Bar({ slot, position }) {
-  const {
-    props: { message, onUndo },
-    close: onClose,
-  } = useSlot(slot);
+function Bar({ message, onUndo, onClose, position }) {
   const undo = useMutation({ mutationFn: () => onUndo() });
   return (
     <Snackbar
@@ -48,7 +44,7 @@ function Bar({ slot, position }) {
 
 /** Goes after the overlay host, so that it shows above sheets and dialogs. */
 export const UndoBar = () =>
-  useUndoSlots().map((slot, position) => <Bar key={slot} slot={slot} position={position} />);
+  useShowing('undo').map(({ id, props }, place) => <Bar key={id} position={place} {...props} />);
 
 const styles = StyleSheet.create({
   snackbar: { borderRadius: radius.small },

@@ -54,7 +54,7 @@ export function useMapLabels(view) {
     placeholderData: keepPreviousData,
     staleTime: 'static',
   });
-  return query.data;
+  return query.data ?? [];
 }
 
 export const useRecentDestinations = () => useApiQuery('/places/recent', { keep: true });
