@@ -256,8 +256,11 @@ test('the emergency number follows the pickup, not the currency', async () => {
   const dundalk = { lat: 54.0, lng: -6.45 };
   const driver = await people.driver({ location: dundalk });
   const trip = { pickup: dundalk, dropoff: north(dundalk, 2) };
-  const ride = await people.ride(await people.passenger(), driver, 'requested', trip);
+  const rider = await people.passenger();
+  const ride = await people.ride(rider, driver, 'requested', trip);
   assertHas(ride, { currency: 'GBP', emergencyNumber: '112' });
+  const report = { kind: 'safety', text: 'Somebody is following me' };
+  assert.match((await rider.post(`/rides/${ride.id}/reports`, report)).receipt, /call 112\.$/);
 });
 
 test('a block still holds when the two swap roles', async () => {
@@ -284,12 +287,14 @@ test("a pickup outside the served countries keeps the driver's emergency number"
   assertHas(ride, { emergencyNumber: '911' });
 });
 
-test("a report's answer leaves the inbox when the other person asks for deletion", async () => {
+test("a report's answer stays in the inbox when the other person asks for deletion", async () => {
   const { driver, rider, ride } = await meet(people, 'completed');
   const { data } = await report(rider, ride, 'lost_item');
-  await reviewer.put(`/reports/${data.id}/close`, { reason: 'Dana has your bag.' });
+  await reviewer.put(`/reports/${data.id}/close`, { reason: 'We have your bag.' });
   await driver.post('/me/deletion-request');
-  assert.doesNotMatch(JSON.stringify(await rider.get('/notifications')), /Dana/);
+  const inbox = await rider.get('/notifications');
+  assertHas(inbox[0], { kind: 'report_closed', body: 'We have your bag.' });
+  assert.doesNotMatch(JSON.stringify(inbox), /Dana/);
 });
 
 test("a block changes nothing in the driver's summary", async () => {

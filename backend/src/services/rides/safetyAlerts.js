@@ -1,10 +1,10 @@
-import { regionOfCurrency } from '#common/countries.js';
+import { regionOfRide } from '../../presenters/rides.js';
 import { updateRow } from '../../database/rows.js';
 import { tellStaff } from '../notices/staff.js';
 import { hasAboard } from './records.js';
 
 function receiptOf({ supportContact }, ride, alerted) {
-  const { emergencyNumber } = regionOfCurrency(ride.currency);
+  const { emergencyNumber } = regionOfRide(ride);
   const support = supportContact ? ` Contact support at ${supportContact}.` : '';
   const who = alerted
     ? 'Our staff have been alerted, but may not answer at once.'
