@@ -3459,7 +3459,8 @@ components:
       $ref: '#/components/schemas/MembershipFields'
       required: [contact, displayName, inviteCode, expiresAt]
       properties:
-        contact: { type: string }
+        contact:
+          { description: Null once the member has left or been removed., type: [string, 'null'] }
         displayName: { type: [string, 'null'] }
         inviteCode: { type: [string, 'null'] }
         legalName: { description: Null unless the identity is approved., type: [string, 'null'] }

@@ -36,6 +36,20 @@ test('an account moves whole to a new contact, and the old one is shut out', asy
   assertHas(entry, { actorId: admin.id, reason, after: { changed: ['contact'] } });
 });
 
+test('a fleet that the driver is no longer in does not learn their new contact', async () => {
+  const [left, removedBy] = [await people.operator(), await people.operator()];
+  const driver = await people.driver({ location: freshTrip().pickup });
+  for (const operator of [left, removedBy]) await people.join(operator, driver);
+  const remove = () =>
+    removedBy.put(`/fleets/${removedBy.fleet.id}/members/${driver.id}/remove`, { reason });
+  await remove();
+  assertHas(await driver.call('DELETE', `/me/fleets/${left.fleet.id}`), { status: 200 });
+
+  assertHas(await move(driver, 'out.of.reach@example.com'), { status: 200 });
+  const seen = [await remove(), await removedBy.get('/me/export'), await left.get('/me/export')];
+  assert.doesNotMatch(JSON.stringify(seen), /out\.of\.reach/);
+});
+
 test('it is refused for staff, a closing account or a contact in use, and changes nothing', async () => {
   const [person, other] = [await people.passenger(), await people.passenger()];
   await refused(move(await people.staff(), newNumber()), 409, 'staff_contact');

@@ -19,10 +19,11 @@ const membershipFields = (member) =>
     'joinedAt',
   ]);
 
-/** A roster row as its operator sees it: a member, or an invite that is still open. */
+/** A roster row as its operator sees it: a member, past or present, or an invite. */
 export const presentMember = (member) => ({
   ...membershipFields(member),
-  contact: member.contact,
+  // The row follows its driver to a new contact, which a fleet that they have left must not learn.
+  contact: ['left', 'removed'].includes(member.status) ? null : member.contact,
   displayName: member.displayName ?? null,
   inviteCode: member.status === 'invited' ? member.inviteCode : null,
   expiresAt: member.status === 'invited' ? inviteExpiry(member) : null,
