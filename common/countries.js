@@ -1,36 +1,43 @@
-export const COUNTRY_NAMES = {
-  GB: 'United Kingdom',
-  US: 'United States',
-  AT: 'Austria',
-  BE: 'Belgium',
-  BG: 'Bulgaria',
-  HR: 'Croatia',
-  CY: 'Cyprus',
-  CZ: 'Czechia',
-  DK: 'Denmark',
-  EE: 'Estonia',
-  FI: 'Finland',
-  FR: 'France',
-  DE: 'Germany',
-  GR: 'Greece',
-  HU: 'Hungary',
-  IE: 'Ireland',
-  IT: 'Italy',
-  LV: 'Latvia',
-  LT: 'Lithuania',
-  LU: 'Luxembourg',
-  MT: 'Malta',
-  NL: 'Netherlands',
-  PL: 'Poland',
-  PT: 'Portugal',
-  RO: 'Romania',
-  SK: 'Slovakia',
-  SI: 'Slovenia',
-  ES: 'Spain',
-  SE: 'Sweden',
+const COUNTRIES = {
+  GB: { name: 'United Kingdom', zone: 'Europe/London' },
+  US: { name: 'United States', zone: 'America/New_York' },
+  AT: { name: 'Austria', zone: 'Europe/Vienna' },
+  BE: { name: 'Belgium', zone: 'Europe/Brussels' },
+  BG: { name: 'Bulgaria', zone: 'Europe/Sofia' },
+  HR: { name: 'Croatia', zone: 'Europe/Zagreb' },
+  CY: { name: 'Cyprus', zone: 'Asia/Nicosia' },
+  CZ: { name: 'Czechia', zone: 'Europe/Prague' },
+  DK: { name: 'Denmark', zone: 'Europe/Copenhagen' },
+  EE: { name: 'Estonia', zone: 'Europe/Tallinn' },
+  FI: { name: 'Finland', zone: 'Europe/Helsinki' },
+  FR: { name: 'France', zone: 'Europe/Paris' },
+  DE: { name: 'Germany', zone: 'Europe/Berlin' },
+  GR: { name: 'Greece', zone: 'Europe/Athens' },
+  HU: { name: 'Hungary', zone: 'Europe/Budapest' },
+  IE: { name: 'Ireland', zone: 'Europe/Dublin' },
+  IT: { name: 'Italy', zone: 'Europe/Rome' },
+  LV: { name: 'Latvia', zone: 'Europe/Riga' },
+  LT: { name: 'Lithuania', zone: 'Europe/Vilnius' },
+  LU: { name: 'Luxembourg', zone: 'Europe/Luxembourg' },
+  MT: { name: 'Malta', zone: 'Europe/Malta' },
+  NL: { name: 'Netherlands', zone: 'Europe/Amsterdam' },
+  PL: { name: 'Poland', zone: 'Europe/Warsaw' },
+  PT: { name: 'Portugal', zone: 'Europe/Lisbon' },
+  RO: { name: 'Romania', zone: 'Europe/Bucharest' },
+  SK: { name: 'Slovakia', zone: 'Europe/Bratislava' },
+  SI: { name: 'Slovenia', zone: 'Europe/Ljubljana' },
+  ES: { name: 'Spain', zone: 'Europe/Madrid' },
+  SE: { name: 'Sweden', zone: 'Europe/Stockholm' },
 };
 
-export const COUNTRY_CODES = Object.keys(COUNTRY_NAMES);
+export const COUNTRY_CODES = Object.keys(COUNTRIES);
+
+export const COUNTRY_NAMES = Object.fromEntries(
+  COUNTRY_CODES.map((code) => [code, COUNTRIES[code].name]),
+);
+
+/** The time zone of a country's capital, for an account whose device cannot name its own. */
+export const zoneOfCountry = (countryCode) => COUNTRIES[countryCode]?.zone;
 
 const REGIONS = {
   GB: { country: 'UK', currency: 'GBP', units: 'mi', emergencyNumber: '999' },

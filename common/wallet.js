@@ -20,7 +20,8 @@ import { foldText } from './text.js';
  * - holderId, zone, now, requiredTypes
  * - documents: their own
  * - vehicles: those that they own or may borrow. Each has `documents`, its owner's papers that
- *   name it or its fleet, and `barredBy` if a fleet has barred the holder from its plate.
+ *   name it or its fleet, and `barredBy` if a fleet with the same plate has suspended or removed
+ *   the holder.
  */
 export function openWallet(contents) {
   const byVehicle = new Map([[null, []]]);

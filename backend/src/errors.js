@@ -120,17 +120,19 @@ const CATALOGUE = {
   storage_unavailable: [503, 'Photos cannot be stored or opened just now. Try again in a moment.'],
 };
 
-/** An error from the catalogue. `message` says it more exactly; other details join the reply. */
-export function problem(code, { message, ...details } = {}) {
-  const [status, standardMessage] = CATALOGUE[code];
-  return new ApiError(status, code, message ?? standardMessage, details);
+/**
+ * An error from the catalogue. `message` says it more exactly, `field` has a form show it beside
+ * that field, and other details join the reply.
+ */
+export function problem(code, { message = CATALOGUE[code][1], field, ...details } = {}) {
+  if (field) details.fields = { [field]: message };
+  return new ApiError(CATALOGUE[code][0], code, message, details);
 }
 
 /** A failure on our side, whose `cause` goes to the log. */
 export const outage = (code, cause) => Object.assign(problem(code), { cause });
 
-export const invalidField = (name, message) =>
-  problem('invalid_input', { message, fields: { [name]: message } });
+export const invalidField = (field, message) => problem('invalid_input', { message, field });
 
 export const notFound = (thing) => problem('not_found', { message: `No such ${thing}.` });
 

@@ -2,8 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { shortenLegalName } from '../accounts.js';
 import { isTimeZone } from '../calendar.js';
-import { COUNTRY_CODES } from '../countries.js';
-import { zoneOfCountry } from '../countryZones.js';
+import { COUNTRY_CODES, zoneOfCountry } from '../countries.js';
 import { contactSchema, profileChangeSchema, signInSchema } from '../schemas/account.js';
 import {
   amount,

@@ -10,6 +10,10 @@ export const updateRow = (db, table, id, changes) =>
 export const findRow = (db, table, id) =>
   db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
 
+/** A query for the caller's own rows, which name them in `column`. */
+export const ownRows = ({ db, user }, table, column) =>
+  db.selectFrom(table).where(column, '=', user.id);
+
 /** A condition that, unlike `in`, takes an empty list. */
 export const isAnyOf = (column, ids) => sql`${sql.ref(column)} = any(${ids}::uuid[])`;
 

@@ -29,19 +29,16 @@ const receiver = multer({
   },
 });
 
-const beside = (field, error) =>
-  Object.assign(error, { details: { fields: { [field]: error.message } } });
-
 function explain(error, expected) {
   if (error instanceof ApiError) return error;
-  if (error.code === 'LIMIT_FILE_SIZE') return beside(error.field, problem('image_too_large'));
+  if (error.code === 'LIMIT_FILE_SIZE') return problem('image_too_large', { field: error.field });
   if (error.code !== 'LIMIT_UNEXPECTED_FILE') {
     return problem('malformed_request', {
       message: `The upload could not be read: ${error.message}.`,
     });
   }
   const field = expected.find(({ name }) => name === error.field);
-  if (field?.maxCount > 1) return beside(field.name, problem('too_many_images'));
+  if (field?.maxCount > 1) return problem('too_many_images', { field: field.name });
   const names = expected.map(({ name }) => name).join(' and ');
   return problem('invalid_input', {
     message: `An unexpected file was sent. This route takes ${names}.`,
@@ -50,7 +47,7 @@ function explain(error, expected) {
 
 const cleanOne = async (name, { read }) =>
   cleanImage(await read()).catch((error) => {
-    throw beside(name, error);
+    throw problem(error.code, { field: name });
   });
 
 /**

@@ -59,7 +59,7 @@ export const streamAs = (type, fileName) => async (res, chunks) => {
   // Until the first chunk is ready, a failure can still be an ordinary error reply.
   const { value: first = '' } = await chunks.next();
   if (fileName) res.attachment(fileName);
-  // A caller who stops reading is cut off, so as not to hold their lane for ever.
+  // A caller who stops reading is cut off, or they could never start another export.
   res.type(type).setTimeout(MINUTE_MS).write(first);
   await pipeline(chunks, res).catch((error) => {
     if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;

@@ -8,7 +8,7 @@ import { presentFleet, presentMember, presentMembership } from '../../presenters
 import { presentReport } from '../../presenters/reports.js';
 import { presentMessage, presentRide } from '../../presenters/rides.js';
 import { inBatches } from '../../database/paging.js';
-import { findRow, pick } from '../../database/rows.js';
+import { findRow, ownRows, pick } from '../../database/rows.js';
 import { checksOf } from '../verification/checkQueue.js';
 import { openSubmission } from '../cover/identities.js';
 import { showMyOffer } from '../driving/goingOnline.js';
@@ -26,8 +26,6 @@ const only =
   (...fields) =>
   (row) =>
     pick(row, fields);
-
-const ownRows = ({ db, user }, table, column) => db.selectFrom(table).where(column, '=', user.id);
 
 const ofOwnDocuments = (unit, table) =>
   unit.db

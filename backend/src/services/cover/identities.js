@@ -24,9 +24,9 @@ const newestOf = (query) => query.orderBy('seq', 'desc').limit(1).executeTakeFir
 
 export const latestSubmission = (unit, userId) => newestOf(submissionsOf(unit, userId));
 
-/** The last submission to be approved, even if that has been revoked since. */
-export const lastApprovalOf = (unit, userId) =>
-  newestOf(submissionsOf(unit, userId).where('approvedAt', 'is not', null));
+/** The last submission to be approved before this one, even if that has been revoked since. */
+export const approvalBefore = (unit, { userId, seq }) =>
+  newestOf(submissionsOf(unit, userId).where('seq', '<', seq).where('approvedAt', 'is not', null));
 
 /** The submission that counts, opened, or null. */
 export const approvedIdentityOf = async (unit, { identityId }) =>

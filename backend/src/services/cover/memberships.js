@@ -18,11 +18,12 @@ export const fleetBars = ({ db }, driverIds) =>
     .where(isAnyOf('fleetMembers.driverId', driverIds))
     .where(isBarred);
 
-export const findMembership = ({ db }, fleetId, driverId) =>
+/** The present member who has these values, such as a `fleetId` and a `driverId` or `contact`. */
+export const findMembership = ({ db }, values) =>
   db
     .selectFrom('fleetMembers')
     .selectAll()
-    .where((eb) => eb.and({ fleetId, driverId }))
+    .where((eb) => eb.and(values))
     .where(isMember)
     .executeTakeFirst();
 

@@ -67,13 +67,16 @@ export const readVehicle = async (unit, id) => ({
   documents: (await selectLent(unit, { ids: [id] })).filter(namedIdOf),
 });
 
-/** Whether a reviewer has seen this record's plate on one of these papers, and it is in date. */
+/** Whether one of these papers names this vehicle, and is approved and in date. */
 export const isVouchedFor = (vehicleId, documents, now) =>
   documents.some((one) => tiedVehicleId(one) === vehicleId && statusAt(one, now) === 'valid');
 
 export const presentBar = (bar) => pick(bar, ['fleetName', 'status', 'reason']);
 
-/** A fleet's bar holds under any record of its plates, unless the holder's own paper says otherwise. */
+/**
+ * A driver whom a fleet has suspended or removed cannot get round that by adding its car's plate as
+ * their own, unless a reviewer has approved a paper of theirs for that car.
+ */
 function withBar(vehicle, bars, { holderId, documents, now }) {
   const bar = bars.find(({ fleetId }) => vehicle.twinFleetIds.includes(fleetId));
   if (!bar || (vehicle.ownerId === holderId && isVouchedFor(vehicle.id, documents, now)))

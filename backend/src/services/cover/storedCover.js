@@ -5,7 +5,10 @@ import { prepared } from '../../database/prepared.js';
 import { pick } from '../../database/rows.js';
 import { papersCovering } from '../../presenters/drivers.js';
 
-/** A driver's row of `standings`, for the vehicle that they are using, and what that one lacks. */
+/**
+ * A driver's "standing" is their stored cover in the vehicle that they are using, which searches and
+ * rides read in place of the wallet. Gives that row of `standings`, with the types that are `missing`.
+ */
 export function standingOf(driver, wallet, vehicle) {
   const { runs, limit, missing } = coverIn(wallet, vehicle);
   const brief = (type) => [type, runs[type].map((document) => pick(document, ['id', 'endsAt']))];

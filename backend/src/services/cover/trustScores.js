@@ -22,48 +22,35 @@ function scoreColumns(tallies, now) {
 export const openTrustRecord = ({ db, now }, driverId) =>
   insertRow(db, 'trustScores', { driverId, ...scoreColumns(NO_TALLIES, now) });
 
-const SCORE = ['score', 'computedAt'];
-const COLUMNS = [...TALLIES, ...SCORE, 'tagTotals'];
+/** The columns that `changeTallies` must be given. */
+export const TRUST_COLUMNS = [...TALLIES, 'tagTotals'];
 
-const selectRecord = prepared((db, { driverId }) =>
-  db.selectFrom('trustScores').select(COLUMNS).where('driverId', '=', driverId),
-);
+const COLUMNS = [...TRUST_COLUMNS, 'score', 'computedAt'];
 
-const updaterOf = (columns) =>
-  prepared((db, record) =>
-    db
-      .updateTable('trustScores')
-      .set(pick(record, [...columns, 'factors']))
-      .where('driverId', '=', record.driverId),
-  );
-
-const updateRecord = updaterOf(COLUMNS);
-const updateTallies = updaterOf([...TALLIES, ...SCORE]);
-
-export const readTrustRecord = async (unit, driverId) =>
-  (await selectRecord(unit, { driverId }))[0];
-
-/** Applies `changesTo(record)` to a locked driver's tallies, and scores them again. */
-export async function updateTrustRecord(unit, driverId, changesTo) {
-  const stored = await readTrustRecord(unit, driverId);
-  const record = { ...stored, ...changesTo(stored), driverId };
-  await updateRecord(unit, { ...record, ...scoreColumns(record, unit.now) });
-}
-
-/** The same for a caller that has read the `TALLIES` already. Gives what changed. */
-export async function addToTally(unit, tallies, name) {
-  const counted = { ...pick(tallies, TALLIES), [name]: tallies[name] + 1 };
-  const changes = { ...counted, ...scoreColumns(counted, unit.now) };
-  await updateTallies(unit, { ...changes, driverId: tallies.driverId });
-  return changes;
-}
-
-const selectTallies = prepared((db, { ids }) =>
+const selectRecords = prepared((db, { ids }) =>
   db
     .selectFrom('trustScores')
-    .select(['driverId', ...TALLIES])
+    .select(['driverId', ...COLUMNS])
     .where(isAnyOf('driverId', ids)),
 );
+
+export const readTrustRecord = async (unit, driverId) =>
+  (await selectRecords(unit, { ids: [driverId] }))[0];
+
+const updateRecord = prepared((db, record) =>
+  db
+    .updateTable('trustScores')
+    .set(pick(record, [...COLUMNS, 'factors']))
+    .where('driverId', '=', record.driverId),
+);
+
+/** Changes a locked driver's tallies, as just read, and scores them again. Gives the new values. */
+export async function changeTallies(unit, stored, changes) {
+  const tallies = { ...pick(stored, TRUST_COLUMNS), ...changes };
+  const record = { ...tallies, ...scoreColumns(tallies, unit.now) };
+  await updateRecord(unit, { ...record, driverId: stored.driverId });
+  return record;
+}
 
 const updateLapsed = prepared(
   (db, { ids, rows }) => sql`
@@ -77,14 +64,9 @@ const updateLapsed = prepared(
 /** Takes each locked driver's number of lapsed types, by id, and scores again where it changed. */
 export async function saveLapsedCounts(unit, counts) {
   const ids = [...counts.keys()];
-  const changed = (await selectTallies(unit, { ids })).flatMap(({ driverId, ...tallies }) => {
-    const lapsedTypeCount = counts.get(driverId);
-    if (lapsedTypeCount === tallies.lapsedTypeCount) return [];
-    return {
-      driverId,
-      lapsedTypeCount,
-      ...scoreColumns({ ...tallies, lapsedTypeCount }, unit.now),
-    };
-  });
+  const changed = (await selectRecords(unit, { ids }))
+    .filter(({ driverId, lapsedTypeCount }) => lapsedTypeCount !== counts.get(driverId))
+    .map((stored) => ({ ...stored, lapsedTypeCount: counts.get(stored.driverId) }))
+    .map((record) => ({ ...record, ...scoreColumns(record, unit.now) }));
   if (changed.length) await updateLapsed(unit, { ids, rows: JSON.stringify(changed) });
 }

@@ -40,7 +40,7 @@ function obstacleOf({ driver, wallet, shift, standing }) {
   return standing.missing.length ? 'cover_lapsed' : null;
 }
 
-/** Ends whatever part of each driver's shift their new standing does not allow. */
+/** Sets offline, and cancels the unstarted rides of, each driver who may no longer drive. */
 async function enforce(unit, judged) {
   // A backlog of expiries can hold thousands of these.
   const lapsed = judged.filter((one) => obstacleOf(one) === 'cover_lapsed');
@@ -91,8 +91,8 @@ export const refreshStanding = async (unit, driver) =>
   (await refreshStandings(unit, [driver])).get(driver.id);
 
 /**
- * Everyone else whom these vehicles affect: their fleets' members, and former ones who are barred or
- * finishing a ride. Nobody can join meanwhile, since that needs the lock on the operator.
+ * Everyone else whom these vehicles affect: their fleets' members, and former ones who were suspended,
+ * removed or are finishing a ride. Nobody can join meanwhile, since that needs the lock on the operator.
  */
 export async function borrowersOf({ db }, vehicleIds) {
   if (!vehicleIds.length) return [];

@@ -26,6 +26,7 @@ export const vehicleRecords = ({ db }) =>
 const ON_RIDE = sql`exists (
   select from rides where driver_id = hold.driver_id and status in ${MATCHED})`;
 
+/** A row of `plate_holds` reserves a plate for the one driver who is using it. */
 const holds = ({ db }) =>
   db
     .selectFrom('plateHolds as hold')
@@ -37,7 +38,7 @@ const holdsOnPlate = (unit, { id, plateKey }, countryCode) =>
     sql`(hold.vehicle_id = ${id} or plate_key = ${plateKey} and country_code = ${countryCode})`,
   );
 
-/** Locks the drivers that a query of holds finds, then reads their holds as they now stand. */
+/** Locks the drivers whom a query finds, then runs it again, as they may have moved on meanwhile. */
 async function lockHolders(unit, query) {
   const ids = (await query.execute()).map(({ driverId }) => driverId);
   if (!ids.length) return [];
@@ -110,7 +111,10 @@ export async function findPlate(unit, { q, ...page }) {
   }));
 }
 
-/** Anyone can type a plate, so an operator reaches other records of it only with a paper to show. */
+/**
+ * The drivers whom the caller may set offline. Anyone can type a plate, so an operator reaches
+ * other people's vehicles with the same plate only if an approved paper names their own.
+ */
 async function holdsWithinReach(unit, vehicle) {
   if (!isAdmin(unit.user) && !(await hasApprovedPaper(unit, vehicle.id)))
     return holds(unit).where('hold.vehicleId', '=', vehicle.id);

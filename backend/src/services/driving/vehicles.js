@@ -4,6 +4,7 @@ import { pageOf, readPage } from '../../database/paging.js';
 import { exists, findRow, getRow, insertRow, isAnyOf, updateRow } from '../../database/rows.js';
 import { presentDocumentDates } from '../../presenters/documents.js';
 import { presentVehicle } from '../../presenters/drivers.js';
+import { heldVehicles } from '../work/allowances.js';
 import { lockActiveCaller, lockUsers } from '../work/users.js';
 import { batchesOf } from '../cover/batches.js';
 import { readWallet } from '../cover/papers.js';
@@ -69,15 +70,8 @@ export async function addVehicle(unit, fields) {
   const { db, now } = unit;
   const owner = await lockActiveCaller(unit);
   if (fields.fleetId) await getOwnFleet(unit, fields.fleetId);
-  const kept = db
-    .selectFrom('vehicles')
-    .where('ownerId', '=', owner.id)
-    .where('retiredAt', 'is', null);
-  if (await exists(kept.where(hasPlate(fields.plate)))) {
-    const { message } = problem('plate_repeated');
-    throw problem('plate_repeated', { fields: { plate: message } });
-  }
-
+  if (await exists(heldVehicles(unit).where(hasPlate(fields.plate))))
+    throw problem('plate_repeated', { field: 'plate' });
   const { id } = await insertRow(db, 'vehicles', { ...fields, ownerId: owner.id, createdAt: now });
   await lockAndRefresh(unit, [owner.id, ...(await borrowersOf(unit, [id]))]);
   return showVehicle(unit, { id });

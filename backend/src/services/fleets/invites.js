@@ -19,7 +19,7 @@ import { goesByGateway, holdBackText } from '../notices/textCeilings.js';
 import { refreshStanding } from '../driving/coverChanges.js';
 import { tellOperator } from '../cover/operatorNotices.js';
 import { readRosterRow, showMembership } from './members.js';
-import { auditMember, findMembership, getOwnFleet, isMember } from '../cover/memberships.js';
+import { auditMember, findMembership, getOwnFleet } from '../cover/memberships.js';
 
 // No 0, O, 1, I or L, which are mistaken for one another.
 const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
@@ -52,17 +52,7 @@ export async function inviteDriver(unit, { id, contact }) {
   const fleet = await getOwnFleet(unit, id);
   requireVerified(await lockActiveCaller(unit));
   const sameContact = { fleetId: id, contact };
-  if (
-    await exists(
-      db
-        .selectFrom('fleetMembers')
-        .where((eb) => eb.and(sameContact))
-        .where(isMember),
-    )
-  ) {
-    throw problem('already_member');
-  }
-
+  if (await findMembership(unit, sameContact)) throw problem('already_member');
   await revokeOpenInvites(unit, sameContact);
   const inviteCode = randomText(CODE_ALPHABET, INVITE_CODE_LENGTH);
   const heldBack = goesByGateway(unit, contact) ? await holdBackText(unit, contact) : null;
@@ -144,13 +134,14 @@ export async function acceptInvite(unit, { inviteCode }) {
   requireActive(driver);
   const invite = await getInvite(inviteWithCode(unit, inviteCode).forUpdate('fleetMembers'));
   requireUsable(invite, driver, operator, now);
-  if (await findMembership(unit, invite.fleetId, driver.id)) throw problem('already_member');
+  const pair = { fleetId: invite.fleetId, driverId: driver.id };
+  if (await findMembership(unit, pair)) throw problem('already_member');
 
   // By inviting them back, the fleet lifts any earlier suspension or removal.
   await db
     .updateTable('fleetMembers')
     .set({ suspensionReason: null })
-    .where((eb) => eb.and({ fleetId: invite.fleetId, driverId: driver.id }))
+    .where((eb) => eb.and(pair))
     .execute();
   const member = await updateRow(db, 'fleetMembers', invite.id, {
     status: 'active',

@@ -39,19 +39,13 @@ async function searchFor(unit, fleetId, typed) {
 const FLEET_OF_PAPER = sql`coalesce(documents.fleet_id, (
   select fleet_id from vehicles where id = documents.vehicle_id and owner_id = documents.owner_id))`;
 
-/** What the roster shows of each driver, by id. Of vehicles, that is only the fleet's own. */
+/** Gives a function from a driver's id to what the roster shows, which is blank for an invite. */
 async function readDrivers(unit, fleetId, driverIds) {
   const { db, now } = unit;
   const drivers = await findRows(db, 'users', driverIds);
-  const legalNames = await legalNamesOf(unit, [...drivers.values()]);
-  for (const [id, driver] of drivers)
-    Object.assign(driver, {
-      legalName: legalNames.get(id) ?? null,
-      documents: [],
-      onlineIn: null,
-      rideStatus: null,
-    });
+  const legalNames = await legalNamesOf(unit, drivers.values());
 
+  // No vehicle is shown but the fleet's own.
   const fleetVehicle = (join) =>
     join.onRef('vehicles.id', '=', 'vehicleId').on('vehicles.fleetId', '=', fleetId);
   const documents = await db
@@ -64,15 +58,6 @@ async function readDrivers(unit, fleetId, driverIds) {
     .where(sql`coalesce(${FLEET_OF_PAPER}, ${fleetId}) = ${fleetId}`)
     .orderBy('documents.seq')
     .execute();
-  for (const document of documents) {
-    const owner = drivers.get(document.ownerId);
-    owner.documents.push({
-      ...presentDocumentDates(document, now, owner.timeZone),
-      hasPhotos: document.fileKeys.length > 0,
-      plate: document.plate,
-    });
-  }
-
   const offers = await db
     .selectFrom('rideOffers')
     .innerJoin('vehicles', fleetVehicle)
@@ -80,8 +65,6 @@ async function readDrivers(unit, fleetId, driverIds) {
     .where(isAnyOf('driverId', driverIds))
     .where('online', '=', true)
     .execute();
-  for (const { driverId, ...vehicle } of offers) drivers.get(driverId).onlineIn = vehicle;
-
   const rides = await db
     .selectFrom('rides')
     .innerJoin('vehicles', fleetVehicle)
@@ -89,17 +72,23 @@ async function readDrivers(unit, fleetId, driverIds) {
     .where(isAnyOf('driverId', driverIds))
     .where('status', 'in', MATCHED)
     .execute();
-  for (const { driverId, status } of rides) drivers.get(driverId).rideStatus = status;
-  return drivers;
-}
 
-const INVITEE = {
-  displayName: null,
-  legalName: null,
-  documents: [],
-  onlineIn: null,
-  rideStatus: null,
-};
+  return (id) => {
+    const offer = offers.find(({ driverId }) => driverId === id);
+    return {
+      displayName: drivers.get(id)?.displayName ?? null,
+      legalName: legalNames.get(id) ?? null,
+      documents: documents
+        .filter(({ ownerId }) => ownerId === id)
+        .map((document) => ({
+          ...presentDocumentDates(document, now, drivers.get(id).timeZone),
+          plate: document.plate,
+        })),
+      onlineIn: offer ? pick(offer, ['id', 'make', 'model', 'plate']) : null,
+      rideStatus: rides.find(({ driverId }) => driverId === id)?.status ?? null,
+    };
+  };
+}
 
 export async function listRoster(unit, { id, q, compliance, ...page }) {
   await openFleet(unit, id);
@@ -111,11 +100,11 @@ export async function listRoster(unit, { id, q, compliance, ...page }) {
     .$if(Boolean(found), (rows) => rows.where(found));
   const members = await readPage(query, page);
   const driverIds = members.data.map(({ driverId }) => driverId).filter(Boolean);
-  const drivers = await readDrivers(unit, id, driverIds);
+  const driverOf = await readDrivers(unit, id, driverIds);
 
   return members.map((member) => ({
     ...presentMember(member),
-    ...pick(drivers.get(member.driverId) ?? INVITEE, Object.keys(INVITEE)),
+    ...driverOf(member.driverId),
     nextExpiry: member.nextExpiry,
   }));
 }

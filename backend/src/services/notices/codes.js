@@ -1,7 +1,5 @@
 import { isEmail } from '#common/contact.js';
-import { problem } from '../../errors.js';
-
-const aboutContact = (code, message) => problem(code, { message, fields: { contact: message } });
+import { invalidField, problem } from '../../errors.js';
 
 const WORDS = {
   mail: { messages: 'e-mail', contact: 'address', other: 'a phone number' },
@@ -12,8 +10,8 @@ const WORDS = {
 export async function deliverCode({ codeSender, logger }, contact, message) {
   const words = isEmail(contact) ? WORDS.mail : WORDS.sms;
   if (!codeSender.canReach(contact)) {
-    const advice = `This service cannot send ${words.messages}. Use ${words.other} instead.`;
-    return aboutContact('channel_unavailable', advice);
+    const message = `This service cannot send ${words.messages}. Use ${words.other} instead.`;
+    return problem('channel_unavailable', { message, field: 'contact' });
   }
   try {
     await codeSender.send(contact, message);
@@ -21,10 +19,7 @@ export async function deliverCode({ codeSender, logger }, contact, message) {
   } catch (err) {
     logger.error({ err }, 'A code could not be sent');
     return err.badRecipient
-      ? aboutContact(
-          'invalid_input',
-          `Nothing can be delivered to this ${words.contact}. Check it.`,
-        )
+      ? invalidField('contact', `Nothing can be delivered to this ${words.contact}. Check it.`)
       : problem('code_not_sent');
   }
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { readPage } from '../../database/paging.js';
-import { pick } from '../../database/rows.js';
+import { ownRows, pick } from '../../database/rows.js';
 import { preparedWithCaller } from '../work/sessions.js';
 
 const FIELDS = ['id', 'kind', 'title', 'body', 'data', 'readAt', 'createdAt'];
@@ -10,11 +10,9 @@ const CLEARED_AT_ONCE = 5000;
 
 export const presentNotification = (notification) => pick(notification, FIELDS);
 
-const ownNotices = ({ db, user }) => db.selectFrom('notifications').where('userId', '=', user.id);
-
 /** A notice is read once its user's marker has passed it. Only old rows have their own `read_at`. */
 export const inboxOf = (unit) =>
-  ownNotices(unit)
+  ownRows(unit, 'notifications', 'userId')
     .select(['seq', ...FIELDS.filter((name) => name !== 'readAt')])
     .select(
       sql`coalesce(read_at, (

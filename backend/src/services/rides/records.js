@@ -6,7 +6,7 @@ import { preparedWithCaller } from '../work/sessions.js';
 import { ACCEPTED_PAPERS, coverColumns } from '../cover/storedCover.js';
 import { readClockAgain } from '../work/unit.js';
 import { LIVE } from './liveRides.js';
-import { TALLIES } from '../cover/trustScores.js';
+import { TRUST_COLUMNS } from '../cover/trustScores.js';
 
 export const isRideOf = (userId) => (eb) =>
   eb.or({ 'rides.passengerId': userId, 'rides.driverId': userId });
@@ -89,7 +89,7 @@ const HAS_RIVALS = sql`rides.status = 'requested' and exists (
 
 const selectForStep = prepared((db, { id, now }) =>
   rideDetails({ db, now })
-    .select(TALLIES)
+    .select(TRUST_COLUMNS)
     .select(['online as driverOnline', HAS_RIVALS.as('hasRivals'), ACCEPTED_PAPERS])
     .where('rides.id', '=', id),
 );

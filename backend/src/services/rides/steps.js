@@ -57,7 +57,7 @@ async function countWrongPin(unit, ride) {
   await updateRow(unit.db, 'rides', ride.id, { wrongPins });
   if (wrongPins < PIN_TRIES) {
     const message = `That PIN is wrong. ${countOf(PIN_TRIES - wrongPins, 'attempt')} left.`;
-    return problem('wrong_pin', { message, fields: { pin: message } });
+    return problem('wrong_pin', { message, field: 'pin' });
   }
   // Guessing at a PIN that was added is a driver's try at starting without the passenger.
   const actor = ride.pinAdded ? 'driver' : 'server';

@@ -11,7 +11,7 @@ import { prepared } from '../../database/prepared.js';
 import { pick } from '../../database/rows.js';
 import { liveRidesOf } from './liveRides.js';
 import { forgetIdlePosition } from './positions.js';
-import { addToTally } from '../cover/trustScores.js';
+import { changeTallies } from '../cover/trustScores.js';
 import { announce } from './notices.js';
 import { readForStep } from './records.js';
 
@@ -70,7 +70,7 @@ export async function applyStep(unit, ride, { step, actor, reason = null, note =
   await changeStatus(unit, changes, { ...event, id: ride.id, from: ride.status });
 
   const tally = tallyFor(event);
-  const scored = tally && (await addToTally(unit, ride, tally));
+  const scored = tally && (await changeTallies(unit, ride, { [tally]: ride[tally] + 1 }));
   const moved = { ...ride, ...changes, ...scored, events: [...ride.events, event] };
   if (!isLive(moved) && !ride.driverOnline) await forgetIdlePosition(unit, ride.driverId);
   await announce(unit, moved);

@@ -10,7 +10,7 @@ import { readPage } from '../../database/paging.js';
 import { findRow, pick } from '../../database/rows.js';
 import { findingsOn } from '../verification/checkFindings.js';
 import { claimedNameOf } from '../verification/checkQuestions.js';
-import { openSubmission, submissionsOf, addVerifiedNames } from '../cover/identities.js';
+import { addVerifiedNames, approvalBefore, openSubmission } from '../cover/identities.js';
 import { documentEventsOf } from '../verification/documentEvents.js';
 import { verificationEventsOf } from '../verification/identitySubmissions.js';
 
@@ -118,13 +118,8 @@ const revocationOf = async ({ db }, { id, userId }) =>
       .executeTakeFirst(),
   );
 
-async function approvalBefore(unit, { userId, seq }) {
-  const row = await submissionsOf(unit, userId)
-    .where('seq', '<', seq)
-    .where('approvedAt', 'is not', null)
-    .orderBy('seq', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+async function describeEarlier(unit, submission) {
+  const row = await approvalBefore(unit, submission);
   if (!row) return null;
   return { submission: openSubmission(unit, row), revocation: await revocationOf(unit, row) };
 }
@@ -137,7 +132,7 @@ async function describeIdentity(unit, row, owner) {
     fileKeys: [row.idImageKey, row.selfieKey].filter(Boolean),
     submission,
     publicName: submission.legalName && shortenLegalName(submission.legalName),
-    earlier: await approvalBefore(unit, row),
+    earlier: await describeEarlier(unit, row),
     revocation: await revocationOf(unit, row),
     events: await verificationEventsOf(unit, owner.id),
   };

@@ -1,7 +1,7 @@
 import { shortenLegalName } from '#common/accounts.js';
 import { foldText } from '#common/text.js';
 import { recheckPapers } from './checkQueue.js';
-import { lastApprovalOf, openSubmission, submissionsOf } from '../cover/identities.js';
+import { approvalBefore, openSubmission, submissionsOf } from '../cover/identities.js';
 import { returnToReview } from './documentVerdicts.js';
 import { refreshStanding } from '../driving/coverChanges.js';
 import { notify } from '../notices/notifications.js';
@@ -25,8 +25,9 @@ async function hasClaimedSeveralIdentities(unit, userId) {
 }
 
 /** Whether the papers that were approved for an earlier identity may not be this person's. */
-async function castsDoubt(unit, userId, { dateOfBirth }) {
-  const earlier = await lastApprovalOf(unit, userId);
+async function castsDoubt(unit, submission, { dateOfBirth }) {
+  const { userId } = submission;
+  const earlier = await approvalBefore(unit, submission);
   // Until a first approval, papers are compared with whichever name was last submitted.
   if (!earlier) return hasClaimedSeveralIdentities(unit, userId);
   const events = await verificationEventsOf(unit, userId);
@@ -38,7 +39,7 @@ async function castsDoubt(unit, userId, { dateOfBirth }) {
 
 async function approve(unit, submission, user, event) {
   const identity = openSubmission(unit, submission);
-  const doubtful = await castsDoubt(unit, user.id, identity);
+  const doubtful = await castsDoubt(unit, submission, identity);
   const verified = await recordVerification(unit, {
     user,
     submission,

@@ -1,5 +1,4 @@
-import { regionOf } from '#common/countries.js';
-import { zoneOfCountry } from '#common/countryZones.js';
+import { regionOf, zoneOfCountry } from '#common/countries.js';
 import { setOffline } from '../driving/goingOffline.js';
 import { changeUser } from '../work/users.js';
 import { moveDocumentsToZone } from './documentExpiry.js';

@@ -22,12 +22,9 @@ import {
   MINUTE_MS,
   PHOTO_MB_PER_DAY,
 } from '#common/limits.js';
-import { countRows, exists } from '../../database/rows.js';
+import { countRows, exists, ownRows } from '../../database/rows.js';
 
 const byAccount = ({ user }) => user.id;
-
-const ownRows = (table, column) => (unit) =>
-  unit.db.selectFrom(table).where(column, '=', unit.user.id);
 
 // In this order, so that one network cannot use up a contact's whole hourly allowance.
 export const SIGN_IN_CODES = [
@@ -45,11 +42,10 @@ export const SIGN_IN_CODES = [
   { what: 'codes', ...CODES_PER_CONTACT, attemptsBy: (unit, { contact }) => contact },
 ];
 
+const ownFleets = (unit) => ownRows(unit, 'fleets', 'operatorId');
+
 const verifiedOperatorsFleets = (unit) =>
-  ownRows(
-    'fleets',
-    'operatorId',
-  )(unit)
+  ownFleets(unit)
     .innerJoin('users', 'users.id', 'operatorId')
     .where('verificationStatus', '=', 'approved');
 
@@ -69,7 +65,8 @@ export const CHANGES = [
   },
 ];
 
-const heldVehicles = (unit) => ownRows('vehicles', 'ownerId')(unit).where('retiredAt', 'is', null);
+export const heldVehicles = (unit) =>
+  ownRows(unit, 'vehicles', 'ownerId').where('retiredAt', 'is', null);
 
 export const VEHICLES = [
   {
@@ -96,7 +93,7 @@ export const NEW_DOCUMENTS = {
   what: 'new documents',
   count: documentsPerDay,
   windowMs: DAY_MS,
-  rows: ownRows('documents', 'ownerId'),
+  rows: (unit) => ownRows(unit, 'documents', 'ownerId'),
 };
 
 export const UPLOADS = [
@@ -105,7 +102,7 @@ export const UPLOADS = [
     what: 'megabytes of photos',
     count: async (unit) => (PHOTO_MB_PER_DAY * (await documentsPerDay(unit))) / DOCUMENTS_PER_DAY,
     windowMs: DAY_MS,
-    rows: (unit) => ownRows('files', 'ownerId')(unit).where('loose', '=', false),
+    rows: (unit) => ownRows(unit, 'files', 'ownerId').where('loose', '=', false),
     sizedBy: 'megabytes',
     adds: (input) =>
       Object.values(input)
@@ -125,7 +122,7 @@ export const IDENTITY_SUBMISSIONS = {
   what: 'identity submissions',
   count: IDENTITY_SUBMISSIONS_PER_DAY,
   windowMs: DAY_MS,
-  rows: ownRows('verifications', 'userId'),
+  rows: (unit) => ownRows(unit, 'verifications', 'userId'),
 };
 
 const cancelledByPassenger = (eb) =>
@@ -138,10 +135,7 @@ const cancelledByPassenger = (eb) =>
   );
 
 const droppedRequests = (unit) =>
-  ownRows(
-    'rides',
-    'passengerId',
-  )(unit)
+  ownRows(unit, 'rides', 'passengerId')
     .where('status', 'in', ['cancelled', 'declined'])
     .where((eb) => eb('status', '=', 'declined').or(cancelledByPassenger(eb)));
 
@@ -169,7 +163,7 @@ export const MESSAGES = {
   what: 'messages',
   count: MESSAGES_PER_MINUTE,
   windowMs: MINUTE_MS,
-  rows: ownRows('rideMessages', 'senderId'),
+  rows: (unit) => ownRows(unit, 'rideMessages', 'senderId'),
 };
 
 export const EXPORTS = {
@@ -179,7 +173,7 @@ export const EXPORTS = {
   attemptsBy: byAccount,
 };
 
-export const FLEETS = { what: 'fleets', count: MAX_FLEETS, rows: ownRows('fleets', 'operatorId') };
+export const FLEETS = { what: 'fleets', count: MAX_FLEETS, rows: ownFleets };
 
 export const INVITES = { what: 'invites', ...INVITES_PER_OPERATOR, attemptsBy: byAccount };
 

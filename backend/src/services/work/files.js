@@ -22,7 +22,7 @@ export async function storeLooseImage({ db, clock, fileStore }, owner, { bytes, 
     subtle.digest('SHA-256', bytes),
     fileStore.write(key, bytes),
   ]);
-  // A repeat is recognised by its input's JSON. The key differs each time, so that holds the digest.
+  // A repeated request is recognised by its input's JSON, and only the digest is the same each time.
   return { key, megabytes, toJSON: () => Buffer.from(digest).toString('hex') };
 }
 
