@@ -301,7 +301,8 @@ test('the same name and birth date on another account is shown both ways, to sta
 
   const review = await reviewOf(submission);
   assert.equal(review.by.duplicate.result, 'differs');
-  const owner = { id: first.id, displayName: "Zoë O'Hara", status: 'suspended' };
+  const name = "Zoë O'Hara";
+  const owner = { id: first.id, displayName: name, verifiedName: name, status: 'suspended' };
   assert.deepEqual(review.duplicates, [
     { subject: 'identity', reviewId: first.identity.id, owner },
   ]);

@@ -6,7 +6,7 @@ import { useNews } from './support/news.js';
 import { assertHas, fieldOf, refused } from './support/suite.js';
 
 const PER_HOUR = 6;
-const { service, people, takeErrors, newNumber, sentTo } = await useNews({
+const { service, people, sms, takeErrors, newNumber, sentTo } = await useNews({
   SMS_PER_HOUR: `${PER_HOUR}`,
 });
 const admin = await people.admin();
@@ -83,6 +83,18 @@ test('a text that fails does not use up the hour', async (t) => {
   takeErrors();
   send.mock.restore();
   assert.ok(await isTexted(newNumber()));
+});
+
+test('while the gateway is down, a number that is held back fails as an account does', async () => {
+  inFreshHour();
+  const { codeSender } = service.parts;
+  const notice = () => codeSender.send(newNumber(), { subject: 'News', text: 'News' });
+  sms.status = 500;
+  await assert.rejects(notice());
+  await refused(ask('+2348031234560'), 503, 'code_not_sent');
+  sms.status = 200;
+  await notice();
+  assert.ok(!(await isTexted('+2348031234560')));
 });
 
 test('SMS_COUNTRIES takes ISO codes in any case, and names one that is wrong', () => {

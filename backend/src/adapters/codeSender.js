@@ -61,8 +61,12 @@ function smsChannel({ smsUrl }, lastText) {
   const gateway = { name: 'The SMS gateway', url: smsUrl, timeoutMs: TIMEOUT_MS };
   return async (to, { text }) => {
     const began = performance.now();
-    const { status } = await postJson(gateway, { to, text });
-    lastText.tookMs = performance.now() - began;
+    const note = (isUp) => Object.assign(lastText, { isUp, tookMs: performance.now() - began });
+    const { status } = await postJson(gateway, { to, text }).catch((error) => {
+      note(false);
+      throw error;
+    });
+    note(status < 300 || BAD_NUMBER.includes(status));
     if (status < 300) return;
     throw new SendFailure(`${gateway.name} answered ${status}.`, {
       badRecipient: BAD_NUMBER.includes(status),
@@ -81,13 +85,14 @@ const terminalChannel = async (to, { subject, code }) =>
 export function createCodeSender(settings) {
   const local = settings.production ? null : terminalChannel;
   const mail = settings.smtpUrl ? mailChannel(settings) : local;
-  const lastText = { tookMs: 0 };
+  const lastText = { isUp: true, tookMs: 0 };
   const sms = settings.smsUrl ? smsChannel(settings, lastText) : local;
   const channelFor = (contact) => (isEmail(contact) ? mail : sms);
   return {
     printsCodes: [mail, sms].includes(terminalChannel),
     canReach: (contact) => Boolean(channelFor(contact)),
     send: (contact, message) => channelFor(contact)(contact, message),
-    takeAsLongAsAText: () => delay(lastText.tookMs),
+    /** Sends nothing, takes as long as the last text did, and says whether that got through. */
+    imitateText: () => delay(lastText.tookMs, lastText.isUp),
   };
 }

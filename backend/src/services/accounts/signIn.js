@@ -18,8 +18,10 @@ import { auditUser, hasAdminBesides, lockAdmins, searchTextOf, updateUser } from
 async function deliverOrHoldBack(unit, contact, message) {
   const account = unit.db.selectFrom('users').where('contact', '=', contact);
   const isCounted = goesByGateway(unit, contact) && !(await exists(account));
-  if (isCounted && (await transact(unit, null, (inner) => holdBackText(inner, contact))))
-    return unit.codeSender.takeAsLongAsAText();
+  if (isCounted && (await transact(unit, null, (inner) => holdBackText(inner, contact)))) {
+    if (await unit.codeSender.imitateText()) return;
+    throw problem('code_not_sent');
+  }
   const failure = await deliverCode(unit, contact, message);
   if (failure && isCounted) await uncountText(unit);
   if (failure) throw failure;
