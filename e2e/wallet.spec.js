@@ -160,6 +160,10 @@ test('a revoked identity ends cover, and is not asked for again while a new one 
   await phone.sees('Your new details are being checked');
   await phone.sees(reason);
   await phone.seesNo('Submit again');
+
+  await driver.post('/me/modes', { mode: 'fleet_operator' });
+  const desk = await openPhone(driver, { mode: 'fleet_operator', path: '/fleet/roster' });
+  await desk.sees('Your identity is being checked');
 });
 
 test('a removed car’s policy no longer shows as valid', async ({ openPhone, people }) => {

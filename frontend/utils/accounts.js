@@ -2,11 +2,6 @@ import { formatContact } from './contact';
 
 export const ROLE_LABELS = { none: 'Not staff', reviewer: 'Reviewer', admin: 'Admin' };
 
-export const ADMIN_TOOLS = [
-  { screen: 'Plates', icon: 'car-search-outline', title: 'Find a plate' },
-  { screen: 'RideRecords', icon: 'file-table-outline', title: 'Ride records' },
-];
-
 const ACCOUNT_STATES = {
   active: { label: 'Active', icon: 'account-check', tone: 'good' },
   suspended: { label: 'Suspended', icon: 'account-lock', tone: 'bad' },

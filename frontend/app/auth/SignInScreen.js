@@ -3,10 +3,14 @@ import { CodeStep } from '../../components/auth/CodeStep';
 import { ContactStep } from '../../components/auth/ContactStep';
 
 export function SignInScreen() {
-  const [{ typed, codeSent }, setStep] = useState({});
+  const [{ sentTo, codeSent }, setStep] = useState({});
   return codeSent ? (
-    <CodeStep typed={typed} onBack={() => setStep({ typed })} onUseMail={() => setStep({})} />
+    <CodeStep
+      contact={sentTo.contact}
+      onBack={() => setStep({ sentTo })}
+      onUseMail={() => setStep({})}
+    />
   ) : (
-    <ContactStep earlier={typed} onSent={(sentTo) => setStep({ typed: sentTo, codeSent: true })} />
+    <ContactStep earlier={sentTo} onSent={(sent) => setStep({ sentTo: sent, codeSent: true })} />
   );
 }

@@ -14,9 +14,9 @@ const SENT = { title: 'Sent for review', body: 'We will notify you of the decisi
 // A reviewer can decide a document while its sender is still trying again.
 const ALREADY_DECIDED = { tone: 'waiting', title: 'This had arrived, and has been reviewed' };
 
-function noticeAbout({ status, expiryDate, refusalReason }) {
+function noticeAbout({ state, expiryDate, refusalReason }) {
   if (refusalReason) return `The last one was refused: ${refusalReason}`;
-  if (status !== 'valid' || !expiryDate) return null;
+  if (!['valid', 'expiring'].includes(state) || !expiryDate) return null;
   return `Your current one keeps counting until the end of ${spellDate(expiryDate)}, whatever happens to this one.`;
 }
 

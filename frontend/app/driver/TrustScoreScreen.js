@@ -32,7 +32,7 @@ export function TrustScoreScreen() {
               <FactorTable {...trust} />
             </Section>
             <Text color="muted">
-              {`Ratings and cancellations can each cost at most ${MAX_PENALTY}. A lapsed document costs points until its renewal is approved. Declines, missed requests, no-shows and “Felt unsafe” are free.`}
+              {`Ratings and cancellations can each cost at most ${MAX_PENALTY}. A required document that lapses costs points until its renewal counts. Declines, missed requests, no-shows and “Felt unsafe” are free.`}
             </Text>
           </>
         )}

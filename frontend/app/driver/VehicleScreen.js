@@ -2,19 +2,17 @@ import { spellDate } from '@ride/common/calendar.js';
 import { DOCUMENT_TYPES } from '@ride/common/documents.js';
 import { countOf } from '@ride/common/text.js';
 import { coverIn, describeBar, findVehicle } from '@ride/common/wallet.js';
+import { Masthead } from '../../components/account/Masthead';
 import {
   Banner,
   Button,
   Card,
   EmptyState,
-  IconCircle,
-  Inline,
   QueryState,
   Row,
   RowGroup,
   Screen,
   Section,
-  Stack,
   Text,
 } from '../../components/ui';
 import { CorrectVehicleButton } from '../../components/vehicles/CorrectVehicleButton';
@@ -30,7 +28,6 @@ import { useOpen } from '../../hooks/screen/navigation';
 import { useCanWrite } from '../../hooks/server/api';
 import { useWallet } from '../../hooks/wallet/documents';
 import { useUnsent } from '../../hooks/wallet/unsent';
-import { space } from '../../theme';
 import { describeCar } from '../../utils/rides';
 import { asLent, isOwn, papersNaming, summariseVehicle } from '../../utils/wallet';
 
@@ -47,18 +44,12 @@ function Heading({ wallet, vehicle, lends }) {
   const { label, icon, tone, shortfalls } = summariseVehicle(wallet, vehicle);
   return (
     <Card>
-      <Inline gap={space.card}>
-        <IconCircle name="car-side" size={56} />
-        <Stack grow gap={2}>
-          <Text variant="header" heading>
-            {plate}
-          </Text>
-          <Text>{describeCar(vehicle)}</Text>
-          <Text variant="meta">
-            {[countOf(seats, 'seat'), fleetName].filter(Boolean).join(' · ')}
-          </Text>
-        </Stack>
-      </Inline>
+      <Masthead icon="car-side" title={plate}>
+        <Text>{describeCar(vehicle)}</Text>
+        <Text variant="meta">
+          {[countOf(seats, 'seat'), fleetName].filter(Boolean).join(' · ')}
+        </Text>
+      </Masthead>
       {barredBy ? (
         <Banner tone="bad" icon="car-off" title={describeBar(barredBy)} message={barredBy.reason} />
       ) : (

@@ -1,7 +1,8 @@
-import { DRIVER_MODES, isActive } from '@ride/common/accounts.js';
+import { DRIVER_MODES } from '@ride/common/accounts.js';
 import { listInWords } from '@ride/common/text.js';
 import { coverIn } from '@ride/common/wallet.js';
-import { Banner, Button, EmptyState, QueryState, Screen } from '../../components/ui';
+import { IdentityNotice } from '../../components/identity/IdentityNotice';
+import { Button, EmptyState, QueryState, Screen } from '../../components/ui';
 import { VehicleRow } from '../../components/vehicles/VehicleRow';
 import { CoverCard } from '../../components/wallet/CoverCard';
 import { DocumentSections } from '../../components/wallet/DocumentSections';
@@ -9,29 +10,12 @@ import { EndsNext } from '../../components/wallet/EndsNext';
 import { FoldedSection } from '../../components/wallet/FoldedSection';
 import { UnsentDocuments } from '../../components/wallet/UnsentDocuments';
 import { useMode } from '../../context/mode';
-import { useUser } from '../../context/session';
 import { useOpen } from '../../hooks/screen/navigation';
 import { useCanWrite } from '../../hooks/server/api';
 import { useWallet } from '../../hooks/wallet/documents';
-import { useIdentityState } from '../../hooks/wallet/identity';
 import { useUnsent } from '../../hooks/wallet/unsent';
 import { typeInWords } from '../../utils/documents';
-import { isBeingChecked } from '../../utils/identity';
 import { isOwn } from '../../utils/wallet';
-
-function IdentityNotice() {
-  const open = useOpen();
-  const state = useIdentityState();
-  if (state === 'approved') return null;
-  return (
-    <Banner
-      icon="card-account-details-outline"
-      title={isBeingChecked(state) ? 'Your identity is being checked' : 'Verify your identity'}
-      message="You need its approval to go online."
-      onPress={() => open('Identity')}
-    />
-  );
-}
 
 /** The holder's own cars come first, then those of a fleet that they could drive today. */
 function Cars({ wallet }) {
@@ -56,7 +40,6 @@ function Cars({ wallet }) {
 }
 
 export function WalletScreen() {
-  const user = useUser();
   const { mode } = useMode();
   const open = useOpen();
   const canWrite = useCanWrite();
@@ -81,7 +64,7 @@ export function WalletScreen() {
           <>
             <UnsentDocuments wallet={wallet} {...drafts} />
             {showsCover && !isEmpty && <CoverCard wallet={wallet} onAdd={canWrite && add} />}
-            {DRIVER_MODES.includes(mode) && isActive(user) && <IdentityNotice />}
+            {DRIVER_MODES.includes(mode) && <IdentityNotice />}
             {isEmpty && (
               <EmptyState
                 icon="wallet-outline"

@@ -1,8 +1,7 @@
 import { DAY_MS, INVITE_LIFETIME_MS } from '@ride/common/limits.js';
 import { contactSchema } from '@ride/common/schemas/account.js';
 import { useState } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
-import { ContactInput } from '../../components/account/ContactInput';
+import { ContactField } from '../../components/account/ContactField';
 import { InviteCode, ShareInviteButton } from '../../components/fleet/InviteCode';
 import { WithFleet } from '../../components/fleet/WithFleet';
 import { Banner, Button, Screen, SubmitBar, Text } from '../../components/ui';
@@ -20,27 +19,6 @@ const notSent = ({ notSentReason }) => ({
   title: 'Share this invite yourself',
   message: `${notSentReason} The code and link still work.`,
 });
-
-function InviteeField({ form }) {
-  const typed = useWatch({ control: form.control });
-  const { errors } = useFormState({ control: form.control });
-
-  function change(values) {
-    for (const [name, value] of Object.entries(values)) form.setValue(name, value);
-    form.clearErrors();
-  }
-
-  return (
-    <ContactInput
-      label="Invite by"
-      hint="The one that they sign in with."
-      value={typed}
-      onChange={change}
-      error={errors.contact?.message}
-      onSubmit={form.submit}
-    />
-  );
-}
 
 function Invitation({ fleet, navigation }) {
   const { countryCode } = useUser();
@@ -73,7 +51,7 @@ function Invitation({ fleet, navigation }) {
       <Text>
         {`We send the driver a code to join ${fleet.name}. It works once, for ${INVITE_LIFETIME_MS / DAY_MS} days.`}
       </Text>
-      <InviteeField form={form} />
+      <ContactField form={form} label="Invite by" hint="The one that they sign in with." />
     </Screen>
   );
 }

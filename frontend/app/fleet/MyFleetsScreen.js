@@ -1,13 +1,11 @@
-import { canSubmitIdentity } from '@ride/common/accounts.js';
 import { MembershipCard } from '../../components/fleet/MembershipCard';
-import { Banner, Button, EmptyState, QueryState, Screen } from '../../components/ui';
-import { useUser } from '../../context/session';
+import { IdentityNotice } from '../../components/identity/IdentityNotice';
+import { Button, EmptyState, QueryState, Screen } from '../../components/ui';
 import { useMemberships } from '../../hooks/fleets/fleets';
 import { useOpen } from '../../hooks/screen/navigation';
 import { useCanWrite } from '../../hooks/server/api';
 
 export function MyFleetsScreen() {
-  const user = useUser();
   const open = useOpen();
   const canWrite = useCanWrite();
   const query = useMemberships();
@@ -17,23 +15,12 @@ export function MyFleetsScreen() {
         <Button label="Join a fleet" disabled={!canWrite} onPress={() => open('JoinFleet')} />
       }
     >
-      {query.data?.length > 0 && canSubmitIdentity(user) && (
-        <Banner
-          icon="card-account-details-outline"
-          title="Verify your identity"
-          message="You need this before you can offer rides."
-          onPress={() => open('Identity')}
-        />
-      )}
+      {query.data?.length > 0 && <IdentityNotice />}
       <QueryState query={query}>
         {(memberships) =>
           memberships.length ? (
             memberships.map((membership) => (
-              <MembershipCard
-                key={membership.id}
-                membership={membership}
-                onOpenWallet={() => open('Wallet')}
-              />
+              <MembershipCard key={membership.id} membership={membership} />
             ))
           ) : (
             <EmptyState

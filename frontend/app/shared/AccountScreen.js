@@ -1,4 +1,4 @@
-import { DRIVER_MODES, isActive, isAdmin } from '@ride/common/accounts.js';
+import { DRIVER_MODES, isActive } from '@ride/common/accounts.js';
 import { ProfileHero } from '../../components/account/ProfileHero';
 import { SignOutButtons } from '../../components/account/SignOutButtons';
 import { SupportRow } from '../../components/account/SupportRow';
@@ -9,7 +9,6 @@ import { useMode } from '../../context/mode';
 import { useUser } from '../../context/session';
 import { useOpen } from '../../hooks/screen/navigation';
 import { useIdentityState } from '../../hooks/wallet/identity';
-import { ADMIN_TOOLS } from '../../utils/accounts';
 import { IDENTITY_STATES } from '../../utils/identity';
 
 const GROUPS = [
@@ -41,7 +40,6 @@ const GROUPS = [
     ],
     switches: [<PortraitSwitch key="portrait" />, <RingSwitch key="ring" />],
   },
-  { title: 'Admin', isFor: (mode, user) => mode === 'staff' && isAdmin(user), rows: ADMIN_TOOLS },
   {
     title: 'Settings',
     rows: [
@@ -57,7 +55,7 @@ export function AccountScreen() {
   const user = useUser();
   const { mode } = useMode();
   const open = useOpen();
-  const groups = GROUPS.filter(({ isFor }) => !isFor || isFor(mode, user));
+  const groups = GROUPS.filter(({ isFor }) => !isFor || isFor(mode));
   const badges = { Identity: <Chip {...IDENTITY_STATES[useIdentityState()]} /> };
 
   return (

@@ -1,6 +1,7 @@
 import { DRIVER_MODES, isActive } from '@ride/common/accounts.js';
 import { IdentityFacts } from '../../components/identity/IdentityFacts';
 import { IdentityStatus } from '../../components/identity/IdentityStatus';
+import { IDENTITY_STEPS } from '../../components/identity/steps';
 import {
   Button,
   Card,
@@ -9,6 +10,7 @@ import {
   RowGroup,
   Screen,
   Section,
+  Text,
   Timeline,
 } from '../../components/ui';
 import { useMode } from '../../context/mode';
@@ -16,36 +18,6 @@ import { useUser } from '../../context/session';
 import { useIdentityState, useVerification } from '../../hooks/wallet/identity';
 import { useOpen } from '../../hooks/screen/navigation';
 import { describeIdentityEvent, isBeingChecked } from '../../utils/identity';
-
-const NEEDS = [
-  {
-    icon: 'pencil-outline',
-    title: 'Your details',
-    subtitle: 'Legal name, date of birth and country',
-  },
-  {
-    icon: 'card-account-details-outline',
-    title: 'A photo ID',
-    subtitle: 'Passport, driving licence or national ID card',
-  },
-  {
-    icon: 'account-box-outline',
-    title: 'A selfie',
-    subtitle: 'Only you and our reviewers can see your photos',
-  },
-];
-
-function NextStep({ status, mustSubmit }) {
-  const open = useOpen();
-  return mustSubmit ? (
-    <Button
-      label={status === 'none' ? 'Start' : 'Submit again'}
-      onPress={() => open('VerifyIdentity')}
-    />
-  ) : (
-    <Button label="Go to your wallet" onPress={() => open('Wallet')} />
-  );
-}
 
 export function IdentityScreen() {
   const user = useUser();
@@ -55,10 +27,17 @@ export function IdentityScreen() {
   const status = query.data?.status;
   const state = useIdentityState();
   const mustSubmit = state !== 'approved' && !isBeingChecked(state);
-  const hasNextStep = status && isActive(user) && (mustSubmit || DRIVER_MODES.includes(mode));
+  const submit = () => open('VerifyIdentity');
+  const nextStep = mustSubmit ? (
+    <Button label={status === 'none' ? 'Start' : 'Submit again'} onPress={submit} />
+  ) : (
+    DRIVER_MODES.includes(mode) && (
+      <Button label="Go to your wallet" onPress={() => open('Wallet')} />
+    )
+  );
 
   return (
-    <Screen footer={hasNextStep && <NextStep status={status} mustSubmit={mustSubmit} />}>
+    <Screen footer={status && isActive(user) && nextStep}>
       <QueryState query={query}>
         {({ submission, events }) => (
           <>
@@ -70,17 +49,18 @@ export function IdentityScreen() {
                   title="Submit again"
                   subtitle="For a new name or a new ID. You stay verified meanwhile."
                   label="Submit again"
-                  onPress={() => open('VerifyIdentity')}
+                  onPress={submit}
                 />
               </RowGroup>
             )}
             {status === 'none' && (
-              <Section title="What you need">
+              <Section title="The steps">
                 <RowGroup>
-                  {NEEDS.map((need) => (
-                    <Row key={need.title} {...need} />
+                  {IDENTITY_STEPS.map(({ icon, title, hint }) => (
+                    <Row key={title} icon={icon} title={title} subtitle={hint} />
                   ))}
                 </RowGroup>
+                <Text variant="meta">Only you and our staff can see your photos.</Text>
               </Section>
             )}
             {submission && (

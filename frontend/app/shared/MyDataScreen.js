@@ -1,10 +1,19 @@
 import { spellDate } from '@ride/common/calendar.js';
 import { DELETION_DUE_MONTHS } from '@ride/common/limits.js';
 import { countOf } from '@ride/common/text.js';
+import { ConfirmButton } from '../../components/account/ConfirmButton';
 import { Banner, Button, Card, Screen, Section, Text } from '../../components/ui';
-import { useConfirm, useToast } from '../../context/feedback';
+import { useToast } from '../../context/feedback';
 import { useUser } from '../../context/session';
 import { useDownloadMyData, useRequestDeletion } from '../../hooks/account/myData';
+
+const ASK_FOR_DELETION = {
+  title: 'Ask for deletion?',
+  message:
+    'You can no longer book or drive, you leave your fleets, and a ride that has not started is cancelled. This cannot be undone.',
+  icon: 'delete-outline',
+  confirmLabel: 'Delete',
+};
 
 function Download() {
   const toast = useToast();
@@ -29,20 +38,7 @@ function Download() {
 
 function Deletion() {
   const { deletionDueDate } = useUser();
-  const confirm = useConfirm();
   const request = useRequestDeletion();
-
-  async function ask() {
-    const agreed = await confirm({
-      title: 'Ask for deletion?',
-      message:
-        'You can no longer book or drive, you leave your fleets, and a ride that has not started is cancelled. This cannot be undone.',
-      icon: 'delete-outline',
-      confirmLabel: 'Delete',
-      destructive: true,
-    });
-    if (agreed) request.run();
-  }
 
   if (deletionDueDate) {
     return (
@@ -59,12 +55,11 @@ function Deletion() {
       <Text>
         {`Your profile is hidden at once, and staff erase your personal data within ${countOf(DELETION_DUE_MONTHS, 'month')}. Document history and audit entries stay under a bare id.`}
       </Text>
-      <Button
-        variant="destructive"
+      <ConfirmButton
         icon="delete-outline"
         label="Request deletion"
+        question={ASK_FOR_DELETION}
         write={request}
-        onPress={ask}
       />
     </Card>
   );

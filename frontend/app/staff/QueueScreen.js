@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '@ride/common/limits.js';
 import { useState } from 'react';
+import { ListControls } from '../../components/account/ListControls';
 import { QueueCard } from '../../components/review/QueueCard';
-import { Screen, Segments, Text } from '../../components/ui';
+import { Screen, Text } from '../../components/ui';
 import { PagedList } from '../../components/ui/PagedList';
 import { useNow } from '../../hooks/screen/time';
 import { useMyDecisions, useReviewQueue } from '../../hooks/staff/reviews';
-import { space } from '../../theme';
 import { describeDecision, summariseChecks } from '../../utils/checks';
 import { formatAge, formatMoment } from '../../utils/dates';
 
@@ -55,13 +55,7 @@ export function QueueScreen() {
   const [list, setList] = useState('waiting');
   return (
     <Screen scroll={false}>
-      <Segments
-        label="Show"
-        options={LISTS}
-        value={list}
-        onChange={setList}
-        style={{ margin: space.gutter, marginBottom: 0 }}
-      />
+      <ListControls segments={{ label: 'Show', options: LISTS, value: list, onChange: setList }} />
       {list === 'waiting' ? <Waiting /> : <Decided />}
     </Screen>
   );

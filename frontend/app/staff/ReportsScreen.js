@@ -1,12 +1,12 @@
 import { QUEUE_POLL_MS } from '@ride/common/traffic.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
+import { ListControls } from '../../components/account/ListControls';
 import { ReportCard } from '../../components/reports/ReportCard';
-import { Screen, Segments, Text } from '../../components/ui';
+import { Screen, Text } from '../../components/ui';
 import { PagedList } from '../../components/ui/PagedList';
 import { useReports } from '../../hooks/rides/reports';
 import { useOpen } from '../../hooks/screen/navigation';
-import { space } from '../../theme';
 
 const LISTS = [
   { value: 'open', label: 'Open' },
@@ -24,12 +24,8 @@ export function ReportsScreen({ route }) {
   const count = `${query.items.length}${query.hasNextPage ? '+' : ''} ${status}, ${ORDERS[status]}`;
   return (
     <Screen scroll={false}>
-      <Segments
-        label="Show"
-        options={LISTS}
-        value={status}
-        onChange={setStatus}
-        style={{ margin: space.gutter, marginBottom: 0 }}
+      <ListControls
+        segments={{ label: 'Show', options: LISTS, value: status, onChange: setStatus }}
       />
       <PagedList
         query={query}

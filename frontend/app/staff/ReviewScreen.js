@@ -1,62 +1,31 @@
-import { useState } from 'react';
-import { Decision, OUTCOME_LOOKS } from '../../components/review/Decision';
+import { Decision } from '../../components/review/Decision';
 import { Evidence } from '../../components/review/Evidence';
 import { RevokeButton } from '../../components/review/RevokeButton';
 import { Banner, Button, Inline, QueryState, Screen } from '../../components/ui';
 import { useToast } from '../../context/feedback';
 import { useOpen } from '../../hooks/screen/navigation';
-import { useCanWrite } from '../../hooks/server/api';
 import { useReview } from '../../hooks/staff/reviews';
 import { subjectOf } from '../../utils/checks';
 
 // Room for two photos side by side, each large enough to read.
 const WIDE = { maxWidth: 1280 };
 
-function Buttons({ review, onChoose }) {
-  const open = useOpen();
-  const canWrite = useCanWrite();
-  if (!review.open && !review.revocable) {
-    return <Button variant="secondary" label="Back to the queue" onPress={() => open('Queue')} />;
-  }
-  if (review.own) {
-    return (
-      <Banner message="This is your own record, so another reviewer must decide it. An admin can make one under Users." />
-    );
-  }
-  if (review.revocable) return <RevokeButton review={review} />;
-  return (
-    <Inline align="stretch">
-      {Object.entries(OUTCOME_LOOKS).map(([outcome, { verb, icon, variant }]) => (
-        <Button
-          key={outcome}
-          grow
-          variant={variant}
-          icon={icon}
-          label={verb}
-          disabled={!canWrite}
-          onPress={() => onChoose(outcome)}
-        />
-      ))}
-    </Inline>
-  );
-}
+const OWN_RECORD =
+  'This is your own record, so only another reviewer can act on it. An admin can make one under Users.';
 
 function Actions({ review, onDecided }) {
-  const [chosen, setChosen] = useState(null);
+  const open = useOpen();
+  const isSettled = !review.open && !review.revocable;
+  if (review.own && !isSettled) return <Banner message={OWN_RECORD} />;
   return (
-    <>
-      <Buttons review={review} onChoose={setChosen} />
-      {Object.keys(OUTCOME_LOOKS).map((outcome) => (
-        <Decision
-          key={outcome}
-          review={review}
-          outcome={outcome}
-          visible={chosen === outcome}
-          onClose={() => setChosen(null)}
-          onDecided={onDecided}
-        />
-      ))}
-    </>
+    <Inline align="stretch">
+      <Decision review={review} outcome="rejected" onDecided={onDecided} />
+      <Decision review={review} outcome="approved" onDecided={onDecided} />
+      {review.revocable && <RevokeButton review={review} />}
+      {isSettled && (
+        <Button grow variant="secondary" label="Back to the queue" onPress={() => open('Queue')} />
+      )}
+    </Inline>
   );
 }
 
@@ -83,11 +52,7 @@ export function ReviewScreen({ navigation, route }) {
       style={WIDE}
       footer={review && <Actions review={review} onDecided={moveOn} />}
     >
-      <QueryState query={query}>
-        {() => (
-          <Evidence review={review} onOpenOwner={() => open('User', { userId: review.owner.id })} />
-        )}
-      </QueryState>
+      <QueryState query={query}>{() => <Evidence review={review} />}</QueryState>
     </Screen>
   );
 }

@@ -1,56 +1,28 @@
 import { DRIVER_MODES, isAdmin } from '@ride/common/accounts.js';
-import { StyleSheet } from 'react-native';
+import { Masthead } from '../../components/account/Masthead';
+import { ChipLine } from '../../components/account/PersonCard';
 import { AccountActions } from '../../components/admin/AccountActions';
 import { MoveContactButton } from '../../components/admin/MoveContactButton';
 import { AccountFacts, AccountNotices } from '../../components/admin/AccountFacts';
 import { DrivingRecord } from '../../components/admin/DrivingRecord';
 import { HeldRecords } from '../../components/admin/HeldRecords';
 import { roleChipOf } from '../../components/admin/UserCard';
-import {
-  Avatar,
-  Card,
-  Chip,
-  IconCircle,
-  Inline,
-  QueryState,
-  Row,
-  RowGroup,
-  Screen,
-  Stack,
-  Text,
-} from '../../components/ui';
+import { Card, QueryState, Row, RowGroup, Screen } from '../../components/ui';
 import { useUser } from '../../context/session';
 import { useAccount } from '../../hooks/staff/admin';
 import { useOpen } from '../../hooks/screen/navigation';
-import { space } from '../../theme';
 import { accountName, accountStateOf } from '../../utils/accounts';
-
-const AVATAR_SIZE = 56;
 
 const drives = ({ modes, ridesCompleted }) =>
   ridesCompleted > 0 || modes.some((mode) => DRIVER_MODES.includes(mode));
 
-function Heading({ account }) {
-  const role = roleChipOf(account);
-  return (
-    <Card style={styles.heading}>
-      {account.displayName ? (
-        <Avatar name={accountName(account)} size={AVATAR_SIZE} />
-      ) : (
-        <IconCircle name="account-outline" size={AVATAR_SIZE} />
-      )}
-      <Stack grow gap={6}>
-        <Text variant="section" heading>
-          {accountName(account)}
-        </Text>
-        <Inline wrap gap={space.xs}>
-          <Chip {...accountStateOf(account)} />
-          {role && <Chip {...role} />}
-        </Inline>
-      </Stack>
-    </Card>
-  );
-}
+const Heading = ({ account }) => (
+  <Card>
+    <Masthead icon={!account.displayName && 'account-outline'} title={accountName(account)}>
+      <ChipLine chips={[accountStateOf(account), roleChipOf(account)]} />
+    </Masthead>
+  </Card>
+);
 
 export function UserScreen({ route }) {
   const { userId } = route.params;
@@ -90,5 +62,3 @@ export function UserScreen({ route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ heading: { flexDirection: 'row', alignItems: 'center' } });

@@ -5,7 +5,6 @@ import { Inline, Pill, Screen } from '../../components/ui';
 import { PagedList } from '../../components/ui/PagedList';
 import { useUserSearch } from '../../hooks/staff/admin';
 import { useOpen } from '../../hooks/screen/navigation';
-import { ADMIN_TOOLS } from '../../utils/accounts';
 
 const NO_MATCH = {
   icon: 'account-search-outline',
@@ -19,9 +18,8 @@ export function UsersScreen() {
   const found = useUserSearch(typed);
   const tools = (
     <Inline wrap>
-      {ADMIN_TOOLS.map(({ screen, icon, title }) => (
-        <Pill key={screen} icon={icon} label={title} onPress={() => open(screen)} />
-      ))}
+      <Pill icon="car-search-outline" label="Find a plate" onPress={() => open('Plates')} />
+      <Pill icon="file-table-outline" label="Ride records" onPress={() => open('RideRecords')} />
     </Inline>
   );
   return (

@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
-import { Inline, SearchInput, Stack } from '../ui';
+import { Inline, SearchInput, Segments, Stack } from '../ui';
 
-/** What narrows a list, fixed above it: a `search` box with a `button` beside it, and pills. */
-export function ListControls({ search, button, children }) {
+/** What narrows a list, fixed above it: `segments`, a `search` box with a `button`, or pills. */
+export function ListControls({ segments, search, button, children }) {
   return (
     <Stack gap={space.sm} style={styles.controls}>
+      {segments && <Segments {...segments} />}
       {search && (
         <Inline>
           <SearchInput {...search} style={styles.search} />

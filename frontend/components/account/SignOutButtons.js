@@ -1,10 +1,11 @@
-import { useConfirm, useToast } from '../../context/feedback';
+import { useConfirm } from '../../context/feedback';
 import { useSession } from '../../context/session';
 import { useSignOutOthers } from '../../hooks/account/account';
 import { useCurrentRide } from '../../hooks/rides/rides';
 import { useOpen } from '../../hooks/screen/navigation';
 import { space } from '../../theme';
 import { Button, Stack } from '../ui';
+import { ConfirmButton } from './ConfirmButton';
 
 const QUESTION = { icon: 'logout', confirmLabel: 'Sign out', destructive: true };
 
@@ -12,19 +13,8 @@ export function SignOutButtons() {
   const { signOut } = useSession();
   const signOutOthers = useSignOutOthers();
   const confirm = useConfirm();
-  const toast = useToast();
   const open = useOpen();
   const ride = useCurrentRide();
-
-  async function askAboutOthers() {
-    const agreed = await confirm({
-      ...QUESTION,
-      title: 'Sign out other devices?',
-      message: 'Every other phone and browser loses access at once. You stay signed in here.',
-    });
-    if (!agreed) return;
-    signOutOthers.run(undefined, () => toast.show({ title: 'Other devices are signed out' }));
-  }
 
   async function sendBackToRide() {
     const agreed = await confirm({
@@ -49,12 +39,17 @@ export function SignOutButtons() {
 
   return (
     <Stack gap={space.sm}>
-      <Button
+      <ConfirmButton
         variant="secondary"
         icon="cellphone-remove"
         label="Sign out other devices"
         write={signOutOthers}
-        onPress={askAboutOthers}
+        question={{
+          ...QUESTION,
+          title: 'Sign out other devices?',
+          message: 'Every other phone and browser loses access at once. You stay signed in here.',
+        }}
+        done="Other devices are signed out"
       />
       <Button variant="destructive" icon="logout" label="Sign out" onPress={askAboutThisOne} />
     </Stack>

@@ -1,34 +1,24 @@
 import { MAX_STARS, RATING_TAGS } from '@ride/common/rating.js';
-import { useRecordsOf } from '../../hooks/staff/admin';
 import { formatDay } from '../../utils/dates';
-import { Card, Icon, Inline, Section, StatTile, Tag, Text } from '../ui';
-import { PagedSection } from './PagedSection';
+import { ChipLine } from '../account/PersonCard';
+import { Card, Inline, Row, Section, StatTile, Text } from '../ui';
+import { Records } from './Records';
 
-function Comment({ rating, tags, comment, completedAt }) {
-  return (
-    <Card>
-      <Inline justify="space-between">
-        <Inline gap={4}>
-          <Icon name="star" size={18} color="star" />
-          <Text variant="row">{`${rating} of ${MAX_STARS}`}</Text>
-        </Inline>
-        <Text variant="meta">{formatDay(completedAt)}</Text>
-      </Inline>
-      <Text>{comment}</Text>
-      {tags?.length > 0 && (
-        <Inline wrap>
-          {tags.map((tag) => (
-            <Tag key={tag} label={RATING_TAGS[tag]} />
-          ))}
-        </Inline>
-      )}
-    </Card>
-  );
-}
+const commentRow = ({ id, rating, tags, comment, completedAt }) => (
+  <Row
+    key={id}
+    prose
+    icon="star"
+    title={`${rating} of ${MAX_STARS}`}
+    subtitle={formatDay(completedAt)}
+  >
+    <Text>{comment}</Text>
+    <ChipLine chips={tags?.map((tag) => ({ label: RATING_TAGS[tag] }))} />
+  </Row>
+);
 
 /** `own` is for staff who also drive: the server keeps their passengers' comments from them. */
 export function DrivingRecord({ account, own }) {
-  const comments = useRecordsOf(account.id, 'comments');
   const none = own ? 'You cannot read the comments about you.' : 'No passenger has left a comment.';
   return (
     <>
@@ -41,9 +31,13 @@ export function DrivingRecord({ account, own }) {
           </Inline>
         </Card>
       </Section>
-      <PagedSection title="Rating comments" query={comments} none={none}>
-        {(items) => items.map((comment) => <Comment key={comment.id} {...comment} />)}
-      </PagedSection>
+      <Records
+        userId={account.id}
+        kind="comments"
+        title="Rating comments"
+        none={none}
+        renderRow={commentRow}
+      />
     </>
   );
 }

@@ -1,23 +1,14 @@
 import { MINUTE_MS } from '@ride/common/limits.js';
 import { useOpen } from '../../hooks/screen/navigation';
 import { useNow } from '../../hooks/screen/time';
-import { useRecordsOf } from '../../hooks/staff/admin';
 import { formatDay } from '../../utils/dates';
 import { documentAt } from '../../utils/documents';
 import { IDENTITY_STATES, stateOfSubmission } from '../../utils/identity';
 import { describeCar } from '../../utils/rides';
 import { ChipLine } from '../account/PersonCard';
-import { Row, RowGroup } from '../ui';
+import { Row } from '../ui';
 import { DocumentRow } from '../wallet/DocumentRow';
-import { PagedSection } from './PagedSection';
-
-function Records({ userId, kind, renderRow, ...section }) {
-  return (
-    <PagedSection query={useRecordsOf(userId, kind)} {...section}>
-      {(records) => <RowGroup>{records.map(renderRow)}</RowGroup>}
-    </PagedSection>
-  );
-}
+import { Records } from './Records';
 
 /** A person's submissions, documents and vehicles. A row opens its review, where staff revoke. */
 export function HeldRecords({ userId }) {

@@ -1,6 +1,6 @@
 import { isEmail } from '@ride/common/contact.js';
 import { CODE_DIGITS, CODE_LIFETIME_MS, MINUTE_MS } from '@ride/common/limits.js';
-import { codeFormSchema, contactSchema } from '@ride/common/schemas/account.js';
+import { codeFormSchema } from '@ride/common/schemas/account.js';
 import { compactCode } from '@ride/common/text.js';
 import { StyleSheet } from 'react-native';
 import { useToast } from '../../context/feedback';
@@ -11,8 +11,7 @@ import { formatContact } from '../../utils/contact';
 import { Banner, Button, Inline, Screen, SubmitBar, TextField } from '../ui';
 import { Intro } from './Intro';
 
-export function CodeStep({ typed, onBack, onUseMail }) {
-  const { contact } = contactSchema.cast(typed);
+export function CodeStep({ contact, onBack, onUseMail }) {
   const { signInByMail } = useConfig();
   const toast = useToast();
   const resend = useRequestCode();

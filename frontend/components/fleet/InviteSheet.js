@@ -1,31 +1,22 @@
-import { useConfirm, useToast } from '../../context/feedback';
 import { useRevokeInvite } from '../../hooks/fleets/fleets';
 import { formatContact } from '../../utils/contact';
 import { hasLapsed } from '../../utils/fleets';
-import { Banner, Button, Sheet } from '../ui';
+import { ConfirmButton } from '../account/ConfirmButton';
+import { Banner, Sheet } from '../ui';
 import { InviteCode, ShareInviteButton } from './InviteCode';
 
 export function InviteSheet({ invite, fleet, now, onClose }) {
-  const toast = useToast();
-  const confirm = useConfirm();
   const revoke = useRevokeInvite(invite);
   const lapsed = hasLapsed(invite, now);
   const contact = formatContact(invite.contact);
-
-  async function askToRevoke() {
-    const agreed = await confirm({
-      title: 'Revoke this invite?',
-      message: `The code and link for ${contact} will stop working.`,
-      icon: 'email-remove-outline',
-      confirmLabel: 'Revoke',
-      destructive: true,
-    });
-    if (!agreed) return;
-    revoke.run(undefined, () => {
-      toast.show({ title: 'Invite revoked' });
-      onClose();
-    });
-  }
+  const question = {
+    title: 'Revoke this invite?',
+    message: lapsed
+      ? 'It leaves the roster.'
+      : `The code and link for ${contact} will stop working.`,
+    icon: 'email-remove-outline',
+    confirmLabel: 'Revoke',
+  };
 
   return (
     <Sheet
@@ -35,11 +26,12 @@ export function InviteSheet({ invite, fleet, now, onClose }) {
       footer={
         <>
           {!lapsed && <ShareInviteButton invite={invite} fleet={fleet} />}
-          <Button
-            variant="destructive"
+          <ConfirmButton
             label="Revoke invite"
+            question={question}
             write={revoke}
-            onPress={askToRevoke}
+            done="Invite revoked"
+            onDone={onClose}
           />
         </>
       }

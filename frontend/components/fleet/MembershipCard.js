@@ -1,28 +1,14 @@
-import { useConfirm, useToast } from '../../context/feedback';
 import { useLeaveFleet } from '../../hooks/fleets/fleets';
+import { useOpen } from '../../hooks/screen/navigation';
 import { formatDay } from '../../utils/dates';
 import { describeCompliance } from '../../utils/fleets';
-import { Banner, Button, Card, Row } from '../ui';
+import { ConfirmButton } from '../account/ConfirmButton';
+import { Banner, Card, Row } from '../ui';
 
-export function MembershipCard({ membership, onOpenWallet }) {
+export function MembershipCard({ membership }) {
   const { fleetId, fleetName, joinedAt, complianceCause } = membership;
   const isMine = complianceCause?.type && !complianceCause.ofFleet;
-  const toast = useToast();
-  const confirm = useConfirm();
-  const leave = useLeaveFleet(fleetId);
-
-  async function askToLeave() {
-    const agreed = await confirm({
-      title: `Leave ${fleetName}?`,
-      message:
-        'You lose its vehicles, and a ride in one that has not started is cancelled. You will need a new invite to come back.',
-      icon: 'exit-run',
-      confirmLabel: 'Leave',
-      cancelLabel: 'Stay',
-      destructive: true,
-    });
-    if (agreed) leave.run(undefined, () => toast.show({ title: `You left ${fleetName}` }));
-  }
+  const open = useOpen();
 
   return (
     <Card>
@@ -31,14 +17,25 @@ export function MembershipCard({ membership, onOpenWallet }) {
         title={fleetName}
         subtitle={`Joined ${formatDay(joinedAt)}`}
       />
-      <Banner {...describeCompliance(membership)} onPress={isMine ? onOpenWallet : undefined} />
-      <Button
+      <Banner
+        {...describeCompliance(membership)}
+        onPress={isMine ? () => open('Wallet') : undefined}
+      />
+      <ConfirmButton
         small
         variant="secondary"
         label="Leave fleet"
         accessibilityLabel={`Leave fleet ${fleetName}`}
-        write={leave}
-        onPress={askToLeave}
+        question={{
+          title: `Leave ${fleetName}?`,
+          message:
+            'You lose its vehicles, and a ride in one that has not started is cancelled. You will need a new invite to come back.',
+          icon: 'exit-run',
+          confirmLabel: 'Leave',
+          cancelLabel: 'Stay',
+        }}
+        write={useLeaveFleet(fleetId)}
+        done={`You left ${fleetName}`}
       />
     </Card>
   );

@@ -1,15 +1,17 @@
-import { canSubmitIdentity, isActive, isStaff, isVerified } from '@ride/common/accounts.js';
+import { isActive, isStaff, isVerified } from '@ride/common/accounts.js';
 import { StyleSheet, View } from 'react-native';
 import { useUser } from '../../context/session';
 import { useOwnFleets } from '../../hooks/fleets/fleets';
 import { useOpen } from '../../hooks/screen/navigation';
+import { useIdentityState } from '../../hooks/wallet/identity';
 import { colors, column, space } from '../../theme';
+import { isBeingChecked } from '../../utils/identity';
 import { EmptyState, QueryState, Screen, Select } from '../ui';
 
 const NEEDS_COLLEAGUE =
   'Nobody can approve their own identity, so a second member of staff must. If there is none, have someone sign in, and make them a reviewer under Users.';
 
-function firstStepFor(user) {
+function firstStepFor(user, identityState) {
   if (isVerified(user)) {
     return {
       icon: 'account-group-outline',
@@ -19,7 +21,7 @@ function firstStepFor(user) {
       screen: 'CreateFleet',
     };
   }
-  const waiting = !canSubmitIdentity(user);
+  const waiting = isBeingChecked(identityState);
   return {
     icon: 'card-account-details-outline',
     title: waiting ? 'Your identity is being checked' : 'Verify your identity first',
@@ -32,7 +34,7 @@ function firstStepFor(user) {
 function FirstStep() {
   const open = useOpen();
   const user = useUser();
-  const { label, screen, ...words } = firstStepFor(user);
+  const { label, screen, ...words } = firstStepFor(user, useIdentityState());
   return (
     <EmptyState {...words} action={isActive(user) && { label, onPress: () => open(screen) }} />
   );

@@ -3,11 +3,13 @@ import { identitySchema } from '@ride/common/schemas/identity.js';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { array } from 'yup';
+import { useUser } from '../../context/session';
 import { useDraftForm } from '../../hooks/forms/drafts';
 import { useSubmitIdentity } from '../../hooks/wallet/identity';
 import { usePhotoPicker } from '../../hooks/wallet/photos';
 import { useToday } from '../../hooks/screen/time';
 import { discardPhotos } from '../../services/photos/photoFiles';
+import { PhotoSources } from '../photos/PhotoSources';
 import { UploadBar } from '../photos/UploadBar';
 import { Banner, Button, CountryField, Inline, Screen, TextField } from '../ui';
 import { DateField } from '../ui/DateField';
@@ -25,7 +27,10 @@ function stepToResume({ step = 0, values }) {
   return values?.idImage.length ? step : Math.min(step, 1);
 }
 
-export function IdentityForm({ draft, details, onDone }) {
+/** Starts from the `earlier` submission's details: after a rejection they are usually right. */
+export function IdentityForm({ draft, earlier, onDone }) {
+  const user = useUser();
+  const { legalName = '', dateOfBirth = '', countryCode = user.countryCode } = earlier ?? {};
   const today = useToday();
   const [step, setStep] = useState(() => stepToResume(draft.read()));
   const { fields, guide, ...heading } = IDENTITY_STEPS[step];
@@ -36,7 +41,7 @@ export function IdentityForm({ draft, details, onDone }) {
     context: { today },
     // Steps are checked without a submit, after which errors would otherwise never clear.
     mode: 'onChange',
-    defaultValues: { ...details, idImage: [], selfie: [] },
+    defaultValues: { legalName, dateOfBirth, countryCode, idImage: [], selfie: [] },
     write: useSubmitIdentity({
       onError: (error) => stepWithField(error.fields) >= 0 && goTo(stepWithField(error.fields)),
     }),
@@ -63,27 +68,7 @@ export function IdentityForm({ draft, details, onDone }) {
 
   function actions() {
     if (!guide) return <Button label="Continue" onPress={advance} />;
-    if (!photo) {
-      return (
-        <Inline>
-          <Button
-            grow
-            variant="secondary"
-            icon="image-outline"
-            label="Gallery"
-            disabled={picker.busy}
-            onPress={picker.choose}
-          />
-          <Button
-            grow
-            icon="camera-outline"
-            label="Camera"
-            disabled={picker.busy}
-            onPress={() => picker.take({ facing: guide.facing })}
-          />
-        </Inline>
-      );
-    }
+    if (!photo) return <PhotoSources picker={picker} limit={1} facing={guide.facing} />;
     const retake = (
       <Button
         grow

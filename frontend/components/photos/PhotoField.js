@@ -7,8 +7,9 @@ import { useToast } from '../../context/feedback';
 import { usePhotoPicker } from '../../hooks/wallet/photos';
 import { discardPhotos } from '../../services/photos/photoFiles';
 import { colors, radius, space } from '../../theme';
-import { Button, Icon, IconButton, Inline, Labelled, Loading, Text } from '../ui';
+import { Icon, IconButton, Inline, Labelled, Loading, Text } from '../ui';
 import { BlurHint } from './BlurHint';
+import { PhotoSources } from './PhotoSources';
 
 export const photosRule = array().min(1, 'Add at least one photo.');
 
@@ -79,28 +80,7 @@ export function PhotoField({ form }) {
       {photos.map((photo, index) => (
         <BlurHint key={photo.uri} photo={photo} name={`Photo ${index + 1}`} />
       ))}
-      {room > 0 && (
-        <Inline style={styles.sources}>
-          <Button
-            small
-            grow
-            variant="secondary"
-            icon="camera-outline"
-            label="Camera"
-            disabled={locked}
-            onPress={picker.take}
-          />
-          <Button
-            small
-            grow
-            variant="secondary"
-            icon="image-outline"
-            label="Gallery"
-            disabled={locked}
-            onPress={() => picker.choose({ limit: room })}
-          />
-        </Inline>
-      )}
+      {room > 0 && <PhotoSources small picker={picker} limit={room} disabled={locked} />}
     </Labelled>
   );
 }
@@ -128,5 +108,4 @@ const styles = StyleSheet.create({
   },
   missing: { borderColor: colors.danger },
   spinner: { padding: space.xs },
-  sources: { marginTop: 2 },
 });

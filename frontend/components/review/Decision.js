@@ -7,9 +7,20 @@ import { useApiForm } from '../../hooks/forms/forms';
 import { useDecide } from '../../hooks/staff/reviews';
 import { adviceFor, hireUseOf, promisesFor, subjectOf, warningsOf } from '../../utils/checks';
 import { usualReasonsFor } from '../../utils/usualReasons';
-import { Banner, Icon, Inline, Pill, ReasonField, Row, RowGroup, Sheet, SubmitBar } from '../ui';
+import {
+  Banner,
+  Button,
+  Icon,
+  Inline,
+  Pill,
+  ReasonField,
+  Row,
+  RowGroup,
+  Sheet,
+  SubmitBar,
+} from '../ui';
 
-export const OUTCOME_LOOKS = {
+const OUTCOME_LOOKS = {
   rejected: { verb: 'Reject', noun: 'rejection', icon: 'close', variant: 'destructive' },
   approved: { verb: 'Approve', noun: 'approval', icon: 'check', variant: 'primary' },
 };
@@ -70,13 +81,15 @@ function describeLateness({ status, revocable }, outcome) {
       'A colleague approved it first, so your rejection is not recorded. If you disagree, close this and revoke the approval.';
     return { title, message };
   }
+  if (status === 'pending') return { title, message: 'It has left the queue with no decision.' };
   const state = status === 'valid' ? 'approved' : status;
   return { title, message: `It is already ${state}. Close this to read its history.` };
 }
 
-/** The sheet that asks for one outcome's reason. It stays open if a colleague decides first. */
-export function Decision({ review, outcome, visible, onClose, onDecided }) {
-  const { verb, noun, variant } = OUTCOME_LOOKS[outcome];
+/** One outcome's button, and the sheet that asks for its reason. That stays if a colleague is first. */
+export function Decision({ review, outcome, onDecided }) {
+  const { verb, noun, icon, variant } = OUTCOME_LOOKS[outcome];
+  const [asking, setAsking] = useState(false);
   const approving = outcome === 'approved';
   const overrules = approving && hireUseOf(review)?.result === 'differs';
   const [ticked, setTicked] = useState({});
@@ -86,7 +99,7 @@ export function Decision({ review, outcome, visible, onClose, onDecided }) {
     defaultValues: { reason: '' },
     write: useDecide(review.id, { outcome, confirm: overrules }),
     onDone(result) {
-      onClose();
+      setAsking(false);
       onDecided(outcome, result);
     },
   });
@@ -104,25 +117,37 @@ export function Decision({ review, outcome, visible, onClose, onDecided }) {
   const isLate = !review.open && !form.write.pending;
 
   return (
-    <Sheet
-      title={`${verb} ${subjectOf(review).toLowerCase()}`}
-      visible={visible}
-      onClose={onClose}
-      footer={
-        isLate ? (
-          <Banner tone="bad" {...describeLateness(review, outcome)} />
-        ) : (
-          <SubmitBar form={form} variant={variant} label={`Submit ${noun}`} disabled={!ready} />
-        )
-      }
-    >
-      {approving && <BeforeApproving review={review} ticked={ticked} onTick={setTicked} />}
-      <Inline wrap>
-        {Object.entries(usualReasonsFor(review, outcome)).map(([label, words]) => (
-          <Pill key={label} label={label} onPress={() => form.setValue('reason', words)} />
-        ))}
-      </Inline>
-      <ReasonField form={form} />
-    </Sheet>
+    <>
+      {review.open && (
+        <Button
+          grow
+          variant={variant}
+          icon={icon}
+          label={verb}
+          disabled={form.write.disabled}
+          onPress={() => setAsking(true)}
+        />
+      )}
+      <Sheet
+        title={`${verb} ${subjectOf(review).toLowerCase()}`}
+        visible={asking}
+        onClose={() => setAsking(false)}
+        footer={
+          isLate ? (
+            <Banner tone="bad" {...describeLateness(review, outcome)} />
+          ) : (
+            <SubmitBar form={form} variant={variant} label={`Submit ${noun}`} disabled={!ready} />
+          )
+        }
+      >
+        {approving && <BeforeApproving review={review} ticked={ticked} onTick={setTicked} />}
+        <Inline wrap>
+          {Object.entries(usualReasonsFor(review, outcome)).map(([label, words]) => (
+            <Pill key={label} label={label} onPress={() => form.setValue('reason', words)} />
+          ))}
+        </Inline>
+        <ReasonField form={form} />
+      </Sheet>
+    </>
   );
 }

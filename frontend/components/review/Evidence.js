@@ -1,3 +1,4 @@
+import { useOpen } from '../../hooks/screen/navigation';
 import { accountName } from '../../utils/accounts';
 import { formatMoment } from '../../utils/dates';
 import { LAST_DAY, adviceFor, subjectOf } from '../../utils/checks';
@@ -77,7 +78,8 @@ function DocumentEvidence({ review }) {
 }
 
 /** Everything that a decision rests on, on one page, with what is wrong first. */
-export function Evidence({ review, onOpenOwner }) {
+export function Evidence({ review }) {
+  const open = useOpen();
   const { kind, owner, fileKeys, createdAt, openedBy } = review;
   const Details = kind === 'identity' ? IdentityEvidence : DocumentEvidence;
   return (
@@ -87,7 +89,7 @@ export function Evidence({ review, onOpenOwner }) {
           left={<Avatar name={accountName(owner)} />}
           title={`${subjectOf(review)}: ${accountName(owner)}`}
           subtitle={`Sent ${formatMoment(createdAt)}`}
-          onPress={onOpenOwner}
+          onPress={() => open('User', { userId: owner.id })}
         />
       </RowGroup>
       {openedBy && <Banner icon="account-eye" message={`${openedBy} also has this open.`} />}

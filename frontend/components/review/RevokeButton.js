@@ -22,6 +22,7 @@ export function RevokeButton({ review }) {
   return (
     <ReasonButton
       label="Revoke approval"
+      button={{ grow: true }}
       question={{
         title: `Revoke this ${subject.toLowerCase()}?`,
         message: `${effects[review.kind]} This cannot be undone.`,

@@ -1,10 +1,10 @@
 import { spellDate } from '@ride/common/calendar.js';
 import { DOCUMENT_TYPES } from '@ride/common/documents.js';
 import { isUnused, outlookOf } from '@ride/common/wallet.js';
-import { space } from '../../theme';
 import { DOCUMENT_STATES } from '../../utils/documents';
 import { adviseOnRenewal } from '../../utils/wallet';
-import { Banner, Card, IconCircle, Inline, Stack, Text } from '../ui';
+import { Masthead } from '../account/Masthead';
+import { Banner, Card } from '../ui';
 import { DocumentStatus } from './DocumentRow';
 
 const UNUSED = {
@@ -33,18 +33,13 @@ function adviceOn(document, wallet) {
 }
 
 export function DocumentHeading({ document, wallet }) {
+  const { icon, label } = DOCUMENT_TYPES[document.type];
   const advice = adviceOn(document, wallet);
   return (
     <Card>
-      <Inline gap={space.card}>
-        <IconCircle name={DOCUMENT_TYPES[document.type].icon} size={56} />
-        <Stack grow gap={0}>
-          <Text variant="header" heading>
-            {DOCUMENT_TYPES[document.type].label}
-          </Text>
-          <DocumentStatus document={document} />
-        </Stack>
-      </Inline>
+      <Masthead icon={icon} title={label}>
+        <DocumentStatus document={document} />
+      </Masthead>
       {advice && <Banner tone={DOCUMENT_STATES[document.state].tone} {...advice} />}
     </Card>
   );

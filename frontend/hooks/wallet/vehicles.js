@@ -18,8 +18,8 @@ export const useCorrectVehicle = (id) =>
     refreshes: [...refreshes, '/rides'],
   });
 
-export const useRemoveVehicle = () =>
-  useWrite((id) => api.delete(`/vehicles/${id}`), { refreshes });
+export const useRemoveVehicle = (id) =>
+  useWrite(() => api.delete(`/vehicles/${id}`), { refreshes });
 
 export const useSetHolderOffline = ({ id, holder }) =>
   useWrite(

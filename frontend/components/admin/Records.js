@@ -1,13 +1,15 @@
-import { Button, Card, QueryState, Section, Text } from '../ui';
+import { useRecordsOf } from '../../hooks/staff/admin';
+import { Button, Card, QueryState, RowGroup, Section, Text } from '../ui';
 
-/** A paged list as one part of a longer page. `children(items)` draws it, and `none` stands in. */
-export function PagedSection({ title, query, none, children }) {
+/** One `kind` of a person's records, a page at a time. `none` is said when there are none. */
+export function Records({ userId, kind, title, none, renderRow }) {
+  const query = useRecordsOf(userId, kind);
   return (
     <Section title={title}>
       <QueryState query={query}>
         {() =>
           query.items.length ? (
-            children(query.items)
+            <RowGroup>{query.items.map(renderRow)}</RowGroup>
           ) : (
             <Card>
               <Text color="muted">{none}</Text>

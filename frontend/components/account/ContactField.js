@@ -1,6 +1,7 @@
 import { COUNTRY_NAMES } from '@ride/common/countries.js';
 import { getCountryCallingCode } from 'libphonenumber-js';
 import { useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { size } from '../../theme';
 import { COUNTRY_OPTIONS } from '../../utils/countryOptions';
@@ -38,27 +39,33 @@ function DialCode({ country, onChange }) {
   );
 }
 
-/** Edits `{contact, countryCode}` as an address or a number. Only `ownContact` is auto-filled. */
-export function ContactInput({ label, value, onChange, onSubmit, ownContact, ...input }) {
-  const { contact, countryCode } = value;
-  const setContact = (text) => onChange({ contact: text, countryCode });
+/** A form's `contact` and `countryCode`, as an address or a number. Only `ownContact` is auto-filled. */
+export function ContactField({ form, label, hint, ownContact }) {
+  const { contact, countryCode } = useWatch({ control: form.control });
+  const { errors } = useFormState({ control: form.control });
   const [way, setWay] = useState(contact && !contact.includes('@') ? 'phone' : 'email');
   const [otherText, setOtherText] = useState('');
+
+  function change(name, value) {
+    form.setValue(name, value);
+    form.clearErrors();
+  }
 
   function switchWay(next) {
     if (next === way) return;
     setWay(next);
     setOtherText(contact);
-    setContact(otherText);
+    change('contact', otherText);
   }
 
   const shared = {
     value: contact,
-    onChangeText: setContact,
+    onChangeText: (text) => change('contact', text),
+    hint,
+    error: errors.contact?.message,
     enterKeyHint: 'send',
-    onSubmitEditing: onSubmit,
+    onSubmitEditing: form.submit,
     blurOnSubmit: false,
-    ...input,
   };
   return (
     <>
@@ -81,10 +88,7 @@ export function ContactInput({ label, value, onChange, onSubmit, ownContact, ...
           inputMode="tel"
           autoComplete={ownContact ? 'tel' : 'off'}
           prefix={
-            <DialCode
-              country={countryCode}
-              onChange={(code) => onChange({ contact, countryCode: code })}
-            />
+            <DialCode country={countryCode} onChange={(code) => change('countryCode', code)} />
           }
         />
       )}
