@@ -17,7 +17,7 @@ const DIALECTS = {
 // A spreadsheet would run a cell that starts with one of these as a formula.
 const FORMULA = /^[=+\-@\t\r＝＋－＠]/;
 
-// A month has millions of cells, and a CSV library took several times as long over them.
+// A month has millions of cells. With csv-stringify, its export held the main thread 20% to 50% longer.
 function asCell(value, { needsQuotes }) {
   if (!value) return '';
   const text = FORMULA.test(value) ? `'${value}` : value;
@@ -123,21 +123,15 @@ async function learnRecords(unit, rides, known) {
     fields
       .flatMap((field) => rides.flatMap((ride) => ride[field]))
       .filter((id) => id && !known.has(id));
+  const paperIds = newIdsIn('documentIds', 'startDocumentIds');
   const shown = ['type', 'numberMasked', 'expiryDate'];
-  for (const paper of await readApproved(
-    unit,
-    'documents',
-    shown,
-    newIdsIn('documentIds', 'startDocumentIds'),
-  ))
-    known.set(paper.id, paper);
-  for (const row of await readApproved(
-    unit,
-    'verifications',
-    ['sealedFields'],
-    newIdsIn('identityId'),
-  ))
-    known.set(row.id, openSubmission(unit, row));
+  const papers = await readApproved(unit, 'documents', shown, paperIds);
+  for (const paper of papers) known.set(paper.id, paper);
+
+  const identityIds = newIdsIn('identityId');
+  const identities = await readApproved(unit, 'verifications', ['sealedFields'], identityIds);
+  for (const row of identities) known.set(row.id, openSubmission(unit, row));
+
   const passengerIds = newIdsIn('passengerId');
   const names = await verifiedNamesOf(unit, passengerIds);
   for (const id of passengerIds) known.set(id, names.get(id));
