@@ -225,11 +225,16 @@ test.each([
   expect(screen.queryByText('How was your ride?')).toBeNull();
 });
 
-test('the rating sheet does not cover “Are you all right?” after a ride ends far away', async () => {
-  const ride = { ...RIDE, role: 'passenger', status: 'in_progress' };
+test('the rating sheet asks “Are you all right?” after a ride ends far away', async () => {
+  const ride = { ...RIDE, role: 'passenger', status: 'in_progress', emergencyNumber: '999' };
   await openRide(ride, { ...USER, status: 'active' });
   await endRide({ ...ride, safetyCheckAt: AT }, 'complete', 'completed');
-  expect(screen.getByText('Are you all right?')).toBeOnTheScreen();
+  expect(screen.getByText('How was your ride?')).toBeOnTheScreen();
+
+  // Whatever the sheet covers is hidden from this query.
+  fireEvent.press(screen.getByText('Are you all right?'));
+  await wait(100);
+  expect(screen.getByText('Emergency: call 999')).toBeOnTheScreen();
   expect(screen.queryByText('How was your ride?')).toBeNull();
 });
 

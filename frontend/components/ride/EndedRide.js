@@ -121,9 +121,7 @@ export function EndedRide({ ride, safety }) {
           onPress={openMessages}
         />
       )}
-      {completed && isPassenger && (
-        <RatingCard ride={ride} mayAsk={!safety.isOpen && !safety.needsAsking} />
-      )}
+      {completed && isPassenger && <RatingCard ride={ride} safety={safety} />}
       <OwnReports rideId={ride.id} />
       <RideHelp ride={ride} />
       <Section title="Route">

@@ -9,12 +9,12 @@ import { Button, Card, Inline, Tag, Text } from '../ui';
 import { RatingSheet } from './RatingSheet';
 import { Stars } from './Stars';
 
-/** The passenger's rating of a completed ride. The sheet opens by itself once, when it `mayAsk`. */
-export function RatingCard({ ride, mayAsk }) {
+/** The passenger's rating of a completed ride. The sheet opens by itself once, and then on request. */
+export function RatingCard({ ride, safety }) {
   const user = useUser();
   const [askedAbout, setAskedAbout, loaded] = useStored('askedToRate', null);
   const [requested, setRequested] = useState(false);
-  const due = loaded && mayAsk && askedAbout !== ride.id && endedJustNow(ride, serverNow());
+  const due = loaded && !safety.isOpen && askedAbout !== ride.id && endedJustNow(ride, serverNow());
 
   function close() {
     setRequested(false);
@@ -47,7 +47,7 @@ export function RatingCard({ ride, mayAsk }) {
         label="Rate this ride"
         onPress={() => setRequested(true)}
       />
-      <RatingSheet ride={ride} visible={requested || due} onClose={close} />
+      <RatingSheet ride={ride} safety={safety} visible={requested || due} onClose={close} />
     </>
   );
 }

@@ -23,6 +23,7 @@ import {
   TextField,
 } from '../ui';
 import { SwitchRow } from '../ui/SwitchRow';
+import { SafetyCheck } from './SafetyCheck';
 import { StarPicker } from './Stars';
 
 const WORDS = ['Tap a star', 'Bad', 'Poor', 'OK', 'Good', 'Excellent'];
@@ -57,7 +58,7 @@ function Marks({ ride, marks: { set, disabled }, low }) {
 }
 
 /** Stays mounted while closed, so that "Not now" loses nothing. */
-export function RatingSheet({ ride, visible, onClose }) {
+export function RatingSheet({ ride, safety, visible, onClose }) {
   const toast = useToast();
   const marks = useRideMarks(ride);
   const name = ride.driver.displayName;
@@ -100,6 +101,8 @@ export function RatingSheet({ ride, visible, onClose }) {
         </>
       }
     >
+      {/* The sheet opens by itself, and covers the same question on the screen beneath. */}
+      <SafetyCheck safety={safety} />
       <Inline gap={space.md}>
         <Avatar name={name} />
         <Stack grow gap={2}>
