@@ -56,3 +56,6 @@ export const countOf = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's
 /** "identity, licence and insurance" */
 export const listInWords = (words) =>
   [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');
+
+/** For comparing plates, however they were spaced or punctuated. */
+export const lettersAndDigits = (text) => foldText(text).replaceAll(' ', '');

@@ -1,6 +1,6 @@
 import { DOCUMENT_TYPES, isAnyCarPolicy, isPersonal } from '@ride/common/documents.js';
 import { documentSchema, lastDay } from '@ride/common/schemas/documents.js';
-import { foldText } from '@ride/common/text.js';
+import { lettersAndDigits } from '@ride/common/text.js';
 import { findVehicle } from '@ride/common/wallet.js';
 import { boolean, mixed, string } from 'yup';
 
@@ -46,8 +46,6 @@ export function presetFrom(wallet, document) {
   if (isAnyCarPolicy(document) || isPersonal(document)) return { type, vehicleId: NO_VEHICLE };
   return { type, vehicleId: findVehicle(wallet, vehicleId)?.id ?? '' };
 }
-
-const lettersAndDigits = (plate) => foldText(plate).replaceAll(' ', '');
 
 export const vehicleWithPlate = ({ vehicles }, plate) =>
   vehicles.find((vehicle) => lettersAndDigits(vehicle.plate) === lettersAndDigits(plate));

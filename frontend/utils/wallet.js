@@ -12,7 +12,7 @@ import {
 } from '@ride/common/wallet.js';
 import { documentAt, typeInWords } from './documents';
 
-/** Opens a wallet from replies. All follows from the dates, so one cached days ago is still true. */
+/** Builds a wallet from the server's replies. States follow from dates, so a cached one stays true. */
 export function walletAt({ documents, vehicles, ...holder }) {
   const { now, zone } = holder;
   const dated = (one) => ({ ...documentAt(one, now), daysLeft: daysLeft(one, now, zone) });
@@ -40,7 +40,7 @@ export const papersNaming = ({ byVehicle }, vehicle) =>
     .flatMap((id) => byVehicle.get(id) ?? [])
     .filter((one) => namesCar(one, vehicle));
 
-/** What a fleet's vehicle gives any member who drives it, without the operator's own papers. */
+/** The wallet that any member would have in a fleet's vehicle: only the papers that name it. */
 export const asLent = (wallet, vehicle) =>
   openWallet({
     ...wallet,
@@ -74,7 +74,7 @@ const FAILED = {
   expired: ({ expiryDate }) => `ended on ${spellDate(expiryDate)}`,
 };
 
-/** A required type that does not hold: the nearest `document`, and whether that is `onItsWay`. */
+/** Why a required type is missing: the `document` closest to counting, and if it is `onItsWay`. */
 export function shortfallOf(wallet, vehicle, type) {
   const { problem, document } = whyMissing(wallet, vehicle, type);
   const progress = ON_ITS_WAY[problem]?.(document);

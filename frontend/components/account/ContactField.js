@@ -39,7 +39,7 @@ function DialCode({ country, onChange }) {
   );
 }
 
-/** A form's `contact` and `countryCode`, as an address or a number. Only `ownContact` is auto-filled. */
+/** A form's `contact` and `countryCode`. `ownContact` lets the device fill in the user's own. */
 export function ContactField({ form, label, hint, ownContact }) {
   const { contact, countryCode } = useWatch({ control: form.control });
   const { errors } = useFormState({ control: form.control });

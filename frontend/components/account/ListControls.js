@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
 import { Inline, SearchInput, Segments, Stack } from '../ui';
 
-/** What narrows a list, fixed above it: `segments`, a `search` box with a `button`, or pills. */
+/** Fixed above a list to narrow it: `segments`, a `search` box with a `button`, or pills. */
 export function ListControls({ segments, search, button, children }) {
   return (
     <Stack gap={space.sm} style={styles.controls}>

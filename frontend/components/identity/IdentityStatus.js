@@ -30,7 +30,7 @@ const WORDS = {
   },
 };
 
-/** What became of details sent after an approval, which still `stands` unless it was revoked. */
+/** What became of details sent after an approval. `stands` is false if that approval was revoked. */
 function Resubmission({ status, reason, stands }) {
   if (isBeingChecked(status)) {
     return (

@@ -33,7 +33,7 @@ const OVERRULE = {
   destructive: true,
 };
 
-/** The warnings again, and what an approval vouches for, at the moment of giving it. */
+/** Repeats the warnings at the moment of approving, with the boxes that the reviewer must tick. */
 function BeforeApproving({ review, ticked, onTick }) {
   const warnings = warningsOf(review);
   const promises = promisesFor(review);
@@ -86,7 +86,7 @@ function describeLateness({ status, revocable }, outcome) {
   return { title, message: `It is already ${state}. Close this to read its history.` };
 }
 
-/** One outcome's button, and the sheet that asks for its reason. That stays if a colleague is first. */
+/** One outcome's button and reason sheet. The sheet stays open if a colleague decides first. */
 export function Decision({ review, outcome, onDecided }) {
   const { verb, noun, icon, variant } = OUTCOME_LOOKS[outcome];
   const [asking, setAsking] = useState(false);

@@ -1,4 +1,4 @@
-import { foldText } from '@ride/common/text.js';
+import { lettersAndDigits } from '@ride/common/text.js';
 import { useState } from 'react';
 import { useOpen } from '../../hooks/screen/navigation';
 import { useCanWrite } from '../../hooks/server/api';
@@ -16,11 +16,10 @@ const NO_MATCH = {
   hint: 'Try part of a plate, a make or a model.',
 };
 
-const squeezed = (text) => foldText(text).replaceAll(' ', '');
-
 /**
- * A whole screen of vehicles: one fleet's, or all that the user can drive. `lead` is said above
- * them with any `children`, and `emptyHint` when there are none. `renderRow` gets a vehicle and the wallet.
+ * A whole screen of vehicles: one fleet's, or all that the user can drive.
+ * - lead, children: shown above them; emptyHint: shown when there are none
+ * - renderRow: gets a vehicle and the wallet
  */
 export function VehicleList({ fleetId, lead, emptyHint, renderRow, children }) {
   const open = useOpen();
@@ -29,7 +28,7 @@ export function VehicleList({ fleetId, lead, emptyHint, renderRow, children }) {
   const [typed, setTyped] = useState('');
   const vehicles = wallet.vehicles.filter((vehicle) => !fleetId || vehicle.fleetId === fleetId);
   const items = vehicles.filter((vehicle) =>
-    squeezed(describeCar(vehicle) + vehicle.plate).includes(squeezed(typed)),
+    lettersAndDigits(describeCar(vehicle) + vehicle.plate).includes(lettersAndDigits(typed)),
   );
   const add = {
     label: 'Add a vehicle',

@@ -16,7 +16,7 @@ function whileCovered(wallet, limit) {
   };
 }
 
-function wayToMend(wallet, { type, document }) {
+function actionFor(wallet, { type, document }) {
   const name = typeInWords(type);
   if (!document) return { label: `Add ${name}`, params: { type } };
   if (!isOwn(wallet, document)) return [];
@@ -28,7 +28,7 @@ const whileUncovered = (wallet, shortfalls) => ({
   lines: shortfalls.map(({ sentence }) => sentence),
   actions: shortfalls
     .filter(({ type, onItsWay }) => type && !onItsWay)
-    .flatMap((shortfall) => wayToMend(wallet, shortfall)),
+    .flatMap((shortfall) => actionFor(wallet, shortfall)),
 });
 
 /** Whether the holder is covered in their best car, until when, and the way to put it right. */

@@ -10,7 +10,7 @@ export const UnmetRow = ({ waiting, ...row }) => (
   <Row icon={waiting ? 'timer-sand' : 'plus'} tone={waiting ? 'waiting' : 'neutral'} {...row} />
 );
 
-/** A required type that does not hold in a vehicle. It leads to where that is put right. */
+/** A required document that is missing for a vehicle. It leads to where that is put right. */
 export function ShortfallRow({ wallet, vehicle, type }) {
   const open = useOpen();
   const canWrite = useCanWrite();
