@@ -65,6 +65,8 @@ test.describe('for an operator with its own settings', () => {
     await passenger.press('Safety');
     await expect(passenger.getByRole('dialog')).toContainText('We have spoken to the driver.');
     await dana.put(`/rides/${id}/complete`);
+    await expect(passenger.getByRole('dialog')).toContainText('I rode with Dana S.');
+    await passenger.answer('Close');
     await passenger.press('Not now');
     await passenger.sees('Our answer');
     await expect(passenger.getByAltText('Photo of Dana S.')).toHaveCount(0);
