@@ -252,6 +252,19 @@ test('a reading fills only what is blank, warns of a social policy, and is never
   });
 });
 
+test('a reading that fails can be asked for again', async ({ phone }) => {
+  await phone.route('**/api/document-readings', (route) => route.abort());
+  await phone.givePhotos('Gallery', PHOTO);
+  await phone.sees('could not be read just now');
+
+  await phone.route('**/api/document-readings', (route) =>
+    route.fulfill({ json: { data: { number: 'READ 2' } } }),
+  );
+  await phone.press(/try again/);
+  await expect(phone.field('Number')).toHaveValue('READ 2');
+  await phone.seesNo('could not be read');
+});
+
 test.describe(() => {
   test.use({ ownService: { realPartner: true } });
 

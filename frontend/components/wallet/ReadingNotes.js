@@ -1,9 +1,13 @@
 import { Banner } from '../ui';
 
 /** How the reading of a form's photos is going, and what it warns of. */
-export function ReadingNotes({ reading: { data, isFetching, isError } }) {
+export function ReadingNotes({ reading: { data, isFetching, isError, refetch } }) {
   if (isFetching) {
     return <Banner icon="text-recognition" message="Reading your photos. You need not wait." />;
+  }
+  if (isError) {
+    const message = 'The photos could not be read just now. Tap to try again, or type the details.';
+    return <Banner tone="neutral" icon="refresh" message={message} onPress={() => refetch()} />;
   }
   if (data?.hireUse === 'differs') {
     const words = data.hireUseWords ? `It says: “${data.hireUseWords}”\n` : '';
@@ -17,7 +21,7 @@ export function ReadingNotes({ reading: { data, isFetching, isError } }) {
   }
   const isBlank = data && !(data.number || data.issueDate || data.expiryDate);
   return (
-    (isError || isBlank) && (
+    isBlank && (
       <Banner tone="neutral" message="We could not read the details. Type them in below." />
     )
   );
