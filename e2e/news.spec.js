@@ -30,6 +30,9 @@ test('a safety report reaches staff in any mode, with where the car is', async (
   await expect(atDesk.getByRole('tab', { name: 'Reports' })).toContainText('1');
 
   await atDesk.expectAccessible();
+  await atDesk.setViewportSize({ width: 1280, height: 800 });
+  const strip = await atDesk.button('1 open safety report').boundingBox();
+  expect(strip.x, 'The strip keeps to the centred column').toBeGreaterThan(300);
   await offDuty.press('1 open safety report');
   await offDuty.sees(`${town.north(1).lat.toFixed(5)}, ${town.north(1).lng.toFixed(5)}`);
 

@@ -98,6 +98,6 @@ const styles = StyleSheet.create({
     marginHorizontal: -5,
     maxWidth: '125%',
   },
-  badge: { fontSize: 11, fontWeight: '700', backgroundColor: colors.danger },
+  badge: { end: -10, fontSize: 11, fontWeight: '700', backgroundColor: colors.danger },
   tight: { fontSize: 10, letterSpacing: -0.4 },
 });

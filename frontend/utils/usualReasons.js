@@ -31,7 +31,9 @@ const POLICY_FAULTS = {
 
 function carFaults({ anyCar, fleet, vehicle }) {
   if (anyCar)
-    return { 'Not any car': 'This policy does not cover every car. Add it again for its own car.' };
+    return {
+      'One car only': 'This policy does not cover every car. Add it again for its own car.',
+    };
   if (fleet)
     return { 'Not the fleet': 'This policy does not cover the whole fleet. Add it for each car.' };
   return vehicle && { 'Other car': 'The document is for another car than the one you chose.' };

@@ -107,7 +107,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     backgroundColor: colors.canvas,
   },
-  pin: { justifyContent: 'center', paddingHorizontal: space.md, backgroundColor: colors.ink },
+  pin: {
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    backgroundColor: colors.ink,
+  },
   plate: {
     paddingHorizontal: 10,
     paddingVertical: space.xs,

@@ -1,6 +1,8 @@
 import { countOf } from '@ride/common/text.js';
+import { View } from 'react-native';
 import { useOpen } from '../../hooks/screen/navigation';
 import { useWaiting } from '../../hooks/staff/waiting';
+import { column, tones } from '../../theme';
 import { Banner } from '../ui';
 
 /** Above every screen of a member of staff, until each safety report has been closed. */
@@ -9,12 +11,14 @@ export function SafetyStrip() {
   const { safetyReportIds: ids } = useWaiting();
   if (!ids?.length) return null;
   return (
-    <Banner
-      tone="bad"
-      icon="shield-alert"
-      title={countOf(ids.length, 'open safety report')}
-      onPress={() => (ids.length > 1 ? open('Reports') : open('Report', { reportId: ids[0] }))}
-      style={{ borderRadius: 0 }}
-    />
+    <View style={{ backgroundColor: tones.bad.fill }}>
+      <Banner
+        tone="bad"
+        icon="shield-alert"
+        title={countOf(ids.length, 'open safety report')}
+        onPress={() => (ids.length > 1 ? open('Reports') : open('Report', { reportId: ids[0] }))}
+        style={column}
+      />
+    </View>
   );
 }
