@@ -45,6 +45,19 @@ test('check 11: an archived document moves to the archived section and still str
   expect((await driver.get('/me/offer')).online).toBe(false);
 });
 
+test('the wallet leads with the car that is driven, though another has longer cover', async ({
+  openPhone,
+  people,
+}) => {
+  const driver = await people.driver({ insuranceDays: 12 });
+  const spare = await people.addVehicle(driver);
+  await people.addDocument(driver, { type: 'insurance', vehicleId: spare.id, days: 200 });
+  const phone = await openPhone(driver, WALLET);
+  await phone.sees(new RegExp(`^In the .*${driver.vehicle.plate}`));
+  await phone.sees('12 days left on your insurance.');
+  await expect(phone.button('Renew insurance')).toBeVisible();
+});
+
 test('a renewal starts from the old document, keeps cover, and can replace it', async ({
   openPhone,
   people,

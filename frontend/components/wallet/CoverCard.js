@@ -1,4 +1,4 @@
-import { bestCover, endsSoon, outlookOf } from '@ride/common/wallet.js';
+import { bestCover, coverIn, endsSoon, findDrivable, outlookOf } from '@ride/common/wallet.js';
 import { StyleSheet } from 'react-native';
 import { useMyOffer } from '../../hooks/rides/driving';
 import { colors, space } from '../../theme';
@@ -31,9 +31,16 @@ const whileUncovered = (wallet, shortfalls) => ({
     .flatMap((shortfall) => actionFor(wallet, shortfall)),
 });
 
-/** Whether the holder is covered in their best car, until when, and the way to put it right. */
+/** Cover in the car that the holder drives, even if it ends soon. Failing that, in their best. */
+function coverToShow(wallet, chosenId) {
+  const chosen = findDrivable(wallet, chosenId);
+  const cover = chosen && coverIn(wallet, chosen);
+  return cover?.covered ? cover : bestCover(wallet, chosenId);
+}
+
+/** Whether the holder is covered, until when, and the way to put it right. */
 export function CoverCard({ wallet, onAdd }) {
-  const cover = bestCover(wallet, useMyOffer().data?.vehicleId);
+  const cover = coverToShow(wallet, useMyOffer().data?.vehicleId);
   const { label, icon, tone, shortfalls } = summariseCover(wallet, cover);
   const { lines, actions } = shortfalls.length
     ? whileUncovered(wallet, shortfalls)
