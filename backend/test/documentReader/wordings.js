@@ -4,6 +4,7 @@ const USE = 'Limitations as to use // ';
 const SDP = 'Use for social, domestic and pleasure purposes';
 
 export const COVERING = [
+  `${USE}Use for private hire. // If this policy is cancelled, return the certificate.`,
   'Use for the carriage of passengers for hire and reward by prior booking only.',
   'Excluded drivers: // None // Vehicle use: Livery',
   `${USE}Use for social domestic and pleasure purposes and for the carriage of passengers for hire or // reward in connection with the Policyholder's business as a Private Hire driver.`,
@@ -223,6 +224,8 @@ export const EXCLUDING = [
 
 /** They settle nothing, or only a person could tell. None may pass. */
 export const UNCLEAR = [
+  `${USE}Use for private hire. // This cover has been cancelled.`,
+  `${USE}Use for private hire. The above use is no longer in force.`,
   'Permitted uses // [x] Social, domestic and pleasure // [ ] Private hire',
   'Permitted uses // X Social, domestic and pleasure // Private hire',
   'Permitted uses // Commuting|V // Private hire',

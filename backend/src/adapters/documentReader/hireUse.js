@@ -14,6 +14,7 @@ import {
   LIFTED,
   OTHER_HEADING,
   OTHER_VERB,
+  TAKES_BACK,
   TICK_BOX,
   tidied,
   TWO_DENIALS,
@@ -159,6 +160,7 @@ function readStatement({ text, legible }, { heading, title }) {
     const found = mentionsIn(sentence, legible ? heading : 'doubtful');
     const quote = heading === 'denied' && title ? `${title} ${printed}` : printed;
     const isOnly = /only|solely|limited to|restricted to/.test(sentence);
+    if (TAKES_BACK.test(sentence)) mentions.push({ kind: 'cover', stance: 'doubtful', quote });
     const forGoods = found.some(({ kind, stance }) => kind === 'goods' && stance === 'granted');
     for (const { kind, stance } of found) {
       const isGoodsHire = forGoods && kind === 'hire' && stance === 'granted';
@@ -235,7 +237,7 @@ export function checkHireUse(pages) {
     const quotes = grants.map(({ quote }) => quote);
     const doubts = [
       ...wider,
-      ...find('doubtful', 'passengers', 'hire', 'riders'),
+      ...find('doubtful', 'passengers', 'hire', 'riders', 'cover'),
       ...limits.filter(({ quote }) => !quotes.includes(quote)),
       // Without its street work, a taxi's grant may be empty.
       ...(find('granted', 'passengers', 'hire').length > 0 ? [] : find('denied', 'taxi', 'street')),

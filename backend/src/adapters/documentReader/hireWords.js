@@ -64,6 +64,10 @@ export const TWO_DENIALS = anyOf(
   String.raw`not exclude, exclusion[^.]*(?:not apply|deleted|removed|waived|amended)`,
 );
 
+/** A sentence that takes back cover without naming the use. "If this policy is cancelled" does not. */
+export const TAKES_BACK =
+  /^(?!.*\b(?:if|when|whenever|where|once|should|unless|until|after|event)\b).*\b(?:cover|coverage|use|policy|insurance|extension|endorsement|above) ?(?:has ?been|has|was|is) ?(?:now ?)?(?:cancell?ed|withdrawn|removed|suspended|deleted|lapsed|not ?in ?force|no ?longer)/;
+
 /** They make a mention a question, a condition or an offer. */
 export const HEDGE =
   anyOf(String.raw`\?, \bif\b, whether, should you, unless, optional, option\b, available, upgrade, \badd\b, added, extra, quot[ea],
