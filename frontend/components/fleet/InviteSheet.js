@@ -1,3 +1,5 @@
+import { isActive } from '@ride/common/accounts.js';
+import { useUser } from '../../context/session';
 import { useRevokeInvite } from '../../hooks/fleets/fleets';
 import { formatContact } from '../../utils/contact';
 import { hasLapsed } from '../../utils/fleets';
@@ -7,6 +9,7 @@ import { InviteCode, ShareInviteButton } from './InviteCode';
 
 export function InviteSheet({ invite, fleet, now, onClose }) {
   const revoke = useRevokeInvite(invite);
+  const works = isActive(useUser());
   const lapsed = hasLapsed(invite, now);
   const contact = formatContact(invite.contact);
   const question = {
@@ -25,7 +28,7 @@ export function InviteSheet({ invite, fleet, now, onClose }) {
       onClose={onClose}
       footer={
         <>
-          {!lapsed && <ShareInviteButton invite={invite} fleet={fleet} />}
+          {!lapsed && works && <ShareInviteButton invite={invite} fleet={fleet} />}
           <ConfirmButton
             label="Revoke invite"
             question={question}
@@ -42,8 +45,13 @@ export function InviteSheet({ invite, fleet, now, onClose }) {
           title="This invite has expired"
           message={`Invite ${contact} again to give them a new code.`}
         />
-      ) : (
+      ) : works ? (
         <InviteCode invite={invite} />
+      ) : (
+        <Banner
+          tone="warning"
+          title="Invites do not work while your account is suspended or closing"
+        />
       )}
     </Sheet>
   );

@@ -31,7 +31,7 @@ function lookOfInvite(invite, now) {
   const lapsed = hasLapsed(invite, now);
   return {
     icon: 'account-clock-outline',
-    detail: `Code ${lapsed ? 'ran out on' : 'works until'} ${formatDay(invite.expiresAt)}`,
+    detail: `Code ${lapsed ? 'expired on' : 'expires on'} ${formatDay(invite.expiresAt)}`,
     chips: [MEMBERSHIP_LOOKS[lapsed ? 'lapsed' : 'invited']],
   };
 }

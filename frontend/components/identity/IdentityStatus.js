@@ -22,7 +22,7 @@ const WORDS = {
   },
   rejected: {
     title: 'We could not verify you',
-    body: 'Read the reason below, then submit again.',
+    body: 'The reason below says what a new submission would need to put right.',
   },
   revoked: {
     title: 'Your approval was revoked',

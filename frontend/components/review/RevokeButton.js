@@ -11,7 +11,7 @@ const EFFECTS = {
 
 const EFFECTS_ONCE_OVER = {
   identity:
-    'A later approval has replaced this one, so revoking it does not stop them driving. To do that, revoke the latest one on their page.',
+    'A later approval has replaced this one, so revoking it does not stop them driving. Only the latest one counts, and it is on their page.',
   document:
     'It no longer counts, so nobody goes offline. The ride records will show it as revoked.',
 };
