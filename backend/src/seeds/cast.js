@@ -23,7 +23,7 @@ export const OTHER_PASSENGERS = ['Oliver', 'Mei', 'Hugo', 'Rex'];
 
 const driver = (name, [colour, make, model, seats], [baseFare, farePerKm], [lat, lng] = []) => ({
   name,
-  vehicle: { colour, make, model, seats, plate: `DEMO ${name.slice(0, 3)}` },
+  vehicle: { colour, make, model, seats, plate: `DEMO ${name.slice(0, 3).toUpperCase()}` },
   fares: { baseFare, farePerKm },
   home: lat && { lat, lng },
 });
