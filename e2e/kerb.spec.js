@@ -16,6 +16,24 @@ async function expectInPlainSight(...parts) {
   }
 }
 
+test('an unread message does not hide the pickup on the driver’s map', async ({
+  people,
+  openPhone,
+}) => {
+  const { town, dana, pat, ride } = await meet(people, 'accepted');
+  const south = town.north(-2);
+  await dana.put('/me/position', south);
+  const driver = await openPhone(dana, driving(south));
+  await seesHeading(driver, 'Drive to the pickup');
+  await pat.post(`/rides/${ride.id}/messages`, { text: 'I am waiting by the main entrance' });
+
+  const message = await driver.button(/^1 new message/).boundingBox();
+  const pickup = driver.getByRole('img', { name: 'Pickup' });
+  await expect
+    .poll(async () => (await pickup.boundingBox()).y)
+    .toBeGreaterThan(message.y + message.height - 8);
+});
+
 for (const [width, height] of [
   [375, 667],
   [320, 568],

@@ -13,14 +13,15 @@ const CREDIT_HEIGHT = 22;
 /**
  * A full map under a fixed sheet, which scrolls beyond `share` of the height.
  * `top` floats over the map, and `corner` just above the sheet. The map frames the trip clear of
- * both, but not of a passing `notice`. Once the user has moved it, a button brings the trip back.
+ * both, and of a passing `notice` as far as there is room. Once the user has moved it, a button
+ * brings the trip back.
  */
 export function MapStage({ map, top, notice, corner, header, footer, children, ...sheet }) {
   const { share = 0.62, fixed } = sheet;
   const inset = useBottomInset();
   const { width, height, fontScale } = useWindowDimensions();
   const percent = 100 * (share + (height / fontScale < CRAMPED_HEIGHT ? CRAMPED_EXTRA : 0));
-  const [covered, setCovered] = useState({ top: 0, bottom: 0 });
+  const [covered, setCovered] = useState({ top: 0, bottom: 0, notice: 0, spare: 0 });
   const [resumed, setResumed] = useState(0);
   const frameKey = `${map.frameKey} ${resumed}`;
   const [pannedFrom, setPannedFrom] = useState(null);
@@ -36,20 +37,30 @@ export function MapStage({ map, top, notice, corner, header, footer, children, .
     width: buttons.width + margin,
     height: buttons.height + CREDIT_HEIGHT,
   }));
+  const measureSpare = measure('spare', (open) => open.height - MIN_OPEN_HEIGHT);
+  const noticeHeight = notice ? Math.min(covered.notice, covered.spare) : 0;
 
   return (
     <View style={styles.stage}>
       <RideMap
         {...map}
         frameKey={frameKey}
-        inset={{ ...covered, corner: corner ? covered.corner : undefined }}
+        inset={{
+          top: covered.top + noticeHeight,
+          bottom: covered.bottom,
+          corner: corner ? covered.corner : undefined,
+        }}
         onPan={() => setPannedFrom(frameKey)}
       />
       <View style={styles.top} onLayout={measure('top')}>
         {top && <View style={styles.floating}>{top}</View>}
       </View>
-      <View style={styles.corner}>
-        {notice && <View style={styles.notice}>{notice}</View>}
+      <View style={styles.corner} onLayout={measureSpare}>
+        {notice && (
+          <View style={styles.notice} onLayout={measure('notice')}>
+            {notice}
+          </View>
+        )}
         {pannedFrom && map.dropoff && (
           <IconButton
             icon="crosshairs-gps"
