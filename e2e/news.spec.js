@@ -81,7 +81,9 @@ test('a second device’s choices leave the first’s alone', async ({ people, o
   const phone = await openPhone(person, { path: '/settings/notifications' });
   await phone.sees(`e-mailed to ${person.contact}`);
   await person.patch('/me', { mute: 'messages' });
+  const saved = phone.waitForResponse((reply) => reply.request().method() === 'PATCH');
   await phone.tapOn(switchNamed(phone, 'Review decisions'));
+  await saved;
   await expect(switchNamed(phone, 'Ride messages')).not.toBeChecked();
   expect((await person.get('/me')).mutedTopics).toEqual(['messages', 'reviews']);
 });
