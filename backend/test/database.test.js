@@ -20,6 +20,11 @@ const RELEASES = [
     prefix: '2027-01-07',
     hash: 'a9117cdb3fabe52ca0c60b410f42e384d517e3b0378ec2f56732ac769d7073c5',
   },
+  {
+    version: '0.4.0',
+    prefix: '2027-01-10',
+    hash: 'dc8db6d6982c2698851b59f22df1c8a6d27a51611220f3dd6898287f724cbf3f',
+  },
 ];
 
 const { service, people } = await useService();

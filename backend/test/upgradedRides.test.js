@@ -122,3 +122,17 @@ test("from 0.3.0, a declined request loses its address, and staff's answer comes
     await service.stop();
   }
 });
+
+test('notices stored before they had a lifetime count theirs from the upgrade', async (t) => {
+  const { service } = await openStoredWorld(t, '0.3.0', 'select 1');
+  try {
+    const lifetimes = await service.sql(
+      `select distinct round(extract(epoch from expires_at - now()) / 86400)::int as days
+      from notifications where created_at <= $1 order by days`,
+      [service.clock.now()],
+    );
+    assert.deepEqual(fieldOf(lifetimes, 'days'), [30, 365]);
+  } finally {
+    await service.stop();
+  }
+});
