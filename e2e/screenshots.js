@@ -57,10 +57,11 @@ async function driverPictures() {
   await phone.openTab('Wallet');
   await capture(phone, 'wallet', phone.text(/days left/));
   await phone.openTab('Drive');
-  await phone.getByRole('switch', { name: 'Online' }).click();
-  await capture(phone, 'request', phone.button('Accept'));
   await phone.press(/^Trust score/);
   await capture(phone, 'trust-score', phone.getByRole('table'));
+  await phone.press('Back');
+  await phone.getByRole('switch', { name: 'Online' }).click();
+  await capture(phone, 'request', phone.button('Accept'));
 }
 
 async function reviewerPictures() {
