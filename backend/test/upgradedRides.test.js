@@ -124,7 +124,7 @@ test("from 0.3.0, a declined request loses its address, and staff's answer comes
 });
 
 test('notices stored before they had a lifetime count theirs from the upgrade', async (t) => {
-  const { service } = await openStoredWorld(t, '0.3.0', 'select 1');
+  const { service } = await openStoredWorld(t, '0.3.0', OLD_NOTICES);
   try {
     const lifetimes = await service.sql(
       `select distinct round(extract(epoch from expires_at - now()) / 86400)::int as days
