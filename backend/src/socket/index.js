@@ -19,13 +19,13 @@ const JOINING = { what: 'new sockets', running: 2, waiting: Infinity, waitMs: 30
 /** Tells signed-in clients what has changed. It listens to nothing that they send. */
 export function createLiveChannel(parts) {
   const { settings, database, pool, logger } = parts;
+  const { message: needsHttps } = problem('https_required');
   const io = new Server({
     transports: ['websocket'],
     serveClient: false,
     ...HEARTBEAT,
     maxHttpBufferSize: 4096,
-    allowRequest: (req, answer) =>
-      answer(problem('https_required').message, arrivedSafely(settings, req)),
+    allowRequest: (req, answer) => answer(needsHttps, arrivedSafely(settings, req)),
   });
   const onError = (err) => logger.error({ err }, 'The live channel failed');
 
@@ -51,7 +51,9 @@ export function createLiveChannel(parts) {
   io.use(async (socket, next) => {
     try {
       const claims = readToken(parts, socket.handshake.auth.token);
-      const findInTurn = () => inLane(JOINING, 'everyone', () => findCaller(parts, claims));
+      // A phone that gave up waiting costs no query.
+      const find = () => socket.conn.readyState === 'open' && findCaller(parts, claims);
+      const findInTurn = () => inLane(JOINING, 'everyone', find);
       socket.data.user = claims && (await inLane(REQUESTS, claims.caller, findInTurn));
       next(socket.data.user ? undefined : problem('signed_out'));
     } catch (error) {

@@ -1,5 +1,6 @@
 import jwt from 'jsonwebtoken';
 import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { later } from '#common/calendar.js';
 import { MAX_SESSIONS, SESSION_LIFETIME_MS } from '#common/limits.js';
 import { problem } from '../../errors.js';
@@ -34,11 +35,18 @@ export async function openSession(unit, userId) {
   });
 }
 
+// A signature stays good, so it is checked once. Whether its session is open is asked every time.
+const checkedTokens = new LRUCache({ max: 50_000 });
+
 /** What a token of ours says, or null. One from 0.2.0 names no user, so its session is the caller. */
-export function readToken({ vault }, token) {
+export function readToken({ vault: { tokenKey } }, token) {
+  const checked = checkedTokens.get(token);
+  if (checked?.tokenKey === tokenKey) return checked.claims;
   try {
-    const { sid, sub } = jwt.verify(token, vault.tokenKey, { algorithms: ['HS256'] });
-    return { sessionId: sid, userId: sub, caller: sub ?? sid };
+    const { sid, sub } = jwt.verify(token, tokenKey, { algorithms: ['HS256'] });
+    const claims = { sessionId: sid, userId: sub, caller: sub ?? sid };
+    checkedTokens.set(token, { tokenKey, claims });
+    return claims;
   } catch {
     return null;
   }
