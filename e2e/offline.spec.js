@@ -37,7 +37,7 @@ test('the app starts with no server and shows records that were never opened', a
   });
   await expect
     .poll(() => phone.evaluate(() => sessionStorage['ride.cache']))
-    .toMatch(/(?=.*numberMasked)(?=.*legalName)/);
+    .toMatch(/(?=.*numberMasked)(?=.*legalName)(?=.*"queryKey":\["vehicles")/);
 
   await phone.route('**/api/**', (route) => route.abort());
   await phone.reload();
