@@ -181,6 +181,32 @@ test('Progress: an app that was closed or lost signal reopens on the ride, in it
   await passenger.sees('How was your ride?');
 });
 
+test('a ride that ended while the app was closed is shown, unless a link asked for something else', async ({
+  people,
+  openPhone,
+}) => {
+  const { town, dana, pat } = await meet(people);
+  const passenger = await openPhone(pat);
+  async function launchAfterCancellation(path) {
+    const { id } = await people.ride(pat, dana, 'accepted', tripIn(town));
+    await expect
+      .poll(() => passenger.evaluate(() => sessionStorage['ride.cache']))
+      .toContain(`"data":[{"id":"${id}"`);
+    await passenger.goto('/api/health');
+    await dana.put(`/rides/${id}/cancel`, { reason: 'vehicle_problem' });
+    await passenger.goto(path);
+  }
+
+  await launchAfterCancellation('/');
+  await passenger.sees('There is nothing to pay.');
+
+  await launchAfterCancellation('/inbox');
+  await expect(passenger.button('The ride has ended')).toBeVisible();
+  await seesHeading(passenger, 'Inbox');
+  await passenger.press('The ride has ended');
+  await passenger.sees('There is nothing to pay.');
+});
+
 test('a cancellation carries the note that is on show, and no other', async ({
   people,
   openPhone,

@@ -44,14 +44,18 @@ function useRideEvents() {
 
 /**
  * Announces each difference between the live rides that were known and those that there are now.
- * So it makes no difference whether a reply, the socket or a refetch brought the news.
+ * So it makes no difference whether a reply, the socket or a refetch brought the news. An app that
+ * was closed mid-ride reopens on that ride, unless a link asked for something else.
  */
 function useRideChanges(openRide) {
   const navigation = useNavigation();
   const toast = useToast();
   const { distance } = useRegion();
-  const rides = useLiveRides({ live: true }).data;
+  const { data: rides, isFetching } = useLiveRides({ live: true });
+  const currentId = useCurrentRide()?.id;
   const earlier = useRef();
+  const isLaunching = useRef(true);
+  const isLedByLink = () => isLaunching.current && navigation.getState()?.routes.length > 1;
 
   const announce = useEffectEvent((before) => {
     const { id, role } = before;
@@ -64,7 +68,7 @@ function useRideChanges(openRide) {
     if (live?.safetyCheckAt && !before.safetyCheckAt) return tell({ title: 'Are you all right?' });
     if (live?.status === before.status) return;
     // `RequestGone` tells a driver of a request that ended without being accepted.
-    if (isWaitingRequest(before)) return live && openRide(id);
+    if (isWaitingRequest(before)) return live && !isLedByLink() && openRide(id);
 
     const latest = live ?? knownRide(id);
     const isStepKnown = Boolean(live) || (latest && !isLive(latest));
@@ -74,32 +78,20 @@ function useRideChanges(openRide) {
     buzzForStep();
     if (live) return tell(describeProgress(live, serverNow(), distance));
     // An ending leaves a fare to pay or a journey to stop, which a toast is too brief for.
-    if (params?.rideId !== id) return openRide(id);
+    if (params?.rideId !== id && !isLedByLink()) return openRide(id);
     tell({ title: 'The ride has ended' });
+  });
+
+  const finishLaunch = useEffectEvent(() => {
+    if (currentId && !isLedByLink()) openRide(currentId);
+    isLaunching.current = false;
   });
 
   useEffect(() => {
     earlier.current?.forEach((before) => announce(before));
     earlier.current = rides;
-  }, [rides]);
-}
-
-/** An app that was closed mid-ride reopens on that ride, unless a link asked for something else. */
-function useReopenRide(openRide) {
-  const navigation = useNavigation();
-  const { data, isFetching } = useLiveRides();
-  const rideId = useCurrentRide()?.id;
-  const settled = Boolean(data) && !isFetching;
-  const reopened = useRef(false);
-
-  const reopen = useEffectEvent(() => {
-    if (rideId && (navigation.getState()?.routes.length ?? 1) === 1) openRide(rideId);
-  });
-  useEffect(() => {
-    if (!settled || reopened.current) return;
-    reopened.current = true;
-    reopen();
-  }, [settled]);
+    if (isLaunching.current && rides && !isFetching) finishLaunch();
+  }, [rides, isFetching]);
 }
 
 /**
@@ -133,7 +125,6 @@ export function RideWatcher() {
   useRideEvents();
   useRideChanges(openRide);
   useOutboxSender();
-  useReopenRide(openRide);
   useDeviceAtWork();
   return null;
 }
