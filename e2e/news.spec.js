@@ -13,7 +13,7 @@ test('a safety report reaches staff in any mode, with where the car is', async (
   await people.addDocument(pat, { outcome: null });
   const admin = await people.admin();
   const atDesk = await openPhone(admin);
-  await expect(atDesk.getByRole('tab', { name: 'Queue' })).toContainText('1');
+  await expect(atDesk.getByRole('tab', { name: 'Queue, 1 waiting' })).toContainText('1');
   await atDesk.sees('Old one ends within 3 days');
   const offDuty = await openPhone(admin, { mode: 'passenger', path: '/account' });
   await offDuty.sees('Notifications');
@@ -27,7 +27,7 @@ test('a safety report reaches staff in any mode, with where the car is', async (
   await passenger.press('Send report');
   await passenger.sees(/staff have been alerted.*not an emergency service.*999/);
 
-  await expect(atDesk.getByRole('tab', { name: 'Reports' })).toContainText('1');
+  await expect(atDesk.getByRole('tab', { name: 'Reports, 1 waiting' })).toContainText('1');
 
   await atDesk.expectAccessible();
   await atDesk.setViewportSize({ width: 1280, height: 800 });

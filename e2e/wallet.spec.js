@@ -167,7 +167,7 @@ test('a revoked identity ends cover, and is not asked for again while a new one 
   const reason = 'The passport was reported stolen.';
   await (await people.admin()).put(`/reviews/${submission.id}/revoke`, { reason });
   const phone = await openPhone(driver, WALLET);
-  await phone.sees('Identity verification required.');
+  await phone.sees('Your identity is not verified.');
   await phone.seesNo(/^Covered/);
   await phone.press(/^Your identity is being checked/);
   await phone.sees('Your new details are being checked');

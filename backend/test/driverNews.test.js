@@ -131,7 +131,7 @@ test('an operator hears once, from 14 days, of a paper whose end leaves a member
   assert.deepEqual(await newsFor(operator), []);
 });
 
-test("an operator hears of an admin's suspension, without its reason, and a member of the fleet's", async () => {
+test("an operator hears of an admin's suspension and its end, without its reason, and a member of the fleet's", async () => {
   const { operator, members } = await fleetOf(2);
   await people.suspend(members[0], 'A private matter.');
   assert.deepEqual(await newsFor(operator), ['A driver in your fleet has been suspended.']);
@@ -139,6 +139,9 @@ test("an operator hears of an admin's suspension, without its reason, and a memb
     title: 'Dana S. has been suspended',
     body: 'Account suspended by an admin.',
   });
+  const admin = await people.admin();
+  await admin.put(`/users/${members[0].id}/reinstate`, { reason: 'The matter is settled.' });
+  assert.deepEqual(await newsFor(operator), ['A driver in your fleet has been reinstated.']);
 
   const move = (step) =>
     operator.put(`/fleets/${operator.fleet.id}/members/${members[1].id}/${step}`, {

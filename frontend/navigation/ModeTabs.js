@@ -73,7 +73,9 @@ export function ModeTabs() {
             title,
             tabBarLabel: tabLabel,
             tabBarBadge: badgeOf(counts[name]),
-            tabBarAccessibilityLabel: tabLabel,
+            tabBarAccessibilityLabel: counts[name]
+              ? `${tabLabel}, ${counts[name]} waiting`
+              : tabLabel,
             tabBarIcon: ({ color }) => <Icon name={icon} size={24} color={color} />,
           }}
         />

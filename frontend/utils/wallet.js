@@ -92,7 +92,7 @@ export function shortfallOf(wallet, vehicle, type) {
   };
 }
 
-const NO_IDENTITY = { sentence: 'Identity verification required.' };
+const NO_IDENTITY = { sentence: 'Your identity is not verified.' };
 
 /** Cover at a glance: a chip's props, and the shortfalls behind it. */
 export function summariseCover(wallet, { vehicle, missing, limit }) {

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { complianceOf, walletInFleet } from '#common/compliance.js';
 import { prepared } from '../../database/prepared.js';
 import { coverSourcesOf, tellMembersOfCover } from './memberNotices.js';
-import { tellOperatorOfFault } from './operatorNotices.js';
+import { tellOperatorOfFault, tellOperatorOfReturn } from './operatorNotices.js';
 
 /** The memberships of the driver with this id, as they were last judged, or null for none. */
 export const membershipsAsJudged = (driverId) => sql`(
@@ -44,6 +44,9 @@ function isBadNews({ member: { earlierState, earlierProblem }, state, cause }) {
   return state === 'non_compliant' && earlierState !== state;
 }
 
+const isReinstated = ({ member, driver }) =>
+  member.earlierProblem === 'suspended_by_admin' && driver.status === 'active';
+
 /** Stores each driver's compliance in each of their fleets, and tells both sides of changes. */
 export async function refreshCompliance(unit, drivers) {
   const verdicts = drivers.flatMap((one) =>
@@ -58,6 +61,7 @@ export async function refreshCompliance(unit, drivers) {
     sources,
   }));
   await updateMembers(unit, { rows: JSON.stringify(rows) });
+  for (const verdict of verdicts.filter(isReinstated)) await tellOperatorOfReturn(unit, verdict);
   for (const verdict of verdicts.filter(isBadNews)) await tellOperatorOfFault(unit, verdict);
   await tellMembersOfCover(unit, verdicts);
 }

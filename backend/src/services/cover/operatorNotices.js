@@ -34,6 +34,11 @@ export function tellOperatorOfFault(unit, { member, driver, state, cause }) {
   });
 }
 
+export const tellOperatorOfReturn = (unit, verdict) =>
+  tellOperator(unit, verdict, 'has been reinstated', 'An admin has lifted their suspension.', {
+    subject: 'A driver in your fleet has been reinstated',
+  });
+
 const leavesUncovered = (wallet, paper) =>
   wallet.documents.includes(paper) &&
   bestCover({ ...wallet, now: new Date(endOf(paper)) }).missing.includes(paper.type);
