@@ -5,8 +5,7 @@ import { findChromium } from './e2e/support/chromium.js';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  // One more than the cores, since a test spends much of its time waiting.
-  workers: Math.min(5, availableParallelism() + 1),
+  workers: Math.min(4, availableParallelism()),
   timeout: 90_000,
   expect: { timeout: 10_000 },
   forbidOnly: Boolean(process.env.CI),

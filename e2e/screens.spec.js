@@ -75,25 +75,29 @@ const MODES = { driver: 'owner_driver', operator: 'fleet_operator' };
 
 test.use({ ownService: {} });
 
-test('every registered screen opens from its link, passes axe and fits a small phone', async ({
-  openPhone,
-  world,
-}) => {
-  test.setTimeout(360_000);
-  const screens = registeredScreens();
+test('every registered screen has a visit planned', () => {
   const planned = Object.values(VISITS).flatMap(Object.keys);
   expect(planned.sort(), 'Add each new screen to VISITS').toEqual(
-    screens.map(({ name }) => name).sort(),
+    registeredScreens()
+      .map(({ name }) => name)
+      .sort(),
   );
+});
 
-  const { params, ...cast } = await assembleCast(world);
-
-  async function tour([role, visits]) {
+for (const [role, visits] of Object.entries(VISITS)) {
+  test(`each ${role} screen opens from its link, passes axe and fits a small phone`, async ({
+    openPhone,
+    world,
+  }) => {
+    test.setTimeout(240_000);
+    const { params, ...cast } = await assembleCast(world);
     const options = { mode: MODES[role], location: PICKUP, viewport: SMALL_PHONE };
     const phone = await openPhone(cast[role], options);
     if (role === 'passenger') await phone.press(/^Flat 14b/).then(() => phone.sees(visits.Offers));
-    for (const screen of screens.filter(({ name }) => name in visits)) {
+    for (const screen of registeredScreens().filter(({ name }) => name in visits)) {
       await test.step(screen.name, async () => {
+        // A driver who falls silent is no longer offered.
+        await cast.driver.put('/me/position', PICKUP);
         await phone.goto(addressOf(screen, params));
         await phone.sees(visits[screen.name]);
         await phone.expectAccessible();
@@ -101,8 +105,5 @@ test('every registered screen opens from its link, passes axe and fits a small p
         await expect(phone.getByText('?', { exact: true }), 'A missing icon').toHaveCount(0);
       });
     }
-  }
-
-  // Side by side, so that the driver's phone keeps their offer alive for the passenger.
-  await Promise.all(Object.entries(VISITS).map(tour));
-});
+  });
+}

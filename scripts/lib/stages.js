@@ -33,8 +33,6 @@ async function runNodeTests(files, reportFile, env) {
     process.execPath,
     [
       '--test',
-      // Optimising the embedded database's WebAssembly costs a short test more than it saves.
-      '--liftoff-only',
       `--test-concurrency=${Math.min(4, availableParallelism())}`,
       ...['--test-reporter=spec', '--test-reporter-destination=stdout'],
       ...['--test-reporter=tap', `--test-reporter-destination=${reportFile}`],

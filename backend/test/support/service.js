@@ -2,11 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { setFlagsFromString } from 'node:v8';
 import pg from 'pg';
 import { dateIn, later, shiftDate } from '#common/calendar.js';
 import { readSettings } from '../../env.js';
 import { startServer } from '../../server.js';
 import { createCodeSender } from '../../src/adapters/codeSender.js';
+
+// Optimising the embedded database's WebAssembly costs a short test more than it saves.
+setFlagsFromString('--no-wasm-tier-up --no-wasm-dynamic-tiering');
 
 /** Stands still at `start`, or keeps real time when there is none. Either way it can be moved. */
 function createMovableClock(start) {
