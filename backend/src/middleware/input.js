@@ -52,8 +52,8 @@ function validate(schema, values, { clock }, user) {
 /** The checked query or body, with the path's ids. A multipart body must have been read already. */
 export async function readInput(route, req, res, parts, user) {
   const ids = (route.params ?? readIds)(req.params, req);
-  if (route.query) return { ...validate(route.query, req.query, parts, user), ...ids };
+  if (route.query) return Object.assign(validate(route.query, req.query, parts, user), ids);
   if (!route.body) return ids;
   if (!route.images) await readJson(req, res);
-  return { ...validate(route.body, req.body ?? {}, parts, user), ...ids };
+  return Object.assign(validate(route.body, req.body ?? {}, parts, user), ids);
 }

@@ -3,11 +3,11 @@ import { averageRating } from '#common/trustScore.js';
 import { pick } from '../database/rows.js';
 
 /** A driver as passengers see them. */
-export const presentDriver = (row) => ({
+export const presentDriver = (row, { verified, covered } = row) => ({
   id: row.driverId,
   displayName: row.publicName,
-  verified: row.verified,
-  covered: row.covered,
+  verified,
+  covered,
   trustScore: row.score,
   ratingAverage: averageRating(row),
   ratingCount: row.ratingCount,
@@ -15,10 +15,10 @@ export const presentDriver = (row) => ({
 });
 
 /** Each required type with the paper that counts, if any, from a row that has `coverColumns`. */
-export const papersCovering = ({ coverRuns, coverAsOf }) =>
+export const papersCovering = ({ coverRuns, coverJudgedAt }) =>
   Object.entries(coverRuns).map(([type, run]) => [
     type,
-    run.find((paper) => endOf(paper) > coverAsOf),
+    run.find((paper) => endOf(paper) > coverJudgedAt),
   ]);
 
 /** What was checked for the vehicle, as yes or no: never a number, a date or an image. */

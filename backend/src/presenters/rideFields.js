@@ -21,6 +21,10 @@ export const RIDE_COLUMNS = RIDE_FIELDS.flatMap(({ names }) => names);
 export const rideFields = (rule, who) =>
   RIDE_FIELDS.flatMap((row) => (row[rule]?.includes(who) ? row.names : []));
 
+export const SHOWN_TO = Object.fromEntries(
+  EVERYONE.map((who) => [who, rideFields('shownTo', who)]),
+);
+
 /** What the erasure of the person in this role leaves of a ride's fields. */
 export const blanksFor = (role) =>
   Object.fromEntries(rideFields('erasedWith', role).map((name) => [name, null]));

@@ -5,7 +5,7 @@ import { LOST_ITEM_MESSAGES_MS } from '#common/limits.js';
 import { isLive, isMatched } from '#common/rideSteps.js';
 import { pick } from '../database/rows.js';
 import { presentChecks, presentDriver, presentVehicleLook } from './drivers.js';
-import { blanksFor, rideFields } from './rideFields.js';
+import { blanksFor, SHOWN_TO } from './rideFields.js';
 
 const ERASED_PLACE = { lat: null, lng: null, addressText: 'Address removed' };
 
@@ -66,7 +66,7 @@ export const presentEvents = ({ events }) =>
 
 /** The stored fields that this viewer is shown. */
 export const presentTrip = (ride, viewer) => ({
-  ...pick(ride, rideFields('shownTo', viewer)),
+  ...pick(ride, SHOWN_TO[viewer]),
   pickup: ride.pickup ?? ERASED_PLACE,
   dropoff: ride.dropoff ?? ERASED_PLACE,
 });
@@ -95,7 +95,6 @@ export function presentRide(stored, viewerId, now) {
     role === 'driver' || (wasAccepted(ride) && (isLive(ride) || !isClosing(ride.driverStatus)));
 
   return {
-    ...presentTrip(ride, role),
     role,
     passenger: {
       id: ride.passengerId,
@@ -111,7 +110,7 @@ export function presentRide(stored, viewerId, now) {
     // If trust vanished from the driver's past rides, they could tell that they were blocked.
     trusted: role === 'driver' ? ride.trustedAtBooking : ride.mark === 'trusted',
     blocked: blocksTheOther(ride, role),
-    vehicle: { ...presentVehicleLook(ride), plate: showsPlate ? ride.plate : null },
+    vehicle: { plate: showsPlate ? ride.plate : null, ...presentVehicleLook(ride) },
     distanceKm: roundKm(ride.distanceKm),
     pickupKm: pickupKmOf(ride),
     driverPosition: isMatched(ride) ? driverPositionOf(ride) : null,
@@ -122,6 +121,7 @@ export function presentRide(stored, viewerId, now) {
     messagesOpen: canSendMessages(ride, viewerId, now),
     messagesReopenedUntil: reopenedUntil(ride, viewerId, now),
     events,
+    ...presentTrip(ride, role),
     ...(role === 'passenger' && {
       hasPortrait: hasPortrait(ride),
       hasFollowLink: ride.followToken !== null,

@@ -5,7 +5,7 @@ import { readInput } from '../middleware/input.js';
 import { findUse, onlyOnce, readRequestKey } from '../services/work/idempotency.js';
 import { inLane } from '../services/work/lanes.js';
 import { countAttempts, limitsOn, requireRoom } from '../services/work/limits.js';
-import { transact, withoutTransaction } from '../services/work/unit.js';
+import { transact, unitOf, withoutTransaction } from '../services/work/unit.js';
 
 // One subscriber can be given a whole IPv6 /48.
 const SIGN_IN_NETWORK_BITS = 48;
@@ -52,7 +52,7 @@ async function answer(parts, user, route, req, res) {
     const attemptLimits = limitsOn('attemptsBy', route.limits, input);
     if (!attemptLimits.length) return run();
     const network = !user && networkOf(req, SIGN_IN_NETWORK_BITS);
-    const caller = { ...parts, user, now: parts.clock.now(), network };
+    const caller = unitOf(parts, user, { network });
     const attempt = () => asAttempt(caller, attemptLimits, { input, key }, run);
     return key ? inLane(SAME_KEY, key.caller + key.key, attempt) : attempt();
   }

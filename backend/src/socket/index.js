@@ -12,9 +12,9 @@ const RELAY_EVERY_MS = 20;
 // stalls without closing hides a request for under 20 of its 60 seconds.
 const HEARTBEAT = { pingInterval: 9 * SECOND_MS, pingTimeout: 8 * SECOND_MS };
 
-// A phone that is let in fetches its ride and offer. After a restart, letting in only a few at a
-// time means that a busy server takes everyone back more slowly, and keeps answering meanwhile.
-const JOINING = { what: 'new sockets', running: 2, waiting: Infinity, waitMs: 30 * SECOND_MS };
+// A phone that is let in fetches its ride and offer. After a restart, letting in one at a time
+// means that a busy server takes everyone back more slowly, and keeps answering meanwhile.
+const JOINING = { what: 'new sockets', running: 1, waiting: Infinity, waitMs: 40 * SECOND_MS };
 
 /** Tells signed-in clients what has changed. It listens to nothing that they send. */
 export function createLiveChannel(parts) {

@@ -53,7 +53,7 @@ export const saveReminderTimes = (unit, times) =>
 export const coverColumns = (now) => [
   sql`coalesce(standings.covered_until > ${now}, false)`.as('covered'),
   'standings.runs as coverRuns',
-  sql`${now}::timestamptz`.as('coverAsOf'),
+  sql`${now}::timestamptz`.as('coverJudgedAt'),
 ];
 
 const insertRideCover = prepared(

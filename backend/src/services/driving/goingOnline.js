@@ -25,8 +25,8 @@ const NEEDED_ONLINE = {
 
 const selectOffer = preparedWithCaller(
   (db, { driverId }) => sql`
-    select offer.id, vehicle_id, coalesce(online, false) as online, base_fare, fare_per_km,
-      currency, lat, lng, position_at, offer.updated_at, country_code, verification_status
+    select offer.id, vehicle_id, coalesce(online, false) as online, base_fare::text,
+      fare_per_km::text, currency, lat, lng, position_at, offer.updated_at, country_code, verification_status
     from users left join ride_offers offer on driver_id = users.id where users.id = ${driverId}`,
 );
 

@@ -9,7 +9,7 @@ export async function showDriver(unit, { id }) {
   const { covered, runs, vehicle } = coverIn(wallet, findVehicle(wallet, driver.vehicleId));
   return {
     ...presentDriver({ ...driver, covered }),
-    checks: presentChecks({ ...driver, coverRuns: runs, coverAsOf: unit.now }),
+    checks: presentChecks({ ...driver, coverRuns: runs, coverJudgedAt: unit.now }),
     vehicle: vehicle && presentVehicleLook(vehicle),
     ridesTogether: driver.ridesTogether,
     trusted: driver.mark === 'trusted',

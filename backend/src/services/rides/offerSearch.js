@@ -61,17 +61,19 @@ export function approachOf(offer, pickup) {
   return { location, pickupKm: roundKm(km), etaMinutes: travelMinutes(km) };
 }
 
+// Only a verified and covered driver is ever available.
+const IS_OFFERED = { verified: true, covered: true };
+
 export async function searchOffers(unit, { pickup, dropoff, seats, sort }) {
   const km = greatCircleKm(pickup, dropoff);
-  const search = { ...searchFrom(unit, pickup), seats, roadKm: km * ROAD_FACTOR };
+  const search = { seats, roadKm: km * ROAD_FACTOR, ...searchFrom(unit, pickup) };
   const priceAt = farePricer(km);
-  // Only a verified and covered driver is ever available.
   const checks = Object.fromEntries(
     ['identity', ...unit.settings.requiredDocuments].map((name) => [name, true]),
   );
   return new Page(await SEARCHES[sort](unit, search)).map(({ listing, trusted, lat, lng }) => ({
     id: listing.id,
-    driver: { ...presentDriver(listing), verified: true, covered: true },
+    driver: presentDriver(listing, IS_OFFERED),
     checks,
     trusted,
     vehicle: presentVehicleLook(listing),

@@ -41,6 +41,9 @@ const LOST_ITEMS = sql`(
   select json_agg(json_build_object('reporterId', reporter_id, 'createdAt', created_at) order by seq)
   from ride_reports where ride_id = rides.id and kind = 'lost_item')`;
 
+const columnOf = (name) =>
+  name === 'fareEstimate' ? sql`fare_estimate::text`.as(name) : `rides.${name}`;
+
 /** Rides with everything that presentRide needs. */
 export const rideDetails = ({ db, now }) =>
   db
@@ -51,7 +54,7 @@ export const rideDetails = ({ db, now }) =>
     .innerJoin('vehicles', 'vehicles.id', 'rides.vehicleId')
     .leftJoin('rideOffers', 'rideOffers.driverId', 'rides.driverId')
     .leftJoin('standings', 'standings.driverId', 'rides.driverId')
-    .select(RIDE_COLUMNS.map((name) => `rides.${name}`))
+    .select(RIDE_COLUMNS.map(columnOf))
     .select(['passenger.displayName as passengerName', 'passenger.status as passengerStatus'])
     .select([...driverColumns(now), 'driver.status as driverStatus'])
     .select(['driver.verificationStatus', 'driver.showsPortrait'])
@@ -87,7 +90,7 @@ const HAS_RIVALS = sql`rides.status = 'requested' and exists (
   select from rides rival
   where rival.driver_id = rides.driver_id and rival.status in ${LIVE} and rival.id <> rides.id)`;
 
-const selectForStep = prepared((db, { id, now }) =>
+const selectForStep = preparedWithCaller((db, { id, now }) =>
   rideDetails({ db, now })
     .select(TRUST_COLUMNS)
     .select(['online as driverOnline', HAS_RIVALS.as('hasRivals'), ACCEPTED_PAPERS])

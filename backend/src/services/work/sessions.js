@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import { later } from '#common/calendar.js';
 import { MAX_SESSIONS, SESSION_LIFETIME_MS } from '#common/limits.js';
 import { problem } from '../../errors.js';
-import { prepared } from '../../database/prepared.js';
+import { asJson, fromJson, prepared } from '../../database/prepared.js';
 import { insertRow } from '../../database/rows.js';
 
 const sessionsWith = ({ db }, column, id) => db.selectFrom('sessions').where(column, '=', id);
@@ -70,24 +70,26 @@ export const findCaller = async (parts, { sessionId }) =>
  * A prepared query that saves a round trip as the first query of a `checkedInQuery` route. There
  * it also checks the caller's session, and fills in their `status` and `timeZone`. `build` gets a
  * third argument, the condition that the session is open, which a write must include.
+ * Its rows come as JSON, which is quicker to read, so select a decimal as text.
  */
 export function preparedWithCaller(build) {
-  const alone = prepared((db, values) => build(db, values, sql`true`));
+  const ROWS = sql`${asJson(sql`table found`)} as rows`;
+  const alone = prepared(
+    (db, values) => sql`with found as (${build(db, values, sql`true`)}) select ${ROWS}`,
+  );
   const withCaller = prepared(
     (db, values) => sql`
       with caller as (${callerOf(db, values)}),
         found as (${build(db, values, sql`exists (select from caller)`)})
-      select caller.status as caller_status, caller.time_zone as caller_zone, found.*
-      from caller left join (select true as is_found, * from found) found on true`,
+      select status, time_zone, ${ROWS} from caller`,
   );
   return async (unit, values) => {
     const { user, now } = unit;
-    if (!user?.isUnchecked) return alone(unit, values);
-    const rows = await withCaller(unit, { ...values, sessionId: user.sessionId, now });
-    if (!rows.length) throw problem('signed_out');
-    const [{ callerStatus, callerZone, isFound }] = rows;
-    Object.assign(user, { isUnchecked: false, status: callerStatus, timeZone: callerZone });
-    return isFound ? rows : [];
+    if (!user?.isUnchecked) return fromJson((await alone(unit, values))[0].rows);
+    const [caller] = await withCaller(unit, { sessionId: user.sessionId, now, ...values });
+    if (!caller) throw problem('signed_out');
+    Object.assign(user, { isUnchecked: false, status: caller.status, timeZone: caller.timeZone });
+    return fromJson(caller.rows);
   };
 }
 

@@ -22,8 +22,11 @@ export function readClockAgain(unit) {
   unit.now = unit.clock.now();
 }
 
-export const withoutTransaction = (parts, user, work) =>
-  work({ ...parts, user, now: parts.clock.now() });
+// On Node 20, `{ ...parts, user }` gives every unit a shape of its own, which slows all that reads it.
+export const unitOf = (parts, user, more) =>
+  Object.assign({}, parts, { user, now: parts.clock.now() }, more);
+
+export const withoutTransaction = (parts, user, work) => work(unitOf(parts, user));
 
 async function runEach(effects, logger) {
   for (const effect of effects) {
@@ -36,14 +39,14 @@ async function runEach(effects, logger) {
 }
 
 async function attempt(parts, user, work) {
-  const afterCommit = [];
-  const unit = { ...parts, user, afterCommit: (effect) => afterCommit.push(effect) };
+  const effects = [];
+  const afterCommit = (effect) => effects.push(effect);
   const commit = () =>
-    inTransaction(parts.pool, (transaction) =>
-      work({ ...unit, ...transaction, now: parts.clock.now() }),
+    inTransaction(parts.pool, ({ db, connection }) =>
+      work(unitOf(parts, user, { db, connection, afterCommit })),
     );
   const result = await (user ? inLane(CHANGES, user.id, commit) : commit());
-  await runEach(afterCommit, parts.logger);
+  await runEach(effects, parts.logger);
   if (result instanceof ApiError) throw result;
   return result;
 }
