@@ -11,11 +11,15 @@ export const RETRY_MS = 3 * SECOND_MS;
 
 export const SOCKET_OPTIONS = {
   transports: ['websocket'],
-  // A network that blocks WebSockets may just stay silent, and polling waits for this verdict.
-  timeout: 8 * SECOND_MS,
   // The app chooses when to try again.
   reconnection: false,
 };
+
+/**
+ * A network that blocks WebSockets may just stay silent, and polling waits for this verdict. But
+ * after a restart the silence is a queue, and phones that left it to try again would lengthen it.
+ */
+export const connectTimeout = (afterRestart) => (afterRestart ? 40 : 8) * SECOND_MS;
 
 const RECHECK_MS = 5 * SECOND_MS;
 // A timer and the system both bring fixes, and neither is punctual.

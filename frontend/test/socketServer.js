@@ -10,6 +10,9 @@ const HANDSHAKE = {
 
 export const mockSocketServer = {
   isUp: true,
+  /** How long a new connection waits to be answered. */
+  queueMs: 0,
+  attempts: 0,
   connection: null,
   emit: (...event) =>
     mockSocketServer.connection?.onmessage({ data: `42${JSON.stringify(event)}` }),
@@ -22,11 +25,12 @@ export const mockSocketServer = {
 
 global.WebSocket = class {
   constructor() {
+    mockSocketServer.attempts++;
     setTimeout(() => {
       if (!mockSocketServer.isUp) return this.onerror(new Error('Connection refused'));
       this.onopen();
       this.onmessage({ data: `0${JSON.stringify(HANDSHAKE)}` });
-    });
+    }, mockSocketServer.queueMs);
   }
 
   send(packet) {

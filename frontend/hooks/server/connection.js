@@ -1,4 +1,4 @@
-import { catchUpDelay, TRIES_BEFORE_POLLING } from '@ride/common/traffic.js';
+import { catchUpDelay, connectTimeout, TRIES_BEFORE_POLLING } from '@ride/common/traffic.js';
 import { useEffect } from 'react';
 import { setSocketDown, useOnline } from '../../context/connectivity';
 import { recheckConnection } from '../../services/server/network';
@@ -20,10 +20,14 @@ function refreshRidesAndOffer() {
   refresh('/me/offer', ...liveRidesNow().map(({ id }) => `/rides/${id}`));
 }
 
+function connect() {
+  socket.io.timeout(connectTimeout(isAfterRestart()));
+  socket.connect();
+}
+
 function keepConnected() {
   let failedTries = 0;
   let catchUpTimer;
-  const connect = () => socket.connect();
 
   // Events sent before this connection are gone for good, so ask for the true state.
   function onConnect() {

@@ -15,7 +15,7 @@ import { useNews } from './news';
 jest.useFakeTimers();
 
 const REQUEST = { id: 'ride', role: 'driver', status: 'requested' };
-const NOTICE = { id: 'notice', kind: 'ride_update' };
+const NOTICE = { id: 'notice', kind: 'document_decision' };
 
 const appStateListeners = new Set();
 AppState.addEventListener = (_event, listener) => {
@@ -56,7 +56,7 @@ const serve = ({ rides = [], documents = [], inbox = [] }) =>
 let app;
 
 beforeEach(async () => {
-  mockSocketServer.isUp = true;
+  Object.assign(mockSocketServer, { isUp: true, queueMs: 0 });
   // The latest moment that the rules allow, so that "at once" cannot be luck.
   jest.spyOn(Math, 'random').mockReturnValue(0.99);
   global.fetch = async () => {
@@ -129,12 +129,34 @@ test.each([0, 40])(
   },
 );
 
-test('with no news missed, one more request ends the catching up', async () => {
+test('after a restart it keeps its place in a long queue, and sends nothing meanwhile', async () => {
+  Object.assign(mockSocketServer, { queueMs: 30_000, attempts: 0 });
+  mockSocketServer.cut();
+  await pass(44);
+  expect(takeRequests()).toEqual([]);
+  await pass(2);
+  expect(takeRequests().sort()).toEqual(['/me/offer', '/rides']);
+  expect(mockSocketServer.attempts).toBe(1);
+});
+
+test('missed news of a ride fetches the inbox, and leaves the wallet alone', async () => {
   mockSocketServer.cut();
   await pass(16);
   takeRequests();
+  const notice = { id: 'step', kind: 'ride_update', data: { rideId: 'ride' } };
+  serve({ inbox: [notice] });
+  await pass(120);
+  expect(app.current).toMatchObject({ inbox: [notice], unread: 1 });
+  expect(takeRequests()).toEqual(['/notifications/unread', '/notifications']);
+});
+
+test('with no news missed, one more request ends the catching up', async () => {
+  mockSocketServer.cut();
+  await pass(16);
   mockSocketServer.emit('notification', NOTICE);
   serve({ inbox: [NOTICE] });
+  await pass(1);
+  takeRequests();
   await pass(120);
   expect(app.current).toMatchObject({ inbox: [NOTICE], unread: 1 });
   expect(takeRequests()).toEqual(['/notifications/unread']);

@@ -9,6 +9,9 @@ const INBOX = [...keyOf('/notifications'), 'pages'];
 const UNREAD = keyOf('/notifications/unread');
 
 const unreadNow = () => queryClient.getQueryData(UNREAD)?.count;
+const inboxNow = () => queryClient.getQueryData(INBOX)?.pages[0].data ?? [];
+
+const outdatedBy = ({ kind }) => NOTIFICATION_KINDS[kind]?.refreshes ?? ['/'];
 
 /** The event holds all that the inbox and its count need, so neither is usually fetched again. */
 function addToInbox(notification) {
@@ -23,11 +26,20 @@ function addToInbox(notification) {
   queryClient.setQueryData(UNREAD, (unread) => unread && { ...unread, count: unread.count + 1 });
 }
 
+/** Refreshes what the inbox's new arrivals concern, with their rides, whose events were missed too. */
+async function refreshMissedNews() {
+  const knownIds = inboxNow().map(({ id }) => id);
+  await queryClient.refetchQueries({ queryKey: INBOX });
+  const missed = inboxNow().filter(({ id }) => !knownIds.includes(id));
+  const rides = missed.flatMap(({ data }) => (data?.rideId ? `/rides/${data.rideId}` : []));
+  refresh(...new Set([...missed.flatMap(outdatedBy), ...rides]));
+}
+
 /** News that the socket missed leaves the server's unread count ahead of this phone's. */
 export async function refreshIfNewsWasMissed() {
   const known = unreadNow();
   await refresh('/notifications/unread');
-  if (unreadNow() !== known) refresh('/');
+  if (unreadNow() !== known) refreshMissedNews();
 }
 
 /** While the socket is down, finds new notifications by asking the inbox for its latest. */
@@ -58,7 +70,7 @@ export function useNews(onNews) {
   useSocketEvent('score:changed', () => refresh('/me/driver-summary', '/me/trust-score'));
   useSocketEvent('notification', (notification) => {
     addToInbox(notification);
-    refresh(...(NOTIFICATION_KINDS[notification.kind]?.refreshes ?? ['/']));
+    refresh(...outdatedBy(notification));
     onNews(notification);
   });
 }
