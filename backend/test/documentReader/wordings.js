@@ -4,6 +4,9 @@ const USE = 'Limitations as to use // ';
 const SDP = 'Use for social, domestic and pleasure purposes';
 
 export const COVERING = [
+  "What's covered // Accidental damage // Fire and theft // Carrying passengers for hire and reward",
+  'Level of cover // Comprehensive // Use for private hire.',
+  'Classification: Taxi or limousine',
   `${USE}Use for private hire. // If this policy is cancelled, return the certificate.`,
   'Use for the carriage of passengers for hire and reward by prior booking only.',
   'Excluded drivers: // None // Vehicle use: Livery',
@@ -277,6 +280,11 @@ export const UNCLEAR = [
   `Courier insurance // ${USE}Hire and reward`,
   'Rideshare coverage applies while you are logged on and waiting for a request.',
   'The public or livery conveyance exclusion does not apply during period 1.',
+  ...['Use disallowed', 'Unacceptable uses:', 'Cover stops during', 'Off limits', 'Uninsured'].map(
+    (heading) => `${USE}Commuting // ${heading} // Use for private hire`,
+  ),
+  'Ineligible uses // Use for private hire',
+  'We will decline claims arising from // Use for private hire',
   'Verwendung: keine gewerbliche Personenbeforderung, kein Taxi',
   'Usage: prive et trajet travail, hors taxi et VTC',
   'Uso: particular. Excluido taxi',

@@ -12,6 +12,7 @@ import {
   GRANTS_HEADING,
   HEDGE,
   LIFTED,
+  NO_HEADING,
   OTHER_HEADING,
   OTHER_VERB,
   TAKES_BACK,
@@ -142,10 +143,12 @@ function headingAfter(text, heading) {
   if (/[.!?]$/.test(text)) return heading;
   // A denial with no full stop may run on into the next line.
   if (denies) return 'doubtful';
+  const isUnknown = !isPlainGrant(text, '');
+  // There are endless ways to head a list of exclusions, so unknown words end a list of grants.
+  const endsGrants = heading === 'granted' && isShort && isUnknown && !NO_HEADING.test(text);
   const isOtherHeading =
-    ((isShort || hasColon) && OTHER_HEADING.test(text)) ||
-    (hasColon && !isLabel && !isPlainGrant(text, ''));
-  return isOtherHeading && isBare ? 'unknown' : heading;
+    ((isShort || hasColon) && OTHER_HEADING.test(text)) || (hasColon && !isLabel && isUnknown);
+  return isBare && (endsGrants || isOtherHeading) ? 'unknown' : heading;
 }
 
 /** A statement's `mentions`, and the `heading` that it leaves in force, with that heading's `title`. */

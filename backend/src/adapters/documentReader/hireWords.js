@@ -52,7 +52,7 @@ export const DENIAL =
 export const DENIAL_AFTER =
   anyOf(String.raw`(?:\bis|\bare|will|shall|would) (?:\w+ly )?(?:not(?! exceed)|never|n't|excluded|prohibited),
   not (?:be )?(?:${ALLOWED}|appl|selected|purchased|provided|available|in force|taken), invalid, \bvoid, forbidden,
-  (?:excluded|prohibited|declined|removed|deleted|cancell?ed|withdrawn|suspended)(?! ?:? ?(?:use|rac)), ceases, \bends\b, \b(?:no|none|nil|n/a)\W*$, \bno cover`);
+  (?:excluded|prohibited|declined|rejected|removed|deleted|cancell?ed|withdrawn|suspended)(?! ?:? ?(?:use|rac)), ceases, \bends\b, \b(?:no|none|nil|n/a)\W*$, \bno cover`);
 export const EXCEPTION = anyOf(
   String.raw`other than, except(?!ion), exception of, apart from, \bsave\b, \bbar(?:ring)?\b, aside from, unless`,
 );
@@ -111,12 +111,12 @@ export const FRESH_GRANT = anyOf(
 /** They open a list of what is covered, and end any list of what is not. */
 export const GRANTS_HEADING =
   anyOf(String.raw`limitations? (?:as to|on|of|to) use, (?:class|classes|type|description|purposes?) of (?:use|cover),
-  ^(?:permitted|insured|covered|vehicle|primary) us(?:es?|age)\W*$,
+  ^(?:permitted|authori[sz]ed|insured|covered|vehicle|primary) us(?:es?|age)\W*$,
   ^use (?:class|classification|type|of (?:the )?(?:vehicle|car))\W*$, ^(?:what\W*i?s|you\W*a?re) ${ALLOWED}(?: for| to)?\W*$,
   ^(?:the|this|your) (?:policy|insurance|certificate) covers\W*$, ^you (?:can|may) use (?:the|your) (?:car|vehicle)(?: for)?\W*$`);
 /** They label a form's field for the use, but could also be items in a list of exclusions. */
 export const USE_LABEL = anyOf(
-  String.raw`^(?:(?:business )?use:|use|usage|cover|coverage|${ALLOWED})\W*$`,
+  String.raw`^(?:(?:business )?use:|(?:cover type|classification):|use|usage|cover|coverage|${ALLOWED})\W*$`,
 );
 
 /** For words that hold a denial: whether they open a list. */
@@ -125,7 +125,13 @@ export const DENIALS_HEADING = anyOf(
 );
 /** What is listed under these is neither granted nor plainly denied. */
 export const OTHER_HEADING = anyOf(
-  'void, invalid, restrict, warning, refus, option, extra, available, tell us',
+  String.raw`void, invalid, restrict, warning, refus, option, extra, available, tell us, banned, uninsured\W*$,
+  \b(?:uses?|usage|activit(?:y|ies)|purposes?|scope)\W*$, ^uses?\b(?! for| by| in| as| whil)(?!.*:.), claims? (?:arising|for|from)`,
+);
+/** In a list of what is covered, these are further items, or a form's fields. */
+export const NO_HEADING = anyOf(
+  String.raw`^use (?:for|by|in|as|whil), :., \d, damage, \bfire\b, theft, windscreen, glass, liability, third part,
+  injur, accident, breakdown, legal (?:exp|cost), courtesy, medical, belongings`,
 );
 
 const KEY_WORDS = `excluding excluded excludes exclusion except covered passenger reward
