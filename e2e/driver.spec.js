@@ -25,6 +25,27 @@ test('acceptance check 2: with no insurance, going online is refused with "Insur
   expect((await dana.get('/me/offer')).online).toBe(false);
 });
 
+test('Go online works for a driver whose screen has not yet heard of their new cover', async ({
+  people,
+  openPhone,
+}) => {
+  const dana = await people.driver({ location: LAND_END });
+  await dana.put(`/documents/${dana.insurance.id}/archive`, { confirm: true });
+  const uncovered = await dana.get('/me/offer');
+  await people.addDocument(dana, { type: 'insurance' });
+
+  const phone = await openPhone(dana, { mode: 'driver', location: LAND_END, path: '/api/health' });
+  await phone.route('**/api/me/offer', async (route) => {
+    const hasTapped = await phone.evaluate(() => Boolean(globalThis.lastTap));
+    await (hasTapped ? route.continue() : route.fulfill({ json: { data: uncovered } }));
+  });
+  await phone.goto('/');
+  await phone.press('Go online');
+  await expect(onlineSwitch(phone)).toBeChecked();
+  await phone.unrouteAll({ behavior: 'wait' });
+  await dana.put('/me/offer', { online: false });
+});
+
 test('Offers: a driver adds a vehicle, types a fare as 1,50, and reports a position only while online', async ({
   people,
   openPhone,

@@ -108,7 +108,11 @@ test('"Felt unsafe" is free, blocks the passenger unseen, and the block can be u
   await expect(passenger.button('Choose Dana S.')).toBeVisible();
 });
 
-test('a lost item reopens messages for both people', async ({ people, openPhone }) => {
+test('a lost item reopens messages for both people, for a day', async ({
+  people,
+  service,
+  openPhone,
+}) => {
   const { town, dana, pat, ride } = await meet(people, 'completed');
   const driver = await openPhone(dana, { ...driving(town.pickup), path: `/rides/${ride.id}` });
   const passenger = await openPhone(pat, { path: `/messages/${ride.id}` });
@@ -122,4 +126,12 @@ test('a lost item reopens messages for both people', async ({ people, openPhone 
   await passenger.fillIn({ Message: 'Thank you!' });
   await passenger.press('Send');
   await driver.sees('Thank you!');
+
+  const age = `update ride_reports set created_at = now() - interval '25 hours' where ride_id = $1`;
+  await service.sql(age, [ride.id]);
+  await driver.reload();
+  await passenger.reload();
+  await passenger.sees('Reporting a lost item reopens them');
+  await driver.sees(/^Messages are open from acceptance until the ride ends\.$/);
+  await driver.seesNo('Reporting a lost item');
 });

@@ -1,5 +1,14 @@
 import { expect, test } from './support/fixtures.js';
-import { driving, meet, moveTo, seesHeading, tripIn } from './support/rides.js';
+import {
+  driving,
+  meet,
+  moveTo,
+  offerCards,
+  saveGym,
+  seesHeading,
+  storesLiveRide,
+  tripIn,
+} from './support/rides.js';
 
 const CLIPBOARD = { permissions: ['clipboard-read', 'clipboard-write'] };
 
@@ -56,6 +65,33 @@ test('a car that is not where its driver says needs a PIN, is followed, and rais
   await seesHeading(friend, 'This ride has ended');
   await friend.seesNo(dana.vehicle.plate);
   expect(sentOut.join()).not.toContain(link.hash.slice(1));
+});
+
+test('a passenger on another screen is asked whether they are all right', async ({
+  people,
+  openPhone,
+}) => {
+  const { town, dana, pat, ride } = await meet(people, 'in_progress');
+  const passenger = await openPhone(pat, { path: '/settings/privacy' });
+  await storesLiveRide(passenger, ride.id);
+  await dana.put('/me/position', town.north(6));
+  await passenger.press('Are you all right?');
+  await passenger.sees('This ride has not gone as planned');
+});
+
+test('a driver who let a request run out is still offered, and marked', async ({
+  people,
+  service,
+  openPhone,
+}) => {
+  const { town, pat, ride } = await meet(people, 'requested');
+  await saveGym(pat, town.dropoff);
+  await service.sql(`update rides set deadline_at = now() where id = $1`, [ride.id]);
+  await service.runJob('deadlines');
+  const passenger = await openPhone(pat, { location: town.pickup });
+  await expect(passenger.button('Pickup: Current location')).toBeVisible();
+  await passenger.press('Gym');
+  await expect(offerCards(passenger)).toHaveText([/Dana S\..*Did not answer you/]);
 });
 
 test('an added PIN goes when the car comes, a driver cannot sign out, and silence is said', async ({

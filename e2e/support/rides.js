@@ -60,6 +60,14 @@ export const offerCards = (phone) =>
 export const seesHeading = (phone, name) =>
   expect(phone.getByRole('heading', { name }).first()).toBeVisible();
 
+export function storesLiveRide(phone, rideId) {
+  async function storedLiveRides() {
+    const cache = JSON.parse(await phone.evaluate(() => sessionStorage['ride.cache'] ?? '{}'));
+    return cache.clientState?.queries.find(({ queryKey }) => queryKey[1]?.live)?.state.data;
+  }
+  return expect.poll(storedLiveRides).toMatchObject([{ id: rideId }]);
+}
+
 export async function pickPlace(phone, field, typed, result) {
   await phone.getByRole('textbox', { name: field }).fill(typed);
   await phone.tapOn(phone.getByRole('button', { name: result }).first());
