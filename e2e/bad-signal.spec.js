@@ -5,6 +5,7 @@ import {
   requestFrom,
   saveGym,
   seesHeading,
+  storesLiveRide,
   switchNamed,
   tripIn,
 } from './support/rides.js';
@@ -52,6 +53,18 @@ test('a message, a step and a cancellation all get through a dropped signal', as
   });
   await driver.sees('Pat Sample cancelled');
   await driver.sees('No fare is due.');
+});
+
+test('a passenger is asked whether they are all right, if the car strayed during a drop', async ({
+  people,
+  openPhone,
+}) => {
+  const { town, dana, pat, ride } = await meet(people, 'in_progress');
+  const passenger = await openPhone(pat, { path: '/settings/privacy' });
+  await storesLiveRide(passenger, ride.id);
+  await duringDrop(passenger, () => dana.put('/me/position', town.north(6)));
+  await passenger.press('Are you all right?');
+  await passenger.sees('This ride has not gone as planned');
 });
 
 test('a booking that is declined before its reply gets through is shown as declined', async ({

@@ -6,7 +6,6 @@ import {
   offerCards,
   saveGym,
   seesHeading,
-  storesLiveRide,
   tripIn,
 } from './support/rides.js';
 
@@ -65,18 +64,6 @@ test('a car that is not where its driver says needs a PIN, is followed, and rais
   await seesHeading(friend, 'This ride has ended');
   await friend.seesNo(dana.vehicle.plate);
   expect(sentOut.join()).not.toContain(link.hash.slice(1));
-});
-
-test('a passenger on another screen is asked whether they are all right', async ({
-  people,
-  openPhone,
-}) => {
-  const { town, dana, pat, ride } = await meet(people, 'in_progress');
-  const passenger = await openPhone(pat, { path: '/settings/privacy' });
-  await storesLiveRide(passenger, ride.id);
-  await dana.put('/me/position', town.north(6));
-  await passenger.press('Are you all right?');
-  await passenger.sees('This ride has not gone as planned');
 });
 
 test('a driver who let a request run out is still offered, and marked', async ({
