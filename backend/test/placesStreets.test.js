@@ -154,7 +154,13 @@ test('whatever is only like the typed place is partial, and says what was not fo
   for (const [q, [name, notFound]] of Object.entries(NEAREST)) {
     assertHas((await search(q))[0], { name, notFound, partial: true }, q);
   }
-  for (const q of ['12 Newport Road', 'Newport 12th Street', 'NP20 2ND', '14 Parkfield Avenue']) {
+  for (const q of [
+    '12 Newport Road',
+    'Newport 12th Street',
+    'Hull Street',
+    'NP20 2ND',
+    '14 Parkfield Avenue',
+  ]) {
     assert.deepEqual(
       (await search(q)).filter(({ partial }) => !partial),
       [],

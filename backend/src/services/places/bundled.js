@@ -6,7 +6,7 @@ import { bundledIndex } from '../../adapters/places/bundled.js';
 import { isJustAStart } from '../../adapters/places/placeWords.js';
 import { firstNotBelow } from '../../adapters/places/sorted.js';
 import { WORD_POINTS } from './matching.js';
-import { famePoints, nearnessPoints } from './ranking.js';
+import { famePoints, nearnessPoints, WELL_KNOWN_WEIGHT } from './ranking.js';
 
 const SHORTLIST = 24;
 // A shortlist needs only a few rare words, however many were typed.
@@ -117,7 +117,8 @@ export const townsCalled = ({ byTownName, placeAt }, name) =>
 
 /** The words of the bundled places' names. */
 export async function bundledVocabulary() {
-  const { words } = (await bundledIndex()).byName;
+  const index = await bundledIndex();
+  const { words } = index.byName;
   const from = (start) => words[firstNotBelow(words, start)];
   const has = (text) => from(text) === text;
 
@@ -132,7 +133,9 @@ export async function bundledVocabulary() {
     }
     return edits.filter(has);
   }
-  return { has, oneSlipFrom };
+  const isLargeTown = (text) =>
+    townsCalled(index, text).some(({ weight }) => weight >= WELL_KNOWN_WEIGHT);
+  return { has, oneSlipFrom, isLargeTown };
 }
 
 /** With a `kind`, only places of that kind within a long trip. */

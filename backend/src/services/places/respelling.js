@@ -74,7 +74,7 @@ function respacings({ text, before, after }) {
 
 /**
  * Gives each word its `respellings`: `{texts, isSlip, isImported}` for each other thing that it may
- * stand for. `isKnown` marks a word that some imported place has, and that may be no slip at all.
+ * stand for. `isKnown` marks a large town or a word of some imported place, which may be no slip.
  */
 export async function respell(unit, words) {
   const spacings = words.map(respacings);
@@ -104,7 +104,7 @@ export async function respell(unit, words) {
   const holdsAll = (vocabulary, wanted) => wanted.every((text) => vocabulary.has(text));
   return words.map((word, index) => ({
     ...word,
-    isKnown: imported.has(word.text),
+    isKnown: imported.has(word.text) || bundled.isLargeTown(word.text),
     respellings: [
       ...(word.role === 'postcode' ? [] : numberForms(word, figures[index])).map((form) => ({
         texts: form,
