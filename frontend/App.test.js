@@ -1,4 +1,5 @@
 import { mockPhone } from './test/phone';
+import './test/socketServer';
 import { onlineManager } from '@tanstack/react-query';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
@@ -25,9 +26,6 @@ jest.mock('expo-linking', () => ({
   createURL: () => 'verifiedride://',
   getInitialURL: async () => null,
   addEventListener: jest.fn(() => ({ remove() {} })),
-}));
-jest.mock('socket.io-client', () => ({
-  io: () => Object.assign(new (require('node:events'))(), { connect() {}, disconnect() {} }),
 }));
 
 const USER = {
