@@ -190,6 +190,8 @@ test('two admins who demote each other at once leave one admin', async () => {
     actor.call('PUT', `/users/${id}/role`, { staffRole: 'none', reason: REASON });
   await Promise.all([demote(admin, other), demote(other, admin)]);
   assert.equal((await service.sql(`select from users where staff_role = 'admin'`)).length, 1);
+  // Either may have won, and other tests need the first admin.
+  await service.sql(`update users set staff_role = 'admin' where id = $1`, [admin.id]);
 });
 
 test('an accept that waits for a lock is judged by the time at which it gets it', async () => {
