@@ -47,7 +47,7 @@ test('a car that is not where its driver says needs a PIN, is followed, and rais
 
   await passenger.sees('This ride has not gone as planned');
   await passenger.goto('/inbox');
-  await passenger.press(/Are you all right\?/);
+  await passenger.press(/Are you all right\? The car is a long way off/);
   await expect(passenger.button('Emergency: call 999')).toBeVisible();
   await passenger.answer('Close');
   await passenger.seesNo('This ride has not gone as planned');
