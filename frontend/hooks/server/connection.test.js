@@ -16,6 +16,7 @@ jest.useFakeTimers();
 
 const REQUEST = { id: 'ride', role: 'driver', status: 'requested' };
 const NOTICE = { id: 'notice', kind: 'document_decision' };
+const RIDE_NOTICE = { id: 'step', kind: 'ride_update', data: { rideId: 'ride' } };
 
 const appStateListeners = new Set();
 AppState.addEventListener = (_event, listener) => {
@@ -143,21 +144,19 @@ test('missed news of a ride fetches the inbox, and leaves the wallet alone', asy
   mockSocketServer.cut();
   await pass(16);
   takeRequests();
-  const notice = { id: 'step', kind: 'ride_update', data: { rideId: 'ride' } };
-  serve({ inbox: [notice] });
+  serve({ inbox: [RIDE_NOTICE] });
   await pass(120);
-  expect(app.current).toMatchObject({ inbox: [notice], unread: 1 });
+  expect(app.current).toMatchObject({ inbox: [RIDE_NOTICE], unread: 1 });
   expect(takeRequests()).toEqual(['/notifications/unread', '/notifications']);
 });
 
 test('with no news missed, one more request ends the catching up', async () => {
   mockSocketServer.cut();
   await pass(16);
-  mockSocketServer.emit('notification', NOTICE);
-  serve({ inbox: [NOTICE] });
-  await pass(1);
   takeRequests();
+  mockSocketServer.emit('notification', RIDE_NOTICE);
+  serve({ inbox: [RIDE_NOTICE] });
   await pass(120);
-  expect(app.current).toMatchObject({ inbox: [NOTICE], unread: 1 });
+  expect(app.current).toMatchObject({ inbox: [RIDE_NOTICE], unread: 1 });
   expect(takeRequests()).toEqual(['/notifications/unread']);
 });
