@@ -76,6 +76,31 @@ test('a member finds the invite in the inbox, and follows the fleet’s policy',
   await expect(switchNamed(phone, 'Online')).toBeVisible();
 });
 
+test('news that came while the app was closed is marked as new in the inbox', async ({
+  people,
+  openPhone,
+}) => {
+  const person = await people.staff();
+  const phone = await openPhone(person);
+  await expect
+    .poll(() => phone.evaluate(() => sessionStorage['ride.cache']))
+    .toContain('You are now a reviewer');
+  await phone.goto('/api/health');
+  const change = { staffRole: 'none', reason: 'Left the review team.' };
+  await (await people.admin()).put(`/users/${person.id}/role`, change);
+
+  // The stored inbox is on show before the true one arrives.
+  await phone.route(/\/api\/notifications(\?|$)/, async (route) => {
+    await phone.sees('You are now a reviewer');
+    await route.continue();
+  });
+  await phone.goto('/inbox');
+  await expect.poll(() => person.get('/notifications/unread')).toEqual({ count: 0 });
+  await phone.sees('You no longer have a staff role');
+  await expect(phone.text(/^New$/)).toHaveCount(2);
+  await phone.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
 test('a second device’s choices leave the first’s alone', async ({ people, openPhone }) => {
   const person = await people.passenger();
   const phone = await openPhone(person, { path: '/settings/notifications' });

@@ -34,7 +34,8 @@ export function InboxScreen() {
       () => {},
     ),
   );
-  const newestUnread = unread[0];
+  // The stored copy may lack the latest news, which would be marked as read before it was seen.
+  const newestUnread = inbox.isFetchedAfterMount && unread[0];
   useEffect(() => {
     if (newestUnread) readAll();
   }, [newestUnread]);
